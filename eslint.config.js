@@ -1,0 +1,74 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const LAYERS = ['navigation', 'screens', 'components', 'theme', 'state', 'services', 'rules', 'tests', 'tools'];
+
+/** Each layer, and the layers that it may import. Of the app's files, only bootstrap.js imports services. */
+const MAY_IMPORT = {
+  navigation: ['screens', 'components', 'theme', 'state'],
+  screens: ['components', 'theme', 'state', 'rules'],
+  components: ['theme', 'rules'],
+  theme: [],
+  state: ['rules'],
+  services: ['rules'],
+  rules: [],
+};
+
+const zones = [
+  ...Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({
+    target: layer,
+    from: LAYERS.filter((other) => other !== layer && !allowed.includes(other)),
+  })),
+  { target: ['App.js', 'index.js', 'appConfig.js'], from: ['services', 'tests', 'tools'] },
+];
+
+const PHONE_ONLY = [
+  'react-native-ble-plx',
+  'react-native-blob-util',
+  'react-native-health-connect',
+  'react-native-share',
+  '@kingstinct/react-native-healthkit',
+  'expo-file-system',
+];
+const APP_FILES = ['App.js', 'bootstrap.js', ...Object.keys(MAY_IMPORT).map((layer) => `${layer}/**`)];
+// Hermes has no Buffer, and the app makes no network call.
+const NOT_IN_THE_APP = ['Buffer', 'fetch', 'XMLHttpRequest', 'WebSocket'];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', '.build/', '.expo/', 'ios/', 'android/', 'test-results/'] },
+  expo,
+  { rules: { 'import/no-restricted-paths': ['error', { zones }], 'no-unused-vars': 'error', 'prefer-const': 'error' } },
+  {
+    files: APP_FILES,
+    // No reading or name may go into a log.
+    rules: { 'no-console': 'error', 'no-restricted-globals': ['error', ...NOT_IN_THE_APP] },
+  },
+  {
+    files: APP_FILES,
+    ignores: ['**/*.{native,ios,android}.js'],
+    rules: { 'no-restricted-imports': ['error', ...PHONE_ONLY] },
+  },
+  {
+    files: APP_FILES,
+    ignores: ['theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Colours live in theme/.' },
+      ],
+    },
+  },
+  {
+    files: ['rules/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*', '@*', 'zustand'] }],
+      'no-restricted-globals': ['error', ...NOT_IN_THE_APP, 'setTimeout', 'setInterval', 'performance'],
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
+    },
+  },
+  {
+    files: ['tests/**', 'tools/**', '*.config.js'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);
