@@ -1,0 +1,93 @@
+import { PARAMETERS, mapParameters } from './parameters';
+import { isValidSample, quality } from './readings';
+
+const MAX_COLUMNS = 320;
+
+/** `columns` holds each column's lowest and highest value in turn; an empty column holds nothing or null. */
+function widen(columns, index, lowest, highest) {
+  const at = index * 2;
+  if (columns[at] == null || lowest < columns[at]) columns[at] = lowest;
+  if (columns[at + 1] == null || highest > columns[at + 1]) columns[at + 1] = highest;
+}
+
+function mergePairs(columns) {
+  const merged = [];
+  for (let at = 0; at < columns.length; at += 2) {
+    if (columns[at] != null) widen(merged, at >> 2, columns[at], columns[at + 1]);
+  }
+  return merged;
+}
+
+function summarise(tally) {
+  if (tally.length === 0) return null;
+  let total = 0;
+  let count = 0;
+  for (const [value, times] of tally) {
+    total += value * times;
+    count += times;
+  }
+  const [min, max] = [tally[0][0], tally.at(-1)[0]];
+  // Rounding in the sum must not put the average of equal values beside them.
+  return { min, avg: Math.min(max, Math.max(min, total / count)), max, count };
+}
+
+/**
+ * Gathers all that is shown of a session, one sample at a time and in bounded memory, so that neither saving nor
+ * opening a session has to go through its samples.
+ *
+ * For each parameter the overview has a `tally` of [value, seconds] for the values that count, and chart columns of
+ * `columnSeconds` each for those (`good`) and for the low-confidence ones (`low`).
+ */
+export function createDigest() {
+  const series = mapParameters(() => ({ tally: new Map(), good: [], low: [], lowCount: 0 }));
+  let columnSeconds = 1;
+  let sampleCount = 0;
+  let validCount = 0;
+  let seconds = 0;
+
+  function add(sample) {
+    while (sample.second >= columnSeconds * MAX_COLUMNS) {
+      columnSeconds *= 2;
+      for (const one of Object.values(series)) {
+        one.good = mergePairs(one.good);
+        one.low = mergePairs(one.low);
+      }
+    }
+    sampleCount += 1;
+    if (isValidSample(sample)) validCount += 1;
+    seconds = sample.second + 1;
+
+    const column = Math.floor(sample.second / columnSeconds);
+    for (const parameter of PARAMETERS) {
+      const grade = quality(sample, parameter);
+      if (grade === 'missing') continue;
+      const one = series[parameter.key];
+      const value = sample[parameter.key];
+      widen(one[grade], column, value, value);
+      if (grade === 'good') one.tally.set(value, (one.tally.get(value) ?? 0) + 1);
+      else one.lowCount += 1;
+    }
+  }
+
+  function result() {
+    const sorted = mapParameters(({ key }) => ({
+      ...series[key],
+      tally: [...series[key].tally].sort((a, b) => a[0] - b[0]),
+    }));
+    return {
+      sampleCount,
+      validCount,
+      seconds,
+      summary: mapParameters(({ key }) => summarise(sorted[key].tally)),
+      overview: { columnSeconds, series: sorted },
+    };
+  }
+
+  return { add, result };
+}
+
+export function digestOf(samples) {
+  const digest = createDigest();
+  samples.forEach(digest.add);
+  return digest.result();
+}

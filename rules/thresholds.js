@@ -1,0 +1,71 @@
+import { PARAMETERS, formatValue, inRange, mapParameters, roundTo } from './parameters';
+import { counts } from './readings';
+
+export const defaultThreshold = ({ defaults: [low, high] }) => ({ low, high, enabled: true });
+
+export const DEFAULT_THRESHOLDS = mapParameters(defaultThreshold);
+
+function limitProblem(parameter, value) {
+  const { label, range, decimals } = parameter;
+  if (!Number.isFinite(value)) return `Enter a number, such as ${parameter.defaults[0]}.`;
+  if (!inRange(parameter, value)) return `${label} limits go from ${range[0]} to ${range[1]}.`;
+  if (roundTo(value, decimals) === value) return null;
+  return decimals === 0 ? `${label} limits are whole numbers.` : `${label} limits have at most ${decimals} decimals.`;
+}
+
+/** The first rule that a pair breaks, as `{ side, message }`, or null. Forms, steppers and storage all ask this. */
+export function thresholdProblem(parameter, pair) {
+  for (const side of ['low', 'high']) {
+    const message = limitProblem(parameter, pair[side]);
+    if (message) return { side, message };
+  }
+  return pair.low < pair.high ? null : { side: 'low', message: 'The low limit must be below the high limit.' };
+}
+
+/** The pair after one step (`direction` is 1 or -1), or null where that would be invalid. */
+export function stepThreshold(parameter, pair, side, direction) {
+  const value = pair[side];
+  const { step } = parameter.steps.find(({ below }) => (direction > 0 ? value < below : value <= below));
+  // A typed value between two steps moves to the neighbouring one.
+  const position = roundTo(value / step, 6);
+  const target = direction > 0 ? Math.floor(position) + 1 : Math.ceil(position) - 1;
+  const next = { ...pair, [side]: roundTo(target * step, parameter.decimals) };
+  return thresholdProblem(parameter, next) ? null : next;
+}
+
+function sidePassed(threshold, value) {
+  if (value < threshold.low) return 'low';
+  return value > threshold.high ? 'high' : null;
+}
+
+/** `limits` maps a parameter's key to its threshold, and holds only those that apply. */
+export function alarmsFor(reading, limits) {
+  const alarms = [];
+  for (const parameter of PARAMETERS) {
+    const { key } = parameter;
+    const side = limits[key] && counts(reading, parameter) && sidePassed(limits[key], reading[key]);
+    if (side) alarms.push({ parameter, value: reading[key], side, limit: limits[key][side] });
+  }
+  return alarms;
+}
+
+/** The thresholds that apply: the enabled ones, and none at all under the region flag. */
+export function limitsInForce(thresholds, { regionFeaturesDisabled }) {
+  if (regionFeaturesDisabled) return {};
+  return Object.fromEntries(Object.entries(thresholds).filter(([, { enabled }]) => enabled));
+}
+
+export const SIDE_WORD = { low: 'below', high: 'above' };
+
+export const describeAlarm = ({ parameter, value, side, limit }) =>
+  `${parameter.label} ${formatValue(parameter, value)} ${SIDE_WORD[side]} ${formatValue(parameter, limit)}`;
+
+/** Seconds below and above a threshold, from a digest's tally. */
+export function secondsOutside(tally, threshold) {
+  const outside = { low: 0, high: 0 };
+  for (const [value, seconds] of tally) {
+    const side = sidePassed(threshold, value);
+    if (side) outside[side] += seconds;
+  }
+  return outside;
+}

@@ -1,0 +1,46 @@
+// A moment is `at` (UTC milliseconds) and `offset` (minutes east of UTC where it happened). It is always shown as
+// the clock read there, so travel and clock changes move nothing.
+
+const wallClock = (at, offset) => new Date(at + offset * 60_000);
+
+export const twoDigits = (number) => (number < 10 ? `0${number}` : String(number));
+
+/** As 2027-01-06T08:30:00, with no zone. */
+export const localTimestamp = (at, offset) => wallClock(at, offset).toISOString().slice(0, 19);
+
+export const localDate = (at, offset) => localTimestamp(at, offset).slice(0, 10);
+
+export function formatOffset(offset) {
+  const minutes = Math.abs(offset);
+  return `${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
+/** In the phone's own language and style. Making a formatter is slow, so each is made once, on first use. */
+function formatter(options) {
+  let format;
+  return (at, offset = 0) => {
+    format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    return format.format(wallClock(at, offset));
+  };
+}
+
+export const formatDate = formatter({ year: 'numeric', month: 'short', day: 'numeric' });
+export const formatDayAndMonth = formatter({ month: 'short', day: 'numeric' });
+export const formatMonthAndYear = formatter({ year: 'numeric', month: 'short' });
+export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+export const formatDateAndTime = (at, offset) => `${formatDate(at, offset)}, ${formatTime(at, offset)}`;
+
+const split = (seconds) => [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, Math.floor(seconds) % 60];
+
+/** As a stopwatch: 4:05, or 1:04:05. */
+export function formatElapsed(total) {
+  const [hours, minutes, seconds] = split(total);
+  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds)}`;
+}
+
+/** In words: 45 s, 4 min 5 s, 1 h 4 min. */
+export function formatDuration(total) {
+  const [hours, minutes, seconds] = split(total);
+  const parts = [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`, !hours && seconds > 0 && `${seconds} s`];
+  return parts.filter(Boolean).join(' ') || '0 s';
+}

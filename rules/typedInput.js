@@ -1,0 +1,51 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+export const NAME_LIMIT = 30;
+export const NOTE_LIMIT = 500;
+const OLDEST_AGE = 120;
+
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode lays out each script's digits from 0 to 9 in a row. */
+function toAsciiDigit(digit) {
+  let before = 0;
+  while (DIGIT.test(String.fromCodePoint(digit.codePointAt(0) - before - 1))) before += 1;
+  return String(before % 10);
+}
+
+/** A number as people type it: digits of any script, a decimal comma or point, stray spaces. Otherwise NaN. */
+export function parseNumber(text) {
+  const plain = text
+    .replace(/[\s\p{Cf}]/gu, '')
+    .replace(/\p{Nd}/gu, toAsciiDigit)
+    .replace(/[,٫，．。]/g, '.');
+  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
+}
+
+/** Characters as a reader counts them: a family emoji or an accented letter is one. */
+export const characterCount = countGraphemes;
+
+export const cleanName = (text) => text.replace(/\p{Cc}+/gu, ' ').trim();
+
+// SQLite ends a text at a NUL.
+export const cleanNote = (text) => text.replaceAll('\0', '').trim();
+
+function lengthProblem(what, text, limit) {
+  const count = characterCount(text);
+  return count > limit ? `A ${what} can have ${limit} characters. This one has ${count}.` : null;
+}
+
+export function nameProblem(text) {
+  const name = cleanName(text);
+  return /[^\s\p{Cf}]/u.test(name) ? lengthProblem('name', name, NAME_LIMIT) : 'Enter a name.';
+}
+
+export const noteProblem = (text) => lengthProblem('note', cleanNote(text), NOTE_LIMIT);
+
+export const parseBirthYear = (text) => (text.trim() === '' ? null : parseNumber(text));
+
+export function birthYearProblem(year, thisYear) {
+  const earliest = thisYear - OLDEST_AGE;
+  const valid = year === null || (Number.isInteger(year) && year >= earliest && year <= thisYear);
+  return valid ? null : `Enter a year from ${earliest} to ${thisYear}, or leave it empty.`;
+}
