@@ -1,0 +1,56 @@
+const SET_BACK_MS = 50;
+const BACKLOG_MS = 500;
+
+const phoneTime = {
+  wall: () => Date.now(),
+  monotonic: () => performance.now(),
+  utcOffset: () => -new Date().getTimezoneOffset(),
+  setTimeout: (run, ms) => setTimeout(run, ms),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
+
+export function createClock(time = phoneTime) {
+  let correction = 0;
+  let lastSteady = time.wall();
+  let lastMonotonic = time.monotonic();
+
+  /**
+   * Milliseconds that never run backwards and that count sleep. The wall clock can be set back and the monotonic
+   * one stops in sleep, so this follows the wall clock and makes up whatever it loses against the other.
+   */
+  function steady() {
+    const monotonic = time.monotonic();
+    const wall = time.wall();
+    const lost = lastSteady + (monotonic - lastMonotonic) - (wall + correction);
+    if (lost > SET_BACK_MS) correction += lost;
+    lastMonotonic = monotonic;
+    lastSteady = Math.max(lastSteady, wall + correction);
+    return lastSteady;
+  }
+
+  /** Returns a function that cancels. */
+  function after(ms, run) {
+    const timer = time.setTimeout(run, Math.max(0, ms));
+    return () => time.clearTimeout(timer);
+  }
+
+  /** For deadlines that a reading could still meet: if the phone was busy, the readings held up with it come first. */
+  function afterBacklog(ms, run) {
+    const due = steady() + Math.max(0, ms);
+    let cancel = after(ms, () => {
+      if (steady() - due > BACKLOG_MS) cancel = after(BACKLOG_MS, run);
+      else run();
+    });
+    return () => cancel();
+  }
+
+  /** Settles as `promise` does, or rejects after `ms`. */
+  function within(ms, promise) {
+    return new Promise((resolve, reject) => {
+      const cancel = after(ms, () => reject(new Error('No answer came in time.')));
+      promise.then(resolve, reject).finally(cancel);
+    });
+  }
+
+  return { now: time.wall, utcOffset: time.utcOffset, steady, after, afterBacklog, within };
+}

@@ -1,0 +1,31 @@
+import { openConnection } from './connection';
+import { keepOutOfBackup } from './keepOutOfBackup';
+import { migrate } from './migrations';
+import { profileTable } from './profiles';
+import { recordingTable } from './recordings';
+import { sampleTable } from './samples';
+import { sessionTable } from './sessions';
+import { settingTables } from './settings';
+import { syncQueue } from './syncQueue';
+import { trendQueries } from './trends';
+
+export async function openDatabase(name) {
+  const connection = await openConnection(name);
+  try {
+    await keepOutOfBackup();
+    await migrate(connection);
+  } catch (error) {
+    await connection.close().catch(() => {});
+    throw error;
+  }
+  return {
+    ...settingTables(connection),
+    profiles: profileTable(connection),
+    recordings: recordingTable(connection),
+    samples: sampleTable(connection),
+    sessions: sessionTable(connection),
+    syncQueue: syncQueue(connection),
+    trends: trendQueries(connection),
+    close: connection.close,
+  };
+}

@@ -1,0 +1,62 @@
+import { refuseIf } from '../../rules/errors';
+import { WAITING } from './syncQueue';
+
+/** Oldest first. */
+async function listProfiles(db) {
+  const rows = await db.getAllAsync(`
+    SELECT id, name, birth_year AS birthYear, health_sync AS healthSync, created_at AS createdAt FROM profiles
+    ORDER BY key`);
+  return rows.map((row) => ({ ...row, healthSync: row.healthSync === 1 }));
+}
+
+/** Each change gives the list as it then stands. */
+export function profileTable(connection) {
+  const change = (task) =>
+    connection.transaction(async (db) => {
+      await task(db);
+      return listProfiles(db);
+    });
+
+  return {
+    list: () => connection.enqueue(listProfiles),
+
+    add: ({ id, name, birthYear, healthSync, createdAt }) =>
+      change((db) =>
+        db.runAsync('INSERT INTO profiles (id, name, birth_year, health_sync, created_at) VALUES (?, ?, ?, ?, ?)', [
+          id,
+          name,
+          birthYear,
+          healthSync,
+          createdAt,
+        ]),
+      ),
+
+    update: ({ id, name, birthYear, healthSync }) =>
+      change(async (db) => {
+        await db.runAsync('UPDATE profiles SET name = ?, birth_year = ?, health_sync = ? WHERE id = ?', [
+          name,
+          birthYear,
+          healthSync,
+          id,
+        ]);
+        if (healthSync) return;
+        await db.runAsync(`UPDATE sessions SET sync_state = 'off' WHERE profile_id = ? AND ${WAITING}`, [id]);
+      }),
+
+    remove: (id) =>
+      change(async (db) => {
+        const other = await db.getFirstAsync('SELECT 1 FROM profiles WHERE id != ?', [id]);
+        refuseIf(!other && 'The last profile cannot be deleted.');
+        await db.runAsync('DELETE FROM profiles WHERE id = ?', [id]);
+      }),
+
+    /** For each profile's id, its `sessionCount` and the `lastDate` on which it took a reading. */
+    async activity() {
+      const rows = await connection.all(`
+        SELECT id, session_count AS sessionCount,
+          (SELECT max(local_date) FROM sessions WHERE profile_id = profiles.id AND state = 'saved') AS lastDate
+        FROM profiles`);
+      return Object.fromEntries(rows.map((row) => [row.id, row]));
+    },
+  };
+}

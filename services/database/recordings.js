@@ -1,0 +1,70 @@
+import { localDate } from '../../rules/time';
+import { writeSamples } from './samples';
+
+// A shorter session is quick to chart from its samples, and a stored overview would be much of its size.
+const OVERVIEW_FROM_SAMPLES = 1800;
+
+async function ensureSession(db, { id, profileId, deviceId, type, startedAt, utcOffset }) {
+  await db.runAsync(
+    `INSERT INTO sessions (id, profile_id, device_id, type, started_at, utc_offset, local_date)
+     VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
+    [id, profileId, deviceId, type, startedAt, utcOffset, localDate(startedAt, utcOffset)],
+  );
+  return (await db.getFirstAsync('SELECT key FROM sessions WHERE id = ?', [id])).key;
+}
+
+async function writeResults(db, key, { summary, overview, sampleCount }, recovery) {
+  for (const [parameter, figures] of Object.entries(summary)) {
+    if (!figures) continue;
+    const { min, avg, max, count } = figures;
+    await db.runAsync('REPLACE INTO summaries VALUES (?, ?, ?, ?, ?, ?)', [key, parameter, min, avg, max, count]);
+  }
+  if (sampleCount >= OVERVIEW_FROM_SAMPLES) {
+    await db.runAsync('REPLACE INTO overviews VALUES (?, ?)', [key, JSON.stringify(overview)]);
+  }
+  if (recovery) {
+    const { peakPr, pr60, drop } = recovery;
+    await db.runAsync('REPLACE INTO recoveries VALUES (?, ?, ?, ?)', [key, peakPr, pr60, drop]);
+  }
+}
+
+/** Sessions while they are being made. Every write can be repeated without harm. */
+export const recordingTable = (connection) => ({
+  /** The session's row is made with its first write, so a recording can begin on a full disk. */
+  open(session) {
+    let key = null;
+    return {
+      async append(samples) {
+        // One statement is atomic by itself, and that is the write of almost every second.
+        if (key !== null && samples.length === 1) return connection.enqueue((db) => writeSamples(db, key, samples));
+        key = await connection.transaction(async (db) => {
+          const sessionKey = await ensureSession(db, session);
+          await writeSamples(db, sessionKey, samples);
+          return sessionKey;
+        });
+      },
+
+      /** Samples, summary, state and the wish to sync are stored together or not at all. */
+      save: ({ samples, digest, recovery, sync = true }) =>
+        connection.transaction(async (db) => {
+          const sessionKey = await ensureSession(db, session);
+          await writeSamples(db, sessionKey, samples);
+          await db.runAsync('DELETE FROM samples WHERE session = ? AND second >= ?', [sessionKey, digest.seconds]);
+          await writeResults(db, sessionKey, digest, recovery);
+          await db.runAsync(
+            `UPDATE sessions SET state = 'saved', ended_at = started_at + ?, sample_count = ?,
+               sync_state = (SELECT iif(health_sync AND ?, 'pending', 'off') FROM profiles WHERE id = profile_id)
+             WHERE key = ?`,
+            [digest.seconds * 1000, digest.sampleCount, sync, sessionKey],
+          );
+        }),
+    };
+  },
+
+  /** What a killed app left behind, oldest first. */
+  unfinished: () =>
+    connection.all(`
+      SELECT id, profile_id AS profileId, device_id AS deviceId, type, started_at AS startedAt, utc_offset AS utcOffset,
+        (SELECT coalesce(max(second) + 1, 0) FROM samples WHERE session = sessions.key) AS seconds
+      FROM sessions INDEXED BY sessions_unfinished WHERE state = 'recording' ORDER BY key`),
+});

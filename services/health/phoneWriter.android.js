@@ -1,0 +1,74 @@
+import { Linking } from 'react-native';
+import {
+  getGrantedPermissions,
+  getSdkStatus,
+  initialize,
+  insertRecords,
+  openHealthConnectSettings,
+  requestPermission,
+} from 'react-native-health-connect';
+import { accessOf } from '../../rules/healthSync';
+import { createHealthWriter } from './healthWriter';
+
+const STORE_STATES = { 1: 'missing', 2: 'needsUpdate', 3: 'available' };
+const STORE_LISTING = 'market://details?id=com.google.android.apps.healthdata';
+const REFUSALS = ['PERMISSION_ERROR', 'ARGUMENT_VALIDATION_ERROR'];
+const ACTIVELY_RECORDED = 1;
+const UNKNOWN_DEVICE = 0;
+
+const iso = (at) => new Date(at).toISOString();
+
+const TYPES = {
+  spo2: { recordType: 'OxygenSaturation', fields: (value, at) => ({ time: iso(at), percentage: value }) },
+  pr: {
+    recordType: 'HeartRate',
+    // This type has no instant, and it cuts off decimals.
+    fields: (value, at) => ({
+      startTime: iso(at),
+      endTime: iso(at + 1000),
+      samples: [{ time: iso(at), beatsPerMinute: Math.round(value) }],
+    }),
+  },
+  rrp: { recordType: 'RespiratoryRate', fields: (value, at) => ({ time: iso(at), rate: value }) },
+};
+
+const storeState = async () => STORE_STATES[await getSdkStatus()] ?? 'missing';
+
+export const createPhoneWriter = () =>
+  createHealthWriter({
+    name: 'Health Connect',
+
+    async access() {
+      const state = await storeState();
+      if (state !== 'available') return accessOf(state);
+      await initialize();
+      const writable = (await getGrantedPermissions()).filter(({ accessType }) => accessType === 'write');
+      const isGranted = (key) => writable.some(({ recordType }) => recordType === TYPES[key].recordType);
+      return accessOf(state, (key) => (isGranted(key) ? 'granted' : 'denied'));
+    },
+
+    requestPermission: () =>
+      requestPermission(Object.values(TYPES).map(({ recordType }) => ({ accessType: 'write', recordType }))),
+
+    async openSettings() {
+      if ((await storeState()) === 'available') openHealthConnectSettings();
+      else await Linking.openURL(STORE_LISTING);
+    },
+
+    async saveRecord({ id, key, value, at, version }) {
+      const { recordType, fields } = TYPES[key];
+      const metadata = {
+        clientRecordId: id,
+        clientRecordVersion: version,
+        recordingMethod: ACTIVELY_RECORDED,
+        device: { type: UNKNOWN_DEVICE },
+      };
+      try {
+        await insertRecords([{ recordType, ...fields(value, at), metadata }]);
+        return 'ok';
+      } catch (error) {
+        if (REFUSALS.includes(error.code)) return 'refused';
+        throw error;
+      }
+    },
+  });

@@ -1,0 +1,88 @@
+import { createEmitter } from '../emitter';
+import { createLinkKeeper } from './linkKeeper';
+import { createScanner } from './scanner';
+
+/**
+ * The `SensorSource`, over a radio: the phone's Bluetooth or the stand-in. Its status has
+ *
+ * - `radio`: 'unknown', 'on', 'off', 'denied' or 'unsupported'
+ * - `scan`: 'idle', 'waiting' (for the radio), 'scanning', 'done', 'locationOff', 'tooOften' or 'failed', and `found`
+ * - `link`: 'idle', 'connecting', 'connected', 'reconnecting' or 'lost', with `sensor`, `firmware` and `battery`
+ *
+ * A radio has `onState(listener)`, `check({ ask })`, `startScan(onSighting, onFailure)`, which returns a function
+ * that stops it, and `open(sensor, handlers)`, which returns one that closes the link. It calls no handler before
+ * it has returned, and none after that function was called.
+ */
+export function createSensorSource({ radio, clock }) {
+  const frames = createEmitter();
+  const statuses = createEmitter();
+  let status = { radio: 'unknown', scan: 'idle', found: [], link: 'idle', sensor: null, firmware: null, battery: null };
+  let radioInUse = false;
+
+  function update(change) {
+    status = { ...status, ...change };
+    statuses.emit(status);
+  }
+
+  const shared = { radio, clock, getStatus: () => status, update };
+  const link = createLinkKeeper({ ...shared, onFrame: frames.emit });
+  // A scan and a connection attempt cannot share the radio, so attempts pause for a scan.
+  const scanner = createScanner({ ...shared, onStart: link.pause, onEnd: link.resume });
+
+  const stopListening = radio.onState((state) => {
+    if (state === status.radio) return;
+    update({ radio: state });
+    scanner.radioChanged();
+    link.radioChanged();
+  });
+
+  function checkRadio(ask) {
+    radioInUse = true;
+    return radio.check({ ask });
+  }
+
+  return {
+    onFrame: frames.on,
+    onStatus: statuses.on,
+    getStatus: () => status,
+
+    /** Shows the system's permission prompt, where one is due. */
+    requestAccess: () => checkRadio(true),
+
+    /** Scans for 15 seconds, once the radio is on. */
+    scan: () => scanner.start(() => checkRadio(true)),
+
+    stopScan: scanner.stop,
+
+    /** Connects to a sensor that a scan found. Resolves to 'connected', 'wrongService', 'failed' or 'cancelled'. */
+    connect(id) {
+      const found = status.found.find((sensor) => sensor.id === id);
+      if (!found) return Promise.resolve('failed');
+      const outcome = link.pair({ id, name: found.name, model: found.model });
+      scanner.stop();
+      return outcome;
+    },
+
+    /** Keeps a link to a known sensor. Prompts only with `ask`. */
+    async follow(sensor, { ask = false } = {}) {
+      link.follow(sensor);
+      await checkRadio(ask);
+    },
+
+    disconnect: link.drop,
+
+    setForeground(foreground) {
+      if (!foreground) scanner.interrupt();
+      link.setForeground(foreground);
+      // Android sends no event when a permission is granted in Settings.
+      if (foreground && radioInUse) checkRadio(false);
+    },
+
+    dispose() {
+      link.drop();
+      scanner.stop();
+      stopListening();
+      radio.dispose();
+    },
+  };
+}
