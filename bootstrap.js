@@ -1,0 +1,41 @@
+import { randomUUID } from 'expo-crypto';
+import { createClock } from './services/clock';
+import { openDatabase } from './services/database/database';
+import { hardware } from './services/hardware';
+import { createStandInWriter } from './services/health/standInWriter';
+import { phoneShell } from './services/phoneShell';
+import { createSensorSource } from './services/sensor/sensorSource';
+import { generateHistory } from './services/sensor/standInHistory';
+import { createStandInRadio } from './services/sensor/standInRadio';
+import { shareSheet } from './services/sharing/shareSheet';
+import { createStores } from './state/createStores';
+
+/** Picks real or stand-in services, and wires them to the stores. */
+export async function startApp(appConfig) {
+  const demo = appConfig.demo || !hardware;
+  const clock = createClock();
+  // Demo data has a file of its own, so a real build installed over a demo one never syncs or shows it.
+  const database = await openDatabase(demo ? 'demo.db' : 'oximeter.db');
+  const radio = demo ? createStandInRadio({ clock }) : hardware.createRadio({ clock });
+  const healthWriter = demo ? createStandInWriter() : hardware.createHealthWriter();
+
+  try {
+    const stores = await createStores({
+      config: { ...appConfig, demo },
+      clock,
+      database,
+      healthWriter,
+      shareSheet,
+      shell: phoneShell,
+      newId: randomUUID,
+      sensorSource: createSensorSource({ radio, clock }),
+      demoControls: demo && { radio: radio.controls, health: healthWriter.controls, generateHistory },
+    });
+    // Lets tests and the browser's console do what the Demo panel does, and send exact frames.
+    if (demo) globalThis.oximeterDemo = stores.demo.getState();
+    return stores;
+  } catch (error) {
+    await database.close().catch(() => {});
+    throw error;
+  }
+}

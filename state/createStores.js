@@ -1,0 +1,62 @@
+import { createDemoStore } from './demo';
+import { createHealthSyncStore } from './healthSync';
+import { createHistoryStore } from './history';
+import { createLiveStore } from './live';
+import { createNoticeStore } from './notices';
+import { createPreferenceStore } from './preferences';
+import { createProfileStore } from './profiles';
+import { createRecorderStore } from './recorder';
+import { createSensorStore } from './sensor';
+import { createSessionStore } from './sessions';
+import { createShareStore } from './share';
+import { createThresholdStore } from './thresholds';
+
+/**
+ * Makes the stores and loads what the first screen needs. The sensor link and the health sync start in the
+ * background. A store reaches another through `stores`, and only when it is called or an event comes.
+ */
+export async function createStores(services) {
+  const stores = { config: services.config };
+  const makers = {
+    notices: createNoticeStore,
+    preferences: createPreferenceStore,
+    profiles: createProfileStore,
+    thresholds: createThresholdStore,
+    sensor: createSensorStore,
+    live: createLiveStore,
+    recorder: createRecorderStore,
+    sessions: createSessionStore,
+    history: createHistoryStore,
+    healthSync: createHealthSyncStore,
+    share: createShareStore,
+    ...(services.demoControls && { demo: createDemoStore }),
+  };
+  for (const [name, make] of Object.entries(makers)) stores[name] = make(services, stores);
+
+  const { preferences, profiles, thresholds, sensor, recorder, live, sessions, healthSync } = stores;
+  await Promise.all([preferences, profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
+
+  const { shell, sensorSource, shareSheet } = services;
+  sensorSource.setForeground(shell.isForeground());
+  const stopWatching = shell.onForegroundChange((foreground) => {
+    sensorSource.setForeground(foreground);
+    if (!foreground) return;
+    // Timers stood still in the background, and the date may have moved on.
+    sessions.getState().changed();
+    live.getState().expire();
+    recorder.getState().catchUp();
+    healthSync.getState().run();
+  });
+
+  sensor.getState().followRemembered();
+  healthSync.getState().run();
+  // Files left behind are tried again at the next launch, and the system clears the cache too.
+  shareSheet.clearExports().catch(() => {});
+
+  stores.dispose = () => {
+    stopWatching();
+    sensorSource.dispose();
+    return services.database.close();
+  };
+  return stores;
+}

@@ -1,0 +1,16 @@
+import { createStore } from 'zustand/vanilla';
+
+export const createPreferenceStore = ({ database }) =>
+  createStore((set) => ({
+    units: 'named',
+    sensorId: null,
+    lastExportAt: null,
+    lastSync: null,
+
+    load: async () => set(await database.config.read()),
+
+    async save(name, value) {
+      await database.config.write(name, value);
+      set({ [name]: value });
+    },
+  }));

@@ -1,0 +1,223 @@
+import { createStore } from 'zustand/vanilla';
+import { explain, refuseIf } from '../rules/errors';
+import { PARAMETER } from '../rules/parameters';
+import { MIN_VALID_SAMPLES, counts, hasValues, toReading } from '../rules/readings';
+import { recoveryResult } from '../rules/recovery';
+import { recoverTake, startTake } from './take';
+
+const LINK_GRACE_MS = 5 * 60_000;
+const SAVE_RETRY_MS = 5000;
+// Start and Stop share a button, so the second half of a double press lands on the other.
+const DOUBLE_PRESS_MS = 500;
+// The reading for a session's last second can come this long after that second began.
+const LAST_READING_MS = 2000;
+// Up to this length, a killed session is read at launch to see whether it is worth offering.
+const SHORT_SECONDS = 120;
+
+export const isRunning = ({ phase }) => phase === 'recording' || phase === 'interrupted';
+
+/**
+ * Records spot sessions and recovery tests. Its `phase` is
+ *
+ * - 'idle', with the `outcome` of the last session
+ * - 'recording', or 'interrupted' while the link is down and Save is offered
+ * - 'ended' and waiting for Save or Discard, `because` of 'linkLost', 'killed', 'unsaved' or 'undiscarded'
+ * - 'closing' while it saves or discards
+ *
+ * `problem` is the cause of a write that failed and is being tried again.
+ */
+export const createRecorderStore = ({ database, clock, newId, sensorSource, shell, config }, stores) =>
+  createStore((set, get) => {
+    const timers = new Map();
+    let take = null;
+    let file = null;
+    const leftovers = [];
+    let linked = false;
+    let lastHeard = 0;
+    let pressedAt = -Infinity;
+
+    function setTimer(name, cancel) {
+      timers.get(name)?.();
+      timers.set(name, cancel);
+    }
+
+    function enter(phase, change) {
+      const wasRunning = isRunning(get());
+      if (!isRunning({ phase })) for (const name of timers.keys()) setTimer(name, null);
+      set({ phase, ...change });
+      if (isRunning(get()) !== wasRunning) shell.keepAwake(!wasRunning);
+    }
+
+    function isRepeatedPress() {
+      const repeated = clock.steady() - pressedAt < DOUBLE_PRESS_MS;
+      if (!repeated) pressedAt = clock.steady();
+      return repeated;
+    }
+
+    function offerNextLeftover() {
+      const session = leftovers.shift();
+      if (!session) return;
+      take = recoverTake({ session, database });
+      file = database.recordings.open(session);
+      enter('ended', { session, because: 'killed' });
+    }
+
+    function conclude(outcome) {
+      const { id, type } = get().session;
+      take.release();
+      take = file = null;
+      enter('idle', { session: null, because: null, problem: null, outcome: { ...outcome, sessionId: id, type } });
+      offerNextLeftover();
+    }
+
+    /** A session that can never be saved is also removed at the next launch, so a failure here loses nothing. */
+    const removeUnusable = (id) => database.sessions.remove(id).catch(() => {});
+
+    async function save({ atLimit = false } = {}) {
+      const { session } = get();
+      enter('closing');
+      try {
+        const { digest, samples, testSamples } = await take.finish();
+        const recovery = session.type === 'recovery' ? recoveryResult(testSamples) : null;
+        if (recovery ? recovery.problem : digest.validCount < MIN_VALID_SAMPLES) {
+          take.release();
+          await removeUnusable(session.id);
+          return conclude({ kind: 'invalid', validCount: digest.validCount, problem: recovery?.problem });
+        }
+        await file.save({ samples, digest, recovery });
+        conclude({ kind: 'saved', seconds: digest.seconds, recovery, atLimit });
+      } catch (error) {
+        enter('ended', { because: 'unsaved', problem: explain(error) });
+        return setTimer(
+          'save',
+          clock.after(SAVE_RETRY_MS, () => save({ atLimit })),
+        );
+      }
+      stores.sessions.getState().changed();
+      stores.healthSync.getState().sessionSaved(session);
+    }
+
+    /** Readings and returns to the foreground call this too, because timers stop in the background. */
+    function endIfAbandoned() {
+      const abandoned = get().phase === 'interrupted' && clock.steady() - lastHeard >= LINK_GRACE_MS;
+      if (abandoned) enter('ended', { because: 'linkLost' });
+    }
+
+    sensorSource.onFrame((frame) => {
+      endIfAbandoned();
+      lastHeard = clock.steady();
+      if (get().phase === 'interrupted') {
+        setTimer('grace', null);
+        enter('recording');
+      }
+      if (get().phase !== 'recording' || !hasValues(frame)) return;
+      take.add(toReading(frame));
+      if (take.isComplete()) save({ atLimit: true });
+    });
+
+    sensorSource.onStatus(({ link }) => {
+      if (linked === (link === 'connected')) return;
+      linked = !linked;
+      if (linked) {
+        if (isRunning(get())) take.startLink();
+      } else if (get().phase === 'recording' && get().session.type === 'spot') {
+        enter('interrupted');
+        setTimer(
+          'grace',
+          clock.after(lastHeard + LINK_GRACE_MS - clock.steady(), () => enter('ended', { because: 'linkLost' })),
+        );
+      }
+      endIfAbandoned();
+    });
+
+    /** Timers count only the time that the phone is awake, so this is set again on each return to the foreground. */
+    function saveAtLimit() {
+      const left = take.lastSecond * 1000 + LAST_READING_MS - take.elapsed();
+      setTimer(
+        'limit',
+        clock.afterBacklog(Math.max(left, 500), () => save({ atLimit: true })),
+      );
+    }
+
+    function startProblem(type) {
+      const { activeId, isBeingDeleted } = stores.profiles.getState();
+      if (get().phase !== 'idle') return 'Save or discard the open recording first.';
+      if (!activeId || isBeingDeleted(activeId)) return 'Choose a profile first.';
+      if (!linked) return 'Connect your sensor first.';
+      if (type === 'spot') return null;
+      if (config.regionFeaturesDisabled) return 'The recovery test is not available in this region.';
+      return counts(stores.live.getState().reading, PARAMETER.pr) ? null : 'Wait until your pulse shows.';
+    }
+
+    return {
+      phase: 'idle',
+      session: null,
+      because: null,
+      problem: null,
+      outcome: null,
+      isRunning: () => isRunning(get()),
+      elapsedMs: () => take?.elapsed?.() ?? 0,
+      dismissOutcome: () => set({ outcome: null }),
+
+      async load() {
+        for (const session of await database.recordings.unfinished()) {
+          const short = session.type === 'spot' && session.seconds <= SHORT_SECONDS;
+          const validCount = short ? (await recoverTake({ session, database }).finish()).digest.validCount : Infinity;
+          if (session.type === 'spot' && validCount >= MIN_VALID_SAMPLES) {
+            leftovers.push(session);
+          } else {
+            await removeUnusable(session.id);
+            if (short) set({ outcome: { kind: 'invalid', type: 'spot', validCount } });
+          }
+        }
+        offerNextLeftover();
+      },
+
+      async start(type = 'spot') {
+        if ((isRunning(get()) && get().session.type === type) || clock.steady() - pressedAt < DOUBLE_PRESS_MS) return;
+        refuseIf(startProblem(type));
+        pressedAt = lastHeard = clock.steady();
+        const session = {
+          id: newId(),
+          profileId: stores.profiles.getState().activeId,
+          deviceId: sensorSource.getStatus().sensor.id,
+          type,
+          startedAt: clock.now(),
+          utcOffset: clock.utcOffset(),
+        };
+        const onWrite = (error) => {
+          const problem = error && explain(error);
+          if (problem !== get().problem && get().because !== 'unsaved') set({ problem });
+        };
+        file = database.recordings.open(session);
+        take = startTake({ session, file, clock, onWrite });
+        sensorSource.stopScan();
+        enter('recording', { session, outcome: null });
+        saveAtLimit();
+      },
+
+      /** Stop, and Save in an offer. */
+      async stop() {
+        if (!['idle', 'closing'].includes(get().phase) && !isRepeatedPress()) await save();
+      },
+
+      async discard() {
+        if (['idle', 'closing'].includes(get().phase)) return;
+        enter('closing');
+        try {
+          // Writes that are under way come first in the queue; later ones would bring the session back.
+          take.release();
+          await database.sessions.remove(get().session.id);
+        } catch (error) {
+          enter('ended', { because: 'undiscarded', problem: null });
+          throw error;
+        }
+        conclude({ kind: 'discarded' });
+      },
+
+      catchUp() {
+        endIfAbandoned();
+        if (isRunning(get())) saveAtLimit();
+      },
+    };
+  });

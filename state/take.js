@@ -1,0 +1,90 @@
+import { createDigest } from '../rules/digest';
+import { LAST_TEST_SECOND } from '../rules/recovery';
+import { createSampler } from '../rules/sampling';
+
+const LAST_SECOND = { spot: 24 * 3600 - 1, recovery: LAST_TEST_SECOND };
+const RETRY_MS = 1000;
+
+// A take is the data of one unsaved session: `finish()` gives `{ digest, samples, testSamples }`, where `samples` are
+// those not yet written, and `release()` ends its writing.
+
+/** A session that is being recorded. Each sample is written as it comes, and held until that has succeeded. */
+export function startTake({ session, file, clock, onWrite }) {
+  const origin = clock.steady();
+  const lastSecond = LAST_SECOND[session.type];
+  const digest = createDigest();
+  const unwritten = new Map();
+  const testSamples = [];
+  let writing = false;
+  let released = false;
+  let retryAt = 0;
+  let cancelRetry = null;
+
+  const elapsed = () => clock.steady() - origin;
+
+  const sampler = createSampler((sample) => {
+    if (sample.second > lastSecond) return;
+    digest.add(sample);
+    if (session.type === 'recovery') testSamples.push(sample);
+  });
+
+  async function write() {
+    if (writing || released || unwritten.size === 0) return;
+    cancelRetry?.();
+    writing = true;
+    const samples = [...unwritten.values()];
+    let failure = null;
+    try {
+      await file.append(samples);
+      // A second that was given another sample meanwhile is still to be written.
+      for (const sample of samples) if (unwritten.get(sample.second) === sample) unwritten.delete(sample.second);
+    } catch (error) {
+      failure = error;
+    }
+    writing = false;
+    if (released) return;
+    onWrite(failure);
+    if (!failure) return write();
+    // The wait grows with the backlog, so that hours of a full disk cost no more each second than minutes do.
+    const wait = RETRY_MS + unwritten.size;
+    retryAt = clock.steady() + wait;
+    cancelRetry = clock.after(wait, write);
+  }
+
+  return {
+    elapsed,
+    lastSecond,
+    isComplete: () => sampler.settledThrough() >= lastSecond && elapsed() >= lastSecond * 1000,
+    startLink: () => sampler.startLink(elapsed()),
+
+    add(reading) {
+      for (const sample of sampler.place(reading, elapsed())) unwritten.set(sample.second, sample);
+      if (clock.steady() >= retryAt) write();
+    },
+
+    finish() {
+      sampler.settleAll();
+      for (const second of unwritten.keys()) if (second > lastSecond) unwritten.delete(second);
+      return { digest: digest.result(), samples: [...unwritten.values()], testSamples };
+    },
+
+    release() {
+      released = true;
+      cancelRetry?.();
+    },
+  };
+}
+
+/** A session that a killed app left in the database. */
+export function recoverTake({ session, database }) {
+  return {
+    async finish() {
+      const digest = createDigest();
+      await database.samples.readPages(session.id, (samples) => {
+        for (const sample of samples) if (sample.second <= LAST_SECOND.spot) digest.add(sample);
+      });
+      return { digest: digest.result(), samples: [] };
+    },
+    release() {},
+  };
+}
