@@ -1,0 +1,98 @@
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
+import { appConfig } from './appConfig';
+import { startApp } from './bootstrap';
+import Button from './components/Button';
+import { DialogProvider } from './components/Dialog';
+import ErrorBoundary from './components/ErrorBoundary';
+import { ICON_FONT } from './components/Icon';
+import Message from './components/Message';
+import Page, { Backdrop } from './components/Page';
+import RootNavigator from './navigation/RootNavigator';
+import { explain } from './rules/errors';
+import Announcements from './screens/parts/Announcements';
+import { StoresContext } from './state/storesContext';
+import { APP_WIDTH } from './theme/spacing';
+import { FONT_FILES } from './theme/type';
+import { useColors } from './theme/useColors';
+
+SplashScreen.preventAutoHideAsync();
+// In a browser too, so that a tab that is not shown is out of the keyboard's reach.
+enableScreens();
+
+function Failure({ title, text, onRetry }) {
+  return (
+    <Page belowStatusBar>
+      <Message icon="alert-circle-outline" title={title} text={text}>
+        <Button title="Try again" onPress={onRetry} />
+      </Message>
+    </Page>
+  );
+}
+
+// The stores live outside the screens, so a recording goes on through this.
+const screenFailure = (error, retry) => (
+  <Failure
+    title="This screen failed"
+    text={`Your data is safe, and any recording goes on. ${explain(error)}`}
+    onRetry={retry}
+  />
+);
+
+function Launch({ config, onRetry }) {
+  const [{ stores, error }, setResult] = useState({});
+
+  useEffect(() => {
+    const starting = startApp(config);
+    // Without its own fonts the app is still usable.
+    const fonts = loadAsync({ ...FONT_FILES, ...ICON_FONT }).catch(() => {});
+    Promise.allSettled([starting, fonts]).then(([{ value, reason }]) => {
+      setResult({ stores: value, error: reason });
+      SplashScreen.hide();
+    });
+    return () => {
+      starting.then((started) => started.dispose()).catch(() => {});
+    };
+  }, [config]);
+
+  if (error)
+    return (
+      <Failure title="Could not open your data" text={`${explain(error)} Nothing was changed.`} onRetry={onRetry} />
+    );
+  if (!stores) return <Backdrop belowStatusBar />;
+  return (
+    <StoresContext value={stores}>
+      <ErrorBoundary fallback={screenFailure}>
+        <DialogProvider>
+          <RootNavigator />
+        </DialogProvider>
+        <Announcements />
+      </ErrorBoundary>
+    </StoresContext>
+  );
+}
+
+export default function App({ config = appConfig }) {
+  const [tries, setTries] = useState(0);
+  return (
+    <GestureHandlerRootView style={[styles.window, { backgroundColor: useColors().surround }]}>
+      <View role="main" style={styles.phone}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <Launch key={tries} config={config} onRetry={() => setTries(tries + 1)} />
+        </SafeAreaProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  phone: { flex: 1, width: '100%', maxWidth: APP_WIDTH, overflow: 'hidden' },
+});

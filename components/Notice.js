@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../theme/spacing';
+import { useColors } from '../theme/useColors';
+import Text from './Text';
+
+export default function Notice({ text, children, style, ...props }) {
+  const colors = useColors();
+  return (
+    <View
+      style={[styles.notice, { backgroundColor: colors.notice, borderLeftColor: colors.onNotice }, style]}
+      {...props}
+    >
+      <Text variant="label" tone="onNotice">
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    borderLeftWidth: 4,
+    borderRadius: 10,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.tight,
+    gap: SPACE.tight,
+  },
+});

@@ -1,0 +1,11 @@
+import { Switch, View } from 'react-native';
+import { useColors } from '../theme/useColors';
+
+export default function SwitchFace({ on }) {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <Switch value={on} trackColor={{ true: colors.header, false: colors.disconnected }} />
+    </View>
+  );
+}

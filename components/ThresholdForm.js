@@ -1,0 +1,135 @@
+import { useEffect, useEffectEvent } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { explain } from '../rules/errors';
+import { formatValue } from '../rules/parameters';
+import { defaultThreshold, stepThreshold, thresholdProblem } from '../rules/thresholds';
+import { parseNumber } from '../rules/typedInput';
+import Button from './Button';
+import Card from './Card';
+import { FieldError, Input } from './Field';
+import RepeatButton from './RepeatButton';
+import Row from './Row';
+import Text from './Text';
+import Toggle from './Toggle';
+
+const SIDES = { low: 'Low', high: 'High' };
+
+const parse = (values) => ({ ...values, low: parseNumber(values.low), high: parseNumber(values.high) });
+
+/** One parameter's limits. Each valid change goes to `onSave` at once; a typed one when the field is left. */
+export default function ThresholdForm({ parameter, threshold, units, onSave }) {
+  const { label } = parameter;
+  const toText = ({ low, high, enabled }) => ({
+    low: formatValue(parameter, low),
+    high: formatValue(parameter, high),
+    enabled,
+  });
+
+  function resolver(values) {
+    const problem = thresholdProblem(parameter, parse(values));
+    return problem ? { values: {}, errors: { [problem.side]: problem } } : { values: parse(values), errors: {} };
+  }
+
+  const { control, handleSubmit, getValues, reset, setError, formState } = useForm({
+    defaultValues: toText(threshold),
+    resolver,
+    reValidateMode: 'onSubmit',
+    shouldFocusError: false,
+  });
+  const { errors, isDirty } = formState;
+
+  async function apply(next) {
+    reset(toText(next));
+    try {
+      await onSave(next);
+    } catch (error) {
+      reset(toText(threshold));
+      setError('root', { message: `Not saved. ${explain(error)}` });
+    }
+  }
+
+  const commit = handleSubmit((typed) => isDirty && apply(typed));
+
+  /** What is typed if that is valid, otherwise what is stored. */
+  function current() {
+    const typed = parse(getValues());
+    return thresholdProblem(parameter, typed) ? threshold : typed;
+  }
+
+  function step(side, direction) {
+    const next = stepThreshold(parameter, current(), side, direction);
+    if (next) apply(next);
+    return next !== null;
+  }
+
+  // Going back does not blur a field.
+  const saveOnLeaving = useEffectEvent(() => isDirty && apply(current()));
+  useEffect(() => () => saveOnLeaving(), []);
+
+  const defaults = toText(defaultThreshold(parameter));
+  const stepper = (side, direction) => (
+    <RepeatButton
+      icon={direction > 0 ? 'add' : 'remove'}
+      label={`${direction > 0 ? 'Raise' : 'Lower'} ${label} ${side} limit`}
+      disabled={!stepThreshold(parameter, threshold, side, direction)}
+      onStep={() => step(side, direction)}
+    />
+  );
+
+  return (
+    <Card testID={`threshold-${parameter.key}`}>
+      <Toggle
+        label={`${label} alarm`}
+        hint={`${parameter.name}, ${parameter.units[units]}`}
+        value={threshold.enabled}
+        onChange={(enabled) => apply({ ...current(), enabled })}
+      />
+      {Object.entries(SIDES).map(([side, name]) => (
+        <View key={side} style={styles.side}>
+          <Row spread>
+            <Text>{name}</Text>
+            <Row style={styles.stepper}>
+              {stepper(side, -1)}
+              <Controller
+                control={control}
+                name={side}
+                render={({ field }) => (
+                  <Input
+                    label={`${label} ${side} limit`}
+                    inputMode="decimal"
+                    returnKeyType="done"
+                    selectTextOnFocus
+                    invalid={Boolean(errors[side])}
+                    value={field.value}
+                    onChangeText={field.onChange}
+                    onBlur={() => commit()}
+                    style={styles.input}
+                  />
+                )}
+              />
+              {stepper(side, 1)}
+            </Row>
+          </Row>
+          <FieldError message={errors[side]?.message} />
+        </View>
+      ))}
+      <FieldError message={errors.root?.message} />
+      <Row spread>
+        <Text variant="label" tone="label">{`Default ${defaults.low} to ${defaults.high}`}</Text>
+        <Button
+          kind="quiet"
+          title="Reset"
+          aria-label={`Reset ${label}`}
+          onPress={() => apply(defaultThreshold(parameter))}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { gap: 6 },
+  stepper: { width: 200, columnGap: 6 },
+  input: { flex: 1, minWidth: 0, paddingHorizontal: 2, textAlign: 'center' },
+});

@@ -1,0 +1,60 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from '../components/useReducedMotion';
+import DemoScreen from '../screens/DemoScreen';
+import OnboardingScreen from '../screens/OnboardingScreen';
+import PairingScreen from '../screens/PairingScreen';
+import ParameterInfoScreen from '../screens/ParameterInfoScreen';
+import ProfileEditScreen from '../screens/ProfileEditScreen';
+import RecoveryScreen from '../screens/RecoveryScreen';
+import SessionDetailScreen from '../screens/SessionDetailScreen';
+import ShareScreen from '../screens/ShareScreen';
+import ThresholdsScreen from '../screens/ThresholdsScreen';
+import { useStores } from '../state/storesContext';
+import { useColors } from '../theme/useColors';
+import PushedLayout from './PushedLayout';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const DOCUMENT_TITLE = { formatter: () => 'Pulse Oximeter Companion' };
+
+export default function RootNavigator() {
+  const { config, profiles } = useStores();
+  const colors = useColors();
+  const base = colors.isNight ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...base,
+    colors: { ...base.colors, background: colors.page, card: colors.solidCard, border: colors.divider },
+  };
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        initialRouteName={profiles.getState().activeId ? 'Tabs' : 'Onboarding'}
+        screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenLayout={(props) => <PushedLayout {...props} />}>
+          <Stack.Screen name="Pairing" component={PairingScreen} options={{ title: 'Device Pairing' }} />
+          <Stack.Screen name="SessionDetail" component={SessionDetailScreen} options={{ title: 'Session' }} />
+          <Stack.Screen name="Share" component={ShareScreen} options={{ title: 'Share' }} />
+          <Stack.Screen name="ParameterInfo" component={ParameterInfoScreen} options={{ title: 'Parameter Info' }} />
+          <Stack.Screen
+            name="ProfileEdit"
+            component={ProfileEditScreen}
+            options={({ route }) => ({ title: route.params.id ? 'Edit Profile' : 'New Profile' })}
+          />
+          {!config.regionFeaturesDisabled && (
+            <>
+              <Stack.Screen name="Recovery" component={RecoveryScreen} options={{ title: 'Recovery Test' }} />
+              <Stack.Screen name="Thresholds" component={ThresholdsScreen} options={{ title: 'Thresholds' }} />
+            </>
+          )}
+          {config.demo && <Stack.Screen name="Demo" component={DemoScreen} options={{ title: 'Demo' }} />}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,64 @@
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/Icon';
+import HistoryScreen from '../screens/HistoryScreen';
+import LiveScreen from '../screens/LiveScreen';
+import RecordingBar from '../screens/parts/RecordingBar';
+import ProfilesScreen from '../screens/ProfilesScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import TrendsScreen from '../screens/TrendsScreen';
+import { FONT } from '../theme/type';
+import { useColors } from '../theme/useColors';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'Live', component: LiveScreen, icon: 'pulse' },
+  { name: 'History', component: HistoryScreen, icon: 'time' },
+  { name: 'Trends', component: TrendsScreen, icon: 'analytics' },
+  { name: 'Profiles', component: ProfilesScreen, icon: 'people' },
+  { name: 'Settings', component: SettingsScreen, icon: 'settings' },
+];
+
+function TabBar(props) {
+  return (
+    <>
+      {props.state.index > 0 && <RecordingBar onPress={() => props.navigation.navigate('Live')} />}
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+export default function TabNavigator() {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      detachInactiveScreens
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.label,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: FONT.bold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: 56 + bottom },
+      }}
+    >
+      {TABS.map(({ name, component, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: `${name} tab`,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} tone={focused ? 'accent' : 'label'} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

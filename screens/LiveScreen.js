@@ -1,0 +1,49 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import Button, { ButtonRow } from '../components/Button';
+import { Backdrop } from '../components/Page';
+import Row from '../components/Row';
+import { useStores } from '../state/storesContext';
+import { SPACE } from '../theme/spacing';
+import ConnectionBar from './parts/ConnectionBar';
+import DemoButton from './parts/DemoButton';
+import { HeroCard, Tiles } from './parts/LiveCards';
+import LiveHeader from './parts/LiveHeader';
+import RecordDock from './parts/RecordDock';
+
+const ENTRY_POINTS = [
+  { route: 'Recovery', title: 'Recovery Test', icon: 'stopwatch-outline', regional: true },
+  { route: 'Thresholds', title: 'Thresholds', icon: 'options-outline', regional: true },
+  { route: 'History', title: 'History', icon: 'time-outline' },
+  { route: 'Profiles', title: 'Profiles', icon: 'people-outline' },
+  { route: 'ParameterInfo', title: 'Parameter Info', icon: 'information-circle-outline' },
+];
+
+export default function LiveScreen({ navigation }) {
+  const { regionFeaturesDisabled } = useStores().config;
+  return (
+    <Backdrop belowStatusBar>
+      <LiveHeader />
+      <ScrollView contentContainerStyle={styles.column}>
+        <HeroCard />
+        <Tiles />
+        <Row>
+          <ConnectionBar style={styles.connection} />
+          <DemoButton />
+        </Row>
+        <ButtonRow minWidth={154}>
+          {ENTRY_POINTS.filter(({ regional }) => !(regional && regionFeaturesDisabled)).map(
+            ({ route, title, icon }) => (
+              <Button key={route} kind="quiet" title={title} icon={icon} onPress={() => navigation.navigate(route)} />
+            ),
+          )}
+        </ButtonRow>
+      </ScrollView>
+      <RecordDock />
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, gap: SPACE.tight },
+  connection: { flex: 1 },
+});

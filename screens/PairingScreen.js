@@ -1,0 +1,139 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '../components/Button';
+import Card, { useCardStyle } from '../components/Card';
+import Icon from '../components/Icon';
+import Message, { Spinner } from '../components/Message';
+import Notice from '../components/Notice';
+import Page from '../components/Page';
+import Row, { Fill } from '../components/Row';
+import Text from '../components/Text';
+import Touchable from '../components/Touchable';
+import { SENSORS, sensorOfModel } from '../rules/sensors/catalogue';
+import { isRunning } from '../state/recorder';
+import { useSelect } from '../state/storesContext';
+import { useAttempt } from './parts/hooks';
+
+const BLOCKED = {
+  off: { title: 'Turn on Bluetooth', text: 'The search starts as soon as it is on.' },
+  denied: {
+    title: 'Bluetooth is not allowed',
+    text: 'Allow this app to use Bluetooth (on Android: nearby devices, or location).',
+    settings: true,
+  },
+  unsupported: { title: 'No Bluetooth', text: 'This phone has no Bluetooth LE, so it cannot reach a sensor.' },
+  locationOff: {
+    title: 'Turn on Location',
+    text: 'This version of Android finds sensors only while Location is on. The app does not use your position.',
+  },
+  tooOften: {
+    title: 'The search could not start',
+    text: 'Android allows only a few searches in a row. Wait half a minute.',
+  },
+  failed: { title: 'The search failed', text: 'Turn Bluetooth off and on, then search again.' },
+  empty: { title: 'No sensor found', text: 'Put it on your finger so that it turns on, and keep it near the phone.' },
+  recording: { title: 'Recording', text: 'Stop the recording before you change sensor.' },
+};
+
+function describeStrength(rssi) {
+  if (rssi === null) return 'Signal unknown';
+  return `${rssi > -65 ? 'Strong' : rssi > -80 ? 'Fair' : 'Weak'} signal (${rssi} dBm)`;
+}
+
+function SensorCard({ sensor, status, connecting, onPress }) {
+  return (
+    <Touchable style={useCardStyle()} onPress={onPress}>
+      <Row>
+        <Icon name="pulse" size={28} />
+        <Fill>
+          <Text bold>{sensor.name}</Text>
+          <Text variant="label" tone="label">
+            {sensorOfModel(sensor.model).product}
+          </Text>
+          <Text variant="label" tone="accent">
+            {status}
+          </Text>
+        </Fill>
+        {connecting ? <Spinner label="Connecting" /> : <Icon name="chevron-forward" tone="label" />}
+      </Row>
+    </Touchable>
+  );
+}
+
+export default function PairingScreen({ navigation }) {
+  const attempt = useAttempt();
+  const state = useSelect('sensor', (all) => all);
+  const recording = useSelect('recorder', isRunning);
+  const [failure, setFailure] = useState(null);
+  const { radio, scan, link, sensor, pairingId, startScan, stopScan } = state;
+  const current = link === 'connected' ? sensor : null;
+  const found = state.found.filter(({ id }) => id !== current?.id);
+  const searching = scan === 'scanning' || (scan === 'waiting' && !BLOCKED[radio]);
+  const empty = scan === 'done' && found.length === 0 && !current;
+  const blocked = BLOCKED[radio] ?? (recording ? BLOCKED.recording : BLOCKED[empty ? 'empty' : scan]);
+
+  useFocusEffect(
+    useCallback(() => {
+      startScan();
+      return stopScan;
+    }, [startScan, stopScan]),
+  );
+
+  const toLive = () => navigation.popTo('Tabs', { screen: 'Live' });
+
+  async function pair({ id, name, model }) {
+    setFailure(null);
+    const outcome = await state.pair(id);
+    if (outcome === 'connected' && navigation.isFocused()) toLive();
+    if (outcome === 'failed') setFailure(`Could not connect to ${name}. ${sensorOfModel(model).connectHint}`);
+    if (outcome === 'wrongService')
+      setFailure(`${name} has the name of a supported sensor, but does not work like one.`);
+  }
+
+  return (
+    <Page>
+      {current && <SensorCard sensor={current} status="Connected" onPress={toLive} />}
+      {blocked ? (
+        <Message icon="bluetooth" title={blocked.title} text={blocked.text}>
+          {blocked.settings && (
+            <Button title="Open settings" onPress={() => attempt('Could not open settings', state.openSettings)} />
+          )}
+        </Message>
+      ) : (
+        <Message
+          icon="bluetooth"
+          title="Put your sensor on"
+          text={`Then tap it below. The app works with the ${SENSORS.map(({ product }) => product).join(' and the ')}.`}
+        />
+      )}
+      {failure && <Notice role="alert" text={failure} />}
+      {!blocked &&
+        found.map((one) => (
+          <SensorCard
+            key={one.id}
+            sensor={one}
+            status={one.id === pairingId ? 'Connecting…' : describeStrength(one.rssi)}
+            connecting={one.id === pairingId}
+            onPress={() => attempt('Could not pair', () => pair(one))}
+          />
+        ))}
+      {searching && (
+        <Card>
+          <View style={styles.searching}>
+            <Spinner label="Searching" />
+            <Text>Searching…</Text>
+          </View>
+        </Card>
+      )}
+      {!searching && !recording && !pairingId && radio !== 'off' && radio !== 'unsupported' && (
+        <Button title="Search again" icon="refresh" onPress={startScan} />
+      )}
+      {!state.device && <Button kind="quiet" title="Not now" onPress={toLive} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  searching: { flexDirection: 'row', justifyContent: 'center', gap: 10 },
+});

@@ -1,0 +1,71 @@
+import { useForm, useWatch } from 'react-hook-form';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import { useConfirm } from '../components/Dialog';
+import Field, { FieldError } from '../components/Field';
+import Page from '../components/Page';
+import Toggle from '../components/Toggle';
+import { explain } from '../rules/errors';
+import { birthYearProblem, nameProblem, parseBirthYear } from '../rules/typedInput';
+import { useActions, useSelect } from '../state/storesContext';
+import HealthAccessHint, { useHealthAccess } from './parts/HealthAccessHint';
+import { useLeaveGuard } from './parts/hooks';
+
+export default function ProfileEditScreen({ route }) {
+  const { id } = route.params;
+  const confirm = useConfirm();
+  const access = useHealthAccess();
+  const { storeName, requestAccess } = useActions('healthSync');
+  const { profiles, add, update, thisYear } = useSelect('profiles', (state) => state);
+  const { name = '', birthYear, healthSync = false } = profiles.find((profile) => profile.id === id) ?? {};
+  const { control, handleSubmit, setValue, setError, formState } = useForm({
+    defaultValues: { name, birthYear: String(birthYear ?? ''), healthSync },
+  });
+  const syncs = useWatch({ control, name: 'healthSync' });
+
+  const leave = useLeaveGuard(formState.isDirty, () =>
+    confirm({ title: 'Leave without saving?', text: 'Your changes will be lost.', yes: 'Leave', no: 'Stay' }),
+  );
+
+  async function setSync(on) {
+    const shared = profiles[0].id !== id || profiles.some((other) => other.id !== id && other.healthSync);
+    const question = {
+      title: 'Sync a second person?',
+      text: `${storeName} belongs to this phone’s owner. The two people’s readings will mix there.`,
+      yes: 'Turn on',
+      kind: 'primary',
+    };
+    if (on && shared && !(await confirm(question))) return;
+    setValue('healthSync', on, { shouldDirty: true });
+    if (on) await requestAccess();
+  }
+
+  const save = handleSubmit(async (values) => {
+    const fields = { ...values, birthYear: parseBirthYear(values.birthYear) };
+    try {
+      await (id ? update(id, fields) : add(fields));
+      leave();
+    } catch (error) {
+      setError('root', { message: `Not saved. ${explain(error)}` });
+    }
+  });
+
+  return (
+    <Page>
+      <Card>
+        <Field control={control} name="name" label="Name" problem={nameProblem} autoCapitalize="words" />
+        <Field
+          control={control}
+          name="birthYear"
+          label="Birth year (optional)"
+          inputMode="numeric"
+          problem={(text) => birthYearProblem(parseBirthYear(text), thisYear())}
+        />
+        <Toggle label={`Sync to ${storeName}`} hint="Sessions saved from now on" value={syncs} onChange={setSync} />
+        {syncs && <HealthAccessHint access={access} />}
+        <FieldError message={formState.errors.root?.message} />
+      </Card>
+      <Button title="Save" onPress={save} />
+    </Page>
+  );
+}

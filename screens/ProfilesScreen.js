@@ -1,0 +1,103 @@
+import { StyleSheet } from 'react-native';
+import Button, { IconButton } from '../components/Button';
+import Card from '../components/Card';
+import { useConfirm } from '../components/Dialog';
+import Icon from '../components/Icon';
+import { ReadFailure } from '../components/Message';
+import Notice from '../components/Notice';
+import Page from '../components/Page';
+import Pill from '../components/Pill';
+import Row, { Fill } from '../components/Row';
+import Text from '../components/Text';
+import Touchable from '../components/Touchable';
+import { plural } from '../rules/shareText';
+import { formatDate } from '../rules/time';
+import { isRunning } from '../state/recorder';
+import { useActions, useSelect } from '../state/storesContext';
+import { SPACE } from '../theme/spacing';
+import { useAttempt, useQuery } from './parts/hooks';
+import PageTitle from './parts/PageTitle';
+import { leftInHealthStore } from './parts/useDeleteSession';
+
+function describeActivity(activity) {
+  if (!activity) return ' ';
+  return activity.lastDate ? `Last reading ${formatDate(Date.parse(activity.lastDate))}` : 'No readings yet';
+}
+
+export default function ProfilesScreen({ navigation }) {
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+  const { warn } = useActions('notices');
+  const { storeName } = useActions('healthSync');
+  const { profiles, activeId, readActivity, switchTo, remove, deletionProblem } = useSelect(
+    'profiles',
+    (state) => state,
+  );
+  const recording = useSelect('recorder', isRunning);
+  const activity = useQuery('activity', readActivity);
+
+  async function askToDelete({ id, name }) {
+    const problem = deletionProblem(id);
+    if (problem) return warn('Could not delete', problem);
+    const count = activity.data?.[id]?.sessionCount;
+    const sessions = count === undefined ? 'all its sessions' : `its ${plural(count, 'session')}`;
+    const text = `This profile and ${sessions} will be gone for good. ${leftInHealthStore(storeName)}`;
+    if (await confirm({ title: `Delete ${name}?`, text, yes: 'Delete' }))
+      await attempt('Could not delete', () => remove(id));
+  }
+
+  return (
+    <Page belowStatusBar aboveTabs>
+      <PageTitle title="Profiles" subtitle="Readings go to the active profile" />
+      {recording && <Notice text="You can switch profile once the recording has stopped." />}
+      {profiles.map((profile) => {
+        const { id, name } = profile;
+        const active = id === activeId;
+        return (
+          <Card key={id} testID="profile" style={styles.card}>
+            <Touchable
+              aria-label={active ? `${name}, active` : `Switch to ${name}`}
+              onPress={() => attempt('Could not switch', () => switchTo(id))}
+              style={styles.person}
+            >
+              <Icon
+                name={active ? 'checkmark-circle' : 'ellipse-outline'}
+                size={28}
+                tone={active ? 'connected' : 'label'}
+              />
+              <Fill>
+                <Text variant="section">{name}</Text>
+              </Fill>
+              {active && <Pill text="Active" fill="connected" />}
+            </Touchable>
+            <Row>
+              <Fill>
+                <Text variant="label" tone="label">
+                  {describeActivity(activity.data?.[id])}
+                </Text>
+              </Fill>
+              <IconButton
+                icon="create-outline"
+                label={`Edit ${name}`}
+                onPress={() => navigation.navigate('ProfileEdit', { id })}
+              />
+              <IconButton
+                icon="trash-outline"
+                label={`Delete ${name}`}
+                tone="alarm"
+                onPress={() => askToDelete(profile)}
+              />
+            </Row>
+          </Card>
+        );
+      })}
+      {activity.error && <ReadFailure what="the last readings" error={activity.error} onRetry={activity.retry} />}
+      <Button title="Add profile" icon="add" onPress={() => navigation.navigate('ProfileEdit', {})} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACE.tight },
+  person: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+});

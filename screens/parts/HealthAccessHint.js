@@ -1,0 +1,27 @@
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { accessProblem } from '../../rules/healthSync';
+import { useActions, useSelect } from '../../state/storesContext';
+import { useAttempt, useQuery } from './hooks';
+
+/** The health store's permissions, read again each time that the screen or the app comes back. Null until known. */
+export function useHealthAccess() {
+  useQuery('access', useActions('healthSync').readAccess);
+  return useSelect('healthSync', (state) => state.access);
+}
+
+/** Says what keeps readings out of the health store, with a button to where that is mended. */
+export default function HealthAccessHint({ access }) {
+  const attempt = useAttempt();
+  const { storeName, requestAccess, openSettings } = useActions('healthSync');
+  const problem = access && accessProblem(access, storeName);
+  if (!problem) return null;
+
+  const open = () => attempt(`Could not open ${storeName}`, openSettings);
+  const button = {
+    ask: { title: 'Allow access', onPress: requestAccess },
+    settings: { title: `Open ${storeName} settings`, onPress: open },
+    install: { title: `Get ${storeName}`, onPress: open },
+  }[problem.action];
+  return <Notice text={problem.message}>{button && <Button kind="quiet" {...button} />}</Notice>;
+}

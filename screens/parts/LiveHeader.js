@@ -1,0 +1,36 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import AlarmBanner, { Banner } from '../../components/AlarmBanner';
+import Text from '../../components/Text';
+import { useSelect } from '../../state/storesContext';
+import { SPACE } from '../../theme/spacing';
+import { useTextScale } from '../../theme/useTextScale';
+
+/** What to do when the sensor is connected and there are no values to show, or null. */
+export function useSignalHint() {
+  const connected = useSelect('sensor', ({ link }) => link === 'connected');
+  const signalOk = useSelect('live', ({ reading }) => reading?.signalOk);
+  if (!connected || signalOk) return null;
+  return `${signalOk === false ? 'Poor signal.' : 'Waiting for a reading.'} Put your finger all the way in and keep still.`;
+}
+
+/** The top of Live. Its height is fixed, and a banner covers the title, so nothing below it moves. */
+export default function LiveHeader() {
+  const alarms = useSelect('live', (state) => state.alarms);
+  const hint = useSignalHint();
+  const narrow = useWindowDimensions().width < 360;
+  const height = (narrow ? 68 : 56) * Math.min(useTextScale(), 1.4);
+  return (
+    <View style={[styles.slot, { height }]}>
+      <Text variant="title" tone="onPage" heading={1} style={styles.title}>
+        Live
+      </Text>
+      {alarms.length > 0 && <AlarmBanner alarms={alarms} />}
+      {hint && <Banner icon="finger-print" text={hint} variant="label" tone="onNotice" fill="notice" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { justifyContent: 'center', marginHorizontal: SPACE.gutter, marginVertical: SPACE.tight },
+  title: { marginLeft: 4 },
+});

@@ -1,0 +1,25 @@
+import { useCallback } from 'react';
+import { useConfirm } from '../../components/Dialog';
+import { formatDateAndTime } from '../../rules/time';
+import { useActions } from '../../state/storesContext';
+import { useAttempt } from './hooks';
+
+export const leftInHealthStore = (storeName) => `Anything already sent to ${storeName} stays there.`;
+
+/** Asks, deletes, and resolves to whether the session is gone. */
+export function useDeleteSession() {
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+  const { remove } = useActions('sessions');
+  const { storeName } = useActions('healthSync');
+  return useCallback(
+    async ({ id, startedAt, utcOffset }) => {
+      const text = `The session of ${formatDateAndTime(startedAt, utcOffset)} will be gone for good. ${leftInHealthStore(storeName)}`;
+      return (
+        (await confirm({ title: 'Delete this session?', text, yes: 'Delete' })) &&
+        attempt('Could not delete', () => remove(id))
+      );
+    },
+    [confirm, attempt, remove, storeName],
+  );
+}

@@ -1,0 +1,4 @@
+import { useColorScheme } from 'react-native';
+import { DAY, NIGHT } from './palettes';
+
+export const useColors = () => (useColorScheme() === 'dark' ? NIGHT : DAY);
