@@ -1,0 +1,57 @@
+import { life } from './life';
+import { WIRE, modelOfName } from './wire';
+
+const DEVICE_INFORMATION = '0000180a-0000-1000-8000-00805f9b34fb';
+
+/** A Bluetooth peripheral in the room. It speaks the format that its name suggests, unless given other `services`. */
+export function createPeripheral({ name, id = `id:${name}`, firmware = null, services, rssi = -60 }) {
+  const wire = WIRE[modelOfName(name)];
+  const peripheral = {
+    id,
+    name,
+    rssi,
+    firmware,
+    wire,
+    services: services ?? [wire.service, ...(firmware ? [DEVICE_INFORMATION] : [])],
+    inReach: true,
+    /** iOS connects only to a peripheral that it has seen. */
+    knownToPhone: true,
+    discoveryHangs: false,
+    /** How long a subscription takes to come into force. What is sent before then is lost. */
+    subscribeMs: 0,
+    written: [],
+    /** `{ discovered, started, monitors }` while connected. */
+    link: null,
+
+    isStreaming: () =>
+      Boolean(peripheral.link?.monitors.some(({ live }) => live) && (!wire.query || peripheral.link.started)),
+
+    transmit(bytes) {
+      const value = Buffer.from(bytes).toString('base64');
+      for (const monitor of peripheral.link?.monitors ?? []) if (monitor.live) monitor.listener(null, { value });
+    },
+
+    /** Sends one notification, and gives whether it went out. */
+    notify(bytes) {
+      if (!peripheral.isStreaming()) return false;
+      peripheral.transmit(bytes);
+      return true;
+    },
+
+    send: (reading) => peripheral.notify(wire.values(reading)),
+
+    receive(hex) {
+      const { link } = peripheral;
+      peripheral.written.push(hex);
+      if (hex === wire.start && link.answered) link.started = true;
+      if (hex !== wire.query) return;
+      life.after(20, () => {
+        if (peripheral.link !== link || !link.monitors.some(({ live }) => live)) return;
+        link.answered = true;
+        peripheral.transmit(wire.status.slice(0, 20));
+        peripheral.transmit(wire.status.slice(20));
+      });
+    },
+  };
+  return peripheral;
+}

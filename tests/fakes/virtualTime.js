@@ -1,0 +1,71 @@
+const { setImmediate: nextTurn } = require('node:timers');
+
+/** Lets every promise that can settle do so. */
+export const settle = () => new Promise((resolve) => nextTurn(resolve));
+
+/** A phone's clocks and timers, moved by the test. */
+export function createVirtualTime(start = Date.UTC(2027, 0, 6, 12)) {
+  let timers = [];
+
+  function add(ms, run, ofApp) {
+    const timer = { due: time.awake + ms, run, ofApp };
+    timers.push(timer);
+    return timer;
+  }
+
+  function remove(timer) {
+    const at = timers.indexOf(timer);
+    if (at >= 0) timers.splice(at, 1);
+  }
+
+  function earliest() {
+    let first = null;
+    for (const timer of timers) {
+      if (!(timer.ofApp && time.appTimersStopped) && (!first || timer.due < first.due)) first = timer;
+    }
+    return first;
+  }
+
+  const time = {
+    /** Milliseconds that the phone has been awake. */
+    awake: 0,
+    /** Added to `awake` to give the wall clock. Sleep and setting the clock both change it. */
+    wallBase: start,
+    utcOffset: 0,
+    appTimersStopped: false,
+
+    /** What `createClock` takes. */
+    forApp: {
+      wall: () => time.wallBase + time.awake,
+      monotonic: () => time.awake,
+      utcOffset: () => time.utcOffset,
+      setTimeout: (run, ms) => add(ms, run, true),
+      clearTimeout: remove,
+    },
+
+    systemAfter(ms, run) {
+      const timer = add(ms, run, false);
+      return () => remove(timer);
+    },
+
+    appTimerCount: () => timers.filter(({ ofApp }) => ofApp).length,
+
+    dropAppTimers() {
+      timers = timers.filter(({ ofApp }) => !ofApp);
+    },
+
+    /** `settled` saves a turn of the event loop where the caller knows that nothing is under way. */
+    async advance(ms, { settled = false } = {}) {
+      const end = time.awake + ms;
+      if (!settled) await settle();
+      for (let timer = earliest(); timer && timer.due <= end; timer = earliest()) {
+        time.awake = Math.max(time.awake, timer.due);
+        remove(timer);
+        timer.run();
+        await settle();
+      }
+      time.awake = end;
+    },
+  };
+  return time;
+}

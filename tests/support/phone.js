@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
+import { createClock } from '../../services/clock';
+import { openDatabase } from '../../services/database/database';
+import { createEmitter } from '../../services/emitter';
+import { createPhoneWriter as createAndroidWriter } from '../../services/health/phoneWriter.android';
+import { createPhoneWriter as createIosWriter } from '../../services/health/phoneWriter.ios';
+import { createBleRadio } from '../../services/sensor/bleRadio.native';
+import { createSensorSource } from '../../services/sensor/sensorSource';
+import { createStores } from '../../state/createStores';
+import { bluetooth } from '../fakes/blePlx';
+import { healthStore } from '../fakes/healthStore';
+import { life } from '../fakes/life';
+import { disk } from '../fakes/sqliteNative';
+import { createVirtualTime, settle } from '../fakes/virtualTime';
+import { WIRE } from '../fakes/wire';
+
+export const DATABASE = 'oximeter.db';
+export const RESTING = { spo2: 97, pr: 64, pi: 3.2, rrp: 15, pvi: 12, pviConf: 'high', signalOk: true };
+
+/** Resets every fake, on a virtual clock. */
+export function createWorld({ folder, apiLevel = 34, start } = {}) {
+  const time = createVirtualTime(start);
+  life.reset({ after: time.systemAfter });
+  disk.reset({ folder });
+  bluetooth.reset({ os: Platform.OS, apiLevel, now: () => time.awake });
+  healthStore.reset({ now: time.forApp.wall });
+  Object.defineProperty(Platform, 'Version', { value: apiLevel, configurable: true });
+  return time;
+}
+
+/** The whole app but its screens: real adapters, stores and SQLite, over the fakes of the native libraries. */
+export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...options } = {}) {
+  const time = createWorld(options);
+  let foreground = createEmitter();
+
+  const shell = {
+    isForeground: () => !time.appTimersStopped,
+    onForegroundChange: (listener) => foreground.on(listener),
+    keepAwake: (awake) => Object.assign(phone, { awake }),
+    readActiveProfileId: async () => phone.storedActiveId,
+    writeProfileFlags: (storedActiveId) => life.answer('flags', () => Object.assign(phone, { storedActiveId })),
+  };
+
+  async function start() {
+    const clock = createClock(time.forApp);
+    phone.database = await openDatabase(DATABASE);
+    phone.source = createSensorSource({ radio: createBleRadio({ clock }), clock });
+    phone.stores = await createStores({
+      config: { regionFeaturesDisabled, demo: false },
+      clock,
+      shell,
+      database: phone.database,
+      sensorSource: phone.source,
+      healthWriter: Platform.OS === 'ios' ? createIosWriter() : createAndroidWriter(),
+      shareSheet: shareSheet ?? { clearExports: async () => {} },
+      newId: randomUUID,
+    });
+  }
+
+  const phone = {
+    time,
+    awake: false,
+    storedActiveId: null,
+    stores: null,
+    advance: time.advance,
+
+    /** A store's state and actions. */
+    state: (name) => phone.stores[name].getState(),
+
+    /** Moves time on until `promise` settles, or the app is killed. */
+    async until(promise, limitMs = 120_000) {
+      let open = true;
+      const done = () => {
+        open = false;
+      };
+      Promise.resolve(promise).then(done, done);
+      await settle();
+      for (let waited = 0; open && life.alive; waited += 10) {
+        if (waited > limitMs) throw new Error('The app is stuck.');
+        await time.advance(10, { settled: true });
+      }
+      return open ? undefined : promise;
+    },
+
+    async launch() {
+      await settle();
+      life.alive = true;
+      life.launches += 1;
+      time.dropAppTimers();
+      time.appTimersStopped = false;
+      await phone.until(start());
+    },
+
+    /** Everything in memory is dropped, with no clean-up. */
+    kill() {
+      life.alive = false;
+      time.dropAppTimers();
+      disk.dropConnections();
+      bluetooth.appDied();
+      healthStore.initialized = false;
+      foreground = createEmitter();
+      phone.awake = false;
+    },
+
+    async relaunch() {
+      phone.kill();
+      await phone.launch();
+    },
+
+    /** The app's timers stop in the background. */
+    setForeground(value) {
+      time.appTimersStopped = !value;
+      foreground.emit(value);
+    },
+
+    /** Gives the outcome of scanning for a peripheral and tapping it. */
+    async pair({ id }) {
+      phone.state('sensor').startScan();
+      const isListed = () => phone.state('sensor').found.some((sensor) => sensor.id === id);
+      for (let waited = 0; waited < 3000 && !isListed(); waited += 100) await time.advance(100);
+      return phone.until(phone.state('sensor').pair(id));
+    },
+
+    /** A first launch, one profile, and a sensor that streams. */
+    async setUp({ model = 'extended', name = WIRE[model].name, healthSync = false } = {}) {
+      phone.sensor = bluetooth.add({ name });
+      await phone.launch();
+      phone.profileId = await phone.until(phone.state('profiles').add({ name: 'Sam', healthSync }));
+      phone.pairing = await phone.pair(phone.sensor);
+      return phone;
+    },
+
+    /** One reading a second. `change` is an object, or gives one for each second. */
+    async stream(seconds, change = {}) {
+      for (let second = 0; second < seconds; second++) {
+        phone.sensor.send({ ...RESTING, ...(typeof change === 'function' ? change(second) : change) });
+        await time.advance(1000);
+      }
+    },
+
+    /** Records and stops, and gives the session's id. */
+    async record(seconds, change) {
+      await time.advance(600);
+      await phone.state('recorder').start();
+      const { id } = phone.state('recorder').session;
+      await phone.stream(seconds, change);
+      await phone.until(phone.state('recorder').stop());
+      return id;
+    },
+
+    async samplesOf(id) {
+      const samples = [];
+      await phone.until(phone.database.samples.readPages(id, (page) => samples.push(...page)));
+      return samples;
+    },
+
+    /** Rows, read from outside the app. */
+    query(sql, ...values) {
+      const db = disk.open(DATABASE);
+      const rows = db.prepare(sql).all(values);
+      if (disk.folder) db.close();
+      return rows;
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,47 @@
+// Usage: node [NODE FLAGS] tools/node/run.js SCRIPT [ARGUMENTS]
+// Runs a script that imports the app's code, with the fakes in place of the native libraries.
+const fs = require('node:fs');
+const path = require('node:path');
+const { build } = require('esbuild');
+
+const root = path.join(__dirname, '..', '..');
+const REPLACED = {
+  'react-native': 'tools/node/reactNative.js',
+  'react-native-ble-plx': 'tests/fakes/blePlx.js',
+  'react-native-health-connect': 'tests/fakes/healthConnect.js',
+  '@kingstinct/react-native-healthkit': 'tests/fakes/healthKit.js',
+  'expo-sqlite': 'node_modules/expo-sqlite/build/SQLiteDatabase.js',
+  './ExpoSQLite': 'tests/fakes/sqliteNative.js',
+  './SQLiteDevToolsClient': 'tools/node/noDevTools.js',
+};
+
+const fakes = {
+  name: 'fakes',
+  setup: (bundler) =>
+    bundler.onResolve(
+      { filter: /native|expo|SQLite/ },
+      ({ path: name }) => REPLACED[name] && { path: path.join(root, REPLACED[name]) },
+    ),
+};
+
+async function run(script) {
+  const outfile = path.join(root, '.build', `${path.basename(script, '.js')}-${process.pid}.js`);
+  await build({
+    entryPoints: [script],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    external: ['better-sqlite3', '@playwright/test', 'serve-handler'],
+    plugins: [fakes],
+    logLevel: 'error',
+  });
+  process.on('exit', () => fs.rmSync(outfile, { force: true }));
+  // The script sees itself as the program, so it can start copies of itself.
+  process.argv.splice(1, 2, outfile);
+  await require(outfile).main(process.argv.slice(2));
+}
+
+run(process.argv[2]).catch((error) => {
+  console.error(error.forUser ? error.message : error);
+  process.exitCode = 1;
+});

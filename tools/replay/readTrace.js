@@ -1,0 +1,54 @@
+import { PARAMETER } from '../../rules/parameters';
+
+export const traceError = (line, cause) => Object.assign(new Error(`Line ${line}: ${cause}`), { forUser: true });
+
+const oneOf = (...words) => ({
+  test: (value) => words.includes(value),
+  wanted: words.map((word) => `"${word}"`).join(' or '),
+});
+
+const KINDS = {
+  sensor: { test: (name) => typeof name === 'string', wanted: 'the name that the sensor advertises' },
+  hex: {
+    test: (hex) => typeof hex === 'string' && /^([0-9a-f]{2})+$/i.test(hex),
+    wanted: 'pairs of hexadecimal digits',
+  },
+  threshold: {
+    test: (threshold) => Object.hasOwn(PARAMETER, threshold?.parameter) && typeof threshold.enabled === 'boolean',
+    wanted: `{ parameter, low, high, enabled } for one of ${Object.keys(PARAMETER).join(', ')}`,
+  },
+  press: oneOf('record', 'stop', 'recovery'),
+  link: oneOf('lost', 'back'),
+  app: oneOf('killed'),
+};
+
+function problemOf(event, kinds, previous) {
+  const [kind] = kinds;
+  if (!Number.isFinite(event?.at)) return '"at" must be a number of milliseconds.';
+  if (event.at < (previous?.at ?? 0)) return `"at" goes back in time, to ${event.at}.`;
+  if (kinds.length !== 1) return `a line needs exactly one of ${Object.keys(KINDS).join(', ')}.`;
+  if ((kind === 'sensor') !== !previous) return 'the first line, and no other, names the "sensor".';
+  if (previous?.app) return 'nothing can follow "killed".';
+  if (![undefined, true, false].includes(event.regionFlag)) return '"regionFlag" must be true or false.';
+  return KINDS[kind].test(event[kind]) ? null : `"${kind}" must be ${KINDS[kind].wanted}.`;
+}
+
+/** A trace's events, each with its `kind` and `line`. Throws at the first line that cannot be read. */
+export function readTrace(text) {
+  const events = [];
+  text.split(/\r\n?|\n/).forEach((source, index) => {
+    if (source.trim() === '') return;
+    let event;
+    try {
+      event = JSON.parse(source.trim());
+    } catch (error) {
+      throw traceError(index + 1, `not JSON. ${error.message}`);
+    }
+    const kinds = Object.keys(KINDS).filter((kind) => event?.[kind] !== undefined);
+    const problem = problemOf(event, kinds, events.at(-1));
+    if (problem) throw traceError(index + 1, problem);
+    events.push({ ...event, kind: kinds[0], line: index + 1 });
+  });
+  if (events.length === 0) throw traceError(1, 'the trace is empty.');
+  return events;
+}
