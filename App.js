@@ -1,8 +1,9 @@
+import { reloadAppAsync } from 'expo';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -24,7 +25,7 @@ import { useColors } from './theme/useColors';
 
 SplashScreen.preventAutoHideAsync();
 // In a browser too, so that a tab that is not shown is out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 function Failure({ title, text, onRetry }) {
   return (
@@ -45,7 +46,7 @@ const screenFailure = (error, retry) => (
   />
 );
 
-function Launch({ config, onRetry }) {
+function Launch({ config }) {
   const [{ stores, error }, setResult] = useState({});
 
   useEffect(() => {
@@ -63,7 +64,11 @@ function Launch({ config, onRetry }) {
 
   if (error)
     return (
-      <Failure title="Could not open your data" text={`${explain(error)} Nothing was changed.`} onRetry={onRetry} />
+      <Failure
+        title="Could not open your data"
+        text={`${explain(error)} Nothing was changed.`}
+        onRetry={() => reloadAppAsync()}
+      />
     );
   if (!stores) return <Backdrop belowStatusBar />;
   return (
@@ -79,13 +84,12 @@ function Launch({ config, onRetry }) {
 }
 
 export default function App({ config = appConfig }) {
-  const [tries, setTries] = useState(0);
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: useColors().surround }]}>
       <View role="main" style={styles.phone}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <Launch key={tries} config={config} onRetry={() => setTries(tries + 1)} />
+          <Launch config={config} />
         </SafeAreaProvider>
       </View>
     </GestureHandlerRootView>

@@ -1,14 +1,31 @@
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { PARAMETERS } from '../rules/parameters';
 import { describeAlarm } from '../rules/thresholds';
-import { SHADOW, SPACE } from '../theme/spacing';
+import { APP_WIDTH, SHADOW, SPACE } from '../theme/spacing';
+import { TYPE } from '../theme/type';
 import { useColors } from '../theme/useColors';
 import Icon from './Icon';
-import Text from './Text';
+import Text, { useTypeStyle } from './Text';
 
 /** A line breaks between alarms, never inside one. */
 export const listAlarms = (alarms) => alarms.map((alarm) => describeAlarm(alarm).replaceAll(' ', '\u00A0')).join(', ');
 
-/** Fills the room that it is given. What does not fit at a large text size scrolls, so nothing else has to move. */
+// In points at the normal text size: the longest alarm, and what the gutters, the bar and the icon take of a line.
+const ALARM_WIDTH = 125;
+const BESIDE_TEXT = 2 * SPACE.gutter + 46;
+
+/** The room that all five alarms need on this screen, at this text size. */
+export function useBannerHeight() {
+  const { lineHeight } = useTypeStyle('barCaption');
+  const alarmWidth = (ALARM_WIDTH * lineHeight) / TYPE.barCaption.line;
+  const perLine = Math.max(
+    1,
+    Math.floor((Math.min(useWindowDimensions().width, APP_WIDTH) - BESIDE_TEXT) / alarmWidth),
+  );
+  return Math.max(3, Math.ceil(PARAMETERS.length / perLine)) * lineHeight + SPACE.tight;
+}
+
+/** Fills the room that it is given. Anything that does not fit scrolls, so nothing else has to move. */
 export function Banner({ icon, text, variant, tone, fill, testID }) {
   const colors = useColors();
   return (
@@ -28,7 +45,7 @@ export function Banner({ icon, text, variant, tone, fill, testID }) {
 }
 
 export default function AlarmBanner({ alarms }) {
-  const variant = alarms.length > 2 ? 'caption' : 'label';
+  const variant = alarms.length > 2 ? 'barCaption' : 'bar';
   return (
     <Banner
       testID="alarm-banner"

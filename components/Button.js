@@ -13,13 +13,13 @@ const KINDS = {
   quietDanger: { fill: 'solidCard', edge: 'divider', tone: 'alarm' },
 };
 
-export default function Button({ title, icon, kind = 'primary', style, ...props }) {
+export default function Button({ title, icon, kind = 'primary', compact, style, ...props }) {
   const colors = useColors();
   const { fill, edge, tone } = KINDS[kind];
   return (
     <Touchable style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]} {...props}>
       {icon && <Icon name={icon} tone={tone} />}
-      <Text bold center tone={tone}>
+      <Text variant={compact ? 'label' : 'body'} bold center tone={tone}>
         {title}
       </Text>
     </Touchable>
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
 });

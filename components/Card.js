@@ -21,6 +21,8 @@ export default function Card({ title, style, children, ...props }) {
   );
 }
 
+export const Divider = () => <View style={{ height: 1, backgroundColor: useColors().divider }} />;
+
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, borderWidth: 1, padding: SPACE.gap, gap: 10, boxShadow: SHADOW },
 });

@@ -3,14 +3,14 @@ import { SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
 import Text from './Text';
 
-export default function Notice({ text, children, style, ...props }) {
+export default function Notice({ text, variant = 'label', children, style, ...props }) {
   const colors = useColors();
   return (
     <View
       style={[styles.notice, { backgroundColor: colors.notice, borderLeftColor: colors.onNotice }, style]}
       {...props}
     >
-      <Text variant="label" tone="onNotice">
+      <Text variant={variant} tone="onNotice">
         {text}
       </Text>
       {children}

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/useColors';
 import Text from './Text';
 
-export default function Pill({ text, fill = 'header' }) {
+export default function Pill({ text, fill = 'header', tone = 'onFill' }) {
   return (
     <View style={[styles.pill, { backgroundColor: useColors()[fill] }]}>
-      <Text variant="caption" bold tone="onFill">
+      <Text variant="barCaption" bold tone={tone}>
         {text}
       </Text>
     </View>
@@ -13,5 +13,5 @@ export default function Pill({ text, fill = 'header' }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3, borderRadius: 11 },
+  pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 5, borderRadius: 13 },
 });

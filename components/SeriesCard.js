@@ -18,10 +18,11 @@ function confidenceLine({ summary, sampleCount }, { key }, { lowCount }) {
 
 function limitLine(parameter, limit, tally) {
   const outside = secondsOutside(tally, limit);
-  const [low, high] = ['low', 'high'].map(
-    (side) => `${formatDuration(outside[side])} ${SIDE_WORD[side]} ${formatValue(parameter, limit[side])}`,
-  );
-  return `Outside today’s limits (dashed): ${low}, ${high}.`;
+  const at = (side) => formatValue(parameter, limit[side]);
+  const spells = ['low', 'high']
+    .filter((side) => outside[side] > 0)
+    .map((side) => `${formatDuration(outside[side])} ${SIDE_WORD[side]} ${at(side)}`);
+  return `Dashed: today’s limits, ${at('low')} and ${at('high')}. Time outside: ${spells.join(', ') || 'none'}.`;
 }
 
 /** One parameter of a saved session. */

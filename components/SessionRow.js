@@ -13,6 +13,7 @@ import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
+const SWIPE_END_MS = 200;
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
 
 export function SessionHeading({ session, heading }) {
@@ -43,7 +44,7 @@ function DeleteMark() {
 /** A swipe to the left calls `onDelete`, which asks first. */
 function SessionRow({ session, units, onOpen, onDelete }) {
   const swipeable = useRef(null);
-  const swiped = useRef(false);
+  const swipedAt = useRef(-Infinity);
   const cardStyle = useCardStyle();
   // The list reuses rows for other sessions.
   useEffect(() => swipeable.current?.reset(), [session.id]);
@@ -58,7 +59,12 @@ function SessionRow({ session, units, onOpen, onDelete }) {
     ...(session.recovery && { 'Recovery drop': `${session.recovery.drop} ${PARAMETER.pr.units[units]}` }),
   };
 
+  function noteSwipe() {
+    swipedAt.current = performance.now();
+  }
+
   async function askToDelete() {
+    noteSwipe();
     await onDelete(session);
     swipeable.current?.close();
   }
@@ -70,20 +76,16 @@ function SessionRow({ session, units, onOpen, onDelete }) {
       overshootRight={false}
       renderRightActions={() => <DeleteMark />}
       onSwipeableWillOpen={askToDelete}
-      onSwipeableOpenStartDrag={() => {
-        swiped.current = true;
-      }}
+      onSwipeableWillClose={noteSwipe}
     >
       <Touchable
         testID="session-row"
         style={cardStyle}
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={() => onDelete(session)}
-        onPressIn={() => {
-          swiped.current = false;
-        }}
+
         // With a mouse, the end of a swipe is also a press.
-        onPress={() => !swiped.current && onOpen(session)}
+        onPress={() => performance.now() - swipedAt.current > SWIPE_END_MS && onOpen(session)}
       >
         <SessionHeading session={session} />
         <Figures items={items} variant="label" />

@@ -9,32 +9,28 @@ import Touchable from './Touchable';
 
 const ALARM = { low: { word: 'Low', icon: 'arrow-down-circle' }, high: { word: 'High', icon: 'arrow-up-circle' } };
 
-function spokenLabel({ parameter, value, isDim, alarmSide, hint }) {
-  return [
-    `${parameter.label}, ${parameter.name}`,
-    value === null ? 'no value' : `${formatValue(parameter, value)} ${parameter.units.spoken}`,
-    isDim && 'low confidence',
-    alarmSide && `${ALARM[alarmSide].word} alarm`,
-    hint,
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
 /** One live value. It always has room for `statusLines`, so that its size does not depend on what it shows. */
-function ValueCard(props) {
-  const { parameter, units, value, isDim, alarmSide, hint, variant, statusLines, onPress } = props;
+function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, statusLines, onPress }) {
   const colors = useColors();
   const statusVariant = variant === 'hero' ? 'label' : 'caption';
   const { lineHeight } = useTypeStyle(statusVariant);
   const tone = (normal) => (alarmSide ? 'onFill' : normal);
   const Face = onPress ? Touchable : View;
+  const status = ALARM[alarmSide]?.word ?? (isDim ? 'low confidence' : parameter.shortName);
+  // It begins with the words on the card, in their order, so that voice control can name it.
+  const spoken = [
+    `${parameter.label} ${parameter.units[units]}`,
+    value !== null && formatValue(parameter, value),
+    alarmSide ? `${status} alarm` : status,
+    hint,
+    value === null && 'no value',
+  ];
 
   return (
     <Face
       accessible
       testID={`card-${parameter.key}`}
-      aria-label={spokenLabel(props)}
+      aria-label={spoken.filter(Boolean).join(', ')}
       {...(onPress ? { onPress: () => onPress(parameter) } : { role: 'img' })}
       style={[styles.card, alarmSide && { backgroundColor: colors.alarm }]}
     >
@@ -42,14 +38,20 @@ function ValueCard(props) {
         {parameter.label}
         <Text variant="caption" tone={tone('label')}>{` ${parameter.units[units]}`}</Text>
       </Text>
-      <Text testID={`value-${parameter.key}`} variant={variant} digits center tone={tone(isDim ? 'dim' : 'value')}>
+      <Text
+        testID={`value-${parameter.key}`}
+        variant={variant}
+        digits={value !== null}
+        center
+        tone={tone(isDim ? 'dim' : 'value')}
+      >
         {formatValue(parameter, value)}
       </Text>
       <View style={{ minHeight: lineHeight * statusLines }}>
         <View style={styles.status}>
           {alarmSide && <Icon name={ALARM[alarmSide].icon} size={lineHeight - 2} tone="onFill" />}
           <Text variant={statusVariant} bold={Boolean(alarmSide)} center tone={tone('label')}>
-            {ALARM[alarmSide]?.word ?? (isDim ? 'low confidence' : parameter.shortName)}
+            {status}
           </Text>
         </View>
         {hint && (

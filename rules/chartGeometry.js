@@ -68,7 +68,7 @@ export function valueAxis({ lines }, { range, chartSpan }, limits) {
   max = Math.min(range[1], max + padding);
   min = Math.max(range[0], Math.min(min, max - chartSpan));
 
-  const rough = (max - min) / 4;
+  const rough = (max - min) / 5;
   const magnitude = 10 ** Math.floor(Math.log10(rough));
   const step = [1, 2, 5, 10].map((factor) => factor * magnitude).find((size) => size >= rough);
   const from = Math.floor(roundTo(min / step, 6)) * step;

@@ -10,5 +10,6 @@ export function explain(error) {
   if (error instanceof Refusal) return error.message;
   const cause = String(error?.message ?? error);
   if (/disk is full|no space|ENOSPC|quota/i.test(cause)) return 'The phone’s storage is full. Free some space.';
+  if (/NoModificationAllowed|Access Handle/.test(cause)) return 'The app is open in another tab. Close that one first.';
   return `The phone reported: ${cause}`;
 }

@@ -1,7 +1,7 @@
 // Readings closer together than this were held up and delivered at once.
 const BURST_SPACING_MS = 300;
-// How far ahead of its arrival a reading may be filed when jitter has used up its own second.
-const MAX_LEAD_SECONDS = 1.25;
+// How far ahead of its arrival a reading may be filed when jitter, or one burst upon another, has used up its second.
+const MAX_LEAD_SECONDS = 2;
 
 /**
  * Gives each reading a second of its own.

@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Button, { ButtonRow } from '../components/Button';
 import { Backdrop } from '../components/Page';
@@ -20,20 +22,35 @@ const ENTRY_POINTS = [
 
 export default function LiveScreen({ navigation }) {
   const { regionFeaturesDisabled } = useStores().config;
+  const scroller = useRef(null);
+  // Coming back from an entry point, the values are what is wanted.
+  useFocusEffect(
+    useCallback(() => {
+      scroller.current.scrollTo({ y: 0, animated: false });
+    }, []),
+  );
+
   return (
     <Backdrop belowStatusBar>
       <LiveHeader />
-      <ScrollView contentContainerStyle={styles.column}>
+      <ScrollView ref={scroller} contentContainerStyle={styles.column}>
         <HeroCard />
         <Tiles />
         <Row>
           <ConnectionBar style={styles.connection} />
           <DemoButton />
         </Row>
-        <ButtonRow minWidth={154}>
+        <ButtonRow minWidth={150}>
           {ENTRY_POINTS.filter(({ regional }) => !(regional && regionFeaturesDisabled)).map(
             ({ route, title, icon }) => (
-              <Button key={route} kind="quiet" title={title} icon={icon} onPress={() => navigation.navigate(route)} />
+              <Button
+                key={route}
+                kind="quiet"
+                compact
+                title={title}
+                icon={icon}
+                onPress={() => navigation.navigate(route)}
+              />
             ),
           )}
         </ButtonRow>

@@ -76,7 +76,7 @@ export default function OnboardingScreen({ navigation }) {
       {step === 1 && (
         <>
           <Card title="Bluetooth">
-            <Text tone="label">Needed to find your sensor and read it.</Text>
+            <Text tone="label">The app needs it to find your sensor and take readings.</Text>
             {radio === 'unknown' ? (
               <Button title="Allow Bluetooth" icon="bluetooth" onPress={sensor.requestAccess} />
             ) : (

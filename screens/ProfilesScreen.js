@@ -65,10 +65,10 @@ export default function ProfilesScreen({ navigation }) {
                 size={28}
                 tone={active ? 'connected' : 'label'}
               />
-              <Fill>
+              <Row spread style={styles.name}>
                 <Text variant="section">{name}</Text>
-              </Fill>
-              {active && <Pill text="Active" fill="connected" />}
+                {active && <Pill text="Active" fill="connected" />}
+              </Row>
             </Touchable>
             <Row>
               <Fill>
@@ -99,5 +99,6 @@ export default function ProfilesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.tight },
+  name: { flex: 1 },
   person: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
 });

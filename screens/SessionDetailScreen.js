@@ -55,7 +55,7 @@ export default function SessionDetailScreen({ navigation, route }) {
       {!query.data && <Pending what="this session" {...query} />}
       {session && (
         <>
-          <Card>
+          <Card testID="session-facts">
             <SessionHeading session={session} heading={2} />
             {session.recovery && <RecoveryFigures recovery={session.recovery} units={units} />}
             <Fact label="Duration" value={formatDuration(session.seconds)} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import Button from '../components/Button';
-import Card from '../components/Card';
+import Card, { Divider } from '../components/Card';
 import Choices from '../components/Choices';
 import Figures from '../components/Figures';
 import { TrendChart } from '../components/MeasureCharts';
@@ -58,6 +58,7 @@ export default function TrendsScreen({ navigation }) {
       <PageTitle title="Trends" subtitle={name} />
       <Card>
         <Choices label="Parameter" options={measures} value={measureKey} onChange={setMeasureKey} />
+        <Divider />
         <Choices label="Range" options={RANGES} value={rangeKey} onChange={setRangeKey} />
       </Card>
       {!trend && <Pending what="your trends" {...query} />}

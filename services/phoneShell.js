@@ -9,7 +9,13 @@ export const phoneShell = {
   isForeground: () => AppState.currentState !== 'background',
 
   onForegroundChange(listener) {
-    const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
+    let foreground = phoneShell.isForeground();
+    // iOS also reports 'inactive', under a system prompt or sheet, where timers go on.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (foreground === (state !== 'background')) return;
+      foreground = !foreground;
+      listener(foreground);
+    });
     return () => subscription.remove();
   },
 

@@ -41,9 +41,9 @@ export async function createStores(services) {
   const stopWatching = shell.onForegroundChange((foreground) => {
     sensorSource.setForeground(foreground);
     if (!foreground) return;
-    // Timers stood still in the background, and the date may have moved on.
+    // Timers stood still in the background, so the last reading's age is not known for sure, and the date may be new.
+    live.getState().clear();
     sessions.getState().changed();
-    live.getState().expire();
     recorder.getState().catchUp();
     healthSync.getState().run();
   });

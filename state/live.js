@@ -10,7 +10,6 @@ const MUTED_IN_EXERCISE = { pr: null, rrp: null };
 export const createLiveStore = ({ clock, sensorSource }, stores) =>
   createStore((set, get) => {
     const pleth = createPlethTrace();
-    let readAt = 0;
     let cancelExpiry = null;
     let exercising = false;
 
@@ -25,16 +24,10 @@ export const createLiveStore = ({ clock, sensorSource }, stores) =>
       if (get().reading) show(null);
     }
 
-    function expire() {
-      if (clock.steady() - readAt >= READING_LIFETIME_MS) clear();
-    }
-
     sensorSource.onFrame((frame) => {
       if (frame.pleth?.length > 0) pleth.push(frame.pleth, clock.steady());
-      expire();
       if (!hasValues(frame)) return;
       const reading = toReading(frame);
-      readAt = clock.steady();
       cancelExpiry?.();
       cancelExpiry = clock.after(READING_LIFETIME_MS, clear);
       stores.sensor.getState().noteReading(reading);
@@ -54,7 +47,7 @@ export const createLiveStore = ({ clock, sensorSource }, stores) =>
     return {
       reading: null,
       alarms: [],
-      expire,
+      clear,
       plethPath: (width, height) => pleth.path(clock.steady(), width, height),
 
       setExercising(value) {

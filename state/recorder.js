@@ -3,7 +3,7 @@ import { explain, refuseIf } from '../rules/errors';
 import { PARAMETER } from '../rules/parameters';
 import { MIN_VALID_SAMPLES, counts, hasValues, toReading } from '../rules/readings';
 import { recoveryResult } from '../rules/recovery';
-import { recoverTake, startTake } from './take';
+import { countValidSamples, recoverTake, startTake } from './take';
 
 const LINK_GRACE_MS = 5 * 60_000;
 const SAVE_RETRY_MS = 5000;
@@ -11,8 +11,6 @@ const SAVE_RETRY_MS = 5000;
 const DOUBLE_PRESS_MS = 500;
 // The reading for a session's last second can come this long after that second began.
 const LAST_READING_MS = 2000;
-// Up to this length, a killed session is read at launch to see whether it is worth offering.
-const SHORT_SECONDS = 120;
 
 export const isRunning = ({ phase }) => phase === 'recording' || phase === 'interrupted';
 
@@ -99,8 +97,10 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
 
     /** Readings and returns to the foreground call this too, because timers stop in the background. */
     function endIfAbandoned() {
-      const abandoned = get().phase === 'interrupted' && clock.steady() - lastHeard >= LINK_GRACE_MS;
-      if (abandoned) enter('ended', { because: 'linkLost' });
+      if (get().phase !== 'interrupted') return;
+      const left = lastHeard + LINK_GRACE_MS - clock.steady();
+      if (left > 0) setTimer('grace', clock.after(left, endIfAbandoned));
+      else enter('ended', { because: 'linkLost' });
     }
 
     sensorSource.onFrame((frame) => {
@@ -122,10 +122,6 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
         if (isRunning(get())) take.startLink();
       } else if (get().phase === 'recording' && get().session.type === 'spot') {
         enter('interrupted');
-        setTimer(
-          'grace',
-          clock.after(lastHeard + LINK_GRACE_MS - clock.steady(), () => enter('ended', { because: 'linkLost' })),
-        );
       }
       endIfAbandoned();
     });
@@ -161,13 +157,12 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
 
       async load() {
         for (const session of await database.recordings.unfinished()) {
-          const short = session.type === 'spot' && session.seconds <= SHORT_SECONDS;
-          const validCount = short ? (await recoverTake({ session, database }).finish()).digest.validCount : Infinity;
-          if (session.type === 'spot' && validCount >= MIN_VALID_SAMPLES) {
+          const validCount = session.type === 'spot' ? await countValidSamples(database, session.id) : 0;
+          if (validCount >= MIN_VALID_SAMPLES) {
             leftovers.push(session);
           } else {
             await removeUnusable(session.id);
-            if (short) set({ outcome: { kind: 'invalid', type: 'spot', validCount } });
+            set({ outcome: { kind: 'invalid', type: session.type, validCount } });
           }
         }
         offerNextLeftover();
@@ -210,6 +205,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
           await database.sessions.remove(get().session.id);
         } catch (error) {
           enter('ended', { because: 'undiscarded', problem: null });
+          take.resume();
           throw error;
         }
         conclude({ kind: 'discarded' });

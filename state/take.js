@@ -1,4 +1,5 @@
 import { createDigest } from '../rules/digest';
+import { MIN_VALID_SAMPLES, isValidSample } from '../rules/readings';
 import { LAST_TEST_SECOND } from '../rules/recovery';
 import { createSampler } from '../rules/sampling';
 
@@ -6,7 +7,7 @@ const LAST_SECOND = { spot: 24 * 3600 - 1, recovery: LAST_TEST_SECOND };
 const RETRY_MS = 1000;
 
 // A take is the data of one unsaved session: `finish()` gives `{ digest, samples, testSamples }`, where `samples` are
-// those not yet written, and `release()` ends its writing.
+// those not yet written, `release()` ends its writing, and `resume()` takes it up again.
 
 /** A session that is being recorded. Each sample is written as it comes, and held until that has succeeded. */
 export function startTake({ session, file, clock, onWrite }) {
@@ -72,7 +73,22 @@ export function startTake({ session, file, clock, onWrite }) {
       released = true;
       cancelRetry?.();
     },
+
+    resume() {
+      released = false;
+      write();
+    },
   };
+}
+
+/** Reads a stored session only as far as it takes to know whether it has enough valid samples to be saved. */
+export async function countValidSamples(database, sessionId) {
+  let count = 0;
+  await database.samples.readPages(sessionId, (samples) => {
+    count += samples.filter(isValidSample).length;
+    return count < MIN_VALID_SAMPLES;
+  });
+  return count;
 }
 
 /** A session that a killed app left in the database. */
@@ -86,5 +102,6 @@ export function recoverTake({ session, database }) {
       return { digest: digest.result(), samples: [] };
     },
     release() {},
+    resume() {},
   };
 }

@@ -6,7 +6,7 @@ for (const [folder, flag] of [
   ['web-region', '1'],
 ]) {
   execSync(`npx expo export --platform web --output-dir dist/${folder}`, {
-    env: { ...process.env, EXPO_PUBLIC_REGION_FEATURES_DISABLED: flag },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_REGION_FEATURES_DISABLED: flag },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -36,7 +36,7 @@ export default function ConnectionBar({ style }) {
       style={[styles.bar, { backgroundColor: connected ? colors.connected : colors.disconnected }, style]}
     >
       <Icon name={batteryLow ? 'battery-dead' : 'bluetooth'} tone="onFill" size={18} />
-      <Text variant="label" bold tone="onFill">
+      <Text variant="bar" bold tone="onFill">
         {batteryLow ? 'Connected: battery low' : text}
       </Text>
     </Touchable>

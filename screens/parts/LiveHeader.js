@@ -1,9 +1,8 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import AlarmBanner, { Banner } from '../../components/AlarmBanner';
+import { StyleSheet, View } from 'react-native';
+import AlarmBanner, { Banner, useBannerHeight } from '../../components/AlarmBanner';
 import Text from '../../components/Text';
 import { useSelect } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
-import { useTextScale } from '../../theme/useTextScale';
 
 /** What to do when the sensor is connected and there are no values to show, or null. */
 export function useSignalHint() {
@@ -17,15 +16,14 @@ export function useSignalHint() {
 export default function LiveHeader() {
   const alarms = useSelect('live', (state) => state.alarms);
   const hint = useSignalHint();
-  const narrow = useWindowDimensions().width < 360;
-  const height = (narrow ? 68 : 56) * Math.min(useTextScale(), 1.4);
+  const height = useBannerHeight();
   return (
     <View style={[styles.slot, { height }]}>
       <Text variant="title" tone="onPage" heading={1} style={styles.title}>
         Live
       </Text>
       {alarms.length > 0 && <AlarmBanner alarms={alarms} />}
-      {hint && <Banner icon="finger-print" text={hint} variant="label" tone="onNotice" fill="notice" />}
+      {hint && <Banner icon="finger-print" text={hint} variant="bar" tone="onNotice" fill="notice" />}
     </View>
   );
 }

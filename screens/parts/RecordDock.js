@@ -28,7 +28,7 @@ function Outcome({ outcome, onDismiss }) {
   return (
     <Row>
       <Fill>
-        <Text variant="label" bold>
+        <Text variant="bar" bold>
           {describeOutcome(outcome)}
         </Text>
       </Fill>
@@ -66,8 +66,8 @@ export default function RecordDock() {
   function mainAction() {
     if (phase === 'recording')
       return { title: roomy ? 'Stop Recording' : 'Stop', icon: 'stop', onPress: recorder.stop };
-    if (phase !== 'idle')
-      return { title: 'Save', icon: 'checkmark', disabled: phase === 'closing', onPress: recorder.stop };
+    if (phase === 'closing') return { title: 'Finishing…', disabled: true };
+    if (phase !== 'idle') return { title: 'Save', icon: 'checkmark', onPress: recorder.stop };
     if (!connected) return { title: 'Connect', icon: 'bluetooth', onPress: () => navigation.navigate('Pairing') };
     const start = () => attempt('Could not start', () => recorder.start('spot'));
     return { title: roomy ? 'Start Recording' : 'Record', icon: 'radio-button-on', onPress: start };
@@ -77,17 +77,21 @@ export default function RecordDock() {
     <View style={[styles.dock, { backgroundColor: colors.solidCard, borderColor: colors.divider }]}>
       {(message || outcome?.type === 'spot') && (
         <ScrollView style={{ maxHeight }} {...(Platform.OS === 'web' && { tabIndex: 0 })}>
-          {message ? <Notice text={message} /> : <Outcome outcome={outcome} onDismiss={recorder.dismissOutcome} />}
+          {message ? (
+            <Notice variant="bar" text={message} />
+          ) : (
+            <Outcome outcome={outcome} onDismiss={recorder.dismissOutcome} />
+          )}
         </ScrollView>
       )}
       <Row>
         <Icon name={running ? 'radio-button-on' : 'person-circle-outline'} size={18} />
         <Fill>
-          <Text testID="recording-for" variant="label" bold numberOfLines={2}>
+          <Text testID="recording-for" variant="bar" bold>
             {running && roomy ? `Recording for ${name}` : name}
           </Text>
         </Fill>
-        {running && <Elapsed variant="label" />}
+        {running && <Elapsed variant="bar" />}
       </Row>
       <Row>
         {phase !== 'idle' &&

@@ -32,11 +32,11 @@ function Bar({ onPress, bottomInset = 0 }) {
     >
       <Icon name={urgent ? 'warning' : 'radio-button-on'} tone="onFill" />
       <Fill>
-        <Text variant={alarms ? 'caption' : 'label'} bold tone="onFill">
+        <Text variant={alarms ? 'barCaption' : 'bar'} bold tone="onFill">
           {alarms ? `${text}: ${alarms}` : text}
         </Text>
       </Fill>
-      {running && <Elapsed variant="label" tone="onFill" />}
+      {running && <Elapsed variant="bar" tone="onFill" />}
       <Icon name="chevron-forward" tone="onFill" />
     </Touchable>
   );

@@ -50,7 +50,7 @@ export async function writeSamples(db, sessionKey, samples) {
 
 export const sampleTable = (connection) => ({
   /**
-   * Hands a session's samples to `onPage` in order, a page at a time, and lets other queries in between.
+   * Hands a session's samples to `onPage` in order, a page at a time, until it gives false. Other queries get in between.
    * A page comes as one JSON text, which crosses from the native side far faster than its rows would.
    */
   async readPages(sessionId, onPage) {
@@ -64,8 +64,7 @@ export const sampleTable = (connection) => ({
         after,
       );
       const samples = JSON.parse(page).map(fromRow);
-      if (samples.length > 0) await onPage(samples);
-      if (samples.length < ROWS_PER_PAGE) return;
+      if (samples.length === 0 || onPage(samples) === false || samples.length < ROWS_PER_PAGE) return;
       after = samples.at(-1).second;
     }
   },

@@ -6,6 +6,7 @@ const DEVICE_NOT_FOUND = 204;
 const DEVICE_INFORMATION = '0000180a-0000-1000-8000-00805f9b34fb';
 const FIRMWARE_REVISION = '00002a26-0000-1000-8000-00805f9b34fb';
 const QUERY_AGAIN_MS = 1000;
+const MAX_CANCELS = 20;
 
 /**
  * One link through a ble-plx manager, from connect to close. It is never reused, so its buffer starts empty and
@@ -122,10 +123,12 @@ export function openBleLink({ manager, clock, startScan, after, sensor }, handle
     cancelQuery?.();
     cleanUps.splice(0).forEach((cleanUp) => cleanUp());
     if (!connectAsked) return after;
-    const cancel = () => manager.cancelDeviceConnection(id).catch(() => {});
-    await cancel();
-    // On Android the library makes another call before it connects, so the first cancel can come too early.
-    if (connectPending) await cancel();
+    // On Android the library makes another call before it connects, so a cancel can come too early to take effect.
+    // Only one that is made after the connect has ended is sure to be the last.
+    for (let tries = 0, sure = false; !sure && tries < MAX_CANCELS; tries++) {
+      sure = !connectPending;
+      await manager.cancelDeviceConnection(id).catch(() => {});
+    }
   }
 
   open().catch(fail);

@@ -6,6 +6,8 @@ import { openBleLink } from './bleLink';
 // Anything else ('Unknown', 'Resetting') is a state on its way to one of these.
 const SETTLED_STATES = { PoweredOn: 'on', PoweredOff: 'off', Unauthorized: 'denied', Unsupported: 'unsupported' };
 
+const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
+
 const SCAN_FAILURES = {
   [BleErrorCode.LocationServicesDisabled]: 'locationOff',
   [BleErrorCode.ScanStartFailed]: 'tooOften',
@@ -29,20 +31,23 @@ export function createBleRadio({ clock }) {
   let manager = null;
   let stateSubscription = null;
   let permitted = false;
+  let reports = 0;
   let lastLinkReleased = Promise.resolve();
 
-  const report = (state) => states.emit(permitted ? (SETTLED_STATES[state] ?? 'unknown') : 'denied');
+  function report(state) {
+    reports += 1;
+    states.emit(permitted ? (SETTLED_STATES[state] ?? 'unknown') : 'denied');
+  }
 
   function startScan(onSighting, onFailure) {
     let running = true;
     const fail = (error) => running && onFailure(SCAN_FAILURES[error.errorCode] ?? 'failed');
+    function listener(error, device) {
+      if (error) fail(error);
+      else if (running) onSighting({ id: device.id, names: [device.localName, device.name], rssi: device.rssi });
+    }
     // Neither sensor reliably advertises its service, so there is no filter.
-    manager
-      .startDeviceScan(null, { scanMode: ScanMode.LowLatency, allowDuplicates: true }, (error, device) => {
-        if (error) fail(error);
-        else if (running) onSighting({ id: device.id, names: [device.localName, device.name], rssi: device.rssi });
-      })
-      .catch(fail);
+    lastLinkReleased.then(() => running && manager.startDeviceScan(null, SCAN_OPTIONS, listener)).catch(fail);
     return () => {
       if (running) manager.stopDeviceScan().catch(() => {});
       running = false;
@@ -61,7 +66,10 @@ export function createBleRadio({ clock }) {
           manager = new BleManager();
           stateSubscription = manager.onStateChange(report);
         }
-        report(await manager?.state());
+        const before = reports;
+        const state = await manager?.state();
+        // An event that came meanwhile is newer than this answer.
+        if (reports === before) report(state);
       } catch {
         // The state is read again with the next scan, connect or return to the foreground.
       }

@@ -167,6 +167,7 @@ export class BleManager {
   }
 
   async startDeviceScan(services, options, listener) {
+    if (bluetooth.manager !== this) return;
     if (this.scan) bluetooth.misuse.push('a scan was started during another');
     bluetooth.scanStarts.push({ at: bluetooth.now(), services, options });
     const error = this.scanError();
@@ -195,6 +196,7 @@ export class BleManager {
       bluetooth.misuse.push('a connected device was connected again');
       await this.cancelDeviceConnection(id);
     }
+    if (bluetooth.manager !== this) return new Promise(() => {});
     const peripheral = find(id);
     bluetooth.connects.push({ at: bluetooth.now(), id, ...options });
     if (this.scan) bluetooth.misuse.push('a connect was made during a scan');

@@ -35,6 +35,12 @@ function failAsTheDiskWould(db, writes) {
   throw new Error('Error code 13: database or disk is full');
 }
 
+/** The native side passes on only an error's text. */
+const call = (name, work) =>
+  life.answer(name, work).catch(({ message }) => {
+    throw new Error(message);
+  });
+
 class NativeDatabase {
   constructor(file) {
     this.name = path.basename(file);
@@ -42,7 +48,7 @@ class NativeDatabase {
   }
 
   initAsync = () =>
-    life.answer('open', () => {
+    call('open', () => {
       this.db = disk.open(this.name);
       // better-sqlite3 turns them on; the phone does not.
       this.db.pragma('foreign_keys = OFF');
@@ -55,10 +61,10 @@ class NativeDatabase {
     if (disk.folder) this.db.close();
   }
 
-  closeAsync = () => life.answer('close', () => this.close());
+  closeAsync = () => call('close', () => this.close());
 
   execAsync = (sql) =>
-    life.answer(`exec ${sql.trimStart().slice(0, 6)}`, () => {
+    call(`exec ${sql.trimStart().slice(0, 6)}`, () => {
       if (!/^(BEGIN|ROLLBACK|PRAGMA)/.test(sql)) failAsTheDiskWould(this.db, true);
       this.db.exec(sql);
     });
@@ -70,7 +76,7 @@ class NativeDatabase {
 
 class NativeStatement {
   runAsync(connection, values) {
-    return life.answer('statement', () => {
+    return call('statement', () => {
       const { db, prepared } = connection;
       if (!prepared.has(this.sql)) prepared.set(this.sql, db.prepare(this.sql));
       this.statement = prepared.get(this.sql);

@@ -1,0 +1,133 @@
+// What only the phone's build has: the real adapters behind the screens, and failures of the disk.
+import { screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
+import { bluetooth } from '../fakes/blePlx';
+import { healthStore } from '../fakes/healthStore';
+import { disk } from '../fakes/sqliteNative';
+import { EMPTY_HISTORY, FRAME, getLive, onboard, record, send, stream } from './flows';
+import { createPhoneApp, withPhoneApp } from './phoneApp';
+
+withPhoneApp();
+
+const app = createPhoneApp();
+
+test('a new user pairs a real sensor, records, and finds the session in History and the health store', async () => {
+  await app.launch({ demo: false });
+  const sensor = bluetooth.add({ name: 'MightySat' });
+  bluetooth.add({ name: 'Headphones' });
+  await onboard(app, { health: true });
+  await app.wait(1000);
+  app.doesNotSee('Headphones');
+  await app.press(/^MightySat/);
+  await app.wait(500);
+  app.doesNotSee('Demo');
+
+  await app.press('Start Recording');
+  for (let second = 0; second < 6; second++) {
+    await app.perform(() => sensor.send({ ...FRAME, spo2: 88 }));
+    await app.wait(1000);
+  }
+  app.shows('value-spo2', /^88$/);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['SpO2 88 below 90']]);
+  await app.press('Stop Recording');
+  await app.tab('History');
+  app.shows('session-row', /Duration6 sSpO2 %88\.0PR bpm64\.0/);
+  expect(healthStore.records.map(({ value }) => value)).toEqual([88, 64, 15]);
+  expect([activateKeepAwakeAsync, deactivateKeepAwake].map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
+});
+
+test('a MightySat that will not connect names the maker’s app', async () => {
+  await app.launch({ demo: false });
+  const sensor = bluetooth.add({ name: 'MightySat' });
+  await onboard(app);
+  await app.wait(1000);
+  bluetooth.leave(sensor);
+  await app.press(/^MightySat/);
+  await app.wait(25_000);
+  app.sees(/Could not connect to MightySat.*Masimo app/);
+});
+
+test('a denied health permission leaves the first profile’s sync off', async () => {
+  await app.launch({ demo: false, prepare: () => (healthStore.grantsWhenAsked = []) });
+  await onboard(app, { health: true });
+  await app.press('Not now');
+  await app.tab('Settings');
+  app.sees('Off');
+  app.offers(/^Open .* settings$/);
+});
+
+test('demo readings reach neither the real health store nor the real database', async () => {
+  await getLive(app, { health: true });
+  healthStore.grant('spo2', 'pr', 'rrp');
+  await record(app, [5]);
+  await app.relaunch({ demo: false });
+  app.sees('Welcome');
+  expect(healthStore.records).toEqual([]);
+});
+
+test('thresholds come back untouched when the region flag goes', async () => {
+  await getLive(app);
+  await app.press('Thresholds');
+  await app.type('PR high limit', '77');
+  await app.relaunch({ regionFeaturesDisabled: true });
+  app.doesNotSee('Thresholds');
+  await app.relaunch({ regionFeaturesDisabled: false });
+  await app.press('Thresholds');
+  app.holds('PR high limit', '77');
+});
+
+test('a pleth redraw renders nothing else', async () => {
+  await getLive(app);
+  await send(app, { pleth: Array.from({ length: 50 }, (_, at) => at % 20) });
+  await app.wait(400);
+  const before = app.pathOf('pleth');
+  const values = screen.getAllByTestId(/^(value|card|connection|recording)/).map(({ props }) => props);
+  await app.wait(400);
+  expect(app.pathOf('pleth')).not.toBe(before);
+  screen
+    .getAllByTestId(/^(value|card|connection|recording)/)
+    .forEach(({ props }, at) => expect(props).toBe(values[at]));
+});
+
+test('a database from a newer release gives a message', async () => {
+  await app.launch({ prepare: () => disk.open('demo.db').pragma('user_version = 99') });
+  app.sees(/saved by a newer version of this app.*Nothing was changed/);
+});
+
+test.each(['History', 'Trends', 'Profiles', 'Settings'])(
+  'a failed read on %s is shown as one, and can be tried again',
+  async (tab) => {
+    await getLive(app);
+    disk.unreadable = true;
+    await app.tab(tab);
+    app.sees(/^Could not read/);
+    app.doesNotSee(EMPTY_HISTORY);
+    app.doesNotSee(/^No (SpO2|readings)/);
+    disk.unreadable = false;
+    await app.press('Try again');
+    app.doesNotSee(/^Could not read/);
+  },
+);
+
+test('a full disk shows on Live, on a threshold and on a note, and no text is lost', async () => {
+  await getLive(app);
+  await app.press('Start Recording');
+  disk.full = true;
+  await stream(app, 5);
+  app.sees(/Not stored yet\. The phone’s storage is full/);
+  await app.press('Thresholds');
+  await app.press('Raise PR low limit');
+  app.sees(/^Not saved\. The phone’s storage is full/);
+  app.holds('PR low limit', '40');
+  await app.press('Back');
+
+  disk.full = false;
+  await app.press('Stop Recording');
+  await app.press('View');
+  disk.full = true;
+  await app.type('Note', 'Slept badly');
+  await app.press('Back');
+  await app.press('Stay');
+  app.holds('Note', 'Slept badly');
+});

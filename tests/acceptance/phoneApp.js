@@ -1,0 +1,127 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions, Platform, StyleSheet, useColorScheme } from 'react-native';
+import Share from 'react-native-share';
+import App from '../../App';
+import { bluetooth } from '../fakes/blePlx';
+import { readFile } from '../fakes/fileSystem';
+import { healthStore } from '../fakes/healthStore';
+import { life } from '../fakes/life';
+import { disk } from '../fakes/sqliteNative';
+import { settle } from '../fakes/virtualTime';
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** Runs `action`, and whatever it sets going. Each round lets a render start the next piece of work. */
+async function perform(action) {
+  await act(async () => {
+    await action();
+    await settle();
+  });
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(0).then(settle));
+}
+
+function last(nodes) {
+  expect(nodes.length).toBeGreaterThan(0);
+  return nodes.at(-1);
+}
+
+const byRole = (role, name) => last(screen.getAllByRole(role, { name }));
+const byId = (id) => last(screen.getAllByTestId(id));
+const tap = (node) => perform(() => void fireEvent.press(node));
+
+/** Gives each test fake timers, and fails it on any console error. */
+export function withPhoneApp() {
+  beforeEach(() => {
+    jest.useFakeTimers({ now: Date.UTC(2027, 0, 6, 12), doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    jest.clearAllMocks();
+    jest.spyOn(console, 'error');
+    const window = { width: 360, height: 640, scale: 2, fontScale: 1 };
+    Dimensions.set({ window, screen: window });
+    Object.defineProperty(Platform, 'Version', { value: 34, configurable: true });
+  });
+  afterEach(async () => {
+    await kill();
+    expect(console.error).not.toHaveBeenCalled();
+  });
+}
+
+async function kill() {
+  life.alive = false;
+  if (!screen.isDetached) await perform(() => screen.unmount());
+  jest.clearAllTimers();
+  disk.dropConnections();
+  if (bluetooth.peripherals) bluetooth.appDied();
+}
+
+/** Drives the whole app, rendered as on a phone. */
+export function createPhoneApp(look = 'day') {
+  let config;
+
+  async function start() {
+    life.alive = true;
+    life.launches += 1;
+    useColorScheme.mockReturnValue(look === 'day' ? 'light' : 'dark');
+    render(<App config={config} />);
+    await perform(() => {});
+  }
+
+  return {
+    look,
+    perform,
+
+    /** A fresh install. `prepare` can set up the fakes before the app starts. */
+    async launch({ region = false, demo = true, prepare } = {}) {
+      await kill();
+      life.reset();
+      disk.reset();
+      bluetooth.reset({ os: Platform.OS });
+      healthStore.reset();
+      await AsyncStorage.clear();
+      prepare?.();
+      config = { regionFeaturesDisabled: region, demo };
+      await start();
+    },
+
+    /** `change` installs a build with other flags over this one. */
+    async relaunch(change) {
+      await kill();
+      config = { ...config, ...change };
+      await start();
+    },
+
+    now: () => Date.now(),
+    demo: (action, value) => perform(() => globalThis.oximeterDemo[action](value)),
+    wait: (ms) => perform(() => jest.advanceTimersByTimeAsync(ms)),
+
+    press: (name) => tap(byRole('button', name)),
+    choose: (name) => tap(byRole('radio', name)),
+    toggle: (name) => tap(byRole('switch', name)),
+    tab: (name) => tap(screen.getByLabelText(`${name} tab`)),
+
+    async type(label, text) {
+      const field = () => last(screen.getAllByLabelText(label));
+      await perform(() => fireEvent.changeText(field(), text));
+      await perform(() => void fireEvent(field(), 'blur'));
+    },
+
+    sees: (text) => last(screen.getAllByText(text)),
+    doesNotSee: (text) => expect(screen.queryAllByText(text)).toHaveLength(0),
+    notifies: (text) => last(screen.getAllByText(text, { includeHiddenElements: true })),
+    offers: (name) => byRole('button', name),
+    has: (id, count) => expect(screen.queryAllByTestId(id)).toHaveLength(count),
+    shows: (id, pattern) => expect(textOf(byId(id))).toMatch(pattern),
+    holds: (label, value) => expect(last(screen.getAllByLabelText(label)).props.value).toBe(value),
+    paints: (id, property, colour) => expect(StyleSheet.flatten(byId(id).props.style)[property] ?? null).toBe(colour),
+    pathOf: (id) => screen.getAllByTestId(id)[0].props.d,
+
+    async share() {
+      await this.press('Share');
+      // The text and the file must go together, in one call.
+      expect(Share.open).toHaveBeenCalledTimes(1);
+      const [{ message, url, type, failOnCancel }] = Share.open.mock.calls[0];
+      expect({ url, failOnCancel }).toEqual({ url: expect.stringMatching(/^file:\/\/\/cache\//), failOnCancel: false });
+      return { message, type, file: readFile(url), fileName: url.split('/').at(-1) };
+    },
+  };
+}

@@ -1,0 +1,283 @@
+import { bluetooth } from '../fakes/blePlx';
+import { life } from '../fakes/life';
+import { disk } from '../fakes/sqliteNative';
+import { RESTING, createPhone } from '../support/phone';
+
+const HOUR = 3_600_000;
+let phone, id;
+const recorder = () => phone.state('recorder');
+const secondsStored = async () => (await phone.samplesOf(id)).map(({ second }) => second);
+const upTo = (count, from = 0) => Array.from({ length: count }, (_, n) => from + n);
+const saved = () => phone.database.sessions.get(id);
+
+async function start(type) {
+  await recorder().start(type);
+  id = recorder().session.id;
+}
+
+async function stopAndList() {
+  await phone.until(recorder().stop());
+  expect(recorder().outcome.kind).toBe('saved');
+  return secondsStored();
+}
+
+beforeEach(async () => {
+  phone = await createPhone().setUp();
+});
+
+test('each sample is written as it comes, flagged or partly missing, and the screen is kept awake', async () => {
+  await start();
+  await phone.stream(7, (second) => [{ signalOk: false }, { pr: 241, pviConf: 'low', pi: 0.07 }][second]);
+  const [flagged, partial] = await phone.samplesOf(id);
+  expect(flagged).toMatchObject({ second: 0, spo2: 97, signalOk: false });
+  expect(partial).toEqual({
+    second: 1,
+    spo2: 97,
+    pr: null,
+    pi: 0.07,
+    rrp: 15,
+    rrpConfidence: 'high',
+    pvi: 12,
+    pviConfidence: 'low',
+    signalOk: true,
+  });
+  expect(phone.awake).toBe(true);
+
+  await recorder().stop();
+  await phone.stream(2);
+  expect(await saved()).toMatchObject({
+    sampleCount: 7,
+    seconds: 7,
+    summary: { spo2: { count: 6 }, pr: { count: 5 }, pvi: { count: 5 } },
+  });
+  expect([phone.awake, (await secondsStored()).length]).toEqual([false, 7]);
+});
+
+test('too few valid samples, or Discard, leave nothing behind', async () => {
+  await phone.record(9, (second) => ({ signalOk: second < 4 }));
+  expect(recorder().outcome).toMatchObject({ kind: 'invalid', validCount: 4 });
+  await phone.advance(600);
+  life.latency = () => 700;
+  await start();
+  await phone.stream(8);
+  await phone.until(recorder().discard());
+  await phone.stream(8);
+  expect([phone.query('SELECT * FROM sessions'), phone.query('SELECT * FROM samples')]).toEqual([[], []]);
+});
+
+test('a double press does the thing once', async () => {
+  await start();
+  await Promise.all([recorder().start(), recorder().stop()]);
+  await phone.stream(5);
+  await Promise.all([recorder().stop(), recorder().stop()]);
+  await recorder().start();
+  expect([recorder().phase, phone.query('SELECT state FROM sessions')]).toEqual(['idle', [{ state: 'saved' }]]);
+});
+
+test.each([
+  ['set back', () => (phone.time.wallBase -= HOUR), upTo(10)],
+  ['in a new zone', () => (phone.time.utcOffset = 780), upTo(10)],
+  ['set forward, or asleep', () => (phone.time.wallBase += HOUR), [...upTo(5), ...upTo(5, 3605)]],
+])('a clock %s does not bend the session', async (_, change, expected) => {
+  await start();
+  const { startedAt } = recorder().session;
+  await phone.stream(5);
+  change();
+  await phone.stream(5);
+  expect(await stopAndList()).toEqual(expected);
+  expect(await saved()).toMatchObject({ startedAt, utcOffset: 0, seconds: expected.at(-1) + 1 });
+});
+
+test('with timers stopped, readings go on being recorded, and a late burst is kept', async () => {
+  await start();
+  phone.setForeground(false);
+  await phone.stream(5);
+  await phone.advance(39_000);
+  phone.setForeground(true);
+  expect(phone.state('live').reading).toBeNull();
+  await phone.advance(100);
+  for (let n = 0; n < 40; n++) phone.sensor.send({ ...RESTING, pr: 100 + n });
+  await phone.advance(900);
+  await phone.stream(2);
+  expect(await stopAndList()).toEqual(upTo(47));
+  expect((await phone.samplesOf(id)).slice(5, 45).map(({ pr }) => pr)).toEqual(upTo(40, 100));
+});
+
+test('a reading from before a sleep is not shown, even if a clock that was set back hides the sleep', async () => {
+  phone.sensor.send(RESTING);
+  await phone.advance(2999);
+  expect(phone.state('live').reading).not.toBeNull();
+  phone.setForeground(false);
+  phone.time.wallBase += 60_000 - HOUR;
+  phone.setForeground(true);
+  expect(phone.state('live').reading).toBeNull();
+});
+
+test('a disconnect clears Live and offers to save; on return the same session goes on, with a gap', async () => {
+  await start();
+  await phone.stream(5, { spo2: 80 });
+  bluetooth.leave(phone.sensor);
+  expect([recorder().phase, phone.state('live').reading, phone.state('live').alarms]).toEqual([
+    'interrupted',
+    null,
+    [],
+  ]);
+  await phone.advance(60_000);
+  bluetooth.comeBack(phone.sensor);
+  await phone.advance(5000);
+  await phone.stream(2);
+  expect(recorder().phase).toBe('recording');
+  expect(await stopAndList()).toEqual([...upTo(5), 70, 71]);
+});
+
+test.each([true, false])(
+  'after five minutes away it has ended, and the next finger is not added (foreground: %s)',
+  async (foreground) => {
+    await start();
+    await phone.stream(6);
+    phone.setForeground(foreground);
+    bluetooth.leave(phone.sensor);
+    await phone.advance(301_000);
+    bluetooth.comeBack(phone.sensor);
+    phone.state('sensor').followRemembered();
+    await phone.advance(2000);
+    await phone.stream(3);
+    expect(phone.state('live').reading).not.toBeNull();
+    expect([recorder().phase, recorder().because, phone.awake]).toEqual(['ended', 'linkLost', false]);
+    await expect(recorder().start()).rejects.toThrow('Save or discard the open recording first.');
+    expect(await stopAndList()).toEqual(upTo(6));
+  },
+);
+
+test('a killed session is offered until it is answered, and goes to the profile that made it', async () => {
+  const other = await phone.state('profiles').add({ name: 'Alex' });
+  await start();
+  await phone.stream(200);
+  await phone.relaunch();
+  await phone.state('profiles').switchTo(other);
+  await expect(phone.state('profiles').remove(phone.profileId)).rejects.toThrow('Save or discard');
+  await phone.relaunch();
+  expect(recorder()).toMatchObject({ phase: 'ended', because: 'killed' });
+  expect(await stopAndList()).toEqual(upTo(200));
+  expect(await saved()).toMatchObject({ profileId: phone.profileId, seconds: 200 });
+});
+
+test.each([
+  ['spot', 4],
+  ['recovery', 30],
+])('a killed %s session of %d seconds is discarded', async (type, seconds) => {
+  await phone.stream(1);
+  await start(type);
+  await phone.stream(seconds);
+  await phone.relaunch();
+  expect([recorder().phase, phone.query('SELECT * FROM samples')]).toEqual(['idle', []]);
+});
+
+test('a full disk is shown at once, and nothing is dropped', async () => {
+  disk.full = true;
+  await start();
+  await phone.stream(1);
+  expect(recorder().problem).toMatch(/storage is full/);
+  await phone.stream(1200);
+  disk.full = false;
+  await phone.stream(4);
+  expect([recorder().problem, (await secondsStored()).length]).toEqual([null, 1205]);
+
+  disk.full = true;
+  await phone.stream(3);
+  await recorder().stop();
+  expect(recorder()).toMatchObject({
+    phase: 'ended',
+    because: 'unsaved',
+    problem: expect.stringMatching(/storage is full/),
+  });
+  disk.full = false;
+  await phone.advance(6000);
+  expect([recorder().outcome.kind, (await saved()).sampleCount, await secondsStored()]).toEqual([
+    'saved',
+    1208,
+    upTo(1208),
+  ]);
+});
+
+test('a Discard that cannot be written leaves the recording there to be saved', async () => {
+  await start();
+  await phone.stream(5);
+  disk.full = true;
+  await phone.stream(2);
+  await expect(recorder().discard()).rejects.toThrow(/disk is full/);
+  disk.full = false;
+  await phone.advance(2000);
+  await phone.relaunch();
+  expect(await stopAndList()).toEqual(upTo(7));
+});
+
+test('a recording locks the profile and the sensor, and rules out a recovery test', async () => {
+  const other = await phone.state('profiles').add({ name: 'Alex' });
+  await start();
+  await phone.stream(1);
+  await expect(phone.state('profiles').switchTo(other)).rejects.toThrow('Stop the recording');
+  await expect(phone.state('profiles').remove(phone.profileId)).rejects.toThrow('Save or discard');
+  await expect(phone.state('sensor').forget()).rejects.toThrow('Stop the recording');
+  await expect(phone.state('sensor').pair('another')).rejects.toThrow('Stop the recording');
+  await expect(recorder().start('recovery')).rejects.toThrow('Save or discard');
+});
+
+test.each([true, false])('it stops and saves itself at 24 hours (foreground: %s)', async (foreground) => {
+  await start();
+  phone.setForeground(foreground);
+  await phone.stream(5);
+  phone.time.wallBase += 24 * HOUR - 10_000;
+  await phone.stream(10);
+  expect(recorder()).toMatchObject({ phase: 'idle', outcome: { kind: 'saved', atLimit: true, seconds: 86_400 } });
+  expect(await secondsStored()).toEqual([...upTo(5), ...upTo(5, 86_395)]);
+});
+
+test('a threshold applies at once, to its own profile only', async () => {
+  const other = await phone.state('profiles').add({ name: 'Alex' });
+  await phone.stream(1);
+  await phone.state('thresholds').save(phone.profileId, 'pr', { low: 70, high: 90, enabled: true });
+  expect(phone.state('live').alarms).toMatchObject([{ value: 64, side: 'low', limit: 70 }]);
+  await phone.state('profiles').switchTo(other);
+  expect(phone.state('live').alarms).toEqual([]);
+});
+
+describe('a recovery test', () => {
+  test('needs a valid pulse to start', async () => {
+    await phone.stream(1, { signalOk: false });
+    await expect(recorder().start('recovery')).rejects.toThrow('Wait until your pulse shows.');
+  });
+
+  test('runs on through a disconnect, and needs only its two windows', async () => {
+    await phone.stream(1);
+    await start('recovery');
+    await phone.stream(1, { pr: 170 });
+    bluetooth.leave(phone.sensor);
+    await phone.advance(50_000);
+    expect([recorder().phase, phone.awake]).toEqual(['recording', true]);
+    bluetooth.comeBack(phone.sensor);
+    await phone.advance(9000);
+    await phone.stream(1, { pr: 131 });
+    await phone.advance(4000);
+    expect(await saved()).toMatchObject({
+      type: 'recovery',
+      sampleCount: 2,
+      recovery: { peakPr: 170, pr60: 131, drop: 39 },
+    });
+  });
+
+  test('waits for readings that a busy phone held up past its end', async () => {
+    await phone.stream(1);
+    await start('recovery');
+    await phone.stream(55, { pr: 160 });
+    phone.time.appTimersStopped = true;
+    await phone.advance(11_000);
+    phone.time.appTimersStopped = false;
+    await phone.advance(0);
+    for (let second = 55; second <= 66; second++)
+      phone.sensor.send({ ...RESTING, pr: second >= 58 && second <= 62 ? 120 : 200 });
+    await phone.advance(1000);
+    expect(await saved()).toMatchObject({ sampleCount: 63, recovery: { drop: 40 } });
+    expect(await secondsStored()).toEqual(upTo(63));
+  });
+});
