@@ -1,0 +1,41 @@
+// Usage: npm run soak -- [--short] [--seed N] [--histories N]
+import { parseArgs } from 'node:util';
+import { Platform } from 'react-native';
+import { historyCounts, runHistory } from './histories';
+import { runLongRecording } from './longRecording';
+import { runRealKills } from './realKills';
+
+export { beChild } from './realKills';
+
+const OPTIONS = { short: { type: 'boolean' }, seed: { type: 'string', default: '1' }, histories: { type: 'string' } };
+
+const report = (title, counts) =>
+  console.log(
+    `${title}\n${Object.entries(counts)
+      .map(([name, count]) => `  ${name}: ${count}`)
+      .join('\n')}`,
+  );
+
+export async function main(args) {
+  const { values } = parseArgs({ args, options: OPTIONS });
+  const firstSeed = Number(values.seed);
+  const size = values.short ? { histories: 200, kills: 10, hours: 3 } : { histories: 10_000, kills: 200, hours: 24 };
+  const histories = Number(values.histories ?? size.histories);
+  if (![firstSeed, histories].every(Number.isInteger))
+    throw Object.assign(new Error('--seed and --histories take whole numbers.'), { forUser: true });
+
+  const counts = historyCounts();
+  for (let seed = firstSeed; seed < firstSeed + histories; seed++) {
+    Platform.OS = seed % 2 ? 'ios' : 'android';
+    await runHistory(seed, counts).catch((error) => {
+      console.error(`To repeat this history: npm run soak -- --seed ${seed} --histories 1`);
+      throw error;
+    });
+  }
+  report(`Random histories: ${histories}`, counts);
+  if (values.histories) return;
+
+  report(`Real kills: ${size.kills}`, await runRealKills(size.kills, firstSeed));
+  report('Long recording', await runLongRecording(size.hours, firstSeed));
+  console.log('No fault was found.');
+}
