@@ -20,6 +20,7 @@ import { explain } from './rules/errors';
 import Announcements from './screens/parts/Announcements';
 import { StoresContext } from './state/storesContext';
 import { APP_WIDTH } from './theme/spacing';
+import ThemeProvider from './theme/ThemeProvider';
 import { FONT_FILES } from './theme/type';
 import { useColors } from './theme/useColors';
 
@@ -83,16 +84,24 @@ function Launch({ config }) {
   );
 }
 
-export default function App({ config = appConfig }) {
+function Frame({ children }) {
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: useColors().surround }]}>
       <View role="main" style={styles.phone}>
-        <SafeAreaProvider>
-          <StatusBar style="auto" />
-          <Launch config={config} />
-        </SafeAreaProvider>
+        <SafeAreaProvider>{children}</SafeAreaProvider>
       </View>
     </GestureHandlerRootView>
+  );
+}
+
+export default function App({ config = appConfig }) {
+  return (
+    <ThemeProvider>
+      <Frame>
+        <StatusBar style="auto" />
+        <Launch config={config} />
+      </Frame>
+    </ThemeProvider>
   );
 }
 

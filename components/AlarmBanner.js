@@ -1,4 +1,4 @@
-import { Platform, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { PARAMETERS } from '../rules/parameters';
 import { describeAlarm } from '../rules/thresholds';
 import { APP_WIDTH, SHADOW, SPACE } from '../theme/spacing';
@@ -25,21 +25,16 @@ export function useBannerHeight() {
   return Math.max(3, Math.ceil(PARAMETERS.length / perLine)) * lineHeight + SPACE.tight;
 }
 
-/** Fills the room that it is given. Anything that does not fit scrolls, so nothing else has to move. */
+/** Fills the room that it is given, so that nothing else has to move. */
 export function Banner({ icon, text, variant, tone, fill, testID }) {
   const colors = useColors();
   return (
     <View testID={testID} style={[styles.banner, { backgroundColor: colors[fill], borderLeftColor: colors[tone] }]}>
       <Icon name={icon} tone={tone} />
-      <ScrollView
-        style={styles.scroll}
-        contentContainerStyle={styles.text}
-        {...(Platform.OS === 'web' && { tabIndex: 0 })}
-      >
-        <Text variant={variant} bold={tone === 'alarm'} tone={tone}>
-          {text}
-        </Text>
-      </ScrollView>
+
+      <Text variant={variant} bold={tone === 'alarm'} tone={tone}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -69,6 +64,4 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     boxShadow: SHADOW,
   },
-  scroll: { alignSelf: 'stretch' },
-  text: { flexGrow: 1, justifyContent: 'center' },
 });

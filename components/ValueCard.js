@@ -9,6 +9,15 @@ import Touchable from './Touchable';
 
 const ALARM = { low: { word: 'Low', icon: 'arrow-down-circle' }, high: { word: 'High', icon: 'arrow-up-circle' } };
 
+const Heading = memo(function Heading({ label, unit, onAlarm }) {
+  return (
+    <Text variant="label" bold center tone={onAlarm ? 'onFill' : 'value'}>
+      {label}
+      <Text variant="caption" tone={onAlarm ? 'onFill' : 'label'}>{` ${unit}`}</Text>
+    </Text>
+  );
+});
+
 /** One live value. It always has room for `statusLines`, so that its size does not depend on what it shows. */
 function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, statusLines, onPress }) {
   const colors = useColors();
@@ -34,10 +43,7 @@ function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, s
       {...(onPress ? { onPress: () => onPress(parameter) } : { role: 'img' })}
       style={[styles.card, alarmSide && { backgroundColor: colors.alarm }]}
     >
-      <Text variant="label" bold center tone={tone('value')}>
-        {parameter.label}
-        <Text variant="caption" tone={tone('label')}>{` ${parameter.units[units]}`}</Text>
-      </Text>
+      <Heading label={parameter.label} unit={parameter.units[units]} onAlarm={Boolean(alarmSide)} />
       <Text
         testID={`value-${parameter.key}`}
         variant={variant}

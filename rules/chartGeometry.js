@@ -1,4 +1,5 @@
 import { roundTo } from './parameters';
+import { MAX_COLUMNS, widenColumn } from './thinning';
 import { formatDayAndMonth, formatElapsed, formatMonthAndYear } from './time';
 
 // A chart is `{ span, ticks, lines }`. Along x it runs from 0 to `span`; each tick is `{ x, label }`. A line is
@@ -10,34 +11,25 @@ const TIME_STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 720
 const multiples = (step, from, to) =>
   Array.from({ length: Math.floor(roundTo((to - from) / step, 6)) + 1 }, (_, i) => roundTo(from + i * step, 6));
 
-/** Splits items wherever their `index` skips. */
-function toRuns(items, toColumn) {
+/** The unbroken runs of thinned columns. `xOf` places a column by its index. */
+function toRuns(columns, xOf) {
   const runs = [];
-  items.forEach((item, i) => {
-    if (i === 0 || item.index !== items[i - 1].index + 1) runs.push([]);
-    runs.at(-1).push(toColumn(item));
-  });
+  for (let at = 0; at < columns.length; at += 2) {
+    if (columns[at] == null) continue;
+    if (columns[at - 2] == null) runs.push([]);
+    runs.at(-1).push({ x: xOf(at / 2), lowest: columns[at], highest: columns[at + 1] });
+  }
   return runs;
 }
 
 export function sessionChart({ columnSeconds, series }, key, seconds, maxTicks) {
-  const runsOf = (columns) => {
-    const filled = [];
-    for (let at = 0; at < columns.length; at += 2) {
-      if (columns[at] != null) filled.push({ index: at / 2, lowest: columns[at], highest: columns[at + 1] });
-    }
-    return toRuns(filled, ({ index, lowest, highest }) => ({
-      x: Math.min(seconds, (index + 0.5) * columnSeconds),
-      lowest,
-      highest,
-    }));
-  };
+  const xOf = (index) => Math.min(seconds, (index + 0.5) * columnSeconds);
   const step = TIME_STEPS.find((size) => seconds / size < maxTicks) ?? TIME_STEPS.at(-1);
   const label = (x) => (step >= 3600 ? `${x / 3600} h` : formatElapsed(x));
   return {
     span: seconds,
     ticks: multiples(step, 0, seconds).map((x) => ({ x, label: label(x) })),
-    lines: ['low', 'good'].map((tone) => ({ tone, runs: runsOf(series[key][tone]) })),
+    lines: ['low', 'good'].map((tone) => ({ tone, runs: toRuns(series[key][tone], xOf) })),
   };
 }
 
@@ -45,13 +37,13 @@ export function trendChart({ days, firstDay, dayCount }, maxTicks) {
   const span = dayCount - 1;
   const step = Math.ceil(span / (maxTicks - 1));
   const format = step > 45 ? formatMonthAndYear : formatDayAndMonth;
-  const indexed = days.map(({ day, value }) => ({ index: day - firstDay, value }));
+  const columnDays = Math.ceil(dayCount / MAX_COLUMNS);
+  const columns = [];
+  for (const { day, value } of days) widenColumn(columns, Math.floor((day - firstDay) / columnDays), value, value);
   return {
     span,
     ticks: multiples(step, span % step, span).map((x) => ({ x, label: format((firstDay + x) * DAY_MS) })),
-    lines: [
-      { tone: 'good', runs: toRuns(indexed, ({ index, value }) => ({ x: index, lowest: value, highest: value })) },
-    ],
+    lines: [{ tone: 'good', runs: toRuns(columns, (index) => index * columnDays) }],
     markEveryColumn: dayCount <= 31,
   };
 }

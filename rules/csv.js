@@ -10,7 +10,12 @@ const COLUMNS = [
   ...GRADED_PARAMETERS.map(({ key }) => `${key}_confidence`),
   'signal_ok',
 ];
-const FIELDS = [...PARAMETERS.map(({ key }) => key), ...GRADED_PARAMETERS.map(({ confidence }) => confidence.sample)];
+const FIELDS = [
+  'second',
+  ...PARAMETERS.map(({ key }) => key),
+  ...GRADED_PARAMETERS.map(({ confidence }) => confidence.sample),
+  'signalOk',
+];
 
 export const csvHeader = ({ withSession }) =>
   `${withSession ? 'session_id,session_type,' : ''}${COLUMNS.join(',')}\r\n`;
@@ -19,6 +24,8 @@ export function csvRows(session, samples, { withSession }) {
   const lead = withSession ? `${session.id},${session.type},` : '';
   const zone = formatOffset(session.utcOffset);
   const startSecond = Math.floor(session.startedAt / 1000);
+  const endings = Array.from({ length: 60 }, (_, second) => twoDigits(second) + zone);
+  const cells = [];
   let minute = null;
   let upToMinute = '';
 
@@ -28,9 +35,10 @@ export function csvRows(session, samples, { withSession }) {
       minute = Math.floor(at / 60);
       upToMinute = localTimestamp(at * 1000, session.utcOffset).slice(0, -2);
     }
-    let row = `${lead}${upToMinute}${twoDigits(at - minute * 60)}${zone},${sample.second}`;
-    for (const field of FIELDS) row += `,${sample[field] ?? ''}`;
-    return `${row},${sample.signalOk}\r\n`;
+    cells[0] = lead + upToMinute + endings[at - minute * 60];
+    for (let i = 0; i < FIELDS.length; i++) cells[i + 1] = sample[FIELDS[i]];
+    // A null joins as an empty cell.
+    return cells.join();
   });
-  return rows.join('');
+  return [...rows, ''].join('\r\n');
 }

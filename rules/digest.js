@@ -1,22 +1,6 @@
 import { PARAMETERS, mapParameters } from './parameters';
 import { isValidSample, quality } from './readings';
-
-const MAX_COLUMNS = 320;
-
-/** `columns` holds each column's lowest and highest value in turn; an empty column holds nothing or null. */
-function widen(columns, index, lowest, highest) {
-  const at = index * 2;
-  if (columns[at] == null || lowest < columns[at]) columns[at] = lowest;
-  if (columns[at + 1] == null || highest > columns[at + 1]) columns[at + 1] = highest;
-}
-
-function mergePairs(columns) {
-  const merged = [];
-  for (let at = 0; at < columns.length; at += 2) {
-    if (columns[at] != null) widen(merged, at >> 2, columns[at], columns[at + 1]);
-  }
-  return merged;
-}
+import { MAX_COLUMNS, halveColumns, widenColumn } from './thinning';
 
 function summarise(tally) {
   if (tally.length === 0) return null;
@@ -49,8 +33,8 @@ export function createDigest() {
     while (sample.second >= columnSeconds * MAX_COLUMNS) {
       columnSeconds *= 2;
       for (const one of Object.values(series)) {
-        one.good = mergePairs(one.good);
-        one.low = mergePairs(one.low);
+        one.good = halveColumns(one.good);
+        one.low = halveColumns(one.low);
       }
     }
     sampleCount += 1;
@@ -63,7 +47,7 @@ export function createDigest() {
       if (grade === 'missing') continue;
       const one = series[parameter.key];
       const value = sample[parameter.key];
-      widen(one[grade], column, value, value);
+      widenColumn(one[grade], column, value, value);
       if (grade === 'good') one.tally.set(value, (one.tally.get(value) ?? 0) + 1);
       else one.lowCount += 1;
     }

@@ -15,7 +15,7 @@ const MAX_LEAD_SECONDS = 2;
 export function createSampler(onSettled) {
   let anchor = null;
   let settledThrough = -1;
-  let movable = [];
+  const movable = [];
   let burstSize = 0;
   let lastArrival = -Infinity;
 
@@ -26,29 +26,37 @@ export function createSampler(onSettled) {
     }
   }
 
-  const hasRoom = () => movable.length > 0 && movable[0].second > settledThrough + 1;
+  const lastSecond = () => movable.at(-1)?.second ?? settledThrough;
+  const hasRoom = () => lastSecond() - settledThrough > movable.length;
 
-  /** Only the burst under way, and the one before it if that ended within the last second, may still move. */
+  /** Moves the newest unbroken run of samples one second back, and gives them. */
+  function moveBack() {
+    let from = movable.length - 1;
+    while (from > 0 && movable[from - 1].second === movable[from].second - 1) from -= 1;
+    for (let at = from; at < movable.length; at++) movable[at] = { ...movable[at], second: movable[at].second - 1 };
+    return movable.slice(from);
+  }
+
+  /** Beside the burst under way, only what came just before may move: another burst, or one reading within a second. */
   function settleEarlierArrivals(at) {
     const pause = at - lastArrival;
     lastArrival = at;
     if (pause < BURST_SPACING_MS) return;
-    settle(pause >= 1000 ? movable.length : Math.max(0, movable.length - burstSize));
+    settle(pause >= 1000 && burstSize <= 1 ? movable.length : Math.max(0, movable.length - burstSize));
     burstSize = 0;
   }
 
   /** Returns the samples to write: the new one, after any that moved. Together they cover every second they held. */
   function place(reading, at) {
     settleEarlierArrivals(at);
-    const last = movable.at(-1)?.second ?? settledThrough;
+    const last = lastSecond();
     anchor ??= { at, second: Math.max(Math.floor(at / 1000), last + 1) };
     const position = anchor.second + (at - anchor.at) / 1000;
 
     let second = Math.max(Math.round(position), last + 1);
     let moved = [];
     if (Math.round(position) <= last && hasRoom()) {
-      moved = movable.map((sample) => ({ ...sample, second: sample.second - 1 }));
-      movable = [...moved];
+      moved = moveBack();
       second = last;
     } else if (second - position > MAX_LEAD_SECONDS) {
       return [];

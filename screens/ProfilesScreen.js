@@ -29,7 +29,7 @@ export default function ProfilesScreen({ navigation }) {
   const attempt = useAttempt();
   const { warn } = useActions('notices');
   const { storeName } = useActions('healthSync');
-  const { profiles, activeId, readActivity, switchTo, remove, deletionProblem } = useSelect(
+  const { profiles, activeId, beingDeleted, readActivity, switchTo, remove, deletionProblem } = useSelect(
     'profiles',
     (state) => state,
   );
@@ -73,7 +73,7 @@ export default function ProfilesScreen({ navigation }) {
             <Row>
               <Fill>
                 <Text variant="label" tone="label">
-                  {describeActivity(activity.data?.[id])}
+                  {beingDeleted.includes(id) ? 'Deleting…' : describeActivity(activity.data?.[id])}
                 </Text>
               </Fill>
               <IconButton

@@ -8,8 +8,6 @@ export const activeProfile = (state) => findProfile(state, state.activeId);
 
 export const createProfileStore = ({ database, clock, newId, shell }, stores) =>
   createStore((set, get) => {
-    const beingDeleted = new Set();
-
     const thisYear = () => Number(localDate(clock.now(), clock.utcOffset()).slice(0, 4));
 
     /** The database wins over the stored flags: an id that it does not know becomes the oldest profile. */
@@ -31,8 +29,8 @@ export const createProfileStore = ({ database, clock, newId, shell }, stores) =>
     return {
       profiles: [],
       activeId: null,
+      beingDeleted: [],
       thisYear,
-      isBeingDeleted: (id) => beingDeleted.has(id),
       readActivity: database.profiles.activity,
 
       async load() {
@@ -53,7 +51,7 @@ export const createProfileStore = ({ database, clock, newId, shell }, stores) =>
       },
 
       async switchTo(id) {
-        if (id === get().activeId || beingDeleted.has(id)) return;
+        if (id === get().activeId || get().beingDeleted.includes(id)) return;
         refuseIf(stores.recorder.getState().isRunning() && 'Stop the recording before you switch profile.');
         adopt(get().profiles, id);
       },
@@ -66,14 +64,14 @@ export const createProfileStore = ({ database, clock, newId, shell }, stores) =>
       },
 
       async remove(id) {
-        if (beingDeleted.has(id)) return;
+        if (get().beingDeleted.includes(id)) return;
         refuseIf(get().deletionProblem(id));
-        beingDeleted.add(id);
+        set({ beingDeleted: [...get().beingDeleted, id] });
         try {
           const profiles = await stores.healthSync.getState().holdDuring(() => database.profiles.remove(id));
           adopt(profiles, get().activeId);
         } finally {
-          beingDeleted.delete(id);
+          set({ beingDeleted: get().beingDeleted.filter((other) => other !== id) });
         }
       },
     };

@@ -136,9 +136,9 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
     }
 
     function startProblem(type) {
-      const { activeId, isBeingDeleted } = stores.profiles.getState();
+      const { activeId, beingDeleted } = stores.profiles.getState();
       if (get().phase !== 'idle') return 'Save or discard the open recording first.';
-      if (!activeId || isBeingDeleted(activeId)) return 'Choose a profile first.';
+      if (!activeId || beingDeleted.includes(activeId)) return 'Choose a profile first.';
       if (!linked) return 'Connect your sensor first.';
       if (type === 'spot') return null;
       if (config.regionFeaturesDisabled) return 'The recovery test is not available in this region.';

@@ -22,11 +22,11 @@ export const createShareStore = ({ database, clock, newId, shareSheet }, stores)
     async function writeCsv(file, sessions, options) {
       const total = sessions.reduce((rows, { sampleCount }) => rows + sampleCount, 0);
       let done = 0;
-      file.appendText(csvHeader(options));
+      file.append(csvHeader(options));
       for (const session of sessions) {
         await database.samples.readPages(session.id, (samples) => {
           stopIfCancelled();
-          file.appendText(csvRows(session, samples, options));
+          file.append(csvRows(session, samples, options));
           done += samples.length;
           set({ percent: Math.floor((done * 100) / total) });
         });
@@ -38,7 +38,7 @@ export const createShareStore = ({ database, clock, newId, shareSheet }, stores)
         throw new Refusal('The chart could not be turned into an image. Try again, or share the CSV.');
       });
       // Both platforms wrap the text in lines.
-      file.appendBytes(toByteArray(base64.replace(/\s/g, '')));
+      file.append(toByteArray(base64.replace(/\s/g, '')));
     }
 
     /** A file's name holds no text of the user's. */

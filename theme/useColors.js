@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
-import { DAY, NIGHT } from './palettes';
+import { useContext } from 'react';
+import { PaletteContext } from './ThemeProvider';
 
-export const useColors = () => (useColorScheme() === 'dark' ? NIGHT : DAY);
+export const useColors = () => useContext(PaletteContext);

@@ -1,3 +1,3 @@
 import { useWindowDimensions } from 'react-native';
 
-export const useTextScale = () => useWindowDimensions().fontScale;
+export const useSystemTextScale = () => useWindowDimensions().fontScale;

@@ -1,4 +1,4 @@
 const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
 /** The browser's font size setting, which React Native's own `fontScale` does not follow. */
-export const useTextScale = () => scale;
+export const useSystemTextScale = () => scale;

@@ -35,7 +35,7 @@ export const MIGRATIONS = [
   CREATE TABLE config (name TEXT PRIMARY KEY, json TEXT NOT NULL) WITHOUT ROWID;
 
   CREATE TABLE sessions (
-    key INTEGER PRIMARY KEY,
+    key INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
     profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
     device_id TEXT NOT NULL,
@@ -61,7 +61,7 @@ export const MIGRATIONS = [
   BEGIN UPDATE profiles SET session_count = session_count - 1 WHERE id = old.profile_id; END;
 
   CREATE TABLE samples (
-    session INTEGER NOT NULL REFERENCES sessions ON DELETE CASCADE,
+    session INTEGER NOT NULL,
     second INTEGER NOT NULL,
     spo2 INTEGER,
     pr INTEGER,
@@ -71,6 +71,8 @@ export const MIGRATIONS = [
     flags INTEGER NOT NULL,
     PRIMARY KEY (session, second)
   ) WITHOUT ROWID;
+  -- This cascade is a trigger because a foreign key, which looks up the session for each sample, is far slower.
+  CREATE TRIGGER samples_cascade AFTER DELETE ON sessions BEGIN DELETE FROM samples WHERE session = old.key; END;
 
   CREATE TABLE summaries (
     session INTEGER NOT NULL REFERENCES sessions ON DELETE CASCADE,

@@ -5,15 +5,17 @@ export const shareSheet = {
   kind: 'download',
 
   createFile({ name, type }) {
-    // Blobs are held outside the JavaScript heap.
-    const pieces = [];
-    const append = (piece) => pieces.push(new Blob([piece]));
-    return { name, type, pieces, appendText: append, appendBytes: append, discard: () => pieces.splice(0) };
+    // A blob is held outside the JavaScript heap, and one made from another does not copy it.
+    let blob = new Blob();
+    const append = (piece) => {
+      blob = new Blob([blob, piece], { type });
+    };
+    return { name, toUrl: () => URL.createObjectURL(blob), append, discard() {} };
   },
 
   async open({ message, file }) {
     if (!file) return navigator.clipboard.writeText(message);
-    const href = URL.createObjectURL(new Blob(file.pieces, { type: file.type }));
+    const href = file.toUrl();
     Object.assign(document.createElement('a'), { href, download: file.name }).click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
   },

@@ -16,8 +16,7 @@ export const shareSheet = {
     return {
       url: file.uri,
       type,
-      appendText: (text) => file.write(text, { append: true }),
-      appendBytes: (bytes) => file.write(bytes, { append: true }),
+      append: (piece) => file.write(piece, { append: true }),
       discard: () => folder.delete(),
     };
   },

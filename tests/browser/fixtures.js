@@ -7,6 +7,7 @@ export const test = base.extend({
   realTime: [false, { option: true }],
 
   urls: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern to see what a fixture needs.
     async ({}, provide) => {
       const [usual, region] = await Promise.all(['dist/web', 'dist/web-region'].map(startStaticServer));
       await provide({ usual: usual.url, region: region.url });

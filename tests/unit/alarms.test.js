@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { digestOf } from '../../rules/digest';
 import { PARAMETER, PARAMETERS, mapParameters } from '../../rules/parameters';
 import { toReading } from '../../rules/readings';

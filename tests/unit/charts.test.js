@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sessionChart, trendChart, valueAxis } from '../../rules/chartGeometry';
 import { digestOf } from '../../rules/digest';
 import { PARAMETER, PARAMETERS } from '../../rules/parameters';

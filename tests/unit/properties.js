@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Checks `holds` for seeded inputs, so that every run tries the same ones. */
 export const forAll = (arbitraries, holds, numRuns = 300) =>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createSampler } from '../../rules/sampling';
 import { forAll } from './properties';
 
@@ -59,7 +59,7 @@ test('whatever the arrivals, samples keep their order and each has its own secon
 
 test('one burst straight after another loses no reading', () => {
   const arrivals = [0, ...Array(4).fill(5500), ...Array(6).fill(9760), 10_760];
-  expect(sample(arrivals)).toHaveLength(arrivals.length);
+  expect(secondsOf(arrivals)).toEqual([...arrivals.keys()]);
 });
 
 test('a missed reading leaves a hole', () => expect(secondsOf([300, 1300, 3300, 4300])).toEqual([0, 1, 3, 4]));

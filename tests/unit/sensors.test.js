@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { recognise, sensorOfModel } from '../../rules/sensors/catalogue';
 import { createFrameFinder } from '../../rules/sensors/framing';
 import { WIRE, mightySatFrame, pc60Frame } from '../fakes/wire';

@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { csvHeader, csvRows } from '../../rules/csv';
 import { toReading } from '../../rules/readings';
 import { recoveryResult } from '../../rules/recovery';
