@@ -7,7 +7,6 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
-import { appConfig } from './appConfig';
 import { startApp } from './bootstrap';
 import Button from './components/Button';
 import { DialogProvider } from './components/Dialog';
@@ -47,21 +46,15 @@ const screenFailure = (error, retry) => (
   />
 );
 
-function Launch({ config }) {
-  const [{ stores, error }, setResult] = useState({});
+function Launch({ launching }) {
+  const [{ value: stores, reason: error }, setResult] = useState({});
 
   useEffect(() => {
-    const starting = startApp(config);
-    // Without its own fonts the app is still usable.
-    const fonts = loadAsync({ ...FONT_FILES, ...ICON_FONT }).catch(() => {});
-    Promise.allSettled([starting, fonts]).then(([{ value, reason }]) => {
-      setResult({ stores: value, error: reason });
+    launching.then(([started]) => {
+      setResult(started);
       SplashScreen.hide();
     });
-    return () => {
-      starting.then((started) => started.dispose()).catch(() => {});
-    };
-  }, [config]);
+  }, [launching]);
 
   if (error)
     return (
@@ -94,15 +87,23 @@ function Frame({ children }) {
   );
 }
 
-export default function App({ config = appConfig }) {
-  return (
-    <ThemeProvider>
-      <Frame>
-        <StatusBar style="auto" />
-        <Launch config={config} />
-      </Frame>
-    </ThemeProvider>
-  );
+/**
+ * Starts the services and gives the root component. They last as long as the process, not the screens: Android may
+ * take the screens down and build them again in the middle of a recording.
+ */
+export function createApp(config) {
+  // Without its own fonts the app is still usable.
+  const launching = Promise.allSettled([startApp(config), loadAsync({ ...FONT_FILES, ...ICON_FONT })]);
+  return function App() {
+    return (
+      <ThemeProvider>
+        <Frame>
+          <StatusBar style="auto" />
+          <Launch launching={launching} />
+        </Frame>
+      </ThemeProvider>
+    );
+  };
 }
 
 const styles = StyleSheet.create({

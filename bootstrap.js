@@ -19,23 +19,19 @@ export async function startApp(appConfig) {
   const radio = demo ? createStandInRadio({ clock }) : hardware.createRadio({ clock });
   const healthWriter = demo ? createStandInWriter() : hardware.createHealthWriter();
 
-  try {
-    const stores = await createStores({
-      config: { ...appConfig, demo },
-      clock,
-      database,
-      healthWriter,
-      shareSheet,
-      shell: phoneShell,
-      newId: randomUUID,
-      sensorSource: createSensorSource({ radio, clock }),
-      demoControls: demo && { radio: radio.controls, health: healthWriter.controls, generateHistory },
-    });
-    // Lets tests and the browser's console do what the Demo panel does, and send exact frames.
-    if (demo) globalThis.oximeterDemo = stores.demo.getState();
-    return stores;
-  } catch (error) {
-    await database.close().catch(() => {});
-    throw error;
-  }
+  const stores = await createStores({
+    config: { ...appConfig, demo },
+    clock,
+    database,
+    healthWriter,
+    shareSheet,
+    // The stand-in has no settings page, so its button does what the user would do there.
+    shell: demo ? { ...phoneShell, openAppSettings: async () => radio.controls.play('steady') } : phoneShell,
+    newId: randomUUID,
+    sensorSource: createSensorSource({ radio, clock }),
+    demoControls: demo && { radio: radio.controls, health: healthWriter.controls, generateHistory },
+  });
+  // Lets tests and the browser's console do what the Demo panel does, and send exact frames.
+  if (demo) globalThis.oximeterDemo = stores.demo.getState();
+  return stores;
 }

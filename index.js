@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
-import App from './App';
+import { createApp } from './App';
+import { appConfig } from './appConfig';
 
-registerRootComponent(App);
+registerRootComponent(createApp(appConfig));

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { explain } from '../rules/errors';
@@ -39,17 +39,23 @@ export default function ThresholdForm({ parameter, threshold, units, onSave }) {
   });
   const { errors, isDirty } = formState;
 
+  // A held stepper goes on calling the functions of the render in which it was pressed.
+  const stored = useRef(threshold);
+  useEffect(() => {
+    stored.current = threshold;
+  }, [threshold]);
+
   async function apply(next) {
     reset(toText(next));
     try {
       await onSave(next);
     } catch (error) {
-      reset(toText(threshold));
+      reset(toText(stored.current));
       setError('root', { message: `Not saved. ${explain(error)}` });
     }
   }
 
-  const commit = handleSubmit((typed) => isDirty && apply(typed));
+  const commit = () => handleSubmit((typed) => isDirty && apply(typed))();
 
   /** What is typed if that is valid, otherwise what is stored. */
   function current() {
@@ -103,7 +109,7 @@ export default function ThresholdForm({ parameter, threshold, units, onSave }) {
                     invalid={Boolean(errors[side])}
                     value={field.value}
                     onChangeText={field.onChange}
-                    onBlur={() => commit()}
+                    onBlur={commit}
                     style={styles.input}
                   />
                 )}

@@ -11,12 +11,11 @@ export const phoneShell = {
   onForegroundChange(listener) {
     let foreground = phoneShell.isForeground();
     // iOS also reports 'inactive', under a system prompt or sheet, where timers go on.
-    const subscription = AppState.addEventListener('change', (state) => {
+    AppState.addEventListener('change', (state) => {
       if (foreground === (state !== 'background')) return;
       foreground = !foreground;
       listener(foreground);
     });
-    return () => subscription.remove();
   },
 
   /** A screen that cannot be kept on is no reason to stop a recording. */

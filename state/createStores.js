@@ -38,7 +38,7 @@ export async function createStores(services) {
 
   const { shell, sensorSource, shareSheet } = services;
   sensorSource.setForeground(shell.isForeground());
-  const stopWatching = shell.onForegroundChange((foreground) => {
+  shell.onForegroundChange((foreground) => {
     sensorSource.setForeground(foreground);
     if (!foreground) return;
     // Timers stood still in the background, so the last reading's age is not known for sure, and the date may be new.
@@ -52,11 +52,5 @@ export async function createStores(services) {
   healthSync.getState().run();
   // Files left behind are tried again at the next launch, and the system clears the cache too.
   shareSheet.clearExports().catch(() => {});
-
-  stores.dispose = () => {
-    stopWatching();
-    sensorSource.dispose();
-    return services.database.close();
-  };
   return stores;
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
-import { accessOf, accessProblem, writableAverages } from '../rules/healthSync';
+import { accessOf, writableAverages } from '../rules/healthSync';
 
 const ANSWER_MS = 30_000;
 
@@ -51,14 +51,15 @@ export const createHealthSyncStore = ({ database, clock, healthWriter }, stores)
       const state = await tryOnce(id, attempt);
       if (!state) return;
       await database.syncQueue.settle(id, state);
+      stores.sessions.getState().changed();
+      if (justSaved.delete(id) && state === 'off') {
+        stores.notices
+          .getState()
+          .warn('Saved on this phone only', `${healthWriter.name} cannot be written to. Settings says why.`);
+      }
       if (state === 'synced') {
         await stores.preferences.getState().save('lastSync', { at: clock.now(), offset: clock.utcOffset() });
       }
-      if (justSaved.delete(id) && state === 'off') {
-        const { message } = accessProblem(get().access, healthWriter.name);
-        stores.notices.getState().warn('Saved on this phone only', `${message} See Settings.`);
-      }
-      stores.sessions.getState().changed();
     }
 
     async function work() {

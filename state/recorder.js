@@ -126,6 +126,11 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
       endIfAbandoned();
     });
 
+    // What became of one person's session is not for the next to see.
+    stores.profiles.subscribe(({ activeId }, before) => {
+      if (before.activeId && activeId !== before.activeId) set({ outcome: null });
+    });
+
     /** Timers count only the time that the phone is awake, so this is set again on each return to the foreground. */
     function saveAtLimit() {
       const left = take.lastSecond * 1000 + LAST_READING_MS - take.elapsed();

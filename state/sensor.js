@@ -74,13 +74,11 @@ export const createSensorStore = ({ database, clock, sensorSource, shell }, stor
 
       async forget() {
         refuseWhileRecording('forget the sensor');
-        const { device } = get();
         sensorSource.disconnect();
-        set({ device: null });
         try {
           await stores.preferences.getState().save('sensorId', null);
+          set({ device: null });
         } catch (error) {
-          set({ device: get().device ?? device });
           get().followRemembered();
           throw error;
         }

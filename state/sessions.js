@@ -46,6 +46,10 @@ export const createSessionStore = ({ database, clock }, stores) =>
         get().changed();
       },
 
-      remove: (id) => stores.healthSync.getState().holdDuring(() => database.sessions.remove(id)),
+      async remove(id) {
+        await stores.healthSync.getState().holdDuring(() => database.sessions.remove(id));
+        const { outcome, dismissOutcome } = stores.recorder.getState();
+        if (outcome?.sessionId === id) dismissOutcome();
+      },
     };
   });

@@ -12,27 +12,22 @@ export function useSignalHint() {
   return `${signalOk === false ? 'Poor signal.' : 'No reading.'} Put your finger all the way in and keep still.`;
 }
 
-function LiveBanner() {
+/** The top of Live. Its height is fixed, and a banner takes the title's place, so nothing below it moves. */
+export default function LiveHeader() {
   const alarms = useSelect('live', (state) => state.alarms);
   const hint = useSignalHint();
-  if (hint) return <Banner icon="finger-print" text={hint} variant="bar" tone="onNotice" fill="notice" />;
-  return alarms.length > 0 ? <AlarmBanner alarms={alarms} /> : null;
-}
-
-/** The top of Live. Its height is fixed, and a banner covers the title, so nothing below it moves. */
-export default function LiveHeader() {
-  const height = useBannerHeight();
   return (
-    <View style={[styles.slot, { height }]}>
-      <Text variant="title" tone="onPage" heading={1} style={styles.title}>
+    <View style={[styles.slot, { height: useBannerHeight() }]}>
+      <Text variant="title" tone="onPage" heading={1} style={(hint || alarms.length > 0) && styles.spokenOnly}>
         Live
       </Text>
-      <LiveBanner />
+      {hint && <Banner icon="finger-print" text={hint} variant="bar" tone="onNotice" fill="notice" />}
+      {alarms.length > 0 && <AlarmBanner alarms={alarms} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   slot: { justifyContent: 'center', marginHorizontal: SPACE.gutter, marginVertical: SPACE.tight },
-  title: { marginLeft: 4 },
+  spokenOnly: { opacity: 0 },
 });

@@ -1,6 +1,6 @@
 import { openConnection } from './connection';
 import { keepOutOfBackup } from './keepOutOfBackup';
-import { migrate } from './migrations';
+import { formatOf, migrate } from './migrations';
 import { profileTable } from './profiles';
 import { recordingTable } from './recordings';
 import { sampleTable } from './samples';
@@ -12,7 +12,10 @@ import { trendQueries } from './trends';
 export async function openDatabase(name) {
   const connection = await openConnection(name);
   try {
-    await keepOutOfBackup();
+    // The mark lasts, so only a first launch must not go on without it. A later one may be on a full disk.
+    await keepOutOfBackup().catch(async (error) => {
+      if ((await formatOf(connection)) === 0) throw error;
+    });
     await migrate(connection);
   } catch (error) {
     await connection.close().catch(() => {});
@@ -26,6 +29,5 @@ export async function openDatabase(name) {
     sessions: sessionTable(connection),
     syncQueue: syncQueue(connection),
     trends: trendQueries(connection),
-    close: connection.close,
   };
 }

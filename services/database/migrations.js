@@ -95,9 +95,11 @@ export const MIGRATIONS = [
   `,
 ];
 
+export const formatOf = async (connection) => (await connection.first('PRAGMA user_version')).user_version;
+
 /** Each migration commits with its number or not at all. A newer release's database is refused before any write. */
 export async function migrate(connection, migrations = MIGRATIONS) {
-  const { user_version: format } = await connection.first('PRAGMA user_version');
+  const format = await formatOf(connection);
   refuseIf(
     format > migrations.length && 'Your data was saved by a newer version of this app. Update the app to open it.',
   );

@@ -29,7 +29,6 @@ async function isPermitted(ask) {
 export function createBleRadio({ clock }) {
   const states = createEmitter();
   let manager = null;
-  let stateSubscription = null;
   let permitted = false;
   let reports = 0;
   let lastLinkReleased = Promise.resolve();
@@ -64,7 +63,7 @@ export function createBleRadio({ clock }) {
         if (permitted && !manager) {
           // Made on first need, because making it raises the iOS prompt.
           manager = new BleManager();
-          stateSubscription = manager.onStateChange(report);
+          manager.onStateChange(report);
         }
         const before = reports;
         const state = await manager?.state();
@@ -80,10 +79,6 @@ export function createBleRadio({ clock }) {
       return () => {
         lastLinkReleased = link.close();
       };
-    },
-
-    dispose() {
-      stateSubscription?.remove();
     },
   };
 }

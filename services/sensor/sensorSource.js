@@ -29,7 +29,7 @@ export function createSensorSource({ radio, clock }) {
   // A scan and a connection attempt cannot share the radio, so attempts pause for a scan.
   const scanner = createScanner({ ...shared, onStart: link.pause, onEnd: link.resume });
 
-  const stopListening = radio.onState((state) => {
+  radio.onState((state) => {
     if (state === status.radio) return;
     update({ radio: state });
     scanner.radioChanged();
@@ -76,13 +76,6 @@ export function createSensorSource({ radio, clock }) {
       link.setForeground(foreground);
       // Android sends no event when a permission is granted in Settings.
       if (foreground && radioInUse) checkRadio(false);
-    },
-
-    dispose() {
-      link.drop();
-      scanner.stop();
-      stopListening();
-      radio.dispose();
     },
   };
 }

@@ -8,7 +8,8 @@ export const JOURNEYS = {
     await app.launch();
     await app.demo('play', 'denied');
     await onboard(app);
-    await app.offers('Open settings');
+    await app.press('Open settings');
+    await app.sees('Searching…');
     await app.demo('play', 'emptyScan');
     await app.wait(15_500);
     await app.sees('No sensor found');
@@ -53,9 +54,11 @@ export const JOURNEYS = {
     await getLive(app);
     await app.press('Start Recording');
     await stream(app, 12);
-    // The test's clock outruns the disk. History's read queues behind the writes, and so waits for them.
+    // The test's clock outruns the disk. One read waits for the write under way, and the next for its backlog.
     await app.tab('History');
     await app.sees(EMPTY_HISTORY);
+    await app.tab('Trends');
+    await app.sees('No SpO2 in this range');
     await app.relaunch();
     await app.sees(/The app closed during a recording/);
     await app.press('Save');
@@ -92,6 +95,7 @@ export const JOURNEYS = {
     await app.press('Raise PI low limit');
     await app.holds('PI low limit', '3.6');
     await app.toggle('SpO2 alarm');
+    await app.offersSwitch('SpO2 alarm', false);
 
     await app.relaunch();
     await app.demo('play', 'manual');
@@ -174,6 +178,7 @@ export const JOURNEYS = {
     await app.sees('A note can have 500 characters. This one has 501.');
     const note = AWKWARD_NAMES.join("'); DROP TABLE sessions; --\n");
     await app.type('Note', note);
+    await app.sees('Saved');
 
     await app.relaunch();
     await app.tab('Profiles');

@@ -77,6 +77,16 @@ test('thresholds come back untouched when the region flag goes', async () => {
   app.holds('PR high limit', '77');
 });
 
+test('a recording goes on when the screens are built again', async () => {
+  await getLive(app);
+  await app.press('Start Recording');
+  await stream(app, 3);
+  await app.rebuildScreens();
+  await stream(app, 3);
+  await app.press('Stop Recording');
+  app.sees('Saved: 6 s.');
+});
+
 test('a pleth redraw renders nothing else', async () => {
   await getLive(app);
   await send(app, { pleth: Array.from({ length: 50 }, (_, at) => at % 20) });

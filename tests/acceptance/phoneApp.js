@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Platform, StyleSheet, useColorScheme } from 'react-native';
 import Share from 'react-native-share';
-import App from '../../App';
+import { createApp } from '../../App';
 import { bluetooth } from '../fakes/blePlx';
 import { readFile } from '../fakes/fileSystem';
 import { healthStore } from '../fakes/healthStore';
@@ -57,13 +57,19 @@ async function kill() {
 /** Drives the whole app, rendered as on a phone. */
 export function createPhoneApp(look = 'day') {
   let config;
+  let App;
+
+  async function mount() {
+    render(<App />);
+    await perform(() => {});
+  }
 
   async function start() {
     life.alive = true;
     life.launches += 1;
     useColorScheme.mockReturnValue(look === 'day' ? 'light' : 'dark');
-    render(<App config={config} />);
-    await perform(() => {});
+    App = createApp(config);
+    await mount();
   }
 
   return {
@@ -90,6 +96,12 @@ export function createPhoneApp(look = 'day') {
       await start();
     },
 
+    /** As Android does when a setting changes: the screens go and come back, and the process stays. */
+    async rebuildScreens() {
+      await perform(() => screen.unmount());
+      await mount();
+    },
+
     now: () => Date.now(),
     demo: (action, value) => perform(() => globalThis.oximeterDemo[action](value)),
     wait: (ms) => perform(() => jest.advanceTimersByTimeAsync(ms)),
@@ -109,6 +121,7 @@ export function createPhoneApp(look = 'day') {
     doesNotSee: (text) => expect(screen.queryAllByText(text)).toHaveLength(0),
     notifies: (text) => last(screen.getAllByText(text, { includeHiddenElements: true })),
     offers: (name) => byRole('button', name),
+    offersSwitch: (name, checked) => screen.getByRole('switch', { name, checked }),
     has: (id, count) => expect(screen.queryAllByTestId(id)).toHaveLength(count),
     shows: (id, pattern) => expect(textOf(byId(id))).toMatch(pattern),
     holds: (label, value) => expect(last(screen.getAllByLabelText(label)).props.value).toBe(value),

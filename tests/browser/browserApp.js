@@ -53,6 +53,7 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
     doesNotSee: (text) => expect(byText(text)).toHaveCount(0),
     notifies: (text) => expect(byText(text).last()).toBeVisible(),
     offers: (name) => expect(byRole('button', name)).toBeVisible(),
+    offersSwitch: (name, checked) => expect(byRole('switch', name)).toBeChecked({ checked }),
     // A level line has no height, so it is what holds it that must be visible.
     has: (id, count) =>
       expect(shown(page.getByTestId(id).locator('xpath=..')).locator(`> [data-testid="${id}"]`)).toHaveCount(count),

@@ -2,7 +2,8 @@
 export function layoutFaults() {
   const faults = [];
   const root = document.querySelector('[role=dialog]') ?? document.querySelector('[role=main]');
-  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  const isShown = (element) =>
+    element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true]');
   const scrollerOf = (element) => {
     while (element && !/auto|scroll/.test(getComputedStyle(element).overflowY)) element = element.parentElement;
     return element;

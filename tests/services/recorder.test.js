@@ -233,6 +233,14 @@ test.each([true, false])('it stops and saves itself at 24 hours (foreground: %s)
   expect(await secondsStored()).toEqual([...upTo(5), ...upTo(5, 86_395)]);
 });
 
+test('the notice of a saved session goes with the session, and with a change of profile', async () => {
+  await phone.state('sessions').remove(await phone.record(5));
+  expect(recorder().outcome).toBeNull();
+  await phone.record(5);
+  await phone.state('profiles').switchTo(await phone.state('profiles').add({ name: 'Alex' }));
+  expect(recorder().outcome).toBeNull();
+});
+
 test('a threshold applies at once, to its own profile only', async () => {
   const other = await phone.state('profiles').add({ name: 'Alex' });
   await phone.stream(1);

@@ -19,6 +19,17 @@ test('only iOS marks the database’s folder as not for backup', () => {
   expect(BlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(Platform.OS === 'ios' ? [['/Documents/SQLite']] : []);
 });
 
+if (Platform.OS === 'ios') {
+  test('a folder that cannot be marked stops a first launch, but locks nobody out of their data', async () => {
+    BlobUtil.ios.excludeFromBackupKey
+      .mockRejectedValueOnce(new Error('No space'))
+      .mockRejectedValueOnce(new Error('No space'));
+    await phone.relaunch();
+    expect(profiles().profiles).toHaveLength(1);
+    await expect(createPhone().launch()).rejects.toThrow('No space');
+  });
+}
+
 test('a database from a newer release is refused and left untouched', async () => {
   disk.open(DATABASE).pragma(`user_version = ${MIGRATIONS.length + 1}`);
   const before = disk.open(DATABASE).serialize();

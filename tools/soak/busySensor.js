@@ -1,7 +1,7 @@
 import { RESTING } from '../../tests/support/phone';
 
 /** Each reading's values spell its number, so that it can be told from every other. */
-export const valuesOf = (number) => ({ spo2: 81 + (number % 20), pr: 30 + Math.floor(number / 20) });
+const valuesOf = (number) => ({ spo2: 81 + (number % 20), pr: 30 + Math.floor(number / 20) });
 export const numberOf = ({ spo2, pr }) => spo2 - 81 + (pr - 30) * 20;
 
 const PLETH = [10, 20, 40, 60, 50, 30, 20];
