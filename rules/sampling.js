@@ -15,26 +15,34 @@ const MAX_LEAD_SECONDS = 2;
 export function createSampler(onSettled) {
   let anchor = null;
   let settledThrough = -1;
-  const movable = [];
+  // What may still move, as unbroken runs of `{ start, readings }`, so that moving a run costs the same at any length.
+  const runs = [];
+  let movableCount = 0;
   let burstSize = 0;
   let lastArrival = -Infinity;
 
-  function settle(count = movable.length) {
-    for (const sample of movable.splice(0, count)) {
-      settledThrough = sample.second;
-      onSettled(sample);
+  const endOf = (run) => run.start + run.readings.length - 1;
+  const lastSecond = () => (runs.length > 0 ? endOf(runs.at(-1)) : settledThrough);
+  const hasRoom = () => lastSecond() - settledThrough > movableCount;
+
+  function settleAllBut(kept) {
+    while (movableCount > kept) {
+      const [run] = runs;
+      for (const reading of run.readings.splice(0, movableCount - kept)) {
+        settledThrough = run.start++;
+        movableCount -= 1;
+        onSettled({ ...reading, second: settledThrough });
+      }
+      if (run.readings.length === 0) runs.shift();
     }
   }
 
-  const lastSecond = () => movable.at(-1)?.second ?? settledThrough;
-  const hasRoom = () => lastSecond() - settledThrough > movable.length;
-
-  /** Moves the newest unbroken run of samples one second back, and gives them. */
+  /** Moves the newest run one second back, and gives its new start. */
   function moveBack() {
-    let from = movable.length - 1;
-    while (from > 0 && movable[from - 1].second === movable[from].second - 1) from -= 1;
-    for (let at = from; at < movable.length; at++) movable[at] = { ...movable[at], second: movable[at].second - 1 };
-    return movable.slice(from);
+    const [run, before] = [runs.at(-1), runs.at(-2)];
+    run.start -= 1;
+    if (before && endOf(before) + 1 === run.start) before.readings = before.readings.concat(runs.pop().readings);
+    return run.start;
   }
 
   /** Beside the burst under way, only what came just before may move: another burst, or one reading within a second. */
@@ -42,11 +50,11 @@ export function createSampler(onSettled) {
     const pause = at - lastArrival;
     lastArrival = at;
     if (pause < BURST_SPACING_MS) return;
-    settle(pause >= 1000 && burstSize <= 1 ? movable.length : Math.max(0, movable.length - burstSize));
+    settleAllBut(pause >= 1000 && burstSize <= 1 ? 0 : burstSize);
     burstSize = 0;
   }
 
-  /** Returns the samples to write: the new one, after any that moved. Together they cover every second they held. */
+  /** Gives the first second whose sample is new or has changed, or Infinity if the reading was dropped. */
   function place(reading, at) {
     settleEarlierArrivals(at);
     const last = lastSecond();
@@ -54,27 +62,36 @@ export function createSampler(onSettled) {
     const position = anchor.second + (at - anchor.at) / 1000;
 
     let second = Math.max(Math.round(position), last + 1);
-    let moved = [];
+    let changedFrom = second;
     if (Math.round(position) <= last && hasRoom()) {
-      moved = moveBack();
+      changedFrom = moveBack();
       second = last;
     } else if (second - position > MAX_LEAD_SECONDS) {
-      return [];
+      return Infinity;
     }
 
-    const sample = { ...reading, second };
-    movable.push(sample);
+    if (runs.length > 0 && second === lastSecond() + 1) runs.at(-1).readings.push(reading);
+    else runs.push({ start: second, readings: [reading] });
+    movableCount += 1;
     burstSize += 1;
-    if (!hasRoom()) settle();
-    return [...moved, sample];
+    if (!hasRoom()) settleAllBut(0);
+    return changedFrom;
   }
 
   /** Nothing that a new link brings can belong to the time before it was made. */
   function startLink(at) {
-    settle();
+    settleAllBut(0);
     anchor = null;
     settledThrough = Math.max(settledThrough, Math.floor(at / 1000) - 1);
   }
 
-  return { place, startLink, settleAll: () => settle(), settledThrough: () => settledThrough };
+  return {
+    place,
+    startLink,
+    settleAll: () => settleAllBut(0),
+    settledThrough: () => settledThrough,
+    /** The samples that are not settled yet, where they stand now. */
+    movable: () =>
+      runs.flatMap(({ start, readings }) => readings.map((reading, at) => ({ ...reading, second: start + at }))),
+  };
 }

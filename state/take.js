@@ -7,15 +7,17 @@ const LAST_SECOND = { spot: 24 * 3600 - 1, recovery: LAST_TEST_SECOND };
 const RETRY_MS = 1000;
 
 // A take is the data of one unsaved session: `finish()` gives `{ digest, samples, testSamples }`, where `samples` are
-// those not yet written, `release()` ends its writing, and `resume()` takes it up again.
+// those that may not be written yet, `release()` ends its writing, and `resume()` takes it up again.
 
 /** A session that is being recorded. Each sample is written as it comes, and held until that has succeeded. */
 export function startTake({ session, file, clock, onWrite }) {
   const origin = clock.steady();
   const lastSecond = LAST_SECOND[session.type];
   const digest = createDigest();
-  const unwritten = new Map();
   const testSamples = [];
+  // The database is behind from the second `unwrittenFrom` on. Settled samples are `held` until it has them.
+  let unwrittenFrom = Infinity;
+  let held = [];
   let writing = false;
   let released = false;
   let retryAt = 0;
@@ -26,20 +28,23 @@ export function startTake({ session, file, clock, onWrite }) {
   const sampler = createSampler((sample) => {
     if (sample.second > lastSecond) return;
     digest.add(sample);
+    held.push(sample);
     if (session.type === 'recovery') testSamples.push(sample);
   });
 
   async function write() {
-    if (writing || released || unwritten.size === 0) return;
+    if (writing || released || unwrittenFrom === Infinity) return;
     cancelRetry?.();
     writing = true;
-    const samples = [...unwritten.values()];
+    const from = unwrittenFrom;
+    unwrittenFrom = Infinity;
     let failure = null;
     try {
-      await file.append(samples);
-      // A second that was given another sample meanwhile is still to be written.
-      for (const sample of samples) if (unwritten.get(sample.second) === sample) unwritten.delete(sample.second);
+      await file.append([...held, ...sampler.movable()].filter(({ second }) => second >= from));
+      // More may have come, or moved, meanwhile.
+      held = held.filter(({ second }) => second >= unwrittenFrom);
     } catch (error) {
+      unwrittenFrom = Math.min(unwrittenFrom, from);
       failure = error;
     }
     writing = false;
@@ -47,7 +52,7 @@ export function startTake({ session, file, clock, onWrite }) {
     onWrite(failure);
     if (!failure) return write();
     // The wait grows with the backlog, so that hours of a full disk cost no more each second than minutes do.
-    const wait = RETRY_MS + unwritten.size;
+    const wait = RETRY_MS + held.length;
     retryAt = clock.steady() + wait;
     cancelRetry = clock.after(wait, write);
   }
@@ -59,14 +64,13 @@ export function startTake({ session, file, clock, onWrite }) {
     startLink: () => sampler.startLink(elapsed()),
 
     add(reading) {
-      for (const sample of sampler.place(reading, elapsed())) unwritten.set(sample.second, sample);
+      unwrittenFrom = Math.min(unwrittenFrom, sampler.place(reading, elapsed()));
       if (clock.steady() >= retryAt) write();
     },
 
     finish() {
       sampler.settleAll();
-      for (const second of unwritten.keys()) if (second > lastSecond) unwritten.delete(second);
-      return { digest: digest.result(), samples: [...unwritten.values()], testSamples };
+      return { digest: digest.result(), samples: held, testSamples };
     },
 
     release() {

@@ -8,8 +8,9 @@ function sample(arrivals) {
   const written = new Map();
   const sampler = createSampler((one) => settled.push(one));
   arrivals.forEach((at, n) => {
-    if (at.link) sampler.startLink(at.link);
-    else for (const one of sampler.place({ n }, at)) written.set(one.second, one);
+    if (at.link) return sampler.startLink(at.link);
+    const from = sampler.place({ n }, at);
+    for (const one of [...settled, ...sampler.movable()]) if (one.second >= from) written.set(one.second, one);
   });
   sampler.settleAll();
   expect([...written.values()].sort((a, b) => a.second - b.second)).toEqual(settled);
