@@ -7,10 +7,11 @@ import { useReducedMotion } from './useReducedMotion';
 const HEIGHT = 56;
 // The path is in whole numbers, which are quick to print, on a grid finer than the screen's.
 const FINE = 8;
-const FRAME_MS = 15;
+// About 33 frames a second. Drawing on every frame would hold up readings on a slow phone, and drain its battery.
+const FRAME_MS = 30;
 const STILL_MS = 2000;
 
-/** While `running`, it asks `pathFor(width, height)` for the wave on each frame, and renders nothing but itself. */
+/** While `running`, it asks `pathFor(width, height)` for the wave again and again, and renders nothing but itself. */
 function PlethStrip({ pathFor, running, width }) {
   const colors = useColors();
   const interval = useReducedMotion() ? STILL_MS : FRAME_MS;
@@ -18,11 +19,12 @@ function PlethStrip({ pathFor, running, width }) {
 
   useEffect(() => {
     if (!running) return undefined;
-    let drawnAt = -Infinity;
+    let due = 0;
     let frame = requestAnimationFrame(function draw(now) {
       frame = requestAnimationFrame(draw);
-      if (now - drawnAt < interval) return;
-      drawnAt = now;
+      if (now < due) return;
+      // A frame that came late is made up for; a long pause is not.
+      due = (now - due > 2 * FRAME_MS ? now : due) + interval;
       setPath(pathFor(width * FINE, HEIGHT * FINE));
     });
     return () => {
