@@ -49,8 +49,8 @@ function SessionRow({ session, units, onOpen, onDelete }) {
   // The list reuses rows for other sessions.
   useEffect(() => swipeable.current?.reset(), [session.id]);
 
-  const average = ({ key, label, units: unit }) => ({
-    [`${label} ${unit[units]}`]: formatAverage(PARAMETER[key], session.summary[key]?.avg),
+  const average = (parameter) => ({
+    [`${parameter.label} ${parameter.units[units]}`]: formatAverage(parameter, session.summary[parameter.key]?.avg),
   });
   const items = {
     Duration: formatDuration(session.seconds),
@@ -83,7 +83,6 @@ function SessionRow({ session, units, onOpen, onDelete }) {
         style={cardStyle}
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={() => onDelete(session)}
-
         // With a mouse, the end of a swipe is also a press.
         onPress={() => performance.now() - swipedAt.current > SWIPE_END_MS && onOpen(session)}
       >

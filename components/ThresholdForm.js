@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { explain } from '../rules/errors';
+import { explainUnsaved } from '../rules/errors';
 import { formatValue } from '../rules/parameters';
 import { defaultThreshold, stepThreshold, thresholdProblem } from '../rules/thresholds';
 import { parseNumber } from '../rules/typedInput';
@@ -51,7 +51,7 @@ export default function ThresholdForm({ parameter, threshold, units, onSave }) {
       await onSave(next);
     } catch (error) {
       reset(toText(stored.current));
-      setError('root', { message: `Not saved. ${explain(error)}` });
+      setError('root', { message: explainUnsaved(error) });
     }
   }
 

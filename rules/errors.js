@@ -13,3 +13,5 @@ export function explain(error) {
   if (/NoModificationAllowed|Access Handle/.test(cause)) return 'The app is open in another tab. Close that one first.';
   return `The phone reported: ${cause}`;
 }
+
+export const explainUnsaved = (error) => `Not saved. ${explain(error)}`;

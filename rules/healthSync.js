@@ -21,6 +21,8 @@ export function writableAverages(summary, access) {
   return Object.fromEntries(present.map(({ key }) => [key, roundTo(summary[key].avg, 1)]));
 }
 
+export const hasWritableAverage = (summary, access) => Object.keys(writableAverages(summary, access)).length > 0;
+
 /** An invalid sample crashes HealthKit past any catch, so each is checked first. */
 export const isWritable = ({ key, value, at }) => inRange(PARAMETER[key], value) && Number.isFinite(at) && at > 0;
 

@@ -9,7 +9,7 @@ import Notice from '../components/Notice';
 import Page from '../components/Page';
 import Row from '../components/Row';
 import Text from '../components/Text';
-import { explain } from '../rules/errors';
+import { explainUnsaved } from '../rules/errors';
 import { grantedParameters } from '../rules/healthSync';
 import { nameProblem } from '../rules/typedInput';
 import { useActions, useSelect } from '../state/storesContext';
@@ -55,7 +55,7 @@ export default function OnboardingScreen({ navigation }) {
       await add({ name, healthSync });
       navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Pairing' }] });
     } catch (error) {
-      setError('root', { message: `Not saved. ${explain(error)}` });
+      setError('root', { message: explainUnsaved(error) });
     }
   });
 

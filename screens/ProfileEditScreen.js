@@ -5,8 +5,9 @@ import { useConfirm } from '../components/Dialog';
 import Field, { FieldError } from '../components/Field';
 import Page from '../components/Page';
 import Toggle from '../components/Toggle';
-import { explain } from '../rules/errors';
+import { explainUnsaved } from '../rules/errors';
 import { birthYearProblem, nameProblem, parseBirthYear } from '../rules/typedInput';
+import { findProfile } from '../state/profiles';
 import { useActions, useSelect } from '../state/storesContext';
 import HealthAccessHint, { useHealthAccess } from './parts/HealthAccessHint';
 import { useLeaveGuard } from './parts/hooks';
@@ -17,7 +18,7 @@ export default function ProfileEditScreen({ route }) {
   const access = useHealthAccess();
   const { storeName, requestAccess } = useActions('healthSync');
   const { profiles, add, update, thisYear } = useSelect('profiles', (state) => state);
-  const { name = '', birthYear, healthSync = false } = profiles.find((profile) => profile.id === id) ?? {};
+  const { name = '', birthYear, healthSync = false } = findProfile({ profiles }, id) ?? {};
   const { control, handleSubmit, setValue, setError, formState } = useForm({
     defaultValues: { name, birthYear: String(birthYear ?? ''), healthSync },
   });
@@ -46,7 +47,7 @@ export default function ProfileEditScreen({ route }) {
       await (id ? update(id, fields) : add(fields));
       leave();
     } catch (error) {
-      setError('root', { message: `Not saved. ${explain(error)}` });
+      setError('root', { message: explainUnsaved(error) });
     }
   });
 

@@ -14,7 +14,7 @@ import { COUNTDOWN_SECONDS } from '../rules/recovery';
 import { useActions, useSelect } from '../state/storesContext';
 import ConnectionBar from './parts/ConnectionBar';
 import { useElapsedSeconds } from './parts/Elapsed';
-import { useActiveProfile, useAttempt, useLeaveGuard, useUnits } from './parts/hooks';
+import { useActiveProfile, useAttempt, useIsConnected, useLeaveGuard, useUnits } from './parts/hooks';
 import { useSignalHint } from './parts/LiveHeader';
 import LiveValue from './parts/LiveValue';
 import { describeRecorder } from './parts/recorderWords';
@@ -58,7 +58,7 @@ export default function RecoveryScreen({ navigation }) {
   const { name } = useActiveProfile();
   const { setExercising } = useActions('live');
   const recorder = useSelect('recorder', (state) => state);
-  const connected = useSelect('sensor', ({ link }) => link === 'connected');
+  const connected = useIsConnected();
   const hasPulse = useSelect('live', ({ reading }) => counts(reading, PARAMETER.pr));
   const hint = useSignalHint();
   const [earlierOutcome] = useState(recorder.outcome);

@@ -13,7 +13,7 @@ import { createThresholdStore } from './thresholds';
 
 /**
  * Makes the stores and loads what the first screen needs. The sensor link and the health sync start in the
- * background. A store reaches another through `stores`, and only when it is called or an event comes.
+ * background. A store reaches another through `stores`; while it is being made, only those listed before it.
  */
 export async function createStores(services) {
   const stores = { config: services.config };
@@ -34,7 +34,8 @@ export async function createStores(services) {
   for (const [name, make] of Object.entries(makers)) stores[name] = make(services, stores);
 
   const { preferences, profiles, thresholds, sensor, recorder, live, sessions, healthSync } = stores;
-  await Promise.all([preferences, profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
+  await preferences.getState().load();
+  await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
 
   const { shell, sensorSource, shareSheet } = services;
   sensorSource.setForeground(shell.isForeground());

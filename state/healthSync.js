@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
-import { accessOf, writableAverages } from '../rules/healthSync';
+import { accessOf, hasWritableAverage, writableAverages } from '../rules/healthSync';
+import { findProfile } from './profiles';
 
 const ANSWER_MS = 30_000;
 
@@ -26,9 +27,8 @@ export const createHealthSyncStore = ({ database, clock, healthWriter }, stores)
       const version = await database.syncQueue.beginAttempt(id);
       if (!session || version === null || !current.wanted) return null;
 
-      const mayWrite = (now) => Object.keys(writableAverages(session.summary, now)).length > 0;
       if (access.store === 'unreachable') return 'failed';
-      if (!mayWrite(access)) return 'off';
+      if (!hasWritableAverage(session.summary, access)) return 'off';
 
       const summary = {
         sessionId: id,
@@ -43,7 +43,7 @@ export const createHealthSyncStore = ({ database, clock, healthWriter }, stores)
       // A write that answers after its time is up must not go on to the next record.
       current.wanted = false;
       const after = await readAccess();
-      return after.store === 'unreachable' || mayWrite(after) ? 'failed' : 'off';
+      return after.store === 'unreachable' || hasWritableAverage(session.summary, after) ? 'failed' : 'off';
     }
 
     async function sync(id) {
@@ -96,8 +96,7 @@ export const createHealthSyncStore = ({ database, clock, healthWriter }, stores)
       },
 
       sessionSaved({ id, profileId }) {
-        const profile = stores.profiles.getState().profiles.find((one) => one.id === profileId);
-        if (profile?.healthSync) justSaved.add(id);
+        if (findProfile(stores.profiles.getState(), profileId)?.healthSync) justSaved.add(id);
         get().run();
       },
 

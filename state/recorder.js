@@ -46,11 +46,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
       if (isRunning(get()) !== wasRunning) shell.keepAwake(!wasRunning);
     }
 
-    function isRepeatedPress() {
-      const repeated = clock.steady() - pressedAt < DOUBLE_PRESS_MS;
-      if (!repeated) pressedAt = clock.steady();
-      return repeated;
-    }
+    const isRepeatedPress = () => clock.steady() - pressedAt < DOUBLE_PRESS_MS;
 
     function offerNextLeftover() {
       const session = leftovers.shift();
@@ -174,7 +170,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
       },
 
       async start(type = 'spot') {
-        if ((isRunning(get()) && get().session.type === type) || clock.steady() - pressedAt < DOUBLE_PRESS_MS) return;
+        if ((isRunning(get()) && get().session.type === type) || isRepeatedPress()) return;
         refuseIf(startProblem(type));
         pressedAt = lastHeard = clock.steady();
         const session = {
@@ -198,7 +194,9 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
 
       /** Stop, and Save in an offer. */
       async stop() {
-        if (!['idle', 'closing'].includes(get().phase) && !isRepeatedPress()) await save();
+        if (['idle', 'closing'].includes(get().phase) || isRepeatedPress()) return;
+        pressedAt = clock.steady();
+        await save();
       },
 
       async discard() {

@@ -34,10 +34,10 @@ export const createSensorStore = ({ database, clock, sensorSource, shell }, stor
       device: null,
       pairingId: null,
 
+      /** After the preferences, which say which sensor is remembered. */
       async load() {
-        const [devices, { sensorId }] = await Promise.all([database.devices.list(), database.config.read()]);
-        for (const device of devices) known.set(device.id, device);
-        set({ device: known.get(sensorId) ?? null });
+        for (const device of await database.devices.list()) known.set(device.id, device);
+        set({ device: known.get(stores.preferences.getState().sensorId) ?? null });
       },
 
       requestAccess: sensorSource.requestAccess,

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { createDigest } from '../rules/digest';
 import { Refusal, refuseIf } from '../rules/errors';
 import { localDate } from '../rules/time';
 import { buildTrend, rangeDates } from '../rules/trends';
 import { cleanNote, noteProblem } from '../rules/typedInput';
+import { digestStoredSamples } from './take';
 
 /** Reads and changes saved sessions. Whatever shows them reads again when `revision` moves. */
 export const createSessionStore = ({ database, clock }, stores) =>
@@ -16,17 +16,12 @@ export const createSessionStore = ({ database, clock }, stores) =>
       return session;
     }
 
-    async function overviewFromSamples(id) {
-      const digest = createDigest();
-      await database.samples.readPages(id, (samples) => samples.forEach(digest.add));
-      return digest.result().overview;
-    }
-
     return {
       revision: 0,
       changed: () => set({ revision: get().revision + 1 }),
       readSession,
-      readOverview: async (id) => (await database.sessions.overview(id)) ?? overviewFromSamples(id),
+      readOverview: async (id) =>
+        (await database.sessions.overview(id)) ?? (await digestStoredSamples(database, id)).overview,
 
       async readTrend(profileId, measureKey, rangeKey) {
         const dates = rangeDates(rangeKey, today());

@@ -95,16 +95,19 @@ export async function countValidSamples(database, sessionId) {
   return count;
 }
 
+/** The digest of a session's stored samples. A killed one may hold some from past the limit, which are left out. */
+export async function digestStoredSamples(database, sessionId) {
+  const digest = createDigest();
+  await database.samples.readPages(sessionId, (samples) => {
+    for (const sample of samples) if (sample.second <= LAST_SECOND.spot) digest.add(sample);
+  });
+  return digest.result();
+}
+
 /** A session that a killed app left in the database. */
 export function recoverTake({ session, database }) {
   return {
-    async finish() {
-      const digest = createDigest();
-      await database.samples.readPages(session.id, (samples) => {
-        for (const sample of samples) if (sample.second <= LAST_SECOND.spot) digest.add(sample);
-      });
-      return { digest: digest.result(), samples: [] };
-    },
+    finish: async () => ({ digest: await digestStoredSamples(database, session.id), samples: [] }),
     release() {},
     resume() {},
   };

@@ -15,7 +15,7 @@ const LINK_STATES = {
   idle: 'Connect a sensor',
 };
 
-export function describeLink({ link, radio, sensor }) {
+function describeLink({ link, radio, sensor }) {
   if (link === 'connected') return `Connected: ${sensor.name}`;
   return (link !== 'idle' && RADIO_PROBLEMS[radio]) || LINK_STATES[link];
 }

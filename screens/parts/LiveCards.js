@@ -10,6 +10,7 @@ import { counts } from '../../rules/readings';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
 import { RADIUS, SPACE } from '../../theme/spacing';
 import { useTextScale } from '../../theme/useTextScale';
+import { useIsConnected } from './hooks';
 import LiveValue from './LiveValue';
 
 // Three tiles side by side need this much screen for "low confidence" to fit on one line.
@@ -30,7 +31,7 @@ function useOpenInfo() {
 export function HeroCard() {
   const openInfo = useOpenInfo();
   const focused = useIsFocused();
-  const connected = useSelect('sensor', ({ link }) => link === 'connected');
+  const connected = useIsConnected();
   const statusLines = useTextScale() > 1.15 ? 2 : 1;
   return (
     <Card style={styles.hero}>

@@ -3,10 +3,11 @@ import AlarmBanner, { Banner, useBannerHeight } from '../../components/AlarmBann
 import Text from '../../components/Text';
 import { useSelect } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
+import { useIsConnected } from './hooks';
 
 /** What to do when the sensor is connected and there are no values to show, or null. */
 export function useSignalHint() {
-  const connected = useSelect('sensor', ({ link }) => link === 'connected');
+  const connected = useIsConnected();
   const signalOk = useSelect('live', ({ reading }) => reading?.signalOk);
   if (!connected || signalOk) return null;
   return `${signalOk === false ? 'Poor signal.' : 'No reading.'} Put your finger all the way in and keep still.`;

@@ -5,7 +5,7 @@ import { useConfirm } from '../../components/Dialog';
 import { FieldError, Input } from '../../components/Field';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { explain } from '../../rules/errors';
+import { explainUnsaved } from '../../rules/errors';
 import { NOTE_LIMIT, characterCount, cleanNote, noteProblem } from '../../rules/typedInput';
 import { useActions } from '../../state/storesContext';
 import { useLeaveGuard } from './hooks';
@@ -25,7 +25,7 @@ export default function NoteEditor({ session }) {
       setFailure(null);
       return true;
     } catch (error) {
-      if (!noteProblem(text)) setFailure(`Not saved. ${explain(error)}`);
+      if (!noteProblem(text)) setFailure(explainUnsaved(error));
       return false;
     }
   }

@@ -14,7 +14,7 @@ import { LARGE_TEXT } from '../../theme/type';
 import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
 import Elapsed from './Elapsed';
-import { useAttempt } from './hooks';
+import { useAttempt, useIsConnected } from './hooks';
 import { describeOutcome, describeRecorder } from './recorderWords';
 
 function Outcome({ outcome, onDismiss }) {
@@ -45,7 +45,7 @@ export default function RecordDock() {
   const confirm = useConfirm();
   const attempt = useAttempt();
   const recorder = useSelect('recorder', (state) => state);
-  const connected = useSelect('sensor', ({ link }) => link === 'connected');
+  const connected = useIsConnected();
   const { phase, session, outcome } = recorder;
   const name = useSelect('profiles', (state) => findProfile(state, session?.profileId ?? state.activeId).name);
   const roomy = useTextScale() < LARGE_TEXT;

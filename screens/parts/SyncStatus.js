@@ -3,7 +3,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { writableAverages } from '../../rules/healthSync';
+import { hasWritableAverage } from '../../rules/healthSync';
 import { findProfile } from '../../state/profiles';
 import { useActions, useSelect } from '../../state/storesContext';
 import HealthAccessHint, { useHealthAccess } from './HealthAccessHint';
@@ -26,7 +26,7 @@ export default function SyncStatus({ session }) {
   const state = session.syncState;
   const { icon, tone, text } = STATES[state];
   const open = syncs && state !== 'synced';
-  const mayWrite = access && Object.keys(writableAverages(session.summary, access)).length > 0;
+  const mayWrite = access && hasWritableAverage(session.summary, access);
   const remark = {
     failed: 'The session is safe here. It is tried again each time you open the app.',
     off: !syncs && 'Sync is off for this profile. You can turn it on in Profiles.',

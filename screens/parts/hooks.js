@@ -10,6 +10,8 @@ export const useUnits = () => useSelect('preferences', (state) => state.units);
 
 export const useActiveProfile = () => useSelect('profiles', activeProfile);
 
+export const useIsConnected = () => useSelect('sensor', ({ link }) => link === 'connected');
+
 export function useLimits(profileId) {
   const { config } = useStores();
   const thresholds = useSelect('thresholds', (state) => thresholdsOf(state, profileId));
