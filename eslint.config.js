@@ -1,12 +1,12 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const LAYERS = ['navigation', 'screens', 'components', 'theme', 'state', 'services', 'rules', 'tests', 'tools'];
 
 /** Each layer, and the layers that it may import. Of the app's files, only bootstrap.js imports services. */
 const MAY_IMPORT = {
-  navigation: ['screens', 'components', 'theme', 'state'],
+  navigation: ['screens', 'components', 'theme', 'state', 'rules'],
   screens: ['components', 'theme', 'state', 'rules'],
   components: ['theme', 'rules'],
   theme: [],
@@ -23,6 +23,8 @@ const zones = [
   { target: ['App.js', 'index.js', 'appConfig.js'], from: ['services', 'tests', 'tools'] },
 ];
 
+const IMPORT_ORDER = { alphabetize: { order: 'asc', caseInsensitive: true } };
+
 const PHONE_ONLY = [
   'react-native-ble-plx',
   'react-native-blob-util',
@@ -38,7 +40,14 @@ const NOT_IN_THE_APP = ['Buffer', 'fetch', 'XMLHttpRequest', 'WebSocket'];
 module.exports = defineConfig([
   { ignores: ['dist/', '.build/', '.expo/', 'ios/', 'android/', 'test-results/'] },
   expo,
-  { rules: { 'import/no-restricted-paths': ['error', { zones }], 'no-unused-vars': 'error', 'prefer-const': 'error' } },
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': ['error', IMPORT_ORDER],
+      'no-unused-vars': 'error',
+      'prefer-const': 'error',
+    },
+  },
   {
     files: APP_FILES,
     // No reading or name may go into a log.

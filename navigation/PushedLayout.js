@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/Button';
 import Row, { Fill } from '../components/Row';
 import Text from '../components/Text';
-import DemoButton from '../screens/parts/DemoButton';
-import RecordingBar from '../screens/parts/RecordingBar';
+import DemoButton from '../screens/demo/DemoButton';
 import { HEADER_HEIGHT, SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
+import RecordingBar from './RecordingBar';
 
 /** The frame of a pushed screen: its header, and the bar of any recording that goes on behind it. */
 export default function PushedLayout({ navigation, route, options, children }) {

@@ -3,12 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import HistoryScreen from '../screens/HistoryScreen';
 import LiveScreen from '../screens/LiveScreen';
-import RecordingBar from '../screens/parts/RecordingBar';
 import ProfilesScreen from '../screens/ProfilesScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TrendsScreen from '../screens/TrendsScreen';
 import { FONT } from '../theme/type';
 import { useColors } from '../theme/useColors';
+import RecordingBar from './RecordingBar';
 
 const Tab = createBottomTabNavigator();
 

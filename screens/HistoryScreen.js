@@ -4,13 +4,14 @@ import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Message, { Pending, ReadFailure } from '../components/Message';
 import { Backdrop } from '../components/Page';
+import PageTitle from '../components/PageTitle';
 import SessionRow from '../components/SessionRow';
 import { plural } from '../rules/shareText';
 import { useSelect } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
-import { useActiveProfile, useUnits } from './parts/hooks';
-import PageTitle from './parts/PageTitle';
-import { useDeleteSession } from './parts/useDeleteSession';
+import DemoButton from './demo/DemoButton';
+import { useActiveProfile, useUnits } from './hooks/selections';
+import { useDeleteSession } from './session/useDeleteSession';
 
 const idOf = (session) => session.id;
 // A new session comes in at the top, and must be seen there.
@@ -53,7 +54,9 @@ export default function HistoryScreen({ navigation }) {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
-            <PageTitle title="History" subtitle={sessions ? `${name}, ${plural(count, 'session')}` : name} />
+            <PageTitle title="History" subtitle={sessions ? `${name}, ${plural(count, 'session')}` : name}>
+              <DemoButton />
+            </PageTitle>
           </View>
         }
         ListFooterComponent={footer()}

@@ -6,11 +6,11 @@ import { Backdrop } from '../components/Page';
 import Row from '../components/Row';
 import { useStores } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
-import ConnectionBar from './parts/ConnectionBar';
-import DemoButton from './parts/DemoButton';
-import { HeroCard, Tiles } from './parts/LiveCards';
-import LiveHeader from './parts/LiveHeader';
-import RecordDock from './parts/RecordDock';
+import DemoButton from './demo/DemoButton';
+import { HeroCard, Tiles } from './live/LiveCards';
+import LiveHeader from './live/LiveHeader';
+import RecordDock from './live/RecordDock';
+import ConnectionBar from './sensor/ConnectionBar';
 
 const ENTRY_POINTS = [
   { route: 'Recovery', title: 'Recovery Test', icon: 'stopwatch-outline', regional: true },

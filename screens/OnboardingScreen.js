@@ -7,15 +7,16 @@ import Icon from '../components/Icon';
 import Message from '../components/Message';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
+import PageTitle from '../components/PageTitle';
 import Row from '../components/Row';
 import Text from '../components/Text';
 import { explainUnsaved } from '../rules/errors';
 import { grantedParameters } from '../rules/healthSync';
 import { nameProblem } from '../rules/typedInput';
 import { useActions, useSelect } from '../state/storesContext';
-import HealthAccessHint from './parts/HealthAccessHint';
-import { DISCLAIMER } from './parts/infoText';
-import PageTitle from './parts/PageTitle';
+import DemoButton from './demo/DemoButton';
+import HealthAccessHint from './health/HealthAccessHint';
+import { DISCLAIMER } from './info/infoText';
 
 const STEPS = ['Welcome', 'Permissions', 'Your profile'];
 const BLUETOOTH_ANSWERS = {
@@ -61,7 +62,9 @@ export default function OnboardingScreen({ navigation }) {
 
   return (
     <Page belowStatusBar>
-      <PageTitle title={STEPS[step]} subtitle={`Step ${step + 1} of ${STEPS.length}`} />
+      <PageTitle title={STEPS[step]} subtitle={`Step ${step + 1} of ${STEPS.length}`}>
+        <DemoButton />
+      </PageTitle>
       {step === 0 && (
         <>
           <Message

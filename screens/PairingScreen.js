@@ -13,7 +13,7 @@ import Touchable from '../components/Touchable';
 import { SENSORS, sensorOfModel } from '../rules/sensors/catalogue';
 import { isRunning } from '../state/recorder';
 import { useSelect } from '../state/storesContext';
-import { useAttempt } from './parts/hooks';
+import { useAttempt } from './hooks/useAttempt';
 
 const BLOCKED = {
   off: { title: 'Turn on Bluetooth', text: 'The search starts as soon as it is on.' },

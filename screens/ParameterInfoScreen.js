@@ -7,8 +7,8 @@ import Text from '../components/Text';
 import { PARAMETER } from '../rules/parameters';
 import { counts } from '../rules/readings';
 import { useSelect, useStores } from '../state/storesContext';
-import { DISCLAIMER, PVI_GUIDANCE, TOPICS } from './parts/infoText';
-import LiveValue from './parts/LiveValue';
+import { DISCLAIMER, PVI_GUIDANCE, TOPICS } from './info/infoText';
+import LiveValue from './live/LiveValue';
 
 const Points = ({ items }) =>
   items.map((item) => (

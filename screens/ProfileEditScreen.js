@@ -9,8 +9,8 @@ import { explainUnsaved } from '../rules/errors';
 import { birthYearProblem, nameProblem, parseBirthYear } from '../rules/typedInput';
 import { findProfile } from '../state/profiles';
 import { useActions, useSelect } from '../state/storesContext';
-import HealthAccessHint, { useHealthAccess } from './parts/HealthAccessHint';
-import { useLeaveGuard } from './parts/hooks';
+import HealthAccessHint, { useHealthAccess } from './health/HealthAccessHint';
+import { useLeaveGuard } from './hooks/useLeaveGuard';
 
 export default function ProfileEditScreen({ route }) {
   const { id } = route.params;

@@ -6,6 +6,7 @@ import Icon from '../components/Icon';
 import { ReadFailure } from '../components/Message';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
+import PageTitle from '../components/PageTitle';
 import Pill from '../components/Pill';
 import Row, { Fill } from '../components/Row';
 import Text from '../components/Text';
@@ -15,9 +16,10 @@ import { formatDate } from '../rules/time';
 import { isRunning } from '../state/recorder';
 import { useActions, useSelect } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
-import { useAttempt, useQuery } from './parts/hooks';
-import PageTitle from './parts/PageTitle';
-import { leftInHealthStore } from './parts/useDeleteSession';
+import DemoButton from './demo/DemoButton';
+import { useAttempt } from './hooks/useAttempt';
+import { useQuery } from './hooks/useQuery';
+import { leftInHealthStore } from './session/useDeleteSession';
 
 function describeActivity(activity) {
   if (!activity) return ' ';
@@ -48,7 +50,9 @@ export default function ProfilesScreen({ navigation }) {
 
   return (
     <Page belowStatusBar aboveTabs>
-      <PageTitle title="Profiles" subtitle="Readings go to the active profile" />
+      <PageTitle title="Profiles" subtitle="Readings go to the active profile">
+        <DemoButton />
+      </PageTitle>
       {recording && <Notice text="You can switch profile once the recording has stopped." />}
       {profiles.map((profile) => {
         const { id, name } = profile;

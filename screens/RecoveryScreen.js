@@ -12,12 +12,14 @@ import { PARAMETER } from '../rules/parameters';
 import { counts } from '../rules/readings';
 import { COUNTDOWN_SECONDS } from '../rules/recovery';
 import { useActions, useSelect } from '../state/storesContext';
-import ConnectionBar from './parts/ConnectionBar';
-import { useElapsedSeconds } from './parts/Elapsed';
-import { useActiveProfile, useAttempt, useIsConnected, useLeaveGuard, useUnits } from './parts/hooks';
-import { useSignalHint } from './parts/LiveHeader';
-import LiveValue from './parts/LiveValue';
-import { describeRecorder } from './parts/recorderWords';
+import { useActiveProfile, useIsConnected, useUnits } from './hooks/selections';
+import { useAttempt } from './hooks/useAttempt';
+import { useLeaveGuard } from './hooks/useLeaveGuard';
+import { useSignalHint } from './live/LiveHeader';
+import LiveValue from './live/LiveValue';
+import { useElapsedSeconds } from './recording/Elapsed';
+import { describeRecorder } from './recording/recorderWords';
+import ConnectionBar from './sensor/ConnectionBar';
 
 function Countdown() {
   const left = Math.max(0, COUNTDOWN_SECONDS - useElapsedSeconds());

@@ -11,10 +11,11 @@ import { SessionHeading } from '../components/SessionRow';
 import { PARAMETERS } from '../rules/parameters';
 import { formatDuration } from '../rules/time';
 import { useActions } from '../state/storesContext';
-import { useLimits, useQuery, useUnits } from './parts/hooks';
-import NoteEditor from './parts/NoteEditor';
-import SyncStatus from './parts/SyncStatus';
-import { useDeleteSession } from './parts/useDeleteSession';
+import SyncStatus from './health/SyncStatus';
+import { useLimits, useUnits } from './hooks/selections';
+import { useQuery } from './hooks/useQuery';
+import NoteEditor from './session/NoteEditor';
+import { useDeleteSession } from './session/useDeleteSession';
 
 function Series({ session: first, overview }) {
   // The figures never change, so a saved note or a sync does not draw the charts again.

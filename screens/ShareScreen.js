@@ -7,8 +7,9 @@ import { formatDateAndTime } from '../rules/time';
 import { trendMeasures } from '../rules/trends';
 import { findProfile } from '../state/profiles';
 import { useActions, useSelect, useStores } from '../state/storesContext';
-import { useActiveProfile, useQuery } from './parts/hooks';
-import ShareForm from './parts/ShareForm';
+import { useActiveProfile } from './hooks/selections';
+import { useQuery } from './hooks/useQuery';
+import ShareForm from './share/ShareForm';
 
 function ShareSession({ sessionId }) {
   const { readSession, readOverview } = useActions('sessions');

@@ -1,10 +1,10 @@
 import Page from '../components/Page';
 import Text from '../components/Text';
-import ThresholdForm from '../components/ThresholdForm';
 import { PARAMETERS } from '../rules/parameters';
 import { useActions, useSelect } from '../state/storesContext';
 import { thresholdsOf } from '../state/thresholds';
-import { useActiveProfile, useUnits } from './parts/hooks';
+import { useActiveProfile, useUnits } from './hooks/selections';
+import ThresholdForm from './thresholds/ThresholdForm';
 
 function Limits({ profileId, parameter }) {
   const { save } = useActions('thresholds');

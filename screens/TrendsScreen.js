@@ -6,13 +6,15 @@ import Figures from '../components/Figures';
 import { TrendChart } from '../components/MeasureCharts';
 import Message, { Pending } from '../components/Message';
 import Page from '../components/Page';
+import PageTitle from '../components/PageTitle';
 import Row from '../components/Row';
 import Text from '../components/Text';
 import { formatAverage, formatValue } from '../rules/parameters';
 import { RANGES, trendMeasures } from '../rules/trends';
 import { useActions, useStores } from '../state/storesContext';
-import { useActiveProfile, useLimits, useQuery, useUnits } from './parts/hooks';
-import PageTitle from './parts/PageTitle';
+import DemoButton from './demo/DemoButton';
+import { useActiveProfile, useLimits, useUnits } from './hooks/selections';
+import { useQuery } from './hooks/useQuery';
 
 function TrendCard({ trend, measure, limit }) {
   const { min, avg, max } = trend.figures;
@@ -55,7 +57,9 @@ export default function TrendsScreen({ navigation }) {
 
   return (
     <Page belowStatusBar aboveTabs>
-      <PageTitle title="Trends" subtitle={name} />
+      <PageTitle title="Trends" subtitle={name}>
+        <DemoButton />
+      </PageTitle>
       <Card>
         <Choices label="Parameter" options={measures} value={measureKey} onChange={setMeasureKey} />
         <Divider />

@@ -10,7 +10,7 @@ import { counts } from '../../rules/readings';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
 import { RADIUS, SPACE } from '../../theme/spacing';
 import { useTextScale } from '../../theme/useTextScale';
-import { useIsConnected } from './hooks';
+import { useIsConnected } from '../hooks/selections';
 import LiveValue from './LiveValue';
 
 // Three tiles side by side need this much screen for "low confidence" to fit on one line.

@@ -6,7 +6,8 @@ import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
 import { plural } from '../../rules/shareText';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
-import { useAttempt, useUnits } from './hooks';
+import { useUnits } from '../hooks/selections';
+import { useAttempt } from '../hooks/useAttempt';
 
 const FORMATS = [
   { key: 'csv', label: 'Text and CSV' },

@@ -13,9 +13,10 @@ import { SPACE } from '../../theme/spacing';
 import { LARGE_TEXT } from '../../theme/type';
 import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
-import Elapsed from './Elapsed';
-import { useAttempt, useIsConnected } from './hooks';
-import { describeOutcome, describeRecorder } from './recorderWords';
+import { useIsConnected } from '../hooks/selections';
+import { useAttempt } from '../hooks/useAttempt';
+import Elapsed from '../recording/Elapsed';
+import { describeOutcome, describeRecorder } from '../recording/recorderWords';
 
 function Outcome({ outcome, onDismiss }) {
   const navigation = useNavigation();

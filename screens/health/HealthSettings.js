@@ -7,8 +7,9 @@ import Text from '../../components/Text';
 import { SYNCED_PARAMETERS } from '../../rules/healthSync';
 import { formatDateAndTime } from '../../rules/time';
 import { useActions, useSelect } from '../../state/storesContext';
+import { useActiveProfile } from '../hooks/selections';
+import { useQuery } from '../hooks/useQuery';
 import HealthAccessHint, { useHealthAccess } from './HealthAccessHint';
-import { useActiveProfile, useQuery } from './hooks';
 
 const PERMISSIONS = { granted: 'Allowed', denied: 'Not allowed', unasked: 'Not asked yet' };
 

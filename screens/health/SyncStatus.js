@@ -6,8 +6,8 @@ import Text from '../../components/Text';
 import { hasWritableAverage } from '../../rules/healthSync';
 import { findProfile } from '../../state/profiles';
 import { useActions, useSelect } from '../../state/storesContext';
+import { useAttempt } from '../hooks/useAttempt';
 import HealthAccessHint, { useHealthAccess } from './HealthAccessHint';
-import { useAttempt } from './hooks';
 
 const STATES = {
   synced: { icon: 'checkmark-circle', tone: 'connected', text: (store) => `Synced to ${store}` },

@@ -8,7 +8,7 @@ import Text from '../../components/Text';
 import { explainUnsaved } from '../../rules/errors';
 import { NOTE_LIMIT, characterCount, cleanNote, noteProblem } from '../../rules/typedInput';
 import { useActions } from '../../state/storesContext';
-import { useLeaveGuard } from './hooks';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
 /** A note is saved by its button, and when the field or the screen is left. One that is too long is never cut. */
 export default function NoteEditor({ session }) {

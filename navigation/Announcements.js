@@ -2,15 +2,15 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { announce } from '../../components/announce';
-import Card from '../../components/Card';
-import Text from '../../components/Text';
-import { useReducedMotion } from '../../components/useReducedMotion';
-import { describeAlarm } from '../../rules/thresholds';
-import { useStores } from '../../state/storesContext';
-import { SPACE } from '../../theme/spacing';
-import { useColors } from '../../theme/useColors';
-import { describeOutcome, describeRecorder } from './recorderWords';
+import { announce } from '../components/announce';
+import Card from '../components/Card';
+import Text from '../components/Text';
+import { useReducedMotion } from '../components/useReducedMotion';
+import { describeAlarm } from '../rules/thresholds';
+import { describeOutcome, describeRecorder } from '../screens/recording/recorderWords';
+import { useStores } from '../state/storesContext';
+import { SPACE } from '../theme/spacing';
+import { useColors } from '../theme/useColors';
 
 function ToastCard({ title, detail, isProblem }) {
   const colors = useColors();

@@ -1,17 +1,17 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { explainUnsaved } from '../rules/errors';
-import { formatValue } from '../rules/parameters';
-import { defaultThreshold, stepThreshold, thresholdProblem } from '../rules/thresholds';
-import { parseNumber } from '../rules/typedInput';
-import Button from './Button';
-import Card from './Card';
-import { FieldError, Input } from './Field';
-import RepeatButton from './RepeatButton';
-import Row from './Row';
-import Text from './Text';
-import Toggle from './Toggle';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { FieldError, Input } from '../../components/Field';
+import RepeatButton from '../../components/RepeatButton';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import Toggle from '../../components/Toggle';
+import { explainUnsaved } from '../../rules/errors';
+import { formatValue } from '../../rules/parameters';
+import { defaultThreshold, stepThreshold, thresholdProblem } from '../../rules/thresholds';
+import { parseNumber } from '../../rules/typedInput';
 
 const SIDES = { low: 'Low', high: 'High' };
 

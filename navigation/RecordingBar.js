@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { listAlarms } from '../../components/AlarmBanner';
-import Icon from '../../components/Icon';
-import { Fill } from '../../components/Row';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
-import { isRunning } from '../../state/recorder';
-import { useSelect } from '../../state/storesContext';
-import { SPACE } from '../../theme/spacing';
-import { useColors } from '../../theme/useColors';
-import Elapsed from './Elapsed';
+import { listAlarms } from '../components/AlarmBanner';
+import Icon from '../components/Icon';
+import { Fill } from '../components/Row';
+import Text from '../components/Text';
+import Touchable from '../components/Touchable';
+import Elapsed from '../screens/recording/Elapsed';
+import { isRunning } from '../state/recorder';
+import { useSelect } from '../state/storesContext';
+import { SPACE } from '../theme/spacing';
+import { useColors } from '../theme/useColors';
 
 function headline({ phase, problem }) {
   if (problem) return 'Recording not stored yet';

@@ -3,7 +3,7 @@ import AlarmBanner, { Banner, useBannerHeight } from '../../components/AlarmBann
 import Text from '../../components/Text';
 import { useSelect } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
-import { useIsConnected } from './hooks';
+import { useIsConnected } from '../hooks/selections';
 
 /** What to do when the sensor is connected and there are no values to show, or null. */
 export function useSignalHint() {

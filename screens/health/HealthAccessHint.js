@@ -2,7 +2,8 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { accessProblem } from '../../rules/healthSync';
 import { useActions, useSelect } from '../../state/storesContext';
-import { useAttempt, useQuery } from './hooks';
+import { useAttempt } from '../hooks/useAttempt';
+import { useQuery } from '../hooks/useQuery';
 
 /** The health store's permissions, read again each time that the screen or the app comes back. Null until known. */
 export function useHealthAccess() {

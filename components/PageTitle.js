@@ -1,17 +1,16 @@
 import { View } from 'react-native';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
-import DemoButton from './DemoButton';
+import Row from './Row';
+import Text from './Text';
 
-/** The top of a screen that has no header. */
-export default function PageTitle({ title, subtitle }) {
+/** The top of a screen that has no header. Its children stand beside the title. */
+export default function PageTitle({ title, subtitle, children }) {
   return (
     <View>
       <Row spread>
         <Text variant="title" tone="onPage" heading={1}>
           {title}
         </Text>
-        <DemoButton />
+        {children}
       </Row>
       {subtitle && (
         <Text variant="label" tone="onPage">

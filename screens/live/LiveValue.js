@@ -1,7 +1,7 @@
 import ValueCard from '../../components/ValueCard';
 import { quality, shownValue } from '../../rules/readings';
 import { useSelect } from '../../state/storesContext';
-import { useUnits } from './hooks';
+import { useUnits } from '../hooks/selections';
 
 /** A card that follows the sensor, and renders only when its own value changes. `hint` shows until the value is good. */
 export default function LiveValue({ parameter, hint, ...props }) {

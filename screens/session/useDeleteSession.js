@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useConfirm } from '../../components/Dialog';
 import { formatDateAndTime } from '../../rules/time';
 import { useActions } from '../../state/storesContext';
-import { useAttempt } from './hooks';
+import { useAttempt } from '../hooks/useAttempt';
 
 export const leftInHealthStore = (storeName) => `Anything already sent to ${storeName} stays there.`;
 

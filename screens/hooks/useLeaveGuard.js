@@ -1,0 +1,15 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+/** While `guarded`, going back waits for `mayLeave`. Returns a function that goes back without asking. */
+export function useLeaveGuard(guarded, mayLeave) {
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+  usePreventRemove(guarded, async ({ data }) => {
+    if (allowed.current || (await mayLeave())) navigation.dispatch(data.action);
+  });
+  return () => {
+    allowed.current = true;
+    navigation.goBack();
+  };
+}
