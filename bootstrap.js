@@ -3,7 +3,7 @@ import { createClock } from './services/clock';
 import { openDatabase } from './services/database/database';
 import { hardware } from './services/hardware';
 import { createStandInWriter } from './services/health/standInWriter';
-import { phoneShell } from './services/phoneShell';
+import { phoneSystem } from './services/phoneSystem';
 import { createSensorSource } from './services/sensor/sensorSource';
 import { generateHistory } from './services/sensor/standInHistory';
 import { createStandInRadio } from './services/sensor/standInRadio';
@@ -26,7 +26,7 @@ export async function startApp(appConfig) {
     healthWriter,
     shareSheet,
     // The stand-in has no settings page, so its button does what the user would do there.
-    shell: demo ? { ...phoneShell, openAppSettings: async () => radio.controls.play('steady') } : phoneShell,
+    system: demo ? { ...phoneSystem, openAppSettings: async () => radio.controls.play('steady') } : phoneSystem,
     newId: randomUUID,
     sensorSource: createSensorSource({ radio, clock }),
     demoControls: demo && { radio: radio.controls, health: healthWriter.controls, generateHistory },

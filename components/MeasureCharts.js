@@ -1,7 +1,7 @@
 import { sessionChart, trendChart } from '../rules/chartGeometry';
 import { formatAverage, formatValue } from '../rules/parameters';
-import { plural } from '../rules/shareText';
 import { formatDuration } from '../rules/time';
+import { plural } from '../rules/wording';
 import LineChart from './LineChart';
 
 export const hasLine = ({ series }, { key }) => series[key].tally.length > 0 || series[key].lowCount > 0;

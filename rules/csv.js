@@ -1,4 +1,4 @@
-import { GRADED_PARAMETERS, PARAMETERS } from './parameters';
+import { PARAMETERS_WITH_CONFIDENCE, PARAMETERS } from './parameters';
 import { formatOffset, localTimestamp, twoDigits } from './time';
 
 // Every cell is a number, a time, a uuid or a fixed word. Nothing that a user typed goes in, so nothing needs quoting.
@@ -7,13 +7,13 @@ const COLUMNS = [
   'time',
   'elapsed_s',
   ...PARAMETERS.map(({ column }) => column),
-  ...GRADED_PARAMETERS.map(({ key }) => `${key}_confidence`),
+  ...PARAMETERS_WITH_CONFIDENCE.map(({ key }) => `${key}_confidence`),
   'signal_ok',
 ];
 const FIELDS = [
   'second',
   ...PARAMETERS.map(({ key }) => key),
-  ...GRADED_PARAMETERS.map(({ confidence }) => confidence.sample),
+  ...PARAMETERS_WITH_CONFIDENCE.map(({ confidence }) => confidence.sample),
   'signalOk',
 ];
 

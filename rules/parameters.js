@@ -5,7 +5,7 @@ const wholeSteps = [{ below: Infinity, step: 1 }];
 
 /**
  * The five parameters. Cards, thresholds, charts, CSV and SQL all read this table.
- * `decimals` is the precision that is kept; `confidence` names the frame and sample fields that grade the value;
+ * `decimals` is the precision that is kept; `confidence` names the frame and sample fields that hold its confidence;
  * `chartSpan` is the least height of a chart, so that ordinary wobble does not fill it.
  */
 export const PARAMETERS = [
@@ -81,7 +81,7 @@ export const PARAMETERS = [
 export const PARAMETER = Object.fromEntries(PARAMETERS.map((parameter) => [parameter.key, parameter]));
 
 /** RRp and PVI: they carry a confidence, and only some sensors report them. */
-export const GRADED_PARAMETERS = PARAMETERS.filter((parameter) => parameter.confidence);
+export const PARAMETERS_WITH_CONFIDENCE = PARAMETERS.filter((parameter) => parameter.confidence);
 
 export const mapParameters = (valueOf) => Object.fromEntries(PARAMETERS.map((p) => [p.key, valueOf(p)]));
 

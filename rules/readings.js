@@ -1,4 +1,4 @@
-import { GRADED_PARAMETERS, PARAMETER, PARAMETERS, inRange, roundTo } from './parameters';
+import { PARAMETERS_WITH_CONFIDENCE, PARAMETER, PARAMETERS, inRange, roundTo } from './parameters';
 
 export const READING_LIFETIME_MS = 3000;
 export const MIN_VALID_SAMPLES = 5;
@@ -34,4 +34,4 @@ export const shownValue = (reading, parameter) =>
 
 export const isValidSample = (sample) => counts(sample, PARAMETER.spo2) || counts(sample, PARAMETER.pr);
 
-export const hasGradedValue = (reading) => GRADED_PARAMETERS.some(({ key }) => reading[key] !== null);
+export const hasRrpOrPvi = (reading) => PARAMETERS_WITH_CONFIDENCE.some(({ key }) => reading[key] !== null);

@@ -1,9 +1,6 @@
 import { PARAMETER, PARAMETERS, formatAverage, formatValue, withUnit } from './parameters';
 import { formatDate, formatDateAndTime, formatDuration } from './time';
-
-export const SESSION_TYPE_LABEL = { spot: 'Spot reading', recovery: 'Recovery test' };
-
-export const plural = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { SESSION_TYPE_LABEL, plural } from './wording';
 
 const rate = (value, units) => withUnit(String(value), PARAMETER.pr, units);
 

@@ -60,7 +60,7 @@ export const SIDE_WORD = { low: 'below', high: 'above' };
 export const describeAlarm = ({ parameter, value, side, limit }) =>
   `${parameter.label} ${formatValue(parameter, value)} ${SIDE_WORD[side]} ${formatValue(parameter, limit)}`;
 
-/** Seconds below and above a threshold, from a digest's tally. */
+/** Seconds below and above a threshold, from an overview's tally. */
 export function secondsOutside(tally, threshold) {
   const outside = { low: 0, high: 0 };
   for (const [value, seconds] of tally) {

@@ -6,7 +6,7 @@ import Message, { Pending, ReadFailure } from '../components/Message';
 import { Backdrop } from '../components/Page';
 import PageTitle from '../components/PageTitle';
 import SessionRow from '../components/SessionRow';
-import { plural } from '../rules/shareText';
+import { plural } from '../rules/wording';
 import { useSelect } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';

@@ -21,7 +21,7 @@ const Points = ({ items }) =>
   ));
 
 function Guidance() {
-  const reported = useSelect('sensor', ({ device }) => device?.reportsGraded);
+  const reported = useSelect('sensor', ({ device }) => device?.reportsRrpOrPvi);
   const settled = useSelect('live', ({ reading }) => counts(reading, PARAMETER.pvi));
   return (
     <Card title="Getting a steady PVI">

@@ -22,8 +22,8 @@ function Series({ session: first, overview }) {
   const [session] = useState(first);
   const limits = useLimits(session.profileId);
   const units = useUnits();
-  const graded = useActions('sensor').reportsGraded(session.deviceId);
-  return PARAMETERS.filter((parameter) => !parameter.confidence || graded || hasLine(overview, parameter)).map(
+  const hasRrpOrPvi = useActions('sensor').reportsRrpOrPvi(session.deviceId);
+  return PARAMETERS.filter((parameter) => !parameter.confidence || hasRrpOrPvi || hasLine(overview, parameter)).map(
     (parameter) => (
       <SeriesCard
         key={parameter.key}

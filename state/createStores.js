@@ -37,9 +37,9 @@ export async function createStores(services) {
   await preferences.getState().load();
   await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
 
-  const { shell, sensorSource, shareSheet } = services;
-  sensorSource.setForeground(shell.isForeground());
-  shell.onForegroundChange((foreground) => {
+  const { system, sensorSource, shareSheet } = services;
+  sensorSource.setForeground(system.isForeground());
+  system.onForegroundChange((foreground) => {
     sensorSource.setForeground(foreground);
     if (!foreground) return;
     // Timers stood still in the background, so the last reading's age is not known for sure, and the date may be new.

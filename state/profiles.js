@@ -6,7 +6,7 @@ import { birthYearProblem, cleanName, nameProblem } from '../rules/typedInput';
 export const findProfile = ({ profiles }, id) => profiles.find((profile) => profile.id === id);
 export const activeProfile = (state) => findProfile(state, state.activeId);
 
-export const createProfileStore = ({ database, clock, newId, shell }, stores) =>
+export const createProfileStore = ({ database, clock, newId, system }, stores) =>
   createStore((set, get) => {
     const thisYear = () => Number(localDate(clock.now(), clock.utcOffset()).slice(0, 4));
 
@@ -16,7 +16,7 @@ export const createProfileStore = ({ database, clock, newId, shell }, stores) =>
       const changed = activeId !== get().activeId;
       set({ profiles, activeId });
       if (!changed) return;
-      shell.writeProfileFlags(activeId).catch((error) => {
+      system.writeProfileFlags(activeId).catch((error) => {
         stores.notices.getState().report('The active profile may be another at the next launch', error);
       });
     }
@@ -34,7 +34,7 @@ export const createProfileStore = ({ database, clock, newId, shell }, stores) =>
       readActivity: database.profiles.activity,
 
       async load() {
-        adopt(...(await Promise.all([database.profiles.list(), shell.readActiveProfileId().catch(() => null)])));
+        adopt(...(await Promise.all([database.profiles.list(), system.readActiveProfileId().catch(() => null)])));
       },
 
       async add(fields) {

@@ -3,7 +3,7 @@ import { explain, refuseIf } from '../rules/errors';
 import { PARAMETER } from '../rules/parameters';
 import { MIN_VALID_SAMPLES, counts, hasValues, toReading } from '../rules/readings';
 import { recoveryResult } from '../rules/recovery';
-import { countValidSamples, recoverTake, startTake } from './take';
+import { countValidSamples, reopenUnsavedSession, startUnsavedSession } from './unsavedSession';
 
 const LINK_GRACE_MS = 5 * 60_000;
 const SAVE_RETRY_MS = 5000;
@@ -24,11 +24,11 @@ export const isRunning = ({ phase }) => phase === 'recording' || phase === 'inte
  *
  * `problem` is the cause of a write that failed and is being tried again.
  */
-export const createRecorderStore = ({ database, clock, newId, sensorSource, shell, config }, stores) =>
+export const createRecorderStore = ({ database, clock, newId, sensorSource, system, config }, stores) =>
   createStore((set, get) => {
     const timers = new Map();
-    let take = null;
-    let file = null;
+    let unsaved = null;
+    let writer = null;
     const leftovers = [];
     let linked = false;
     let lastHeard = 0;
@@ -43,7 +43,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
       const wasRunning = isRunning(get());
       if (!isRunning({ phase })) for (const name of timers.keys()) setTimer(name, null);
       set({ phase, ...change });
-      if (isRunning(get()) !== wasRunning) shell.keepAwake(!wasRunning);
+      if (isRunning(get()) !== wasRunning) system.keepAwake(!wasRunning);
     }
 
     const isRepeatedPress = () => clock.steady() - pressedAt < DOUBLE_PRESS_MS;
@@ -51,15 +51,15 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
     function offerNextLeftover() {
       const session = leftovers.shift();
       if (!session) return;
-      take = recoverTake({ session, database });
-      file = database.recordings.open(session);
+      unsaved = reopenUnsavedSession({ session, database });
+      writer = database.recordings.writerFor(session);
       enter('ended', { session, because: 'killed' });
     }
 
     function conclude(outcome) {
       const { id, type } = get().session;
-      take.release();
-      take = file = null;
+      unsaved.release();
+      unsaved = writer = null;
       enter('idle', { session: null, because: null, problem: null, outcome: { ...outcome, sessionId: id, type } });
       offerNextLeftover();
     }
@@ -71,15 +71,15 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
       const { session } = get();
       enter('closing');
       try {
-        const { digest, samples, testSamples } = await take.finish();
+        const { results, samples, testSamples } = await unsaved.finish();
         const recovery = session.type === 'recovery' ? recoveryResult(testSamples) : null;
-        if (recovery ? recovery.problem : digest.validCount < MIN_VALID_SAMPLES) {
-          take.release();
+        if (recovery ? recovery.problem : results.validCount < MIN_VALID_SAMPLES) {
+          unsaved.release();
           await removeUnusable(session.id);
-          return conclude({ kind: 'invalid', validCount: digest.validCount, problem: recovery?.problem });
+          return conclude({ kind: 'invalid', validCount: results.validCount, problem: recovery?.problem });
         }
-        await file.save({ samples, digest, recovery });
-        conclude({ kind: 'saved', seconds: digest.seconds, recovery, atLimit });
+        await writer.save({ samples, results, recovery });
+        conclude({ kind: 'saved', seconds: results.seconds, recovery, atLimit });
       } catch (error) {
         enter('ended', { because: 'unsaved', problem: explain(error) });
         return setTimer(
@@ -107,15 +107,15 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
         enter('recording');
       }
       if (get().phase !== 'recording' || !hasValues(frame)) return;
-      take.add(toReading(frame));
-      if (take.isComplete()) save({ atLimit: true });
+      unsaved.add(toReading(frame));
+      if (unsaved.isComplete()) save({ atLimit: true });
     });
 
     sensorSource.onStatus(({ link }) => {
       if (linked === (link === 'connected')) return;
       linked = !linked;
       if (linked) {
-        if (isRunning(get())) take.startLink();
+        if (isRunning(get())) unsaved.startLink();
       } else if (get().phase === 'recording' && get().session.type === 'spot') {
         enter('interrupted');
       }
@@ -129,7 +129,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
 
     /** Timers count only the time that the phone is awake, so this is set again on each return to the foreground. */
     function saveAtLimit() {
-      const left = take.lastSecond * 1000 + LAST_READING_MS - take.elapsed();
+      const left = unsaved.lastSecond * 1000 + LAST_READING_MS - unsaved.elapsed();
       setTimer(
         'limit',
         clock.afterBacklog(Math.max(left, 500), () => save({ atLimit: true })),
@@ -153,7 +153,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
       problem: null,
       outcome: null,
       isRunning: () => isRunning(get()),
-      elapsedMs: () => take?.elapsed?.() ?? 0,
+      elapsedMs: () => unsaved?.elapsed?.() ?? 0,
       dismissOutcome: () => set({ outcome: null }),
 
       async load() {
@@ -185,8 +185,8 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
           const problem = error && explain(error);
           if (problem !== get().problem && get().because !== 'unsaved') set({ problem });
         };
-        file = database.recordings.open(session);
-        take = startTake({ session, file, clock, onWrite });
+        writer = database.recordings.writerFor(session);
+        unsaved = startUnsavedSession({ session, writer, clock, onWrite });
         sensorSource.stopScan();
         enter('recording', { session, outcome: null });
         saveAtLimit();
@@ -204,11 +204,11 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, shel
         enter('closing');
         try {
           // Writes that are under way come first in the queue; later ones would bring the session back.
-          take.release();
+          unsaved.release();
           await database.sessions.remove(get().session.id);
         } catch (error) {
           enter('ended', { because: 'undiscarded', problem: null });
-          take.resume();
+          unsaved.resume();
           throw error;
         }
         conclude({ kind: 'discarded' });

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { refuseIf } from '../rules/errors';
-import { hasGradedValue } from '../rules/readings';
+import { hasRrpOrPvi } from '../rules/readings';
 
 /** The source's status, and `device`: the sensor that the app remembers. */
-export const createSensorStore = ({ database, clock, sensorSource, shell }, stores) =>
+export const createSensorStore = ({ database, clock, sensorSource, system }, stores) =>
   createStore((set, get) => {
     const known = new Map();
 
@@ -25,8 +25,15 @@ export const createSensorStore = ({ database, clock, sensorSource, shell }, stor
       set(status);
       if (status.link !== 'connected' || (before.link === 'connected' && before.firmware === status.firmware)) return;
       const { id, name, model } = status.sensor;
-      const { firmware = null, reportsGraded = false } = known.get(id) ?? {};
-      remember({ id, name, model, lastConnectedAt: clock.now(), firmware: status.firmware ?? firmware, reportsGraded });
+      const { firmware = null, reportsRrpOrPvi = false } = known.get(id) ?? {};
+      remember({
+        id,
+        name,
+        model,
+        lastConnectedAt: clock.now(),
+        firmware: status.firmware ?? firmware,
+        reportsRrpOrPvi,
+      });
     });
 
     return {
@@ -41,9 +48,9 @@ export const createSensorStore = ({ database, clock, sensorSource, shell }, stor
       },
 
       requestAccess: sensorSource.requestAccess,
-      openSettings: shell.openAppSettings,
+      openSettings: system.openAppSettings,
       stopScan: sensorSource.stopScan,
-      reportsGraded: (id) => known.get(id)?.reportsGraded ?? false,
+      reportsRrpOrPvi: (id) => known.get(id)?.reportsRrpOrPvi ?? false,
 
       /** Not while recording, because a scan holds up reconnecting. */
       async startScan() {
@@ -87,7 +94,7 @@ export const createSensorStore = ({ database, clock, sensorSource, shell }, stor
       /** The RRp and PVI cards come with the first such value, and then stay for that sensor. */
       noteReading(reading) {
         const { device } = get();
-        if (device && !device.reportsGraded && hasGradedValue(reading)) remember({ ...device, reportsGraded: true });
+        if (device && !device.reportsRrpOrPvi && hasRrpOrPvi(reading)) remember({ ...device, reportsRrpOrPvi: true });
       },
     };
   });

@@ -3,7 +3,7 @@ import { Refusal, refuseIf } from '../rules/errors';
 import { localDate } from '../rules/time';
 import { buildTrend, rangeDates } from '../rules/trends';
 import { cleanNote, noteProblem } from '../rules/typedInput';
-import { digestStoredSamples } from './take';
+import { summariseStoredSamples } from './unsavedSession';
 
 /** Reads and changes saved sessions. Whatever shows them reads again when `revision` moves. */
 export const createSessionStore = ({ database, clock }, stores) =>
@@ -21,7 +21,7 @@ export const createSessionStore = ({ database, clock }, stores) =>
       changed: () => set({ revision: get().revision + 1 }),
       readSession,
       readOverview: async (id) =>
-        (await database.sessions.overview(id)) ?? (await digestStoredSamples(database, id)).overview,
+        (await database.sessions.overview(id)) ?? (await summariseStoredSamples(database, id)).overview,
 
       async readTrend(profileId, measureKey, rangeKey) {
         const dates = rangeDates(rangeKey, today());

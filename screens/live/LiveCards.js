@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import PlethStrip from '../../components/PlethStrip';
 import { Fill } from '../../components/Row';
 import { useCardWidth } from '../../components/useCardWidth';
-import { GRADED_PARAMETERS, PARAMETER } from '../../rules/parameters';
+import { PARAMETERS_WITH_CONFIDENCE, PARAMETER } from '../../rules/parameters';
 import { counts } from '../../rules/readings';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
 import { RADIUS, SPACE } from '../../theme/spacing';
@@ -51,12 +51,12 @@ export function HeroCard() {
 
 export function Tiles() {
   const openInfo = useOpenInfo();
-  const graded = useSelect('sensor', ({ device }) => device?.reportsGraded);
+  const hasRrpOrPvi = useSelect('sensor', ({ device }) => device?.reportsRrpOrPvi);
   const textScale = useTextScale();
   const threeFit = useWindowDimensions().width >= ROOM_FOR_THREE * textScale;
   return (
     <View style={styles.tiles}>
-      {[PARAMETER.pi, ...(graded ? GRADED_PARAMETERS : [])].map((parameter) => (
+      {[PARAMETER.pi, ...(hasRrpOrPvi ? PARAMETERS_WITH_CONFIDENCE : [])].map((parameter) => (
         <Card key={parameter.key} style={[styles.tile, { flexBasis: threeFit ? 0 : 120 * textScale }]}>
           <LiveValue
             parameter={parameter}

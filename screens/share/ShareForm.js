@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import Choices from '../../components/Choices';
 import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
-import { plural } from '../../rules/shareText';
+import { plural } from '../../rules/wording';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
 import { useUnits } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';

@@ -31,7 +31,7 @@ async function writeResults(db, key, { summary, overview, sampleCount }, recover
 /** Sessions while they are being made. Every write can be repeated without harm. */
 export const recordingTable = (connection) => ({
   /** The session's row is made with its first write, so a recording can begin on a full disk. */
-  open(session) {
+  writerFor(session) {
     let key = null;
     return {
       async append(samples) {
@@ -45,17 +45,17 @@ export const recordingTable = (connection) => ({
       },
 
       /** Samples, summary, state and the wish to sync are stored together or not at all. */
-      save: ({ samples, digest, recovery, sync = true }) =>
+      save: ({ samples, results, recovery, sync = true }) =>
         connection.transaction(async (db) => {
           const sessionKey = await ensureSession(db, session);
           await writeSamples(db, sessionKey, samples);
-          await db.runAsync('DELETE FROM samples WHERE session = ? AND second >= ?', [sessionKey, digest.seconds]);
-          await writeResults(db, sessionKey, digest, recovery);
+          await db.runAsync('DELETE FROM samples WHERE session = ? AND second >= ?', [sessionKey, results.seconds]);
+          await writeResults(db, sessionKey, results, recovery);
           await db.runAsync(
             `UPDATE sessions SET state = 'saved', ended_at = started_at + ?, sample_count = ?,
                sync_state = (SELECT iif(health_sync AND ?, 'pending', 'off') FROM profiles WHERE id = profile_id)
              WHERE key = ?`,
-            [digest.seconds * 1000, digest.sampleCount, sync, sessionKey],
+            [results.seconds * 1000, results.sampleCount, sync, sessionKey],
           );
         }),
     };

@@ -16,12 +16,12 @@ export function settingTables(connection) {
   const devices = {
     async list() {
       const rows = await connection.all(`
-        SELECT id, model, name, last_connected_at AS lastConnectedAt, firmware, reports_graded AS reportsGraded
+        SELECT id, model, name, last_connected_at AS lastConnectedAt, firmware, reports_graded AS reportsRrpOrPvi
         FROM devices`);
-      return rows.map((row) => ({ ...row, reportsGraded: row.reportsGraded === 1 }));
+      return rows.map((row) => ({ ...row, reportsRrpOrPvi: row.reportsRrpOrPvi === 1 }));
     },
 
-    save: ({ id, model, name, lastConnectedAt, firmware, reportsGraded }) =>
+    save: ({ id, model, name, lastConnectedAt, firmware, reportsRrpOrPvi }) =>
       connection.run(
         'REPLACE INTO devices VALUES (?, ?, ?, ?, ?, ?)',
         id,
@@ -29,7 +29,7 @@ export function settingTables(connection) {
         name,
         lastConnectedAt,
         firmware,
-        reportsGraded,
+        reportsRrpOrPvi,
       ),
   };
 

@@ -1,5 +1,5 @@
 import { createEmitter } from '../emitter';
-import { createLinkKeeper } from './linkKeeper';
+import { createReconnectingLink } from './reconnectingLink';
 import { createScanner } from './scanner';
 
 /**
@@ -25,7 +25,7 @@ export function createSensorSource({ radio, clock }) {
   }
 
   const shared = { radio, clock, getStatus: () => status, update };
-  const link = createLinkKeeper({ ...shared, onFrame: frames.emit });
+  const link = createReconnectingLink({ ...shared, onFrame: frames.emit });
   // A scan and a connection attempt cannot share the radio, so attempts pause for a scan.
   const scanner = createScanner({ ...shared, onStart: link.pause, onEnd: link.resume });
 

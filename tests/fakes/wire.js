@@ -30,7 +30,7 @@ export const mightySatFrame = (opcode, data) => [
 ];
 
 const word = (value) => [value % 256, Math.floor(value / 256)];
-const graded = (value, grade) => (value == null ? [4, 255] : [grade === 'low' ? 16 : 0, value]);
+const flagAndValue = (value, grade) => (value == null ? [4, 255] : [grade === 'low' ? 16 : 0, value]);
 
 export const WIRE = {
   basic: {
@@ -52,11 +52,11 @@ export const WIRE = {
     values: ({ spo2, pr, pi, rrp, rrpConf, pvi, pviConf, signalOk = true }) =>
       mightySatFrame(5, [
         ...[signalOk ? 0 : 1, 0, 0, 0],
-        ...graded(spo2),
-        ...graded(pr),
-        ...graded(pvi, pviConf),
+        ...flagAndValue(spo2),
+        ...flagAndValue(pr),
+        ...flagAndValue(pvi, pviConf),
         ...(pi == null ? [12, 255, 255] : [0, ...word(Math.round(pi * 100))]),
-        ...graded(rrp, rrpConf),
+        ...flagAndValue(rrp, rrpConf),
       ]),
     pleth: (points) => mightySatFrame(4, [0, ...points.slice(0, 7).flatMap((point) => [point & 255, 0])]),
   },

@@ -1,5 +1,5 @@
-import { digestOf } from '../../rules/digest';
 import { toReading } from '../../rules/readings';
+import { summariseSamples } from '../../rules/summariser';
 import { healthStore } from '../fakes/healthStore';
 import { life } from '../fakes/life';
 import { RESTING, createPhone } from '../support/phone';
@@ -57,7 +57,9 @@ async function run(seed, seen) {
       };
       const averages = TYPES.filter((key) => frame[key] !== null).map((key) => [key, frame[key]]);
       sessions.set(session.id, { profileId, averages, mustSync: healthSync && allGranted(), revoked: !allGranted() });
-      await phone.until(phone.database.recordings.open(session).save({ samples, digest: digestOf(samples) }));
+      await phone.until(
+        phone.database.recordings.writerFor(session).save({ samples, results: summariseSamples(samples) }),
+      );
       if (life.alive) sync().sessionSaved(session);
     },
 

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
-import { digestOf } from '../../rules/digest';
 import { toReading } from '../../rules/readings';
+import { summariseSamples } from '../../rules/summariser';
 import { MIGRATIONS } from '../../services/database/migrations';
 import { bluetooth } from '../fakes/blePlx';
 import { healthStore } from '../fakes/healthStore';
@@ -24,7 +24,7 @@ test.each(MIGRATIONS.map((_, index) => index + 1))('a database of format %d open
     { name: NAME, birthYear: 1984, healthSync: false },
   ]);
   expect(phone.state('thresholds').byProfile[profiles[1].id].pi).toEqual(THRESHOLD);
-  expect(phone.state('sensor').device).toMatchObject({ name: 'MightySat', model: 'extended', reportsGraded: true });
+  expect(phone.state('sensor').device).toMatchObject({ name: 'MightySat', model: 'extended', reportsRrpOrPvi: true });
   expect(phone.state('preferences').units).toBe('perMinute');
   expect(phone.state('recorder').because).toBe('killed');
   await phone.state('recorder').stop();
@@ -38,7 +38,7 @@ test.each(MIGRATIONS.map((_, index) => index + 1))('a database of format %d open
 
   for (const [name, session] of Object.entries({ long, recovery, unfinished })) {
     const samples = samplesFor(SECONDS[name]);
-    const { summary, overview } = digestOf(samples);
+    const { summary, overview } = summariseSamples(samples);
     expect(await phone.samplesOf(session.id)).toEqual(samples);
     expect(session).toMatchObject({ seconds: SECONDS[name], sampleCount: SECONDS[name], summary });
     expect(JSON.stringify(await phone.state('sessions').readOverview(session.id))).toBe(JSON.stringify(overview));

@@ -34,7 +34,7 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
   const time = createWorld(options);
   let foreground = createEmitter();
 
-  const shell = {
+  const system = {
     isForeground: () => !time.appTimersStopped,
     onForegroundChange: (listener) => foreground.on(listener),
     keepAwake: (awake) => Object.assign(phone, { awake }),
@@ -49,7 +49,7 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
     phone.stores = await createStores({
       config: { regionFeaturesDisabled, demo: false },
       clock,
-      shell,
+      system,
       database: phone.database,
       sensorSource: phone.source,
       healthWriter: Platform.OS === 'ios' ? createIosWriter() : createAndroidWriter(),

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { digestOf } from '../../rules/digest';
 import { PARAMETER, PARAMETERS, mapParameters } from '../../rules/parameters';
 import { toReading } from '../../rules/readings';
+import { summariseSamples } from '../../rules/summariser';
 import {
   DEFAULT_THRESHOLDS,
   alarmsFor,
@@ -48,7 +48,7 @@ test('a value equal to a limit is inside it, and no reading raises nothing', () 
 
 test('only values that count reach a summary or the time outside a limit', () => {
   forAll([fc.array(anyFrame, { maxLength: 40 }), anyThresholds], (frames, thresholds) => {
-    const { summary, overview } = digestOf(frames.map((frame, second) => ({ ...toReading(frame), second })));
+    const { summary, overview } = summariseSamples(frames.map((frame, second) => ({ ...toReading(frame), second })));
     for (const { key } of PARAMETERS) {
       const values = frames.filter((frame) => shouldCount(frame, key)).map((frame) => frame[key]);
       const avg = expect.closeTo(values.reduce((sum, value) => sum + value, 0) / values.length, 9);

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { sessionChart, trendChart, valueAxis } from '../../rules/chartGeometry';
-import { digestOf } from '../../rules/digest';
 import { PARAMETER, PARAMETERS } from '../../rules/parameters';
 import { createPlethTrace } from '../../rules/plethTrace';
 import { toReading } from '../../rules/readings';
+import { summariseSamples } from '../../rules/summariser';
 import { buildTrend, rangeDates } from '../../rules/trends';
 import { anyFrame, forAll } from './properties';
 
@@ -12,7 +12,8 @@ function chartOf(seconds, spo2At) {
   for (let second = 0; second < seconds; second++) {
     if (spo2At(second)) samples.push({ ...toReading({ spo2: spo2At(second), signalOk: true }), second });
   }
-  return sessionChart(digestOf(samples).overview, 'spo2', seconds, 5).lines.find(({ tone }) => tone === 'good').runs;
+  return sessionChart(summariseSamples(samples).overview, 'spo2', seconds, 5).lines.find(({ tone }) => tone === 'good')
+    .runs;
 }
 
 test('a five-second dip shows in eight hours, where it happened', () => {
@@ -36,7 +37,7 @@ test('the value axis holds every value and limit, on a few ticks', () => {
   forAll(
     [fc.array(anyFrame, { minLength: 1 }), fc.constantFrom(...PARAMETERS), fc.boolean()],
     (frames, parameter, limited) => {
-      const { overview } = digestOf(frames.map((frame, second) => ({ ...toReading(frame), second })));
+      const { overview } = summariseSamples(frames.map((frame, second) => ({ ...toReading(frame), second })));
       const chart = sessionChart(overview, parameter.key, frames.length, 4);
       const drawn = chart.lines.flatMap(({ runs }) => runs.flat()).map(({ lowest }) => lowest);
       fc.pre(drawn.length > 0);

@@ -8,7 +8,7 @@ const PAIRING_ATTEMPTS = 2;
 const BACKGROUND_RETRIES = 3;
 
 /** The link half of a `SensorSource`: one state machine, with at most one link and one timer. */
-export function createLinkKeeper({ radio, clock, getStatus, update, onFrame }) {
+export function createReconnectingLink({ radio, clock, getStatus, update, onFrame }) {
   let closeLink = null;
   let cancelTimer = null;
   let settlePairing = null;

@@ -2,7 +2,7 @@ import { PARAMETERS, mapParameters } from './parameters';
 import { isValidSample, quality } from './readings';
 import { MAX_COLUMNS, halveColumns, widenColumn } from './thinning';
 
-function summarise(tally) {
+function figuresOf(tally) {
   if (tally.length === 0) return null;
   let total = 0;
   let count = 0;
@@ -22,7 +22,7 @@ function summarise(tally) {
  * For each parameter the overview has a `tally` of [value, seconds] for the values that count, and chart columns of
  * `columnSeconds` each for those (`good`) and for the low-confidence ones (`low`).
  */
-export function createDigest() {
+export function createSummariser() {
   const series = mapParameters(() => ({ tally: new Map(), good: [], low: [], lowCount: 0 }));
   let columnSeconds = 1;
   let sampleCount = 0;
@@ -62,7 +62,7 @@ export function createDigest() {
       sampleCount,
       validCount,
       seconds,
-      summary: mapParameters(({ key }) => summarise(sorted[key].tally)),
+      summary: mapParameters(({ key }) => figuresOf(sorted[key].tally)),
       overview: { columnSeconds, series: sorted },
     };
   }
@@ -70,8 +70,8 @@ export function createDigest() {
   return { add, result };
 }
 
-export function digestOf(samples) {
-  const digest = createDigest();
-  samples.forEach(digest.add);
-  return digest.result();
+export function summariseSamples(samples) {
+  const summariser = createSummariser();
+  samples.forEach(summariser.add);
+  return summariser.result();
 }

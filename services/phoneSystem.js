@@ -5,11 +5,11 @@ import { AppState, Linking } from 'react-native';
 const AWAKE_TAG = 'recording';
 
 /** The small things that the app asks of the phone. */
-export const phoneShell = {
+export const phoneSystem = {
   isForeground: () => AppState.currentState !== 'background',
 
   onForegroundChange(listener) {
-    let foreground = phoneShell.isForeground();
+    let foreground = phoneSystem.isForeground();
     // iOS also reports 'inactive', under a system prompt or sheet, where timers go on.
     AppState.addEventListener('change', (state) => {
       if (foreground === (state !== 'background')) return;

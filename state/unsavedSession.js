@@ -1,19 +1,19 @@
-import { createDigest } from '../rules/digest';
 import { MIN_VALID_SAMPLES, isValidSample } from '../rules/readings';
 import { LAST_TEST_SECOND } from '../rules/recovery';
 import { createSampler } from '../rules/sampling';
+import { createSummariser } from '../rules/summariser';
 
 const LAST_SECOND = { spot: 24 * 3600 - 1, recovery: LAST_TEST_SECOND };
 const RETRY_MS = 1000;
 
-// A take is the data of one unsaved session: `finish()` gives `{ digest, samples, testSamples }`, where `samples` are
-// those that may not be written yet, `release()` ends its writing, and `resume()` takes it up again.
+// The data of one unsaved session: `finish()` gives `{ results, samples, testSamples }`, where `samples` are those
+// that may not be written yet, `release()` ends its writing, and `resume()` takes it up again.
 
 /** A session that is being recorded. Each sample is written as it comes, and held until that has succeeded. */
-export function startTake({ session, file, clock, onWrite }) {
+export function startUnsavedSession({ session, writer, clock, onWrite }) {
   const origin = clock.steady();
   const lastSecond = LAST_SECOND[session.type];
-  const digest = createDigest();
+  const summariser = createSummariser();
   const testSamples = [];
   // The database is behind from the second `unwrittenFrom` on. Settled samples are `held` until it has them.
   let unwrittenFrom = Infinity;
@@ -27,7 +27,7 @@ export function startTake({ session, file, clock, onWrite }) {
 
   const sampler = createSampler((sample) => {
     if (sample.second > lastSecond) return;
-    digest.add(sample);
+    summariser.add(sample);
     held.push(sample);
     if (session.type === 'recovery') testSamples.push(sample);
   });
@@ -40,7 +40,7 @@ export function startTake({ session, file, clock, onWrite }) {
     unwrittenFrom = Infinity;
     let failure = null;
     try {
-      await file.append([...held, ...sampler.movable()].filter(({ second }) => second >= from));
+      await writer.append([...held, ...sampler.movable()].filter(({ second }) => second >= from));
       // More may have come, or moved, meanwhile.
       held = held.filter(({ second }) => second >= unwrittenFrom);
     } catch (error) {
@@ -70,7 +70,7 @@ export function startTake({ session, file, clock, onWrite }) {
 
     finish() {
       sampler.settleAll();
-      return { digest: digest.result(), samples: held, testSamples };
+      return { results: summariser.result(), samples: held, testSamples };
     },
 
     release() {
@@ -95,19 +95,19 @@ export async function countValidSamples(database, sessionId) {
   return count;
 }
 
-/** The digest of a session's stored samples. A killed one may hold some from past the limit, which are left out. */
-export async function digestStoredSamples(database, sessionId) {
-  const digest = createDigest();
+/** The results of a session's stored samples. A killed one may hold some from past the limit, which are left out. */
+export async function summariseStoredSamples(database, sessionId) {
+  const summariser = createSummariser();
   await database.samples.readPages(sessionId, (samples) => {
-    for (const sample of samples) if (sample.second <= LAST_SECOND.spot) digest.add(sample);
+    for (const sample of samples) if (sample.second <= LAST_SECOND.spot) summariser.add(sample);
   });
-  return digest.result();
+  return summariser.result();
 }
 
 /** A session that a killed app left in the database. */
-export function recoverTake({ session, database }) {
+export function reopenUnsavedSession({ session, database }) {
   return {
-    finish: async () => ({ digest: await digestStoredSamples(database, session.id), samples: [] }),
+    finish: async () => ({ results: await summariseStoredSamples(database, session.id), samples: [] }),
     release() {},
     resume() {},
   };
