@@ -44,7 +44,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/order': ['error', IMPORT_ORDER],
-      'no-unused-vars': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },
   },

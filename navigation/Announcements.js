@@ -28,7 +28,7 @@ const NO_MOTION = { type: 'timing', duration: 0 };
 
 /** Shows brief notices, and tells a screen reader of them, and of each alarm once, as it comes on. */
 export default function Announcements() {
-  const { notices, live, recorder } = useStores();
+  const { notices, alarms, recorder } = useStores();
 
   useEffect(() => {
     const stops = [
@@ -36,11 +36,8 @@ export default function Announcements() {
         Toast.show({ type: 'notice', props: latest, visibilityTime: latest.isProblem ? 7000 : 3000 });
         announce([latest.title, latest.detail].filter(Boolean).join('. '));
       }),
-      live.subscribe(({ alarms }, before) => {
-        const wasOn = ({ parameter, side }) =>
-          before.alarms.some((old) => old.parameter === parameter && old.side === side);
-        const raised = alarms.filter((alarm) => !wasOn(alarm));
-        if (raised.length > 0) announce(raised.map(describeAlarm).join(', '));
+      alarms.subscribe(({ raised }, before) => {
+        if (raised !== before.raised) announce(raised.map(describeAlarm).join(', '));
       }),
       recorder.subscribe((now, before) => {
         const message = describeRecorder(now);
@@ -52,7 +49,7 @@ export default function Announcements() {
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [notices, live, recorder]);
+  }, [notices, alarms, recorder]);
 
   const topOffset = useSafeAreaInsets().top + 60;
   return <Toast config={TOASTS} topOffset={topOffset} {...(useReducedMotion() && { animationConfig: NO_MOTION })} />;

@@ -21,7 +21,7 @@ function Bar({ onPress, bottomInset = 0 }) {
   const text = useSelect('recorder', headline);
   const running = useSelect('recorder', isRunning);
   const failing = useSelect('recorder', ({ problem }) => problem !== null);
-  const alarms = useSelect('live', (state) => (running ? listAlarms(state.alarms) : ''));
+  const alarms = useSelect('alarms', (state) => (running ? listAlarms(state.alarms) : ''));
   const urgent = alarms !== '' || failing;
   return (
     <Touchable

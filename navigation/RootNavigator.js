@@ -19,8 +19,14 @@ const Stack = createNativeStackNavigator();
 
 const DOCUMENT_TITLE = { formatter: () => 'Pulse Oximeter Companion' };
 
+/** Android may build the screens again in the middle of a recovery test, which must then be back on top. */
+function firstScreens({ activeId }, { session }) {
+  const names = activeId ? ['Tabs', ...(session?.type === 'recovery' ? ['Recovery'] : [])] : ['Onboarding'];
+  return { routes: names.map((name) => ({ name })) };
+}
+
 export default function RootNavigator() {
-  const { config, profiles } = useStores();
+  const { config, profiles, recorder } = useStores();
   const colors = useColors();
   const base = colors.isNight ? DarkTheme : DefaultTheme;
   const theme = {
@@ -29,11 +35,12 @@ export default function RootNavigator() {
   };
 
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator
-        initialRouteName={profiles.getState().activeId ? 'Tabs' : 'Onboarding'}
-        screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}
-      >
+    <NavigationContainer
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={firstScreens(profiles.getState(), recorder.getState())}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenLayout={(props) => <PushedLayout {...props} />}>

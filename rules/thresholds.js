@@ -55,6 +55,9 @@ export function limitsInForce(thresholds, { regionFeaturesDisabled }) {
   return Object.fromEntries(Object.entries(thresholds).filter(([, { enabled }]) => enabled));
 }
 
+/** Pulse and breathing are meant to be high after effort, so a recovery test has no limit for them. */
+export const limitsAtEffort = ({ pr, rrp, ...others }) => others;
+
 export const SIDE_WORD = { low: 'below', high: 'above' };
 
 export const describeAlarm = ({ parameter, value, side, limit }) =>

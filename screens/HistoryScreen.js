@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { useSelect } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';
 import { useActiveProfile, useUnits } from './hooks/selections';
+import { useInView } from './hooks/useInView';
 import { useDeleteSession } from './session/useDeleteSession';
 
 const idOf = (session) => session.id;
@@ -20,16 +20,16 @@ const STAY_AT_TOP = { disabled: true };
 export default function HistoryScreen({ navigation }) {
   const { id: profileId, name } = useActiveProfile();
   const history = useSelect('history', (state) => state);
-  const revision = useSelect('sessions', (state) => state.revision);
-  const focused = useIsFocused();
+  const revision = useSelect('revision', (state) => state.count);
+  const inView = useInView();
   const units = useUnits();
   const onDelete = useDeleteSession();
   const { refresh, loadMore } = history;
   const { sessions, count, error } = history.profileId === profileId ? history : {};
 
   useEffect(() => {
-    if (focused) refresh(profileId);
-  }, [focused, profileId, revision, refresh]);
+    if (inView) refresh(profileId);
+  }, [inView, profileId, revision, refresh]);
 
   const onOpen = useCallback(({ id }) => navigation.navigate('SessionDetail', { id }), [navigation]);
   const retry = () => refresh(profileId);

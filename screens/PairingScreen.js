@@ -12,7 +12,7 @@ import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import { SENSORS, sensorOfModel } from '../rules/sensors/catalogue';
 import { isRunning } from '../state/recorder';
-import { useSelect } from '../state/storesContext';
+import { useCommands, useSelect } from '../state/storesContext';
 import { useAttempt } from './hooks/useAttempt';
 
 const BLOCKED = {
@@ -66,7 +66,8 @@ export default function PairingScreen({ navigation }) {
   const state = useSelect('sensor', (all) => all);
   const recording = useSelect('recorder', isRunning);
   const [failure, setFailure] = useState(null);
-  const { radio, scan, link, sensor, pairingId, startScan, stopScan } = state;
+  const { radio, scan, link, sensor, pairingId, stopScan } = state;
+  const { searchForSensors, pairSensor } = useCommands();
   const current = link === 'connected' ? sensor : null;
   const found = state.found.filter(({ id }) => id !== current?.id);
   const searching = scan === 'scanning' || (scan === 'waiting' && !BLOCKED[radio]);
@@ -75,16 +76,16 @@ export default function PairingScreen({ navigation }) {
 
   useFocusEffect(
     useCallback(() => {
-      startScan();
+      searchForSensors();
       return stopScan;
-    }, [startScan, stopScan]),
+    }, [searchForSensors, stopScan]),
   );
 
   const toLive = () => navigation.popTo('Tabs', { screen: 'Live' });
 
   async function pair({ id, name, model }) {
     setFailure(null);
-    const outcome = await state.pair(id);
+    const outcome = await pairSensor(id);
     if (outcome === 'connected' && navigation.isFocused()) toLive();
     if (outcome === 'failed') setFailure(`Could not connect to ${name}. ${sensorOfModel(model).connectHint}`);
     if (outcome === 'wrongService')
@@ -127,7 +128,7 @@ export default function PairingScreen({ navigation }) {
         </Card>
       )}
       {!searching && !recording && !pairingId && radio !== 'off' && radio !== 'unsupported' && (
-        <Button title="Search again" icon="refresh" onPress={startScan} />
+        <Button title="Search again" icon="refresh" onPress={searchForSensors} />
       )}
       {!state.device && <Button kind="quiet" title="Not now" onPress={toLive} />}
     </Page>

@@ -8,7 +8,7 @@ import Toggle from '../components/Toggle';
 import { explainUnsaved } from '../rules/errors';
 import { birthYearProblem, nameProblem, parseBirthYear } from '../rules/typedInput';
 import { findProfile } from '../state/profiles';
-import { useActions, useSelect } from '../state/storesContext';
+import { useActions, useCommands, useSelect } from '../state/storesContext';
 import HealthAccessHint, { useHealthAccess } from './health/HealthAccessHint';
 import { useLeaveGuard } from './hooks/useLeaveGuard';
 
@@ -17,7 +17,8 @@ export default function ProfileEditScreen({ route }) {
   const confirm = useConfirm();
   const access = useHealthAccess();
   const { storeName, requestAccess } = useActions('healthSync');
-  const { profiles, add, update, thisYear } = useSelect('profiles', (state) => state);
+  const { updateProfile } = useCommands();
+  const { profiles, add, thisYear } = useSelect('profiles', (state) => state);
   const { name = '', birthYear, healthSync = false } = findProfile({ profiles }, id) ?? {};
   const { control, handleSubmit, setValue, setError, formState } = useForm({
     defaultValues: { name, birthYear: String(birthYear ?? ''), healthSync },
@@ -44,7 +45,7 @@ export default function ProfileEditScreen({ route }) {
   const save = handleSubmit(async (values) => {
     const fields = { ...values, birthYear: parseBirthYear(values.birthYear) };
     try {
-      await (id ? update(id, fields) : add(fields));
+      await (id ? updateProfile(id, fields) : add(fields));
       leave();
     } catch (error) {
       setError('root', { message: explainUnsaved(error) });

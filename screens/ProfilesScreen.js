@@ -14,7 +14,7 @@ import Touchable from '../components/Touchable';
 import { formatDate } from '../rules/time';
 import { plural } from '../rules/wording';
 import { isRunning } from '../state/recorder';
-import { useActions, useSelect } from '../state/storesContext';
+import { useActions, useCommands, useSelect } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';
 import { useAttempt } from './hooks/useAttempt';
@@ -31,21 +31,19 @@ export default function ProfilesScreen({ navigation }) {
   const attempt = useAttempt();
   const { warn } = useActions('notices');
   const { storeName } = useActions('healthSync');
-  const { profiles, activeId, beingDeleted, readActivity, switchTo, remove, deletionProblem } = useSelect(
-    'profiles',
-    (state) => state,
-  );
+  const { profiles, activeId, beingDeleted, readActivity } = useSelect('profiles', (state) => state);
+  const { switchProfile, deleteProfile, profileDeletionProblem } = useCommands();
   const recording = useSelect('recorder', isRunning);
   const activity = useQuery('activity', readActivity);
 
   async function askToDelete({ id, name }) {
-    const problem = deletionProblem(id);
+    const problem = profileDeletionProblem(id);
     if (problem) return warn('Could not delete', problem);
     const count = activity.data?.[id]?.sessionCount;
     const sessions = count === undefined ? 'all its sessions' : `its ${plural(count, 'session')}`;
     const text = `This profile and ${sessions} will be gone for good. ${leftInHealthStore(storeName)}`;
     if (await confirm({ title: `Delete ${name}?`, text, yes: 'Delete' }))
-      await attempt('Could not delete', () => remove(id));
+      await attempt('Could not delete', () => deleteProfile(id));
   }
 
   return (
@@ -61,7 +59,7 @@ export default function ProfilesScreen({ navigation }) {
           <Card key={id} testID="profile" style={styles.card}>
             <Touchable
               aria-label={active ? `${name}, active` : `Switch to ${name}`}
-              onPress={() => attempt('Could not switch', () => switchTo(id))}
+              onPress={() => attempt('Could not switch', () => switchProfile(id))}
               style={styles.person}
             >
               <Icon

@@ -58,7 +58,7 @@ export default function RecoveryScreen({ navigation }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
   const { name } = useActiveProfile();
-  const { setExercising } = useActions('live');
+  const { setAboutToTest } = useActions('alarms');
   const recorder = useSelect('recorder', (state) => state);
   const connected = useIsConnected();
   const hasPulse = useSelect('live', ({ reading }) => counts(reading, PARAMETER.pr));
@@ -69,9 +69,9 @@ export default function RecoveryScreen({ navigation }) {
   const occupied = session?.type === 'spot';
 
   useEffect(() => {
-    setExercising(!occupied);
-    return () => setExercising(false);
-  }, [setExercising, occupied]);
+    setAboutToTest(true);
+    return () => setAboutToTest(false);
+  }, [setAboutToTest]);
 
   async function cancel() {
     const question = { title: 'Cancel this test?', text: 'It will not be saved.', yes: 'Cancel test', no: 'Go on' };

@@ -46,7 +46,7 @@ function ShareSession({ sessionId }) {
 }
 
 function RangeChart({ profileId, rangeKey, measure, svgRef, captions }) {
-  const { readTrend } = useActions('sessions');
+  const { readTrend } = useActions('trends');
   const query = useQuery(measure.key, () => readTrend(profileId, measure.key, rangeKey), { fixed: true });
   if (!query.data) return <Pending what="the chart" {...query} />;
   return <TrendChart trend={query.data} measure={measure} svgRef={svgRef} captions={[...captions, 'Daily averages']} />;
@@ -55,7 +55,7 @@ function RangeChart({ profileId, rangeKey, measure, svgRef, captions }) {
 function ShareRange({ rangeKey, measureKey }) {
   const { id: profileId, name } = useActiveProfile();
   const { config } = useStores();
-  const { readTotals } = useActions('sessions');
+  const { readTotals } = useActions('trends');
   const query = useQuery(rangeKey, () => readTotals(profileId, rangeKey), { fixed: true });
   const totals = query.data;
   if (!totals) return <Pending what="this range" {...query} />;

@@ -47,7 +47,7 @@ export default function TrendsScreen({ navigation }) {
   const { id: profileId, name } = useActiveProfile();
   const measures = trendMeasures(useStores().config);
   const limits = useLimits(profileId);
-  const { readTrend } = useActions('sessions');
+  const { readTrend } = useActions('trends');
   const [measureKey, setMeasureKey] = useState('spo2');
   const [rangeKey, setRangeKey] = useState('7');
   const measure = measures.find(({ key }) => key === measureKey);

@@ -6,17 +6,9 @@ const AWAKE_TAG = 'recording';
 
 /** The small things that the app asks of the phone. */
 export const phoneSystem = {
-  isForeground: () => AppState.currentState !== 'background',
+  appState: () => AppState.currentState,
 
-  onForegroundChange(listener) {
-    let foreground = phoneSystem.isForeground();
-    // iOS also reports 'inactive', under a system prompt or sheet, where timers go on.
-    AppState.addEventListener('change', (state) => {
-      if (foreground === (state !== 'background')) return;
-      foreground = !foreground;
-      listener(foreground);
-    });
-  },
+  onAppStateChange: (listener) => AppState.addEventListener('change', listener),
 
   /** A screen that cannot be kept on is no reason to stop a recording. */
   keepAwake(awake) {

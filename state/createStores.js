@@ -1,3 +1,8 @@
+import { createAlarmStore } from './alarms';
+import { createAppStateStore } from './appState';
+import { createProfileCommands } from './commands/profileCommands';
+import { createSensorCommands } from './commands/sensorCommands';
+import { createSessionCommands } from './commands/sessionCommands';
 import { createDemoStore } from './demo';
 import { createHealthSyncStore } from './healthSync';
 import { createHistoryStore } from './history';
@@ -6,52 +11,82 @@ import { createNoticeStore } from './notices';
 import { createPreferenceStore } from './preferences';
 import { createProfileStore } from './profiles';
 import { createRecorderStore } from './recorder';
+import { createRevisionStore } from './revision';
 import { createSensorStore } from './sensor';
 import { createSessionStore } from './sessions';
 import { createShareStore } from './share';
 import { createThresholdStore } from './thresholds';
+import { createTrendStore } from './trends';
 
-/**
- * Makes the stores and loads what the first screen needs. The sensor link and the health sync start in the
- * background. A store reaches another through `stores`; while it is being made, only those listed before it.
- */
-export async function createStores(services) {
-  const stores = { config: services.config };
-  const makers = {
-    notices: createNoticeStore,
-    preferences: createPreferenceStore,
-    profiles: createProfileStore,
-    thresholds: createThresholdStore,
-    sensor: createSensorStore,
-    live: createLiveStore,
-    recorder: createRecorderStore,
-    sessions: createSessionStore,
-    history: createHistoryStore,
-    healthSync: createHealthSyncStore,
-    share: createShareStore,
-    ...(services.demoControls && { demo: createDemoStore }),
+/** Each store is handed what it needs, so it can know only those above it here. What spans stores is a command. */
+function wire({ config, clock, newId, system, database, sensorSource, healthWriter, shareSheet, demoControls }) {
+  const notices = createNoticeStore();
+  const appState = createAppStateStore({ system });
+  const revision = createRevisionStore({ database });
+  const preferences = createPreferenceStore({ database });
+  const thresholds = createThresholdStore({ database, config });
+  const sessions = createSessionStore({ database });
+  const history = createHistoryStore({ database });
+  const trends = createTrendStore({ database, clock });
+  const profiles = createProfileStore({ database, clock, newId, system, notices });
+  const live = createLiveStore({ clock, sensorSource, appState });
+  const sensor = createSensorStore({ database, clock, sensorSource, system, appState, notices, preferences, live });
+  const healthSync = createHealthSyncStore({ database, clock, healthWriter, appState, notices, preferences, profiles });
+  const recorder = createRecorderStore({
+    database,
+    clock,
+    newId,
+    sensorSource,
+    system,
+    config,
+    appState,
+    profiles,
+    live,
+    healthSync,
+  });
+  const alarms = createAlarmStore({ live, profiles, thresholds, recorder });
+  const share = createShareStore({ database, clock, newId, shareSheet, preferences, trends });
+
+  const commands = {
+    ...createProfileCommands({ profiles, recorder, healthSync }),
+    ...createSessionCommands({ sessions, recorder, healthSync }),
+    ...createSensorCommands({ sensor, recorder }),
   };
-  for (const [name, make] of Object.entries(makers)) stores[name] = make(services, stores);
+  const demo =
+    demoControls && createDemoStore({ database, clock, newId, config, demoControls, profiles, healthSync, commands });
 
-  const { preferences, profiles, thresholds, sensor, recorder, live, sessions, healthSync } = stores;
+  return {
+    config,
+    commands,
+    notices,
+    appState,
+    revision,
+    preferences,
+    thresholds,
+    sessions,
+    history,
+    trends,
+    profiles,
+    live,
+    sensor,
+    healthSync,
+    recorder,
+    alarms,
+    share,
+    demo,
+  };
+}
+
+/** Makes the stores and loads what the first screen needs. The sensor link and the health sync start behind it. */
+export async function createStores(services) {
+  const stores = wire(services);
+  const { preferences, profiles, thresholds, sensor, recorder, healthSync } = stores;
   await preferences.getState().load();
   await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
-
-  const { system, sensorSource, shareSheet } = services;
-  sensorSource.setForeground(system.isForeground());
-  system.onForegroundChange((foreground) => {
-    sensorSource.setForeground(foreground);
-    if (!foreground) return;
-    // Timers stood still in the background, so the last reading's age is not known for sure, and the date may be new.
-    live.getState().clear();
-    sessions.getState().changed();
-    recorder.getState().catchUp();
-    healthSync.getState().run();
-  });
 
   sensor.getState().followRemembered();
   healthSync.getState().run();
   // Files left behind are tried again at the next launch, and the system clears the cache too.
-  shareSheet.clearExports().catch(() => {});
+  services.shareSheet.clearExports().catch(() => {});
   return stores;
 }

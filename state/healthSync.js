@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
 import { accessOf, hasWritableAverage, writableAverages } from '../rules/healthSync';
+import { onReturn } from './appState';
 import { findProfile } from './profiles';
 
 const ANSWER_MS = 30_000;
 
 /** Works through the sessions that wait for the health store, one at a time, and never prompts. */
-export const createHealthSyncStore = ({ database, clock, healthWriter }, stores) =>
+export const createHealthSyncStore = ({ database, clock, healthWriter, appState, notices, preferences, profiles }) =>
   createStore((set, get) => {
     const justSaved = new Set();
     let working = null;
@@ -51,14 +52,13 @@ export const createHealthSyncStore = ({ database, clock, healthWriter }, stores)
       const state = await tryOnce(id, attempt);
       if (!state) return;
       await database.syncQueue.settle(id, state);
-      stores.sessions.getState().changed();
       if (justSaved.delete(id) && state === 'off') {
-        stores.notices
+        notices
           .getState()
           .warn('Saved on this phone only', `${healthWriter.name} cannot be written to. Settings says why.`);
       }
       if (state === 'synced') {
-        await stores.preferences.getState().save('lastSync', { at: clock.now(), offset: clock.utcOffset() });
+        await preferences.getState().save('lastSync', { at: clock.now(), offset: clock.utcOffset() });
       }
     }
 
@@ -80,6 +80,8 @@ export const createHealthSyncStore = ({ database, clock, healthWriter }, stores)
       set({ busy: false, problem });
     }
 
+    onReturn(appState, () => get().run());
+
     return {
       storeName: healthWriter.name,
       access: null,
@@ -96,7 +98,7 @@ export const createHealthSyncStore = ({ database, clock, healthWriter }, stores)
       },
 
       sessionSaved({ id, profileId }) {
-        if (findProfile(stores.profiles.getState(), profileId)?.healthSync) justSaved.add(id);
+        if (findProfile(profiles.getState(), profileId)?.healthSync) justSaved.add(id);
         get().run();
       },
 
@@ -109,14 +111,12 @@ export const createHealthSyncStore = ({ database, clock, healthWriter }, stores)
           return await change();
         } finally {
           holds -= 1;
-          stores.sessions.getState().changed();
           if (interrupted || queueChanged) get().run();
         }
       },
 
       async send(id) {
         await database.syncQueue.requeue(id);
-        stores.sessions.getState().changed();
         await get().run();
       },
 

@@ -1,37 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 import { createPlethTrace } from '../rules/plethTrace';
 import { READING_LIFETIME_MS, hasValues, toReading } from '../rules/readings';
-import { alarmsFor } from '../rules/thresholds';
+import { onReturn } from './appState';
 
-// Both are meant to be high after effort.
-const MUTED_IN_EXERCISE = { pr: null, rrp: null };
-
-/** The current reading and its alarms. Pleth points bypass the store's state, so that they render nothing else. */
-export const createLiveStore = ({ clock, sensorSource }, stores) =>
+/** The current reading. Pleth points bypass the store's state, so that they render nothing else. */
+export const createLiveStore = ({ clock, sensorSource, appState }) =>
   createStore((set, get) => {
     const pleth = createPlethTrace();
     let cancelExpiry = null;
-    let exercising = false;
-
-    function show(reading) {
-      const limits = stores.thresholds.getState().limitsFor(stores.profiles.getState().activeId);
-      const alarms = alarmsFor(reading, exercising ? { ...limits, ...MUTED_IN_EXERCISE } : limits);
-      set({ reading, alarms: alarms.length + get().alarms.length === 0 ? get().alarms : alarms });
-    }
 
     function clear() {
       cancelExpiry?.();
-      if (get().reading) show(null);
+      if (get().reading) set({ reading: null });
     }
 
     sensorSource.onFrame((frame) => {
       if (frame.pleth?.length > 0) pleth.push(frame.pleth, clock.steady());
       if (!hasValues(frame)) return;
-      const reading = toReading(frame);
       cancelExpiry?.();
       cancelExpiry = clock.after(READING_LIFETIME_MS, clear);
-      stores.sensor.getState().noteReading(reading);
-      show(reading);
+      set({ reading: toReading(frame) });
     });
 
     sensorSource.onStatus(({ link }) => {
@@ -40,19 +28,11 @@ export const createLiveStore = ({ clock, sensorSource }, stores) =>
       clear();
     });
 
-    const judgeAgain = () => show(get().reading);
-    stores.thresholds.subscribe(judgeAgain);
-    stores.profiles.subscribe(judgeAgain);
+    // Timers may have stood still in the background, so the last reading's age is not known for sure.
+    onReturn(appState, clear);
 
     return {
       reading: null,
-      alarms: [],
-      clear,
       plethPath: (width, height) => pleth.path(clock.steady(), width, height),
-
-      setExercising(value) {
-        exercising = value;
-        judgeAgain();
-      },
     };
   });

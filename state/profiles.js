@@ -6,7 +6,7 @@ import { birthYearProblem, cleanName, nameProblem } from '../rules/typedInput';
 export const findProfile = ({ profiles }, id) => profiles.find((profile) => profile.id === id);
 export const activeProfile = (state) => findProfile(state, state.activeId);
 
-export const createProfileStore = ({ database, clock, newId, system }, stores) =>
+export const createProfileStore = ({ database, clock, newId, system, notices }) =>
   createStore((set, get) => {
     const thisYear = () => Number(localDate(clock.now(), clock.utcOffset()).slice(0, 4));
 
@@ -17,7 +17,7 @@ export const createProfileStore = ({ database, clock, newId, system }, stores) =
       set({ profiles, activeId });
       if (!changed) return;
       system.writeProfileFlags(activeId).catch((error) => {
-        stores.notices.getState().report('The active profile may be another at the next launch', error);
+        notices.getState().report('The active profile may be another at the next launch', error);
       });
     }
 
@@ -45,30 +45,15 @@ export const createProfileStore = ({ database, clock, newId, system }, stores) =
       },
 
       async update(id, fields) {
-        const profile = { ...checked(fields), id };
-        const profiles = await stores.healthSync.getState().holdDuring(() => database.profiles.update(profile));
-        adopt(profiles, get().activeId);
+        adopt(await database.profiles.update({ ...checked(fields), id }), get().activeId);
       },
 
-      async switchTo(id) {
-        if (id === get().activeId || get().beingDeleted.includes(id)) return;
-        refuseIf(stores.recorder.getState().isRunning() && 'Stop the recording before you switch profile.');
-        adopt(get().profiles, id);
-      },
-
-      /** Why this profile cannot be deleted now, or null. */
-      deletionProblem(id) {
-        if (get().profiles.length === 1) return 'The last profile cannot be deleted.';
-        const { session } = stores.recorder.getState();
-        return session?.profileId === id ? 'Save or discard this profile’s recording first.' : null;
-      },
+      activate: (id) => adopt(get().profiles, id),
 
       async remove(id) {
-        if (get().beingDeleted.includes(id)) return;
-        refuseIf(get().deletionProblem(id));
         set({ beingDeleted: [...get().beingDeleted, id] });
         try {
-          const profiles = await stores.healthSync.getState().holdDuring(() => database.profiles.remove(id));
+          const profiles = await database.profiles.remove(id);
           adopt(profiles, get().activeId);
         } finally {
           set({ beingDeleted: get().beingDeleted.filter((other) => other !== id) });

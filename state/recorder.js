@@ -3,6 +3,7 @@ import { explain, refuseIf } from '../rules/errors';
 import { PARAMETER } from '../rules/parameters';
 import { MIN_VALID_SAMPLES, counts, hasValues, toReading } from '../rules/readings';
 import { recoveryResult } from '../rules/recovery';
+import { onReturn } from './appState';
 import { countValidSamples, reopenUnsavedSession, startUnsavedSession } from './unsavedSession';
 
 const LINK_GRACE_MS = 5 * 60_000;
@@ -24,7 +25,18 @@ export const isRunning = ({ phase }) => phase === 'recording' || phase === 'inte
  *
  * `problem` is the cause of a write that failed and is being tried again.
  */
-export const createRecorderStore = ({ database, clock, newId, sensorSource, system, config }, stores) =>
+export const createRecorderStore = ({
+  database,
+  clock,
+  newId,
+  sensorSource,
+  system,
+  config,
+  appState,
+  profiles,
+  live,
+  healthSync,
+}) =>
   createStore((set, get) => {
     const timers = new Map();
     let unsaved = null;
@@ -87,8 +99,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, syst
           clock.after(SAVE_RETRY_MS, () => save({ atLimit })),
         );
       }
-      stores.sessions.getState().changed();
-      stores.healthSync.getState().sessionSaved(session);
+      healthSync.getState().sessionSaved(session);
     }
 
     /** Readings and returns to the foreground call this too, because timers stop in the background. */
@@ -123,7 +134,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, syst
     });
 
     // What became of one person's session is not for the next to see.
-    stores.profiles.subscribe(({ activeId }, before) => {
+    profiles.subscribe(({ activeId }, before) => {
       if (before.activeId && activeId !== before.activeId) set({ outcome: null });
     });
 
@@ -136,14 +147,19 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, syst
       );
     }
 
+    onReturn(appState, () => {
+      endIfAbandoned();
+      if (isRunning(get())) saveAtLimit();
+    });
+
     function startProblem(type) {
-      const { activeId, beingDeleted } = stores.profiles.getState();
+      const { activeId, beingDeleted } = profiles.getState();
       if (get().phase !== 'idle') return 'Save or discard the open recording first.';
       if (!activeId || beingDeleted.includes(activeId)) return 'Choose a profile first.';
       if (!linked) return 'Connect your sensor first.';
       if (type === 'spot') return null;
       if (config.regionFeaturesDisabled) return 'The recovery test is not available in this region.';
-      return counts(stores.live.getState().reading, PARAMETER.pr) ? null : 'Wait until your pulse shows.';
+      return counts(live.getState().reading, PARAMETER.pr) ? null : 'Wait until your pulse shows.';
     }
 
     return {
@@ -175,7 +191,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, syst
         pressedAt = lastHeard = clock.steady();
         const session = {
           id: newId(),
-          profileId: stores.profiles.getState().activeId,
+          profileId: profiles.getState().activeId,
           deviceId: sensorSource.getStatus().sensor.id,
           type,
           startedAt: clock.now(),
@@ -212,11 +228,6 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, syst
           throw error;
         }
         conclude({ kind: 'discarded' });
-      },
-
-      catchUp() {
-        endIfAbandoned();
-        if (isRunning(get())) saveAtLimit();
       },
     };
   });

@@ -1,22 +1,18 @@
 import { createStore } from 'zustand/vanilla';
-import { refuseIf } from '../rules/errors';
 import { hasRrpOrPvi } from '../rules/readings';
 
 /** The source's status, and `device`: the sensor that the app remembers. */
-export const createSensorStore = ({ database, clock, sensorSource, system }, stores) =>
+export const createSensorStore = ({ database, clock, sensorSource, system, appState, notices, preferences, live }) =>
   createStore((set, get) => {
     const known = new Map();
-
-    const refuseWhileRecording = (action) =>
-      refuseIf(stores.recorder.getState().isRunning() && `Stop the recording before you ${action}.`);
 
     async function remember(device) {
       known.set(device.id, device);
       set({ device });
       try {
-        await Promise.all([database.devices.save(device), stores.preferences.getState().save('sensorId', device.id)]);
+        await Promise.all([database.devices.save(device), preferences.getState().save('sensorId', device.id)]);
       } catch (error) {
-        stores.notices.getState().report('The sensor’s details were not saved', error);
+        notices.getState().report('The sensor’s details were not saved', error);
       }
     }
 
@@ -36,6 +32,17 @@ export const createSensorStore = ({ database, clock, sensorSource, system }, sto
       });
     });
 
+    // The RRp and PVI cards come with the first such value, and then stay for that sensor.
+    live.subscribe(({ reading }) => {
+      const { device } = get();
+      if (reading && device && !device.reportsRrpOrPvi && hasRrpOrPvi(reading))
+        remember({ ...device, reportsRrpOrPvi: true });
+    });
+
+    const passOnAppState = ({ foreground }) => sensorSource.setForeground(foreground);
+    passOnAppState(appState.getState());
+    appState.subscribe((now, before) => now.foreground !== before.foreground && passOnAppState(now));
+
     return {
       ...sensorSource.getStatus(),
       device: null,
@@ -44,18 +51,14 @@ export const createSensorStore = ({ database, clock, sensorSource, system }, sto
       /** After the preferences, which say which sensor is remembered. */
       async load() {
         for (const device of await database.devices.list()) known.set(device.id, device);
-        set({ device: known.get(stores.preferences.getState().sensorId) ?? null });
+        set({ device: known.get(preferences.getState().sensorId) ?? null });
       },
 
       requestAccess: sensorSource.requestAccess,
       openSettings: system.openAppSettings,
+      startScan: sensorSource.scan,
       stopScan: sensorSource.stopScan,
       reportsRrpOrPvi: (id) => known.get(id)?.reportsRrpOrPvi ?? false,
-
-      /** Not while recording, because a scan holds up reconnecting. */
-      async startScan() {
-        if (!stores.recorder.getState().isRunning()) await sensorSource.scan();
-      },
 
       async followRemembered(options) {
         const { device } = get();
@@ -63,15 +66,11 @@ export const createSensorStore = ({ database, clock, sensorSource, system }, sto
       },
 
       /** Follows a sensor that is known without a scan. */
-      async follow(sensor) {
-        refuseWhileRecording('change sensor');
-        await sensorSource.follow(sensor);
-      },
+      follow: sensorSource.follow,
 
       /** Gives the source's outcome. Where pairing fails, the sensor that was remembered stays so. */
       async pair(id) {
         if (get().pairingId) return 'cancelled';
-        refuseWhileRecording('change sensor');
         set({ pairingId: id });
         const outcome = await sensorSource.connect(id);
         set({ pairingId: null });
@@ -80,21 +79,14 @@ export const createSensorStore = ({ database, clock, sensorSource, system }, sto
       },
 
       async forget() {
-        refuseWhileRecording('forget the sensor');
         sensorSource.disconnect();
         try {
-          await stores.preferences.getState().save('sensorId', null);
+          await preferences.getState().save('sensorId', null);
           set({ device: null });
         } catch (error) {
           get().followRemembered();
           throw error;
         }
-      },
-
-      /** The RRp and PVI cards come with the first such value, and then stay for that sensor. */
-      noteReading(reading) {
-        const { device } = get();
-        if (device && !device.reportsRrpOrPvi && hasRrpOrPvi(reading)) remember({ ...device, reportsRrpOrPvi: true });
       },
     };
   });

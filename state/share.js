@@ -10,7 +10,7 @@ const FILE_TYPES = { csv: 'text/csv', png: 'image/png' };
 class Cancelled extends Error {}
 
 /** Builds an export and hands it to the share sheet. `percent` is null except while that is under way. */
-export const createShareStore = ({ database, clock, newId, shareSheet }, stores) =>
+export const createShareStore = ({ database, clock, newId, shareSheet, preferences, trends }) =>
   createStore((set, get) => {
     let cancelled = false;
 
@@ -77,7 +77,7 @@ export const createShareStore = ({ database, clock, newId, shareSheet }, stores)
           if (attachment === 'png') await writeImage(file, captureChart);
           if (attachment === 'csv') {
             const { session, profileId, rangeKey } = subject;
-            const sessions = session ? [session] : await stores.sessions.getState().listRange(profileId, rangeKey);
+            const sessions = session ? [session] : await trends.getState().listRange(profileId, rangeKey);
             await writeCsv(file, sessions, { withSession: !session });
           }
           stopIfCancelled();
@@ -90,7 +90,7 @@ export const createShareStore = ({ database, clock, newId, shareSheet }, stores)
         }
         await shareSheet.open({ ...text, file });
         // Only a record of when; the export itself has gone through.
-        stores.preferences
+        preferences
           .getState()
           .save('lastExportAt', clock.now())
           .catch(() => {});

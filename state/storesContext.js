@@ -8,5 +8,8 @@ export const useStores = () => useContext(StoresContext);
 /** Renders again when what `selector` picks from the named store changes. */
 export const useSelect = (name, selector) => useStore(useStores()[name], selector);
 
+/** What spans stores: see `commands/`. */
+export const useCommands = () => useStores().commands;
+
 /** A store's functions, which never change, without subscribing to it. */
 export const useActions = (name) => useStores()[name].getInitialState();

@@ -1,22 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { explain } from '../../rules/errors';
 import { useSelect } from '../../state/storesContext';
+import { useInView } from './useInView';
 
 /**
- * `{ data, error, retry }` of a read. It reads again when `key` changes, and unless it is `fixed`, when sessions
- * change or the screen comes back. After a failure, `lastData` is what was read before. What was read for another
- * key is never given.
+ * `{ data, error, retry }` of a read. It reads again when `key` changes, and unless it is `fixed`, when stored
+ * data changes, or the screen or the app comes back. After a failure, `lastData` is what was read before. What was
+ * read for another key is never given.
  */
 export function useQuery(key, read, { fixed = false } = {}) {
-  const focused = useIsFocused() || fixed;
-  const revision = useSelect('sessions', (state) => (fixed ? 0 : state.revision));
+  const inView = useInView() || fixed;
+  const revision = useSelect('revision', ({ count }) => (fixed ? 0 : count));
   const [tries, setTries] = useState(0);
   const [result, setResult] = useState(null);
   const readNow = useEffectEvent(() => read());
 
   useEffect(() => {
-    if (!focused) return undefined;
+    if (!inView) return undefined;
     let wanted = true;
     readNow().then(
       (data) => wanted && setResult({ key, data }),
@@ -31,7 +31,7 @@ export function useQuery(key, read, { fixed = false } = {}) {
     return () => {
       wanted = false;
     };
-  }, [key, focused, revision, tries]);
+  }, [key, inView, revision, tries]);
 
   const { data, error, lastData } = result?.key === key ? result : {};
   return { data, error, lastData, retry: () => setTries(tries + 1) };

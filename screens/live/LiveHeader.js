@@ -15,7 +15,7 @@ export function useSignalHint() {
 
 /** The top of Live. Its height is fixed, and a banner takes the title's place, so nothing below it moves. */
 export default function LiveHeader() {
-  const alarms = useSelect('live', (state) => state.alarms);
+  const alarms = useSelect('alarms', (state) => state.alarms);
   const hint = useSignalHint();
   return (
     <View style={[styles.slot, { height: useBannerHeight() }]}>

@@ -7,7 +7,7 @@ import { useUnits } from '../hooks/selections';
 export default function LiveValue({ parameter, hint, ...props }) {
   const value = useSelect('live', ({ reading }) => shownValue(reading, parameter));
   const grade = useSelect('live', ({ reading }) => quality(reading, parameter));
-  const alarmSide = useSelect('live', ({ alarms }) => alarms.find((alarm) => alarm.parameter === parameter)?.side);
+  const alarmSide = useSelect('alarms', ({ alarms }) => alarms.find((alarm) => alarm.parameter === parameter)?.side);
   return (
     <ValueCard
       parameter={parameter}

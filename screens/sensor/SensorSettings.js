@@ -5,13 +5,14 @@ import { Fact } from '../../components/Row';
 import Text from '../../components/Text';
 import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { isRunning } from '../../state/recorder';
-import { useSelect } from '../../state/storesContext';
+import { useCommands, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 
 export default function SensorSettings({ onPair }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const { device, link, battery, forget } = useSelect('sensor', (state) => state);
+  const { device, link, battery } = useSelect('sensor', (state) => state);
+  const { forgetSensor } = useCommands();
   const recording = useSelect('recorder', isRunning);
 
   async function askToForget() {
@@ -20,7 +21,7 @@ export default function SensorSettings({ onPair }) {
       text: 'Your sessions are kept. You can pair it again at any time.',
       yes: 'Forget',
     };
-    if (await confirm(question)) await attempt('Could not forget the sensor', forget);
+    if (await confirm(question)) await attempt('Could not forget the sensor', forgetSensor);
   }
 
   if (!device) {

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useConfirm } from '../../components/Dialog';
 import { formatDateAndTime } from '../../rules/time';
-import { useActions } from '../../state/storesContext';
+import { useActions, useCommands } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 
 export const leftInHealthStore = (storeName) => `Anything already sent to ${storeName} stays there.`;
@@ -10,16 +10,16 @@ export const leftInHealthStore = (storeName) => `Anything already sent to ${stor
 export function useDeleteSession() {
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const { remove } = useActions('sessions');
+  const { deleteSession } = useCommands();
   const { storeName } = useActions('healthSync');
   return useCallback(
     async ({ id, startedAt, utcOffset }) => {
       const text = `The session of ${formatDateAndTime(startedAt, utcOffset)} will be gone for good. ${leftInHealthStore(storeName)}`;
       return (
         (await confirm({ title: 'Delete this session?', text, yes: 'Delete' })) &&
-        attempt('Could not delete', () => remove(id))
+        attempt('Could not delete', () => deleteSession(id))
       );
     },
-    [confirm, attempt, remove, storeName],
+    [confirm, attempt, deleteSession, storeName],
   );
 }

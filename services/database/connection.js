@@ -1,11 +1,15 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { createEmitter } from '../emitter';
 
 /**
  * One connection behind one queue. expo-sqlite lets any query join a transaction that is open, so nothing may
  * reach it except through `enqueue` or `transaction`. Their task gets the connection, and must not call either.
+ *
+ * `run` and `transaction` announce each commit. Their twins in `unseen` are for writes that no screen reads back.
  */
 export async function openConnection(name) {
   const db = await openDatabaseAsync(name, { useNewConnection: true });
+  const changes = createEmitter();
   let tail = Promise.resolve();
 
   function enqueue(task) {
@@ -28,10 +32,22 @@ export async function openConnection(name) {
       }
     });
 
+  const run = (sql, ...values) => enqueue(() => db.runAsync(sql, values));
+
+  const announcing =
+    (write) =>
+    async (...args) => {
+      const result = await write(...args);
+      changes.emit();
+      return result;
+    };
+
   return {
     enqueue,
-    transaction,
-    run: (sql, ...values) => enqueue(() => db.runAsync(sql, values)),
+    onChange: changes.on,
+    transaction: announcing(transaction),
+    run: announcing(run),
+    unseen: { transaction, run },
     all: (sql, ...values) => enqueue(() => db.getAllAsync(sql, values)),
     first: (sql, ...values) => enqueue(() => db.getFirstAsync(sql, values)),
     close: () => enqueue(() => db.closeAsync()),

@@ -22,6 +22,7 @@ export async function openDatabase(name) {
     throw error;
   }
   return {
+    onChange: connection.onChange,
     ...settingTables(connection),
     profiles: profileTable(connection),
     recordings: recordingTable(connection),

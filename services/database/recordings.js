@@ -37,7 +37,7 @@ export const recordingTable = (connection) => ({
       async append(samples) {
         // One statement is atomic by itself, and that is the write of almost every second.
         if (key !== null && samples.length === 1) return connection.enqueue((db) => writeSamples(db, key, samples));
-        key = await connection.transaction(async (db) => {
+        key = await connection.unseen.transaction(async (db) => {
           const sessionKey = await ensureSession(db, session);
           await writeSamples(db, sessionKey, samples);
           return sessionKey;

@@ -14,7 +14,7 @@ export const syncQueue = (connection) => ({
 
   /** Counts an attempt before it is made, and gives its number; null if the session no longer waits. */
   beginAttempt: (id) =>
-    connection.transaction(async (db) => {
+    connection.unseen.transaction(async (db) => {
       await db.runAsync(`UPDATE sessions SET sync_attempts = sync_attempts + 1 WHERE id = ? AND ${WAITING}`, [id]);
       const row = await db.getFirstAsync(`SELECT sync_attempts FROM sessions WHERE id = ? AND ${WAITING}`, [id]);
       return row?.sync_attempts ?? null;

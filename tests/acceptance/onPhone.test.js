@@ -87,6 +87,21 @@ test('a recording goes on when the screens are built again', async () => {
   app.sees('Saved: 6 s.');
 });
 
+test('a recovery test is back on its screen, with no pulse alarm, when the screens are built again', async () => {
+  await getLive(app);
+  await app.press('Recovery Test');
+  await send(app, { pr: 160 });
+  await app.press('Start');
+  await stream(app, 5, { pr: 160 });
+  await app.rebuildScreens();
+  await stream(app, 5, { pr: 150 });
+  app.paints('card-pr', 'backgroundColor', null);
+  app.doesNotSee('Stop Recording');
+  await stream(app, 55, { pr: 120 });
+  app.shows('recovery-drop', /^40$/);
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(expect.stringMatching(/PR/));
+});
+
 test('a pleth redraw renders nothing else', async () => {
   await getLive(app);
   await send(app, { pleth: Array.from({ length: 50 }, (_, at) => at % 20) });

@@ -16,7 +16,7 @@ async function launchWith(sensor, options) {
 }
 
 async function scan() {
-  sensorState().startScan();
+  phone.commands.searchForSensors();
   await phone.advance(1000);
 }
 
@@ -41,7 +41,7 @@ test('a scan has no filter, asks for duplicates, and merges sightings with and w
 
 test('a scan ends with the foreground, and one that was stopped during the prompt never starts', async () => {
   await launchWith();
-  sensorState().startScan();
+  phone.commands.searchForSensors();
   sensorState().stopScan();
   await phone.advance(1000);
   expect(bluetooth.scanStarts).toEqual([]);
@@ -137,7 +137,7 @@ test('the remembered sensor is connected at launch, and a forgotten one is not',
   await phone.relaunch();
   await phone.advance(1000);
   expect(sensorState().link).toBe('connected');
-  await sensorState().forget();
+  await phone.commands.forgetSensor();
   await phone.relaunch();
   await phone.advance(1000);
   expect([sensorState().link, bluetooth.held().links]).toEqual(['idle', 0]);

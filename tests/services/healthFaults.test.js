@@ -76,7 +76,7 @@ async function run(seed, seen) {
     toggle() {
       const { id, healthSync } = random.pick(profiles().profiles);
       for (const session of sessions.values()) if (session.profileId === id) session.mustSync = false;
-      return phone.until(profiles().update(id, { name: 'P', healthSync: !healthSync }));
+      return phone.until(phone.commands.updateProfile(id, { name: 'P', healthSync: !healthSync }));
     },
 
     kill() {
@@ -85,9 +85,9 @@ async function run(seed, seen) {
     },
 
     deleteSession: () =>
-      sessions.size > 0 && phone.until(phone.state('sessions').remove(random.pick([...sessions.keys()]))),
+      sessions.size > 0 && phone.until(phone.commands.deleteSession(random.pick([...sessions.keys()]))),
     deleteProfile: () =>
-      profiles().profiles.length > 1 && phone.until(profiles().remove(random.pick(profiles().profiles).id)),
+      profiles().profiles.length > 1 && phone.until(phone.commands.deleteProfile(random.pick(profiles().profiles).id)),
   };
 
   for (let step = 0; step < 16; step++) {

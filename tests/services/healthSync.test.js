@@ -8,8 +8,7 @@ let phone;
 const sync = () => phone.state('healthSync');
 const states = () => phone.query('SELECT sync_state FROM sessions ORDER BY key').map((row) => row.sync_state);
 const written = () => healthStore.records.map(({ key }) => key);
-const setSync = (healthSync) =>
-  phone.until(phone.state('profiles').update(phone.profileId, { name: 'Sam', healthSync }));
+const setSync = (healthSync) => phone.until(phone.commands.updateProfile(phone.profileId, { name: 'Sam', healthSync }));
 
 async function record(change) {
   const id = await phone.record(5, change);
@@ -48,7 +47,7 @@ test.each([
 
 test.each([
   ['at launch', () => phone.relaunch()],
-  ['on returning to the foreground', () => phone.setForeground(true)],
+  ['on returning to the foreground', () => [false, true].forEach(phone.setForeground)],
   ['by the button', () => sync().run()],
 ])('a partial write is finished %s, with no duplicate', async (_, retry) => {
   healthStore.faultFor = (key) => key === 'pr' && 'throw';
@@ -105,7 +104,7 @@ test('turning sync off stops a write between its records; turning it on sends no
 });
 
 test('deleting a session leaves the health store alone', async () => {
-  await phone.state('sessions').remove(await record());
+  await phone.commands.deleteSession(await record());
   expect([states(), written().length]).toEqual([[], 3]);
 });
 

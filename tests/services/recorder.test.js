@@ -117,7 +117,7 @@ test('a disconnect clears Live and offers to save; on return the same session go
   await start();
   await phone.stream(5, { spo2: 80 });
   bluetooth.leave(phone.sensor);
-  expect([recorder().phase, phone.state('live').reading, phone.state('live').alarms]).toEqual([
+  expect([recorder().phase, phone.state('live').reading, phone.state('alarms').alarms]).toEqual([
     'interrupted',
     null,
     [],
@@ -154,8 +154,8 @@ test('a killed session is offered until it is answered, and goes to the profile 
   await start();
   await phone.stream(200);
   await phone.relaunch();
-  await phone.state('profiles').switchTo(other);
-  await expect(phone.state('profiles').remove(phone.profileId)).rejects.toThrow('Save or discard');
+  await phone.commands.switchProfile(other);
+  await expect(phone.commands.deleteProfile(phone.profileId)).rejects.toThrow('Save or discard');
   await phone.relaunch();
   expect(recorder()).toMatchObject({ phase: 'ended', because: 'killed' });
   expect(await stopAndList()).toEqual(upTo(200));
@@ -216,10 +216,10 @@ test('a recording locks the profile and the sensor, and rules out a recovery tes
   const other = await phone.state('profiles').add({ name: 'Alex' });
   await start();
   await phone.stream(1);
-  await expect(phone.state('profiles').switchTo(other)).rejects.toThrow('Stop the recording');
-  await expect(phone.state('profiles').remove(phone.profileId)).rejects.toThrow('Save or discard');
-  await expect(phone.state('sensor').forget()).rejects.toThrow('Stop the recording');
-  await expect(phone.state('sensor').pair('another')).rejects.toThrow('Stop the recording');
+  await expect(phone.commands.switchProfile(other)).rejects.toThrow('Stop the recording');
+  await expect(phone.commands.deleteProfile(phone.profileId)).rejects.toThrow('Save or discard');
+  await expect(phone.commands.forgetSensor()).rejects.toThrow('Stop the recording');
+  await expect(phone.commands.pairSensor('another')).rejects.toThrow('Stop the recording');
   await expect(recorder().start('recovery')).rejects.toThrow('Save or discard');
 });
 
@@ -234,10 +234,10 @@ test.each([true, false])('it stops and saves itself at 24 hours (foreground: %s)
 });
 
 test('the notice of a saved session goes with the session, and with a change of profile', async () => {
-  await phone.state('sessions').remove(await phone.record(5));
+  await phone.commands.deleteSession(await phone.record(5));
   expect(recorder().outcome).toBeNull();
   await phone.record(5);
-  await phone.state('profiles').switchTo(await phone.state('profiles').add({ name: 'Alex' }));
+  await phone.commands.switchProfile(await phone.state('profiles').add({ name: 'Alex' }));
   expect(recorder().outcome).toBeNull();
 });
 
@@ -245,9 +245,9 @@ test('a threshold applies at once, to its own profile only', async () => {
   const other = await phone.state('profiles').add({ name: 'Alex' });
   await phone.stream(1);
   await phone.state('thresholds').save(phone.profileId, 'pr', { low: 70, high: 90, enabled: true });
-  expect(phone.state('live').alarms).toMatchObject([{ value: 64, side: 'low', limit: 70 }]);
-  await phone.state('profiles').switchTo(other);
-  expect(phone.state('live').alarms).toEqual([]);
+  expect(phone.state('alarms').alarms).toMatchObject([{ value: 64, side: 'low', limit: 70 }]);
+  await phone.commands.switchProfile(other);
+  expect(phone.state('alarms').alarms).toEqual([]);
 });
 
 describe('a recovery test', () => {

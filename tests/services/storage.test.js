@@ -75,14 +75,17 @@ test('deleting the active profile takes all that is its own, and activates the o
   await phone.stream(65);
   expect(TABLES.filter((table) => phone.query(`SELECT 1 FROM ${table}`).length === 0)).toEqual([]);
 
-  await profiles().remove(phone.profileId);
+  await phone.commands.deleteProfile(phone.profileId);
   expect(TABLES.flatMap((table) => phone.query(`SELECT 1 FROM ${table}`))).toEqual([]);
   expect(profiles().activeId).toBe(second);
 });
 
 test('two deletes at once cannot take the last profile, and an unknown active id becomes the oldest', async () => {
   const other = await profiles().add({ name: 'Other' });
-  const results = await Promise.allSettled([profiles().remove(phone.profileId), profiles().remove(other)]);
+  const results = await Promise.allSettled([
+    phone.commands.deleteProfile(phone.profileId),
+    phone.commands.deleteProfile(other),
+  ]);
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
   await profiles().add({ name: 'Newer' });
   phone.storedActiveId = 'gone';
@@ -121,7 +124,7 @@ test('no query at launch, or for History or Trends, scans the sessions or touche
   disk.statements = [];
   await phone.launch();
   await phone.state('history').refresh(phone.profileId);
-  for (const key of ['spo2', 'drop']) await phone.state('sessions').readTrend(phone.profileId, key, 'all');
+  for (const key of ['spo2', 'drop']) await phone.state('trends').readTrend(phone.profileId, key, 'all');
 
   const reads = disk.statements.filter(({ sql }) => /^\s*SELECT/.test(sql));
   const steps = reads.flatMap(({ sql, values }) =>

@@ -19,7 +19,7 @@ async function recordAt(moment, pr, seconds = 10) {
 }
 
 async function trend(key = 'pr', range = '7') {
-  const { days } = await phone.state('sessions').readTrend(phone.profileId, key, range);
+  const { days } = await phone.state('trends').readTrend(phone.profileId, key, range);
   return Object.fromEntries(
     days.map(({ day, value }) => [new Date(day * 86_400_000).toISOString().slice(5, 10), value]),
   );
@@ -59,7 +59,7 @@ test('a day weights its sessions by usable samples, and leaves out recovery test
     { '02-01': 12 },
     { '02-01': 35 },
   ]);
-  expect(await phone.state('sessions').readTotals(phone.profileId, '7')).toMatchObject({
+  expect(await phone.state('trends').readTotals(phone.profileId, '7')).toMatchObject({
     spotCount: 2,
     spotSeconds: 50,
     sampleCount: 113,

@@ -35,8 +35,8 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
   let foreground = createEmitter();
 
   const system = {
-    isForeground: () => !time.appTimersStopped,
-    onForegroundChange: (listener) => foreground.on(listener),
+    appState: () => (time.appTimersStopped ? 'background' : 'active'),
+    onAppStateChange: (listener) => foreground.on(listener),
     keepAwake: (awake) => Object.assign(phone, { awake }),
     readActiveProfileId: async () => phone.storedActiveId,
     writeProfileFlags: (storedActiveId) => life.answer('flags', () => Object.assign(phone, { storedActiveId })),
@@ -56,6 +56,7 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
       shareSheet: shareSheet ?? { clearExports: async () => {} },
       newId: randomUUID,
     });
+    phone.commands = phone.stores.commands;
   }
 
   const phone = {
@@ -111,15 +112,15 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
     /** The app's timers stop in the background. */
     setForeground(value) {
       time.appTimersStopped = !value;
-      foreground.emit(value);
+      foreground.emit(value ? 'active' : 'background');
     },
 
     /** Gives the outcome of scanning for a peripheral and tapping it. */
     async pair({ id }) {
-      phone.state('sensor').startScan();
+      phone.commands.searchForSensors();
       const isListed = () => phone.state('sensor').found.some((sensor) => sensor.id === id);
       for (let waited = 0; waited < 3000 && !isListed(); waited += 100) await time.advance(100);
-      return phone.until(phone.state('sensor').pair(id));
+      return phone.until(phone.commands.pairSensor(id));
     },
 
     /** A first launch, one profile, and a sensor that streams. */

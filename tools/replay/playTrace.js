@@ -13,8 +13,6 @@ const ACTIONS = {
 
   press(phone, button) {
     if (button === 'stop') return phone.state('recorder').stop();
-    // As the Recovery Test's screen does when it opens.
-    phone.state('live').setExercising(button === 'recovery');
     return phone.state('recorder').start(button === 'record' ? 'spot' : 'recovery');
   },
 
@@ -32,10 +30,8 @@ export async function playTrace([first, ...events], folder) {
   if (phone.pairing !== 'connected') throw traceError(first.line, `"${first.sensor}" is not a supported sensor.`);
 
   const alarmsRaised = mapParameters(() => 0);
-  phone.stores.live.subscribe(({ alarms }, before) => {
-    for (const { parameter } of alarms) {
-      if (!before.alarms.some((alarm) => alarm.parameter === parameter)) alarmsRaised[parameter.key] += 1;
-    }
+  phone.stores.alarms.subscribe(({ raised }, before) => {
+    if (raised !== before.raised) for (const { parameter } of raised) alarmsRaised[parameter.key] += 1;
   });
 
   for (const event of events) {

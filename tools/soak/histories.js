@@ -129,7 +129,7 @@ export async function runHistory(seed, counts) {
     },
 
     async scans() {
-      await press(() => phone.state('sensor').startScan());
+      await press(() => phone.commands.searchForSensors());
       await wait(0, 3000);
       if (life.alive) phone.state('sensor').stopScan();
     },
@@ -154,9 +154,9 @@ export async function runHistory(seed, counts) {
       return press(
         random.pick([
           () => profiles().add({ name: 'Other' }),
-          () => profiles().switchTo(id),
-          () => profiles().switchTo(id),
-          () => profiles().remove(id),
+          () => phone.commands.switchProfile(id),
+          () => phone.commands.switchProfile(id),
+          () => phone.commands.deleteProfile(id),
         ]),
       );
     },
@@ -198,7 +198,7 @@ export async function runHistory(seed, counts) {
   await phone.until(recorder().stop());
   assert.equal(recorder().outcome.kind, 'saved', 'the app is stuck');
 
-  await phone.until(phone.state('sensor').forget());
+  await phone.until(phone.commands.forgetSensor());
   await wait(1000, 1000);
   assert.deepEqual(bluetooth.held(), { scans: 0, links: 0, monitors: 0, disconnectListeners: 0, stateListeners: 1 });
   assert.equal(time.appTimerCount(), 0, 'a timer leaked');

@@ -64,14 +64,16 @@ export function createLedger(phone, sensor) {
       assert.deepEqual([...faults, ...bluetooth.misuse], []);
       assert.ok(bluetooth.held().links <= 1 && bluetooth.held().disconnectListeners <= 1, 'a link or listener leaked');
       if (!life.alive || time.appTimersStopped) return;
-      const { reading, alarms } = phone.state('live');
+      const { reading } = phone.state('live');
+      const { alarms } = phone.state('alarms');
+      const pulseCounts = phone.state('recorder').session?.type !== 'recovery';
       assert.equal(phone.awake, phone.state('recorder').isRunning(), 'the screen is kept awake only while recording');
       if (!reading) return assert.deepEqual(alarms, [], 'an alarm without a reading');
       assert.ok(phone.sensor.link && numberOf(reading) === newest.number, 'a value from an old link or reading');
       assert.ok(time.awake + ledger.slept - newest.at <= 3000, 'a stale value');
       assert.equal(
         alarms.length > 0,
-        reading.signalOk && (reading.spo2 < 90 || reading.pr < 40 || reading.pr > 120),
+        reading.signalOk && (reading.spo2 < 90 || (pulseCounts && (reading.pr < 40 || reading.pr > 120))),
         'a wrong alarm',
       );
     },

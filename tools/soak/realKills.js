@@ -49,7 +49,7 @@ const JOBS = {
   deleting: {
     ms: 6,
     prepare: (phone) => phone.launch(),
-    work: (phone) => phone.state('sessions').remove(phone.query("SELECT id FROM sessions WHERE state = 'saved'")[0].id),
+    work: (phone) => phone.commands.deleteSession(phone.query("SELECT id FROM sessions WHERE state = 'saved'")[0].id),
   },
   migrating: { ms: 20, work: async () => migrate(await openConnection(DATABASE), [...MIGRATIONS, REWRITE]) },
   installing: { ms: 12, fresh: true, work: (phone) => phone.launch() },
