@@ -2,6 +2,7 @@
 
 export const FRAME = { spo2: 97, pr: 64, pi: 3.2, rrp: 15, pvi: 12, pviConf: 'high', signalOk: true, pleth: [] };
 export const EMPTY_HISTORY = 'No readings yet — put on your sensor and tap Record.';
+export const LONG_NAME = 'Maria de los Angeles Fernandez';
 const SENSOR_NAMES = { basic: /PC-60F Demo/, extended: /MightySat Demo/ };
 
 /** Ends on Device Pairing. */

@@ -1,4 +1,4 @@
-import { JOURNEYS } from './journeys';
+import { JOURNEYS } from './allJourneys';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
 
 withPhoneApp();

@@ -1,5 +1,5 @@
+import { JOURNEYS } from '../acceptance/allJourneys';
 import { CHECKS, COLOUR_CHECKS } from '../acceptance/checks';
-import { JOURNEYS } from '../acceptance/journeys';
 import { expect, test } from './fixtures';
 
 for (const [name, run] of Object.entries({ ...CHECKS, ...JOURNEYS })) test(name, ({ app }) => run(app, expect));
