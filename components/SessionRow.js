@@ -2,8 +2,8 @@ import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { PARAMETER, formatAverage } from '../rules/parameters';
+import { kindLabel } from '../rules/sessionKinds';
 import { formatDate, formatDuration, formatTime } from '../rules/time';
-import { SESSION_TYPE_LABEL } from '../rules/wording';
 import { RADIUS, SPACE } from '../theme/spacing';
 import { useCardStyle } from './Card';
 import Figures from './Figures';
@@ -28,7 +28,7 @@ export function SessionHeading({ session, heading }) {
           {formatTime(startedAt, utcOffset)}
         </Text>
       </View>
-      <Pill text={SESSION_TYPE_LABEL[type]} fill={type === 'spot' ? 'header' : 'value'} />
+      <Pill text={kindLabel(session)} fill={type === 'spot' ? 'header' : 'value'} />
     </Row>
   );
 }

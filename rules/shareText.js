@@ -1,6 +1,7 @@
 import { PARAMETER, PARAMETERS, formatAverage, formatValue, withUnit } from './parameters';
+import { kindLabel } from './sessionKinds';
 import { formatDate, formatDateAndTime, formatDuration } from './time';
-import { SESSION_TYPE_LABEL, plural } from './wording';
+import { plural } from './wording';
 
 const rate = (value, units) => withUnit(String(value), PARAMETER.pr, units);
 
@@ -29,7 +30,7 @@ export function sessionText(session, options) {
     note && `Note: ${note}`,
   ];
   const when = formatDateAndTime(session.startedAt, session.utcOffset);
-  return compose(`${SESSION_TYPE_LABEL[session.type]}, ${when}`, lines, options);
+  return compose(`${kindLabel(session)}, ${when}`, lines, options);
 }
 
 export function rangeText(totals, options) {

@@ -1,5 +1,6 @@
 import { PARAMETERS, mapParameters } from './parameters';
 import { isValidSample, quality } from './readings';
+import { LONG_SECONDS } from './sessionKinds';
 import { MAX_COLUMNS, halveColumns, widenColumn } from './thinning';
 
 function figuresOf(tally) {
@@ -28,6 +29,7 @@ export function createSummariser() {
   let sampleCount = 0;
   let validCount = 0;
   let seconds = 0;
+  let isLong = false;
 
   function add(sample) {
     while (sample.second >= columnSeconds * MAX_COLUMNS) {
@@ -38,8 +40,11 @@ export function createSummariser() {
       }
     }
     sampleCount += 1;
-    if (isValidSample(sample)) validCount += 1;
     seconds = sample.second + 1;
+    if (isValidSample(sample)) {
+      validCount += 1;
+      isLong = seconds >= LONG_SECONDS;
+    }
 
     const column = Math.floor(sample.second / columnSeconds);
     for (const parameter of PARAMETERS) {
@@ -62,6 +67,7 @@ export function createSummariser() {
       sampleCount,
       validCount,
       seconds,
+      isLong,
       summary: mapParameters(({ key }) => figuresOf(sorted[key].tally)),
       overview: { columnSeconds, series: sorted },
     };

@@ -29,7 +29,7 @@ export const createHistoryStore = ({ database }) =>
         if (profileId !== get().profileId) set({ profileId, ...UNREAD });
         return read(async () => {
           const [sessions, activity] = await Promise.all([
-            database.sessions.page(profileId, Math.max(PAGE_SIZE, get().sessions?.length ?? 0)),
+            database.history.page(profileId, Math.max(PAGE_SIZE, get().sessions?.length ?? 0)),
             database.profiles.activity(),
           ]);
           return { sessions, count: activity[profileId].sessionCount };
@@ -40,7 +40,7 @@ export const createHistoryStore = ({ database }) =>
         const { profileId, sessions, count } = get();
         if (reading || !sessions || sessions.length >= count) return;
         await read(async () => ({
-          sessions: [...sessions, ...(await database.sessions.page(profileId, MORE_SIZE, sessions.at(-1)))],
+          sessions: [...sessions, ...(await database.history.page(profileId, MORE_SIZE, sessions.at(-1)))],
         }));
       },
     };

@@ -77,7 +77,7 @@ export const createRecorderStore = ({
     }
 
     /** A session that can never be saved is also removed at the next launch, so a failure here loses nothing. */
-    const removeUnusable = (id) => database.sessions.remove(id).catch(() => {});
+    const removeUnusable = (id) => database.erasure.removeSession(id).catch(() => {});
 
     async function save({ atLimit = false } = {}) {
       const { session } = get();
@@ -221,7 +221,7 @@ export const createRecorderStore = ({
         try {
           // Writes that are under way come first in the queue; later ones would bring the session back.
           unsaved.release();
-          await database.sessions.remove(get().session.id);
+          await database.erasure.removeSession(get().session.id);
         } catch (error) {
           enter('ended', { because: 'undiscarded', problem: null });
           unsaved.resume();

@@ -13,12 +13,12 @@ export const createSessionStore = ({ database }) =>
     },
 
     readOverview: async (id) =>
-      (await database.sessions.overview(id)) ?? (await summariseStoredSamples(database, id)).overview,
+      (await database.samples.overview(id)) ?? (await summariseStoredSamples(database, id)).overview,
 
     async saveNote(id, text) {
       refuseIf(noteProblem(text));
       await database.sessions.setNote(id, cleanNote(text) || null);
     },
 
-    remove: database.sessions.remove,
+    remove: database.erasure.removeSession,
   }));

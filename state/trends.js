@@ -18,6 +18,6 @@ export const createTrendStore = ({ database, clock }) =>
 
       readTotals: (profileId, rangeKey) => database.trends.totals(profileId, rangeDates(rangeKey, today())),
 
-      listRange: (profileId, rangeKey) => database.sessions.between(profileId, rangeDates(rangeKey, today())),
+      listRange: (profileId, rangeKey) => database.exports.between(profileId, rangeDates(rangeKey, today())),
     };
   });

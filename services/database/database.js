@@ -1,4 +1,7 @@
 import { openConnection } from './connection';
+import { erasure } from './erasure';
+import { exportQueries } from './exports';
+import { historyQueries } from './history';
 import { keepOutOfBackup } from './keepOutOfBackup';
 import { formatOf, migrate } from './migrations';
 import { profileTable } from './profiles';
@@ -24,6 +27,9 @@ export async function openDatabase(name) {
   return {
     onChange: connection.onChange,
     ...settingTables(connection),
+    erasure: erasure(connection),
+    exports: exportQueries(connection),
+    history: historyQueries(connection),
     profiles: profileTable(connection),
     recordings: recordingTable(connection),
     samples: sampleTable(connection),

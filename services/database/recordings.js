@@ -1,3 +1,4 @@
+import { dateOf } from '../../rules/sessionKinds';
 import { localDate } from '../../rules/time';
 import { writeSamples } from './samples';
 
@@ -52,10 +53,18 @@ export const recordingTable = (connection) => ({
           await db.runAsync('DELETE FROM samples WHERE session = ? AND second >= ?', [sessionKey, results.seconds]);
           await writeResults(db, sessionKey, results, recovery);
           await db.runAsync(
-            `UPDATE sessions SET state = 'saved', ended_at = started_at + ?, sample_count = ?,
+            `UPDATE sessions SET state = 'saved', ended_at = started_at + ?, sample_count = ?, is_long = ?,
+               local_date = ?,
                sync_state = (SELECT iif(health_sync AND ?, 'pending', 'off') FROM profiles WHERE id = profile_id)
              WHERE key = ?`,
-            [results.seconds * 1000, results.sampleCount, sync, sessionKey],
+            [
+              results.seconds * 1000,
+              results.sampleCount,
+              results.isLong,
+              dateOf({ ...session, ...results }),
+              sync,
+              sessionKey,
+            ],
           );
         }),
     };

@@ -49,6 +49,12 @@ export async function writeSamples(db, sessionKey, samples) {
 }
 
 export const sampleTable = (connection) => ({
+  /** Null for a short session, which has none stored. */
+  async overview(id) {
+    const row = await connection.first('SELECT json FROM overviews JOIN sessions ON key = session WHERE id = ?', id);
+    return row && JSON.parse(row.json);
+  },
+
   /**
    * Hands a session's samples to `onPage` in order, a page at a time, until it gives false. Other queries get in between.
    * A page comes as one JSON text, which crosses from the native side far faster than its rows would.

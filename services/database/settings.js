@@ -16,7 +16,7 @@ export function settingTables(connection) {
   const devices = {
     async list() {
       const rows = await connection.all(`
-        SELECT id, model, name, last_connected_at AS lastConnectedAt, firmware, reports_graded AS reportsRrpOrPvi
+        SELECT id, model, name, last_connected_at AS lastConnectedAt, firmware, reports_rrp_or_pvi AS reportsRrpOrPvi
         FROM devices`);
       return rows.map((row) => ({ ...row, reportsRrpOrPvi: row.reportsRrpOrPvi === 1 }));
     },

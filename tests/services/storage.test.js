@@ -60,7 +60,7 @@ test('a sample takes at most 30 bytes, its session’s overview included, and bo
   const id = await phone.record(7200, (second) => ({ pr: 60 + (second % 90), pi: (100 + ((second * 7) % 400)) / 100 }));
   expect((size() - empty) / 7200).toBeLessThanOrEqual(30);
 
-  const stored = await phone.database.sessions.overview(id);
+  const stored = await phone.database.samples.overview(id);
   disk.open(DATABASE).exec('DELETE FROM overviews');
   expect(JSON.stringify(await phone.state('sessions').readOverview(id))).toBe(JSON.stringify(stored));
 });

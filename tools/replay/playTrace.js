@@ -45,7 +45,7 @@ export async function playTrace([first, ...events], folder) {
   }
   while (phone.state('recorder').session?.type === 'recovery') await phone.advance(1000);
 
-  const [session = null] = await phone.database.sessions.page(phone.profileId, 1);
+  const [session = null] = await phone.database.history.page(phone.profileId, 1);
   const samples = session ? await phone.samplesOf(session.id) : [];
   phone.kill();
   return {

@@ -1,0 +1,18 @@
+import { SELECT_SAVED, toSession } from './sessionRows';
+
+const BEFORE_ALL = { startedAt: Number.MAX_SAFE_INTEGER, key: 0 };
+
+/** The History list. */
+export const historyQueries = (connection) => ({
+  /** Newest first, going on from the session `after`. */
+  async page(profileId, limit, after = BEFORE_ALL) {
+    const rows = await connection.all(
+      `${SELECT_SAVED} AND profile_id = ? AND (started_at, key) < (?, ?) ORDER BY started_at DESC, key DESC LIMIT ?`,
+      profileId,
+      after.startedAt,
+      after.key,
+      limit,
+    );
+    return rows.map(toSession);
+  },
+});
