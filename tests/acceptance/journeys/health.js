@@ -1,4 +1,4 @@
-import { getLive, record, send } from '../flows';
+import { getLive, record } from '../flows';
 
 export default {
   async 'a denied health store leaves a session off, with a way to mend it and send'(app) {
