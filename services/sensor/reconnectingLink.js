@@ -7,12 +7,16 @@ const ATTEMPT_MS = 20_000;
 const PAIRING_ATTEMPTS = 2;
 const BACKGROUND_RETRIES = 3;
 
+/** What a sensor says of itself holds only for that link. */
+export const UNTOLD = { battery: null, spotCheck: false };
+
 /** The link half of a `SensorSource`: one state machine, with at most one link and one timer. */
 export function createReconnectingLink({ radio, clock, getStatus, update, onFrame }) {
   let closeLink = null;
   let cancelTimer = null;
   let settlePairing = null;
   let foreground = true;
+  let needed = false;
   let failures = 0;
   let seekingSince = 0;
   let lastHeard = 0;
@@ -53,8 +57,9 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
       onFrame(frame) {
         heard = true;
         lastHeard = clock.steady();
-        if (frame.battery === undefined) onFrame({ t: Math.round(lastHeard - readyAt), ...frame });
-        else if (frame.battery !== getStatus().battery) update({ battery: frame.battery });
+        const told = Object.keys(UNTOLD).find((field) => field in frame);
+        if (!told) onFrame({ t: Math.round(lastHeard - readyAt), ...frame });
+        else if (frame[told] !== getStatus()[told]) update({ [told]: frame[told] });
       },
       onFirmware: (firmware) => update({ firmware }),
       onClose: ended,
@@ -79,11 +84,11 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
     failures += 1;
     if (settlePairing && (reason === 'wrongService' || failures >= PAIRING_ATTEMPTS)) {
       drop(reason);
-    } else if (foreground && clock.steady() - seekingSince >= GIVE_UP_MS) {
-      update({ link: 'lost', battery: null });
+    } else if (foreground && !needed && clock.steady() - seekingSince >= GIVE_UP_MS) {
+      update({ link: 'lost', ...UNTOLD });
     } else {
       const wasConnected = getStatus().link === 'connected';
-      if (wasConnected) update({ link: 'reconnecting', battery: null });
+      if (wasConnected) update({ link: 'reconnecting', ...UNTOLD });
       if (foreground ? wasConnected && failures === 1 : failures <= BACKGROUND_RETRIES) attempt();
       else setTimer(clock.after(BACK_OFF_MS[Math.min(failures, BACK_OFF_MS.length) - 1], attempt));
     }
@@ -92,7 +97,7 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
   function seek(link, change) {
     failures = 0;
     seekingSince = clock.steady();
-    update({ link, battery: null, ...change });
+    update({ link, ...UNTOLD, ...change });
     attempt();
   }
 
@@ -103,7 +108,7 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
 
   function drop(pairingOutcome = 'cancelled') {
     release();
-    update({ link: 'idle', sensor: null, firmware: null, battery: null });
+    update({ link: 'idle', sensor: null, firmware: null, ...UNTOLD });
     endPairing(pairingOutcome);
   }
 
@@ -140,6 +145,10 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
     radioChanged() {
       if (settlePairing) drop('failed');
       else seekAgain();
+    },
+
+    setNeeded(value) {
+      needed = value;
     },
 
     setForeground(value) {

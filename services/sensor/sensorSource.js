@@ -1,5 +1,5 @@
 import { createEmitter } from '../emitter';
-import { createReconnectingLink } from './reconnectingLink';
+import { UNTOLD, createReconnectingLink } from './reconnectingLink';
 import { createScanner } from './scanner';
 
 /**
@@ -7,7 +7,8 @@ import { createScanner } from './scanner';
  *
  * - `radio`: 'unknown', 'on', 'off', 'denied' or 'unsupported'
  * - `scan`: 'idle', 'waiting' (for the radio), 'scanning', 'done', 'locationOff', 'tooOften' or 'failed', and `found`
- * - `link`: 'idle', 'connecting', 'connected', 'reconnecting' or 'lost', with `sensor`, `firmware` and `battery`
+ * - `link`: 'idle', 'connecting', 'connected', 'reconnecting' or 'lost', with `sensor` and `firmware`
+ * - `battery`, from 0 to 1 or null, and `spotCheck`: whether the sensor is set to stop after a short measurement
  *
  * A radio has `onState(listener)`, `check({ ask })`, `startScan(onSighting, onFailure)`, which returns a function
  * that stops it, and `open(sensor, handlers)`, which returns one that closes the link. It calls no handler before
@@ -16,7 +17,7 @@ import { createScanner } from './scanner';
 export function createSensorSource({ radio, clock }) {
   const frames = createEmitter();
   const statuses = createEmitter();
-  let status = { radio: 'unknown', scan: 'idle', found: [], link: 'idle', sensor: null, firmware: null, battery: null };
+  let status = { radio: 'unknown', scan: 'idle', found: [], link: 'idle', sensor: null, firmware: null, ...UNTOLD };
   let radioInUse = false;
 
   function update(change) {
@@ -70,6 +71,9 @@ export function createSensorSource({ radio, clock }) {
     },
 
     disconnect: link.drop,
+
+    /** Whether a recording or a recovery test waits for the sensor. Then it is sought without end, and never let go. */
+    setNeeded: link.setNeeded,
 
     setForeground(foreground) {
       if (!foreground) scanner.interrupt();
