@@ -33,7 +33,7 @@ export function stepThreshold(parameter, pair, side, direction) {
   return thresholdProblem(parameter, next) ? null : next;
 }
 
-function sidePassed(threshold, value) {
+export function sidePassed(threshold, value) {
   if (value < threshold.low) return 'low';
   return value > threshold.high ? 'high' : null;
 }
