@@ -68,7 +68,7 @@ function Launch({ launching }) {
   return (
     <StoresContext value={stores}>
       <ErrorBoundary fallback={screenFailure}>
-        <DialogProvider>
+        <DialogProvider onStale={stores.notices.getState().tell}>
           <RootNavigator />
         </DialogProvider>
         <Announcements />

@@ -3,6 +3,7 @@ import { createClock } from './services/clock';
 import { openDatabase } from './services/database/database';
 import { hardware } from './services/hardware';
 import { createStandInWriter } from './services/health/standInWriter';
+import { follow24HourSwitch } from './services/phoneLocale';
 import { phoneSystem } from './services/phoneSystem';
 import { createSensorSource } from './services/sensor/sensorSource';
 import { generateHistory } from './services/sensor/standInHistory';
@@ -14,6 +15,7 @@ import { createStores } from './state/createStores';
 export async function startApp(appConfig) {
   const demo = appConfig.demo || !hardware;
   const clock = createClock();
+  follow24HourSwitch();
   // Demo data has a file of its own, so a real build installed over a demo one never syncs or shows it.
   const database = await openDatabase(demo ? 'demo.db' : 'oximeter.db');
   const radio = demo ? createStandInRadio({ clock }) : hardware.createRadio({ clock });

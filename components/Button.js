@@ -17,7 +17,11 @@ export default function Button({ title, icon, kind = 'primary', compact, style, 
   const colors = useColors();
   const { fill, edge, tone } = KINDS[kind];
   return (
-    <Touchable style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]} {...props}>
+    <Touchable
+      meaning={title}
+      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]}
+      {...props}
+    >
       {icon && <Icon name={icon} tone={tone} />}
       <Text variant={compact ? 'label' : 'body'} bold center tone={tone}>
         {title}
@@ -28,7 +32,7 @@ export default function Button({ title, icon, kind = 'primary', compact, style, 
 
 export function IconButton({ icon, label, tone, size = 22, style, ...props }) {
   return (
-    <Touchable aria-label={label} style={[styles.iconButton, style]} {...props}>
+    <Touchable meaning={label} aria-label={label} style={[styles.iconButton, style]} {...props}>
       <Icon name={icon} tone={tone} size={size} />
     </Touchable>
   );

@@ -1,57 +1,63 @@
-import { createContext, useCallback, useContext, useState } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { APP_WIDTH, SPACE } from '../theme/spacing';
-import { useColors } from '../theme/useColors';
-import Button, { ButtonRow } from './Button';
-import Card from './Card';
-import Text from './Text';
+import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import DialogCard from './DialogCard';
 
-const ConfirmContext = createContext(null);
+const AskContext = createContext(null);
 
-/** `confirm({ title, text, yes, no, kind })` resolves to whether the user agreed. Dismissing it is a no. */
-export const useConfirm = () => useContext(ConfirmContext);
+/**
+ * `confirm({ title, text, yes, no, kind })` resolves to whether the user agreed. With `option: { label, hint }` it
+ * has a switch too, and agreeing gives `{ ticked }`.
+ *
+ * What a dialog says must stay true. With `staleWhen: { store, why }` it goes, as a no, once `why(state)` gives a
+ * sentence, and that sentence is shown.
+ */
+export const useConfirm = () => useContext(AskContext);
 
-export function DialogProvider({ children }) {
-  const colors = useColors();
+/** `choose({ title, text, options, no, staleWhen })` resolves to the `key` of one of `{ key, label, icon }`, or false. */
+export const useChoose = useConfirm;
+
+export function DialogProvider({ onStale, children }) {
   const [questions, setQuestions] = useState([]);
-  const confirm = useCallback(
-    (question) => new Promise((resolve) => setQuestions((open) => [...open, { ...question, resolve }])),
-    [],
+  const asked = useRef(0);
+  const open = useRef(new Set());
+
+  const ask = useCallback(
+    ({ staleWhen, ...content }) =>
+      new Promise((resolve) => {
+        const question = { ...content, number: asked.current++, answer };
+        const stopWatching = staleWhen?.store.subscribe(dropIfStale);
+
+        function answer(value) {
+          stopWatching?.();
+          open.current.delete(question);
+          setQuestions([...open.current]);
+          resolve(value);
+        }
+
+        function dropIfStale() {
+          const why = staleWhen?.why(staleWhen.store.getState());
+          if (!why) return;
+          answer(false);
+          onStale(why);
+        }
+
+        Keyboard.dismiss();
+        setQuestions([...open.current.add(question)]);
+        dropIfStale();
+      }),
+    [onStale],
   );
-  const [question] = questions;
 
-  function answer(agreed) {
-    setQuestions((open) => open.filter((other) => other !== question));
-    question.resolve(agreed);
-  }
+  // When Android takes the screens down, whatever waits for an answer must not wait for ever.
+  useEffect(() => () => open.current.forEach(({ answer }) => answer(false)), []);
 
+  const [first] = questions;
   return (
-    <ConfirmContext value={confirm}>
+    <AskContext value={ask}>
       {children}
-      {question && (
-        <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => answer(false)}>
-          <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.centre}>
-            <Card title={question.title} style={[styles.dialog, { backgroundColor: colors.solidCard }]}>
-              <Text>{question.text}</Text>
-              <ButtonRow>
-                <Button kind="quiet" title={question.no ?? 'Cancel'} onPress={() => answer(false)} />
-                <Button kind={question.kind ?? 'danger'} title={question.yes} onPress={() => answer(true)} />
-              </ButtonRow>
-            </Card>
-          </ScrollView>
-        </Modal>
+      {first && (
+        <DialogCard key={first.number} question={first} onAnswer={first.answer} onDismiss={() => first.answer(false)} />
       )}
-    </ConfirmContext>
+    </AskContext>
   );
 }
-
-const styles = StyleSheet.create({
-  centre: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: 60,
-  },
-  dialog: { width: '100%', maxWidth: APP_WIDTH - 2 * SPACE.gutter, padding: SPACE.gutter, gap: SPACE.gap },
-});

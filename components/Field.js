@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { RADIUS, TOUCH } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
 import Text, { useTypeStyle } from './Text';
+import { useSpoken } from './useSpoken';
 
 export function Input({ label, invalid, style, ...props }) {
   const colors = useColors();
@@ -24,9 +25,10 @@ export function Input({ label, invalid, style, ...props }) {
 }
 
 export function FieldError({ message }) {
+  useSpoken(message);
   if (!message) return null;
   return (
-    <Text variant="label" tone="alarm" role="alert">
+    <Text variant="label" tone="alarm">
       {message}
     </Text>
   );

@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
 import Text from './Text';
+import { useSpoken } from './useSpoken';
 
-export default function Notice({ text, variant = 'label', children, style, ...props }) {
+/** One that is `spoken` is also said by a screen reader as it appears. */
+export default function Notice({ text, spoken, variant = 'label', children, style, ...props }) {
+  useSpoken(spoken && text);
   const colors = useColors();
   return (
     <View

@@ -15,12 +15,19 @@ export function formatOffset(offset) {
   return `${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
+let hourCycle;
+
+/** The phone's Intl ignores its 24-hour switch, so it is told. Null leaves the choice to the language. */
+export function setUses24HourClock(uses24) {
+  hourCycle = { true: 'h23', false: 'h12' }[uses24];
+}
+
 /** In the phone's own language and style. Making a formatter is slow, so each is made once, on first use. */
-function formatter(options) {
-  let format;
+export function formatter(options) {
+  const formats = {};
   return (at, offset = 0) => {
-    format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-    return format.format(wallClock(at, offset));
+    formats[hourCycle] ??= new Intl.DateTimeFormat(undefined, { ...options, hourCycle, timeZone: 'UTC' });
+    return formats[hourCycle].format(wallClock(at, offset));
   };
 }
 

@@ -22,15 +22,18 @@ export function parseNumber(text) {
   return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
 
+// The longest emoji takes 15 code units. A letter under a heap of marks can take any number.
+const LONGEST_CHARACTER = 16;
+
 /** Characters as a reader counts them: a family emoji or an accented letter is one. */
-export const characterCount = countGraphemes;
+export const characterCount = (text) => Math.max(countGraphemes(text), Math.ceil(text.length / LONGEST_CHARACTER));
 
 export const cleanName = (text) => text.replace(/\p{Cc}+/gu, ' ').trim();
 
 // SQLite ends a text at a NUL.
 export const cleanNote = (text) => text.replaceAll('\0', '').trim();
 
-function lengthProblem(what, text, limit) {
+export function lengthProblem(what, text, limit) {
   const count = characterCount(text);
   return count > limit ? `A ${what} can have ${limit} characters. This one has ${count}.` : null;
 }

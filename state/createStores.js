@@ -7,6 +7,7 @@ import { createDemoStore } from './demo';
 import { createHealthSyncStore } from './healthSync';
 import { createHistoryStore } from './history';
 import { createLiveStore } from './live';
+import { createNoteStore } from './notes';
 import { createNoticeStore } from './notices';
 import { createPreferenceStore } from './preferences';
 import { createProfileStore } from './profiles';
@@ -26,6 +27,7 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
   const preferences = createPreferenceStore({ database });
   const thresholds = createThresholdStore({ database, config });
   const sessions = createSessionStore({ database });
+  const notes = createNoteStore({ database });
   const history = createHistoryStore({ database });
   const trends = createTrendStore({ database, clock });
   const profiles = createProfileStore({ database, clock, newId, system, notices });
@@ -49,7 +51,7 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
 
   const commands = {
     ...createProfileCommands({ profiles, recorder, healthSync }),
-    ...createSessionCommands({ sessions, recorder, healthSync }),
+    ...createSessionCommands({ sessions, notes, recorder, healthSync }),
     ...createSensorCommands({ sensor, recorder }),
   };
   const demo =
@@ -64,6 +66,7 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
     preferences,
     thresholds,
     sessions,
+    notes,
     history,
     trends,
     profiles,

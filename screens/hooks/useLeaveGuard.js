@@ -1,10 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 /** While `guarded`, going back waits for `mayLeave`. Returns a function that goes back without asking. */
 export function useLeaveGuard(guarded, mayLeave) {
   const navigation = useNavigation();
   const allowed = useRef(false);
+  // A dialog that a prevented back swipe opens can freeze iOS.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !guarded }), [navigation, guarded]);
   usePreventRemove(guarded, async ({ data }) => {
     if (allowed.current || (await mayLeave())) navigation.dispatch(data.action);
   });

@@ -1,65 +1,61 @@
-import { useState } from 'react';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../components/Dialog';
 import { FieldError, Input } from '../../components/Field';
-import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { explainUnsaved } from '../../rules/errors';
-import { NOTE_LIMIT, characterCount, cleanNote, noteProblem } from '../../rules/typedInput';
-import { useActions } from '../../state/storesContext';
+import { NOTE_LIMIT, characterCount, cleanNote } from '../../rules/typedInput';
+import { useActions, useSelect, useStores } from '../../state/storesContext';
+import { useInView } from '../hooks/useInView';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
-/** A note is saved by its button, and when the field or the screen is left. One that is too long is never cut. */
-export default function NoteEditor({ session }) {
+/** A session's note, saved as it is typed. One that is too long is never cut. It goes inside a card. */
+export default function NoteEditor({ session: { id, note }, compact }) {
   const confirm = useConfirm();
-  const { saveNote } = useActions('sessions');
-  const [text, setText] = useState(session.note ?? '');
-  const [failure, setFailure] = useState(null);
-  const unsaved = cleanNote(text) !== (session.note ?? '');
-  const problem = noteProblem(text) ?? failure;
+  const inView = useInView();
+  const { notes } = useStores();
+  const { warn } = useActions('notices');
+  const { type, finish, forget } = useActions('notes');
+  const draft = useSelect('notes', (state) => (state.sessionId === id ? state : null));
+  const { text = note ?? '', problem = null } = draft ?? {};
+  const count = characterCount(cleanNote(text));
 
-  async function save() {
-    try {
-      if (unsaved) await saveNote(session.id, text);
-      setFailure(null);
-      return true;
-    } catch (error) {
-      if (!noteProblem(text)) setFailure(explainUnsaved(error));
+  useEffect(() => {
+    if (!inView) return undefined;
+    return () => {
+      if (notes.getState().problem) finish(id).then((cause) => cause && warn('Your note is not saved', cause));
+    };
+  }, [inView, id, notes, finish, warn]);
+
+  useLeaveGuard(problem !== null, async () => {
+    const cause = await finish(id);
+    if (cause && !(await confirm({ title: 'Leave without the note?', text: cause, yes: 'Leave', no: 'Stay' })))
       return false;
-    }
-  }
-
-  const question = {
-    title: 'Leave without the note?',
-    text: 'Your changes to it could not be saved.',
-    yes: 'Leave',
-    no: 'Stay',
-  };
-  useLeaveGuard(unsaved, async () => (await save()) || confirm(question));
+    if (cause) forget(id);
+    return true;
+  });
 
   return (
-    <Card title="Note">
+    <View style={styles.editor}>
       <Input
         label="Note"
         multiline
-        placeholder="Sleep, training, how you felt"
-        invalid={Boolean(problem)}
+        placeholder="Add a note"
+        invalid={problem !== null}
         value={text}
-        onChangeText={setText}
-        onBlur={save}
-        style={{ minHeight: 96, textAlignVertical: 'top' }}
+        onChangeText={(typed) => type(id, typed)}
+        onBlur={() => finish(id)}
+        style={[styles.input, !compact && styles.tall]}
       />
       <FieldError message={problem} />
-      <Row spread>
-        <Text variant="label" tone="label">{`${characterCount(cleanNote(text))} of ${NOTE_LIMIT}`}</Text>
-        <Button
-          kind="quiet"
-          title={unsaved || !session.note ? 'Save note' : 'Saved'}
-          disabled={!unsaved}
-          onPress={save}
-        />
-      </Row>
-    </Card>
+      {draft && !problem && (
+        <Text variant="caption" tone="label">{`Saved. ${count} of ${NOTE_LIMIT} characters.`}</Text>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  editor: { gap: 4 },
+  input: { textAlignVertical: 'top' },
+  tall: { minHeight: 88 },
+});

@@ -4,6 +4,7 @@ import { exportQueries } from './exports';
 import { historyQueries } from './history';
 import { keepOutOfBackup } from './keepOutOfBackup';
 import { formatOf, migrate } from './migrations';
+import { noteTable } from './notes';
 import { profileTable } from './profiles';
 import { recordingTable } from './recordings';
 import { sampleTable } from './samples';
@@ -30,6 +31,7 @@ export async function openDatabase(name) {
     erasure: erasure(connection),
     exports: exportQueries(connection),
     history: historyQueries(connection),
+    notes: noteTable(connection),
     profiles: profileTable(connection),
     recordings: recordingTable(connection),
     samples: sampleTable(connection),

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { expect } from '@playwright/test';
+import { DOUBLE_TAP } from '../../components/doubleTap';
 
 const toCss = (hex) =>
   hex ? `rgb(${[1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(', ')})` : 'rgba(0, 0, 0, 0)';
@@ -10,12 +11,32 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
   const byRole = (role, name) => shown(page.getByRole(role, { name, exact: true })).last();
   const byText = (text) => shown(page.getByRole('main').or(page.getByRole('dialog')).getByText(text, { exact: true }));
   const byId = (id) => shown(page.getByTestId(id));
-  const started = () => page.getByRole('heading', { level: 1 }).first().waitFor();
   let clockInstalled = realTime;
+  let lastTap = null;
+
+  async function started() {
+    await page.getByRole('heading', { level: 1 }).first().waitFor();
+    await page.evaluate(() =>
+      document.addEventListener('click', ({ x, y }) => (globalThis.lastClick = { x, y }), { capture: true }),
+    );
+  }
+
+  /** A person reads a control before tapping it, so two taps in one place do not make a double tap. */
+  async function tap(control) {
+    if (Date.now() - lastTap?.at < DOUBLE_TAP.ms) {
+      await control.scrollIntoViewIfNeeded().catch(() => {});
+      const { x, y, width, height } = (await control.boundingBox()) ?? {};
+      const isFar = Math.hypot(x + width / 2 - lastTap.x, y + height / 2 - lastTap.y) > 2 * DOUBLE_TAP.points;
+      if (!isFar) await page.waitForTimeout(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
+    }
+    await control.click();
+    lastTap = { ...(await page.evaluate(() => globalThis.lastClick)), at: Date.now() };
+  }
 
   return {
     page,
     look,
+    tap,
 
     /** The two builds have two origins, so each has its own database. */
     async launch({ region = false } = {}) {
@@ -39,10 +60,10 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
       await page.clock.runFor(ms);
     },
 
-    press: (name) => byRole('button', name).click(),
-    choose: (name) => byRole('radio', name).click(),
-    toggle: (name) => byRole('switch', name).click(),
-    tab: (name) => page.getByLabel(`${name} tab`).click(),
+    press: (name) => tap(byRole('button', name)),
+    choose: (name) => tap(byRole('radio', name)),
+    toggle: (name) => tap(byRole('switch', name)),
+    tab: (name) => tap(page.getByLabel(`${name} tab`)),
 
     async type(label, text) {
       await byRole('textbox', label).fill(text);

@@ -13,7 +13,7 @@ export default {
     await app.sees('A note can have 500 characters. This one has 501.');
     const note = AWKWARD_NAMES.join("'); DROP TABLE sessions; --\n");
     await app.type('Note', note);
-    await app.sees('Saved');
+    await app.sees(/^Saved\. /);
 
     await app.relaunch();
     await app.tab('Profiles');
