@@ -12,6 +12,7 @@ import { createNoticeStore } from './notices';
 import { createPreferenceStore } from './preferences';
 import { createProfileStore } from './profiles';
 import { createRecorderStore } from './recorder';
+import { createRecoveryStore } from './recoveries';
 import { createRevisionStore } from './revision';
 import { createSensorStore } from './sensor';
 import { createSessionStore } from './sessions';
@@ -30,6 +31,7 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
   const notes = createNoteStore({ database });
   const history = createHistoryStore({ database });
   const trends = createTrendStore({ database, clock });
+  const recoveries = createRecoveryStore({ database });
   const profiles = createProfileStore({ database, clock, newId, system, notices });
   const live = createLiveStore({ clock, sensorSource, appState });
   const sensor = createSensorStore({ database, clock, sensorSource, system, appState, notices, preferences, live });
@@ -46,7 +48,7 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
     live,
     healthSync,
   });
-  const alarms = createAlarmStore({ live, profiles, thresholds, recorder });
+  const alarms = createAlarmStore({ clock, live, profiles, thresholds, recorder });
   const share = createShareStore({ database, clock, newId, shareSheet, preferences, trends });
 
   const commands = {
@@ -69,6 +71,7 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
     notes,
     history,
     trends,
+    recoveries,
     profiles,
     live,
     sensor,

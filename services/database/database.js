@@ -7,6 +7,7 @@ import { formatOf, migrate } from './migrations';
 import { noteTable } from './notes';
 import { profileTable } from './profiles';
 import { recordingTable } from './recordings';
+import { recoveryQueries } from './recoveries';
 import { sampleTable } from './samples';
 import { sessionTable } from './sessions';
 import { settingTables } from './settings';
@@ -34,6 +35,7 @@ export async function openDatabase(name) {
     notes: noteTable(connection),
     profiles: profileTable(connection),
     recordings: recordingTable(connection),
+    recoveries: recoveryQueries(connection),
     samples: sampleTable(connection),
     sessions: sessionTable(connection),
     syncQueue: syncQueue(connection),

@@ -7,6 +7,10 @@ export const FORMAT_2 = `
   WHERE state = 'saved' AND ended_at - started_at >= 1800000 AND EXISTS (
     SELECT 1 FROM samples WHERE session = key AND second >= 1799 AND flags & 1 AND coalesce(spo2, pr) IS NOT NULL);
 
+  DROP INDEX sessions_by_date;
+  CREATE INDEX sessions_by_date ON sessions (profile_id, state, local_date, type, is_long);
+  CREATE INDEX sessions_by_kind ON sessions (profile_id, state, type, is_long, started_at);
+
   CREATE TRIGGER session_moved AFTER UPDATE OF profile_id ON sessions WHEN new.state = 'saved' BEGIN
     UPDATE profiles SET session_count = session_count - 1 WHERE id = old.profile_id;
     UPDATE profiles SET session_count = session_count + 1 WHERE id = new.profile_id;
@@ -23,6 +27,7 @@ export const FORMAT_2 = `
     tag TEXT NOT NULL,
     PRIMARY KEY (session, tag)
   ) WITHOUT ROWID;
+  CREATE INDEX session_tags_by_tag ON session_tags (tag);
 
   -- The keys of the averages that the health store holds, as a JSON array. Null where that is not known.
   ALTER TABLE sessions ADD COLUMN synced_parameters TEXT;
