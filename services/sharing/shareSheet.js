@@ -1,5 +1,11 @@
 const DOWNLOAD_START_MS = 60_000;
 
+function download(file) {
+  const href = file.toUrl();
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+}
+
 /** A browser has no share sheet: the file downloads, and the text can be copied. */
 export const shareSheet = {
   kind: 'download',
@@ -14,10 +20,14 @@ export const shareSheet = {
   },
 
   async open({ message, file }) {
-    if (!file) return navigator.clipboard.writeText(message);
-    const href = file.toUrl();
-    Object.assign(document.createElement('a'), { href, download: file.name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+    if (file) download(file);
+    else await navigator.clipboard.writeText(message);
+    return true;
+  },
+
+  async freeBytes() {
+    const { quota, usage } = await navigator.storage.estimate();
+    return quota - usage;
   },
 
   clearExports: async () => {},

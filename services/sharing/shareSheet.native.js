@@ -1,32 +1,31 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { FileMode, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
+import { clearExports, reserveFile } from './exportsFolder.native';
 
-// Android lets other apps read only from the cache.
-const exportsFolder = () => new Directory(Paths.cache, 'exports');
+/** Through a handle, because on a full iPhone `write` with `append` raises an exception that nothing can catch. */
+function append(file, piece) {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(typeof piece === 'string' ? new TextEncoder().encode(piece) : piece);
+  } finally {
+    handle.close();
+  }
+}
 
 export const shareSheet = {
   kind: 'sheet',
+  clearExports,
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
 
-  /** Each export has a folder of its own, since a receiving app may read an earlier one of the same name later. */
   createFile({ id, name, type }) {
-    const folder = new Directory(exportsFolder(), id);
-    folder.create({ intermediates: true });
-    const file = new File(folder, name);
+    const { file, discard } = reserveFile({ id, name });
     file.create();
-    return {
-      url: file.uri,
-      type,
-      append: (piece) => file.write(piece, { append: true }),
-      discard: () => folder.delete(),
-    };
+    return { url: file.uri, type, append: (piece) => append(file, piece), discard };
   },
 
+  /** Gives false if the sheet was dismissed. True does not mean that anything was sent. */
   async open({ subject, message, file }) {
-    await Share.open({ subject, message, ...(file && { url: file.url, type: file.type }), failOnCancel: false });
-  },
-
-  async clearExports() {
-    const folder = exportsFolder();
-    if (folder.exists) folder.delete();
+    const attachment = file && { url: file.url, type: file.type };
+    return (await Share.open({ subject, message, ...attachment, failOnCancel: false })).success;
   },
 };

@@ -1,46 +1,175 @@
-// expo-file-system's File and Directory, in memory.
+// expo-file-system, over real files, so that SQLite can open them too.
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
+import { life } from './life';
+import { disk } from './sqliteNative';
 
-/** Each file's pieces, by its uri. */
-export const files = new Map();
-const folders = new Set();
+const PROVIDER = 'content://documents';
+const onIos = () => Platform.OS === 'ios';
+let ownFolder = null;
 
-export const Paths = { cache: { uri: 'file:///cache' } };
+/** A folder of the app's. They lie beside the databases, where those are on disk. */
+function appFolder(name) {
+  const root = disk.folder ?? (ownFolder ??= fs.mkdtempSync(path.join(os.tmpdir(), 'oximeter-files-')));
+  fs.mkdirSync(path.join(root, name), { recursive: true });
+  return path.join(root, name);
+}
+
+export const fileSystem = {
+  /** The path that the user picks next, in any picker. With none, they cancel. */
+  picks: null,
+  dismissesSheet: false,
+  freeBytes: Infinity,
+
+  reset() {
+    if (ownFolder) fs.rmSync(ownFolder, { recursive: true, force: true });
+    ownFolder = null;
+    Object.assign(this, { picks: null, dismissesSheet: false, freeBytes: Infinity });
+  },
+
+  /** The path of each file in the app's cache and temporary folder. */
+  cachedFiles: () =>
+    ['cache', 'tmp']
+      .map(appFolder)
+      .flatMap((folder) => fs.readdirSync(folder, { recursive: true }).map((name) => path.join(folder, name)))
+      .filter((file) => fs.statSync(file).isFile()),
+};
+
+export const pathOf = (uri) => fileURLToPath(uri.replace(PROVIDER, 'file://'));
+export const readFile = (uri) => fs.readFileSync(pathOf(uri));
+
+const uriOf = (file) => pathToFileURL(file).href;
+const providedUriOf = (file) => uriOf(file).replace('file://', PROVIDER);
+const hasRoomFor = (bytes) => bytes <= Paths.availableDiskSpace;
+
+function takeRoom(bytes) {
+  if (hasRoomFor(bytes)) fileSystem.freeBytes -= bytes;
+  else if (onIos()) throw new Error('You can’t save the file because the volume “Data” is out of space.');
+  else throw new Error('write failed: ENOSPC (No space left on device)');
+}
+
+export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w', Append: 'wa', Truncate: 'wt' };
+
+export const Paths = {
+  get cache() {
+    return new Directory(uriOf(appFolder('cache')));
+  },
+  get availableDiskSpace() {
+    return disk.full ? 0 : Math.min(fileSystem.freeBytes, 64e9);
+  },
+};
 
 class Entry {
-  constructor(parent, name) {
-    this.uri = `${parent.uri}/${name}`;
-    this.parentUri = parent.uri;
+  constructor(parent, ...names) {
+    this.uri = [(parent.uri ?? parent).replace(/\/$/, ''), ...names.map(encodeURIComponent)].join('/');
+  }
+
+  get exists() {
+    return fs.existsSync(pathOf(this.uri));
+  }
+
+  get name() {
+    return path.basename(pathOf(this.uri));
+  }
+
+  delete() {
+    if (!this.exists) throw new Error('Unable to delete file or directory: path does not exist');
+    fs.rmSync(pathOf(this.uri), { recursive: true });
   }
 }
 
 export class Directory extends Entry {
-  get exists() {
-    return folders.has(this.uri);
+  static pickDirectoryAsync = () =>
+    life.answer('pick', () => {
+      if (fileSystem.picks) return new Directory((onIos() ? uriOf : providedUriOf)(fileSystem.picks));
+      const code = onIos() ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+      throw Object.assign(new Error('The file picker was cancelled by the user'), { code });
+    });
+
+  constructor(...parts) {
+    super(...parts);
+    this.uri += '/';
   }
 
-  create({ intermediates } = {}) {
-    if (this.exists) throw new Error('Destination already exists');
-    if (intermediates) folders.add(this.parentUri);
-    folders.add(this.uri);
-  }
-
-  delete() {
-    if (!this.exists) throw new Error('Unable to delete: it does not exist');
-    for (const set of [files, folders])
-      for (const uri of [...set.keys()]) if (uri.startsWith(this.uri)) set.delete(uri);
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && idempotent) return;
+    if (this.exists) throw new Error('Unable to create file or directory: it already exists');
+    takeRoom(1);
+    fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
   }
 }
 
 export class File extends Entry {
+  /** iOS gives a copy in the app's temporary folder, and Android a provider's URI. Any error is a cancel. */
+  static pickFileAsync = () =>
+    life
+      .answer('pick', () => {
+        fs.accessSync(fileSystem.picks);
+        if (!onIos()) return { canceled: false, result: new File(providedUriOf(fileSystem.picks)) };
+        const copy = path.join(appFolder('tmp'), path.basename(fileSystem.picks));
+        fs.copyFileSync(fileSystem.picks, copy);
+        return { canceled: false, result: new File(uriOf(copy)) };
+      })
+      .catch(() => ({ canceled: true, result: null }));
+
+  get size() {
+    return this.exists ? fs.statSync(pathOf(this.uri)).size : null;
+  }
+
   create() {
-    if (!folders.has(this.parentUri)) throw new Error('The folder does not exist');
-    files.set(this.uri, []);
+    if (this.exists) throw new Error('Unable to create file or directory: it already exists');
+    fs.writeFileSync(pathOf(this.uri), '');
   }
 
   write(content, { append = false } = {}) {
-    if (!append) files.set(this.uri, []);
-    files.get(this.uri).push(Buffer.from(content));
+    const bytes = Buffer.from(content);
+    // FileHandle.write raises an Objective-C exception, which ends the process.
+    if (onIos() && append && this.exists && !hasRoomFor(bytes.length)) {
+      life.alive = false;
+      return;
+    }
+    takeRoom(bytes.length);
+    fs.writeFileSync(pathOf(this.uri), bytes, { flag: append ? 'a' : 'w' });
   }
-}
 
-export const readFile = (uri) => Buffer.concat(files.get(uri));
+  open(mode = FileMode.ReadWrite) {
+    if (this.uri.startsWith(PROVIDER)) throw new Error(`File handle is not supported for ${this.uri}`);
+    if (onIos() && !this.exists) throw new Error(`The file “${this.name}” doesn’t exist.`);
+    const handle = fs.openSync(pathOf(this.uri), { r: 'r', rw: 'r+', w: 'r+', wa: 'a', wt: 'w' }[mode]);
+    return {
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.slice(0, fs.readSync(handle, bytes));
+      },
+      writeBytes(bytes) {
+        if (!ArrayBuffer.isView(bytes)) throw new Error('The argument cannot be cast to Data');
+        takeRoom(bytes.length);
+        fs.writeSync(handle, bytes);
+      },
+      close: () => fs.closeSync(handle),
+    };
+  }
+
+  #targetIn(destination) {
+    const target = destination instanceof Directory ? new File(destination, this.name) : destination;
+    if (target.exists) throw new Error('Destination already exists');
+    return target;
+  }
+
+  copy = (destination) =>
+    life.answer('copy', () => {
+      const target = this.#targetIn(destination);
+      takeRoom(this.size);
+      fs.copyFileSync(pathOf(this.uri), pathOf(target.uri));
+    });
+
+  move = (destination) =>
+    life.answer('move', () => {
+      const target = this.#targetIn(destination);
+      fs.renameSync(pathOf(this.uri), pathOf(target.uri));
+      this.uri = target.uri;
+    });
+}

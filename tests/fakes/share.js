@@ -1,0 +1,19 @@
+// react-native-share. What the user does in it is set on `fileSystem`.
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileSystem, pathOf } from './fileSystem';
+import { life } from './life';
+
+const open = ({ url, saveToFiles, failOnCancel = true }) =>
+  life.answer('share', () => {
+    if (saveToFiles) {
+      if (!fileSystem.picks) throw Object.assign(new Error('CANCELLED'), { code: 'CANCELLED' });
+      fs.copyFileSync(pathOf(url), path.join(fileSystem.picks, path.basename(pathOf(url))));
+    } else if (fileSystem.dismissesSheet) {
+      if (failOnCancel) throw new Error('User did not share');
+      return { dismissedAction: true, success: false, message: '' };
+    }
+    return { success: true, message: '' };
+  });
+
+export default { open };
