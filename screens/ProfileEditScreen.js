@@ -6,6 +6,7 @@ import Field, { FieldError } from '../components/Field';
 import Page from '../components/Page';
 import Toggle from '../components/Toggle';
 import { explainUnsaved } from '../rules/errors';
+import { takenNameProblem } from '../rules/profileNames';
 import { birthYearProblem, nameProblem, parseBirthYear } from '../rules/typedInput';
 import { findProfile } from '../state/profiles';
 import { useActions, useCommands, useSelect } from '../state/storesContext';
@@ -55,7 +56,13 @@ export default function ProfileEditScreen({ route }) {
   return (
     <Page>
       <Card>
-        <Field control={control} name="name" label="Name" problem={nameProblem} autoCapitalize="words" />
+        <Field
+          control={control}
+          name="name"
+          label="Name"
+          problem={(text) => nameProblem(text) ?? takenNameProblem(text, profiles, id)}
+          autoCapitalize="words"
+        />
         <Field
           control={control}
           name="birthYear"

@@ -1,23 +1,38 @@
 import { createStore } from 'zustand/vanilla';
 import { refuseIf } from '../rules/errors';
+import { sameName } from '../rules/profileNames';
 import { localDate } from '../rules/time';
 import { birthYearProblem, cleanName, nameProblem } from '../rules/typedInput';
+
+const FLAG_ANSWER_MS = 3000;
 
 export const findProfile = ({ profiles }, id) => profiles.find((profile) => profile.id === id);
 export const activeProfile = (state) => findProfile(state, state.activeId);
 
+/** Whether it is known whose readings these are. */
+export const isProfileChosen = ({ activeId, undecided, beingDeleted }) =>
+  activeId !== null && !undecided && !beingDeleted.includes(activeId);
+
+/**
+ * While `undecided`, nothing tells which of several profiles is the active one. `activeId` then only holds the place:
+ * it is not stored, and the app asks before it shows or records anything.
+ */
 export const createProfileStore = ({ database, clock, newId, system, notices }) =>
   createStore((set, get) => {
     const thisYear = () => Number(localDate(clock.now(), clock.utcOffset()).slice(0, 4));
+    const chosenId = () => (get().undecided ? null : get().activeId);
 
     /** The database wins over the stored flags: an id that it does not know becomes the oldest profile. */
-    function adopt(profiles, wantedId) {
-      const activeId = (findProfile({ profiles }, wantedId) ?? profiles[0])?.id ?? null;
-      const changed = activeId !== get().activeId;
-      set({ profiles, activeId });
-      if (!changed) return;
-      system.writeProfileFlags(activeId).catch((error) => {
-        notices.getState().report('The active profile may be another at the next launch', error);
+    function adopt(profiles, wantedId = chosenId()) {
+      const before = chosenId();
+      set({
+        profiles,
+        activeId: (findProfile({ profiles }, wantedId) ?? profiles[0])?.id ?? null,
+        undecided: !wantedId && profiles.length > 1,
+      });
+      if (chosenId() === before) return;
+      system.writeProfileFlags(chosenId()).catch((error) => {
+        notices.getState().report('The app may open with another profile next time', error);
       });
     }
 
@@ -29,32 +44,38 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
     return {
       profiles: [],
       activeId: null,
+      undecided: false,
       beingDeleted: [],
       thisYear,
       readActivity: database.profiles.activity,
 
       async load() {
-        adopt(...(await Promise.all([database.profiles.list(), system.readActiveProfileId().catch(() => null)])));
+        const storedId = clock.within(FLAG_ANSWER_MS, system.readActiveProfileId()).catch(() => null);
+        adopt(await database.profiles.list(), await storedId);
+      },
+
+      /** After a restore, in which a profile may have taken the place of the active one of the same name. */
+      async reload() {
+        const profiles = await database.profiles.list();
+        const active = findProfile(get(), chosenId());
+        const replaced = active && !findProfile({ profiles }, active.id);
+        adopt(profiles, replaced ? profiles.find(({ name }) => sameName(name, active.name))?.id : chosenId());
       },
 
       async add(fields) {
         const id = newId();
-        const profiles = await database.profiles.add({ ...checked(fields), id, createdAt: clock.now() });
-        adopt(profiles, get().activeId);
+        adopt(await database.profiles.add({ ...checked(fields), id, createdAt: clock.now() }));
         return id;
       },
 
-      async update(id, fields) {
-        adopt(await database.profiles.update({ ...checked(fields), id }), get().activeId);
-      },
+      update: async (id, fields) => adopt(await database.profiles.update({ ...checked(fields), id })),
 
       activate: (id) => adopt(get().profiles, id),
 
       async remove(id) {
         set({ beingDeleted: [...get().beingDeleted, id] });
         try {
-          const profiles = await database.profiles.remove(id);
-          adopt(profiles, get().activeId);
+          adopt(await database.profiles.remove(id));
         } finally {
           set({ beingDeleted: get().beingDeleted.filter((other) => other !== id) });
         }

@@ -1,4 +1,5 @@
 import { refuseIf } from '../../rules/errors';
+import { takenNameProblem } from '../../rules/profileNames';
 import { WAITING } from './syncQueue';
 
 /** Oldest first. */
@@ -8,6 +9,8 @@ async function listProfiles(db) {
     ORDER BY key`);
   return rows.map((row) => ({ ...row, healthSync: row.healthSync === 1 }));
 }
+
+const refuseTakenName = async (db, name, id) => refuseIf(takenNameProblem(name, await listProfiles(db), id));
 
 /** Each change gives the list as it then stands. */
 export function profileTable(connection) {
@@ -21,18 +24,17 @@ export function profileTable(connection) {
     list: () => connection.enqueue(listProfiles),
 
     add: ({ id, name, birthYear, healthSync, createdAt }) =>
-      change((db) =>
-        db.runAsync('INSERT INTO profiles (id, name, birth_year, health_sync, created_at) VALUES (?, ?, ?, ?, ?)', [
-          id,
-          name,
-          birthYear,
-          healthSync,
-          createdAt,
-        ]),
-      ),
+      change(async (db) => {
+        await refuseTakenName(db, name, id);
+        await db.runAsync(
+          'INSERT INTO profiles (id, name, birth_year, health_sync, created_at) VALUES (?, ?, ?, ?, ?)',
+          [id, name, birthYear, healthSync, createdAt],
+        );
+      }),
 
     update: ({ id, name, birthYear, healthSync }) =>
       change(async (db) => {
+        await refuseTakenName(db, name, id);
         await db.runAsync('UPDATE profiles SET name = ?, birth_year = ?, health_sync = ? WHERE id = ?', [
           name,
           birthYear,

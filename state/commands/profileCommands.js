@@ -1,7 +1,22 @@
 import { refuseIf } from '../../rules/errors';
+import { findProfile } from '../profiles';
 
 export function createProfileCommands({ profiles, recorder, healthSync }) {
   const { holdDuring } = healthSync.getState();
+
+  // A recording that a killed app left behind brings its profile with it, so Live shows one person.
+  recorder.subscribe(({ session }, before) => {
+    if (session && session.id !== before.session?.id) profiles.getState().activate(session.profileId);
+  });
+
+  /** Why the active profile must stay as it is for now, or null. */
+  function profileSwitchProblem() {
+    const { session, isRunning } = recorder.getState();
+    if (!session) return null;
+    if (session.type === 'recovery') return 'Finish the recovery test before you switch profile.';
+    if (isRunning()) return 'Stop the recording before you switch profile.';
+    return 'Save or discard the recording on Live before you switch profile.';
+  }
 
   /** Why this profile cannot be deleted now, or null. */
   function profileDeletionProblem(id) {
@@ -10,15 +25,16 @@ export function createProfileCommands({ profiles, recorder, healthSync }) {
   }
 
   return {
+    profileSwitchProblem,
     profileDeletionProblem,
 
     updateProfile: (id, fields) => holdDuring(() => profiles.getState().update(id, fields)),
 
     async switchProfile(id) {
-      const { activeId, beingDeleted, activate } = profiles.getState();
-      if (id === activeId || beingDeleted.includes(id)) return;
-      refuseIf(recorder.getState().isRunning() && 'Stop the recording before you switch profile.');
-      activate(id);
+      const state = profiles.getState();
+      if (!findProfile(state, id) || state.beingDeleted.includes(id)) return;
+      if (id !== state.activeId) refuseIf(profileSwitchProblem());
+      state.activate(id);
     },
 
     async deleteProfile(id) {

@@ -1,0 +1,36 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { cleanName, nameProblem } from './typedInput';
+
+/** A name as it reads, whatever its case, its Unicode form, its spacing and what cannot be seen in it. */
+const asRead = (name) =>
+  cleanName(name)
+    .replace(/[\p{Cf}\uFE00-\uFE0F]/gu, '')
+    .normalize('NFKD')
+    // Both ways, as ẞ, ß and SS meet only like this.
+    .toLowerCase()
+    .toUpperCase()
+    .normalize('NFKD')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export const sameName = (one, other) => asRead(one) === asRead(other);
+
+/** Why the profile `id` cannot take `name`, or null. Two profiles that already share a name may keep it. */
+export function takenNameProblem(name, profiles, id) {
+  const holders = profiles.filter((profile) => sameName(profile.name, name));
+  if (holders.length === 0 || holders.some((profile) => profile.id === id)) return null;
+  return `There is already a profile called ${holders[0].name}. Choose another name.`;
+}
+
+/** `name`, or if that is taken, `name` with the first free number after it, shortened to make room. */
+export function freeName(name, takenNames) {
+  const taken = new Set(takenNames.map(asRead));
+  const stem = [...splitGraphemes(name)];
+  let candidate = name;
+  for (let number = 2; taken.has(asRead(candidate)); number++) {
+    const numbered = () => `${stem.join('').trimEnd()} ${number}`;
+    while (nameProblem(numbered())) stem.pop();
+    candidate = numbered();
+  }
+  return candidate;
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useChoose } from '../../components/Dialog';
+import Icon from '../../components/Icon';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { useCommands, useStores } from '../../state/storesContext';
+import { SPACE } from '../../theme/spacing';
+import { useActiveProfile } from '../hooks/selections';
+import { useAttempt } from '../hooks/useAttempt';
+
+const ADD = { key: 'add', label: 'Add profile', icon: 'add' };
+
+/** The active profile's name. Tapping it, and then another name, switches profile. */
+export default function ProfileSwitcher({ style }) {
+  const navigation = useNavigation();
+  const choose = useChoose();
+  const attempt = useAttempt();
+  const { profiles, recorder } = useStores();
+  const { switchProfile, profileSwitchProblem } = useCommands();
+  const active = useActiveProfile();
+
+  async function ask() {
+    const others = profiles.getState().profiles.filter(({ id }) => id !== active.id);
+    const key = await choose({
+      title: 'Switch profile',
+      text: `Readings now go to ${active.name}.`,
+      options: [...others.map(({ id, name }) => ({ key: id, label: name, icon: 'person-circle-outline' })), ADD],
+      staleWhen: { store: recorder, why: profileSwitchProblem },
+    });
+    if (key === ADD.key) navigation.navigate('ProfileEdit', {});
+    else if (key) await attempt('Could not switch', () => switchProfile(key));
+  }
+
+  return (
+    <Touchable aria-label={`${active.name}, switch profile`} onPress={ask} style={[styles.row, style]}>
+      <Icon name="person-circle-outline" size={18} />
+      <Text testID="recording-for" variant="bar" bold style={styles.name}>
+        {active.name}
+      </Text>
+      <Icon name="chevron-down" size={16} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  name: { minWidth: 0 },
+});

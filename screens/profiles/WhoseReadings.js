@@ -1,0 +1,45 @@
+import { Fragment } from 'react';
+import Card, { Divider } from '../../components/Card';
+import Page from '../../components/Page';
+import PageTitle from '../../components/PageTitle';
+import Text from '../../components/Text';
+import { useActions, useCommands, useSelect } from '../../state/storesContext';
+import { useAttempt } from '../hooks/useAttempt';
+import { useQuery } from '../hooks/useQuery';
+import ProfileRow, { describeActivity } from './ProfileRow';
+
+/** Asks which profile is the active one, and calls `onChosen` once it is. */
+export default function WhoseReadings({ text = 'New readings go to the profile that you choose.', onChosen }) {
+  const attempt = useAttempt();
+  const { switchProfile } = useCommands();
+  const profiles = useSelect('profiles', (state) => state.profiles);
+  const activity = useQuery('activity', useActions('profiles').readActivity);
+
+  async function choose(id) {
+    if (await attempt('Could not switch', () => switchProfile(id))) onChosen?.();
+  }
+
+  return (
+    <Card title="Whose readings are these?">
+      <Text tone="label">{text}</Text>
+      {profiles.map((profile) => (
+        <Fragment key={profile.id}>
+          <Divider />
+          <ProfileRow
+            profile={profile}
+            detail={describeActivity(activity.data?.[profile.id])}
+            onPress={() => choose(profile.id)}
+          />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+/** Stands in for the tabs while it is not known which profile is active. */
+export const WhoseReadingsPage = () => (
+  <Page belowStatusBar>
+    <PageTitle title="Choose a profile" />
+    <WhoseReadings text="The app cannot tell who used it last. Your sessions are safe, and new readings go to the profile that you choose." />
+  </Page>
+);
