@@ -1,5 +1,7 @@
-import { differenceInCalendarDays, formatISO, parseISO, subDays } from 'date-fns';
 import { PARAMETER, PARAMETERS } from './parameters';
+import { localDate } from './time';
+
+const DAY_MS = 86_400_000;
 
 export const RANGES = [
   { key: '7', label: '7 days', days: 7 },
@@ -18,36 +20,40 @@ const RECOVERY_DROP = {
   chartSpan: 10,
 };
 
-/** What Trends can show. */
-export const trendMeasures = ({ regionFeaturesDisabled }) =>
-  regionFeaturesDisabled ? PARAMETERS : [...PARAMETERS, RECOVERY_DROP];
+export const MEASURES = [...PARAMETERS, RECOVERY_DROP];
 
-/** The first and last local date of a range. "All" is open at both ends: after travel a session can be dated tomorrow. */
+/** What Trends can show. */
+export const trendMeasures = ({ regionFeaturesDisabled }) => (regionFeaturesDisabled ? PARAMETERS : MEASURES);
+
+/** Days are counted from 1970. */
+export const dayOfDate = (date) => Date.parse(date) / DAY_MS;
+
+export const dateOfDay = (day) => localDate(day * DAY_MS, 0);
+
+const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
+
+/** The local dates that a range takes in. They run to tomorrow, since after flying west a session can be dated then. */
 export function rangeDates(rangeKey, today) {
   const { days } = RANGES.find(({ key }) => key === rangeKey);
-  if (!days) return { from: '0000-01-01', to: '9999-12-31', open: true };
-  return { from: formatISO(subDays(parseISO(today), days - 1), { representation: 'date' }), to: today };
+  if (!days) return { ...ALL_DATES, today };
+  return { from: dateOfDay(dayOfDate(today) - days + 1), to: dateOfDay(dayOfDate(today) + 1), today };
 }
 
-const dayNumber = (date) => differenceInCalendarDays(parseISO(date), new Date(1970, 0, 1));
-
-/** Puts daily averages, each `{ day, value, count }` with `day` counted from 1970, on a range's calendar. */
-export function buildTrend(days, dates, today) {
-  const todayNumber = dayNumber(today);
-  const firstDay = dates.open ? Math.min(days[0]?.day ?? todayNumber, todayNumber - 6) : dayNumber(dates.from);
-  const lastDay = Math.max(todayNumber, days.at(-1)?.day ?? todayNumber);
+/** Puts daily values, each `{ day, value }`, on a range's calendar. */
+export function buildTrend(days, dates) {
+  const today = dayOfDate(dates.today);
+  const firstDay = dates.from === ALL_DATES.from ? Math.min(days[0]?.day ?? today, today - 6) : dayOfDate(dates.from);
+  const lastDay = Math.max(today, days.at(-1)?.day ?? today);
   return { days, firstDay, dayCount: lastDay - firstDay + 1, figures: days.length > 0 ? figuresOf(days) : null };
 }
 
+/** Each day has the same weight, so that one night does not outweigh a month of mornings. */
 function figuresOf(days) {
-  const figures = { min: Infinity, max: -Infinity };
-  let total = 0;
-  let weight = 0;
-  for (const { value, count } of days) {
-    figures.min = Math.min(figures.min, value);
-    figures.max = Math.max(figures.max, value);
-    total += value * count;
-    weight += count;
+  let [min, max, total] = [Infinity, -Infinity, 0];
+  for (const { value } of days) {
+    if (value < min) min = value;
+    if (value > max) max = value;
+    total += value;
   }
-  return { ...figures, avg: total / weight };
+  return { min, avg: total / days.length, max };
 }

@@ -1,0 +1,29 @@
+import { cleanName, isBlank, lengthProblem } from './typedInput';
+
+export const STANDARD_TAGS = ['Morning', 'After exercise', 'Poor sleep', 'Stress', 'Caffeine', 'Alcohol', 'Unwell'];
+
+const TAG_LIMIT = 24;
+
+export const cleanTag = (text) => cleanName(text).replace(/\s+/g, ' ').normalize('NFC');
+
+export const isStandardTag = (name) => STANDARD_TAGS.includes(name);
+
+const folded = (name) => cleanTag(name.replace(/\p{Cf}/gu, '')).toLowerCase();
+
+/** The one of `tags` that a reader would take for `name`, whatever its case and spacing. */
+export const findTag = (tags, name) => tags.find((tag) => folded(tag) === folded(name));
+
+/** Why `text` cannot stand beside the tags in `others`, or null. */
+export function tagProblem(text, others = []) {
+  const name = cleanTag(text);
+  if (isBlank(name)) return 'Enter a name for the tag.';
+  const twin = findTag(others, name);
+  return twin ? `There is already a tag called “${twin}”.` : lengthProblem('tag', name, TAG_LIMIT);
+}
+
+const rank = (name) => (isStandardTag(name) ? STANDARD_TAGS.indexOf(name) : STANDARD_TAGS.length);
+
+/** The standard tags in their order, then the profile's own by name. */
+export const compareTags = (a, b) => rank(a) - rank(b) || a.localeCompare(b);
+
+export const sortTags = (names) => [...names].sort(compareTags);
