@@ -1,3 +1,5 @@
+import { isolate } from './textDirection';
+
 // A filter narrows a profile's sessions. Each of its parts is optional: `kind`, `tag`, the local dates `from` and `to`,
 // and `unsent`, for those that are not in the health store.
 
@@ -5,5 +7,5 @@ export const KIND_NAMES = { short: 'Spot readings', long: 'Long recordings', rec
 
 /** As "Long recordings tagged Alcohol". Null when it has neither a kind nor a tag. */
 export function filterWords({ kind, tag } = {}) {
-  return tag ? `${KIND_NAMES[kind] ?? 'Sessions'} tagged ${tag}` : (KIND_NAMES[kind] ?? null);
+  return tag ? `${KIND_NAMES[kind] ?? 'Sessions'} tagged ${isolate(tag)}` : (KIND_NAMES[kind] ?? null);
 }
