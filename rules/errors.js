@@ -1,17 +1,28 @@
 /** An action that the app's rules do not allow. Its message is written for the user. */
 export class Refusal extends Error {}
 
+/** Stored data that is known to be lost to damage. */
+export class Damage extends Error {}
+
 export function refuseIf(message) {
   if (message) throw new Refusal(message);
 }
 
+// Errors are told apart by their text, since the phones' libraries give no usable code.
+const causeOf = (error) => String(error?.message ?? error);
+
+export const isDamage = (error) => error instanceof Damage || /is malformed|malformed database/.test(causeOf(error));
+
+export const isDiskFull = (error) => /disk is full|(no|out of|enough) space|ENOSPC|quota/i.test(causeOf(error));
+
 /** One sentence for the user that names the cause. */
 export function explain(error) {
   if (error instanceof Refusal) return error.message;
-  const cause = String(error?.message ?? error);
-  if (/disk is full|no space|ENOSPC|quota/i.test(cause)) return 'The phone’s storage is full. Free some space.';
+  if (isDiskFull(error)) return 'The phone’s storage is full. Free some space.';
+  if (isDamage(error)) return 'Some of the data stored on this phone is damaged and cannot be read.';
+  const cause = causeOf(error);
   if (/NoModificationAllowed|Access Handle/.test(cause)) return 'The app is open in another tab. Close that one first.';
-  return `The phone reported: ${cause}`;
+  return `The phone reported: ${cause.replace(/^.*Error code .{1,2}: /s, '')}`;
 }
 
 export const explainUnsaved = (error) => `Not saved. ${explain(error)}`;

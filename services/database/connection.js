@@ -7,8 +7,8 @@ import { createEmitter } from '../emitter';
  *
  * `run` and `transaction` announce each commit. Their twins in `unseen` are for writes that no screen reads back.
  */
-export async function openConnection(name) {
-  const db = await openDatabaseAsync(name, { useNewConnection: true });
+export async function openConnection(name, directory) {
+  const db = await openDatabaseAsync(name, { useNewConnection: true }, directory);
   const changes = createEmitter();
   let tail = Promise.resolve();
 
@@ -43,6 +43,7 @@ export async function openConnection(name) {
     };
 
   return {
+    name,
     enqueue,
     onChange: changes.on,
     transaction: announcing(transaction),

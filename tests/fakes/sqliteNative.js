@@ -1,72 +1,99 @@
 // expo-sqlite's native module, over a real SQLite. The library's own JavaScript runs on top of it.
-import path from 'node:path';
+import fs from 'node:fs';
 import Database from 'better-sqlite3';
+import { Platform } from 'react-native';
+import { DATABASE_DIRECTORY, disk } from './disk';
 import { life } from './life';
 
-const connections = new Set();
-const inMemory = new Map();
+export { disk };
 
-export const disk = {
-  /** With no `folder`, databases are held in memory, and still outlive the app. */
-  reset({ folder = null } = {}) {
-    this.dropConnections();
-    for (const db of inMemory.values()) db.close();
-    inMemory.clear();
-    Object.assign(this, { folder, full: false, unreadable: false, statements: null });
-  },
-
-  /** What the system does when the app dies: an open transaction is lost. */
-  dropConnections() {
-    for (const connection of connections) connection.close();
-  },
-
-  /** A look at a database from outside the app. */
-  open(name) {
-    if (this.folder) return new Database(path.join(this.folder, name));
-    if (!inMemory.has(name)) inMemory.set(name, new Database(':memory:'));
-    return inMemory.get(name);
-  },
+const CODES = {
+  BUSY: 5,
+  LOCKED: 6,
+  READONLY: 8,
+  IOERR: 10,
+  CORRUPT: 11,
+  FULL: 13,
+  CANTOPEN: 14,
+  CONSTRAINT: 19,
+  NOTADB: 26,
 };
+const WAL_INDEX_BYTES = 32_768;
+const NEEDS_NO_ROOM = /^\s*(BEGIN|ROLLBACK|ATTACH|DETACH|PRAGMA (?!.*incremental_vacuum))/;
+const NAMES_A_FILE = /^\s*(ATTACH|VACUUM)/;
+// better-sqlite3 is built with these, and the phones are not.
+const EXTRAS = /\bdbstat\b|\b(median|percentile\w*|soundex)\(|^\s*(UPDATE|DELETE)\b.*\bLIMIT\b[^)]*$/s;
 
-function failAsTheDiskWould(db, writes) {
-  if (disk.unreadable && !writes) throw new Error('Error code 10: disk I/O error');
-  if (!disk.full || !writes) return;
-  if (db.inTransaction) db.exec('ROLLBACK');
-  throw new Error('Error code 13: database or disk is full');
-}
+const failure = (code, message) => Object.assign(new Error(message), { code: `SQLITE_${code}` });
 
-/** The native side passes on only an error's text. */
+/** The native side passes on only an error's text. In Android's, the code is a control character. */
 const call = (name, work) =>
-  life.answer(name, work).catch(({ message }) => {
-    throw new Error(message);
+  life.answer(name, work).catch(({ code, message }) => {
+    const number = CODES[code?.split('_')[1]] ?? 1;
+    throw new Error(`Error code ${Platform.OS === 'android' ? String.fromCharCode(number) : number}: ${message}`);
   });
+
+/** iOS binds every number as a real, and Android a whole one as an integer. */
+const bound = (value) => (Platform.OS === 'android' && Number.isInteger(value) ? BigInt(value) : value);
 
 class NativeDatabase {
   constructor(file) {
-    this.name = path.basename(file);
+    this.file = disk.pathOf(file);
     this.prepared = new Map();
   }
 
   initAsync = () =>
     call('open', () => {
-      this.db = disk.open(this.name);
-      // better-sqlite3 turns them on; the phone does not.
-      this.db.pragma('foreign_keys = OFF');
-      connections.add(this);
+      this.db = new Database(this.file, { timeout: 0 }).unsafeMode();
+      disk.connections.add(this);
     });
 
-  close() {
-    connections.delete(this);
+  /** The file is first read by the first statement. The settings are those that the phones' SQLite is built with. */
+  begin() {
+    if (disk.capacity < Infinity && disk.freeBytes() < WAL_INDEX_BYTES && !fs.existsSync(`${this.file}-shm`)) {
+      throw failure('IOERR', 'disk I/O error');
+    }
+    this.db.exec(`
+      PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -2000;
+      PRAGMA synchronous = ${disk.syncs ? 'FULL' : 'OFF'}`);
+    this.begun = true;
+  }
+
+  prepare(sql) {
+    if (!this.begun) this.begin();
+    if (!this.prepared.has(sql)) {
+      if (EXTRAS.test(sql)) throw new Error('The phones’ SQLite is built without what this statement uses.');
+      this.prepared.set(sql, this.db.prepare(sql));
+    }
+    return this.prepared.get(sql);
+  }
+
+  /** A write that begins with some room left is let through, unless it makes a file of its own. */
+  perform(sql, writes, work) {
+    if (disk.unreadable && !writes) throw failure('IOERR', 'disk I/O error');
+    if (writes && disk.freeBytes() === 0) this.failForRoom();
+    const result = work();
+    if (NAMES_A_FILE.test(sql) && writes && disk.freeBytes() === 0) this.failForRoom();
+    return result;
+  }
+
+  failForRoom() {
     if (this.db.inTransaction) this.db.exec('ROLLBACK');
-    if (disk.folder) this.db.close();
+    throw failure('FULL', 'database or disk is full');
+  }
+
+  close() {
+    disk.connections.delete(this);
+    this.db.close();
   }
 
   closeAsync = () => call('close', () => this.close());
 
   execAsync = (sql) =>
     call(`exec ${sql.trimStart().slice(0, 6)}`, () => {
-      if (!/^(BEGIN|ROLLBACK|PRAGMA)/.test(sql)) failAsTheDiskWould(this.db, true);
-      this.db.exec(sql);
+      if (!this.begun) this.begin();
+      if (NEEDS_NO_ROOM.test(sql)) this.db.exec(sql);
+      else this.perform(sql, true, () => this.db.exec(sql));
     });
 
   async prepareAsync(statement, sql) {
@@ -75,20 +102,21 @@ class NativeDatabase {
 }
 
 class NativeStatement {
-  runAsync(connection, values) {
+  runAsync(connection, parameters) {
     return call('statement', () => {
-      const { db, prepared } = connection;
-      if (!prepared.has(this.sql)) prepared.set(this.sql, db.prepare(this.sql));
-      this.statement = prepared.get(this.sql);
-      disk.statements?.push({ sql: this.sql, values: Object.values(values) });
-      failAsTheDiskWould(db, !this.statement.readonly);
-      if (!this.statement.reader) {
-        const { changes, lastInsertRowid } = this.statement.run(Object.values(values));
-        return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
-      }
-      this.rows = this.statement.raw().all(Object.values(values));
-      this.columns = this.statement.columns().map(({ name }) => name);
-      return { changes: 0, lastInsertRowId: 0, firstRowValues: this.rows.shift() ?? [] };
+      const { sql } = this;
+      const statement = connection.prepare(sql);
+      disk.statements?.push({ sql, values: Object.values(parameters) });
+      const values = Object.values(parameters).map(NAMES_A_FILE.test(sql) ? disk.pathOf : bound);
+      return connection.perform(sql, !statement.readonly && !NEEDS_NO_ROOM.test(sql), () => {
+        if (!statement.reader) {
+          const { changes, lastInsertRowid } = statement.run(values);
+          return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
+        }
+        this.rows = statement.raw().all(values);
+        this.columns = statement.columns().map(({ name }) => name);
+        return { changes: 0, lastInsertRowId: 0, firstRowValues: this.rows.shift() ?? [] };
+      });
     });
   }
 
@@ -110,6 +138,6 @@ class NativeStatement {
 export default {
   NativeDatabase,
   NativeStatement,
-  defaultDatabaseDirectory: '/Documents/SQLite',
+  defaultDatabaseDirectory: DATABASE_DIRECTORY,
   ensureDatabasePathExistsAsync: async () => {},
 };

@@ -47,7 +47,7 @@ test('a migration that fails leaves the format before it', async () => {
 test('a really full database keeps its own error, and a failed transaction takes no other write with it', async () => {
   const connection = await openConnection(DATABASE);
   const [{ page_count: pages }] = phone.query('PRAGMA page_count');
-  disk.open(DATABASE).pragma(`max_page_count = ${pages}`);
+  await connection.first(`PRAGMA max_page_count = ${pages}`);
   const failing = connection.transaction((db) => db.runAsync("REPLACE INTO config VALUES ('a', hex(zeroblob(99999)))"));
   await connection.run("REPLACE INTO config VALUES ('b', '1')");
   await expect(failing).rejects.toThrow('database or disk is full');
