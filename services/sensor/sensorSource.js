@@ -17,6 +17,8 @@ import { createScanner } from './scanner';
 export function createSensorSource({ radio, clock }) {
   const frames = createEmitter();
   const statuses = createEmitter();
+  const events = createEmitter();
+  const notifications = createEmitter();
   let status = { radio: 'unknown', scan: 'idle', found: [], link: 'idle', sensor: null, firmware: null, ...UNTOLD };
   let radioInUse = false;
 
@@ -45,6 +47,8 @@ export function createSensorSource({ radio, clock }) {
   return {
     onFrame: frames.on,
     onStatus: statuses.on,
+    onEvent: events.on,
+    onNotification: notifications.on,
     getStatus: () => status,
 
     /** Shows the system's permission prompt, where one is due. */
