@@ -1,6 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+const hermes = require('./tools/notInHermes');
 
 const LAYERS = ['navigation', 'screens', 'components', 'theme', 'state', 'services', 'rules', 'tests', 'tools'];
 
@@ -29,13 +30,21 @@ const PHONE_ONLY = [
   'react-native-ble-plx',
   'react-native-blob-util',
   'react-native-health-connect',
+  'react-native-notify-kit',
   'react-native-share',
   '@kingstinct/react-native-healthkit',
   'expo-file-system',
 ];
-const APP_FILES = ['App.js', 'bootstrap.js', ...Object.keys(MAY_IMPORT).map((layer) => `${layer}/**`)];
-// Hermes has no Buffer, and the app makes no network call.
-const NOT_IN_THE_APP = ['Buffer', 'fetch', 'XMLHttpRequest', 'WebSocket'];
+const APP_FILES = [
+  'App.js',
+  'appConfig.js',
+  'bootstrap.js',
+  'index.js',
+  ...Object.keys(MAY_IMPORT).map((layer) => `${layer}/**`),
+];
+// The app makes no network call.
+const NOT_IN_THE_APP = [...hermes.globals, 'fetch', 'XMLHttpRequest', 'WebSocket'];
+const COLOUR = { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Colours live in theme/.' };
 
 module.exports = defineConfig([
   { ignores: ['dist/', '.build/', '.expo/', 'ios/', 'android/', 'test-results/'] },
@@ -50,8 +59,15 @@ module.exports = defineConfig([
   },
   {
     files: APP_FILES,
+    // So that new syntax is refused with its reason, and not as a parsing error.
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     // No reading or name may go into a log.
-    rules: { 'no-console': 'error', 'no-restricted-globals': ['error', ...NOT_IN_THE_APP] },
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', ...NOT_IN_THE_APP],
+      'no-restricted-properties': ['error', ...hermes.properties],
+      'no-restricted-syntax': ['error', ...hermes.syntax],
+    },
   },
   {
     files: APP_FILES,
@@ -62,10 +78,7 @@ module.exports = defineConfig([
     files: APP_FILES,
     ignores: ['theme/**'],
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Colours live in theme/.' },
-      ],
+      'no-restricted-syntax': ['error', ...hermes.syntax, COLOUR],
     },
   },
   {
@@ -73,7 +86,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*', '@*', 'zustand'] }],
       'no-restricted-globals': ['error', ...NOT_IN_THE_APP, 'setTimeout', 'setInterval', 'performance'],
-      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
+      'no-restricted-properties': ['error', ...hermes.properties, { object: 'Date', property: 'now' }],
     },
   },
   {

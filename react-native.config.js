@@ -6,5 +6,7 @@ module.exports = {
     'react-native-nitro-modules': iosOnly,
     // Only keeps the database out of iCloud; on Android it would bring network and storage permissions.
     'react-native-blob-util': iosOnly,
+    // Only runs the foreground service. iOS records in the background without one.
+    'react-native-notify-kit': { platforms: { ios: null } },
   },
 };

@@ -9,6 +9,8 @@ const ICONS = [
   { name: 'favicon', size: 64, ground: GROUND, zoom: 1.5 },
   { name: 'icon-background', size: 432, ground: GROUND, zoom: 0 },
   { name: 'mark', size: 1024, ground: 'transparent', zoom: 0.95 },
+  // Android keeps only its outline.
+  { name: 'notification-icon', size: 96, ground: 'transparent', zoom: 1.7 },
 ];
 
 async function draw() {

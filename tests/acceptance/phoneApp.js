@@ -133,7 +133,10 @@ export function createPhoneApp(look = 'day') {
       // The text and the file must go together, in one call.
       expect(Share.open).toHaveBeenCalledTimes(1);
       const [{ message, url, type, failOnCancel }] = Share.open.mock.calls[0];
-      expect({ url, failOnCancel }).toEqual({ url: expect.stringMatching(/^file:\/\/\/cache\//), failOnCancel: false });
+      expect({ url, failOnCancel }).toEqual({
+        url: expect.stringMatching(/^file:\/\/.*\/cache\//),
+        failOnCancel: false,
+      });
       return { message, type, file: readFile(url), fileName: url.split('/').at(-1) };
     },
   };

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import Share from 'react-native-share';
 import { shareSheet } from '../../services/sharing/shareSheet';
-import { files, readFile } from '../fakes/fileSystem';
+import { fileSystem, readFile } from '../fakes/fileSystem';
 import { createPhone } from '../support/phone';
 
 const text = { subject: 'Subject', message: 'Text' };
@@ -31,12 +31,12 @@ test('a long CSV is written in pieces, with progress, and is cleared at the next
   const rows = parse(readFile(sent().url), { columns: true });
   expect([rows.length, new Set(rows.map((row) => row.session_id)).size]).toEqual([2005, 2]);
   await phone.relaunch();
-  expect([files.size, phone.state('preferences').lastExportAt > 0]).toEqual([0, true]);
+  expect([fileSystem.cachedFiles().length, phone.state('preferences').lastExportAt > 0]).toEqual([0, true]);
 });
 
 test('Cancel shares nothing and leaves no file', async () => {
   phone.stores.share.subscribe(({ percent, cancel }) => percent > 0 && cancel());
-  expect([await share(), files.size, Share.open.mock.calls]).toEqual([false, 0, []]);
+  expect([await share(), fileSystem.cachedFiles().length, Share.open.mock.calls]).toEqual([false, 0, []]);
 });
 
 test('a chart goes as a PNG, and one that never comes ends in a message', async () => {

@@ -10,6 +10,8 @@ const REPLACED = {
   'react-native-ble-plx': 'tests/fakes/blePlx.js',
   'react-native-health-connect': 'tests/fakes/healthConnect.js',
   '@kingstinct/react-native-healthkit': 'tests/fakes/healthKit.js',
+  'react-native-share': 'tests/fakes/share.js',
+  'expo-file-system': 'tests/fakes/fileSystem.js',
   'expo-sqlite': 'node_modules/expo-sqlite/build/SQLiteDatabase.js',
   './ExpoSQLite': 'tests/fakes/sqliteNative.js',
   './SQLiteDevToolsClient': 'tools/node/noDevTools.js',

@@ -1,22 +1,28 @@
 // Checks the Info.plist, entitlements, Android manifest and native links that a phone build would get.
 const assert = require('node:assert/strict');
 const { execSync } = require('node:child_process');
+const { mergedPermissions } = require('./androidPermissions');
 
 const ask = (command) => JSON.parse(execSync(`npx ${command} --json`, { encoding: 'utf8', maxBuffer: 2 ** 26 }));
+/** `[name, settings]` of each React Native library that is linked on a platform. */
 const linkedOn = (platform) =>
   Object.entries(ask(`expo-modules-autolinking react-native-config --platform ${platform}`).dependencies)
-    .filter(([, { platforms }]) => platforms[platform])
-    .map(([name]) => name);
+    .map(([name, { platforms }]) => [name, platforms[platform]])
+    .filter(([, settings]) => settings);
 
+const [onIos, onAndroid] = ['ios', 'android'].map((platform) => new Map(linkedOn(platform)));
+const expoProjects = ask('expo-modules-autolinking resolve --platform android').modules.flatMap(
+  ({ projects }) => projects,
+);
 const { ios, android } = ask('expo config --type introspect')._internal.modResults;
 const { manifest } = android.manifest;
 const application = manifest.application[0];
-const permissions = new Map(
-  [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']]
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => [$['android:name'].replace('android.permission.', ''), $]),
+const permissions = mergedPermissions(
+  manifest,
+  [...onAndroid.values(), ...expoProjects].map(({ sourceDir }) => sourceDir),
 );
 const IOS_ONLY = ['@kingstinct/react-native-healthkit', 'react-native-nitro-modules', 'react-native-blob-util'];
+const ANDROID_ONLY = ['react-native-notify-kit', 'react-native-health-connect'];
 
 const CHECKS = {
   'iOS records in the background, and has no other background mode': () =>
@@ -26,12 +32,17 @@ const CHECKS = {
     assert.match(ios.infoPlist.NSBluetoothAlwaysUsageDescription, /oximeter/);
     assert.match(ios.infoPlist.NSHealthUpdateUsageDescription, /each saved session/);
     assert.match(ios.infoPlist.NSHealthShareUsageDescription, /reads nothing/);
+    assert.match(ios.infoPlist.NSPhotoLibraryAddUsageDescription, /Save Image/);
+    assert.match(ios.infoPlist.NSPhotoLibraryUsageDescription, /reads none/);
   },
+
+  'iOS has the scene manifest that Xcode 27 needs': () =>
+    assert.match(JSON.stringify(ios.infoPlist.UIApplicationSceneManifest), /EXExpoAppSceneDelegate/),
 
   'iOS is entitled to HealthKit alone': () =>
     assert.deepEqual(ios.entitlements, { 'com.apple.developer.healthkit': true }),
 
-  'Android asks for Bluetooth and three health writes, and for no read': () =>
+  'Android, with its libraries, asks for Bluetooth, the foreground service and three health writes': () =>
     assert.deepEqual([...permissions.keys()].sort(), [
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
@@ -39,8 +50,11 @@ const CHECKS = {
       'BLUETOOTH_ADMIN',
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_CONNECTED_DEVICE',
       // A development build loads its JavaScript over the network.
       'INTERNET',
+      'POST_NOTIFICATIONS',
       'health.WRITE_HEART_RATE',
       'health.WRITE_OXYGEN_SATURATION',
       'health.WRITE_RESPIRATORY_RATE',
@@ -58,13 +72,21 @@ const CHECKS = {
     assert.match(JSON.stringify(application), /ACTION_SHOW_PERMISSIONS_RATIONALE.*VIEW_PERMISSION_USAGE/);
   },
 
-  'the iOS libraries are linked on iOS alone'() {
-    const [onIos, onAndroid] = ['ios', 'android'].map(linkedOn);
+  'Android has a foreground service for a connected device'() {
+    const service = application.service.find(({ $ }) => $['android:name'] === 'app.notifee.core.ForegroundService');
+    assert.equal(service.$['android:foregroundServiceType'], 'connectedDevice');
+  },
+
+  'each platform’s libraries are linked there alone'() {
     assert.deepEqual(
-      IOS_ONLY.filter((name) => !onIos.includes(name) || onAndroid.includes(name)),
+      IOS_ONLY.filter((name) => !onIos.has(name) || onAndroid.has(name)),
       [],
     );
-    assert.ok(onIos.includes('@react-native-healthkit/core') && onAndroid.includes('react-native-health-connect'));
+    assert.deepEqual(
+      ANDROID_ONLY.filter((name) => !onAndroid.has(name) || onIos.has(name)),
+      [],
+    );
+    assert.ok(onIos.has('@react-native-healthkit/core'));
   },
 };
 
