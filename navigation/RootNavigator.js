@@ -12,7 +12,7 @@ import ShareScreen from '../screens/ShareScreen';
 import ThresholdsScreen from '../screens/ThresholdsScreen';
 import { useStores } from '../state/storesContext';
 import { useColors } from '../theme/useColors';
-import PushedLayout from './PushedLayout';
+import { pushedLayout, pushedOptions } from './pushedScreens';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -43,7 +43,7 @@ export default function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Group screenLayout={(props) => <PushedLayout {...props} />}>
+        <Stack.Group screenLayout={pushedLayout} screenOptions={pushedOptions(colors, config)}>
           <Stack.Screen name="Pairing" component={PairingScreen} options={{ title: 'Device Pairing' }} />
           <Stack.Screen name="SessionDetail" component={SessionDetailScreen} options={{ title: 'Session' }} />
           <Stack.Screen name="Share" component={ShareScreen} options={{ title: 'Share' }} />

@@ -1,6 +1,7 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
 import HistoryScreen from '../screens/HistoryScreen';
 import LiveScreen from '../screens/LiveScreen';
 import ProfilesScreen from '../screens/ProfilesScreen';
@@ -20,6 +21,9 @@ const TABS = [
   { name: 'Settings', component: SettingsScreen, icon: 'settings' },
 ];
 
+// Ours, so that a double tap on the foot of a screen that closes does not go on to a tab.
+const tabButton = ({ href, ...props }) => <Touchable {...props} />;
+
 function TabBar(props) {
   return (
     <>
@@ -38,6 +42,7 @@ export default function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         headerShown: false,
+        tabBarButton: tabButton,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.label,
         tabBarAllowFontScaling: false,

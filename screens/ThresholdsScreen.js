@@ -1,30 +1,28 @@
 import Page from '../components/Page';
 import Text from '../components/Text';
 import { PARAMETERS } from '../rules/parameters';
-import { useActions, useSelect } from '../state/storesContext';
+import { useSelect } from '../state/storesContext';
 import { thresholdsOf } from '../state/thresholds';
 import { useActiveProfile, useUnits } from './hooks/selections';
 import ThresholdForm from './thresholds/ThresholdForm';
-
-function Limits({ profileId, parameter }) {
-  const { save } = useActions('thresholds');
-  return (
-    <ThresholdForm
-      parameter={parameter}
-      units={useUnits()}
-      threshold={useSelect('thresholds', (state) => thresholdsOf(state, profileId)[parameter.key])}
-      onSave={(threshold) => save(profileId, parameter.key, threshold)}
-    />
-  );
-}
+import { useLimitsForm } from './thresholds/useLimitsForm';
 
 export default function ThresholdsScreen() {
   const { id, name } = useActiveProfile();
+  const thresholds = useSelect('thresholds', (state) => thresholdsOf(state, id));
+  const form = useLimitsForm(id);
+  const units = useUnits();
   return (
     <Page>
-      <Text tone="onPage">{`Limits for ${name}. Live shows an alarm, with no sound, while a value is outside them. Changes apply at once.`}</Text>
+      <Text tone="onPage">{`Limits for ${name}. Live shows a silent alarm while a value is outside them. Changes apply at once.`}</Text>
       {PARAMETERS.map((parameter) => (
-        <Limits key={parameter.key} profileId={id} parameter={parameter} />
+        <ThresholdForm
+          key={parameter.key}
+          form={form}
+          parameter={parameter}
+          threshold={thresholds[parameter.key]}
+          units={units}
+        />
       ))}
     </Page>
   );

@@ -5,6 +5,8 @@ export const thresholdsOf = ({ byProfile }, profileId) => byProfile[profileId] ?
 
 export const createThresholdStore = ({ database, config }) =>
   createStore((set, get) => {
+    let lastSave = Promise.resolve();
+
     const hold = (profileId, key, threshold) =>
       set((state) => ({
         byProfile: { ...state.byProfile, [profileId]: { ...thresholdsOf(state, profileId), [key]: threshold } },
@@ -21,9 +23,15 @@ export const createThresholdStore = ({ database, config }) =>
 
       limitsFor: (profileId) => limitsInForce(thresholdsOf(get(), profileId), config),
 
-      async save(profileId, key, { low, high, enabled }) {
-        await database.thresholds.save(profileId, key, { low, high, enabled });
-        hold(profileId, key, { low, high, enabled });
+      /** What `change` leaves out stays as the saves before it left it. */
+      save(profileId, key, change) {
+        const saving = lastSave.then(async () => {
+          const threshold = { ...thresholdsOf(get(), profileId)[key], ...change };
+          await database.thresholds.save(profileId, key, threshold);
+          hold(profileId, key, threshold);
+        });
+        lastSave = saving.catch(() => {});
+        return saving;
       },
     };
   });

@@ -15,6 +15,7 @@ export const TYPE = {
   label: { size: 14, line: 19, maxScale: 2 },
   caption: { size: 12, line: 16, maxScale: 2 },
   // For what never scrolls away, which would otherwise leave no room for what does.
+  header: { size: 20, line: 26, bold: true, maxScale: 1.1 },
   bar: { size: 14, line: 19, maxScale: 1.4 },
   barCaption: { size: 12, line: 16, maxScale: 1.4 },
 };

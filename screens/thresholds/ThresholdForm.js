@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -8,98 +7,44 @@ import RepeatButton from '../../components/RepeatButton';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
-import { explainUnsaved } from '../../rules/errors';
 import { formatValue } from '../../rules/parameters';
-import { defaultThreshold, stepThreshold, thresholdProblem } from '../../rules/thresholds';
-import { parseNumber } from '../../rules/typedInput';
+import { stepThreshold } from '../../rules/thresholds';
+import { SIDES } from '../../rules/typedLimits';
 
-const SIDES = { low: 'Low', high: 'High' };
+const SIDE_NAMES = { low: 'Low', high: 'High' };
 
-const parse = (values) => ({ ...values, low: parseNumber(values.low), high: parseNumber(values.high) });
+/** One parameter's card. `form` comes from `useLimitsForm`. */
+export default function ThresholdForm({ form, parameter, threshold, units }) {
+  const { key, label } = parameter;
+  const errors = form.errors[key] ?? {};
+  const defaults = parameter.defaults.map((value) => formatValue(parameter, value));
 
-/** One parameter's limits. Each valid change goes to `onSave` at once; a typed one when the field is left. */
-export default function ThresholdForm({ parameter, threshold, units, onSave }) {
-  const { label } = parameter;
-  const toText = ({ low, high, enabled }) => ({
-    low: formatValue(parameter, low),
-    high: formatValue(parameter, high),
-    enabled,
-  });
-
-  function resolver(values) {
-    const problem = thresholdProblem(parameter, parse(values));
-    return problem ? { values: {}, errors: { [problem.side]: problem } } : { values: parse(values), errors: {} };
-  }
-
-  const { control, handleSubmit, getValues, reset, setError, formState } = useForm({
-    defaultValues: toText(threshold),
-    resolver,
-    reValidateMode: 'onSubmit',
-    shouldFocusError: false,
-  });
-  const { errors, isDirty } = formState;
-
-  // A held stepper goes on calling the functions of the render in which it was pressed.
-  const stored = useRef(threshold);
-  useEffect(() => {
-    stored.current = threshold;
-  }, [threshold]);
-
-  async function apply(next) {
-    reset(toText(next));
-    try {
-      await onSave(next);
-    } catch (error) {
-      reset(toText(stored.current));
-      setError('root', { message: explainUnsaved(error) });
-    }
-  }
-
-  const commit = () => handleSubmit((typed) => isDirty && apply(typed))();
-
-  /** What is typed if that is valid, otherwise what is stored. */
-  function current() {
-    const typed = parse(getValues());
-    return thresholdProblem(parameter, typed) ? threshold : typed;
-  }
-
-  function step(side, direction) {
-    const next = stepThreshold(parameter, current(), side, direction);
-    if (next) apply(next);
-    return next !== null;
-  }
-
-  // Going back does not blur a field.
-  const saveOnLeaving = useEffectEvent(() => isDirty && apply(current()));
-  useEffect(() => () => saveOnLeaving(), []);
-
-  const defaults = toText(defaultThreshold(parameter));
   const stepper = (side, direction) => (
     <RepeatButton
       icon={direction > 0 ? 'add' : 'remove'}
       label={`${direction > 0 ? 'Raise' : 'Lower'} ${label} ${side} limit`}
       disabled={!stepThreshold(parameter, threshold, side, direction)}
-      onStep={() => step(side, direction)}
+      onStep={() => form.step(parameter, side, direction)}
     />
   );
 
   return (
-    <Card testID={`threshold-${parameter.key}`}>
+    <Card testID={`threshold-${key}`}>
       <Toggle
         label={`${label} alarm`}
         hint={`${parameter.name}, ${parameter.units[units]}`}
         value={threshold.enabled}
-        onChange={(enabled) => apply({ ...current(), enabled })}
+        onChange={(enabled) => form.commit(parameter, { enabled })}
       />
-      {Object.entries(SIDES).map(([side, name]) => (
+      {SIDES.map((side) => (
         <View key={side} style={styles.side}>
           <Row spread>
-            <Text>{name}</Text>
+            <Text>{SIDE_NAMES[side]}</Text>
             <Row style={styles.stepper}>
               {stepper(side, -1)}
               <Controller
-                control={control}
-                name={side}
+                control={form.control}
+                name={`${key}.${side}`}
                 render={({ field }) => (
                   <Input
                     label={`${label} ${side} limit`}
@@ -109,7 +54,7 @@ export default function ThresholdForm({ parameter, threshold, units, onSave }) {
                     invalid={Boolean(errors[side])}
                     value={field.value}
                     onChangeText={field.onChange}
-                    onBlur={commit}
+                    onBlur={() => form.commit(parameter)}
                     style={styles.input}
                   />
                 )}
@@ -120,15 +65,10 @@ export default function ThresholdForm({ parameter, threshold, units, onSave }) {
           <FieldError message={errors[side]?.message} />
         </View>
       ))}
-      <FieldError message={errors.root?.message} />
+      <FieldError message={form.errors.root?.[key]?.message} />
       <Row spread>
-        <Text variant="label" tone="label">{`Default ${defaults.low} to ${defaults.high}`}</Text>
-        <Button
-          kind="quiet"
-          title="Reset"
-          aria-label={`Reset ${label}`}
-          onPress={() => apply(defaultThreshold(parameter))}
-        />
+        <Text variant="label" tone="label">{`Default ${defaults.join(' to ')}`}</Text>
+        <Button kind="quiet" title="Reset" aria-label={`Reset ${label}`} onPress={() => form.reset(parameter)} />
       </Row>
     </Card>
   );

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions, Platform, StyleSheet, useColorScheme } from 'react-native';
+import { AppState, Dimensions, Platform, StyleSheet, useColorScheme } from 'react-native';
 import Share from 'react-native-share';
 import { createApp } from '../../App';
 import { bluetooth } from '../fakes/blePlx';
@@ -67,6 +67,8 @@ export function createPhoneApp(look = 'day') {
   async function start() {
     life.alive = true;
     life.launches += 1;
+    AppState.currentState = 'active';
+    AppState.addEventListener.mockClear();
     useColorScheme.mockReturnValue(look === 'day' ? 'light' : 'dark');
     App = createApp(config);
     await mount();
@@ -102,6 +104,13 @@ export function createPhoneApp(look = 'day') {
       await mount();
     },
 
+    /** 'active', 'inactive' or 'background'. */
+    setAppState: (state) =>
+      perform(() => {
+        AppState.currentState = state;
+        for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === 'change') listener(state);
+      }),
+
     now: () => Date.now(),
     demo: (action, value) => perform(() => globalThis.oximeterDemo[action](value)),
     wait: (ms) => perform(() => jest.advanceTimersByTimeAsync(ms)),
@@ -111,10 +120,11 @@ export function createPhoneApp(look = 'day') {
     toggle: (name) => tap(byRole('switch', name)),
     tab: (name) => tap(screen.getByLabelText(`${name} tab`)),
 
-    async type(label, text) {
+    /** With `stay`, the field keeps its focus. */
+    async type(label, text, { stay = false } = {}) {
       const field = () => last(screen.getAllByLabelText(label));
       await perform(() => fireEvent.changeText(field(), text));
-      await perform(() => void fireEvent(field(), 'blur'));
+      if (!stay) await perform(() => void fireEvent(field(), 'blur'));
     },
 
     sees: (text) => last(screen.getAllByText(text)),

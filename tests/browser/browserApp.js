@@ -65,9 +65,9 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
     toggle: (name) => tap(byRole('switch', name)),
     tab: (name) => tap(page.getByLabel(`${name} tab`)),
 
-    async type(label, text) {
+    async type(label, text, { stay = false } = {}) {
       await byRole('textbox', label).fill(text);
-      await byRole('textbox', label).blur();
+      if (!stay) await byRole('textbox', label).blur();
     },
 
     sees: (text) => expect(byText(text).last()).toBeVisible(),

@@ -1,6 +1,40 @@
 import { getLive, send } from '../flows';
 
 export default {
+  async 'a valid limit is kept beside an invalid one, and an invalid one is never dropped in silence'(app) {
+    await getLive(app);
+    await app.press('Thresholds');
+    await app.type('SpO2 high limit', '101');
+    await app.type('SpO2 low limit', '94');
+    await app.sees('SpO2 limits go from 0 to 100.');
+    await app.press('Back');
+    await app.sees('Leave without this limit?');
+    await app.press('Leave');
+
+    await app.press('Thresholds');
+    await app.holds('SpO2 low limit', '94');
+    await app.type('PR high limit', '30', { stay: true });
+    await app.press('Back');
+    await app.press('Stay');
+    await app.holds('PR high limit', '30');
+    await app.type('PR high limit', '99', { stay: true });
+    await app.press('Back');
+    await app.press('Thresholds');
+    await app.holds('PR high limit', '99');
+  },
+
+  async 'Reset leaves the switch alone'(app) {
+    await getLive(app);
+    await app.press('Thresholds');
+    await app.press('Raise PR low limit');
+    await app.toggle('PR alarm');
+    await app.press('Reset PR');
+    await app.relaunch();
+    await app.press('Thresholds');
+    await app.holds('PR low limit', '40');
+    await app.offersSwitch('PR alarm', false);
+  },
+
   async 'thresholds can be typed, stepped, turned off and reset, and apply at once'(app) {
     await getLive(app);
     await app.press('Thresholds');

@@ -1,0 +1,73 @@
+// What is typed is saved, or the user is told that it was not, however they leave.
+import { getCalendars } from 'expo-localization';
+import { AccessibilityInfo } from 'react-native';
+import { EMPTY_HISTORY, getLive, onboard, record } from './flows';
+import { createPhoneApp, withPhoneApp } from './phoneApp';
+
+withPhoneApp();
+
+const app = createPhoneApp();
+const FOCUSED = { stay: true };
+
+async function openSession() {
+  await app.tab('History');
+  await app.press(/Spot reading/);
+}
+
+describe('a note', () => {
+  beforeEach(async () => {
+    await getLive(app);
+    await record(app, [5]);
+    await openSession();
+  });
+
+  test('outlives the app, with the field still in focus', async () => {
+    await app.type('Note', 'Slept badly', FOCUSED);
+    await app.relaunch();
+    await openSession();
+    app.holds('Note', 'Slept badly');
+  });
+
+  test('is shared as it stands, without words that were erased', async () => {
+    await app.type('Note', 'Slept badly, private');
+    await app.type('Note', 'Slept badly', FOCUSED);
+    await app.press('Share');
+    await app.toggle('Include note');
+    expect((await app.share()).message).toContain('Note: Slept badly\n');
+  });
+
+  test('that is too long is reported on leaving, and does not keep a deleted session on screen', async () => {
+    await app.type('Note', 'z'.repeat(501), FOCUSED);
+    await app.press('Share');
+    app.notifies('Your note is not saved');
+    await app.press('Back');
+    await app.press(/^Delete/);
+    await app.press('Delete');
+    app.sees(EMPTY_HISTORY);
+  });
+
+  test('and its session are listed by the 24-hour clock once the phone is switched to it', async () => {
+    await app.press('Back');
+    app.shows('session-row', /\d\s[AP]M/);
+    await app.setAppState('background');
+    getCalendars.mockReturnValueOnce([{ uses24hourClock: true }]);
+    await app.setAppState('active');
+    app.shows('session-row', /^(?!.*[AP]M).*\d\d:\d\d/);
+  });
+});
+
+test('a limit is saved on going to the background', async () => {
+  await getLive(app);
+  await app.press('Thresholds');
+  await app.type('PR high limit', '99', FOCUSED);
+  await app.setAppState('background');
+  await app.relaunch();
+  await app.press('Thresholds');
+  app.holds('PR high limit', '99');
+});
+
+test('a name of one letter under a heap of marks is refused, and the error is spoken', async () => {
+  await app.launch();
+  await expect(onboard(app, { name: `a${'\u0301'.repeat(1e5)}` })).rejects.toThrow('Device Pairing');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringMatching(/^A name can have 30/));
+});
