@@ -4,9 +4,11 @@ import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import HistoryScreen from '../screens/HistoryScreen';
 import LiveScreen from '../screens/LiveScreen';
+import { WhoseReadingsPage } from '../screens/profiles/WhoseReadings';
 import ProfilesScreen from '../screens/ProfilesScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TrendsScreen from '../screens/TrendsScreen';
+import { useSelect } from '../state/storesContext';
 import { FONT } from '../theme/type';
 import { useColors } from '../theme/useColors';
 import RecordingBar from './RecordingBar';
@@ -36,6 +38,8 @@ function TabBar(props) {
 export default function TabNavigator() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const undecided = useSelect('profiles', (state) => state.undecided);
+  if (undecided) return <WhoseReadingsPage />;
   return (
     <Tab.Navigator
       detachInactiveScreens

@@ -38,9 +38,11 @@ export function lengthProblem(what, text, limit) {
   return count > limit ? `A ${what} can have ${limit} characters. This one has ${count}.` : null;
 }
 
+export const isBlank = (text) => !/[^\s\p{Cf}]/u.test(text);
+
 export function nameProblem(text) {
   const name = cleanName(text);
-  return /[^\s\p{Cf}]/u.test(name) ? lengthProblem('name', name, NAME_LIMIT) : 'Enter a name.';
+  return isBlank(name) ? 'Enter a name.' : lengthProblem('name', name, NAME_LIMIT);
 }
 
 export const noteProblem = (text) => lengthProblem('note', cleanNote(text), NOTE_LIMIT);

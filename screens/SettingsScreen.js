@@ -11,6 +11,7 @@ import HealthSettings from './health/HealthSettings';
 import { useUnits } from './hooks/selections';
 import { useAttempt } from './hooks/useAttempt';
 import { DISCLAIMER } from './info/infoText';
+import SensorReport from './sensor/SensorReport';
 import SensorSettings from './sensor/SensorSettings';
 
 const UNITS = [
@@ -34,6 +35,7 @@ export default function SettingsScreen({ navigation }) {
       </PageTitle>
       <Section title="Sensor" />
       <SensorSettings onPair={() => navigation.navigate('Pairing')} />
+      <SensorReport />
       <Section title={useActions('healthSync').storeName} />
       <HealthSettings />
       <Section title="Units" />

@@ -6,6 +6,7 @@ import { createSessionCommands } from './commands/sessionCommands';
 import { createDemoStore } from './demo';
 import { createHealthSyncStore } from './healthSync';
 import { createHistoryStore } from './history';
+import { createLinkLogStore } from './linkLog';
 import { createLiveStore } from './live';
 import { createNoteStore } from './notes';
 import { createNoticeStore } from './notices';
@@ -15,8 +16,10 @@ import { createRecorderStore } from './recorder';
 import { createRecoveryStore } from './recoveries';
 import { createRevisionStore } from './revision';
 import { createSensorStore } from './sensor';
+import { createSensorReportStore } from './sensorReport';
 import { createSessionStore } from './sessions';
 import { createShareStore } from './share';
+import { createTagStore } from './tags';
 import { createThresholdStore } from './thresholds';
 import { createTrendStore } from './trends';
 
@@ -29,12 +32,15 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
   const thresholds = createThresholdStore({ database, config });
   const sessions = createSessionStore({ database });
   const notes = createNoteStore({ database });
+  const tags = createTagStore({ database });
   const history = createHistoryStore({ database });
   const trends = createTrendStore({ database, clock });
   const recoveries = createRecoveryStore({ database });
   const profiles = createProfileStore({ database, clock, newId, system, notices });
+  const linkLog = createLinkLogStore({ database, clock, sensorSource });
   const live = createLiveStore({ clock, sensorSource, appState });
   const sensor = createSensorStore({ database, clock, sensorSource, system, appState, notices, preferences, live });
+  const sensorReport = createSensorReportStore({ clock, newId, sensorSource, shareSheet, linkLog, profiles, sensor });
   const healthSync = createHealthSyncStore({ database, clock, healthWriter, appState, notices, preferences, profiles });
   const recorder = createRecorderStore({
     database,
@@ -69,12 +75,15 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
     thresholds,
     sessions,
     notes,
+    tags,
     history,
     trends,
     recoveries,
     profiles,
     live,
     sensor,
+    linkLog,
+    sensorReport,
     healthSync,
     recorder,
     alarms,

@@ -3,6 +3,7 @@ import { erasure } from './erasure';
 import { exportQueries } from './exports';
 import { historyQueries } from './history';
 import { keepOutOfBackup } from './keepOutOfBackup';
+import { linkEventTable } from './linkEvents';
 import { formatOf, migrate } from './migrations';
 import { noteTable } from './notes';
 import { profileTable } from './profiles';
@@ -12,6 +13,7 @@ import { sampleTable } from './samples';
 import { sessionTable } from './sessions';
 import { settingTables } from './settings';
 import { syncQueue } from './syncQueue';
+import { tagTable } from './tags';
 import { trendQueries } from './trends';
 
 export async function openDatabase(name) {
@@ -32,6 +34,7 @@ export async function openDatabase(name) {
     erasure: erasure(connection),
     exports: exportQueries(connection),
     history: historyQueries(connection),
+    linkEvents: linkEventTable(connection),
     notes: noteTable(connection),
     profiles: profileTable(connection),
     recordings: recordingTable(connection),
@@ -39,6 +42,7 @@ export async function openDatabase(name) {
     samples: sampleTable(connection),
     sessions: sessionTable(connection),
     syncQueue: syncQueue(connection),
+    tags: tagTable(connection),
     trends: trendQueries(connection),
   };
 }

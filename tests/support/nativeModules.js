@@ -26,4 +26,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+afterAll(() => require('../fakes/disk').disk.remove());
+
 afterEach(() => require('../fakes/fileSystem').fileSystem.reset());

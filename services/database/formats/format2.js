@@ -16,6 +16,19 @@ export const FORMAT_2 = `
     UPDATE profiles SET session_count = session_count + 1 WHERE id = new.profile_id;
   END;
 
+  -- The sensor report's events. One that is repeated is counted, up to last_at.
+  CREATE TABLE link_events (
+    key INTEGER PRIMARY KEY,
+    at INTEGER NOT NULL,
+    what TEXT NOT NULL,
+    code TEXT NOT NULL,
+    times INTEGER NOT NULL DEFAULT 1,
+    last_at INTEGER
+  );
+  CREATE TRIGGER link_event_added AFTER INSERT ON link_events BEGIN
+    DELETE FROM link_events WHERE key <= new.key - 500;
+  END;
+
   -- A profile's own tags. The standard ones are not stored.
   CREATE TABLE tags (
     profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
@@ -31,7 +44,28 @@ export const FORMAT_2 = `
 
   -- The keys of the averages that the health store holds, as a JSON array. Null where that is not known.
   ALTER TABLE sessions ADD COLUMN synced_parameters TEXT;
+  ALTER TABLE sessions ADD COLUMN partly_synced INTEGER NOT NULL DEFAULT 0;
+  -- Those that it may hold: each is noted before it is written.
+  ALTER TABLE sessions ADD COLUMN tried_parameters TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE sessions ADD COLUMN sync_version INTEGER NOT NULL DEFAULT 0;
+  UPDATE sessions SET tried_parameters = (
+    SELECT json_group_array(parameter) FROM summaries WHERE session = key AND parameter IN ('spo2', 'pr', 'rrp'))
+  WHERE sync_attempts > 0;
+  CREATE INDEX sessions_unsent ON sessions (profile_id, state, started_at, sync_state, partly_synced)
+  WHERE sync_state != 'synced' OR partly_synced;
+
+  -- There was one time of the last sync for all profiles. It is kept where only one of them can have made it.
+  ALTER TABLE profiles ADD COLUMN last_sync TEXT;
+  UPDATE profiles SET last_sync = (SELECT json FROM config WHERE name = 'lastSync')
+  WHERE id = (SELECT iif(count(DISTINCT profile_id) = 1, min(profile_id), NULL) FROM sessions WHERE sync_state = 'synced');
+  DELETE FROM config WHERE name = 'lastSync';
+
   -- Records that wait to be taken out of the health store. A row outlives its session and its profile.
-  CREATE TABLE health_removals (session_id TEXT PRIMARY KEY, attempts INTEGER NOT NULL DEFAULT 0) WITHOUT ROWID;
+  CREATE TABLE health_removals (
+    session_id TEXT PRIMARY KEY,
+    tried_parameters TEXT NOT NULL,
+    last_write_at INTEGER NOT NULL,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    cleared INTEGER NOT NULL DEFAULT 0
+  ) WITHOUT ROWID;
   `;
