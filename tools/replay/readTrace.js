@@ -44,6 +44,8 @@ export function readTrace(text) {
     } catch (error) {
       throw traceError(index + 1, `not JSON. ${error.message}`);
     }
+    // A sensor report's own lines are for people.
+    if (event?.report !== undefined) return;
     const kinds = Object.keys(KINDS).filter((kind) => event?.[kind] !== undefined);
     const problem = problemOf(event, kinds, events.at(-1));
     if (problem) throw traceError(index + 1, problem);
