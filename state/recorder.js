@@ -4,6 +4,7 @@ import { PARAMETER } from '../rules/parameters';
 import { MIN_VALID_SAMPLES, counts, hasValues, toReading } from '../rules/readings';
 import { recoveryResult } from '../rules/recovery';
 import { onReturn } from './appState';
+import { isProfileChosen } from './profiles';
 import { countValidSamples, reopenUnsavedSession, startUnsavedSession } from './unsavedSession';
 
 const LINK_GRACE_MS = 5 * 60_000;
@@ -42,6 +43,8 @@ export const createRecorderStore = ({
     let unsaved = null;
     let writer = null;
     const leftovers = [];
+    const holds = new Set();
+    let heldSave = null;
     let linked = false;
     let lastHeard = 0;
     let pressedAt = -Infinity;
@@ -55,7 +58,9 @@ export const createRecorderStore = ({
       const wasRunning = isRunning(get());
       if (!isRunning({ phase })) for (const name of timers.keys()) setTimer(name, null);
       set({ phase, ...change });
-      if (isRunning(get()) !== wasRunning) system.keepAwake(!wasRunning);
+      if (isRunning(get()) === wasRunning) return;
+      system.keepAwake(!wasRunning);
+      sensorSource.setNeeded(!wasRunning);
     }
 
     const isRepeatedPress = () => clock.steady() - pressedAt < DOUBLE_PRESS_MS;
@@ -81,6 +86,10 @@ export const createRecorderStore = ({
 
     async function save({ atLimit = false } = {}) {
       const { session } = get();
+      if (holds.size > 0) {
+        heldSave = () => get().session === session && get().phase === 'ended' && save({ atLimit });
+        return enter('ended', { because: 'asked' });
+      }
       enter('closing');
       try {
         const { results, samples, testSamples } = await unsaved.finish();
@@ -153,9 +162,8 @@ export const createRecorderStore = ({
     });
 
     function startProblem(type) {
-      const { activeId, beingDeleted } = profiles.getState();
       if (get().phase !== 'idle') return 'Save or discard the open recording first.';
-      if (!activeId || beingDeleted.includes(activeId)) return 'Choose a profile first.';
+      if (!isProfileChosen(profiles.getState())) return 'Choose a profile first.';
       if (!linked) return 'Connect your sensor first.';
       if (type === 'spot') return null;
       if (config.regionFeaturesDisabled) return 'The recovery test is not available in this region.';
@@ -168,6 +176,12 @@ export const createRecorderStore = ({
       because: null,
       problem: null,
       outcome: null,
+      screenMustStayOn: false,
+      holdSave() {
+        const hold = {};
+        holds.add(hold);
+        return () => holds.delete(hold) && holds.size === 0 && heldSave?.();
+      },
       isRunning: () => isRunning(get()),
       elapsedMs: () => unsaved?.elapsed?.() ?? 0,
       dismissOutcome: () => set({ outcome: null }),
@@ -179,7 +193,7 @@ export const createRecorderStore = ({
             leftovers.push(session);
           } else {
             await removeUnusable(session.id);
-            set({ outcome: { kind: 'invalid', type: session.type, validCount } });
+            set({ outcome: { kind: session.type === 'spot' ? 'invalid' : 'killed', type: session.type, validCount } });
           }
         }
         offerNextLeftover();

@@ -1,24 +1,41 @@
 import { MIN_VALID_SAMPLES } from '../../rules/readings';
 import { formatDateAndTime, formatDuration } from '../../rules/time';
 
+export const KEEP_SCREEN_ON = 'Keep the screen on and this app open, or the recording may pause.';
+
 const OFFERS = {
-  linkLost: () => 'The sensor was away for 5 minutes, so the recording ended at its last reading. Save it?',
+  break: ({ breakSeconds }) =>
+    `The recording ended at its last valid reading, because none came for ${breakSeconds / 60} minutes.`,
   killed: ({ startedAt, utcOffset, seconds }) =>
-    `The app closed during a recording (${formatDateAndTime(startedAt, utcOffset)}, ${formatDuration(seconds)}). Save it?`,
-  undiscarded: () => 'The recording has stopped, but could not be discarded. Save it, or try again.',
+    `The app closed during a recording (${formatDateAndTime(startedAt, utcOffset)}, ${formatDuration(seconds)}).`,
+  undiscarded: () => 'The recording has stopped, but could not be discarded.',
 };
 
-/** What the user must know or answer about the open recording, or null. */
-export function describeRecorder({ phase, because, problem, session }) {
+/** What the user must know or answer about the open recording, or null. `name` is that of its profile. */
+export function describeRecorder({ phase, because, problem, session }, name) {
   if (problem)
     return `Not stored yet. ${problem} Your readings are kept while the app stays open, and it keeps trying.`;
-  if (phase === 'interrupted') return 'The sensor disconnected. Save now, or wait: recording goes on if it comes back.';
-  return OFFERS[because]?.(session) ?? null;
+  if (phase === 'interrupted')
+    return `The sensor disconnected. Save for ${name} now, or wait: recording goes on if it comes back.`;
+  if (phase !== 'ended' || !OFFERS[because]) return null;
+  if (session.type === 'recovery') return 'The test has stopped, but could not be removed. Cancel it again.';
+  return `${OFFERS[because](session)} Save it for ${name}?`;
 }
 
-export function describeOutcome({ kind, atLimit, seconds, validCount }) {
-  if (kind === 'discarded') return 'Recording discarded.';
-  if (kind === 'invalid')
-    return `Not saved: a recording needs ${MIN_VALID_SAMPLES} valid readings, and this one had ${validCount}.`;
-  return atLimit ? 'Stopped and saved at the 24-hour limit.' : `Saved: ${formatDuration(seconds)}.`;
-}
+const OUTCOMES = {
+  spot: {
+    saved: ({ atLimit, seconds }) =>
+      atLimit ? 'Stopped and saved at the 24-hour limit.' : `Saved: ${formatDuration(seconds)}.`,
+    invalid: ({ validCount }) =>
+      `Not saved: a recording needs ${MIN_VALID_SAMPLES} valid readings, and this one had ${validCount}.`,
+    discarded: () => 'Recording discarded.',
+  },
+  recovery: {
+    saved: () => 'Recovery test saved.',
+    invalid: ({ problem }) => `Recovery test not saved. ${problem}`,
+    discarded: () => 'Recovery test cancelled. Nothing was saved.',
+    killed: () => 'The app closed during a recovery test, so the test was not saved.',
+  },
+};
+
+export const describeOutcome = (outcome) => OUTCOMES[outcome.type][outcome.kind](outcome);

@@ -19,9 +19,10 @@ export function createVirtualTime(start = Date.UTC(2027, 0, 6, 12)) {
   }
 
   function earliest() {
+    const appTimersRun = time.appTimersRun();
     let first = null;
     for (const timer of timers) {
-      if (!(timer.ofApp && time.appTimersStopped) && (!first || timer.due < first.due)) first = timer;
+      if ((appTimersRun || !timer.ofApp) && (!first || timer.due < first.due)) first = timer;
     }
     return first;
   }
@@ -32,7 +33,10 @@ export function createVirtualTime(start = Date.UTC(2027, 0, 6, 12)) {
     /** Added to `awake` to give the wall clock. Sleep and setting the clock both change it. */
     wallBase: start,
     utcOffset: 0,
+    /** A busy phone runs none of the app's timers. */
     appTimersStopped: false,
+    systemRunsAppTimers: () => true,
+    appTimersRun: () => !time.appTimersStopped && time.systemRunsAppTimers(),
 
     /** What `createClock` takes. */
     forApp: {

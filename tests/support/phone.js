@@ -11,6 +11,7 @@ import { createStores } from '../../state/createStores';
 import { bluetooth } from '../fakes/blePlx';
 import { healthStore } from '../fakes/healthStore';
 import { life } from '../fakes/life';
+import { foregroundHost } from '../fakes/notifyKit';
 import { disk } from '../fakes/sqliteNative';
 import { createVirtualTime, settle } from '../fakes/virtualTime';
 import { WIRE } from '../fakes/wire';
@@ -26,17 +27,27 @@ export function createWorld({ folder, apiLevel = 34, start } = {}) {
   bluetooth.reset({ os: Platform.OS, apiLevel, now: () => time.awake });
   healthStore.reset({ now: time.forApp.wall });
   Object.defineProperty(Platform, 'Version', { value: apiLevel, configurable: true });
+  foregroundHost.reset();
   return time;
 }
 
 /** The whole app but its screens: real adapters, stores and SQLite, over the fakes of the native libraries. */
 export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...options } = {}) {
   const time = createWorld(options);
-  let foreground = createEmitter();
+  let appStates = createEmitter();
+  const inBackground = () => phone.appState === 'background';
+  foregroundHost.inBackground = inBackground;
+
+  // In the background iOS goes on running timers, and Android does so only for the foreground service's runner.
+  time.systemRunsAppTimers = () => {
+    if (!inBackground()) return true;
+    if (phone.dozes && !bluetooth.peripherals.some(({ link }) => link)) return false;
+    return Platform.OS === 'ios' || foregroundHost.pendingRunners > 0;
+  };
 
   const system = {
-    appState: () => (time.appTimersStopped ? 'background' : 'active'),
-    onAppStateChange: (listener) => foreground.on(listener),
+    appState: () => phone.appState,
+    onAppStateChange: (listener) => appStates.on(listener),
     keepAwake: (awake) => Object.assign(phone, { awake }),
     readActiveProfileId: async () => phone.storedActiveId,
     writeProfileFlags: (storedActiveId) => life.answer('flags', () => Object.assign(phone, { storedActiveId })),
@@ -62,7 +73,10 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
   const phone = {
     time,
     awake: false,
-    storedActiveId: null,
+    appState: 'active',
+    /** In the background, timers also stall whenever no link keeps the phone awake. */
+    dozes: false,
+    storedActiveId: 'unknown',
     stores: null,
     advance: time.advance,
 
@@ -90,6 +104,7 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
       life.launches += 1;
       time.dropAppTimers();
       time.appTimersStopped = false;
+      phone.setAppState('active');
       await phone.until(start());
     },
 
@@ -100,7 +115,8 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
       disk.dropConnections();
       bluetooth.appDied();
       healthStore.initialized = false;
-      foreground = createEmitter();
+      foregroundHost.appDied();
+      appStates = createEmitter();
       phone.awake = false;
     },
 
@@ -109,10 +125,17 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
       await phone.launch();
     },
 
-    /** The app's timers stop in the background. */
+    setAppState(state) {
+      if (state === phone.appState) return;
+      phone.appState = state;
+      bluetooth.screenOff = inBackground();
+      appStates.emit(state);
+    },
+
+    /** iOS leaves by way of 'inactive'. */
     setForeground(value) {
-      time.appTimersStopped = !value;
-      foreground.emit(value ? 'active' : 'background');
+      if (!value && Platform.OS === 'ios' && !inBackground()) phone.setAppState('inactive');
+      phone.setAppState(value ? 'active' : 'background');
     },
 
     /** Gives the outcome of scanning for a peripheral and tapping it. */
@@ -160,7 +183,7 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
     query(sql, ...values) {
       const db = disk.open(DATABASE);
       const rows = db.prepare(sql).all(values);
-      if (disk.folder) db.close();
+      db.close();
       return rows;
     },
   };
