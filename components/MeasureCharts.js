@@ -1,37 +1,35 @@
-import { sessionChart, trendChart } from '../rules/chartGeometry';
-import { formatAverage, formatValue } from '../rules/parameters';
-import { formatDuration } from '../rules/time';
-import { plural } from '../rules/wording';
-import LineChart from './LineChart';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { sessionChart, trendChart } from '../rules/charts/chartData';
+import { layOutChart } from '../rules/charts/layout';
+import { useColors } from '../theme/useColors';
+import ChartDrawing from './charts/ChartDrawing';
+import { useChartSize } from './charts/useChartSize';
 
-export const hasLine = ({ series }, { key }) => series[key].tally.length > 0 || series[key].lowCount > 0;
+export { hasLine } from '../rules/charts/thinning';
 
-export function SessionChart({ session, overview, parameter, ...props }) {
-  const figures = session.summary[parameter.key];
-  const course = figures
-    ? `from ${formatValue(parameter, figures.min)} to ${formatValue(parameter, figures.max)} ${parameter.units.spoken}`
-    : 'low-confidence values only';
+function StillChart({ chart, measure, limit, svgRef, testID }) {
+  const colors = useColors();
+  const layout = layOutChart({ chart, measure, limit, ...useChartSize(170) });
   return (
-    <LineChart
-      testID={`chart-${parameter.key}`}
-      measure={parameter}
-      chartFor={(maxTicks) => sessionChart(overview, parameter.key, session.seconds, maxTicks)}
-      summary={`Chart of ${parameter.name} over ${formatDuration(session.seconds)}: ${course}`}
-      {...props}
-    />
+    <View accessible role="img" aria-label={`Chart of ${measure.name}`} testID={testID}>
+      <Svg ref={svgRef} width={layout.width} height={layout.height}>
+        <Rect width={layout.width} height={layout.height} fill={colors.solidCard} />
+        <ChartDrawing layout={layout} colors={colors} />
+      </Svg>
+    </View>
   );
 }
 
-export function TrendChart({ trend, measure, ...props }) {
-  const [min, max] = [trend.figures.min, trend.figures.max].map((value) => formatAverage(measure, value));
-  const coverage = `${trend.days.length} of ${plural(trend.dayCount, 'day')} with readings`;
-  return (
-    <LineChart
-      testID="trend-chart"
-      measure={measure}
-      chartFor={(maxTicks) => trendChart(trend, maxTicks)}
-      summary={`Chart of daily averages of ${measure.name}, ${coverage}: from ${min} to ${max} ${measure.units.spoken}`}
-      {...props}
-    />
-  );
-}
+export const SessionChart = ({ session, overview, parameter, ...props }) => (
+  <StillChart
+    testID={`chart-${parameter.key}`}
+    measure={parameter}
+    chart={sessionChart(session, overview, parameter.key)}
+    {...props}
+  />
+);
+
+export const TrendChart = ({ trend, ...props }) => (
+  <StillChart testID="trend-chart" chart={trendChart(trend)} {...props} />
+);

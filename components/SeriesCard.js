@@ -1,28 +1,17 @@
 import { memo } from 'react';
 import { formatAverage, formatValue } from '../rules/parameters';
-import { SIDE_WORD, secondsOutside } from '../rules/thresholds';
-import { formatDuration } from '../rules/time';
 import Card from './Card';
 import Figures from './Figures';
 import { SessionChart, hasLine } from './MeasureCharts';
 import Row from './Row';
 import Text from './Text';
 
-function confidenceLine({ summary, sampleCount }, { key }, { lowCount }) {
+function confidenceLine({ summary, sampleCount }, { key }, { low }) {
   const exact = ((summary[key]?.count ?? 0) * 100) / sampleCount;
   // Rounding must not turn "nearly all" into all, nor "a little" into none.
   const percent = exact > 0 && exact < 1 ? 'under 1' : Math.floor(exact);
-  const dimmed = lowCount > 0 ? ' The thin grey line is low confidence, and is not counted.' : '';
+  const dimmed = low.length > 0 ? ' The thin grey line is low confidence, and is not counted.' : '';
   return `High confidence for ${percent}% of the session.${dimmed}`;
-}
-
-function limitLine(parameter, limit, tally) {
-  const outside = secondsOutside(tally, limit);
-  const at = (side) => formatValue(parameter, limit[side]);
-  const spells = ['low', 'high']
-    .filter((side) => outside[side] > 0)
-    .map((side) => `${formatDuration(outside[side])} ${SIDE_WORD[side]} ${at(side)}`);
-  return `Dashed: today’s limits, ${at('low')} and ${at('high')}. Time outside: ${spells.join(', ') || 'none'}.`;
 }
 
 /** One parameter of a saved session. */
@@ -30,10 +19,7 @@ function SeriesCard({ session, overview, parameter, limit, units }) {
   const figures = session.summary[parameter.key];
   const series = overview.series[parameter.key];
   const drawn = hasLine(overview, parameter);
-  const remarks = [
-    drawn && parameter.confidence && confidenceLine(session, parameter, series),
-    figures && limit && limitLine(parameter, limit, series.tally),
-  ];
+  const remarks = [drawn && parameter.confidence && confidenceLine(session, parameter, series)];
 
   return (
     <Card testID={`series-${parameter.key}`}>

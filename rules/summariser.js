@@ -1,10 +1,12 @@
+import { MAX_COLUMNS, halveColumns, widenColumn } from './charts/thinning';
 import { PARAMETERS, mapParameters } from './parameters';
 import { isValidSample, quality } from './readings';
 import { LONG_SECONDS } from './sessionKinds';
-import { MAX_COLUMNS, halveColumns, widenColumn } from './thinning';
 
-function figuresOf(tally) {
-  if (tally.length === 0) return null;
+/** `timesByValue` says how often each value came, so that the sum does not depend on their order. */
+function figuresOf(timesByValue) {
+  if (timesByValue.size === 0) return null;
+  const tally = [...timesByValue].sort((a, b) => a[0] - b[0]);
   let total = 0;
   let count = 0;
   for (const [value, times] of tally) {
@@ -18,13 +20,11 @@ function figuresOf(tally) {
 
 /**
  * Gathers all that is shown of a session, one sample at a time and in bounded memory, so that neither saving nor
- * opening a session has to go through its samples.
- *
- * For each parameter the overview has a `tally` of [value, seconds] for the values that count, and chart columns of
- * `columnSeconds` each for those (`good`) and for the low-confidence ones (`low`).
+ * charting a whole session has to go through its samples. The overview is described in charts/thinning.js.
  */
 export function createSummariser() {
-  const series = mapParameters(() => ({ tally: new Map(), good: [], low: [], lowCount: 0 }));
+  const tallies = mapParameters(() => new Map());
+  const series = mapParameters(() => ({ good: [], low: [] }));
   let columnSeconds = 1;
   let sampleCount = 0;
   let validCount = 0;
@@ -50,28 +50,21 @@ export function createSummariser() {
     for (const parameter of PARAMETERS) {
       const grade = quality(sample, parameter);
       if (grade === 'missing') continue;
-      const one = series[parameter.key];
-      const value = sample[parameter.key];
-      widenColumn(one[grade], column, value, value);
-      if (grade === 'good') one.tally.set(value, (one.tally.get(value) ?? 0) + 1);
-      else one.lowCount += 1;
+      const { key } = parameter;
+      const value = sample[key];
+      widenColumn(series[key][grade], column, value, value, 1);
+      if (grade === 'good') tallies[key].set(value, (tallies[key].get(value) ?? 0) + 1);
     }
   }
 
-  function result() {
-    const sorted = mapParameters(({ key }) => ({
-      ...series[key],
-      tally: [...series[key].tally].sort((a, b) => a[0] - b[0]),
-    }));
-    return {
-      sampleCount,
-      validCount,
-      seconds,
-      isLong,
-      summary: mapParameters(({ key }) => figuresOf(sorted[key].tally)),
-      overview: { columnSeconds, series: sorted },
-    };
-  }
+  const result = () => ({
+    sampleCount,
+    validCount,
+    seconds,
+    isLong,
+    summary: mapParameters(({ key }) => figuresOf(tallies[key])),
+    overview: { from: 0, to: seconds, columnSeconds, validCount, series },
+  });
 
   return { add, result };
 }

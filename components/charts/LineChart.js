@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useColors } from '../../theme/useColors';
+import ChartDrawing from './ChartDrawing';
+
+const DOT = 10;
+
+/** A chart on a screen. Its children lie over it. */
+export default function LineChart({ layout, children, ...props }) {
+  return (
+    <View accessible collapsable={false} {...props}>
+      <Picture layout={layout} />
+      {children}
+    </View>
+  );
+}
+
+const Picture = memo(function Picture({ layout }) {
+  return (
+    <Svg aria-hidden width={layout.width} height={layout.height} style={styles.untouched}>
+      <ChartDrawing layout={layout} colors={useColors()} />
+    </Svg>
+  );
+});
+
+/** A line at `x`, with a dot at `value`. It is made of views, so that moving it does not draw the chart again. */
+export function ChartCursor({ layout, x, value, tone = 'accent' }) {
+  const colors = useColors();
+  const { top, bottom } = layout.plot;
+  const y = value == null ? null : layout.toY?.(value);
+  return (
+    <View
+      testID="cursor"
+      style={[
+        styles.cursor,
+        { top, height: bottom - top, backgroundColor: colors.value, transform: [{ translateX: layout.toX(x) }] },
+      ]}
+    >
+      {y >= top && y <= bottom && (
+        <View
+          style={[
+            styles.dot,
+            { backgroundColor: colors[tone], borderColor: colors.solidCard, transform: [{ translateY: y - top }] },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  untouched: { pointerEvents: 'none' },
+  cursor: { position: 'absolute', left: -0.5, width: 1, pointerEvents: 'none' },
+  dot: { left: (1 - DOT) / 2, top: -DOT / 2, width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 1.5 },
+});

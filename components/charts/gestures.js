@@ -1,0 +1,18 @@
+import { Gesture } from 'react-native-gesture-handler';
+
+const SIDEWAYS = 6;
+const UPRIGHT = 12;
+
+/** For a GestureDetector, so that a browser still scrolls the page. */
+export const TOUCH_ACTION = 'pan-y';
+
+export const tapGesture = (onTap) =>
+  Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(UPRIGHT)
+    .maxDuration(10_000)
+    .onEnd(({ x }, finished) => finished && onTap(x));
+
+/** One finger that moves sideways. One that moves up or down is left to the page. */
+export const dragGesture = () =>
+  Gesture.Pan().runOnJS(true).maxPointers(1).activeOffsetX([-SIDEWAYS, SIDEWAYS]).failOffsetY([-UPRIGHT, UPRIGHT]);

@@ -1,0 +1,46 @@
+import { createStretchFinder } from '../../rules/stretches';
+import { COLUMNS, FIELDS, SAMPLES_BETWEEN, fromRow, gradesOf, readSamples } from './sampleRows';
+
+const SECONDS_PER_PAGE = 2 * 3600;
+
+/** Finds moments in a session. SQLite goes through the samples, and hands over only those that are wanted. */
+export const sampleSearches = (connection) => ({
+  /**
+   * Of the samples in `view`, the one whose value of `key` lies furthest from `usual`; values that count come first,
+   * and then the earliest. Null if none is stored there.
+   */
+  async furthest(sessionId, { from, to }, key, usual) {
+    const field = FIELDS.find((one) => one.key === key);
+    const row = await readSamples(
+      connection,
+      sessionId,
+      `SELECT json_array(${COLUMNS}) FROM (SELECT ${COLUMNS} FROM ${SAMPLES_BETWEEN}
+         ORDER BY iif(${gradesOf(field).good}, abs(${key} - ?), NULL) DESC, second LIMIT 1)`,
+      from,
+      to,
+      usual * field.scale,
+    );
+    return row && fromRow(row);
+  },
+
+  /** For each parameter in `limits`, its stretches in order. Other queries get in between the pages. */
+  async stretches({ id, seconds }, limits) {
+    const fields = FIELDS.filter(({ key }) => limits[key]);
+    const finders = fields.map(({ key }) => createStretchFinder(limits[key]));
+    const lists = fields.flatMap((field) => {
+      const { key, scale } = field;
+      const [low, high] = [limits[key].low, limits[key].high].map((limit) => Math.round(limit * scale));
+      const outside = `FILTER (WHERE ${key} NOT BETWEEN ${low} AND ${high} AND ${gradesOf(field).good})`;
+      return [`json_group_array(second) ${outside}`, `json_group_array(${key}) ${outside}`];
+    });
+
+    for (let from = 0; from < seconds && fields.length > 0; from += SECONDS_PER_PAGE) {
+      const query = `SELECT json_array(${lists}) FROM ${SAMPLES_BETWEEN}`;
+      const page = await readSamples(connection, id, query, from, from + SECONDS_PER_PAGE);
+      fields.forEach(({ scale }, n) =>
+        page?.[2 * n].forEach((second, at) => finders[n].add(second, page[2 * n + 1][at] / scale)),
+      );
+    }
+    return Object.fromEntries(fields.map(({ key }, n) => [key, finders[n].stretches]));
+  },
+});

@@ -1,0 +1,11 @@
+import { createStore } from 'zustand/vanilla';
+import { createSessionView } from './sessionView';
+
+/** Looks inside saved sessions. */
+export const createChartStore = ({ database: { samples } }) =>
+  createStore(() => ({
+    readOverview: samples.overview,
+    readExcerpt: samples.excerpt,
+    readStretches: samples.stretches,
+    openView: (session, overview) => createSessionView({ samples, session, overview }),
+  }));
