@@ -4,10 +4,13 @@ import { findProfile } from '../profiles';
 export function createProfileCommands({ profiles, recorder, healthSync }) {
   const { holdDuring } = healthSync.getState();
 
-  // A recording that a killed app left behind brings its profile with it, so Live shows one person.
-  recorder.subscribe(({ session }, before) => {
-    if (session && session.id !== before.session?.id) profiles.getState().activate(session.profileId);
-  });
+  /** A recording that a killed app left behind brings its profile with it, so Live shows one person. */
+  function followRecording() {
+    const state = profiles.getState();
+    const id = recorder.getState().session?.profileId;
+    if (findProfile(state, id) && (id !== state.activeId || state.undecided)) state.activate(id);
+  }
+  for (const store of [profiles, recorder]) store.subscribe(followRecording);
 
   /** Why the active profile must stay as it is for now, or null. */
   function profileSwitchProblem() {
