@@ -1,53 +1,77 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Button from '../components/Button';
 import Message, { Pending, ReadFailure } from '../components/Message';
 import { Backdrop } from '../components/Page';
 import PageTitle from '../components/PageTitle';
-import SessionRow from '../components/SessionRow';
+import Text from '../components/Text';
+import { monthInWords } from '../rules/dateWords';
 import { plural } from '../rules/wording';
-import { useSelect } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';
+import HistoryFilters from './history/HistoryFilters';
+import SessionRow from './history/SessionRow';
+import ShrinkableList from './history/ShrinkableList';
+import { useHistory } from './history/useHistory';
 import { useActiveProfile, useUnits } from './hooks/selections';
-import { useInView } from './hooks/useInView';
 import { useDeleteSession } from './session/useDeleteSession';
 
-const idOf = (session) => session.id;
+const idOf = (item) => item.id;
+const typeOf = (item) => (item.heading ? 'month' : 'session');
+const monthOf = (session) => session?.localDate.slice(0, 7);
 // A new session comes in at the top, and must be seen there.
 const STAY_AT_TOP = { disabled: true };
 
+const withMonthHeadings = (sessions) =>
+  sessions.flatMap((session, at) =>
+    monthOf(session) === monthOf(sessions[at - 1])
+      ? [session]
+      : [{ id: `before ${session.id}`, heading: monthInWords(session.localDate) }, session],
+  );
+
 export default function HistoryScreen({ navigation }) {
   const { id: profileId, name } = useActiveProfile();
-  const history = useSelect('history', (state) => state);
-  const revision = useSelect('revision', (state) => state.count);
-  const inView = useInView();
+  const { key, sessions, count, error, retry, loadMore, tags, filter, setFilter } = useHistory(profileId);
   const units = useUnits();
   const onDelete = useDeleteSession();
-  const { refresh, loadMore } = history;
-  const { sessions, count, error } = history.profileId === profileId ? history : {};
+  const list = useRef(null);
+  const items = useMemo(() => withMonthHeadings(sessions ?? []), [sessions]);
 
   useEffect(() => {
-    if (inView) refresh(profileId);
-  }, [inView, profileId, revision, refresh]);
+    list.current.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  }, [key]);
 
   const onOpen = useCallback(({ id }) => navigation.navigate('SessionDetail', { id }), [navigation]);
-  const retry = () => refresh(profileId);
+
+  const renderItem = ({ item }) =>
+    item.heading ? (
+      <Text tone="onPage" bold heading={2} style={styles.month}>
+        {item.heading}
+      </Text>
+    ) : (
+      <SessionRow session={item} units={units} onOpen={onOpen} onDelete={onDelete} />
+    );
 
   function footer() {
     if (!sessions) return <Pending what="your history" error={error} retry={retry} />;
-    return count === 0 && !error ? (
-      <Message icon="document-text-outline" text="No readings yet — put on your sensor and tap Record." />
-    ) : null;
+    if (sessions.length > 0 || error) return null;
+    if (count === 0)
+      return <Message icon="document-text-outline" text="No readings yet — put on your sensor and tap Record." />;
+    return (
+      <Message icon="funnel-outline" text="No sessions match this filter.">
+        <Button kind="quiet" title="Show all sessions" onPress={() => setFilter({})} />
+      </Message>
+    );
   }
 
   return (
     <Backdrop belowStatusBar>
-      <FlashList
-        key={profileId}
-        data={sessions ?? []}
+      <ShrinkableList
+        ref={list}
+        data={items}
         keyExtractor={idOf}
-        renderItem={({ item }) => <SessionRow session={item} units={units} onOpen={onOpen} onDelete={onDelete} />}
+        getItemType={typeOf}
+        renderItem={renderItem}
         onEndReached={loadMore}
         onEndReachedThreshold={0.5}
         maintainVisibleContentPosition={STAY_AT_TOP}
@@ -57,6 +81,7 @@ export default function HistoryScreen({ navigation }) {
             <PageTitle title="History" subtitle={sessions ? `${name}, ${plural(count, 'session')}` : name}>
               <DemoButton />
             </PageTitle>
+            {!(sessions && count === 0) && <HistoryFilters tags={tags} filter={filter} onChange={setFilter} />}
           </View>
         }
         ListFooterComponent={footer()}
@@ -71,7 +96,8 @@ export default function HistoryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.gutter },
-  header: { paddingVertical: SPACE.gap },
+  list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tight },
+  header: { paddingTop: SPACE.gap, paddingBottom: 4, gap: 4 },
+  month: { paddingVertical: 4 },
   failure: { padding: SPACE.gutter },
 });

@@ -3,13 +3,19 @@ import { explain } from '../rules/errors';
 
 const PAGE_SIZE = 12;
 const MORE_SIZE = 50;
-const UNREAD = { sessions: null, count: 0, error: null };
+const UNREAD = { sessions: null, hasMore: false, count: 0, error: null };
 
-/** The History list, read a page at a time. `sessions` is null until the first page of `profileId` is there. */
+export const listKey = (profileId, filter) => JSON.stringify([profileId, filter]);
+
+/**
+ * The History list, read a page at a time. `sessions` is null until the first page of the list that `key` names is
+ * there. `count` is of all the profile's sessions, whatever the filter.
+ */
 export const createHistoryStore = ({ database }) =>
   createStore((set, get) => {
     let latest = 0;
     let reading = false;
+    let readPage = null;
 
     async function read(query) {
       const ticket = ++latest;
@@ -21,27 +27,33 @@ export const createHistoryStore = ({ database }) =>
     }
 
     return {
-      profileId: null,
+      key: null,
       ...UNREAD,
 
       /** Reads as many rows as are shown, so that the list keeps its place. */
-      refresh(profileId) {
-        if (profileId !== get().profileId) set({ profileId, ...UNREAD });
+      refresh(profileId, filter = {}) {
+        const key = listKey(profileId, filter);
+        if (key !== get().key) set({ key, ...UNREAD });
+        readPage = async (size, after) => {
+          const rows = await database.history.page(profileId, size + 1, after, filter);
+          return { sessions: rows.slice(0, size), hasMore: rows.length > size };
+        };
         return read(async () => {
-          const [sessions, activity] = await Promise.all([
-            database.history.page(profileId, Math.max(PAGE_SIZE, get().sessions?.length ?? 0)),
+          const [page, activity] = await Promise.all([
+            readPage(Math.max(PAGE_SIZE, get().sessions?.length ?? 0)),
             database.profiles.activity(),
           ]);
-          return { sessions, count: activity[profileId].sessionCount };
+          return { ...page, count: activity[profileId].sessionCount };
         });
       },
 
       async loadMore() {
-        const { profileId, sessions, count } = get();
-        if (reading || !sessions || sessions.length >= count) return;
-        await read(async () => ({
-          sessions: [...sessions, ...(await database.history.page(profileId, MORE_SIZE, sessions.at(-1)))],
-        }));
+        const { sessions: shown, hasMore } = get();
+        if (reading || !hasMore) return;
+        await read(async () => {
+          const page = await readPage(MORE_SIZE, shown.at(-1));
+          return { ...page, sessions: [...shown, ...page.sessions] };
+        });
       },
     };
   });

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { KIND_NAMES } from '../rules/sessionFilter';
 import { kindOf } from '../rules/sessionKinds';
 import { compareByTag } from '../rules/tagComparison';
 import { localDate } from '../rules/time';
@@ -6,7 +7,7 @@ import { MEASURES, buildTrend, rangeDates } from '../rules/trends';
 import { usualRanges } from '../rules/usualRange';
 
 /** Reads over many sessions. A `filter` can have a `kind` and a `tag`. */
-export const createTrendStore = ({ database, clock }) =>
+export const createTrendStore = ({ database, clock, config }) =>
   createStore(() => {
     const datesOf = (rangeKey) => rangeDates(rangeKey, localDate(clock.now(), clock.utcOffset()));
 
@@ -22,6 +23,25 @@ export const createTrendStore = ({ database, clock }) =>
       readTrend: (profileId, measureKey, rangeKey, filter) =>
         trendOver(profileId, measureKey, datesOf(rangeKey), filter),
 
+      /** What Trends draws: a `trend`, the `kinds` of session in it, and today's `usual` range if that is one kind. */
+      async readView(profileId, measureKey, rangeKey, filter = {}) {
+        const dates = datesOf(rangeKey);
+        const ofTests = measureKey === 'drop';
+        const asked = ofTests ? ['recovery'] : filter.kind ? [filter.kind] : Object.keys(KIND_NAMES);
+        const trend = await trendOver(profileId, measureKey, dates, filter);
+        const present = await database.trends.kindsPresent(profileId, asked, { ...filter, ...dates });
+        const kinds = present.filter((kind) => ofTests || kind !== 'recovery');
+        const hasBand = kinds.length === 1 && !ofTests;
+        const usual = hasBand ? (await usualAt(profileId, kinds[0], clock.now()))[measureKey] : null;
+        return {
+          dates,
+          trend,
+          kinds,
+          usual,
+          leavesOutTests: kinds.length < present.length && !config.regionFeaturesDisabled,
+        };
+      },
+
       /** The trend of each measure, by its key. */
       async readRange(profileId, dates, filter) {
         const read = async ({ key }) => [key, await trendOver(profileId, key, dates, filter)];
@@ -34,13 +54,9 @@ export const createTrendStore = ({ database, clock }) =>
         return compareByTag(all, tagged);
       },
 
-      hasSessions: database.trends.hasSessions,
-
       /** Null for a recovery test, which has none. */
       readUsualFor: async (session) =>
         session.type === 'spot' ? usualAt(session.profileId, kindOf(session), session.startedAt) : null,
-
-      readUsualToday: (profileId, kind) => usualAt(profileId, kind, clock.now()),
 
       readTotals: (profileId, rangeKey) => database.trends.totals(profileId, datesOf(rangeKey)),
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import { FieldError } from '../../components/Field';
-import { STANDARD_TAGS, isStandardTag, sortTags } from '../../rules/tags';
+import { isStandardTag } from '../../rules/tags';
 import { useActions } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import OwnTags from './OwnTags';
@@ -13,10 +13,9 @@ import { useTags } from './useTags';
 export default function TagPicker({ session: { id, profileId, tags: chosen } }) {
   const attempt = useAttempt();
   const { attach, detach } = useActions('tags');
-  const query = useTags(profileId);
+  const { tags, error } = useTags(profileId);
   const [adding, setAdding] = useState(false);
   const [editing, setEditing] = useState(false);
-  const tags = query.data ?? query.lastData ?? sortTags(new Set([...STANDARD_TAGS, ...chosen]));
   const own = tags.filter((tag) => !isStandardTag(tag));
 
   return (
@@ -37,7 +36,7 @@ export default function TagPicker({ session: { id, profileId, tags: chosen } }) 
           />
         )}
       </Chips>
-      <FieldError message={query.error && `Could not read your own tags. ${query.error}`} />
+      <FieldError message={error && `Could not read your own tags. ${error}`} />
       {adding && <TagField label="New tag" onSave={(text) => attach(id, text)} onClose={() => setAdding(false)} />}
       {editing && <OwnTags profileId={profileId} names={own} />}
     </View>

@@ -1,8 +1,14 @@
+import { STANDARD_TAGS } from '../../rules/tags';
 import { useActions } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 
-/** A query for the tags that a profile can use. */
+/** The `tags` that a profile can use. Until its own `areRead`, they are the standard ones. */
 export function useTags(profileId) {
   const { readTags } = useActions('tags');
-  return useQuery(profileId, () => readTags(profileId));
+  const { data, lastData, error } = useQuery(profileId, () => readTags(profileId));
+  return { tags: data ?? lastData ?? STANDARD_TAGS, areRead: Boolean(data), error };
 }
+
+/** `filter` without a tag that has been renamed or removed since it was chosen. */
+export const withKnownTag = (filter, { tags, areRead }) =>
+  areRead && filter.tag && !tags.includes(filter.tag) ? { ...filter, tag: null } : filter;

@@ -55,9 +55,15 @@ export const trendQueries = (connection) => ({
     }));
   },
 
-  async hasSessions(profileId, filter) {
-    const { where, values } = sessionsMatching(profileId, filter);
-    return (await connection.first(`SELECT 1 FROM sessions WHERE ${where} LIMIT 1`, ...values)) !== null;
+  /** Those of `kinds` that have a matching session. */
+  async kindsPresent(profileId, kinds, filter) {
+    const conditions = kinds.map((kind) => sessionsMatching(profileId, { ...filter, kind }));
+    const columns = conditions.map(({ where }, at) => `EXISTS (SELECT 1 FROM sessions WHERE ${where}) AS ${kinds[at]}`);
+    const present = await connection.first(
+      `SELECT ${columns.join(', ')}`,
+      ...conditions.flatMap(({ values }) => values),
+    );
+    return kinds.filter((kind) => present[kind]);
   },
 
   /** `{ parameter, avg }` of the sessions that make the usual range for one of this kind that starts `at` that time. */

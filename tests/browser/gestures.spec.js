@@ -33,7 +33,7 @@ test('History reads on as it is scrolled', async ({ app, page }) => {
   await page.mouse.move(180, 300);
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(page.getByText('Oct 19, 2026')).toBeInViewport({ timeout: 300 });
+    await expect(page.getByText('Mon, Oct 19')).toBeInViewport({ timeout: 300 });
   }).toPass({ timeout: 60_000 });
 });
 
