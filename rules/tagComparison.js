@@ -1,6 +1,6 @@
 import { compareTags } from './tags';
 
-const NEEDED_ON_EACH_SIDE = 5;
+export const NEEDED_ON_EACH_SIDE = 5;
 
 /**
  * `all` and each of `tagged` give the `count` of some sessions and the `total` of their values. For each tag with enough

@@ -51,7 +51,7 @@ export const createTrendStore = ({ database, clock, config }) =>
       /** For the sessions of one kind, since a night and a spot reading differ more than a tag can explain. */
       async readTagComparisons(profileId, measureKey, dates, kind) {
         const { all, tagged } = await database.trends.totalsByTag(profileId, measureKey, { ...dates, kind });
-        return compareByTag(all, tagged);
+        return { kind, hasTags: tagged.length > 0, lines: compareByTag(all, tagged) };
       },
 
       /** Null for a recovery test, which has none. */

@@ -3,6 +3,7 @@ import Card from '../../components/Card';
 import { Pending } from '../../components/Message';
 import Text from '../../components/Text';
 import { KIND_NAMES } from '../../rules/sessionFilter';
+import { NEEDED_ON_EACH_SIDE } from '../../rules/tagComparison';
 import { useActions } from '../../state/storesContext';
 import { useUnits } from '../hooks/selections';
 import { useQuery } from '../hooks/useQuery';
@@ -16,13 +17,18 @@ export default function TagComparisons({ profileId, measure, dates, kinds, tag }
     Promise.all(kinds.map((kind) => readTagComparisons(profileId, measure.key, dates, kind))),
   );
   if (query.error) return <Pending what="your tags" {...query} />;
+  if (!query.data?.some(({ hasTags }) => hasTags)) return null;
 
-  const groups = (query.data ?? [])
-    .map((lines, at) => ({ kind: kinds[at], lines: lines.filter((line) => !tag || line.tag === tag) }))
+  const groups = query.data
+    .map(({ kind, lines }) => ({ kind, lines: lines.filter((line) => !tag || line.tag === tag) }))
     .filter(({ lines }) => lines.length > 0);
-  if (groups.length === 0) return null;
   return (
     <Card title="With and without a tag" testID="tag-comparisons">
+      {groups.length === 0 && (
+        <Text variant="label" tone="label">
+          {`A tag is compared once the range has ${NEEDED_ON_EACH_SIDE} sessions of one kind with it and ${NEEDED_ON_EACH_SIDE} without.`}
+        </Text>
+      )}
       {groups.map(({ kind, lines }) => (
         <Fragment key={kind}>
           <Text variant="label" tone="label" heading={3}>

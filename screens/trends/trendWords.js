@@ -1,4 +1,5 @@
-import { formatAverage, withUnit } from '../../rules/parameters';
+import { passableLimits } from '../../rules/charts/valueScale';
+import { formatAverage, formatValue, withUnit } from '../../rules/parameters';
 import { KIND_NAMES } from '../../rules/sessionFilter';
 import { isolate } from '../../rules/textDirection';
 import { formatRange } from '../../rules/usualRange';
@@ -19,17 +20,23 @@ function describeBand({ kinds, usual }, measure) {
   if (kinds.length > 1) return 'Choose spot readings or long recordings to see your usual range.';
   if (!usual) return null;
   if (usual.missing) return `${describeMissing(kinds[0], usual.missing)}.`;
-  return `Shaded: your usual range for ${KIND_NAMES[kinds[0]].toLowerCase()}, ${formatRange(measure, usual)}.`;
+  return `Blue band: your usual range for ${KIND_NAMES[kinds[0]].toLowerCase()}, ${formatRange(measure, usual)}.`;
+}
+
+function describeLimits(measure, limit) {
+  const drawn = passableLimits(measure, limit).map(({ value }) => formatValue(measure, value));
+  return drawn.length > 0 && `Dashed: your ${drawn.length > 1 ? 'limits' : 'limit'}, ${drawn.join(' and ')}.`;
 }
 
 /** What the chart shows, and what it leaves out. */
-export function describeTrend(view, measure) {
+export function describeTrend(view, measure, limit) {
   const { trend, leavesOutTests } = view;
   return [
     `Daily averages, on ${trend.days.length} of ${trend.dayCount} days.`,
     measure.confidence && 'High-confidence values only.',
     leavesOutTests && 'Recovery tests are left out.',
     describeBand(view, measure),
+    describeLimits(measure, limit),
   ]
     .filter(Boolean)
     .join(' ');
