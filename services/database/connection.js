@@ -1,25 +1,32 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { isDamage } from '../../rules/errors';
 import { createEmitter } from '../emitter';
+import { createQueue } from './queue';
 
 /**
  * One connection behind one queue. expo-sqlite lets any query join a transaction that is open, so nothing may
  * reach it except through `enqueue` or `transaction`. Their task gets the connection, and must not call either.
  *
  * `run` and `transaction` announce each commit. Their twins in `unseen` are for writes that no screen reads back.
+ * All four tell `onDamage` of a damaged page that they meet.
  */
 export async function openConnection(name, directory) {
-  const db = await openDatabaseAsync(name, { useNewConnection: true }, directory);
+  const open = () => openDatabaseAsync(name, { useNewConnection: true }, directory);
+  let db = await open();
   const changes = createEmitter();
-  let tail = Promise.resolve();
+  const damage = createEmitter();
+  const inTurn = createQueue();
 
-  function enqueue(task) {
-    const result = tail.then(() => task(db));
-    tail = result.catch(() => {});
-    return result;
-  }
+  const enqueue = (task) => inTurn(() => task(db));
+
+  const write = (task) =>
+    enqueue(task).catch((error) => {
+      if (isDamage(error)) damage.emit();
+      throw error;
+    });
 
   const transaction = (task) =>
-    enqueue(async () => {
+    write(async () => {
       await db.execAsync('BEGIN IMMEDIATE');
       try {
         const result = await task(db);
@@ -32,25 +39,36 @@ export async function openConnection(name, directory) {
       }
     });
 
-  const run = (sql, ...values) => enqueue(() => db.runAsync(sql, values));
+  const run = (sql, ...values) => write(() => db.runAsync(sql, values));
 
   const announcing =
-    (write) =>
+    (work) =>
     async (...args) => {
-      const result = await write(...args);
+      const result = await work(...args);
       changes.emit();
       return result;
     };
 
   return {
     name,
+    path: db.databasePath,
     enqueue,
     onChange: changes.on,
+    onDamage: damage.on,
     transaction: announcing(transaction),
     run: announcing(run),
     unseen: { transaction, run },
     all: (sql, ...values) => enqueue(() => db.getAllAsync(sql, values)),
     first: (sql, ...values) => enqueue(() => db.getFirstAsync(sql, values)),
     close: () => enqueue(() => db.closeAsync()),
+
+    /** Only for a task in the queue. Gives the new connection; if `replace` fails, there is none until a relaunch. */
+    async reopenAfter(replace) {
+      await db.closeAsync();
+      await replace();
+      db = await open();
+      changes.emit();
+      return db;
+    },
   };
 }

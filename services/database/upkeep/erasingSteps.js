@@ -1,0 +1,80 @@
+import { isDamage } from '../../../rules/errors';
+import { withRoom } from './reserve';
+
+// A step holds up a recording's write, and its journal must fit into the reserve.
+const SESSIONS_PER_STEP = 10;
+const SAMPLES_PER_STEP = 8000;
+const PAGES_PER_STEP = 128;
+
+// Newest first throughout: that frees the end of the file, which can be cut off without moving anything.
+async function eraseSomeSessions(db, profileId) {
+  const { changes } = await db.runAsync(
+    `DELETE FROM sessions WHERE key IN (
+       SELECT key FROM sessions WHERE profile_id = ? AND state = 'saved'
+       ORDER BY started_at DESC LIMIT ${SESSIONS_PER_STEP})`,
+    [profileId],
+  );
+  if (changes < SESSIONS_PER_STEP) await db.runAsync('DELETE FROM profiles WHERE id = ?', [profileId]);
+}
+
+/** Takes several short sessions' samples at once, or the end of a long one's. */
+async function eraseSomeSamples(db, newest) {
+  const firstLeft = await db.getFirstAsync(
+    `SELECT erasures.session, second FROM erasures CROSS JOIN samples ON samples.session = erasures.session
+     WHERE erasures.session <= ? ORDER BY erasures.session DESC, second DESC LIMIT 1 OFFSET ${SAMPLES_PER_STEP}`,
+    [newest],
+  );
+  const { session, second } = firstLeft ?? { session: 0, second: 0 };
+  const finished = 'FROM erasures WHERE session > ? AND session <= ?';
+  await db.runAsync(`DELETE FROM samples WHERE session IN (SELECT session ${finished})`, [session, newest]);
+  await db.runAsync(`DELETE ${finished}`, [session, newest]);
+  await db.runAsync('DELETE FROM samples WHERE session = ? AND second > ?', [session, second]);
+}
+
+/**
+ * Erases whatever has been deleted, and gives its space back. Each step is a transaction of its own, and what is left
+ * to do is in the database. What damage keeps from being erased is stepped round, and then this gives false.
+ */
+export async function eraseDeleted(connection) {
+  let isSound = true;
+  const valueOf = async (sql, ...values) => Object.values(await connection.first(sql, ...values))[0];
+  // The journal holds earlier copies of the pages.
+  const emptyJournal = () => withRoom(() => connection.first('PRAGMA main.wal_checkpoint(TRUNCATE)'));
+
+  async function step(task) {
+    const shrinks = isSound;
+    try {
+      await withRoom(() =>
+        connection.unseen.transaction(async (db) => {
+          await task?.(db);
+          if (shrinks) await db.execAsync(`PRAGMA main.incremental_vacuum(${PAGES_PER_STEP})`);
+        }),
+      );
+    } catch (error) {
+      if (!isDamage(error)) throw error;
+      isSound = false;
+      // Shrinking moves the pages of others, so the damage may be none of this task's.
+      return shrinks && step(task);
+    }
+    await emptyJournal();
+    return true;
+  }
+
+  await emptyJournal();
+
+  for (let above = '', id; (id = await valueOf('SELECT min(id) FROM profiles WHERE is_erased AND id > ?', above));) {
+    if (!(await step((db) => eraseSomeSessions(db, id)))) above = id;
+  }
+
+  for (
+    let below = Number.MAX_SAFE_INTEGER, key;
+    (key = await valueOf('SELECT max(session) FROM erasures WHERE session < ?', below));
+  ) {
+    if (!(await step((db) => eraseSomeSamples(db, key)))) below = key;
+  }
+
+  if (await valueOf('PRAGMA main.auto_vacuum')) {
+    while (isSound && (await valueOf('PRAGMA main.freelist_count')) > 0) await step();
+  }
+  return isSound;
+}

@@ -1,0 +1,21 @@
+import { isDiskFull } from '../../../rules/errors';
+import { files } from '../files';
+
+const NEARLY_NOTHING = 2 ** 20;
+
+export const diskFull = () => new Error('The disk is full.');
+
+// SQLite calls it an I/O error when it cannot make or sync its journal's files.
+const lacksRoom = (error) =>
+  isDiskFull(error) || (/disk I\/O error|unable to open/.test(error.message) && files.freeBytes() < NEARLY_NOTHING);
+
+/** For what must work on a full disk: it is tried again in the space of the reserve, or fails with the real cause. */
+export async function withRoom(task) {
+  try {
+    return await task();
+  } catch (error) {
+    if (!lacksRoom(error)) throw error;
+    files.releaseReserve();
+    return task().catch((again) => Promise.reject(lacksRoom(again) ? diskFull() : again));
+  }
+}

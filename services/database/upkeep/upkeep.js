@@ -1,0 +1,103 @@
+import { isDamage } from '../../../rules/errors';
+import { createEmitter } from '../../emitter';
+import { files } from '../files';
+import { createQueue } from '../queue';
+import { eraseDeleted } from './erasingSteps';
+import { isOldFile, rewrite } from './rewrite';
+
+// A recording writes to the last page of samples, and to the two before it when that one splits.
+const READ_LAST_PAGES = 'SELECT count(*) FROM (SELECT 1 FROM samples ORDER BY session DESC, second DESC LIMIT 1000)';
+const RECORDING = "SELECT 1 FROM sessions INDEXED BY sessions_unfinished WHERE state = 'recording'";
+
+class GaveWay extends Error {}
+
+/**
+ * The work that is done on the file in the background, one job at a time: erasing, and the rewrite of a file that is
+ * old or in which a write has met damage.
+ */
+export function createUpkeep(connection) {
+  const inTurn = createQueue();
+  const losses = createEmitter();
+  let isDamaged = false;
+  // Damage that a rewrite could not get round. It would only meet it again.
+  let beyondRepair = null;
+  let isPutOff = false;
+  let waitingTasks = 0;
+  let isTaskRunning = false;
+  let nextRound = null;
+
+  /** An old file can wait. A damaged one cannot, since it may be what a recording's writes fail on. */
+  async function giveWayIfBusy() {
+    if (isDamaged || (waitingTasks === 0 && !(await connection.first(RECORDING)))) return;
+    isPutOff = true;
+    throw new GaveWay();
+  }
+
+  async function rewriteIfNeeded() {
+    if (!isDamaged && !(await isOldFile(connection))) return;
+    if (beyondRepair) throw beyondRepair;
+    try {
+      await giveWayIfBusy();
+      const { lostCount } = await rewrite(connection, giveWayIfBusy);
+      isDamaged = false;
+      if (lostCount > 0) losses.emit(lostCount);
+    } catch (error) {
+      if (isDamage(error)) beyondRepair = error;
+      if (!(error instanceof GaveWay)) throw error;
+    }
+  }
+
+  async function round() {
+    nextRound = null;
+    isPutOff = false;
+    isDamaged ||= await connection.first(READ_LAST_PAGES).then(() => false, isDamage);
+    await eraseDeleted(connection);
+    await rewriteIfNeeded();
+    // What was deleted during a rewrite may be in the new file.
+    await eraseDeleted(connection);
+    files.keepReserve();
+  }
+
+  const work = () => (nextRound ??= inTurn(round));
+  // What is left to do is in the file, so the next round takes it up.
+  const resume = () => work().catch(() => {});
+
+  function repair() {
+    isDamaged = true;
+    return work();
+  }
+
+  connection.onChange(() => isPutOff && resume());
+  // What a task meets may be in a file that it has attached.
+  connection.onDamage(() => isTaskRunning || isDamaged || repair().catch(() => {}));
+
+  return {
+    /** Takes up whatever is left to do. Resolves once that is done or has failed. */
+    resume,
+
+    /** Resolves once no damaged page is left in the file. */
+    repair,
+
+    /** Tells how many sessions a rewrite found no trace of. */
+    onLoss: losses.on,
+
+    /**
+     * Runs `task({ isErased })` once all that was deleted has been erased, and does nothing to the file until it ends.
+     * Only damage can leave `isErased` false.
+     */
+    whileSettled(task) {
+      waitingTasks += 1;
+      return inTurn(async () => {
+        waitingTasks -= 1;
+        const isErased = await eraseDeleted(connection);
+        isTaskRunning = true;
+        try {
+          return await task({ isErased });
+        } finally {
+          isTaskRunning = false;
+          resume();
+        }
+      });
+    },
+  };
+}
