@@ -4,6 +4,9 @@ export class Refusal extends Error {}
 /** Stored data that is known to be lost to damage. */
 export class Damage extends Error {}
 
+/** Stops a job that is no longer wanted. It is not a failure. */
+export class Cancelled extends Error {}
+
 export function refuseIf(message) {
   if (message) throw new Refusal(message);
 }

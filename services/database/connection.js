@@ -1,7 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { isDamage } from '../../rules/errors';
+import { createQueue } from '../../rules/queue';
 import { createEmitter } from '../emitter';
-import { createQueue } from './queue';
 
 /**
  * One connection behind one queue. expo-sqlite lets any query join a transaction that is open, so nothing may
@@ -54,6 +54,7 @@ export async function openConnection(name, directory) {
     path: db.databasePath,
     enqueue,
     onChange: changes.on,
+    announce: changes.emit,
     onDamage: damage.on,
     transaction: announcing(transaction),
     run: announcing(run),

@@ -88,7 +88,8 @@ async function copyTables(db) {
       const lost = await copyByKey(name, 'session', 'EXISTS (SELECT 1 FROM draft.sessions WHERE key = session)');
       if (!DISPENSABLE.includes(name)) damaged = damaged.concat(lost);
     } else {
-      await copyRows(db, name, parent === 'profiles' ? OF_KEPT_PROFILE : 'true');
+      // Settings and logs are not worth the sessions that giving up would cost.
+      await succeeds(copyRows(db, name, parent === 'profiles' ? OF_KEPT_PROFILE : 'true'));
     }
   }
   return damaged;

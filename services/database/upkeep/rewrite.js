@@ -13,16 +13,21 @@ export const settleRewrite = (name) => files.settleDraft(name, draftOf(name));
 /** A file from format 1 cannot give space back, and may hold what was deleted from it long ago. */
 export const isOldFile = async (connection) => !(await connection.first('PRAGMA main.auto_vacuum')).auto_vacuum;
 
+/** About what a copy of the database takes. */
+export async function usedBytes(connection) {
+  const { bytes } = await connection.first(`
+    SELECT (page_count - freelist_count) * page_size AS bytes
+    FROM pragma_page_count, pragma_freelist_count, pragma_page_size`);
+  return bytes;
+}
+
 /**
  * Replaces the app's file with a copy of what can be read in it. SQLite's own VACUUM would not do: it takes the file's
  * size in memory, holds up every write until it ends, and stops at a damaged page.
  */
 export async function rewrite(connection, beforeStep) {
   const { name } = connection;
-  const { bytes } = await connection.first(`
-    SELECT (page_count - freelist_count) * page_size AS bytes
-    FROM pragma_page_count, pragma_freelist_count, pragma_page_size`);
-  if (files.freeBytes() < bytes + SPARE_BYTES) throw diskFull();
+  if (files.freeBytes() < (await usedBytes(connection)) + SPARE_BYTES) throw diskFull();
 
   async function replaceFile(db) {
     // A journal that was left would be played onto the new file.

@@ -1,15 +1,13 @@
-import { isDamage } from '../../../rules/errors';
+import { Cancelled, isDamage } from '../../../rules/errors';
+import { createQueue } from '../../../rules/queue';
 import { createEmitter } from '../../emitter';
 import { files } from '../files';
-import { createQueue } from '../queue';
 import { eraseDeleted } from './erasingSteps';
 import { isOldFile, rewrite } from './rewrite';
 
 // A recording writes to the last page of samples, and to the two before it when that one splits.
 const READ_LAST_PAGES = 'SELECT count(*) FROM (SELECT 1 FROM samples ORDER BY session DESC, second DESC LIMIT 1000)';
 const RECORDING = "SELECT 1 FROM sessions INDEXED BY sessions_unfinished WHERE state = 'recording'";
-
-class GaveWay extends Error {}
 
 /**
  * The work that is done on the file in the background, one job at a time: erasing, and the rewrite of a file that is
@@ -30,7 +28,7 @@ export function createUpkeep(connection) {
   async function giveWayIfBusy() {
     if (isDamaged || (waitingTasks === 0 && !(await connection.first(RECORDING)))) return;
     isPutOff = true;
-    throw new GaveWay();
+    throw new Cancelled();
   }
 
   async function rewriteIfNeeded() {
@@ -43,7 +41,7 @@ export function createUpkeep(connection) {
       if (lostCount > 0) losses.emit(lostCount);
     } catch (error) {
       if (isDamage(error)) beyondRepair = error;
-      if (!(error instanceof GaveWay)) throw error;
+      if (!(error instanceof Cancelled)) throw error;
     }
   }
 
