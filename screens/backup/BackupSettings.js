@@ -1,0 +1,33 @@
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { FieldError } from '../../components/Field';
+import { Fact } from '../../components/Row';
+import Text from '../../components/Text';
+import { formatDateAndTime } from '../../rules/time';
+import { isUnderWay } from '../../state/restore';
+import { useActions, useSelect } from '../../state/storesContext';
+import BackupSteps from './BackupSteps';
+import RestoreButton from './RestoreButton';
+import RestoreSteps from './RestoreSteps';
+
+export default function BackupSettings() {
+  const { make } = useActions('backup');
+  const isBackingUp = useSelect('backup', ({ step }) => step !== 'idle');
+  const isRestoring = useSelect('restore', isUnderWay);
+  const problem = useSelect('backup', (state) => state.problem);
+  const last = useSelect('preferences', (state) => state.lastBackup);
+  if (isBackingUp) return <BackupSteps />;
+  if (isRestoring) return <RestoreSteps />;
+  return (
+    <Card>
+      <Fact label="Last backup" value={last ? formatDateAndTime(last.at, last.offset) : 'Never'} />
+      <Text variant="label" tone="label">
+        Your data is left out of this phone’s cloud backup. A backup is one file with every profile in it, and it is not
+        encrypted. Restoring only adds: it never removes or changes a session.
+      </Text>
+      <Button title="Back up now" icon="archive-outline" onPress={make} />
+      <FieldError message={problem} />
+      <RestoreButton />
+    </Card>
+  );
+}

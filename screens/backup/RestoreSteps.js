@@ -1,0 +1,76 @@
+import Button, { ButtonRow } from '../../components/Button';
+import Card from '../../components/Card';
+import { FieldError } from '../../components/Field';
+import { ReadFailure, Spinner } from '../../components/Message';
+import Progress from '../../components/Progress';
+import Text from '../../components/Text';
+import { plural } from '../../rules/wording';
+import { useActions, useSelect } from '../../state/storesContext';
+import { useQuery } from '../hooks/useQuery';
+import Additions from './Additions';
+import { countAdditions, listNames } from './backupWords';
+import StepTitle from './StepTitle';
+
+function Preview({ problem }) {
+  const { readPreview, confirm, cancel } = useActions('restore');
+  const { data: preview, error, retry } = useQuery('preview', readPreview);
+  const additions = preview && countAdditions(preview);
+  return (
+    <>
+      {error && <ReadFailure what="your profiles" error={error} onRetry={retry} />}
+      {!error && !preview && <Spinner label="Checking the backup" />}
+      {preview && (
+        <>
+          <StepTitle title={additions ? `Add ${additions}?` : 'Nothing to add'} />
+          <Additions {...preview} isPreview />
+        </>
+      )}
+      <FieldError message={problem} />
+      <ButtonRow>
+        <Button kind="quiet" title={additions ? 'Cancel' : 'Close'} onPress={cancel} />
+        {additions ? <Button title="Restore" onPress={confirm} /> : null}
+      </ButtonRow>
+    </>
+  );
+}
+
+function Outcome({ outcome, problem, onDone }) {
+  const { dismiss } = useActions('restore');
+  const { storeName } = useActions('healthSync');
+  const { remaining, profiles } = outcome;
+  const notSyncing = profiles.filter(({ healthSync }) => !healthSync);
+
+  function done() {
+    dismiss();
+    onDone?.();
+  }
+
+  return (
+    <>
+      <StepTitle title={`Added ${countAdditions(outcome) || 'nothing'}`} isDone={remaining === 0} />
+      <FieldError message={problem} />
+      {remaining > 0 && (
+        <Text>{`The restore stopped with ${plural(remaining, 'session')} to go. Restore the same file again to add the rest.`}</Text>
+      )}
+      <Additions {...outcome} />
+      <Text variant="label" tone="label">
+        {`Nothing was sent to ${storeName}.`}
+        {notSyncing.length > 0 && ` Sync is off for ${listNames(notSyncing)}. You can turn it on in Profiles.`}
+      </Text>
+      <Button title={onDone ? 'Continue' : 'Done'} onPress={done} />
+    </>
+  );
+}
+
+/** A restore, from the picked file on. */
+export default function RestoreSteps({ onDone }) {
+  const { step, percent, problem, outcome, cancel } = useSelect('restore', (state) => state);
+  return (
+    <Card>
+      {step === 'checking' && <Progress label="Checking the backup" percent={percent} onCancel={cancel} />}
+      {step === 'preview' && <Preview problem={problem} />}
+      {step === 'adding' && <Progress label="Restoring" percent={percent} onCancel={cancel} />}
+      {step === 'done' && <Outcome outcome={outcome} problem={problem} onDone={onDone} />}
+    </Card>
+  );
+}

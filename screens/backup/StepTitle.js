@@ -1,0 +1,17 @@
+import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { useSpoken } from '../../components/useSpoken';
+
+/** Heads a card whose content has just changed, and tells a screen reader so. */
+export default function StepTitle({ title, isDone }) {
+  useSpoken(title);
+  return (
+    <Row>
+      {isDone && <Icon name="checkmark-circle" tone="connected" size={24} />}
+      <Text variant="section" heading={2}>
+        {title}
+      </Text>
+    </Row>
+  );
+}

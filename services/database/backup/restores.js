@@ -1,0 +1,39 @@
+import { isDamage } from '../../../rules/errors';
+import { addProfiles, planFor } from './addProfiles';
+import { addSessions } from './addSessions';
+import { inBatches } from './batches';
+import { HEADER_BYTES, readHeader, tooDamaged } from './fileFormat';
+import { survey } from './survey';
+
+/** Nothing is ever written to the attached file, so none of its triggers runs. */
+async function withAttached(connection, { path }, task) {
+  await connection.unseen.run('ATTACH ? AS backup', path).catch((error) => {
+    throw isDamage(error) || /not a database|unsupported file format/.test(error.message) ? tooDamaged() : error;
+  });
+  try {
+    return await task();
+  } finally {
+    await connection.unseen.run('DETACH backup');
+  }
+}
+
+/** A restore, in its steps. `file` is the app's own copy of the one that was picked. */
+export const restores = (connection) => ({
+  headerBytes: HEADER_BYTES,
+  readHeader,
+
+  survey: (file, header, options) => withAttached(connection, file, () => survey(connection, header, options)),
+
+  plan: ({ profiles }) => connection.enqueue((db) => planFor(db, profiles)),
+
+  addProfiles: ({ profiles }) => connection.transaction((db) => addProfiles(db, profiles)),
+
+  /** `onAdded` gets each batch once it is stored. Screens are told once, at the end, however it ends. */
+  addSessions: (file, { format, sessions }, { onProgress, onAdded }) =>
+    withAttached(connection, file, () =>
+      inBatches(sessions, onProgress, async (batch) => {
+        await connection.unseen.transaction((db) => addSessions(db, format, batch));
+        onAdded(batch);
+      }),
+    ).finally(connection.announce),
+});

@@ -1,0 +1,33 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { withScratchFolder } from '../../tools/node/scratch';
+import { fileSystem } from '../fakes/fileSystem';
+
+/** The user makes a backup and keeps it at `file`. Gives the sessions that were `leftOut`, or the `problem`. */
+export const backUpTo = (phone, file) =>
+  withScratchFolder(async (folder) => {
+    await phone.until(phone.state('backup').make());
+    fileSystem.picks = folder;
+    await phone.until(phone.state('backup').save());
+    const { problem, leftOut, cancel } = phone.state('backup');
+    cancel();
+    for (const saved of fs.readdirSync(folder)) fs.copyFileSync(path.join(folder, saved), file);
+    return problem ? { problem } : { leftOut };
+  });
+
+/** The user picks `file`. Gives what they are shown of it, or null if it is refused. */
+export async function previewOf(phone, file) {
+  fileSystem.picks = file;
+  await phone.until(phone.state('restore').pick());
+  return phone.until(phone.state('restore').readPreview());
+}
+
+/** The user picks `file` and agrees. Gives the number of sessions `added`, the `outcome` and any `problem`. */
+export async function restoreFrom(phone, file) {
+  await previewOf(phone, file);
+  await phone.until(phone.state('restore').confirm());
+  const { outcome, problem, cancel, dismiss } = phone.state('restore');
+  cancel();
+  dismiss();
+  return { added: outcome?.sessionCount ?? 0, outcome, problem };
+}
