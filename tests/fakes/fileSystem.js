@@ -1,21 +1,18 @@
 // expo-file-system, over real files, so that SQLite can open them too.
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
+import { disk } from './disk';
 import { life } from './life';
-import { disk } from './sqliteNative';
 
 const PROVIDER = 'content://documents';
 const onIos = () => Platform.OS === 'ios';
-let ownFolder = null;
 
-/** A folder of the app's. They lie beside the databases, where those are on disk. */
+/** A folder of the app's. They lie beside the databases. */
 function appFolder(name) {
-  const root = disk.folder ?? (ownFolder ??= fs.mkdtempSync(path.join(os.tmpdir(), 'oximeter-files-')));
-  fs.mkdirSync(path.join(root, name), { recursive: true });
-  return path.join(root, name);
+  fs.mkdirSync(path.join(disk.folder, name), { recursive: true });
+  return path.join(disk.folder, name);
 }
 
 export const fileSystem = {
@@ -25,8 +22,6 @@ export const fileSystem = {
   freeBytes: Infinity,
 
   reset() {
-    if (ownFolder) fs.rmSync(ownFolder, { recursive: true, force: true });
-    ownFolder = null;
     Object.assign(this, { picks: null, dismissesSheet: false, freeBytes: Infinity });
   },
 
@@ -38,7 +33,7 @@ export const fileSystem = {
       .filter((file) => fs.statSync(file).isFile()),
 };
 
-export const pathOf = (uri) => fileURLToPath(uri.replace(PROVIDER, 'file://'));
+export const pathOf = (uri) => disk.pathOf(fileURLToPath(uri.replace(PROVIDER, 'file://')));
 export const readFile = (uri) => fs.readFileSync(pathOf(uri));
 
 const uriOf = (file) => pathToFileURL(file).href;
@@ -58,7 +53,7 @@ export const Paths = {
     return new Directory(uriOf(appFolder('cache')));
   },
   get availableDiskSpace() {
-    return disk.full ? 0 : Math.min(fileSystem.freeBytes, 64e9);
+    return Math.min(disk.freeBytes(), fileSystem.freeBytes, 64e9);
   },
 };
 

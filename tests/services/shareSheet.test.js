@@ -1,9 +1,12 @@
 import { explain } from '../../rules/errors';
 import { shareSheet } from '../../services/sharing/shareSheet';
+import { disk } from '../fakes/disk';
 import { fileSystem, readFile } from '../fakes/fileSystem';
 import { life } from '../fakes/life';
 
 const createFile = () => shareSheet.createFile({ id: 'one', name: 'readings.csv', type: 'text/csv' });
+
+beforeEach(() => disk.reset());
 
 test('text and bytes are appended in order', () => {
   const file = createFile();
