@@ -36,6 +36,22 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
       });
     }
 
+    async function whileGoing(id, task) {
+      set({ beingDeleted: [...get().beingDeleted, id] });
+      try {
+        return await task();
+      } finally {
+        set({ beingDeleted: get().beingDeleted.filter((other) => other !== id) });
+      }
+    }
+
+    async function reload() {
+      const profiles = await database.profiles.list();
+      const active = findProfile(get(), chosenId());
+      const replaced = active && !findProfile({ profiles }, active.id);
+      adopt(profiles, replaced ? profiles.find(({ name }) => sameName(name, active.name))?.id : chosenId());
+    }
+
     function checked({ name, birthYear = null, healthSync = false }) {
       refuseIf(nameProblem(name) ?? birthYearProblem(birthYear, thisYear()));
       return { name: cleanName(name), birthYear, healthSync };
@@ -54,13 +70,15 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
         adopt(await database.profiles.list(), await storedId);
       },
 
-      /** After a restore, in which a profile may have taken the place of the active one of the same name. */
-      async reload() {
-        const profiles = await database.profiles.list();
-        const active = findProfile(get(), chosenId());
-        const replaced = active && !findProfile({ profiles }, active.id);
-        adopt(profiles, replaced ? profiles.find(({ name }) => sameName(name, active.name))?.id : chosenId());
-      },
+      /** For a restore, in which a profile may take the place of the active one. Nothing can be recorded meanwhile. */
+      reloadAfter: (change) =>
+        whileGoing(get().activeId, async () => {
+          try {
+            return await change();
+          } finally {
+            await reload();
+          }
+        }),
 
       async add(fields) {
         const id = newId();
@@ -72,13 +90,6 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
 
       activate: (id) => adopt(get().profiles, id),
 
-      async remove(id) {
-        set({ beingDeleted: [...get().beingDeleted, id] });
-        try {
-          adopt(await database.profiles.remove(id));
-        } finally {
-          set({ beingDeleted: get().beingDeleted.filter((other) => other !== id) });
-        }
-      },
+      remove: (id) => whileGoing(id, async () => adopt(await database.profiles.remove(id))),
     };
   });
