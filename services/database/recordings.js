@@ -14,7 +14,7 @@ async function ensureSession(db, { id, profileId, deviceId, type, startedAt, utc
   return (await db.getFirstAsync('SELECT key FROM sessions WHERE id = ?', [id])).key;
 }
 
-async function writeResults(db, key, { summary, overview, sampleCount }, recovery) {
+export async function writeResults(db, key, { summary, overview, sampleCount }, recovery) {
   for (const [parameter, figures] of Object.entries(summary)) {
     if (!figures) continue;
     const { min, avg, max, count } = figures;

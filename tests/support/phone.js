@@ -7,6 +7,8 @@ import { createPhoneWriter as createAndroidWriter } from '../../services/health/
 import { createPhoneWriter as createIosWriter } from '../../services/health/phoneWriter.ios';
 import { createBleRadio } from '../../services/sensor/bleRadio.native';
 import { createSensorSource } from '../../services/sensor/sensorSource';
+import { backupFiles } from '../../services/sharing/backupFiles.native';
+import { shareSheet } from '../../services/sharing/shareSheet.native';
 import { createStores } from '../../state/createStores';
 import { bluetooth } from '../fakes/blePlx';
 import { healthStore } from '../fakes/healthStore';
@@ -32,7 +34,7 @@ export function createWorld({ folder, apiLevel = 34, start } = {}) {
 }
 
 /** The whole app but its screens: real adapters, stores and SQLite, over the fakes of the native libraries. */
-export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...options } = {}) {
+export function createPhone({ regionFeaturesDisabled = false, ...options } = {}) {
   const time = createWorld(options);
   let appStates = createEmitter();
   const inBackground = () => phone.appState === 'background';
@@ -64,7 +66,8 @@ export function createPhone({ regionFeaturesDisabled = false, shareSheet, ...opt
       database: phone.database,
       sensorSource: phone.source,
       healthWriter: Platform.OS === 'ios' ? createIosWriter() : createAndroidWriter(),
-      shareSheet: shareSheet ?? { clearExports: async () => {} },
+      shareSheet,
+      backupFiles,
       newId: randomUUID,
     });
     phone.commands = phone.stores.commands;
