@@ -1,0 +1,61 @@
+import { STANDARD_TAGS } from '../../rules/tags';
+import { createPhone } from '../support/phone';
+
+let phone;
+let tags;
+let id;
+
+beforeEach(async () => {
+  phone = await createPhone().setUp();
+  tags = phone.state('tags');
+  id = await phone.record(6);
+});
+
+const tagsOn = async (sessionId) => (await phone.state('sessions').readSession(sessionId)).tags;
+const ownTags = async (profileId = phone.profileId) => (await tags.readTags(profileId)).slice(STANDARD_TAGS.length);
+
+test.each(['=1+1', '<b>', 'قهوة', "'); DROP TABLE tags; --", '%', '__proto__', '👨‍👩‍👧'.repeat(24)])(
+  '%s stays text',
+  async (name) => {
+    await tags.attach(id, name);
+    expect([await tagsOn(id), await ownTags()]).toEqual([[name], [name]]);
+    await phone.state('history').refresh(phone.profileId, { tag: name });
+    expect(phone.state('history').sessions).toHaveLength(1);
+    await tags.detach(id, name);
+    expect([await tagsOn(id), await ownTags()]).toEqual([[], [name]]);
+  },
+);
+
+test('a name that differs only in case, spacing or composition is the same tag', async () => {
+  for (const name of ['Café au lait', ' CAFE\u0301  au\tlait ', 'poor SLEEP', 'Poor\u200b sleep'])
+    await tags.attach(id, name);
+  expect([await tagsOn(id), await ownTags()]).toEqual([['Café au lait', 'Poor sleep'], ['Café au lait']]);
+});
+
+test('an empty name, a long one and a taken one are refused, with the reason', async () => {
+  await tags.attach(id, 'Run');
+  await expect(tags.attach(id, ' \u200b ')).rejects.toThrow('Enter a name for the tag.');
+  await expect(tags.attach(id, 'x'.repeat(25))).rejects.toThrow('A tag can have 24 characters. This one has 25.');
+  await expect(tags.rename(phone.profileId, 'Run', 'stress')).rejects.toThrow(
+    'There is already a tag called “Stress”.',
+  );
+  await expect(tags.rename(phone.profileId, 'Stress', 'Worry')).rejects.toThrow('Only your own tags');
+  await tags.rename(phone.profileId, 'Run', 'RUN');
+  expect([await tagsOn(id), await ownTags()]).toEqual([['RUN'], ['RUN']]);
+});
+
+test('renaming and removing reach all of a profile’s sessions, and no other profile’s', async () => {
+  const second = await phone.record(6);
+  const otherProfile = await phone.until(phone.state('profiles').add({ name: 'Alex' }));
+  await phone.until(phone.commands.switchProfile(otherProfile));
+  const other = await phone.record(6);
+  for (const session of [id, second, other]) await tags.attach(session, 'Run');
+  await tags.attach(id, 'Swim');
+  const state = () => Promise.all([...[id, second, other].map(tagsOn), ownTags(), ownTags(otherProfile)]);
+
+  await tags.rename(phone.profileId, 'Run', 'Jog');
+  expect(await state()).toEqual([['Jog', 'Swim'], ['Jog'], ['Run'], ['Jog', 'Swim'], ['Run']]);
+  await tags.rename(otherProfile, 'Run', 'Jog');
+  await tags.remove(phone.profileId, 'Jog');
+  expect(await state()).toEqual([['Swim'], [], ['Jog'], ['Swim'], ['Jog']]);
+});
