@@ -9,6 +9,8 @@ import { createSensorSource } from './services/sensor/sensorSource';
 import { generateHistory } from './services/sensor/standInHistory';
 import { createStandInRadio } from './services/sensor/standInRadio';
 import { shareSheet } from './services/sharing/shareSheet';
+import { createForegroundService } from './services/wakefulness/foregroundService';
+import { createKeepAwake } from './services/wakefulness/keepAwake';
 import { createStores } from './state/createStores';
 
 /** Picks real or stand-in services, and wires them to the stores. */
@@ -30,6 +32,8 @@ export async function startApp(appConfig) {
     // The stand-in has no settings page, so its button does what the user would do there.
     system: demo ? { ...phoneSystem, openAppSettings: async () => radio.controls.play('steady') } : phoneSystem,
     newId: randomUUID,
+    keepAwake: createKeepAwake(),
+    foregroundService: createForegroundService({ clock }),
     sensorSource: createSensorSource({ radio, clock }),
     demoControls: demo && { radio: radio.controls, health: healthWriter.controls, generateHistory },
   });

@@ -12,6 +12,8 @@ const onPhone = (os) => ({
     '^react-native-ble-plx$': fake('blePlx'),
     '^react-native-health-connect$': fake('healthConnect'),
     '^@kingstinct/react-native-healthkit$': fake('healthKit'),
+    '^react-native-notify-kit$': fake('notifyKit'),
+    '^expo-keep-awake$': fake('keepAwake'),
     '^expo-file-system$': fake('fileSystem'),
   },
 });

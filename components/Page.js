@@ -21,7 +21,7 @@ export function Backdrop({ belowStatusBar, children }) {
 }
 
 /** A scrolling column of cards that stays usable with the keyboard open. */
-export default function Page({ belowStatusBar, aboveTabs, children }) {
+export default function Page({ belowStatusBar, aboveTabs, children, ...scrollProps }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Backdrop belowStatusBar={belowStatusBar}>
@@ -36,6 +36,7 @@ export default function Page({ belowStatusBar, aboveTabs, children }) {
           keyboardShouldPersistTaps="handled"
           {...(Platform.OS === 'web' && { tabIndex: 0 })}
           contentContainerStyle={[styles.column, { paddingBottom: SPACE.gutter + (aboveTabs ? 0 : bottom) }]}
+          {...scrollProps}
         >
           {children}
         </ScrollView>

@@ -18,6 +18,8 @@ import TabNavigator from './TabNavigator';
 const Stack = createNativeStackNavigator();
 
 const DOCUMENT_TITLE = { formatter: () => 'Pulse Oximeter Companion' };
+// iOS 26 goes back on a swipe from anywhere, which would take every drag on a chart. From the edge it still does.
+const SESSION_OPTIONS = { title: 'Session', fullScreenGestureEnabled: false };
 
 /** Android may build the screens again in the middle of a recovery test, which must then be back on top. */
 function firstScreens({ activeId }, { session }) {
@@ -45,7 +47,7 @@ export default function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenLayout={pushedLayout} screenOptions={pushedOptions(colors, config)}>
           <Stack.Screen name="Pairing" component={PairingScreen} options={{ title: 'Device Pairing' }} />
-          <Stack.Screen name="SessionDetail" component={SessionDetailScreen} options={{ title: 'Session' }} />
+          <Stack.Screen name="SessionDetail" component={SessionDetailScreen} options={SESSION_OPTIONS} />
           <Stack.Screen name="Share" component={ShareScreen} options={{ title: 'Share' }} />
           <Stack.Screen name="ParameterInfo" component={ParameterInfoScreen} options={{ title: 'Parameter Info' }} />
           <Stack.Screen

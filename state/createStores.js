@@ -1,5 +1,6 @@
 import { createAlarmStore } from './alarms';
 import { createAppStateStore } from './appState';
+import { createChartStore } from './charts';
 import { createProfileCommands } from './commands/profileCommands';
 import { createSensorCommands } from './commands/sensorCommands';
 import { createSessionCommands } from './commands/sessionCommands';
@@ -22,9 +23,22 @@ import { createShareStore } from './share';
 import { createTagStore } from './tags';
 import { createThresholdStore } from './thresholds';
 import { createTrendStore } from './trends';
+import { startUpkeep } from './upkeep';
 
 /** Each store is handed what it needs, so it can know only those above it here. What spans stores is a command. */
-function wire({ config, clock, newId, system, database, sensorSource, healthWriter, shareSheet, demoControls }) {
+function wire({
+  config,
+  clock,
+  newId,
+  system,
+  keepAwake,
+  foregroundService,
+  database,
+  sensorSource,
+  healthWriter,
+  shareSheet,
+  demoControls,
+}) {
   const notices = createNoticeStore();
   const appState = createAppStateStore({ system });
   const revision = createRevisionStore({ database });
@@ -33,29 +47,51 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
   const sessions = createSessionStore({ database });
   const notes = createNoteStore({ database });
   const tags = createTagStore({ database });
+  const charts = createChartStore({ database });
   const history = createHistoryStore({ database });
-  const trends = createTrendStore({ database, clock });
+  const trends = createTrendStore({ database, clock, config });
   const recoveries = createRecoveryStore({ database });
   const profiles = createProfileStore({ database, clock, newId, system, notices });
   const linkLog = createLinkLogStore({ database, clock, sensorSource });
   const live = createLiveStore({ clock, sensorSource, appState });
   const sensor = createSensorStore({ database, clock, sensorSource, system, appState, notices, preferences, live });
   const sensorReport = createSensorReportStore({ clock, newId, sensorSource, shareSheet, linkLog, profiles, sensor });
-  const healthSync = createHealthSyncStore({ database, clock, healthWriter, appState, notices, preferences, profiles });
+  const healthSync = createHealthSyncStore({
+    database,
+    clock,
+    healthWriter,
+    appState,
+    notices,
+    linkLog,
+    preferences,
+    profiles,
+  });
   const recorder = createRecorderStore({
     database,
     clock,
     newId,
     sensorSource,
     system,
+    keepAwake,
+    foregroundService,
     config,
     appState,
     profiles,
     live,
     healthSync,
   });
-  const alarms = createAlarmStore({ clock, live, profiles, thresholds, recorder });
-  const share = createShareStore({ database, clock, newId, shareSheet, preferences, trends });
+  const alarms = createAlarmStore({ clock, appState, live, profiles, thresholds, recorder });
+  const share = createShareStore({
+    database,
+    clock,
+    newId,
+    config,
+    shareSheet,
+    preferences,
+    sessions,
+    thresholds,
+    trends,
+  });
 
   const commands = {
     ...createProfileCommands({ profiles, recorder, healthSync }),
@@ -76,6 +112,7 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
     sessions,
     notes,
     tags,
+    charts,
     history,
     trends,
     recoveries,
@@ -95,13 +132,12 @@ function wire({ config, clock, newId, system, database, sensorSource, healthWrit
 /** Makes the stores and loads what the first screen needs. The sensor link and the health sync start behind it. */
 export async function createStores(services) {
   const stores = wire(services);
-  const { preferences, profiles, thresholds, sensor, recorder, healthSync } = stores;
+  const { preferences, profiles, thresholds, sensor, recorder, healthSync, appState, notices } = stores;
   await preferences.getState().load();
   await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
 
   sensor.getState().followRemembered();
   healthSync.getState().run();
-  // Files left behind are tried again at the next launch, and the system clears the cache too.
-  services.shareSheet.clearExports().catch(() => {});
+  startUpkeep({ database: services.database, shareSheet: services.shareSheet, appState, notices });
   return stores;
 }

@@ -1,94 +1,141 @@
 import { toByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
-import { csvHeader, csvRows } from '../rules/csv';
 import { Refusal } from '../rules/errors';
+import { csvHeader, csvRows } from '../rules/sharing/samplesCsv';
+import { sessionsCsv } from '../rules/sharing/sessionsCsv';
+import { refuseIfNoRoom } from '../rules/space';
 import { localTimestamp } from '../rules/time';
+import { csvBytes, subjectReaders } from './shareSubjects';
 
 const CAPTURE_MS = 10_000;
-const FILE_TYPES = { csv: 'text/csv', png: 'image/png' };
+const IMAGE_BYTES = 2e6;
 
 class Cancelled extends Error {}
 
-/** Builds an export and hands it to the share sheet. `percent` is null except while that is under way. */
-export const createShareStore = ({ database, clock, newId, shareSheet, preferences, trends }) =>
+/** A file's name holds no text of the user's. */
+function baseName({ session, rangeKey, selection }) {
+  if (!session) return `oximeter-${rangeKey === 'all' ? 'all' : `${rangeKey}-days`}-${selection.today}`;
+  return `oximeter-${localTimestamp(session.startedAt, session.utcOffset).replace('T', '-').replaceAll(':', '')}`;
+}
+
+/**
+ * Builds an export and hands it to the share sheet. `percent` is null except while that is under way, and `leftOut`
+ * lists the damaged sessions that the last file went without.
+ */
+export const createShareStore = ({
+  database,
+  clock,
+  newId,
+  config,
+  shareSheet,
+  preferences,
+  sessions,
+  thresholds,
+  trends,
+}) =>
   createStore((set, get) => {
     let cancelled = false;
 
-    function stopIfCancelled() {
-      if (cancelled) throw new Cancelled();
+    function progressOver(total) {
+      let done = 0;
+      return (more) => {
+        if (cancelled) throw new Cancelled();
+        done += more;
+        const percent = Math.floor((done * 100) / total);
+        if (percent !== get().percent) set({ percent });
+      };
     }
 
     /** Each page is awaited from the database, so the screen draws between pieces and only one piece is in memory. */
-    async function writeCsv(file, sessions, options) {
-      const total = sessions.reduce((rows, { sampleCount }) => rows + sampleCount, 0);
-      let done = 0;
-      file.append(csvHeader(options));
-      for (const session of sessions) {
-        await database.samples.readPages(session.id, (samples) => {
-          stopIfCancelled();
-          file.append(csvRows(session, samples, options));
-          done += samples.length;
-          set({ percent: Math.floor((done * 100) / total) });
+    async function writeSamples(file, { subject: { session, selection, totals } }) {
+      const options = { withSession: !session };
+      const advance = progressOver(totals.sampleCount);
+      const write = (one) =>
+        database.samples.readPages(one.id, (samples) => {
+          advance(samples.length);
+          file.append(csvRows(one, samples, options));
         });
-      }
+
+      file.append(csvHeader(options));
+      if (session) return write(session);
+      await database.exports.readPages(selection, async (page) => {
+        for (const one of page) {
+          if (await database.exports.isReadable(one)) await write(one);
+          else set({ leftOut: [...get().leftOut, one] });
+        }
+      });
     }
 
-    async function writeImage(file, captureChart) {
-      const base64 = await clock.within(CAPTURE_MS, captureChart()).catch(() => {
-        throw new Refusal('The chart could not be turned into an image. Try again, or share the CSV.');
+    async function writeSessions(file, { subject: { selection, totals }, options }) {
+      const { header, rows } = sessionsCsv(options);
+      const advance = progressOver(totals.count);
+      file.append(header);
+      await database.exports.readPages(selection, (page) => {
+        advance(page.length);
+        file.append(rows(page));
       });
-      // Both platforms wrap the text in lines.
+    }
+
+    async function writeImage(file, { captureImage }) {
+      const base64 = await clock.within(CAPTURE_MS, captureImage()).catch(() => null);
+      if (!base64) throw new Refusal('The image could not be made. Try again, or share the CSV.');
+      // iOS wraps the text in lines.
       file.append(toByteArray(base64.replace(/\s/g, '')));
     }
 
-    /** A file's name holds no text of the user's. */
-    function fileName({ session, rangeKey }, extension) {
-      const [at, offset] = session ? [session.startedAt, session.utcOffset] : [clock.now(), clock.utcOffset()];
-      const stamp = localTimestamp(at, offset).replace('T', '-').replaceAll(':', '');
-      if (session) return `oximeter-${stamp}.${extension}`;
-      return `oximeter-${rangeKey === 'all' ? 'all' : `${rangeKey}-days`}-${stamp.slice(0, 10)}.${extension}`;
+    const ATTACHMENTS = {
+      samples: { ending: '.csv', type: 'text/csv', write: writeSamples },
+      sessions: { ending: '-sessions.csv', type: 'text/csv', write: writeSessions },
+      image: { ending: '.png', type: 'image/png', write: writeImage },
+    };
+
+    async function makeFile(request) {
+      const { subject, attachment, options } = request;
+      const { ending, type, write } = ATTACHMENTS[attachment];
+      const bytes = attachment === 'image' ? IMAGE_BYTES : csvBytes(subject, attachment, options);
+      refuseIfNoRoom(bytes, await shareSheet.freeBytes());
+      const file = shareSheet.createFile({ id: newId(), name: baseName(subject) + ending, type });
+      try {
+        await write(file, request);
+        if (cancelled) throw new Cancelled();
+        return file;
+      } catch (error) {
+        file.discard();
+        throw error;
+      }
     }
 
     return {
       kind: shareSheet.kind,
       percent: null,
+      leftOut: [],
+      ...subjectReaders({ database, config, sessions, thresholds, trends }),
 
       cancel() {
         cancelled = true;
+        set({ leftOut: [] });
       },
 
       /**
-       * `subject` is `{ session }` or `{ profileId, rangeKey }`; `attachment` is 'csv', 'png' or null.
-       * Gives whether it was handed over, which does not mean that it was sent.
+       * `request` is `{ subject, text, attachment, options, captureImage }`, with `attachment` 'samples', 'sessions',
+       * 'image' or null. Gives whether it was handed over, which does not mean that it was sent.
        */
-      async share({ subject, text, attachment, captureChart }) {
+      async share(request) {
         if (get().percent !== null) return false;
-        cancelled = false;
-        set({ percent: 0 });
         let file = null;
-        try {
-          if (attachment) {
-            file = shareSheet.createFile({
-              id: newId(),
-              name: fileName(subject, attachment),
-              type: FILE_TYPES[attachment],
-            });
+        if (request.attachment) {
+          cancelled = false;
+          set({ percent: 0, leftOut: [] });
+          try {
+            file = await makeFile(request);
+          } catch (error) {
+            if (error instanceof Cancelled) return false;
+            throw error;
+          } finally {
+            set({ percent: null });
           }
-          if (attachment === 'png') await writeImage(file, captureChart);
-          if (attachment === 'csv') {
-            const { session, profileId, rangeKey } = subject;
-            const sessions = session ? [session] : await trends.getState().listRange(profileId, rangeKey);
-            await writeCsv(file, sessions, { withSession: !session });
-          }
-          stopIfCancelled();
-        } catch (error) {
-          file?.discard();
-          if (error instanceof Cancelled) return false;
-          throw error;
-        } finally {
-          set({ percent: null });
         }
-        await shareSheet.open({ ...text, file });
+        await shareSheet.open({ ...request.text, file });
         // Only a record of when; the export itself has gone through.
         preferences
           .getState()

@@ -1,12 +1,27 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 export const StoresContext = createContext(null);
 
 export const useStores = () => useContext(StoresContext);
 
-/** Renders again when what `selector` picks from the named store changes. */
-export const useSelect = (name, selector) => useStore(useStores()[name], selector);
+/** `store`, with its changes held back until the app is in front. */
+const whileInFront = (store, appState) => ({
+  ...store,
+  subscribe(listener) {
+    const stops = [store.subscribe(() => appState.getState().inFront && listener()), appState.subscribe(listener)];
+    return () => stops.forEach((stop) => stop());
+  },
+});
+
+/** Renders again when what `selector` picks from the named store changes. Nothing is drawn for an app out of sight. */
+export function useSelect(name, selector) {
+  const { [name]: store, appState } = useStores();
+  return useStore(
+    useMemo(() => whileInFront(store, appState), [store, appState]),
+    selector,
+  );
+}
 
 /** What spans stores: see `commands/`. */
 export const useCommands = () => useStores().commands;

@@ -18,6 +18,8 @@ export const DAY = {
   header: '#008392',
   headerBar: '#008392',
   onHeaderBar: '#FFFFFF',
+  recording: '#008392',
+  onRecording: '#FFFFFF',
   button: '#007EB5',
   onFill: '#FFFFFF',
   connected: '#2D8827',
@@ -45,6 +47,8 @@ export const NIGHT = {
   header: '#00D4FF',
   headerBar: '#1E1E2E',
   onHeaderBar: '#FFFFFF',
+  recording: '#0B5566',
+  onRecording: '#FFFFFF',
   button: '#00D4FF',
   onFill: '#0A0A1E',
   connected: '#4ADE80',
@@ -52,4 +56,19 @@ export const NIGHT = {
   notice: '#3F362C',
   onNotice: '#FBBF24',
   scrim: '#000000B3',
+};
+
+/** For Live beside a bed: as faint as it can be while it is still readable. */
+export const DIMMED = {
+  ...NIGHT,
+  page: '#000000',
+  card: '#000000',
+  solidCard: '#000000',
+  inset: '#000000',
+  notice: '#000000',
+  value: '#767676',
+  label: '#767676',
+  onNotice: '#767676',
+  alarm: '#E5484D',
+  onFill: '#000000',
 };

@@ -1,108 +1,91 @@
-import { useEffect, useRef, useState } from 'react';
-import Button from '../../components/Button';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import Card from '../../components/Card';
 import Choices from '../../components/Choices';
 import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
+import { composeReport, reportText } from '../../rules/sharing/report';
+import { PIXELS_PER_UNIT, REPORT_WIDTH } from '../../rules/sharing/reportLayout';
+import { formatBytes } from '../../rules/space';
 import { plural } from '../../rules/wording';
+import { findProfile } from '../../state/profiles';
+import { csvBytes } from '../../state/shareSubjects';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
 import { useUnits } from '../hooks/selections';
-import { useAttempt } from '../hooks/useAttempt';
+import ReportImage from './ReportImage';
+import ShareButtons from './ShareButtons';
 
 const FORMATS = [
   { key: 'csv', label: 'Text and CSV' },
-  { key: 'png', label: 'Text and chart' },
+  { key: 'image', label: 'Text and image' },
   { key: 'text', label: 'Text only' },
 ];
+const ROWS = [
+  { key: 'samples', label: 'Each sample' },
+  { key: 'sessions', label: 'Each session' },
+];
 
-function ShareButtons({ hasFile, onShare, onCopy }) {
-  const { kind, cancel } = useActions('share');
-  const percent = useSelect('share', (state) => state.percent);
-  if (percent !== null) {
-    return (
-      <Card>
-        <Text
-          role="progressbar"
-          aria-label="Preparing the file"
-          aria-valuenow={percent}
-          digits
-        >{`Preparing the file: ${percent}%`}</Text>
-        <Button kind="quiet" title="Cancel" onPress={cancel} />
-      </Card>
-    );
-  }
-  if (kind === 'sheet') return <Button title="Share" icon="share-outline" onPress={onShare} />;
-  return (
-    <>
-      {hasFile && <Button title="Download file" icon="download-outline" onPress={onShare} />}
-      <Button kind="quiet" title="Copy text" icon="copy-outline" onPress={onCopy} />
-    </>
-  );
+function describeFile(subject, attachment, options) {
+  if (attachment === 'image') return `With an image ${REPORT_WIDTH * PIXELS_PER_UNIT} pixels wide, of under 1 MB.`;
+  const { sampleCount, count } = subject.totals;
+  const [rows, each] = attachment === 'samples' ? [sampleCount, 'sample'] : [count, 'session'];
+  const size = formatBytes(csvBytes(subject, attachment, options));
+  return `With a CSV file of ${plural(rows, 'row')}, one for each ${each}: about ${size}.`;
 }
 
-/**
- * The choices, the preview and the button, for a session or a range. `textFor(options)` gives the text, and
- * `chartFor(measure, props)` the chart of one of `measures`.
- */
-export default function ShareForm({ subject, name, note, sampleCount, textFor, measures, firstMeasure, chartFor }) {
-  const attempt = useAttempt();
+/** The choices, the button and the preview, for a subject of the share store. */
+export default function ShareForm({ subject }) {
+  const { session, totals, filter } = subject;
   const { demo } = useStores().config;
-  const { share, cancel } = useActions('share');
-  const { tell } = useActions('notices');
+  const { cancel } = useActions('share');
+  const name = useSelect('profiles', (state) => findProfile(state, subject.profileId)?.name);
   const units = useUnits();
-  const svg = useRef(null);
+  const image = useRef(null);
   const [format, setFormat] = useState('csv');
-  const [measure, setMeasure] = useState(measures.find(({ key }) => key === firstMeasure) ?? measures[0]);
-  const [withName, setWithName] = useState(false);
-  const [withNote, setWithNote] = useState(false);
+  const [rows, setRows] = useState('samples');
+  const [ticked, setTicked] = useState({ withName: false, withTags: false, withNote: false });
   useEffect(() => cancel, [cancel]);
 
-  const text = textFor({ units, demo, name: withName && name, note: withNote && note });
-  const attachment = format === 'text' ? null : format;
-  const captureChart = () => new Promise((resolve) => svg.current.toDataURL(resolve));
-  const formats = FORMATS.filter(({ key }) => key !== 'png' || measure);
-
-  async function copy() {
-    if (await attempt('Could not copy', () => share({ subject, text, attachment: null }))) tell('Text copied');
-  }
+  const attachment = { csv: rows, image: 'image', text: null }[format];
+  const report = useMemo(
+    () => composeReport(subject, { ...ticked, units, demo, name: ticked.withName && name }),
+    [subject, ticked, units, demo, name],
+  );
+  const text = reportText(report);
+  const namesEach = Boolean(session) || attachment === 'sessions';
+  const tick = (key, label) => (
+    <Toggle label={label} value={ticked[key]} onChange={(on) => setTicked({ ...ticked, [key]: on })} />
+  );
 
   return (
     <>
       <Card>
-        <Choices label="What to share" options={formats} value={format} onChange={setFormat} />
-        <Toggle label="Include name" value={withName} onChange={setWithName} />
-        {Boolean(note) && <Toggle label="Include note" value={withNote} onChange={setWithNote} />}
+        <Choices label="What to share" options={FORMATS} value={format} onChange={setFormat} />
+        {!session && format === 'csv' && (
+          <>
+            <Text variant="label" tone="label">
+              One row for
+            </Text>
+            <Choices label="One row for" options={ROWS} value={rows} onChange={setRows} />
+          </>
+        )}
+        {tick('withName', 'Include name')}
+        {Boolean(filter?.tag || (namesEach && totals.hasTags)) && tick('withTags', 'Include tags')}
+        {Boolean(namesEach && totals.hasNotes) && tick('withNote', session ? 'Include note' : 'Include notes')}
+        {attachment && (
+          <Text testID="share-file" variant="label" tone="label">
+            {describeFile(subject, attachment, ticked)}
+          </Text>
+        )}
       </Card>
+      <ShareButtons
+        request={{ subject, text, attachment, options: ticked, captureImage: () => image.current.capture() }}
+      />
       <Card title="Preview">
         <Text testID="share-text" variant="label" selectable>
           {text.message}
         </Text>
-        {format === 'csv' && (
-          <Text
-            variant="label"
-            tone="label"
-          >{`With a CSV file of ${plural(sampleCount, 'row')}, one for each sample. It holds no name or note.`}</Text>
-        )}
-        {format === 'png' && (
-          <>
-            <Choices
-              label="Chart"
-              options={measures}
-              value={measure.key}
-              onChange={(key) => setMeasure(measures.find((one) => one.key === key))}
-            />
-            {chartFor(measure, {
-              svgRef: svg,
-              captions: [`${measure.name}, ${measure.units[units]}${demo ? ' (demo)' : ''}`],
-            })}
-          </>
-        )}
+        {format === 'image' && <ReportImage ref={image} report={report} units={units} />}
       </Card>
-      <ShareButtons
-        hasFile={attachment !== null}
-        onShare={() => attempt('Could not share', () => share({ subject, text, attachment, captureChart }))}
-        onCopy={copy}
-      />
     </>
   );
 }

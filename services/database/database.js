@@ -1,10 +1,8 @@
-import { openConnection } from './connection';
-import { erasure } from './erasure';
+import { openAppFile } from './appFile';
 import { exportQueries } from './exports';
+import { healthRemovals } from './healthRemovals';
 import { historyQueries } from './history';
-import { keepOutOfBackup } from './keepOutOfBackup';
 import { linkEventTable } from './linkEvents';
-import { formatOf, migrate } from './migrations';
 import { noteTable } from './notes';
 import { profileTable } from './profiles';
 import { recordingTable } from './recordings';
@@ -15,24 +13,16 @@ import { settingTables } from './settings';
 import { syncQueue } from './syncQueue';
 import { tagTable } from './tags';
 import { trendQueries } from './trends';
+import { erasure } from './upkeep/erasure';
 
 export async function openDatabase(name) {
-  const connection = await openConnection(name);
-  try {
-    // The mark lasts, so only a first launch must not go on without it. A later one may be on a full disk.
-    await keepOutOfBackup().catch(async (error) => {
-      if ((await formatOf(connection)) === 0) throw error;
-    });
-    await migrate(connection);
-  } catch (error) {
-    await connection.close().catch(() => {});
-    throw error;
-  }
+  const connection = await openAppFile(name);
   return {
     onChange: connection.onChange,
     ...settingTables(connection),
     erasure: erasure(connection),
     exports: exportQueries(connection),
+    healthRemovals: healthRemovals(connection),
     history: historyQueries(connection),
     linkEvents: linkEventTable(connection),
     notes: noteTable(connection),

@@ -90,7 +90,7 @@ export const CHECKS = {
     await app.shows('recovery-drop', /^40$/);
     await app.press('Back');
     await app.tab('History');
-    await app.shows('session-row', /Recovery test.*Recovery drop40 bpm/);
+    await app.shows('session-row', /^Drop 40 bpm.*Recovery test/);
   },
 
   async '8. Region flag on'(app) {

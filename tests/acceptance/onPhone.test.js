@@ -1,9 +1,9 @@
 // What only the phone's build has: the real adapters behind the screens, and failures of the disk.
 import { screen } from '@testing-library/react-native';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 import { bluetooth } from '../fakes/blePlx';
 import { healthStore } from '../fakes/healthStore';
+import { display } from '../fakes/keepAwake';
 import { disk } from '../fakes/sqliteNative';
 import { EMPTY_HISTORY, FRAME, getLive, onboard, record, send, stream } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
@@ -30,11 +30,12 @@ test('a new user pairs a real sensor, records, and finds the session in History 
   }
   app.shows('value-spo2', /^88$/);
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['SpO2 88 below 90']]);
+  expect(display.keptOn).toBe(true);
   await app.press('Stop Recording');
   await app.tab('History');
-  app.shows('session-row', /Duration6 sSpO2 %88\.0PR bpm64\.0/);
+  app.shows('session-row', /6 sSpO2 88\.0%PR 64\.0 bpm/);
   expect(healthStore.records.map(({ value }) => value)).toEqual([88, 64, 15]);
-  expect([activateKeepAwakeAsync, deactivateKeepAwake].map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
+  expect(display.keptOn).toBe(false);
 });
 
 test('a MightySat that will not connect names the maker’s app', async () => {

@@ -6,7 +6,9 @@ import { createApp } from '../../App';
 import { bluetooth } from '../fakes/blePlx';
 import { readFile } from '../fakes/fileSystem';
 import { healthStore } from '../fakes/healthStore';
+import { display } from '../fakes/keepAwake';
 import { life } from '../fakes/life';
+import { foregroundHost } from '../fakes/notifyKit';
 import { disk } from '../fakes/sqliteNative';
 import { settle } from '../fakes/virtualTime';
 
@@ -51,6 +53,8 @@ async function kill() {
   if (!screen.isDetached) await perform(() => screen.unmount());
   jest.clearAllTimers();
   disk.dropConnections();
+  display.reset();
+  foregroundHost.appDied();
   if (bluetooth.peripherals) bluetooth.appDied();
 }
 
@@ -85,6 +89,7 @@ export function createPhoneApp(look = 'day') {
       disk.reset();
       bluetooth.reset({ os: Platform.OS });
       healthStore.reset();
+      foregroundHost.reset();
       await AsyncStorage.clear();
       prepare?.();
       config = { regionFeaturesDisabled: region, demo };

@@ -15,7 +15,8 @@ export function layoutFaults() {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const parent = node.parentElement;
-    if (!isShown(parent) || parent.closest('textarea')) continue;
+    const isExcerpt = parent.dataset.testid === 'excerpt';
+    if (!isShown(parent) || parent.closest('textarea') || isExcerpt) continue;
     for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d.%]+/gu)) {
       const range = new Range();
       range.setStart(node, index);

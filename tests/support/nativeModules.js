@@ -10,10 +10,6 @@ jest.mock('react-native-share', () => ({ open: jest.fn(require('../fakes/share')
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn(async () => {}) } }));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => [{ uses24hourClock: false }]) }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(async () => {}),
-}));
 
 // There is no layout pass here, so the list is told its size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

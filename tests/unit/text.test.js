@@ -1,8 +1,8 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
-import { csvHeader, csvRows } from '../../rules/csv';
 import { toReading } from '../../rules/readings';
 import { recoveryResult } from '../../rules/recovery';
+import { csvHeader, csvRows } from '../../rules/sharing/samplesCsv';
 import { formatDuration, formatElapsed } from '../../rules/time';
 import { birthYearProblem, cleanName, nameProblem, parseBirthYear, parseNumber } from '../../rules/typedInput';
 import { anyFrame, forAll } from './properties';
@@ -41,7 +41,8 @@ test('lengths of time', () => {
 });
 
 test('a CSV reads back to its samples, at any UTC offset', () => {
-  const offset = fc.constantFrom(0, -480, -210, 345, 780);
+  const ZONES = { 0: '+00:00', '-480': '-08:00', '-210': '-03:30', 345: '+05:45', 780: '+13:00' };
+  const offset = fc.constantFrom(...Object.keys(ZONES).map(Number));
   forAll([fc.array(anyFrame), fc.integer({ min: 1e12, max: 2e12 }), offset], (frames, startedAt, utcOffset) => {
     const samples = frames.map((frame, at) => ({ ...toReading(frame), second: at * 37 }));
     const options = { withSession: true };
@@ -49,6 +50,7 @@ test('a CSV reads back to its samples, at any UTC offset', () => {
       csvHeader(options) + csvRows({ id: 'a', type: 'spot', startedAt, utcOffset }, samples, options),
       { columns: true },
     );
+    expect(rows.filter(({ time }) => !time.endsWith(ZONES[utcOffset]))).toEqual([]);
     expect(rows.map((row) => [Date.parse(row.time), ...Object.values(row).slice(3)])).toEqual(
       samples.map((s) => [
         (Math.floor(startedAt / 1000) + s.second) * 1000,

@@ -1,4 +1,4 @@
-import { DAY, GRADIENT, NIGHT } from '../../theme/palettes';
+import { DAY, DIMMED, GRADIENT, NIGHT } from '../../theme/palettes';
 
 const channels = (hex) =>
   hex
@@ -27,6 +27,7 @@ const PAIRS = [
   ]),
   ['value', 'inset', 4.5],
   ['onHeaderBar', 'headerBar', 4.5],
+  ['onRecording', 'recording', 4.5],
   ['onNotice', 'notice', 4.5],
   ...['header', 'button', 'alarm', 'connected', 'disconnected', 'value'].map((fill) => ['onFill', fill, 4.5]),
 ];
@@ -34,6 +35,7 @@ const PAIRS = [
 describe.each([
   ['day', DAY, GRADIENT],
   ['night', NIGHT, [NIGHT.page]],
+  ['bed', DIMMED, [DIMMED.page]],
 ])('by %s', (_, palette, pages) => {
   test.each(PAIRS)('%s on %s reaches %d', (ink, ground, least) => {
     for (const page of pages) {

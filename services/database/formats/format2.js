@@ -29,6 +29,13 @@ export const FORMAT_2 = `
     DELETE FROM link_events WHERE key <= new.key - 500;
   END;
 
+  -- Deleting a session takes its row at once. Its samples, and a deleted profile's sessions, go in steps.
+  DROP TRIGGER samples_cascade;
+  CREATE TABLE erasures (session INTEGER PRIMARY KEY);
+  CREATE TRIGGER session_erased AFTER DELETE ON sessions BEGIN INSERT OR IGNORE INTO erasures VALUES (old.key); END;
+  ALTER TABLE profiles ADD COLUMN is_erased INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE sessions ADD COLUMN is_damaged INTEGER NOT NULL DEFAULT 0;
+
   -- A profile's own tags. The standard ones are not stored.
   CREATE TABLE tags (
     profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
@@ -68,4 +75,12 @@ export const FORMAT_2 = `
     attempts INTEGER NOT NULL DEFAULT 0,
     cleared INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID;
+
+  -- SQLite can leave a stale copy of a row that it moves between pages, but it wipes an overflow page that it frees.
+  -- So a note comes after a page of padding.
+  ALTER TABLE sessions ADD COLUMN note_padding BLOB;
+  ALTER TABLE sessions RENAME COLUMN note TO old_note;
+  ALTER TABLE sessions ADD COLUMN note TEXT;
+  UPDATE sessions SET note_padding = zeroblob(4096), note = old_note WHERE old_note IS NOT NULL;
+  ALTER TABLE sessions DROP COLUMN old_note;
   `;

@@ -5,6 +5,12 @@ export default async function tour(app, inspect) {
   await record(app, [4], [3, { spo2: 86, pviConf: 'low' }]);
   await app.press('View');
   await app.press('Share');
-  await app.choose('Text and chart');
+  await app.choose('Text and image');
   await inspect('Share Composer');
+  await app.press('Back');
+  await app.press('Back');
+  await app.tab('Trends');
+  await app.press(/^Share/);
+  await app.choose('Each session');
+  await inspect('Share Composer for a range');
 }

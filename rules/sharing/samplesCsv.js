@@ -1,8 +1,10 @@
-import { PARAMETERS_WITH_CONFIDENCE, PARAMETERS } from './parameters';
-import { formatOffset, localTimestamp, twoDigits } from './time';
+import { PARAMETERS_WITH_CONFIDENCE, PARAMETERS } from '../parameters';
+import { toReading } from '../readings';
+import { formatOffset, localTimestamp, twoDigits } from '../time';
 
 // Every cell is a number, a time, a uuid or a fixed word. Nothing that a user typed goes in, so nothing needs quoting.
 
+const UUID_LENGTH = 36;
 const COLUMNS = [
   'time',
   'elapsed_s',
@@ -41,4 +43,12 @@ export function csvRows(session, samples, { withSession }) {
     return cells.join();
   });
   return [...rows, ''].join('\r\n');
+}
+
+/** About how large the file will be: `rows` rows like one at `usualSecond` that holds the averages of `summary`. */
+export function samplesCsvBytes({ rows, usualSecond, summary }, options) {
+  const averages = Object.fromEntries(PARAMETERS.map(({ key }) => [key, summary[key]?.avg]));
+  const sample = { ...toReading({ ...averages, pviConf: 'high', signalOk: true }), second: Math.round(usualSecond) };
+  const session = { id: '-'.repeat(UUID_LENGTH), type: 'spot', startedAt: 0, utcOffset: 0 };
+  return csvHeader(options).length + rows * csvRows(session, [sample], options).length;
 }

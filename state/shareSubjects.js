@@ -1,0 +1,70 @@
+import { samplesCsvBytes } from '../rules/sharing/samplesCsv';
+import { sessionsCsvBytes } from '../rules/sharing/sessionsCsv';
+import { limitsOfSession } from '../rules/stretches';
+import { trendMeasures } from '../rules/trends';
+
+const SESSIONS_TO_JUDGE_SIZE_BY = 30;
+
+/**
+ * A subject is all that a shared text or image says, read once when Share opens. The preview and what is sent both
+ * come from it, so they agree though midnight passes or a recording is saved meanwhile.
+ */
+export const subjectReaders = ({ database, config, sessions, thresholds, trends }) => ({
+  async readSessionSubject(id) {
+    const session = await sessions.getState().readSession(id);
+    const limits = limitsOfSession(session, thresholds.getState().limitsFor(session.profileId));
+    const [overview, stretches] = await Promise.all([
+      database.samples.overview(id),
+      database.samples.stretches(session, limits),
+    ]);
+    const { profileId, sampleCount, seconds, summary, tags, note } = session;
+    const totals = {
+      count: 1,
+      sampleCount,
+      usualSecond: seconds / 2,
+      hasTags: tags.length > 0,
+      hasNotes: Boolean(note),
+    };
+    return { profileId, totals, summary, session, overview, limits, stretches };
+  },
+
+  async readRangeSubject(profileId, { rangeKey, measureKey, filter = {} }) {
+    const { datesOf, readRange } = trends.getState();
+    const dates = datesOf(rangeKey);
+    const [totals, byMeasure] = await Promise.all([
+      database.exports.totals({ profileId, ...dates, ...filter }),
+      readRange(profileId, dates, filter),
+    ]);
+    const selection = { profileId, ...dates, ...filter, lastKey: totals.lastKey };
+    const ofTests = { ...selection, kind: 'recovery' };
+    const withTests = totals.recoveryCount > 0 && !config.regionFeaturesDisabled;
+    const [some, [first], [latest]] = await Promise.all([
+      database.exports.newest(selection, SESSIONS_TO_JUDGE_SIZE_BY),
+      withTests ? database.exports.oldest(ofTests, 1) : [],
+      withTests ? database.exports.newest(ofTests, 1) : [],
+    ]);
+    return {
+      profileId,
+      totals,
+      summary: Object.fromEntries(Object.entries(byMeasure).map(([key, { figures }]) => [key, figures])),
+      rangeKey,
+      selection,
+      filter,
+      some,
+      measures: trendMeasures(config),
+      chosenKey: measureKey,
+      trends: byMeasure,
+      tests: withTests && { first, latest },
+      limits: thresholds.getState().limitsFor(profileId),
+    };
+  },
+});
+
+/** About how many bytes a subject's CSV will have. `attachment` is 'samples' or 'sessions'. */
+export function csvBytes({ session, totals, summary, some }, attachment, options) {
+  if (attachment === 'sessions') return sessionsCsvBytes({ count: totals.count, some }, options);
+  return samplesCsvBytes(
+    { rows: totals.sampleCount, usualSecond: totals.usualSecond, summary },
+    { withSession: !session },
+  );
+}
