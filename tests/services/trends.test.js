@@ -105,7 +105,7 @@ test('Trends, the usual range and History read no samples, and scan no table', a
   await recordAt('2027-02-01T08:00:00+00:00', 60);
   const trends = phone.state('trends');
   const dates = trends.datesOf('30');
-  disk.statements.length = 0;
+  disk.statements = [];
   for (const filter of [{}, { kind: 'short' }, { tag: 'Stress' }]) {
     for (const key of ['pr', 'drop']) await trends.readView(phone.profileId, key, '30', filter);
     await phone.state('history').refresh(phone.profileId, filter);
