@@ -4,16 +4,24 @@ import { PARAMETER, inRange, roundTo } from './parameters';
 export const SYNCED_PARAMETERS = [PARAMETER.spo2, PARAMETER.pr, PARAMETER.rrp];
 
 /**
- * Access is `{ store, permissions }`. `store` is 'available', 'needsUpdate', 'missing' or 'unreachable';
- * `permissions` gives 'granted', 'denied' or 'unasked' for each synced parameter.
+ * Access is `{ store, permissions }`. `store` is 'available', 'needsUpdate', 'missing' or 'unreachable'.
+ * `permissions` gives 'granted', 'denied' or 'unasked' for each synced parameter, or 'lacking' where the store does
+ * not say which of the last two it is.
  */
 export const accessOf = (store, permissionOf = () => 'denied') => ({
   store,
   permissions: Object.fromEntries(SYNCED_PARAMETERS.map(({ key }) => [key, permissionOf(key)])),
 });
 
+export const UNREACHABLE = accessOf('unreachable');
+
+/** The store is there but cannot be used for now, which says nothing about its permissions. */
+export const isStoreDown = ({ store }) => store === 'unreachable' || store === 'needsUpdate';
+
 export const grantedParameters = (access) =>
   SYNCED_PARAMETERS.filter(({ key }) => access.permissions[key] === 'granted');
+
+export const grantedKeys = (access) => grantedParameters(access).map(({ key }) => key);
 
 /** The averages of a session that may be written. */
 export function writableAverages(summary, access) {
@@ -23,21 +31,50 @@ export function writableAverages(summary, access) {
 
 export const hasWritableAverage = (summary, access) => Object.keys(writableAverages(summary, access)).length > 0;
 
+export const isWaiting = ({ syncState }) => syncState === 'pending' || syncState === 'failed';
+
+/** Whether the store has, or is about to get, any record of this session. */
+export const mayBeInStore = (session) => session.syncState !== 'off' || session.triedParameters.length > 0;
+
+/** Which of a session's averages the store is known to hold, and which are `leftOut`. Null where that is not known. */
+export function storedAverages({ summary, syncedParameters }) {
+  if (!syncedParameters) return null;
+  const present = SYNCED_PARAMETERS.filter(({ key }) => summary[key]);
+  return {
+    held: present.filter(({ key }) => syncedParameters.includes(key)),
+    leftOut: present.filter(({ key }) => !syncedParameters.includes(key)),
+  };
+}
+
+/** Whether sending a session that is not waiting could add anything to the store. */
+export function isWorthSending(session, access) {
+  const held = (session.syncState === 'synced' && session.syncedParameters) || [];
+  return Object.keys(writableAverages(session.summary, access)).some((key) => !held.includes(key));
+}
+
 /** An invalid sample crashes HealthKit past any catch, so each is checked first. */
 export const isWritable = ({ key, value, at }) => inRange(PARAMETER[key], value) && Number.isFinite(at) && at > 0;
 
-/** What stands between the user and a full sync, as `{ message, action }`, or null. */
+export const listLabels = (parameters, word) =>
+  parameters
+    .map(({ label }) => label)
+    .join(', ')
+    .replace(/, (?=[^,]*$)/, ` ${word} `);
+
+/** What stands between the user and a full sync, as `{ message, actions }`, or null. */
 export function accessProblem(access, storeName) {
-  if (access.store === 'missing') return { message: `${storeName} is not available on this phone.` };
-  if (access.store === 'unreachable') return { message: `${storeName} is not answering. Try again in a moment.` };
+  const problem = (message, ...actions) => ({ message, actions });
+  if (access.store === 'missing') return problem(`${storeName} is not available on this phone.`);
+  if (access.store === 'unreachable') return problem(`${storeName} is not answering. Try again in a moment.`);
   if (access.store === 'needsUpdate') {
-    return { message: `${storeName} needs to be installed or updated before it can take readings.`, action: 'install' };
+    return problem(`${storeName} needs to be installed or updated before it can take readings.`, 'install');
   }
   const lacking = SYNCED_PARAMETERS.filter(({ key }) => access.permissions[key] !== 'granted');
   if (lacking.length === 0) return null;
-  if (lacking.every(({ key }) => access.permissions[key] === 'unasked')) {
-    return { message: `${storeName} has not been asked for permission yet.`, action: 'ask' };
-  }
-  const what = lacking.length === SYNCED_PARAMETERS.length ? 'anything' : lacking.map((p) => p.label).join(' or ');
-  return { message: `This app is not allowed to write ${what} to ${storeName}.`, action: 'settings' };
+  const allAre = (permission) => lacking.every(({ key }) => access.permissions[key] === permission);
+  if (allAre('unasked')) return problem(`${storeName} has not been asked for permission yet.`, 'ask');
+  const what = lacking.length === SYNCED_PARAMETERS.length ? 'anything' : listLabels(lacking, 'or');
+  const message = `This app is not allowed to write ${what} to ${storeName}.`;
+  // A prompt that has been turned down too often no longer shows, so the settings are offered beside it.
+  return allAre('denied') ? problem(message, 'settings') : problem(message, 'ask', 'settings');
 }

@@ -1,128 +1,140 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
-import { accessOf, hasWritableAverage, writableAverages } from '../rules/healthSync';
+import { UNREACHABLE, accessProblem, grantedKeys, isStoreDown } from '../rules/healthSync';
 import { onReturn } from './appState';
+import { createHealthJobs } from './health/healthJobs';
+import { createWorkLoop } from './health/workLoop';
 import { findProfile } from './profiles';
 
-const ANSWER_MS = 30_000;
+const CAUSES = { refused: 'declined it', error: 'reported an error', noAnswer: 'did not answer' };
 
-/** Works through the sessions that wait for the health store, one at a time, and never prompts. */
-export const createHealthSyncStore = ({ database, clock, healthWriter, appState, notices, preferences, profiles }) =>
+/** Works through the writes and removals that wait for the health store, one at a time, and never prompts. */
+export const createHealthSyncStore = ({ database, clock, healthWriter, appState, notices, linkLog, profiles }) =>
   createStore((set, get) => {
-    const justSaved = new Set();
-    let working = null;
-    let queueChanged = false;
-    let holds = 0;
-    let attempt = null;
+    const storeName = healthWriter.name;
+    const { warn } = notices.getState();
+    // Sessions that the user has just 'saved' or 'sent' go first, and the user hears if they do not get through.
+    const awaited = new Map();
+    let lastOutcome = null;
+    let cancelTimer = null;
 
-    async function readAccess() {
-      const access = await clock.within(ANSWER_MS, healthWriter.access()).catch(() => accessOf('unreachable'));
-      set({ access });
-      return access;
-    }
+    const describeFailure = () =>
+      CAUSES[lastOutcome] ? `${storeName} ${CAUSES[lastOutcome]}.` : accessProblem(get().access, storeName)?.message;
 
-    /** The state that a session gets from one try, or null if the try was called off. */
-    async function tryOnce(id, current) {
-      const access = await readAccess();
-      const session = await database.sessions.get(id);
-      const version = await database.syncQueue.beginAttempt(id);
-      if (!session || version === null || !current.wanted) return null;
-
-      if (access.store === 'unreachable') return 'failed';
-      if (!hasWritableAverage(session.summary, access)) return 'off';
-
-      const summary = {
-        sessionId: id,
-        at: session.startedAt,
-        version,
-        averages: writableAverages(session.summary, access),
-      };
-      const writing = healthWriter.write(summary, () => current.wanted);
-      const outcome = await clock.within(ANSWER_MS, writing).catch(() => 'error');
-      if (outcome === 'ok') return 'synced';
-      if (!current.wanted) return null;
-      // A write that answers after its time is up must not go on to the next record.
-      current.wanted = false;
-      const after = await readAccess();
-      return after.store === 'unreachable' || hasWritableAverage(session.summary, after) ? 'failed' : 'off';
-    }
-
-    async function sync(id) {
-      attempt = { wanted: true };
-      const state = await tryOnce(id, attempt);
-      if (!state) return;
-      await database.syncQueue.settle(id, state);
-      if (justSaved.delete(id) && state === 'off') {
-        notices
-          .getState()
-          .warn('Saved on this phone only', `${healthWriter.name} cannot be written to. Settings says why.`);
-      }
-      if (state === 'synced') {
-        await preferences.getState().save('lastSync', { at: clock.now(), offset: clock.utcOffset() });
+    function tellOutcome(id, state) {
+      const why = awaited.get(id);
+      awaited.delete(id);
+      if (why === 'sent' && state !== 'synced') warn('Still not sent', describeFailure());
+      if (why === 'saved' && state === 'off') {
+        warn('Saved on this phone only', `${storeName} is not taking readings. Settings says why.`);
       }
     }
 
-    async function work() {
-      let problem = null;
-      const note = (error) => {
-        problem = explain(error);
-        return [];
-      };
-      set({ busy: true });
-      while (queueChanged && holds === 0) {
-        queueChanged = false;
-        for (const id of await database.syncQueue.waiting().catch(note)) {
-          if (queueChanged || holds > 0) break;
-          await sync(id).catch(note);
+    const jobs = createHealthJobs({
+      database,
+      clock,
+      healthWriter,
+      linkLog,
+      onAccess: (access) => set({ access }),
+
+      async onLateAnswer(kind, id) {
+        if (kind === 'remove') await loop.holdDuring(() => database.syncQueue.sendAgain(id)).catch(noteProblem);
+        loop.run();
+      },
+
+      runIn(ms) {
+        cancelTimer?.();
+        cancelTimer = clock.after(ms, loop.run);
+      },
+    });
+
+    const { readAccess } = jobs;
+
+    function noteProblem(error) {
+      set({ problem: explain(error) });
+    }
+
+    const loop = createWorkLoop({
+      onStart: () => set({ busy: true, problem: null }),
+      onError: noteProblem,
+      onEnd: () => set({ busy: false }),
+
+      /** Those tried least come first, so one that keeps failing holds up no other. */
+      async listJobs() {
+        const [removals, writes] = await Promise.all([database.healthRemovals.waiting(), database.syncQueue.waiting()]);
+        const rank = ({ id, attempts }) => (awaited.has(id) ? -1 : attempts);
+        return [...removals.map((removal) => ({ ...removal, isRemoval: true })), ...writes].sort(
+          (one, other) => rank(one) - rank(other),
+        );
+      },
+
+      async doJob(job, attempt) {
+        const access = await readAccess();
+        if (isStoreDown(access)) {
+          lastOutcome = null;
+          await database.syncQueue.failAll();
+          for (const id of awaited.keys()) tellOutcome(id, 'failed');
+          return false;
         }
-      }
-      working = null;
-      set({ busy: false, problem });
+        const { state, outcome } = (await jobs[job.isRemoval ? 'remove' : 'write'](job, access, attempt)) ?? {};
+        if (CAUSES[outcome] || state === 'off') lastOutcome = state === 'off' ? null : outcome;
+        if (state) tellOutcome(job.id, state);
+        return true;
+      },
+    });
+
+    onReturn(appState, loop.run);
+
+    async function readFigures(profileId) {
+      const [figures, removals] = await Promise.all([
+        database.syncQueue.figures(profileId),
+        database.healthRemovals.count(),
+      ]);
+      return { ...figures, removals };
     }
 
-    onReturn(appState, () => get().run());
+    /** Tries all that waits, and says so if some of it still does. */
+    async function retry(profileId) {
+      lastOutcome = null;
+      await loop.run();
+      const { failed, removals } = await readFigures(profileId);
+      if (failed + removals > 0) warn(failed > 0 ? 'Still not sent' : 'Still not removed', describeFailure());
+    }
 
     return {
-      storeName: healthWriter.name,
+      storeName,
       access: null,
       busy: false,
       problem: null,
       readAccess,
-      readQueue: database.syncQueue.count,
+      readFigures,
+      isBeingRemoved: database.healthRemovals.has,
+      retry,
+      run: loop.run,
 
-      /** A call during a run makes it read the queue again, so that a new session does not wait behind old failures. */
-      run() {
-        queueChanged = true;
-        if (holds === 0) working ??= work();
-        return working;
-      },
+      /** For a change that turns sync off, moves or deletes, so that no record follows it. */
+      holdDuring: loop.holdDuring,
 
       sessionSaved({ id, profileId }) {
-        if (findProfile(profiles.getState(), profileId)?.healthSync) justSaved.add(id);
-        get().run();
-      },
-
-      /** Calls off the write under way while `change` turns sync off or deletes, so that no record follows it. */
-      async holdDuring(change) {
-        const interrupted = working !== null;
-        holds += 1;
-        if (attempt) attempt.wanted = false;
-        try {
-          return await change();
-        } finally {
-          holds -= 1;
-          if (interrupted || queueChanged) get().run();
-        }
+        if (findProfile(profiles.getState(), profileId)?.healthSync) awaited.set(id, 'saved');
+        loop.run();
       },
 
       async send(id) {
-        await database.syncQueue.requeue(id);
-        await get().run();
+        await database.syncQueue.send(id);
+        awaited.set(id, 'sent');
+        await loop.run();
+        awaited.delete(id);
+      },
+
+      async sendAll(profileId) {
+        await database.syncQueue.sendAll(profileId, grantedKeys(await readAccess()));
+        await retry(profileId);
       },
 
       /** The only path that shows the system's prompt. */
       async requestAccess() {
-        const access = await healthWriter.requestAccess().catch(() => accessOf('unreachable'));
+        const access = await healthWriter.requestAccess().catch(() => UNREACHABLE);
         set({ access });
         return access;
       },

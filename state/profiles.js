@@ -90,6 +90,10 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
 
       activate: (id) => adopt(get().profiles, id),
 
-      remove: (id) => whileGoing(id, async () => adopt(await database.profiles.remove(id))),
+      remove: (id) =>
+        whileGoing(id, async () => {
+          await database.erasure.removeProfile(id);
+          adopt(get().profiles.filter((profile) => profile.id !== id));
+        }),
     };
   });

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { Refusal, refuseIf } from '../rules/errors';
-import { cleanNote, noteProblem } from '../rules/typedInput';
+import { Refusal } from '../rules/errors';
 import { summariseStoredSamples } from './unsavedSession';
 
 /** Reads and changes one saved session. */
@@ -15,10 +14,8 @@ export const createSessionStore = ({ database }) =>
     readOverview: async (id) =>
       (await database.samples.overview(id)) ?? (await summariseStoredSamples(database, id)).overview,
 
-    async saveNote(id, text) {
-      refuseIf(noteProblem(text));
-      await database.sessions.setNote(id, cleanNote(text) || null);
-    },
+    move: database.sessions.move,
 
-    remove: database.erasure.removeSession,
+    remove: (id, { fromHealthStore } = {}) =>
+      database.erasure.removeSession(id, fromHealthStore ? database.healthRemovals.removalOf(id) : undefined),
   }));

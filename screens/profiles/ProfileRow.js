@@ -12,6 +12,9 @@ export function describeActivity(activity) {
   return activity.lastDate ? `Last reading ${formatDate(Date.parse(activity.lastDate))}` : 'No readings yet';
 }
 
+/** A profile as one of a dialog's options. */
+export const profileOption = ({ id, name }) => ({ key: id, label: name, icon: 'person-circle-outline' });
+
 /** A profile to pick, with its birth year and an optional `detail` under its name. */
 export default function ProfileRow({ profile: { name, birthYear }, active, detail, children, ...props }) {
   return (

@@ -8,6 +8,7 @@ import { useCommands, useStores } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import { useActiveProfile } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
+import { profileOption } from './ProfileRow';
 
 const ADD = { key: 'add', label: 'Add profile', icon: 'add' };
 
@@ -25,7 +26,7 @@ export default function ProfileSwitcher({ style }) {
     const key = await choose({
       title: 'Switch profile',
       text: `Readings now go to ${active.name}.`,
-      options: [...others.map(({ id, name }) => ({ key: id, label: name, icon: 'person-circle-outline' })), ADD],
+      options: [...others.map(profileOption), ADD],
       staleWhen: { store: recorder, why: profileSwitchProblem },
     });
     if (key === ADD.key) navigation.navigate('ProfileEdit', {});

@@ -1,17 +1,69 @@
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import { useChoose, useConfirm } from '../../components/Dialog';
 import Icon from '../../components/Icon';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
+import { mayBeInStore } from '../../rules/healthSync';
 import { findProfile } from '../../state/profiles';
-import { useSelect } from '../../state/storesContext';
+import { useActions, useCommands, useSelect } from '../../state/storesContext';
+import { TOUCH } from '../../theme/spacing';
+import { useAttempt } from '../hooks/useAttempt';
+import { profileOption } from '../profiles/ProfileRow';
 
+/** What a move to `target` does in the health store, or null if nothing. */
+function healthEffect(session, { name, healthSync }, storeName) {
+  if (healthSync) return `Sync is on for ${name}, so this session’s averages will go to ${storeName}.`;
+  return mayBeInStore(session)
+    ? `Sync is off for ${name}, so anything sent from this session will be removed from ${storeName}.`
+    : null;
+}
+
+/** Names the profile that a session belongs to, and offers to move it to another. */
 export default function SessionOwner({ session }) {
-  const owner = useSelect('profiles', (state) => findProfile(state, session.profileId));
+  const choose = useChoose();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+  const { moveSession } = useCommands();
+  const { tell } = useActions('notices');
+  const { storeName } = useActions('healthSync');
+  const profiles = useSelect('profiles', (state) => state.profiles);
+  const owner = findProfile({ profiles }, session.profileId);
+  const others = profiles.filter((profile) => profile !== owner);
+
+  async function move() {
+    const id = await choose({
+      title: 'Move this session to',
+      text: 'Its note and tags go with it.',
+      options: others.map(profileOption),
+    });
+    const target = findProfile({ profiles }, id);
+    if (!target) return;
+    const text = healthEffect(session, target, storeName);
+    if (text && !(await confirm({ title: `Move to ${target.name}?`, text, yes: 'Move', kind: 'primary' }))) return;
+    if (await attempt('Could not move', () => moveSession(session.id, id))) tell(`Moved to ${target.name}`);
+  }
+
   return (
     <Row testID="session-owner">
       <Icon name="person-circle-outline" />
       <Fill>
         <Text bold>{owner?.name}</Text>
       </Fill>
+      {others.length > 0 && (
+        <Button
+          kind="quiet"
+          compact
+          title="Move"
+          aria-label="Move to another profile"
+          style={styles.move}
+          onPress={move}
+        />
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  move: { minHeight: TOUCH, paddingHorizontal: 16, paddingVertical: 0 },
+});

@@ -1,10 +1,9 @@
 import { useCallback } from 'react';
 import { useConfirm } from '../../components/Dialog';
+import { mayBeInStore } from '../../rules/healthSync';
 import { formatDateAndTime } from '../../rules/time';
 import { useActions, useCommands } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
-
-export const leftInHealthStore = (storeName) => `Anything already sent to ${storeName} stays there.`;
 
 /** Asks, deletes, and resolves to whether the session is gone. */
 export function useDeleteSession() {
@@ -13,12 +12,17 @@ export function useDeleteSession() {
   const { deleteSession } = useCommands();
   const { storeName } = useActions('healthSync');
   return useCallback(
-    async ({ id, startedAt, utcOffset }) => {
-      const text = `The session of ${formatDateAndTime(startedAt, utcOffset)} will be gone for good. ${leftInHealthStore(storeName)}`;
-      return (
-        (await confirm({ title: 'Delete this session?', text, yes: 'Delete' })) &&
-        attempt('Could not delete', () => deleteSession(id))
-      );
+    async (session) => {
+      const answer = await confirm({
+        title: 'Delete this session?',
+        text: `The session of ${formatDateAndTime(session.startedAt, session.utcOffset)} will be gone for good.`,
+        option: mayBeInStore(session) && {
+          label: `Remove from ${storeName} too`,
+          hint: 'Otherwise anything already sent stays there.',
+        },
+        yes: 'Delete',
+      });
+      return answer && attempt('Could not delete', () => deleteSession(session.id, { fromHealthStore: answer.ticked }));
     },
     [confirm, attempt, deleteSession, storeName],
   );

@@ -6,7 +6,7 @@ import { WAITING } from './syncQueue';
 async function listProfiles(db) {
   const rows = await db.getAllAsync(`
     SELECT id, name, birth_year AS birthYear, health_sync AS healthSync, created_at AS createdAt FROM profiles
-    ORDER BY key`);
+    WHERE NOT is_erased ORDER BY key`);
   return rows.map((row) => ({ ...row, healthSync: row.healthSync === 1 }));
 }
 
@@ -35,21 +35,12 @@ export function profileTable(connection) {
     update: ({ id, name, birthYear, healthSync }) =>
       change(async (db) => {
         await refuseTakenName(db, name, id);
-        await db.runAsync('UPDATE profiles SET name = ?, birth_year = ?, health_sync = ? WHERE id = ?', [
-          name,
-          birthYear,
-          healthSync,
-          id,
-        ]);
+        await db.runAsync(
+          'UPDATE profiles SET name = ?, birth_year = ?, health_sync = ? WHERE id = ? AND NOT is_erased',
+          [name, birthYear, healthSync, id],
+        );
         if (healthSync) return;
         await db.runAsync(`UPDATE sessions SET sync_state = 'off' WHERE profile_id = ? AND ${WAITING}`, [id]);
-      }),
-
-    remove: (id) =>
-      change(async (db) => {
-        const other = await db.getFirstAsync('SELECT 1 FROM profiles WHERE id != ?', [id]);
-        refuseIf(!other && 'The last profile cannot be deleted.');
-        await db.runAsync('DELETE FROM profiles WHERE id = ?', [id]);
       }),
 
     /** For each profile's id, its `sessionCount` and the `lastDate` on which it took a reading. */
@@ -57,7 +48,7 @@ export function profileTable(connection) {
       const rows = await connection.all(`
         SELECT id, session_count AS sessionCount,
           (SELECT max(local_date) FROM sessions WHERE profile_id = profiles.id AND state = 'saved') AS lastDate
-        FROM profiles`);
+        FROM profiles WHERE NOT is_erased`);
       return Object.fromEntries(rows.map((row) => [row.id, row]));
     },
   };

@@ -1,32 +1,106 @@
+import { SYNCED_PARAMETERS } from '../../rules/healthSync';
+
 export const WAITING = "sync_state IN ('pending', 'failed')";
 
-const WAITING_SESSIONS = `sessions INDEXED BY sessions_waiting WHERE ${WAITING}`;
+/** Sessions of which the health store lacks something. The index `sessions_unsent` has these very words. */
+export const UNSENT = "(sync_state != 'synced' OR partly_synced)";
+
+const PROFILE_SYNCS = '(SELECT health_sync FROM profiles WHERE profiles.id = profile_id)';
+const QUEUED = `${WAITING} AND ${PROFILE_SYNCS}`;
+const unsentOf = (profile) =>
+  `sessions INDEXED BY sessions_unsent WHERE profile_id = ${profile} AND state = 'saved' AND ${UNSENT}`;
+
+/** A session that is not waiting has an average, of a parameter that passes `test`, which sending would add. */
+const lacks = (test) => `NOT ${WAITING} AND EXISTS (
+  SELECT 1 FROM summaries WHERE session = sessions.key AND ${test}
+    AND (sync_state = 'off' OR NOT instr(synced_parameters, json_quote(parameter))))`;
+
+const LACKING = SYNCED_PARAMETERS.map(
+  ({ key }) => `EXISTS (SELECT 1 FROM ${unsentOf('profiles.id')} AND ${lacks(`parameter = '${key}'`)}) AS ${key}`,
+);
 
 export const syncQueue = (connection) => ({
-  /** Those tried least come first, so a session that keeps failing holds up no other. */
-  async waiting() {
-    const rows = await connection.all(`SELECT id FROM ${WAITING_SESSIONS} ORDER BY sync_attempts, key`);
-    return rows.map(({ id }) => id);
+  waiting: () =>
+    connection.all(`
+      SELECT id, sync_attempts AS attempts FROM sessions INDEXED BY sessions_waiting WHERE ${QUEUED}
+      ORDER BY sync_attempts, key`),
+
+  /** One profile's figures. `lacking` has the keys of the parameters for which `sendAll` would find a session. */
+  async figures(profileId) {
+    const row = await connection.first(
+      `SELECT counts.*, last_sync AS lastSync, session_count - waiting - off AS synced, ${LACKING.join(', ')}
+       FROM (
+         SELECT total(${WAITING}) AS waiting, total(sync_state = 'failed') AS failed, total(sync_state = 'off') AS off,
+           total(sync_state = 'synced') AS partly
+         FROM ${unsentOf('?')}) AS counts
+       LEFT JOIN profiles ON id = ?`,
+      profileId,
+      profileId,
+    );
+    const { waiting, failed, off, partly, synced, lastSync } = row;
+    const lacking = SYNCED_PARAMETERS.map(({ key }) => key).filter((key) => row[key]);
+    return { waiting, failed, off, partly, synced, lacking, lastSync: JSON.parse(lastSync) };
   },
 
-  count: () =>
-    connection.first(`SELECT count(*) AS waiting, total(sync_state = 'failed') AS failed FROM ${WAITING_SESSIONS}`),
-
-  /** Counts an attempt before it is made, and gives its number; null if the session no longer waits. */
-  beginAttempt: (id) =>
+  /**
+   * Notes a write before it is made, which cancels a removal, and gives its version; null if the session no longer
+   * waits. The version is the time, since a restore would rewind a counter and the store ignores a lower one.
+   */
+  beginWrite: (id, keys, now) =>
     connection.unseen.transaction(async (db) => {
-      await db.runAsync(`UPDATE sessions SET sync_attempts = sync_attempts + 1 WHERE id = ? AND ${WAITING}`, [id]);
-      const row = await db.getFirstAsync(`SELECT sync_attempts FROM sessions WHERE id = ? AND ${WAITING}`, [id]);
-      return row?.sync_attempts ?? null;
+      const row = await db.getFirstAsync(
+        `SELECT tried_parameters AS tried, sync_version AS version FROM sessions WHERE id = ? AND ${QUEUED}`,
+        [id],
+      );
+      if (!row) return null;
+      const version = Math.max(Math.floor(now), row.version + 1);
+      await db.runAsync(
+        'UPDATE sessions SET sync_attempts = sync_attempts + 1, sync_version = ?, tried_parameters = ? WHERE id = ?',
+        [version, JSON.stringify([...new Set([...JSON.parse(row.tried), ...keys])]), id],
+      );
+      await db.runAsync('DELETE FROM health_removals WHERE session_id = ?', [id]);
+      return version;
     }),
 
+  /** The store now holds the averages `held`. `when` is `{ at, offset }`. */
+  settleSynced: ({ id, profileId }, { held, isPartial, when }) =>
+    connection.transaction(async (db) => {
+      const { changes } = await db.runAsync(
+        `UPDATE sessions SET sync_state = 'synced', synced_parameters = ?, partly_synced = ? WHERE id = ? AND ${WAITING}`,
+        [JSON.stringify(held), isPartial, id],
+      );
+      if (changes)
+        await db.runAsync('UPDATE profiles SET last_sync = ? WHERE id = ?', [JSON.stringify(when), profileId]);
+    }),
+
+  /** `state` is 'failed' or 'off'. */
   settle: (id, state) => connection.run(`UPDATE sessions SET sync_state = ? WHERE id = ? AND ${WAITING}`, state, id),
 
-  /** Puts a session that was left out back in the queue, if its profile syncs. */
-  requeue: (id) =>
+  failAll: () =>
     connection.run(
-      `UPDATE sessions SET sync_state = 'pending' WHERE id = ? AND state = 'saved' AND sync_state = 'off'
-         AND (SELECT health_sync FROM profiles WHERE id = profile_id)`,
+      `UPDATE sessions INDEXED BY sessions_waiting SET sync_state = 'failed' WHERE ${WAITING} AND sync_state = 'pending'`,
+    ),
+
+  /** Puts a session in the queue, if its profile syncs. */
+  send: (id) =>
+    connection.run(
+      `UPDATE sessions SET sync_state = 'pending' WHERE id = ? AND state = 'saved' AND ${PROFILE_SYNCS}`,
       id,
+    ),
+
+  /** A removal that landed late may have taken the records of a write that came after it. */
+  sendAgain: (id) =>
+    connection.run(
+      `UPDATE sessions SET sync_state = iif(${PROFILE_SYNCS}, 'pending', 'off'), synced_parameters = '[]'
+       WHERE id = ? AND sync_state != 'off'`,
+      id,
+    ),
+
+  sendAll: (profileId, granted) =>
+    connection.run(
+      `UPDATE sessions SET sync_state = 'pending'
+       WHERE key IN (SELECT key FROM ${unsentOf('?')} AND ${lacks('instr(?, json_quote(parameter))')}) AND ${PROFILE_SYNCS}`,
+      profileId,
+      JSON.stringify(granted),
     ),
 });

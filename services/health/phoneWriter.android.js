@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import {
+  deleteRecordsByUuids,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
@@ -34,6 +35,13 @@ const TYPES = {
 
 const storeState = async () => STORE_STATES[await getSdkStatus()] ?? 'missing';
 
+/** Gives whether Health Connect took the delete. Some versions answer an unknown id as they do a lost connection. */
+const tryDelete = (key, id) =>
+  deleteRecordsByUuids(TYPES[key].recordType, [], [id]).then(
+    () => true,
+    (error) => (error.code === 'UNDERLYING_ERROR' ? false : Promise.reject(error)),
+  );
+
 export const createPhoneWriter = () =>
   createHealthWriter({
     name: 'Health Connect',
@@ -44,7 +52,7 @@ export const createPhoneWriter = () =>
       await initialize();
       const writable = (await getGrantedPermissions()).filter(({ accessType }) => accessType === 'write');
       const isGranted = (key) => writable.some(({ recordType }) => recordType === TYPES[key].recordType);
-      return accessOf(state, (key) => (isGranted(key) ? 'granted' : 'denied'));
+      return accessOf(state, (key) => (isGranted(key) ? 'granted' : 'lacking'));
     },
 
     requestPermission: () =>
@@ -63,12 +71,16 @@ export const createPhoneWriter = () =>
         recordingMethod: ACTIVELY_RECORDED,
         device: { type: UNKNOWN_DEVICE },
       };
-      try {
-        await insertRecords([{ recordType, ...fields(value, at), metadata }]);
-        return 'ok';
-      } catch (error) {
-        if (REFUSALS.includes(error.code)) return 'refused';
-        throw error;
-      }
+      await insertRecords([{ recordType, ...fields(value, at), metadata }]);
+      return true;
     },
+
+    async deleteRecord({ id, key }) {
+      if (await tryDelete(key, id)) return;
+      // If the store answers in between, and then says the same, it has no such record.
+      await getGrantedPermissions();
+      await tryDelete(key, id);
+    },
+
+    isRefusal: (error) => REFUSALS.includes(error.code),
   });

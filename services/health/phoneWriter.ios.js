@@ -1,5 +1,6 @@
 import {
   authorizationStatusFor,
+  deleteObjects,
   isHealthDataAvailable,
   requestAuthorization,
   saveQuantitySample,
@@ -36,7 +37,10 @@ export const createPhoneWriter = () =>
       // Only these long key names make a second write replace the first.
       const metadata = { HKMetadataKeySyncIdentifier: id, HKMetadataKeySyncVersion: version };
       const instant = new Date(at);
-      const saved = await saveQuantitySample(identifier, unit, roundTo(value / per, 4), instant, instant, metadata);
-      return saved ? 'ok' : 'refused';
+      return Boolean(await saveQuantitySample(identifier, unit, roundTo(value / per, 4), instant, instant, metadata));
     },
+
+    // Without a `value` this would delete every record that the app has written of the type.
+    deleteRecord: ({ id, key }) =>
+      deleteObjects(TYPES[key].identifier, { metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: id } }),
   });

@@ -6,6 +6,7 @@ const KEYS = { OxygenSaturation: 'spo2', HeartRate: 'pr', RespiratoryRate: 'rrp'
 let prompting = false;
 
 const coded = (code) => Object.assign(new Error(code), { code });
+const errorFor = (cause) => coded(cause === 'denied' ? 'PERMISSION_ERROR' : 'IO_EXCEPTION');
 const keyOf = (recordType) => KEYS[recordType] ?? healthStore.crash(`unknown record type ${recordType}`);
 
 function requireClient() {
@@ -33,17 +34,20 @@ export const getGrantedPermissions = () =>
     return granted();
   });
 
+/** After two denials the prompt no longer shows, and the answer is what was granted before. */
 export async function requestPermission(permissions) {
   if (prompting) healthStore.crash('two permission requests at once');
   prompting = true;
   const answer = life.answer('health prompt', () => {
     requireClient();
+    if (healthStore.denials >= 2) return granted();
     healthStore.prompts += 1;
     for (const { accessType, recordType } of permissions) {
       if (accessType !== 'write') healthStore.crash('read permission was asked for');
       const key = keyOf(recordType);
       if (healthStore.grantsWhenAsked.includes(key)) healthStore.permissions[key] = 'granted';
     }
+    if (granted().length < permissions.length) healthStore.denials += 1;
     return granted();
   });
   return answer.finally(() => {
@@ -82,7 +86,6 @@ function toRecord({ recordType, metadata, ...fields }) {
 export function insertRecords(records) {
   if (new Set(records.map(({ recordType }) => recordType)).size !== 1)
     throw new Error('All records must have the same type');
-  const errorFor = (cause) => coded(cause === 'denied' ? 'PERMISSION_ERROR' : 'IO_EXCEPTION');
   return Promise.all(
     records.map(async (fields) => {
       requireClient();
@@ -90,4 +93,13 @@ export function insertRecords(records) {
       return fields.metadata.clientRecordId;
     }),
   );
+}
+
+/** It never settles for a misspelt type. Some versions reject an id that they do not know. */
+export async function deleteRecordsByUuids(recordType, uuids, clientRecordIds) {
+  requireClient();
+  if (!KEYS[recordType]) return new Promise(() => {});
+  const count = await healthStore.remove(KEYS[recordType], ({ id }) => clientRecordIds.includes(id), errorFor);
+  if (healthStore.rejectsUnknownIds && count < uuids.length + clientRecordIds.length) throw coded('UNDERLYING_ERROR');
+  return true;
 }

@@ -13,6 +13,9 @@ const TYPES = {
   HKQuantityTypeIdentifierRespiratoryRate: { key: 'rrp', unit: 'count/min', max: 100, toShown: (value) => value },
 };
 
+// Its errors have no code, and may have no text.
+const bareError = () => new Error('');
+
 const typeOf = (identifier) => TYPES[identifier] ?? healthStore.crash(`unknown type ${identifier}`);
 
 export const isHealthDataAvailable = () => healthStore.state === 'available';
@@ -41,6 +44,13 @@ export async function saveQuantitySample(identifier, unit, value, start, end, me
   if ((id === undefined) !== (version === undefined)) healthStore.crash('a sync key without its partner');
 
   const record = { id, version, key: type.key, value: type.toShown(value), raw: value, at: start.getTime() };
-  // Its errors have no code, and may have no text.
-  return (await healthStore.write(record, () => new Error(''))) ? { uuid: id } : undefined;
+  return (await healthStore.write(record, bareError)) ? { uuid: id } : undefined;
+}
+
+/** With no `value`, it matches every record that has the key. */
+export async function deleteObjects(identifier, { metadata }) {
+  if (!metadata) throw new Error('Unable to create predicate for deleting objects');
+  const { withMetadataKey, value } = metadata;
+  const matches = ({ id }) => withMetadataKey === 'HKMetadataKeySyncIdentifier' && id && (value ?? id) === id;
+  return healthStore.remove(typeOf(identifier).key, matches, bareError);
 }

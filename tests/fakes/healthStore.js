@@ -3,7 +3,7 @@ import { life } from './life';
 /**
  * The phone's health store, behind the fakes of both libraries. `crashes` lists what would have ended the real app.
  * `faultFor(key)` can give a write 'decline', 'throw', 'hang' (never written), 'lostAnswer' (written, never answered)
- * or a number of milliseconds after which it lands.
+ * or a number of milliseconds after which it lands. `removalFaultFor(key)` does the same for a removal.
  */
 export const healthStore = {
   reset({ now = Date.now } = {}) {
@@ -18,7 +18,10 @@ export const healthStore = {
       settingsOpened: 0,
       initialized: false,
       faultFor: () => null,
+      removalFaultFor: () => null,
       onWrite: null,
+      denials: 0,
+      rejectsUnknownIds: true,
     });
   },
 
@@ -38,17 +41,38 @@ export const healthStore = {
     else if (record.version > earlier.version) Object.assign(earlier, record);
   },
 
-  /** Gives whether the record was taken. `errorFor` makes the library's error for 'denied' or 'failed'. */
+  /** Gives what `change` gives, or false if it is declined. `errorFor` makes the library's error for 'denied' or 'failed'. */
+  async act(key, faultFor, errorFor, change) {
+    if (this.permissions[key] !== 'granted') throw errorFor('denied');
+    const fault = faultFor(key);
+    if (fault === 'decline') return false;
+    if (fault === 'throw') throw errorFor('failed');
+    if (typeof fault === 'number') await new Promise((resolve) => life.after(fault, resolve));
+    const result = fault !== 'hang' && change();
+    return fault === 'hang' || fault === 'lostAnswer' ? new Promise(() => {}) : result;
+  },
+
+  /** Gives whether the record was taken. */
   write(record, errorFor) {
-    return life.answer('health write', async () => {
+    return life.answer('health write', () => {
       this.onWrite?.(record);
-      if (this.permissions[record.key] !== 'granted') throw errorFor('denied');
-      const fault = this.faultFor(record.key);
-      if (fault === 'decline') return false;
-      if (fault === 'throw') throw errorFor('failed');
-      if (typeof fault === 'number') await new Promise((resolve) => life.after(fault, resolve));
-      if (fault !== 'hang') this.keep(record);
-      return fault === 'hang' || fault === 'lostAnswer' ? new Promise(() => {}) : true;
+      return this.act(record.key, this.faultFor, errorFor, () => {
+        this.keep(record);
+        return true;
+      });
+    });
+  },
+
+  /** Gives how many records of the type `matches` took out. */
+  remove(key, matches, errorFor) {
+    return life.answer('health remove', async () => {
+      const count = await this.act(key, this.removalFaultFor, errorFor, () => {
+        const { length } = this.records;
+        this.records = this.records.filter((record) => record.key !== key || !matches(record));
+        return length - this.records.length;
+      });
+      if (count === false) throw errorFor('failed');
+      return count;
     });
   },
 };

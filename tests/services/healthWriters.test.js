@@ -1,9 +1,9 @@
+import { grantedKeys } from '../../rules/healthSync';
 import { createPhoneWriter as createAndroidWriter } from '../../services/health/phoneWriter.android';
 import { createPhoneWriter as createIosWriter } from '../../services/health/phoneWriter.ios';
 import { createStandInWriter } from '../../services/health/standInWriter';
-import { insertRecords } from '../fakes/healthConnect';
-import { saveQuantitySample } from '../fakes/healthKit';
 import { healthStore } from '../fakes/healthStore';
+import { life } from '../fakes/life';
 import { createWorld } from '../support/phone';
 
 const SUMMARY = { sessionId: 's', at: Date.UTC(2027, 0, 5), version: 1, averages: { spo2: 97, pr: 64, rrp: 15.5 } };
@@ -11,9 +11,8 @@ const SUMMARY = { sessionId: 's', at: Date.UTC(2027, 0, 5), version: 1, averages
 function overFakes(writer) {
   healthStore.grant('spo2', 'pr', 'rrp');
   const modes = {
-    allow: () => (healthStore.faultFor = () => null),
     refuse: () => (healthStore.faultFor = () => 'decline'),
-    fail: () => (healthStore.faultFor = () => 'throw'),
+    fail: () => (healthStore.faultFor = healthStore.removalFaultFor = () => 'throw'),
     deny: () => {
       healthStore.grantsWhenAsked = [];
       healthStore.grant();
@@ -63,15 +62,13 @@ describe.each(Object.keys(RIGS))('the %s writer', (kind) => {
 
   test('does not take an answered request for a granted permission', async () => {
     setMode('deny');
-    expect(await writer.requestAccess()).toEqual({
-      store: 'available',
-      permissions: { spo2: 'denied', pr: 'denied', rrp: 'denied' },
-    });
+    const access = await writer.requestAccess();
+    expect([access.store, grantedKeys(access)]).toEqual(['available', []]);
   });
 
   test('reports each type’s permission, and a missing store', async () => {
     setMode('partial');
-    expect((await writer.access()).permissions).toEqual({ spo2: 'denied', pr: 'granted', rrp: 'denied' });
+    expect(grantedKeys(await writer.access())).toEqual(['pr']);
     setMode('missing');
     expect((await writer.requestAccess()).store).toBe('missing');
   });
@@ -87,10 +84,48 @@ describe.each(Object.keys(RIGS))('the %s writer', (kind) => {
     expect(records()).toHaveLength(1);
   });
 
-  test('shows one prompt at a time', async () => {
-    await Promise.all([writer.requestAccess(), writer.requestAccess()]);
-    expect(healthStore.prompts).toBeLessThanOrEqual(1);
+  test('removes the named records of one session, and takes one that is not there as removed', async () => {
+    await writer.write(SUMMARY);
+    await writer.write({ ...SUMMARY, sessionId: 'other' });
+    for (const sessionId of ['s', 's', undefined]) {
+      expect(await writer.remove({ sessionId, keys: ['spo2', 'rrp'] })).toBe('ok');
+    }
+    expect(records().map(({ id }) => id)).toEqual(['s-pr', 'other-spo2', 'other-pr', 'other-rrp']);
   });
+
+  test('does not take a removal that failed for done', async () => {
+    await writer.write(SUMMARY);
+    setMode('fail');
+    expect([await writer.remove({ sessionId: 's', keys: ['pr'] }), records().length]).toEqual(['error', 3]);
+  });
+});
+
+test.each(['HealthKit', 'Health Connect'])('%s shows one prompt for two requests at once', async (kind) => {
+  const { writer } = RIGS[kind]();
+  healthStore.reset();
+  const answers = await Promise.all([writer.requestAccess(), writer.requestAccess()]);
+  expect([healthStore.prompts, healthStore.crashes, answers.map((one) => grantedKeys(one).length)]).toEqual([
+    1,
+    [],
+    [3, 3],
+  ]);
+  await writer.requestAccess();
+  expect(healthStore.prompts).toBe(2);
+});
+
+test.each([
+  ['comes back', 'ok', 2, () => {}],
+  ['stays away', 'error', 3, () => (healthStore.state = 'needsUpdate')],
+])('when Health Connect loses its connection in a removal and %s, that gives %s', async (_, outcome, left, then) => {
+  const { writer } = RIGS['Health Connect']();
+  await writer.access();
+  await writer.write(SUMMARY);
+  life.onCall = () => {
+    life.onCall = null;
+    then();
+    throw Object.assign(new Error('Binder died'), { code: 'UNDERLYING_ERROR' });
+  };
+  expect([await writer.remove({ sessionId: 's', keys: ['pr'] }), healthStore.records.length]).toEqual([outcome, left]);
 });
 
 test.each([
@@ -101,15 +136,4 @@ test.each([
   await writer.access();
   await writer.write({ ...SUMMARY, averages: { spo2: 97, pr: 63.6 } });
   expect(healthStore.records.map((record) => record.raw)).toEqual(raw);
-});
-
-test('the fakes catch a wrong scale, the short sync keys and mixed types', async () => {
-  healthStore.grant('spo2');
-  const save = (value, metadata) =>
-    saveQuantitySample('HKQuantityTypeIdentifierOxygenSaturation', '%', value, new Date(1), new Date(1), metadata);
-  await expect(save(97)).rejects.toThrow('out of scale');
-  await save(0.97, { HKSyncIdentifier: 'a', HKSyncVersion: 1 });
-  await save(0.97, { HKSyncIdentifier: 'a', HKSyncVersion: 2 });
-  expect(healthStore.records).toHaveLength(2);
-  expect(() => insertRecords([{ recordType: 'HeartRate' }, { recordType: 'RespiratoryRate' }])).toThrow('same type');
 });

@@ -1,4 +1,4 @@
-import { getLive, record } from '../flows';
+import { addDays, addProfile, getLive, record } from '../flows';
 
 export default {
   async 'a denied health store leaves a session off, with a way to mend it and send'(app) {
@@ -11,5 +11,64 @@ export default {
     await app.press('Open Demo Health settings');
     await app.press('Send');
     await app.sees('Synced to Demo Health');
+  },
+
+  async 'a session says which averages were left out, and sends the rest once they are allowed'(app) {
+    await getLive(app, { health: true });
+    await app.demo('setHealthMode', 'partial');
+    await record(app, [5]);
+    await app.press('View');
+    await app.sees('Partly synced to Demo Health');
+    await app.sees('Sent: PR. Left out: SpO2 and RRp.');
+    await app.doesNotSee('Send the rest');
+    await app.press('Open Demo Health settings');
+    await app.press('Send the rest');
+    await app.sees('Synced to Demo Health');
+  },
+
+  async 'Settings counts the unsent sessions, leads to them, and sends them all'(app) {
+    await getLive(app, { health: true });
+    await record(app, [5]);
+    await addDays(app, [1, 2]);
+    await app.tab('Settings');
+    await app.shows('health-settings', /Not sent2 sessions/);
+    await app.press('Show unsent');
+    await app.has('session-row', 2);
+
+    await app.tab('Settings');
+    await app.demo('setHealthMode', 'refuse');
+    await app.press('Send all');
+    await app.press('Send');
+    await app.notifies('Demo Health declined it.');
+    await app.shows('health-settings', /Failed2 sessions/);
+
+    await addProfile(app, 'Alex');
+    await app.press('Switch to Alex');
+    await app.tab('Settings');
+    await app.shows('health-settings', /^Sync for AlexOffLast syncNeverBlood/);
+    await app.tab('Profiles');
+    await app.press('Switch to Sam');
+    await app.tab('Settings');
+    await app.demo('setHealthMode', 'allow');
+    await app.press('Retry');
+    await app.doesNotSee('2 sessions');
+  },
+
+  async 'deleting a session offers to remove it from the health store, and Settings shows what still waits'(app) {
+    await getLive(app, { health: true });
+    await record(app, [5]);
+    await app.press('View');
+    await app.sees('Synced to Demo Health');
+    await app.demo('setHealthMode', 'fail');
+    await app.press(/^Delete/);
+    await app.toggle('Remove from Demo Health too');
+    await app.press('Delete');
+    await app.tab('Settings');
+    await app.shows('health-settings', /Still to be removed.*1 session/);
+    await app.press('Retry');
+    await app.notifies('Still not removed');
+    await app.demo('setHealthMode', 'allow');
+    await app.press('Retry');
+    await app.doesNotSee(/Still to be removed/);
   },
 };

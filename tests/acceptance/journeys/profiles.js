@@ -1,4 +1,4 @@
-import { getLive } from '../flows';
+import { addProfile, getLive, record } from '../flows';
 
 export default {
   async 'syncing a second profile asks first, and a changed form asks before it is left'(app) {
@@ -15,5 +15,41 @@ export default {
     await app.press('Back');
     await app.press('Leave');
     await app.has('profile', 1);
+  },
+
+  async 'a name that is taken is refused at its field, and a birth year shows on the row'(app) {
+    await getLive(app);
+    await app.tab('Profiles');
+    await app.press('Add profile');
+    await app.type('Name', 'SAM');
+    await app.type('Birth year (optional)', '1984');
+    await app.press('Save');
+    await app.sees(/^There is already a profile called Sam/);
+    await app.type('Name', 'Alex');
+    await app.press('Save');
+    await app.shows('profile', /Alex.*Born 1984/);
+  },
+
+  async 'a session under the wrong name is moved, and the name on Live switches profile in two taps'(app) {
+    await getLive(app, { health: true });
+    await addProfile(app, 'Alex');
+    await app.tab('Live');
+    await record(app, [5]);
+    await app.press('View');
+    await app.shows('session-owner', /Sam/);
+    await app.sees('Synced to Demo Health');
+    await app.press('Move to another profile');
+    await app.press(/Alex$/);
+    await app.sees(/will be removed from Demo Health/);
+    await app.press('Move');
+    await app.shows('session-owner', /Alex/);
+    await app.sees('Not sent to Demo Health');
+
+    await app.press('Back');
+    await app.press('Sam, switch profile');
+    await app.press(/Alex$/);
+    await app.shows('recording-for', /^Alex$/);
+    await app.tab('History');
+    await app.has('session-row', 1);
   },
 };
