@@ -1,15 +1,20 @@
 import { plural } from '../rules/wording';
 import { onReturn } from './appState';
 
-/** Keeps deleted data out of the app's files. Whatever fails is tried again on a return or at the next launch. */
-export function startUpkeep({ database, shareSheet, appState, notices }) {
-  const { resume, onErase, onLoss } = database.erasure;
+/**
+ * Keeps deleted data out of the app's files, starting behind `load`. Whatever fails is tried again on a return or at
+ * the next launch. Only damage to what `load` reads makes the launch wait.
+ */
+export async function loadWithUpkeep({ database, shareSheet, appState, notices }, load) {
+  const { resume, despiteDamage, onErase, onLoss } = database.erasure;
   const clearExports = () => shareSheet.clearExports().catch(() => {});
 
   onErase(clearExports);
-  onLoss((count) =>
-    notices.getState().warn(`${plural(count, 'session')} could not be read`, 'A backup can bring back what it holds.'),
-  );
+  onLoss(({ lostCount, lostSettings }) => {
+    const lost = [lostCount > 0 && plural(lostCount, 'session'), lostSettings && 'some settings'].filter(Boolean);
+    notices.getState().warn(`Damaged storage has cost ${lost.join(' and ')}`, 'Everything else was kept.');
+  });
+  await despiteDamage(load);
   onReturn(appState, resume);
   clearExports();
   resume();

@@ -1,4 +1,4 @@
-import { isDamage, refuseIf } from '../../../rules/errors';
+import { refuseIf } from '../../../rules/errors';
 import { createEmitter } from '../../emitter';
 import { withRoom } from './reserve';
 import { createUpkeep } from './upkeep';
@@ -9,12 +9,7 @@ export function erasure(connection) {
   const deletions = createEmitter();
 
   async function remove(task) {
-    const attempt = () => withRoom(() => connection.transaction(task));
-    const wasSaved = await attempt().catch(async (error) => {
-      if (!isDamage(error)) throw error;
-      await upkeep.repair();
-      return attempt();
-    });
+    const wasSaved = await upkeep.despiteDamage(() => withRoom(() => connection.transaction(task)));
     if (wasSaved) deletions.emit();
     upkeep.resume();
   }

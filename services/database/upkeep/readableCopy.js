@@ -6,8 +6,8 @@ const SAMPLES_PER_STEP = 30_000;
 const BEYOND_LAST_SECOND = 2 ** 17;
 const OF_KEPT_PROFILE = 'profile_id IN (SELECT id FROM main.profiles WHERE NOT is_erased)';
 const APART = ['profiles', 'sessions', 'samples', 'erasures', 'sqlite_sequence'];
-// A session is whole without these. An overview is worked out again from its samples.
-const DISPENSABLE = ['overviews', 'session_tags'];
+// The user need not be told of these. An overview is worked out again from its samples.
+const DISPENSABLE = ['overviews', 'session_tags', 'link_events'];
 
 const succeeds = (promise) =>
   promise.then(
@@ -67,7 +67,7 @@ function copyRecordedSamples(db, key) {
   return roundDamage(0, BEYOND_LAST_SECOND, copy, async (from, to) => (await isLost(from)) && isLost(to - 1));
 }
 
-/** Every table but the samples. Gives the keys of the sessions whose results could not be read. */
+/** Every table but the samples. `lostResults` are the keys of the sessions whose results could not be read. */
 async function copyTables(db) {
   const limit = await keyLimit(db);
   const copyByKey = (table, key, where) =>
@@ -82,22 +82,24 @@ async function copyTables(db) {
   const tables = await db.getAllAsync(`
     SELECT name, (SELECT "table" FROM pragma_foreign_key_list(tables.name)) AS parent
     FROM draft.sqlite_schema AS tables WHERE type = 'table'`);
-  let damaged = [];
+  let lostResults = [];
+  let lostSettings = false;
   for (const { name, parent } of tables.filter((table) => !APART.includes(table.name))) {
     if (parent === 'sessions') {
       const lost = await copyByKey(name, 'session', 'EXISTS (SELECT 1 FROM draft.sessions WHERE key = session)');
-      if (!DISPENSABLE.includes(name)) damaged = damaged.concat(lost);
+      if (!DISPENSABLE.includes(name)) lostResults = lostResults.concat(lost);
     } else {
       // Settings and logs are not worth the sessions that giving up would cost.
-      await succeeds(copyRows(db, name, parent === 'profiles' ? OF_KEPT_PROFILE : 'true'));
+      const isWhole = await succeeds(copyRows(db, name, parent === 'profiles' ? OF_KEPT_PROFILE : 'true'));
+      lostSettings ||= !isWhole && !DISPENSABLE.includes(name);
     }
   }
-  return damaged;
+  return { lostResults, lostSettings };
 }
 
-/** Takes in all that can change, in one turn. Gives the number of sessions of which not even a row could be read. */
+/** Takes in all that can change, in one turn. */
 async function catchUp(db, copied, damaged) {
-  const lostResults = await copyTables(db);
+  const { lostResults, lostSettings } = await copyTables(db);
   const KEYS = 'SELECT value FROM json_each(?)';
   const rest = await db.getAllAsync(`SELECT key, state FROM draft.sessions WHERE key NOT IN (${KEYS})`, [copied]);
   const lostSamples = [];
@@ -113,7 +115,8 @@ async function catchUp(db, copied, damaged) {
   await db.execAsync(`UPDATE draft.profiles SET session_count = (
     SELECT count(*) FROM draft.sessions WHERE profile_id = profiles.id AND state = 'saved')`);
   const countIn = (schema) => `(SELECT total(session_count) FROM ${schema}.profiles WHERE NOT is_erased)`;
-  return (await db.getFirstAsync(`SELECT ${countIn('main')} - ${countIn('draft')} AS lost`)).lost;
+  const { lostCount } = await db.getFirstAsync(`SELECT ${countIn('main')} - ${countIn('draft')} AS lostCount`);
+  return { lostCount, lostSettings };
 }
 
 async function createEmpty(name, directory) {
@@ -131,7 +134,8 @@ async function createEmpty(name, directory) {
  * work in between. A saved session that cannot be read whole is marked `is_damaged`.
  *
  * `onProgress(share)` is awaited before each step, and may throw to stop. `whenCopied(db)` runs in the same turn as the
- * last step, so nothing has changed since. Gives `{ lostCount }`, the sessions that are not in the copy at all.
+ * last step, so nothing has changed since. Gives `lostCount`, the sessions that are not in the copy at all, and
+ * `lostSettings`, whether a table of settings is not.
  */
 export async function copyReadable(connection, { name, directory }, { onProgress, whenCopied } = {}) {
   const path = await createEmpty(name, directory);
@@ -149,10 +153,10 @@ export async function copyReadable(connection, { name, directory }, { onProgress
     }
     await onProgress?.(1);
     return await connection.enqueue(async (db) => {
-      const lostCount = await catchUp(db, JSON.stringify(batches.flat()), damaged);
+      const loss = await catchUp(db, JSON.stringify(batches.flat()), damaged);
       await detach(db);
       await whenCopied?.(db);
-      return { lostCount };
+      return loss;
     });
   } finally {
     if (isAttached) await connection.enqueue(detach);

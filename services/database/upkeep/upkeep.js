@@ -36,9 +36,9 @@ export function createUpkeep(connection) {
     if (beyondRepair) throw beyondRepair;
     try {
       await giveWayIfBusy();
-      const { lostCount } = await rewrite(connection, giveWayIfBusy);
+      const loss = await rewrite(connection, giveWayIfBusy);
       isDamaged = false;
-      if (lostCount > 0) losses.emit(lostCount);
+      if (loss.lostCount > 0 || loss.lostSettings) losses.emit(loss);
     } catch (error) {
       if (isDamage(error)) beyondRepair = error;
       if (!(error instanceof Cancelled)) throw error;
@@ -76,7 +76,10 @@ export function createUpkeep(connection) {
     /** Resolves once no damaged page is left in the file. */
     repair,
 
-    /** Tells how many sessions a rewrite found no trace of. */
+    /** If `task` meets damage, it runs again after a repair. */
+    despiteDamage: (task) => task().catch((error) => (isDamage(error) ? repair().then(task) : Promise.reject(error))),
+
+    /** Tells what a rewrite had to leave out altogether: `{ lostCount, lostSettings }`. */
     onLoss: losses.on,
 
     /**
