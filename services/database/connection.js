@@ -8,7 +8,7 @@ import { createEmitter } from '../emitter';
  * reach it except through `enqueue` or `transaction`. Their task gets the connection, and must not call either.
  *
  * `run` and `transaction` announce each commit. Their twins in `unseen` are for writes that no screen reads back.
- * All four tell `onDamage` of a damaged page that they meet.
+ * `onDamage` hears of each task that fails on a damaged page, with its query if that was `all` or `first`.
  */
 export async function openConnection(name, directory) {
   const open = () => openDatabaseAsync(name, { useNewConnection: true }, directory);
@@ -17,16 +17,14 @@ export async function openConnection(name, directory) {
   const damage = createEmitter();
   const inTurn = createQueue();
 
-  const enqueue = (task) => inTurn(() => task(db));
-
-  const write = (task) =>
-    enqueue(task).catch((error) => {
-      if (isDamage(error)) damage.emit();
+  const enqueue = (task, query) =>
+    inTurn(() => task(db)).catch((error) => {
+      if (isDamage(error)) damage.emit(query);
       throw error;
     });
 
   const transaction = (task) =>
-    write(async () => {
+    enqueue(async () => {
       await db.execAsync('BEGIN IMMEDIATE');
       try {
         const result = await task(db);
@@ -39,12 +37,12 @@ export async function openConnection(name, directory) {
       }
     });
 
-  const run = (sql, ...values) => write(() => db.runAsync(sql, values));
+  const run = (sql, ...values) => enqueue(() => db.runAsync(sql, values));
 
   const announcing =
-    (work) =>
+    (write) =>
     async (...args) => {
-      const result = await work(...args);
+      const result = await write(...args);
       changes.emit();
       return result;
     };
@@ -59,8 +57,8 @@ export async function openConnection(name, directory) {
     transaction: announcing(transaction),
     run: announcing(run),
     unseen: { transaction, run },
-    all: (sql, ...values) => enqueue(() => db.getAllAsync(sql, values)),
-    first: (sql, ...values) => enqueue(() => db.getFirstAsync(sql, values)),
+    all: (sql, ...values) => enqueue(() => db.getAllAsync(sql, values), sql),
+    first: (sql, ...values) => enqueue(() => db.getFirstAsync(sql, values), sql),
     close: () => enqueue(() => db.closeAsync()),
 
     /** Only for a task in the queue. Gives the new connection; if `replace` fails, there is none until a relaunch. */

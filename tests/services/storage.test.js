@@ -103,7 +103,7 @@ test('no invalid threshold, name or note can be stored', async () => {
     await expect(phone.database.thresholds.save(phone.profileId, 'pr', { ...pair, enabled: true })).rejects.toThrow();
   }
   await expect(profiles().add({ name: ' ' })).rejects.toThrow('Enter a name.');
-  await expect(phone.state('sessions').saveNote('any', 'x'.repeat(501))).rejects.toThrow('500 characters');
+  expect(await phone.state('notes').type('any', 'x'.repeat(501))).toMatch('500 characters');
   expect(phone.query('SELECT * FROM thresholds')).toEqual([]);
 });
 

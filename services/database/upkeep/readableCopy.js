@@ -5,6 +5,7 @@ import { migrate } from '../migrations';
 const SAMPLES_PER_STEP = 30_000;
 const BEYOND_LAST_SECOND = 2 ** 17;
 const OF_KEPT_PROFILE = 'profile_id IN (SELECT id FROM main.profiles WHERE NOT is_erased)';
+const KEYS = 'SELECT value FROM json_each(?)';
 const APART = ['profiles', 'sessions', 'samples', 'erasures', 'sqlite_sequence'];
 // The user need not be told of these. An overview is worked out again from its samples.
 const DISPENSABLE = ['overviews', 'session_tags', 'link_events'];
@@ -52,19 +53,20 @@ async function planBatches(db) {
   return batches;
 }
 
-/** A saved session's samples are copied whole or not at all. Gives the keys of those that could not be read. */
-async function copySavedSamples(db, keys) {
-  const lost = await roundDamage(0, keys.length, (from, to) =>
-    copyRows(db, 'samples', 'session IN (SELECT value FROM json_each(?))', [JSON.stringify(keys.slice(from, to))]),
-  );
-  return lost.map((index) => keys[index]);
-}
-
-/** A recording has no results yet, so it can go on with a gap where its samples were lost. */
-function copyRecordedSamples(db, key) {
+/** Copies each of a session's samples that can be read. */
+function salvageSamples(db, key) {
   const copy = (from, to) => copyRows(db, 'samples', 'session = ? AND second >= ? AND second < ?', [key, from, to]);
   const isLost = async (second) => !(await succeeds(copy(second, second + 1)));
   return roundDamage(0, BEYOND_LAST_SECOND, copy, async (from, to) => (await isLost(from)) && isLost(to - 1));
+}
+
+/** Gives the keys of the sessions that could not be read whole. */
+async function copySamples(db, keys) {
+  const lost = await roundDamage(0, keys.length, (from, to) =>
+    copyRows(db, 'samples', `session IN (${KEYS})`, [JSON.stringify(keys.slice(from, to))]),
+  );
+  for (const index of lost) await salvageSamples(db, keys[index]);
+  return lost.map((index) => keys[index]);
 }
 
 /** Every table but the samples. `lostResults` are the keys of the sessions whose results could not be read. */
@@ -100,13 +102,12 @@ async function copyTables(db) {
 /** Takes in all that can change, in one turn. */
 async function catchUp(db, copied, damaged) {
   const { lostResults, lostSettings } = await copyTables(db);
-  const KEYS = 'SELECT value FROM json_each(?)';
-  const rest = await db.getAllAsync(`SELECT key, state FROM draft.sessions WHERE key NOT IN (${KEYS})`, [copied]);
-  const lostSamples = [];
-  for (const { key, state } of rest) {
-    if (state === 'saved') lostSamples.push(...(await copySavedSamples(db, [key])));
-    else await copyRecordedSamples(db, key);
-  }
+  const rest = await db.getAllAsync(`SELECT key FROM draft.sessions WHERE key NOT IN (${KEYS})`, [copied]);
+  const lostSamples = await copySamples(
+    db,
+    rest.map(({ key }) => key),
+  );
+  // A recording has no results yet, so it goes on with a gap where its samples were lost.
   await db.runAsync(`UPDATE draft.sessions SET is_damaged = 1 WHERE state = 'saved' AND key IN (${KEYS})`, [
     JSON.stringify(damaged.concat(lostResults, lostSamples)),
   ]);
@@ -149,7 +150,7 @@ export async function copyReadable(connection, { name, directory }, { onProgress
     const damaged = [];
     for (const [index, keys] of batches.entries()) {
       await onProgress?.(index / batches.length);
-      damaged.push(...(await connection.enqueue((db) => copySavedSamples(db, keys))));
+      damaged.push(...(await connection.enqueue((db) => copySamples(db, keys))));
     }
     await onProgress?.(1);
     return await connection.enqueue(async (db) => {

@@ -11,7 +11,7 @@ const RECORDING = "SELECT 1 FROM sessions INDEXED BY sessions_unfinished WHERE s
 
 /**
  * The work that is done on the file in the background, one job at a time: erasing, and the rewrite of a file that is
- * old or in which a write has met damage.
+ * old or damaged.
  */
 export function createUpkeep(connection) {
   const inTurn = createQueue();
@@ -66,8 +66,11 @@ export function createUpkeep(connection) {
   }
 
   connection.onChange(() => isPutOff && resume());
-  // What a task meets may be in a file that it has attached.
-  connection.onDamage(() => isTaskRunning || isDamaged || repair().catch(() => {}));
+  connection.onDamage((query = '') => {
+    // A failed read of samples costs only its session, so those pages are left for a tool that might save more of them.
+    // What a task meets may be in a file that it has attached.
+    if (!/\bsamples\b/.test(query) && !isTaskRunning && !isDamaged) repair().catch(() => {});
+  });
 
   return {
     /** Takes up whatever is left to do. Resolves once that is done or has failed. */
