@@ -8,6 +8,9 @@ export const twoDigits = (number) => (number < 10 ? `0${number}` : String(number
 /** As 2027-01-06T08:30:00, with no zone. */
 export const localTimestamp = (at, offset) => wallClock(at, offset).toISOString().slice(0, 19);
 
+/** As 2027-01-06-083000, for a file's name. */
+export const fileStamp = (at, offset) => localTimestamp(at, offset).replace('T', '-').replaceAll(':', '');
+
 export const localDate = (at, offset) => localTimestamp(at, offset).slice(0, 10);
 
 export function formatOffset(offset) {

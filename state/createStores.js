@@ -63,7 +63,7 @@ function wire({
     appState,
     notices,
     linkLog,
-    preferences,
+
     profiles,
   });
   const recorder = createRecorderStore({

@@ -5,7 +5,8 @@ export const createPreferenceStore = ({ database }) =>
     units: 'named',
     sensorId: null,
     lastExportAt: null,
-    lastSync: null,
+    lastBackup: null,
+    backupReminderFrom: 0,
 
     load: async () => set(await database.config.read()),
 

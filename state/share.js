@@ -4,7 +4,7 @@ import { Refusal } from '../rules/errors';
 import { csvHeader, csvRows } from '../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../rules/sharing/sessionsCsv';
 import { refuseIfNoRoom } from '../rules/space';
-import { localTimestamp } from '../rules/time';
+import { fileStamp } from '../rules/time';
 import { csvBytes, subjectReaders } from './shareSubjects';
 
 const CAPTURE_MS = 10_000;
@@ -15,7 +15,7 @@ class Cancelled extends Error {}
 /** A file's name holds no text of the user's. */
 function baseName({ session, rangeKey, selection }) {
   if (!session) return `oximeter-${rangeKey === 'all' ? 'all' : `${rangeKey}-days`}-${selection.today}`;
-  return `oximeter-${localTimestamp(session.startedAt, session.utcOffset).replace('T', '-').replaceAll(':', '')}`;
+  return `oximeter-${fileStamp(session.startedAt, session.utcOffset)}`;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { addProfile, getLive, stream } from '../acceptance/flows';
 import { expect, test } from './fixtures';
 
-test.use({ viewport: { width: 390, height: 844 } });
+test.use({ viewport: { width: 390, height: 844 }, realTime: true });
 
 /** Taps `first`, and 200 ms later the same place, where `landsOn` has by then been put. */
 async function doubleTap({ page }, first, landsOn) {

@@ -1,11 +1,19 @@
+// A restore brings the sessions that it adds up to date with these two, and narrows each with an AND.
+export const DATE_LONG_SESSIONS = `
+  UPDATE sessions SET is_long = 1, local_date = date(CAST(ended_at / 1000 AS INTEGER) + utc_offset * 60, 'unixepoch')
+  WHERE state = 'saved' AND ended_at - started_at >= 1800000 AND EXISTS (
+    SELECT 1 FROM samples WHERE session = key AND second >= 1799 AND flags & 1 AND coalesce(spo2, pr) IS NOT NULL)`;
+export const NOTE_TRIED_PARAMETERS = `
+  UPDATE sessions SET tried_parameters = (
+    SELECT json_group_array(parameter) FROM summaries WHERE session = key AND parameter IN ('spo2', 'pr', 'rrp'))
+  WHERE sync_attempts > 0`;
+
 export const FORMAT_2 = `
   ALTER TABLE devices RENAME COLUMN reports_graded TO reports_rrp_or_pvi;
 
   -- A long session spans 30 minutes up to its last valid sample, and belongs to the date on which it ended.
   ALTER TABLE sessions ADD COLUMN is_long INTEGER NOT NULL DEFAULT 0;
-  UPDATE sessions SET is_long = 1, local_date = date(CAST(ended_at / 1000 AS INTEGER) + utc_offset * 60, 'unixepoch')
-  WHERE state = 'saved' AND ended_at - started_at >= 1800000 AND EXISTS (
-    SELECT 1 FROM samples WHERE session = key AND second >= 1799 AND flags & 1 AND coalesce(spo2, pr) IS NOT NULL);
+  ${DATE_LONG_SESSIONS};
 
   DROP INDEX sessions_by_date;
   CREATE INDEX sessions_by_date ON sessions (profile_id, state, local_date, type, is_long);
@@ -55,9 +63,7 @@ export const FORMAT_2 = `
   -- Those that it may hold: each is noted before it is written.
   ALTER TABLE sessions ADD COLUMN tried_parameters TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE sessions ADD COLUMN sync_version INTEGER NOT NULL DEFAULT 0;
-  UPDATE sessions SET tried_parameters = (
-    SELECT json_group_array(parameter) FROM summaries WHERE session = key AND parameter IN ('spo2', 'pr', 'rrp'))
-  WHERE sync_attempts > 0;
+  ${NOTE_TRIED_PARAMETERS};
   CREATE INDEX sessions_unsent ON sessions (profile_id, state, started_at, sync_state, partly_synced)
   WHERE sync_state != 'synced' OR partly_synced;
 
