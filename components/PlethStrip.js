@@ -1,53 +1,107 @@
-import { memo, useEffect, useState } from 'react';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { memo, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+import { DRAW_MS, SHEET_MS, SHEET_OVERLAP_MS } from '../rules/plethTrace';
 import { useColors } from '../theme/useColors';
+import Glide from './Glide';
 import { useReducedMotion } from './useReducedMotion';
 
-const HEIGHT = 56;
-// The path is in whole numbers, which are quick to print, on a grid finer than the screen's.
+// A path is in whole numbers, which are quick to print, on a grid finer than the screen's.
 const FINE = 8;
-// About 33 frames a second. Drawing on every frame would hold up readings on a slow phone, and drain its battery.
-const FRAME_MS = 30;
+const STROKE = 2.4;
 const STILL_MS = 2000;
+const NOTHING = { sheets: [] };
 
-/** While `running`, it asks `pathFor(width, height)` for the wave again and again, and renders nothing but itself. */
-function PlethStrip({ pathFor, running, width }) {
-  const colors = useColors();
-  const interval = useReducedMotion() ? STILL_MS : FRAME_MS;
-  const [path, setPath] = useState('');
+const leftEdge = (from, now, width) => width * (1 + (from - now) / SHEET_MS);
+
+function Drawing({ path, width, height }) {
+  const reach = Math.ceil(width * (1 + SHEET_OVERLAP_MS / SHEET_MS));
+  return (
+    <Svg width={reach} height={height} viewBox={`0 0 ${reach * FINE} ${height * FINE}`}>
+      <Path
+        testID="pleth"
+        d={path}
+        fill="none"
+        stroke={useColors().accent}
+        strokeWidth={STROKE * FINE}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+/** It is set going once, and crosses the strip by itself. */
+const MovingSheet = memo(function MovingSheet({ from, clock, width, ...drawing }) {
+  const course = useCallback(() => {
+    const now = clock();
+    const gone = Math.max(now, from + 2 * SHEET_MS + SHEET_OVERLAP_MS);
+    return { from: leftEdge(from, now, width), to: leftEdge(from, gone, width), ms: gone - now };
+  }, [from, clock, width]);
+  return (
+    <Glide course={course} style={styles.sheet}>
+      <Drawing width={width} {...drawing} />
+    </Glide>
+  );
+});
+
+const StillSheet = ({ from, drawnAt, width, ...drawing }) => (
+  <View style={[styles.sheet, { left: leftEdge(from, drawnAt, width) }]}>
+    <Drawing width={width} {...drawing} />
+  </View>
+);
+
+/** Not the wave's own path with a dash, because iOS cannot take a dash off a path again. */
+const Flat = ({ width, height }) => (
+  <Svg width={width} height={height}>
+    <Line
+      x2={width}
+      y1={height / 2}
+      y2={height / 2}
+      stroke={useColors().divider}
+      strokeWidth={STROKE}
+      strokeDasharray={[4, 6]}
+    />
+  </Svg>
+);
+
+/** While `running`, it draws the wave of `feed` twice a second at most, and renders nothing but itself. */
+function PlethStrip({ feed, running, width, height }) {
+  const still = useReducedMotion();
+  const [{ sheets, drawnAt }, setDrawn] = useState(NOTHING);
 
   useEffect(() => {
     if (!running) return undefined;
-    let due = 0;
-    let frame = requestAnimationFrame(function draw(now) {
-      frame = requestAnimationFrame(draw);
-      if (now < due) return;
-      // A frame that came late is made up for; a long pause is not.
-      due = (now - due > 2 * FRAME_MS ? now : due) + interval;
-      setPath(pathFor(width * FINE, HEIGHT * FINE));
-    });
+    const box = { width: width * FINE, height: height * FINE, everyMs: still ? STILL_MS : DRAW_MS };
+    const stop = feed.watch(box, (next) => setDrawn(next.length > 0 ? { sheets: next, drawnAt: feed.now() } : NOTHING));
     return () => {
-      cancelAnimationFrame(frame);
-      setPath('');
+      stop();
+      setDrawn(NOTHING);
     };
-  }, [pathFor, running, width, interval]);
+  }, [feed, running, width, height, still]);
 
+  const size = { width, height };
   return (
-    <View accessible role="img" aria-label={path ? 'Pulse wave' : 'No pulse wave'}>
-      <Svg width={width} height={HEIGHT} viewBox={`0 0 ${width * FINE} ${HEIGHT * FINE}`}>
-        <Path
-          testID="pleth"
-          d={path || `M0 ${(HEIGHT * FINE) / 2}H${width * FINE}`}
-          fill="none"
-          stroke={path ? colors.accent : colors.divider}
-          strokeWidth={2.2 * FINE}
-          strokeDasharray={path ? undefined : [4 * FINE, 6 * FINE]}
-          strokeLinejoin="round"
-        />
-      </Svg>
+    <View
+      accessible
+      role="img"
+      aria-label={sheets.length > 0 ? 'Pulse wave' : 'No pulse wave'}
+      style={[styles.strip, size]}
+    >
+      {sheets.length === 0 && <Flat {...size} />}
+      {sheets.map((sheet) =>
+        still ? (
+          <StillSheet key={sheet.from} drawnAt={drawnAt} {...sheet} {...size} />
+        ) : (
+          <MovingSheet key={sheet.from} clock={feed.now} {...sheet} {...size} />
+        ),
+      )}
     </View>
   );
 }
 
 export default memo(PlethStrip);
+
+const styles = StyleSheet.create({
+  strip: { alignSelf: 'center', overflow: 'hidden' },
+  sheet: { position: 'absolute', top: 0, left: 0 },
+});

@@ -19,10 +19,11 @@ const Heading = memo(function Heading({ label, unit, onAlarm }) {
 });
 
 /** One live value. It always has room for `statusLines`, so that its size does not depend on what it shows. */
-function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, statusLines, onPress }) {
+function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, zoom = 1, statusLines, onPress }) {
   const colors = useColors();
   const statusVariant = variant === 'hero' ? 'label' : 'caption';
   const { lineHeight } = useTypeStyle(statusVariant);
+  const digits = useTypeStyle(variant);
   const tone = (normal) => (alarmSide ? 'onFill' : normal);
   const Face = onPress ? Touchable : View;
   const status = ALARM[alarmSide]?.word ?? (isDim ? 'low confidence' : parameter.shortName);
@@ -50,6 +51,7 @@ function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, s
         digits={value !== null}
         center
         tone={tone(isDim ? 'dim' : 'value')}
+        style={{ fontSize: digits.fontSize * zoom, lineHeight: digits.lineHeight * zoom }}
       >
         {formatValue(parameter, value)}
       </Text>

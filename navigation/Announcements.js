@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -7,8 +7,9 @@ import Card from '../components/Card';
 import Text from '../components/Text';
 import { useReducedMotion } from '../components/useReducedMotion';
 import { describeAlarm } from '../rules/thresholds';
-import { describeOutcome, describeRecorder } from '../screens/recording/recorderWords';
-import { useStores } from '../state/storesContext';
+import { describeOutcome } from '../screens/recording/recorderWords';
+import { useRecorderMessage } from '../screens/recording/useOpenSession';
+import { useSelect, useStores } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
 
@@ -26,30 +27,45 @@ function ToastCard({ title, detail, isProblem }) {
 const TOASTS = { notice: ({ props, isVisible }) => (isVisible ? <ToastCard {...props} /> : null) };
 const NO_MOTION = { type: 'timing', duration: 0 };
 
-/** Shows brief notices, and tells a screen reader of them, and of each alarm once, as it comes on. */
-export default function Announcements() {
-  const { notices, alarms, recorder } = useStores();
+function show(notice) {
+  Toast.show({ type: 'notice', props: notice, visibilityTime: notice.isProblem ? 7000 : 3000 });
+  announce([notice.title, notice.detail].filter(Boolean).join('. '));
+}
 
+/** Calls `listener` with each new value of `value`, but not with the one that it has at first. */
+function useEachNew(value, listener) {
+  const last = useRef(value);
+  const tell = useEffectEvent(listener);
   useEffect(() => {
-    const stops = [
-      notices.subscribe(({ latest }) => {
-        Toast.show({ type: 'notice', props: latest, visibilityTime: latest.isProblem ? 7000 : 3000 });
-        announce([latest.title, latest.detail].filter(Boolean).join('. '));
+    if (value && value !== last.current) tell(value);
+    last.current = value;
+  }, [value]);
+}
+
+/**
+ * Shows brief notices, and tells a screen reader of them, of alarms and of what became of a recording. What happens
+ * while the app is not in front waits until it is.
+ */
+export default function Announcements() {
+  const { notices, alarms } = useStores();
+  const notice = useSelect('notices', (state) => state.latest);
+  const outcome = useSelect('recorder', (state) => state.outcome);
+
+  useEachNew(notice, show);
+  useEachNew(useRecorderMessage(), announce);
+  useEachNew(outcome, ({ atLimit, type }) => {
+    // A recording may stop by itself while another screen is open.
+    if (atLimit && type === 'spot') notices.getState().tell(describeOutcome(outcome));
+    else announce(describeOutcome(outcome));
+  });
+
+  useEffect(
+    () =>
+      alarms.subscribe(({ toSpeak }, before) => {
+        if (toSpeak !== before.toSpeak) announce(toSpeak.map((alarm) => describeAlarm(alarm, 'spoken')).join('. '));
       }),
-      alarms.subscribe(({ raised }, before) => {
-        if (raised !== before.raised) announce(raised.map(describeAlarm).join(', '));
-      }),
-      recorder.subscribe((now, before) => {
-        const message = describeRecorder(now);
-        if (message && message !== describeRecorder(before)) announce(message);
-        if (now.outcome === before.outcome || now.outcome?.type !== 'spot') return;
-        // It may stop by itself while another screen is open.
-        if (now.outcome.atLimit) notices.getState().tell(describeOutcome(now.outcome));
-        else announce(describeOutcome(now.outcome));
-      }),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [notices, alarms, recorder]);
+    [alarms],
+  );
 
   const topOffset = useSafeAreaInsets().top + 60;
   return <Toast config={TOASTS} topOffset={topOffset} {...(useReducedMotion() && { animationConfig: NO_MOTION })} />;

@@ -1,50 +1,55 @@
+import { useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { listAlarms } from '../components/AlarmBanner';
 import Icon from '../components/Icon';
 import { Fill } from '../components/Row';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
+import { summariseAlarms } from '../rules/thresholds';
+import { useUnits } from '../screens/hooks/selections';
+import { useAlarms } from '../screens/live/current';
 import Elapsed from '../screens/recording/Elapsed';
+import { useRecorderHeadline, useReturnToSession } from '../screens/recording/useOpenSession';
 import { isRunning } from '../state/recorder';
 import { useSelect } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
 
-function headline({ phase, problem }) {
-  if (problem) return 'Recording not stored yet';
-  if (phase === 'interrupted') return 'Sensor disconnected: save or wait';
-  return phase === 'ended' ? 'A recording is waiting to be saved' : 'Recording';
-}
-
-function Bar({ onPress, bottomInset = 0 }) {
+function Bar({ type, bottomInset = 0 }) {
   const colors = useColors();
-  const text = useSelect('recorder', headline);
+  const units = useUnits();
+  const text = useRecorderHeadline();
   const running = useSelect('recorder', isRunning);
   const failing = useSelect('recorder', ({ problem }) => problem !== null);
-  const alarms = useSelect('alarms', (state) => (running ? listAlarms(state.alarms) : ''));
-  const urgent = alarms !== '' || failing;
+  const alarm = useAlarms((alarms) => (running && alarms.length > 0 ? summariseAlarms(alarms, units) : null));
+  const urgent = alarm !== null || failing;
+  const tone = urgent ? 'onFill' : 'onRecording';
   return (
     <Touchable
       testID="recording-bar"
-      accessibilityHint="Opens Live"
-      onPress={onPress}
-      style={[styles.bar, { backgroundColor: urgent ? colors.alarm : colors.header, paddingBottom: 4 + bottomInset }]}
+      accessibilityHint={type === 'recovery' ? 'Opens the test' : 'Opens Live'}
+      onPress={useReturnToSession(type)}
+      style={[
+        styles.bar,
+        { backgroundColor: urgent ? colors.alarm : colors.recording, paddingBottom: 4 + bottomInset },
+      ]}
     >
-      <Icon name={urgent ? 'warning' : 'radio-button-on'} tone="onFill" />
+      <Icon name={urgent ? 'warning' : 'radio-button-on'} tone={tone} />
       <Fill>
-        <Text variant={alarms ? 'barCaption' : 'bar'} bold tone="onFill">
-          {alarms ? `${text}: ${alarms}` : text}
+        <Text variant={alarm ? 'barCaption' : 'bar'} bold tone={tone}>
+          {alarm ? `${text}: ${alarm}` : text}
         </Text>
       </Fill>
-      {running && <Elapsed variant="bar" tone="onFill" />}
-      <Icon name="chevron-forward" tone="onFill" />
+      {running && <Elapsed variant="bar" tone={tone} />}
+      <Icon name="chevron-forward" tone={tone} />
     </Touchable>
   );
 }
 
-/** Shown away from Live while a recording is open, with any alarm. It leads back to Live. */
-export default function RecordingBar(props) {
-  return useSelect('recorder', ({ session }) => session?.type === 'spot') ? <Bar {...props} /> : null;
+/** Shown away from the screen of an open recording or recovery test, with any alarm. It leads back there. */
+export default function RecordingBar({ bottomInset }) {
+  const type = useSelect('recorder', ({ session }) => session?.type);
+  const isOwnScreen = useRoute().name === 'Recovery' && type === 'recovery';
+  return type && !isOwnScreen ? <Bar type={type} bottomInset={bottomInset} /> : null;
 }
 
 const styles = StyleSheet.create({

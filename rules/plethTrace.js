@@ -1,89 +1,102 @@
 import { READING_LIFETIME_MS } from './readings';
 
-const WINDOW_SECONDS = 4;
-const MAX_POINTS = 1024;
+/** The time that the strip shows, and that one sheet holds. */
+export const SHEET_MS = 4000;
+/** A sheet goes on a little into the next, so that no seam shows between them. */
+export const SHEET_OVERLAP_MS = 40;
+/** A moving wave needs drawing no more often than this. */
+export const DRAW_MS = 500;
+
+// A point comes into view this long after it arrived, by when it has been drawn.
+const LEAD_MS = DRAW_MS + 200;
+// Points that are this far behind their place follow a gap. Points this far ahead of it are a backlog.
+const ASTRAY_MS = 2000;
 const RATE_MEMORY_MS = 5000;
-const RATE_BEFORE_KNOWN = 50;
+const RATE = { least: 2, most: 200, beforeKnown: 50 };
+// A nearly flat wave stays nearly flat: its noise is not blown up into a pulse.
+const LEAST_SPAN = 8;
+
+const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+
+const sheetStart = (at) => Math.floor(at / SHEET_MS) * SHEET_MS;
+
+/** The scale holds while the wave fits it and fills most of it, so that a steady wave is never drawn twice. */
+function fitScale(scale, levels) {
+  const [low, high] = [Math.min(...levels), Math.max(...levels)];
+  const span = 1.2 * Math.max(LEAST_SPAN, high - low);
+  const holds = scale && low >= scale.low && high <= scale.low + scale.span && span > 0.7 * scale.span;
+  return holds ? scale : { low: (low + high - span) / 2, span };
+}
 
 /**
- * Turns pleth points, which come in packets at no sure rate or scale, into a wave that scrolls evenly.
- * A playhead moves at the rate of arrival and stays about one packet behind the newest point.
+ * Turns pleth points, which come in packets at no sure rate or scale, into a wave on sheets that pass at an even
+ * speed, as on a chart recorder. Each point is given the time `at` which it comes into view.
  */
 export function createPlethTrace() {
-  let points, arrivals, total, playhead, drawnAt, scale;
+  let points, arrivals, total, scale;
 
   function clear() {
-    points = new Float64Array(MAX_POINTS);
+    points = [];
     arrivals = [];
     total = 0;
-    playhead = 0;
-    drawnAt = null;
     scale = null;
   }
 
-  const isFlowing = (now) => arrivals.length > 0 && now - arrivals.at(-1).at < READING_LIFETIME_MS;
-
-  function push(packet, now) {
-    if (total > 0 && !isFlowing(now)) clear();
-    for (const point of packet) points[total++ % MAX_POINTS] = point;
-    arrivals.push({ at: now, total, size: packet.length });
-    while (now - arrivals[0].at > RATE_MEMORY_MS || arrivals.length > MAX_POINTS) arrivals.shift();
-  }
+  const flowsUntil = () => (arrivals.at(-1)?.at ?? -Infinity) + READING_LIFETIME_MS;
 
   function pointsPerSecond() {
     const [first, last] = [arrivals[0], arrivals.at(-1)];
-    if (last.at - first.at < 900) return RATE_BEFORE_KNOWN;
-    return Math.min(200, Math.max(2, ((last.total - first.total) * 1000) / (last.at - first.at)));
+    if (last.at - first.at < DRAW_MS) return RATE.beforeKnown;
+    return clamp(((last.total - first.total) * 1000) / (last.at - first.at), RATE.least, RATE.most);
   }
 
-  function advance(now, rate, seconds) {
-    const newest = arrivals.at(-1);
-    const target = total - newest.size + (rate * (now - newest.at - 200)) / 1000;
-    const eased = playhead + rate * seconds + (target - playhead) * Math.min(1, seconds);
-    const next = Math.abs(target - playhead) > rate * 2 || seconds > 0.5 ? target : eased;
-    playhead = Math.min(total - 1, Math.max(playhead, next));
+  function push(packet, now) {
+    const levels = packet.slice(-RATE.most).filter(Number.isFinite);
+    if (levels.length === 0) return;
+    const due = now + LEAD_MS;
+    if (now >= flowsUntil() || Math.abs(due - points.at(-1).at) > ASTRAY_MS) clear();
+    total += levels.length;
+    arrivals.push({ at: now, total });
+    while (now - arrivals[0].at > RATE_MEMORY_MS) arrivals.shift();
+
+    let at = points.at(-1)?.at ?? due;
+    // Points are spaced a little wider or closer until they are back in their place.
+    const step = (1000 / pointsPerSecond()) * clamp(1 + (due - at) / SHEET_MS, 0.8, 1.2);
+    for (const level of levels) points.push({ at: (at += step), level });
+
+    const oldest = sheetStart(now - SHEET_MS);
+    if (points[1]?.at < oldest) points = points.filter((_, index) => !(points[index + 1]?.at < oldest));
   }
 
-  /** The scale widens at once, so that the wave never leaves the strip, and narrows slowly. */
-  function rescale(first, last, seconds) {
-    let low = Infinity;
-    let high = -Infinity;
-    for (let i = first; i <= last; i++) {
-      const point = points[i % MAX_POINTS];
-      if (point < low) low = point;
-      if (point > high) high = point;
-    }
-    scale ??= { low, high };
-    const ease = Math.min(1, seconds);
-    scale.low = Math.min(low, scale.low + (low - scale.low) * ease);
-    scale.high = Math.max(high, scale.high + (high - scale.high) * ease);
+  function pathOf(from, width, height) {
+    let path = '';
+    points.forEach(({ at, level }, index) => {
+      // One point beyond each edge carries the line up to that edge.
+      if (points[index + 1]?.at < from || points[index - 1]?.at > from + SHEET_MS + SHEET_OVERLAP_MS) return;
+      const y = height * (0.97 - (0.94 * (level - scale.low)) / scale.span);
+      path += `${path ? ' ' : 'M'}${Math.round(((at - from) * width) / SHEET_MS)} ${Math.round(y)}`;
+    });
+    return path;
   }
 
-  /** The wave as an SVG path in whole units of a `width` by `height` box; empty when nothing is flowing. */
-  function path(now, width, height) {
-    if (!isFlowing(now)) return '';
-    const rate = pointsPerSecond();
-    const seconds = (now - (drawnAt ?? now)) / 1000;
-    drawnAt = now;
-    advance(now, rate, seconds);
-
-    const shown = rate * WINDOW_SECONDS;
-    const first = Math.max(0, total - MAX_POINTS, Math.ceil(playhead - shown));
-    const last = Math.floor(playhead);
-    if (last <= first) return '';
-    rescale(first, last, seconds);
-
-    const middle = (scale.low + scale.high) / 2;
-    // A nearly flat wave stays nearly flat: its noise is not blown up into a pulse.
-    const gain = (height * 0.9) / Math.max(8, scale.high - scale.low);
-    let drawn = 'M';
-    for (let i = first; i <= last; i++) {
-      const x = Math.round(width - ((playhead - i) * width) / shown);
-      drawn += `${x} ${Math.round(height / 2 - (points[i % MAX_POINTS] - middle) * gain)} `;
+  /**
+   * The sheets that are in view or about to be; none when nothing is flowing. Each has the time `from` which it
+   * comes into view, and an SVG `path` in whole units of a `width` by `height` box.
+   */
+  function sheets(now, width, height) {
+    const shown = now < flowsUntil() ? points.filter(({ at }) => at > now - SHEET_MS) : [];
+    if (shown.length === 0) return [];
+    scale = fitScale(
+      scale,
+      shown.map(({ level }) => level),
+    );
+    const drawn = [];
+    for (let from = sheetStart(shown[0].at); from <= shown.at(-1).at; from += SHEET_MS) {
+      drawn.push({ from, path: pathOf(from, width, height) });
     }
     return drawn;
   }
 
   clear();
-  return { push, path, clear };
+  return { push, sheets, flowsUntil, clear };
 }

@@ -1,4 +1,4 @@
-import { PARAMETERS, formatValue, inRange, mapParameters, roundTo } from './parameters';
+import { PARAMETERS, formatValue, inRange, mapParameters, roundTo, withUnit } from './parameters';
 import { counts } from './readings';
 
 export const defaultThreshold = ({ defaults: [low, high] }) => ({ low, high, enabled: true });
@@ -60,8 +60,18 @@ export const limitsAtEffort = ({ pr, rrp, ...others }) => others;
 
 export const SIDE_WORD = { low: 'below', high: 'above' };
 
-export const describeAlarm = ({ parameter, value, side, limit }) =>
-  `${parameter.label} ${formatValue(parameter, value)} ${SIDE_WORD[side]} ${formatValue(parameter, limit)}`;
+/** As "SpO2 85%, below your limit of 90". */
+export function describeAlarm({ parameter, value, side, limit }, units) {
+  const measured = withUnit(formatValue(parameter, value), parameter, units);
+  return `${parameter.label} ${measured}, ${SIDE_WORD[side]} your limit of ${formatValue(parameter, limit)}`;
+}
+
+/** For a place that has room for one sentence. */
+export function summariseAlarms(alarms, units) {
+  if (alarms.length === 1) return describeAlarm(alarms[0], units);
+  const labels = alarms.map(({ parameter }) => parameter.label);
+  return `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)} are outside your limits`;
+}
 
 /** Seconds below and above a threshold, from an overview's tally. */
 export function secondsOutside(tally, threshold) {

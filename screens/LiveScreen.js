@@ -1,16 +1,22 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import Button, { ButtonRow } from '../components/Button';
 import { Backdrop } from '../components/Page';
 import Row from '../components/Row';
-import { useStores } from '../state/storesContext';
+import Text, { useTypeStyle } from '../components/Text';
+import { isRunning } from '../state/recorder';
+import { useSelect, useStores } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';
+import BannerSlot from './live/BannerSlot';
+import DimmedScreen from './live/DimmedScreen';
 import { HeroCard, Tiles } from './live/LiveCards';
-import LiveHeader from './live/LiveHeader';
 import RecordDock from './live/RecordDock';
+import { useKeyboardShown } from './live/useKeyboardShown';
+import { useLiveSizes } from './live/useLiveSizes';
 import ConnectionBar from './sensor/ConnectionBar';
+import SensorNotice from './sensor/SensorNotice';
 
 const ENTRY_POINTS = [
   { route: 'Recovery', title: 'Recovery Test', icon: 'stopwatch-outline', regional: true },
@@ -20,8 +26,27 @@ const ENTRY_POINTS = [
   { route: 'ParameterInfo', title: 'Parameter Info', icon: 'information-circle-outline' },
 ];
 
-export default function LiveScreen({ navigation }) {
+function EntryPoints() {
+  const navigation = useNavigation();
   const { regionFeaturesDisabled } = useStores().config;
+  const offered = ENTRY_POINTS.filter(({ regional }) => !(regional && regionFeaturesDisabled));
+  return (
+    <ButtonRow minWidth={150}>
+      {offered.map(({ route, title, icon }) => (
+        <Button key={route} kind="quiet" compact title={title} icon={icon} onPress={() => navigation.navigate(route)} />
+      ))}
+    </ButtonRow>
+  );
+}
+
+/** However much the dock has to say, SpO2 and pulse stay in view. Only the keyboard may take their place. */
+function useLeastHeight() {
+  const digits = useTypeStyle('hero').lineHeight * useLiveSizes().heroZoom;
+  const label = useTypeStyle('label').lineHeight;
+  return useKeyboardShown() ? 0 : SPACE.gutter + label + digits + Math.min(label, SPACE.gutter);
+}
+
+function Readings() {
   const scroller = useRef(null);
   // Coming back from an entry point, the values are what is wanted.
   useFocusEffect(
@@ -31,36 +56,45 @@ export default function LiveScreen({ navigation }) {
   );
 
   return (
+    <ScrollView
+      ref={scroller}
+      style={[styles.fill, { minHeight: useLeastHeight() }]}
+      contentContainerStyle={styles.column}
+    >
+      <HeroCard />
+      <Tiles />
+      <SensorNotice />
+      <Row>
+        <ConnectionBar style={styles.fill} />
+        <DemoButton />
+      </Row>
+      <EntryPoints />
+    </ScrollView>
+  );
+}
+
+export default function LiveScreen() {
+  const recording = useSelect('recorder', isRunning);
+  const [dimmed, setDimmed] = useState(false);
+  if (dimmed && !recording) setDimmed(false);
+
+  if (dimmed) return <DimmedScreen onEnd={() => setDimmed(false)} />;
+  return (
     <Backdrop belowStatusBar>
-      <LiveHeader />
-      <ScrollView ref={scroller} contentContainerStyle={styles.column}>
-        <HeroCard />
-        <Tiles />
-        <Row>
-          <ConnectionBar style={styles.connection} />
-          <DemoButton />
-        </Row>
-        <ButtonRow minWidth={150}>
-          {ENTRY_POINTS.filter(({ regional }) => !(regional && regionFeaturesDisabled)).map(
-            ({ route, title, icon }) => (
-              <Button
-                key={route}
-                kind="quiet"
-                compact
-                title={title}
-                icon={icon}
-                onPress={() => navigation.navigate(route)}
-              />
-            ),
-          )}
-        </ButtonRow>
-      </ScrollView>
-      <RecordDock />
+      <KeyboardAvoidingView style={styles.fill} behavior="padding" enabled={Platform.OS === 'android'}>
+        <BannerSlot>
+          <Text variant="title" tone="onPage" heading={1}>
+            {recording ? 'Recording' : 'Live'}
+          </Text>
+        </BannerSlot>
+        <Readings />
+        <RecordDock onDim={() => setDimmed(true)} />
+      </KeyboardAvoidingView>
     </Backdrop>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   column: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, gap: SPACE.tight },
-  connection: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { PARAMETER } from '../rules/parameters';
 import { counts } from '../rules/readings';
 import { useSelect, useStores } from '../state/storesContext';
 import { DISCLAIMER, PVI_GUIDANCE, TOPICS } from './info/infoText';
+import { useReading } from './live/current';
 import LiveValue from './live/LiveValue';
 
 const Points = ({ items }) =>
@@ -22,7 +23,7 @@ const Points = ({ items }) =>
 
 function Guidance() {
   const reported = useSelect('sensor', ({ device }) => device?.reportsRrpOrPvi);
-  const settled = useSelect('live', ({ reading }) => counts(reading, PARAMETER.pvi));
+  const settled = useReading((reading) => counts(reading, PARAMETER.pvi));
   return (
     <Card title="Getting a steady PVI">
       {reported && (

@@ -1,9 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 import { alarmsFor, limitsAtEffort } from '../rules/thresholds';
 
-/** The `alarms` that are on. `raised` holds those that came on with the latest change to raise any. */
-export const createAlarmStore = ({ live, profiles, thresholds, recorder }) =>
+const SPEAK_EVERY_MS = 60_000;
+
+const nameOf = ({ parameter, side }) => `${parameter.key} ${side}`;
+
+/**
+ * The `alarms` that are on. `raised` holds those that came on with the latest change to raise any, and `toSpeak` the
+ * latest for a screen reader to say.
+ */
+export const createAlarmStore = ({ clock, appState, live, profiles, thresholds, recorder }) =>
   createStore((set, get) => {
+    const spokenAt = new Map();
+    let heard = [];
     let aboutToTest = false;
 
     function limitsNow() {
@@ -12,12 +21,27 @@ export const createAlarmStore = ({ live, profiles, thresholds, recorder }) =>
       return (session ? session.type === 'recovery' : aboutToTest) ? limitsAtEffort(limits) : limits;
     }
 
+    /** Each alarm is said once. One that comes on too soon after the last, or out of sight, is said if it lasts. */
+    function takeDueSpeech(alarms) {
+      heard = alarms.map(nameOf).filter((name) => heard.includes(name));
+      if (!appState.getState().inFront) return [];
+      const now = clock.steady();
+      const mayBeSaid = ({ parameter }) => now - (spokenAt.get(parameter) ?? -Infinity) >= SPEAK_EVERY_MS;
+      const due = alarms.filter((alarm) => !heard.includes(nameOf(alarm)) && mayBeSaid(alarm));
+      for (const alarm of due) {
+        heard.push(nameOf(alarm));
+        spokenAt.set(alarm.parameter, now);
+      }
+      return due;
+    }
+
     function judge() {
       const before = get().alarms;
       const alarms = alarmsFor(live.getState().reading, limitsNow());
       if (alarms.length + before.length === 0) return;
       const raised = alarms.filter(({ parameter }) => !before.some((old) => old.parameter === parameter));
-      set({ alarms, ...(raised.length > 0 && { raised }) });
+      const toSpeak = takeDueSpeech(alarms);
+      set({ alarms, ...(raised.length > 0 && { raised }), ...(toSpeak.length > 0 && { toSpeak }) });
     }
 
     for (const store of [live, profiles, thresholds, recorder]) store.subscribe(judge);
@@ -25,6 +49,7 @@ export const createAlarmStore = ({ live, profiles, thresholds, recorder }) =>
     return {
       alarms: [],
       raised: [],
+      toSpeak: [],
 
       /** A running test mutes pulse and RRp by itself. This extends that to the effort before it and the rest after. */
       setAboutToTest(value) {

@@ -1,12 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { createPlethTrace } from '../rules/plethTrace';
 import { READING_LIFETIME_MS, hasValues, toReading } from '../rules/readings';
 import { onReturn } from './appState';
+import { createPlethFeed } from './plethFeed';
 
-/** The current reading. Pleth points bypass the store's state, so that they render nothing else. */
+/** The current reading. The `pleth` bypasses the store's state, so that it renders nothing else. */
 export const createLiveStore = ({ clock, sensorSource, appState }) =>
   createStore((set, get) => {
-    const pleth = createPlethTrace();
     let cancelExpiry = null;
 
     function clear() {
@@ -15,24 +14,16 @@ export const createLiveStore = ({ clock, sensorSource, appState }) =>
     }
 
     sensorSource.onFrame((frame) => {
-      if (frame.pleth?.length > 0) pleth.push(frame.pleth, clock.steady());
       if (!hasValues(frame)) return;
       cancelExpiry?.();
       cancelExpiry = clock.after(READING_LIFETIME_MS, clear);
       set({ reading: toReading(frame) });
     });
 
-    sensorSource.onStatus(({ link }) => {
-      if (link === 'connected') return;
-      pleth.clear();
-      clear();
-    });
+    sensorSource.onStatus(({ link }) => link !== 'connected' && clear());
 
     // Timers may have stood still in the background, so the last reading's age is not known for sure.
     onReturn(appState, clear);
 
-    return {
-      reading: null,
-      plethPath: (width, height) => pleth.path(clock.steady(), width, height),
-    };
+    return { reading: null, pleth: createPlethFeed({ clock, sensorSource, appState }) };
   });

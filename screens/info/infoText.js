@@ -1,8 +1,8 @@
 export const DISCLAIMER =
-  'This app is for wellness, not for diagnosis. It is no sleep or safety monitor. If you feel unwell, get help whatever it shows.';
+  'This app is for wellness, not for diagnosis. It is not a sleep or safety monitor. If you feel unwell, get help, no matter what it shows.';
 
 export const PVI_GUIDANCE = [
-  'Stay in the same body position each time.',
+  'Use the same body position each time.',
   'Keep still, and do not talk.',
   'Breathe at a steady rate and depth.',
   'Wait until the value turns bright. That is high confidence.',
@@ -19,20 +19,22 @@ export const TOPICS = [
   {
     key: 'pr',
     title: 'PR: pulse rate',
-    paragraphs: ['How many pulses reach your finger in a minute. It rises with effort, and changes with fitness.'],
+    paragraphs: [
+      'How many times your heart beats in a minute, measured at your finger. It rises with effort, and changes with fitness.',
+    ],
   },
   {
     key: 'pi',
     title: 'PI: perfusion index',
     paragraphs: [
-      'How strongly blood flows in your finger: the part of the light signal that pulses, set against the part that does not. People differ a great deal, so compare it only with your own readings.',
+      'How strongly blood flows in your finger: the part of the light signal that pulses, compared with the part that does not. It varies a lot from person to person, so compare it only with your own readings.',
     ],
   },
   {
     key: 'rrp',
     title: 'RRp: respiration rate',
     paragraphs: [
-      'Breaths a minute, worked out from the way that each breath shapes your pulse wave. It may need about a minute to appear. Moving, a weak blood flow or an uneven heart rhythm can throw it off.',
+      'Breaths per minute, worked out from the way each breath shapes your pulse wave. It may need about a minute to appear. Movement, weak blood flow or an uneven heart rhythm can throw it off.',
       'A dim value has low confidence. It is stored, but not counted in any average.',
     ],
   },
@@ -40,15 +42,15 @@ export const TOPICS = [
     key: 'pvi',
     title: 'PVI: pleth variability index',
     paragraphs: [
-      'How much PI swings in the course of a breath. A higher PVI may point to lower hydration or harder breathing, but it is not a hydration score. Posture alone moved the average from 18 to 25 in one study of 25 people (Keller, 2008).',
-      'Compare it only with your own readings, taken the same way. These shift it too:',
+      'How much PI varies during a breath. A higher PVI may point to lower hydration or harder breathing, but it is not a hydration score. Posture alone moved the average from 18 to 25 in one study of 25 people (Keller, 2008).',
+      'Compare it only with your own readings, taken the same way. These can also change it:',
     ],
     list: [
       'How fast you breathe',
       'How deeply you breathe',
       'Body position',
       'Movement',
-      'The tone of your blood vessels',
+      'How narrow or relaxed your blood vessels are',
       'Blood flow in the finger',
       'Ordinary change from moment to moment',
       'The shape of your pulse wave',
@@ -60,7 +62,7 @@ export const TOPICS = [
     title: 'Heart-rate recovery',
     regional: true,
     paragraphs: [
-      'How far your pulse falls from its peak in the first minute after you stop. Aerobic training tends to make the drop larger. Posture and moving about affect it, so take the test the same way each time.',
+      'How far your pulse falls from its peak in the first minute after you stop. Aerobic training tends to make the drop larger. Posture and movement affect it, so take the test the same way each time.',
     ],
   },
   {

@@ -1,17 +1,20 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Card from '../../components/Card';
 import PlethStrip from '../../components/PlethStrip';
-import { Fill } from '../../components/Row';
 import { useCardWidth } from '../../components/useCardWidth';
 import { PARAMETERS_WITH_CONFIDENCE, PARAMETER } from '../../rules/parameters';
 import { counts } from '../../rules/readings';
+import { isRunning } from '../../state/recorder';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
 import { RADIUS, SPACE } from '../../theme/spacing';
+import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
-import { useIsConnected } from '../hooks/selections';
+import { useInView } from '../hooks/useInView';
 import LiveValue from './LiveValue';
+import { useLiveSizes } from './useLiveSizes';
+import ValuePair from './ValuePair';
 
 // Three tiles side by side need this much screen for "low confidence" to fit on one line.
 const ROOM_FOR_THREE = 360;
@@ -28,23 +31,15 @@ function useOpenInfo() {
   );
 }
 
+/** While a recording runs, it has a frame in the colour of the dock's band. */
 export function HeroCard() {
-  const openInfo = useOpenInfo();
-  const focused = useIsFocused();
-  const connected = useIsConnected();
-  const statusLines = useTextScale() > 1.15 ? 2 : 1;
+  const { accent } = useColors();
+  const { heroZoom, plethHeight } = useLiveSizes();
+  const recording = useSelect('recorder', isRunning);
   return (
-    <Card style={styles.hero}>
-      <View style={styles.pair}>
-        {[PARAMETER.spo2, PARAMETER.pr].map((parameter) => (
-          <Fill key={parameter.key}>
-            <LiveValue parameter={parameter} statusLines={statusLines} onPress={openInfo} />
-          </Fill>
-        ))}
-      </View>
-      <View style={styles.pleth}>
-        <PlethStrip pathFor={useActions('live').plethPath} running={focused && connected} width={useCardWidth()} />
-      </View>
+    <Card style={[styles.hero, recording && [styles.framed, { borderColor: accent }]]}>
+      <ValuePair zoom={heroZoom} onPress={useOpenInfo()} />
+      <PlethStrip feed={useActions('live').pleth} running={useInView()} width={useCardWidth()} height={plethHeight} />
     </Card>
   );
 }
@@ -53,6 +48,7 @@ export function Tiles() {
   const openInfo = useOpenInfo();
   const hasRrpOrPvi = useSelect('sensor', ({ device }) => device?.reportsRrpOrPvi);
   const textScale = useTextScale();
+  const { tileZoom } = useLiveSizes();
   const threeFit = useWindowDimensions().width >= ROOM_FOR_THREE * textScale;
   return (
     <View style={styles.tiles}>
@@ -61,6 +57,7 @@ export function Tiles() {
           <LiveValue
             parameter={parameter}
             variant="tile"
+            zoom={tileZoom}
             hint={parameter === PARAMETER.pvi ? 'Steady it ›' : undefined}
             statusLines={parameter === PARAMETER.pvi ? 2 : 1}
             onPress={openInfo}
@@ -73,8 +70,7 @@ export function Tiles() {
 
 const styles = StyleSheet.create({
   hero: { borderRadius: RADIUS.hero, padding: SPACE.tight, gap: 4 },
-  pair: { flexDirection: 'row', gap: SPACE.tight },
-  pleth: { alignItems: 'center' },
+  framed: { borderWidth: 4, padding: SPACE.tight - 3 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: { flexGrow: 1, flexShrink: 1, padding: 2 },
 });

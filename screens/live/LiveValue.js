@@ -1,13 +1,16 @@
 import ValueCard from '../../components/ValueCard';
 import { quality, shownValue } from '../../rules/readings';
-import { useSelect } from '../../state/storesContext';
 import { useUnits } from '../hooks/selections';
+import { useAlarms, useReading } from './current';
 
-/** A card that follows the sensor, and renders only when its own value changes. `hint` shows until the value is good. */
+/**
+ * A card that follows the sensor, and renders only when its own value changes. `hint` shows while a finger is in
+ * and the value is not good yet.
+ */
 export default function LiveValue({ parameter, hint, ...props }) {
-  const value = useSelect('live', ({ reading }) => shownValue(reading, parameter));
-  const grade = useSelect('live', ({ reading }) => quality(reading, parameter));
-  const alarmSide = useSelect('alarms', ({ alarms }) => alarms.find((alarm) => alarm.parameter === parameter)?.side);
+  const value = useReading((reading) => shownValue(reading, parameter));
+  const grade = useReading((reading) => reading?.signalOk && quality(reading, parameter));
+  const alarmSide = useAlarms((alarms) => alarms.find((alarm) => alarm.parameter === parameter)?.side);
   return (
     <ValueCard
       parameter={parameter}
@@ -15,7 +18,7 @@ export default function LiveValue({ parameter, hint, ...props }) {
       value={value}
       isDim={grade === 'low'}
       alarmSide={alarmSide}
-      hint={grade === 'good' ? undefined : hint}
+      hint={grade && grade !== 'good' ? hint : undefined}
       variant="hero"
       statusLines={1}
       {...props}

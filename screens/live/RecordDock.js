@@ -1,114 +1,108 @@
 import { useNavigation } from '@react-navigation/native';
-import { Platform, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button, { IconButton } from '../../components/Button';
-import { useConfirm } from '../../components/Dialog';
+import Dock from '../../components/Dock';
 import Icon from '../../components/Icon';
-import Notice from '../../components/Notice';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
-import { findProfile } from '../../state/profiles';
+import Touchable from '../../components/Touchable';
 import { isRunning } from '../../state/recorder';
-import { useSelect } from '../../state/storesContext';
-import { SPACE } from '../../theme/spacing';
+import { useActions, useSelect } from '../../state/storesContext';
+import { SPACE, TOUCH } from '../../theme/spacing';
 import { LARGE_TEXT } from '../../theme/type';
 import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
 import { useIsConnected } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
+import ProfileSwitcher from '../profiles/ProfileSwitcher';
 import Elapsed from '../recording/Elapsed';
-import { describeOutcome, describeRecorder } from '../recording/recorderWords';
+import { useDiscard } from '../recording/useDiscard';
+import { useReturnToSession, useSessionOwnerName } from '../recording/useOpenSession';
+import DockMessage from './DockMessage';
 
-function Outcome({ outcome, onDismiss }) {
+const useIsRoomy = () => useTextScale() < LARGE_TEXT;
+
+/** Whose session is open. While it runs, this is a band of colour with the time. */
+function SessionBand({ onDim }) {
+  const colors = useColors();
+  const roomy = useIsRoomy();
+  const name = useSessionOwnerName();
+  const running = useSelect('recorder', isRunning);
+  const tone = running ? 'onRecording' : 'value';
+  return (
+    <Row style={[styles.band, running && { backgroundColor: colors.recording }]}>
+      {(roomy || !running) && (
+        <Icon name={running ? 'radio-button-on' : 'person-circle-outline'} size={18} tone={tone} />
+      )}
+      <Fill>
+        <Text testID="recording-for" variant={roomy ? 'bar' : 'barCaption'} bold tone={tone}>
+          {running && roomy ? `Recording for ${name}` : name}
+        </Text>
+      </Fill>
+      {running && <Elapsed variant={roomy ? 'section' : 'bar'} tone={tone} />}
+      {running && (
+        <Touchable aria-label="Dim the screen" onPress={onDim} style={styles.dim}>
+          <Icon name="moon" size={16} tone={tone} />
+          <Text variant="barCaption" bold tone={tone}>
+            Dim
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+function Buttons() {
   const navigation = useNavigation();
+  const attempt = useAttempt();
+  const discard = useDiscard();
+  const returnToTest = useReturnToSession('recovery');
+  const { start, stop } = useActions('recorder');
+  const phase = useSelect('recorder', (state) => state.phase);
+  const type = useSelect('recorder', ({ session }) => session?.type);
+  const connected = useIsConnected();
+  const roomy = useIsRoomy();
 
-  function view() {
-    onDismiss();
-    navigation.navigate('SessionDetail', { id: outcome.sessionId });
+  function mainAction() {
+    if (type === 'recovery') return { title: 'Back to the test', icon: 'stopwatch-outline', onPress: returnToTest };
+    if (phase === 'recording')
+      return { title: roomy ? 'Stop Recording' : 'Stop', icon: 'stop', kind: 'danger', onPress: stop };
+    if (phase === 'closing') return { title: 'Finishing…', disabled: true };
+    if (phase !== 'idle') return { title: 'Save', icon: 'checkmark', onPress: stop };
+    if (!connected) return { title: 'Connect', icon: 'bluetooth', onPress: () => navigation.navigate('Pairing') };
+    const record = () => attempt('Could not start', () => start('spot'));
+    return { title: roomy ? 'Start Recording' : 'Record', icon: 'radio-button-on', onPress: record };
   }
 
   return (
-    <Row>
-      <Fill>
-        <Text variant="bar" bold>
-          {describeOutcome(outcome)}
-        </Text>
-      </Fill>
-      {outcome.kind === 'saved' && <Button kind="quiet" title="View" style={styles.view} onPress={view} />}
-      <IconButton icon="close" label="Dismiss" tone="label" onPress={onDismiss} />
+    <Row style={styles.buttons}>
+      {type === 'spot' &&
+        (roomy ? (
+          <Button kind="quietDanger" title="Discard" onPress={discard} />
+        ) : (
+          <IconButton icon="trash" label="Discard" tone="alarm" size={28} onPress={discard} />
+        ))}
+      <Button style={styles.main} {...mainAction()} />
     </Row>
   );
 }
 
 /** The foot of Live. It grows upward, so its buttons stay where the thumb left them. */
-export default function RecordDock() {
-  const navigation = useNavigation();
-  const colors = useColors();
-  const confirm = useConfirm();
-  const attempt = useAttempt();
-  const recorder = useSelect('recorder', (state) => state);
-  const connected = useIsConnected();
-  const { phase, session, outcome } = recorder;
-  const name = useSelect('profiles', (state) => findProfile(state, session?.profileId ?? state.activeId).name);
-  const roomy = useTextScale() < LARGE_TEXT;
-  const maxHeight = useWindowDimensions().height / 4;
-  const message = describeRecorder(recorder);
-  const running = isRunning(recorder);
-
-  async function discard() {
-    const question = {
-      title: 'Discard this recording?',
-      text: 'Its readings will be deleted.',
-      yes: 'Discard',
-      no: 'Keep',
-    };
-    if (await confirm(question)) await attempt('Could not discard', recorder.discard);
-  }
-
-  function mainAction() {
-    if (phase === 'recording')
-      return { title: roomy ? 'Stop Recording' : 'Stop', icon: 'stop', onPress: recorder.stop };
-    if (phase === 'closing') return { title: 'Finishing…', disabled: true };
-    if (phase !== 'idle') return { title: 'Save', icon: 'checkmark', onPress: recorder.stop };
-    if (!connected) return { title: 'Connect', icon: 'bluetooth', onPress: () => navigation.navigate('Pairing') };
-    const start = () => attempt('Could not start', () => recorder.start('spot'));
-    return { title: roomy ? 'Start Recording' : 'Record', icon: 'radio-button-on', onPress: start };
-  }
-
+export default function RecordDock({ onDim }) {
+  const isOpen = useSelect('recorder', ({ session }) => session !== null);
   return (
-    <View style={[styles.dock, { backgroundColor: colors.solidCard, borderColor: colors.divider }]}>
-      {(message || outcome?.type === 'spot') && (
-        <ScrollView style={{ maxHeight }} {...(Platform.OS === 'web' && { tabIndex: 0 })}>
-          {message ? (
-            <Notice variant="bar" text={message} />
-          ) : (
-            <Outcome outcome={outcome} onDismiss={recorder.dismissOutcome} />
-          )}
-        </ScrollView>
-      )}
-      <Row>
-        <Icon name={running ? 'radio-button-on' : 'person-circle-outline'} size={18} />
-        <Fill>
-          <Text testID="recording-for" variant="bar" bold>
-            {running && roomy ? `Recording for ${name}` : name}
-          </Text>
-        </Fill>
-        {running && <Elapsed variant="bar" />}
-      </Row>
-      <Row>
-        {phase !== 'idle' &&
-          (roomy ? (
-            <Button kind="quietDanger" title="Discard" onPress={discard} />
-          ) : (
-            <IconButton icon="trash" label="Discard" tone="alarm" size={28} onPress={discard} />
-          ))}
-        <Button style={styles.main} {...mainAction()} />
-      </Row>
-    </View>
+    <Dock style={styles.dock}>
+      <DockMessage />
+      {isOpen ? <SessionBand onDim={onDim} /> : <ProfileSwitcher />}
+      <Buttons />
+    </Dock>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.tight, gap: 6, borderTopWidth: 1 },
+  dock: { flexShrink: 1 },
+  band: { minHeight: TOUCH, marginHorizontal: -SPACE.gutter, paddingLeft: SPACE.gutter, paddingRight: SPACE.tight },
+  dim: { alignItems: 'center', justifyContent: 'center' },
+  buttons: { paddingTop: 6 },
   main: { flex: 1 },
-  view: { minHeight: 44, paddingVertical: 0 },
 });

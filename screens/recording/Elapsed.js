@@ -1,21 +1,38 @@
-import { useCallback } from 'react';
+import { useLayoutEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Text from '../../components/Text';
-import { usePolled } from '../../components/usePolled';
 import { formatElapsed } from '../../rules/time';
 import { useActions } from '../../state/storesContext';
+import { useInView } from '../hooks/useInView';
 
+/** The whole seconds that the open session has run. It wakes once for each, and only while its screen is in view. */
 export function useElapsedSeconds() {
   const { elapsedMs } = useActions('recorder');
-  return usePolled(
-    useCallback(() => Math.floor(elapsedMs() / 1000), [elapsedMs]),
-    250,
-  );
+  const inView = useInView();
+  const [seconds, setSeconds] = useState(() => Math.floor(elapsedMs() / 1000));
+
+  useLayoutEffect(() => {
+    if (!inView) return undefined;
+    let timer;
+    (function tick() {
+      const ms = elapsedMs();
+      setSeconds(Math.floor(ms / 1000));
+      timer = setTimeout(tick, 1000 - (ms % 1000));
+    })();
+    return () => clearTimeout(timer);
+  }, [elapsedMs, inView]);
+
+  return seconds;
 }
 
 export default function Elapsed(props) {
   return (
-    <Text testID="elapsed" bold digits style={{ flexShrink: 0 }} {...props}>
+    <Text testID="elapsed" bold digits style={styles.whole} {...props}>
       {formatElapsed(useElapsedSeconds())}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  whole: { flexShrink: 0 },
+});

@@ -1,10 +1,18 @@
 import { LONG_NAME, getLive, record, send } from '../../acceptance/flows';
 
+const FIVE_ALARMS = { spo2: 88, pr: 230, pi: 0.25, rrp: 30, pvi: 100 };
+
 export default async function tour(app, inspect) {
   await getLive(app, { name: LONG_NAME });
   await record(app, [4], [3, { spo2: 86, pviConf: 'low' }]);
+  await app.has('after-stop', 1);
+  await send(app);
+  await inspect('Live after Stop');
+  await app.press('Dismiss');
   await send(app, { pviConf: 'low', pr: 110, spo2: 100 });
   await inspect('Live');
+  await send(app, { signalOk: false });
+  await inspect('Live with no finger');
   for (const entry of ['Thresholds', 'Parameter Info']) {
     await app.press(entry);
     await inspect(entry);
@@ -12,9 +20,22 @@ export default async function tour(app, inspect) {
   }
   await app.wait(600);
   await app.press(/^(Start Recording|Record)$/);
-  await send(app, { spo2: 88, pr: 230, pi: 0.25, rrp: 30, pvi: 100 });
-  await inspect('Live with alarms');
+  await send(app);
+  await inspect('Live while recording');
+  await send(app, { spo2: 85 });
+  await inspect('Live with an alarm');
+  await send(app, FIVE_ALARMS);
+  await inspect('Live with five alarms');
+
+  await app.press('Dim the screen');
+  await send(app);
+  await inspect('Live dimmed');
+  await send(app, { spo2: 85, rrp: 30 });
+  await inspect('Live dimmed, with alarms');
+  await app.press('Brighten the screen');
+
   await app.tab('Settings');
+  await send(app, FIVE_ALARMS);
   await inspect('Settings while recording');
   await app.demo('play', 'emptyScan');
   await app.press(/Sensor disconnected/);

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import AlarmBanner, { Banner } from '../../components/AlarmBanner';
+import { SPACE } from '../../theme/spacing';
+import { useUnits } from '../hooks/selections';
+import { useAlarms, useSignalHint } from './current';
+import { useLiveSizes } from './useLiveSizes';
+
+/**
+ * The top of a screen that follows the sensor. Its height is fixed, and a banner takes the place of its children,
+ * so nothing below it moves. With `alarmsOnly` it gives no advice on a missing signal.
+ */
+export default function BannerSlot({ alarmsOnly, children }) {
+  const alarms = useAlarms();
+  const hint = useSignalHint();
+  const units = useUnits();
+  const height = useLiveSizes().bannerHeight;
+  const advises = hint !== null && !alarmsOnly;
+  return (
+    <View style={[styles.slot, { height }]}>
+      <View style={(advises || alarms.length > 0) && styles.spokenOnly}>{children}</View>
+      {advises && (
+        <Banner icon="finger-print" sentences={[hint]} height={height} variant="body" tone="onNotice" fill="notice" />
+      )}
+      {alarms.length > 0 && <AlarmBanner alarms={alarms} units={units} height={height} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { justifyContent: 'center', marginHorizontal: SPACE.gutter, marginVertical: 6 },
+  spokenOnly: { opacity: 0 },
+});

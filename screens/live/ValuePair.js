@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { Fill } from '../../components/Row';
+import { PARAMETER } from '../../rules/parameters';
+import { SPACE } from '../../theme/spacing';
+import { useTextScale } from '../../theme/useTextScale';
+import LiveValue from './LiveValue';
+
+/** SpO2 and pulse, side by side. */
+export default function ValuePair(props) {
+  const statusLines = useTextScale() > 1.15 ? 2 : 1;
+  return (
+    <View style={styles.pair}>
+      {[PARAMETER.spo2, PARAMETER.pr].map((parameter) => (
+        <Fill key={parameter.key}>
+          <LiveValue parameter={parameter} statusLines={statusLines} {...props} />
+        </Fill>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: SPACE.tight },
+});

@@ -1,0 +1,28 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { APP_WIDTH } from '../../theme/spacing';
+import { useTextScale } from '../../theme/useTextScale';
+
+// The height of the smallest screen that shows everything without scrolling, and the most spare height that is used.
+const SNUG_HEIGHT = 640;
+const MOST_SPARE = 260;
+// On a screen this wide, three digits of the usual size fill half of the hero card.
+const WIDTH_FOR_THREE_DIGITS = 290;
+
+/**
+ * How Live shares out the height of a tall phone. It depends on the screen alone, so nothing changes size as the
+ * dock or a banner comes and goes. A `zoom` multiplies the size of a value's digits.
+ */
+export function useLiveSizes() {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const textScale = useTextScale();
+  // Large text takes the spare height for itself.
+  const spare = Math.min(MOST_SPARE, Math.max(0, height - top - bottom - SNUG_HEIGHT)) / textScale ** 2;
+  return {
+    bannerHeight: Math.round((80 + spare * 0.06) * Math.min(1.25, Math.max(1, textScale))),
+    heroZoom: Math.min(1 + spare / 400, Math.max(1, Math.min(width, APP_WIDTH) / WIDTH_FOR_THREE_DIGITS)),
+    tileZoom: 1 + Math.min(0.2, spare / 800),
+    plethHeight: Math.round(64 + spare * 0.55),
+  };
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import Button, { ButtonRow } from '../../components/Button';
+import Card from '../../components/Card';
+import Message, { Pending } from '../../components/Message';
+import { useActions } from '../../state/storesContext';
+import { useQuery } from '../hooks/useQuery';
+import RecoveryComparison from './RecoveryComparison';
+import RecoveryFrame from './RecoveryFrame';
+
+function Saved({ sessionId, onAgain }) {
+  const navigation = useNavigation();
+  const { readSession } = useActions('sessions');
+  const query = useQuery(sessionId, () => readSession(sessionId));
+  // The session can be deleted or moved from its own screen, so this result is not there to come back to.
+  const view = () => navigation.replace('SessionDetail', { id: sessionId });
+  const buttons = (
+    <ButtonRow minWidth={60}>
+      <Button kind="quiet" title="New test" onPress={onAgain} />
+      <Button title="View" onPress={view} />
+    </ButtonRow>
+  );
+  return (
+    <RecoveryFrame title="Saved to History" alarmsOnly buttons={buttons}>
+      {query.data ? (
+        <Card>
+          <RecoveryComparison session={query.data} />
+        </Card>
+      ) : (
+        <Pending what="the result" {...query} />
+      )}
+    </RecoveryFrame>
+  );
+}
+
+/** What a test that ran to its end came to. Once it has been seen here, Live does not repeat it. */
+export default function TestResult({ outcome }) {
+  const { dismissOutcome } = useActions('recorder');
+  useEffect(() => dismissOutcome, [dismissOutcome]);
+
+  if (outcome.kind === 'saved') return <Saved sessionId={outcome.sessionId} onAgain={dismissOutcome} />;
+  return (
+    <RecoveryFrame title="Test not saved" alarmsOnly buttons={<Button title="Try again" onPress={dismissOutcome} />}>
+      <Message
+        icon="alert-circle-outline"
+        text={`${outcome.problem} Keep the sensor on and your hand still for the whole minute.`}
+      />
+    </RecoveryFrame>
+  );
+}
