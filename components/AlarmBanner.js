@@ -11,43 +11,43 @@ const AROUND_TEXT = 6;
 // As shares of the font size: a line's height, and a little more than the average width of a bold letter.
 const LINE = 1.23;
 const LETTER = 0.52;
-// A sentence that wraps leaves the end of each row empty.
-const USE_OF_ROWS = [1, 1.7, 2.4];
 
-/** The largest font size at which each of `sentences`, from a line of its own, fits the box. */
-function fittingSize(sentences, width, height) {
-  const letters = Math.max(...sentences.map(({ length }) => length));
-  const sizeIn = (use, index) =>
-    Math.min(height / (sentences.length * (index + 1) * LINE), (width * use) / (letters * LETTER));
-  return Math.max(...USE_OF_ROWS.map(sizeIn));
+/** `lines` as one text, in the largest font that fits the box. */
+function fit(lines, width, height) {
+  const letters = Math.max(...lines.map(({ length }) => length));
+  return { text: lines.join('\n'), size: Math.min(height / (lines.length * LINE), width / (letters * LETTER)) };
 }
 
-/** Fills a place of a fixed `height`, with text up to the size of `variant`, so that nothing else has to move. */
-export function Banner({ icon, sentences, height, variant, tone, fill, testID }) {
+/** Fills the room that it is given, so that nothing else has to move. */
+export function Banner({ icon, tone, fill, testID, ...text }) {
   const colors = useColors();
-  const width = Math.min(useWindowDimensions().width, APP_WIDTH) - BESIDE_TEXT;
-  const fontSize = Math.min(useTypeStyle(variant).fontSize, fittingSize(sentences, width, height - AROUND_TEXT));
   return (
     <View testID={testID} style={[styles.banner, { backgroundColor: colors[fill], borderLeftColor: colors[tone] }]}>
       <Icon name={icon} tone={tone} />
-      <Text variant={variant} tone={tone} style={{ fontSize, lineHeight: fontSize * LINE }}>
-        {sentences.join('\n')}
-      </Text>
+      <Text tone={tone} {...text} />
     </View>
   );
 }
 
+/** Each alarm has a line, or two where that lets the text be larger within `height`. */
 export default function AlarmBanner({ alarms, units, height }) {
+  const width = Math.min(useWindowDimensions().width, APP_WIDTH) - BESIDE_TEXT;
+  const sentences = alarms.map((alarm) => describeAlarm(alarm, units));
+  const halves = sentences.flatMap((sentence) => sentence.replace(', ', ',\n').split('\n'));
+  const [whole, halved] = [sentences, halves].map((lines) => fit(lines, width, height - AROUND_TEXT));
+  const { text, size } = halved.size > whole.size ? halved : whole;
+  const fontSize = Math.min(size, useTypeStyle('section').fontSize);
   return (
     <Banner
       testID="alarm-banner"
       icon="warning"
-      sentences={alarms.map((alarm) => describeAlarm(alarm, units))}
-      height={height}
-      variant="section"
       tone="alarm"
       fill="solidCard"
-    />
+      variant="section"
+      style={{ fontSize, lineHeight: fontSize * LINE }}
+    >
+      {text}
+    </Banner>
   );
 }
 

@@ -19,7 +19,9 @@ export default function BannerSlot({ alarmsOnly, children }) {
     <View style={[styles.slot, { height }]}>
       <View style={(advises || alarms.length > 0) && styles.spokenOnly}>{children}</View>
       {advises && (
-        <Banner icon="finger-print" sentences={[hint]} height={height} variant="body" tone="onNotice" fill="notice" />
+        <Banner icon="finger-print" variant="bar" tone="onNotice" fill="notice">
+          {hint}
+        </Banner>
       )}
       {alarms.length > 0 && <AlarmBanner alarms={alarms} units={units} height={height} />}
     </View>

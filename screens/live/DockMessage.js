@@ -6,18 +6,19 @@ import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { useActions, useSelect } from '../../state/storesContext';
 import { SPACE, TOUCH } from '../../theme/spacing';
+import { useColors } from '../../theme/useColors';
 import { KEEP_SCREEN_ON, describeOutcome } from '../recording/recorderWords';
 import { useRecorderMessage } from '../recording/useOpenSession';
 import AfterStop from '../usual/AfterStop';
 
 /** It gives way to the values above it and the buttons below it, and scrolls in the height that is left. */
-const Sheet = ({ children }) => (
+const Sheet = ({ style, children }) => (
   <ScrollView
     automaticallyAdjustKeyboardInsets
     persistentScrollbar
     keyboardShouldPersistTaps="handled"
     {...(Platform.OS === 'web' && { tabIndex: 0 })}
-    style={styles.sheet}
+    style={[styles.sheet, style]}
     contentContainerStyle={styles.sheetContent}
   >
     {children}
@@ -27,6 +28,7 @@ const Sheet = ({ children }) => (
 function Outcome({ outcome }) {
   const navigation = useNavigation();
   const { dismissOutcome } = useActions('recorder');
+  const { divider } = useColors();
   const saved = outcome.kind === 'saved';
 
   function view() {
@@ -46,7 +48,7 @@ function Outcome({ outcome }) {
         <IconButton icon="close" label="Dismiss" tone="label" onPress={dismissOutcome} />
       </Row>
       {saved && outcome.type === 'spot' && (
-        <Sheet>
+        <Sheet style={[styles.ruled, { borderColor: divider }]}>
           <AfterStop key={outcome.sessionId} sessionId={outcome.sessionId} />
         </Sheet>
       )}
@@ -71,6 +73,7 @@ export default function DockMessage() {
 const styles = StyleSheet.create({
   sheet: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
   sheetContent: { paddingHorizontal: SPACE.gutter, paddingVertical: 6 },
+  ruled: { borderBottomWidth: 1 },
   outcome: { paddingTop: 6 },
   view: { minHeight: TOUCH, paddingVertical: 0 },
 });

@@ -31,7 +31,7 @@ function useOpenInfo() {
   );
 }
 
-/** While a recording runs, it has a frame in the colour of the dock's band. */
+/** While a recording runs, it has a frame. */
 export function HeroCard() {
   const { accent } = useColors();
   const { heroZoom, plethHeight } = useLiveSizes();

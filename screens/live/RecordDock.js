@@ -22,15 +22,13 @@ import DockMessage from './DockMessage';
 
 const useIsRoomy = () => useTextScale() < LARGE_TEXT;
 
-/** Whose session is open. While it runs, this is a band of colour with the time. */
-function SessionBand({ onDim }) {
-  const colors = useColors();
+/** Whose session is open. While it runs, its time and the way to dim the screen are beside the name. */
+function OpenSession({ running, onDim }) {
   const roomy = useIsRoomy();
   const name = useSessionOwnerName();
-  const running = useSelect('recorder', isRunning);
   const tone = running ? 'onRecording' : 'value';
   return (
-    <Row style={[styles.band, running && { backgroundColor: colors.recording }]}>
+    <Row style={styles.session}>
       {(roomy || !running) && (
         <Icon name={running ? 'radio-button-on' : 'person-circle-outline'} size={18} tone={tone} />
       )}
@@ -52,7 +50,7 @@ function SessionBand({ onDim }) {
   );
 }
 
-function Buttons() {
+function Buttons({ running }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const discard = useDiscard();
@@ -65,8 +63,7 @@ function Buttons() {
 
   function mainAction() {
     if (type === 'recovery') return { title: 'Back to the test', icon: 'stopwatch-outline', onPress: returnToTest };
-    if (phase === 'recording')
-      return { title: roomy ? 'Stop Recording' : 'Stop', icon: 'stop', kind: 'danger', onPress: stop };
+    if (phase === 'recording') return { title: roomy ? 'Stop Recording' : 'Stop', icon: 'stop', onPress: stop };
     if (phase === 'closing') return { title: 'Finishing…', disabled: true };
     if (phase !== 'idle') return { title: 'Save', icon: 'checkmark', onPress: stop };
     if (!connected) return { title: 'Connect', icon: 'bluetooth', onPress: () => navigation.navigate('Pairing') };
@@ -80,28 +77,36 @@ function Buttons() {
         (roomy ? (
           <Button kind="quietDanger" title="Discard" onPress={discard} />
         ) : (
-          <IconButton icon="trash" label="Discard" tone="alarm" size={28} onPress={discard} />
+          <IconButton
+            icon="trash"
+            label="Discard"
+            tone={running ? 'onRecording' : 'alarm'}
+            size={28}
+            onPress={discard}
+          />
         ))}
-      <Button style={styles.main} {...mainAction()} />
+      <Button kind={running ? 'quiet' : 'primary'} style={styles.main} {...mainAction()} />
     </Row>
   );
 }
 
-/** The foot of Live. It grows upward, so its buttons stay where the thumb left them. */
+/** The foot of Live, in colour while a recording runs. It grows upward, so its buttons stay where the thumb left them. */
 export default function RecordDock({ onDim }) {
+  const colors = useColors();
+  const running = useSelect('recorder', isRunning);
   const isOpen = useSelect('recorder', ({ session }) => session !== null);
   return (
-    <Dock style={styles.dock}>
+    <Dock style={[styles.dock, running && { backgroundColor: colors.recording }]}>
       <DockMessage />
-      {isOpen ? <SessionBand onDim={onDim} /> : <ProfileSwitcher />}
-      <Buttons />
+      {isOpen ? <OpenSession running={running} onDim={onDim} /> : <ProfileSwitcher />}
+      <Buttons running={running} />
     </Dock>
   );
 }
 
 const styles = StyleSheet.create({
   dock: { flexShrink: 1 },
-  band: { minHeight: TOUCH, marginHorizontal: -SPACE.gutter, paddingLeft: SPACE.gutter, paddingRight: SPACE.tight },
+  session: { minHeight: TOUCH },
   dim: { alignItems: 'center', justifyContent: 'center' },
   buttons: { paddingTop: 6 },
   main: { flex: 1 },

@@ -43,7 +43,6 @@ function TestRow({ title, detail, test: { peakPr, pr60, drop }, onPress }) {
   return (
     <Face
       accessible
-      testID="test-row"
       aria-label={spoken.filter(Boolean).join(', ')}
       {...(onPress ? { onPress } : { role: 'img' })}
       style={[styles.row, styles.ruled, { borderColor: useColors().divider }]}
@@ -57,7 +56,7 @@ function TestRow({ title, detail, test: { peakPr, pr60, drop }, onPress }) {
 export default function TestTable({ rows }) {
   const leads = Boolean(rows[0].onPress);
   return (
-    <View>
+    <View testID="test-table">
       <View aria-hidden style={styles.row}>
         <Cells figures={['Peak', 'At 60 s', 'Drop']} leads={leads} variant="barCaption" tone="label" />
       </View>

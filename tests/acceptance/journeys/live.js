@@ -1,4 +1,4 @@
-import { addProfile, getLive, send } from '../flows';
+import { addProfile, getLive, record, send, stream } from '../flows';
 
 export default {
   async 'a value goes after three seconds, and the RRp and PVI cards stay across a launch'(app) {
@@ -25,7 +25,7 @@ export default {
     await app.press('Switch to Alex');
     await app.notifies('Stop the recording before you switch profile.');
     await send(app, { pr: 130 });
-    await app.press(/Recording: PR\s130\sabove\s120/);
+    await app.press(/Recording: PR 130 bpm, above your limit of 120/);
     await app.sees('Recording for Sam');
     await app.press('Discard');
     await app.press('Discard');
@@ -42,5 +42,64 @@ export default {
     await send(app, { pvi: 0 });
     await app.sees('High confidence');
     await app.shows('value-pvi', /^0$/);
+  },
+
+  async 'PVI offers to be steadied only while a finger is in'(app) {
+    await getLive(app);
+    await send(app, { pviConf: 'low' });
+    await app.sees('Steady it ›');
+    await send(app, { pvi: null });
+    await app.sees('Steady it ›');
+    await send(app, { signalOk: false });
+    await app.doesNotSee('Steady it ›');
+    await app.wait(3100);
+    await app.doesNotSee('Steady it ›');
+  },
+
+  async 'a dimmed recording shows faint values and alarms, and a tap ends the dimming'(app) {
+    await getLive(app);
+    await app.press('Start Recording');
+    await app.press('Dim the screen');
+    await stream(app, 5);
+    await app.paints('dimmed', 'backgroundColor', '#000000');
+    await app.paints('value-spo2', 'color', '#767676');
+    await app.doesNotSee('Stop Recording');
+    await send(app, { spo2: 85 });
+    await app.shows('alarm-banner', /SpO2 85%,\sbelow your limit of 90$/);
+    await app.press('Brighten the screen');
+    await app.has('dimmed', 0);
+    await app.press('Stop Recording');
+    await app.sees(/^Saved: /);
+  },
+
+  async 'the dimming outlasts a disconnect, and ends with the recording'(app) {
+    await getLive(app);
+    await app.press('Start Recording');
+    await stream(app, 5);
+    await app.press('Dim the screen');
+    await app.demo('play', 'emptyScan');
+    await app.sees(/^Sensor disconnected/);
+    await app.has('dimmed', 1);
+    await app.wait(6 * 60_000);
+    await app.has('dimmed', 0);
+    await app.offers('Save');
+  },
+
+  async 'the card after Stop needs no answer'(app) {
+    await getLive(app);
+    await record(app, [5]);
+    await app.has('after-stop', 1);
+    await record(app, [6, { spo2: 93 }]);
+    await app.shows('after-stop', /93\.0%/);
+  },
+
+  async 'an offer names the profile that recorded it'(app) {
+    await getLive(app, { name: 'Alex' });
+    await app.press('Start Recording');
+    await stream(app, 5);
+    await app.demo('play', 'emptyScan');
+    await app.sees(/Save for Alex now/);
+    await app.wait(6 * 60_000);
+    await app.shows('recording-for', /^Alex$/);
   },
 };

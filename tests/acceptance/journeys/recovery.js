@@ -1,15 +1,77 @@
-import { getLive, send, stream } from '../flows';
+import { EMPTY_HISTORY, getLive, send, stream } from '../flows';
+import { addTests, startTest } from '../recoveryFlows';
 
 export default {
   async 'an invalid recovery test says which window was missing'(app) {
     await getLive(app);
-    await app.press('Recovery Test');
-    await send(app);
-    await app.press('Start');
-    await stream(app, 5);
+    await startTest(app);
     await app.wait(60_000);
     await app.sees(/no valid pulse between seconds 58 and 62/);
     await app.press('Try again');
     await app.offers('Start');
+  },
+
+  async 'a test that is cancelled after it would have ended is not saved, and the screen says so'(app) {
+    await getLive(app);
+    await startTest(app);
+    await stream(app, 51, { pr: 120 });
+    await app.press('Cancel');
+    await stream(app, 12, { pr: 120 });
+    await app.press('Cancel test');
+    await app.sees(/^Recovery test cancelled/);
+    await app.press('Back');
+    await app.tab('History');
+    await app.sees(EMPTY_HISTORY);
+  },
+
+  async 'leaving a test asks first, and Live says that it was cancelled'(app) {
+    await getLive(app);
+    await startTest(app);
+    await app.press('Back');
+    await app.press('Cancel test');
+    await app.offers('Start Recording');
+    await app.sees(/^Recovery test cancelled/);
+  },
+
+  async 'a test shows an SpO2 alarm, and none for the pulse'(app) {
+    await getLive(app);
+    await startTest(app);
+    await app.sees('seconds until your pulse is taken again');
+    await send(app, { pr: 160, rrp: 40, spo2: 82 });
+    await app.shows('alarm-banner', /^\W*SpO2 82%,\sbelow your limit of 90$/);
+    await app.shows('card-spo2', /82.*Low/);
+  },
+
+  async 'a running test leads back to its screen, which says to turn Bluetooth on'(app) {
+    await getLive(app);
+    await startTest(app);
+    await app.has('recording-bar', 0);
+    await app.press('Demo');
+    await app.demo('play', 'bluetoothOff');
+    await app.press(/Recovery test running/);
+    await app.sees('Turn on Bluetooth. The test keeps running.');
+    await app.offers('Cancel');
+  },
+
+  async 'a test that a restart cut off gets a notice'(app) {
+    await getLive(app);
+    await startTest(app);
+    await app.relaunch();
+    await app.sees(/^The app closed during a recovery test/);
+  },
+
+  async 'a result stands beside earlier tests, and a pulse that rose is said to have risen'(app) {
+    await getLive(app);
+    await addTests(app, [
+      [170, 120],
+      [150, 130],
+    ]);
+    await startTest(app, 100);
+    await stream(app, 60, { pr: 104 });
+    await app.shows('recovery-drop', /^4$/);
+    await app.sees(/your pulse rose/);
+    await app.shows('test-table', /Previous.*15013020Best before.*17012050Averageof the last 216012535$/);
+    await app.press('Back');
+    await app.doesNotSee(/^Recovery test saved/);
   },
 };

@@ -1,0 +1,102 @@
+// What Live does that only a phone's build shows: the app's state, the native animation and the screen reader.
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
+import { SHEET_MS } from '../../rules/plethTrace';
+import { getLive, send, stream } from './flows';
+import { createPhoneApp, withPhoneApp } from './phoneApp';
+
+withPhoneApp();
+
+const app = createPhoneApp();
+const PLETH = Array.from({ length: 50 }, (_, at) => at % 20);
+
+/** The props of every mounted view. Whatever renders gets new ones. */
+const propsOnScreen = (isWanted = () => true) =>
+  screen.UNSAFE_root.findAll((node) => typeof node.type === 'string' && isWanted(node.props)).map(({ props }) => props);
+
+function expectUnchanged(before, after) {
+  expect(after).toHaveLength(before.length);
+  expect(after.filter((props, at) => props !== before[at]).map(({ testID }) => testID)).toEqual([]);
+}
+
+test.each([
+  ['background', 'Live'],
+  ['inactive', 'Live'],
+  ['background', 'Settings'],
+])('while the app is %s, a recording on %s draws nothing, and keeps every reading', async (state, tab) => {
+  await getLive(app, { scenario: 'desaturation' });
+  await app.press('Start Recording');
+  await app.tab(tab);
+  await app.wait(3000);
+  await app.setAppState(state);
+  await app.wait(500);
+  const before = propsOnScreen();
+  const frames = jest.spyOn(globalThis, 'requestAnimationFrame');
+
+  for (const [scenario, seconds] of [
+    ['desaturation', 20],
+    ['disconnect', 2],
+    ['steady', 20],
+  ]) {
+    await app.demo('play', scenario);
+    await app.wait(seconds * 1000);
+    expectUnchanged(before, propsOnScreen());
+  }
+  expect(frames).not.toHaveBeenCalled();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  frames.mockRestore();
+
+  await app.setAppState('active');
+  app.shows('elapsed', /^0:45$/);
+  await app.tab('Live');
+  await app.wait(1000);
+  app.shows('value-spo2', /^9\d$/);
+  await app.press('Stop Recording');
+  app.sees(/^Saved: 4[5-7] s/);
+});
+
+test('an app that can be seen but is not in front shows no value that would go stale', async () => {
+  await getLive(app);
+  await send(app, { spo2: 85, pleth: PLETH });
+  await app.setAppState('inactive');
+  app.shows('value-spo2', /^--$/);
+  app.has('alarm-banner', 0);
+  app.has('pleth', 0);
+  app.doesNotSee(/Put your finger/);
+});
+
+test('the native driver moves the pleth, which has no dash, and a redraw renders nothing else', async () => {
+  await getLive(app);
+  const timing = jest.spyOn(Animated, 'timing');
+  await send(app, { pleth: PLETH });
+  await app.wait(1000);
+  const paths = () => screen.getAllByTestId('pleth').map(({ props }) => props.d);
+  const others = () => propsOnScreen(({ testID }) => /^(value|card|connection|recording)/.test(testID));
+  const [wave, before] = [paths(), others()];
+  await app.demo('send', { pleth: PLETH });
+  expect(paths()).not.toEqual(wave);
+  expectUnchanged(before, others());
+  expect(screen.getAllByTestId('pleth').map(({ props }) => props.strokeDasharray)).toEqual(
+    paths().map(() => undefined),
+  );
+
+  // One animation for each sheet, however often it is drawn.
+  await stream(app, (2 * SHEET_MS) / 1000, { pleth: PLETH });
+  expect(timing.mock.calls.length).toBeLessThanOrEqual(4);
+  expect(new Set(timing.mock.calls.map(([, { useNativeDriver }]) => useNativeDriver))).toEqual(new Set([true]));
+  timing.mockRestore();
+
+  await app.wait(3000);
+  screen.getByLabelText('No pulse wave');
+});
+
+test('pulse alarms are muted on the Recovery screen, and not on a screen above it', async () => {
+  await getLive(app);
+  await app.press('Recovery Test');
+  await send(app, { pr: 160 });
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  await app.press('Demo');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['PR 160 beats a minute, above your limit of 120'],
+  ]);
+});
