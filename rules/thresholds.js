@@ -72,13 +72,3 @@ export function summariseAlarms(alarms, units) {
   const labels = alarms.map(({ parameter }) => parameter.label);
   return `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)} are outside your limits`;
 }
-
-/** Seconds below and above a threshold, from an overview's tally. */
-export function secondsOutside(tally, threshold) {
-  const outside = { low: 0, high: 0 };
-  for (const [value, seconds] of tally) {
-    const side = sidePassed(threshold, value);
-    if (side) outside[side] += seconds;
-  }
-  return outside;
-}

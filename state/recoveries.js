@@ -15,8 +15,9 @@ export const createRecoveryStore = ({ database }) =>
       return recent.length > 0 ? { previous: recent[0], best, average: averageOfTests(recent) } : null;
     },
 
-    async listTests(profileId, dates, { tag = null, skip, limit }) {
-      const tests = await database.recoveries.between(profileId, dates, { tag, skip, limit: limit + 1 });
+    /** `filter` has the local dates `from` and `to`, and may have a `tag`. */
+    async listTests(profileId, filter, { skip, limit }) {
+      const tests = await database.recoveries.page(profileId, filter, { skip, limit: limit + 1 });
       return { tests: tests.slice(0, limit), hasMore: tests.length > limit };
     },
   }));

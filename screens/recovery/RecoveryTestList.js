@@ -14,7 +14,7 @@ function Pages({ profileId, dates, tag }) {
   const navigation = useNavigation();
   const { listTests } = useActions('recoveries');
   const [page, setPage] = useState(0);
-  const query = useQuery(page, () => listTests(profileId, dates, { tag, skip: page * PAGE, limit: PAGE }));
+  const query = useQuery(page, () => listTests(profileId, { ...dates, tag }, { skip: page * PAGE, limit: PAGE }));
   // The page before stays until this one is read, so that the list does not close up under the finger.
   const [shown, setShown] = useState(query.data);
   if (query.data && query.data !== shown) setShown(query.data);

@@ -46,7 +46,7 @@ test('the wave fills the strip at the pace of the pulse, and is drawn before it 
         expect(points.at(-1)[0]).toBeLessThan(now + 2000);
         expect([Math.min(...heights), HEIGHT - Math.max(...heights)].every((gap) => gap >= 0 && gap < 80)).toBe(true);
       });
-      const wave = pointsOf(draws.at(-1).sheets.findLast(({ from }) => from + SHEET_MS < draws.at(-1).now));
+      const wave = pointsOf(draws.at(-1).sheets.findLast(({ from }) => from + SHEET_MS <= draws.at(-1).now));
       expect(wave.length / (4 * signal.rate)).toBeCloseTo(1, 0.7);
     },
     25,
