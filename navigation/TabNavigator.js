@@ -29,7 +29,7 @@ const tabButton = ({ href, ...props }) => <Touchable {...props} />;
 function TabBar(props) {
   return (
     <>
-      {props.state.index > 0 && <RecordingBar onPress={() => props.navigation.navigate('Live')} />}
+      {props.state.index > 0 && <RecordingBar />}
       <BottomTabBar {...props} />
     </>
   );

@@ -12,13 +12,13 @@ import RecordingBar from './RecordingBar';
 // The phones inset a header's buttons themselves.
 const BUTTON_INSET = Platform.OS === 'web' ? { marginHorizontal: SPACE.tight } : null;
 
-function Frame({ navigation, children }) {
+function Frame({ children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Fill>
       {useIsFocused() && <StatusBar style="light" />}
       {children}
-      <RecordingBar bottomInset={bottom} onPress={() => navigation.popTo('Tabs', { screen: 'Live' })} />
+      <RecordingBar bottomInset={bottom} />
     </Fill>
   );
 }

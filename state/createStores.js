@@ -23,7 +23,7 @@ import { createShareStore } from './share';
 import { createTagStore } from './tags';
 import { createThresholdStore } from './thresholds';
 import { createTrendStore } from './trends';
-import { startUpkeep } from './upkeep';
+import { loadWithUpkeep } from './upkeep';
 
 /** Each store is handed what it needs, so it can know only those above it here. What spans stores is a command. */
 function wire({
@@ -133,11 +133,15 @@ function wire({
 export async function createStores(services) {
   const stores = wire(services);
   const { preferences, profiles, thresholds, sensor, recorder, healthSync, appState, notices } = stores;
-  await preferences.getState().load();
-  await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
+  await loadWithUpkeep(
+    { database: services.database, shareSheet: services.shareSheet, appState, notices },
+    async () => {
+      await preferences.getState().load();
+      await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
+    },
+  );
 
   sensor.getState().followRemembered();
   healthSync.getState().run();
-  startUpkeep({ database: services.database, shareSheet: services.shareSheet, appState, notices });
   return stores;
 }

@@ -25,19 +25,19 @@ function describeTest({ peakPr, pr60, drop }, units) {
 }
 
 function limitLegend(measure, limit) {
-  const sides = passableLimits(measure, limit).map(({ side, value }) => `${side} ${formatValue(measure, value)}`);
-  return sides.length > 0 && `Dashed: own limits, ${sides.join(' and ')}.`;
+  const sides = passableLimits(measure, limit).map(({ side, value }) => `${side} limit ${formatValue(measure, value)}`);
+  return sides.length > 0 && `Dashed: ${sides.join(', ')}.`;
 }
 
 function outsideRemarks(session, parameter, stretches, limit) {
   if (stretches.length === 0) return [];
-  const [{ side, from, seconds, extreme }] = worstFirst(stretches, limit);
+  const [{ side, seconds, extreme, extremeAt }] = worstFirst(stretches, limit);
   const time = describeTimeOutside(parameter, stretches, limit);
   const count = stretches.length === 1 ? '1 stretch' : `${stretches.length} stretches`;
   const depth = `${formatDuration(seconds)} ${SIDE_WORD[side]} ${formatValue(parameter, limit[side])}`;
   return [
     `Outside limits: ${time}, in ${count}.`,
-    `Worst: from ${formatMoment(session, from)}, ${depth}, ${side === 'low' ? 'down' : 'up'} to ${formatValue(parameter, extreme)}.`,
+    `Worst: ${depth}, ${side === 'low' ? 'down' : 'up'} to ${formatValue(parameter, extreme)}, at ${formatMoment(session, extremeAt)}.`,
   ];
 }
 

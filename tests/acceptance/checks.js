@@ -62,7 +62,7 @@ export const CHECKS = {
     await send(app, { spo2: 88 });
     await app.paints('card-spo2', 'backgroundColor', DRAWN[app.look].alarm);
     await app.shows('card-spo2', /Low/);
-    await app.shows('alarm-banner', /SpO2\s88\sbelow\s90/);
+    await app.shows('alarm-banner', /SpO2 88%,\sbelow your limit of 90/);
 
     await send(app, { spo2: 88, signalOk: false });
     await app.shows('value-spo2', /^--$/);

@@ -36,7 +36,7 @@ function expectWhole(image, charts) {
   expect(image).toMatchObject({ seeThrough: 0, cut: 0, charts });
   expect(image.width).toBeGreaterThanOrEqual(1080);
   expect(image.ink).toBeGreaterThan(0.02);
-  expect(image.words).toMatch(/202[67].*Blood oxygen.*Average.*low 90.*not for diagnosis/);
+  expect(image.words).toMatch(/202[67].*Blood oxygen.*Average.*low limit 90.*not for diagnosis/);
 }
 
 test('a session’s image stands alone, and what the user wrote stays text', async ({ app }) => {

@@ -102,7 +102,7 @@ test('a row for each session has its figures, and its tags and note only if tick
 
 test('a session’s text gives the time outside its limits and the worst stretch', async () => {
   expect(textOf(await phone.until(phone.state('share').readSessionSubject(long)))).toMatch(
-    /^Long recording[^]*min 82, max 96\n {2}Outside limits: 31 s below 90, in 2 stretches\.\n {2}Worst: from .*, 1 s below 90, down to 82\./,
+    /^Long recording[^]*min 82, max 96\n {2}Outside limits: 31 s below 90, in 2 stretches\.\n {2}Worst: 1 s below 90, down to 82, at 12:10:/,
   );
 });
 

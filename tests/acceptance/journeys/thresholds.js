@@ -54,6 +54,6 @@ export default {
     await app.demo('play', 'manual');
     await app.wait(1000);
     await send(app, { spo2: 85, pi: 3.5 });
-    await app.shows('alarm-banner', /^\W*PI\s3\.5\sbelow\s3\.6$/);
+    await app.shows('alarm-banner', /^\W*PI 3\.5%,\sbelow your limit of 3\.6$/);
   },
 };
