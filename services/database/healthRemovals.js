@@ -5,13 +5,23 @@ const DUE = `health_removals WHERE NOT EXISTS (SELECT 1 FROM sessions WHERE id =
 // Those that may still have records there.
 const OUTSTANDING = `${DUE} AND NOT cleared AND tried_parameters != '[]'`;
 
-/** A step that queues the removal, for the transaction that deletes or moves the session, so that a kill cannot come between the two. */
-export const removalOf = (sessionId) => (db) =>
+/** From here on the session answers for no record in the store. One that a restore brought back as synced is not. */
+const disown = (db, sessionId) =>
   db.runAsync(
+    `UPDATE sessions SET sync_state = iif(${WAITING}, sync_state, 'off'), synced_parameters = '[]', tried_parameters = '[]'
+     WHERE id = ?`,
+    [sessionId],
+  );
+
+/** A step for the transaction that deletes or moves the session, so that a kill cannot come between the two. */
+export const removalOf = (sessionId) => async (db) => {
+  await db.runAsync(
     `INSERT OR IGNORE INTO health_removals (session_id, tried_parameters, last_write_at)
      SELECT id, tried_parameters, sync_version FROM sessions WHERE id = ?`,
     [sessionId],
   );
+  await disown(db, sessionId);
+};
 
 /** Records that wait to be taken out of the health store. One that is `cleared` only waits for a last look. */
 export const healthRemovals = (connection) => ({
@@ -40,12 +50,6 @@ export const healthRemovals = (connection) => ({
           : 'UPDATE health_removals SET cleared = 1, attempts = attempts + 1 WHERE session_id = ?',
         [id],
       );
-      // A restore can have brought the session back as synced.
-      await db.runAsync(
-        `UPDATE sessions SET sync_state = iif(${WAITING}, sync_state, 'off'), synced_parameters = '[]',
-           tried_parameters = iif(?, '[]', tried_parameters)
-         WHERE id = ?`,
-        [final, id],
-      );
+      await disown(db, id);
     }),
 });

@@ -27,8 +27,11 @@ export const sessionTable = (connection) => ({
       if (session.profile_id === profileId) return;
 
       if (!profile.syncs) await removalOf(id)(db);
-      const sync = profile.syncs ? "sync_state = 'pending'" : "sync_state = 'off', synced_parameters = '[]'";
-      await db.runAsync(`UPDATE sessions SET profile_id = ?, ${sync} WHERE key = ?`, [profileId, session.key]);
+      await db.runAsync('UPDATE sessions SET profile_id = ?, sync_state = ? WHERE key = ?', [
+        profileId,
+        profile.syncs ? 'pending' : 'off',
+        session.key,
+      ]);
       await moveTags(db, session.key, profileId);
     }),
 });

@@ -53,12 +53,16 @@ export const syncQueue = (connection) => ({
         [id],
       );
       if (!row) return null;
+      const [removal] = await db.getAllAsync(
+        'DELETE FROM health_removals WHERE session_id = ? RETURNING tried_parameters AS tried',
+        [id],
+      );
+      const tried = new Set([...JSON.parse(row.tried), ...JSON.parse(removal?.tried ?? '[]'), ...keys]);
       const version = Math.max(Math.floor(now), row.version + 1);
       await db.runAsync(
         'UPDATE sessions SET sync_attempts = sync_attempts + 1, sync_version = ?, tried_parameters = ? WHERE id = ?',
-        [version, JSON.stringify([...new Set([...JSON.parse(row.tried), ...keys])]), id],
+        [version, JSON.stringify([...tried]), id],
       );
-      await db.runAsync('DELETE FROM health_removals WHERE session_id = ?', [id]);
       return version;
     }),
 

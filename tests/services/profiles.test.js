@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { freeName, sameName } from '../../rules/profileNames';
 import { nameProblem } from '../../rules/typedInput';
 import { disk } from '../fakes/sqliteNative';
