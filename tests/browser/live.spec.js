@@ -1,4 +1,4 @@
-import { getLive, send } from '../acceptance/flows';
+import { LONG_NAME, getLive, record, send, stream } from '../acceptance/flows';
 import { expect, test } from './fixtures';
 
 const FIVE_ALARMS = { spo2: 88, pr: 130, pi: 0.25, rrp: 30, pvi: 100 };
@@ -22,9 +22,53 @@ test('five alarms on 360 × 640 leave the values and Stop in view, and move noth
     expect(await boxes()).toEqual(calm);
   }
   await send(app, FIVE_ALARMS);
-  const list = page.getByTestId('alarm-banner').getByText(/SpO2.*PR.*PI.*RRp.*PVI/);
+  const list = page.getByTestId('alarm-banner').getByText(/SpO2.*PR.*PI.*RRp.*PVI/s);
   for (const locator of [list, ...fixed]) await expect(locator).toBeInViewport({ ratio: 0.99 });
 });
+
+for (const [width, height, percent] of [
+  [320, 568, 100],
+  [320, 568, 200],
+  [390, 844, 100],
+]) {
+  test.describe(`${width} × ${height} with text at ${percent}%`, () => {
+    test.use({ viewport: { width, height } });
+    test.beforeEach(async ({ page, context }) => {
+      const browser = await context.newCDPSession(page);
+      await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
+    });
+
+    test('any number of alarms stays inside the banner', async ({ app, page }) => {
+      await getLive(app);
+      const banner = page.getByTestId('alarm-banner');
+      const widestFirst = Object.entries({ rrp: 40, pr: 240, pi: 0.25, pvi: 100, spo2: 88 });
+      for (let count = 1; count <= widestFirst.length; count++) {
+        await send(app, Object.fromEntries(widestFirst.slice(0, count)));
+        await expect(banner).toContainText(String(widestFirst[count - 1][1]));
+        const [box, text] = await Promise.all([banner, banner.getByText(/limit/)].map((part) => part.boundingBox()));
+        expect(text.height).toBeLessThanOrEqual(box.height);
+      }
+    });
+
+    test('the card after Stop and an offer leave the values and the main button in view', async ({ app, page }) => {
+      const inView = async (button) => {
+        const wanted = [page.getByTestId('value-spo2'), page.getByRole('button', { name: button })];
+        for (const locator of wanted) await expect(locator).toBeInViewport({ ratio: 0.99 });
+      };
+      await getLive(app, { name: LONG_NAME });
+      await record(app, [5]);
+      await app.has('after-stop', 1);
+      await inView(/^(Start Recording|Record)$/);
+
+      await app.wait(600);
+      await app.press(/^(Start Recording|Record)$/);
+      await stream(app, 5);
+      await app.demo('play', 'emptyScan');
+      await inView(/^Save$/);
+      await expect(page.getByText(/^The sensor disconnected/).first()).toBeInViewport({ ratio: 0.5 });
+    });
+  });
+}
 
 test('a screen reader hears an alarm once, when it comes on', async ({ app, page }) => {
   await getLive(app);
@@ -33,22 +77,23 @@ test('a screen reader hears an alarm once, when it comes on', async ({ app, page
     globalThis.heard = [];
     new MutationObserver(() => globalThis.heard.push(region.textContent)).observe(region, { childList: true });
   });
-  for (const change of [{ spo2: 88 }, { spo2: 87 }, { spo2: 86, pr: 130 }, {}]) await send(app, change);
-  expect(await page.evaluate(() => globalThis.heard)).toEqual(['SpO2 88 below 90', 'PR 130 above 120']);
+  for (const change of [{ spo2: 88 }, { spo2: 87 }, { spo2: 86, pr: 130 }, {}, { spo2: 85 }]) await send(app, change);
+  expect(await page.evaluate(() => globalThis.heard)).toEqual([
+    'SpO2 88 percent, below your limit of 90',
+    'PR 130 beats a minute, above your limit of 120',
+  ]);
 });
 
 test.describe('in real time', () => {
   test.use({ realTime: true });
 
-  const distinctWaves = (page) =>
-    page.evaluate(async () => {
-      const waves = new Set();
-      for (let look = 0; look < 20; look++) {
-        waves.add(document.querySelector('[data-testid=pleth]').getAttribute('d'));
-        await new Promise((resolve) => setTimeout(resolve, 50));
-      }
-      return waves.size;
-    });
+  /** The different pictures of the strip in ten looks. */
+  async function distinctWaves(page) {
+    const clip = await page.getByRole('img', { name: 'Pulse wave', exact: true }).boundingBox();
+    const waves = new Set();
+    for (let look = 0; look < 10; look++) waves.add((await page.screenshot({ clip })).toString('base64'));
+    return waves.size;
+  }
 
   test('a reload in mid-recording loses at most two seconds', async ({ app, page }) => {
     await getLive(app, { scenario: 'steady' });
@@ -65,10 +110,10 @@ test.describe('in real time', () => {
   test('the pleth scrolls, and holds still with reduced motion', async ({ app, page }) => {
     await getLive(app, { scenario: 'steady' });
     await app.wait(2000);
-    expect(await distinctWaves(page)).toBeGreaterThan(5);
+    expect(await distinctWaves(page)).toBeGreaterThan(8);
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    await app.wait(300);
-    expect(await distinctWaves(page)).toBeLessThan(4);
+    await expect.poll(() => page.evaluate(() => document.getAnimations().length)).toBe(0);
+    await expect(page.getByRole('img', { name: 'Pulse wave', exact: true })).toBeVisible();
   });
 
   test('a second tab says why it cannot open the data, and leaves the first alone', async ({ app, context, urls }) => {
