@@ -57,9 +57,5 @@ export const createTrendStore = ({ database, clock, config }) =>
       /** Null for a recovery test, which has none. */
       readUsualFor: async (session) =>
         session.type === 'spot' ? usualAt(session.profileId, kindOf(session), session.startedAt) : null,
-
-      readTotals: (profileId, rangeKey) => database.trends.totals(profileId, datesOf(rangeKey)),
-
-      listRange: (profileId, rangeKey) => database.exports.between(profileId, datesOf(rangeKey)),
     };
   });

@@ -1,11 +1,6 @@
 import { USUAL } from '../../rules/usualRange';
 import { sessionsMatching } from './sessionFilter';
 
-const IN_RANGE = "profile_id = ? AND state = 'saved' AND local_date BETWEEN ? AND ?";
-const WEIGHTED_AVERAGE = 'sum(avg * count) / sum(count)';
-// Recovery tests are taken at effort, so they are left out of averages.
-const SPOT_SUMMARIES = `sessions CROSS JOIN summaries ON session = key WHERE ${IN_RANGE} AND type = 'spot'`;
-
 /** Where a measure's value for each matching session is, and what that session weighs within its day. */
 function sourceOf(profileId, measureKey, filter) {
   const { where, values } = sessionsMatching(profileId, filter);
@@ -78,22 +73,4 @@ export const trendQueries = (connection) => ({
       at,
     );
   },
-
-  totals: (profileId, { from, to }) =>
-    connection.enqueue(async (db) => {
-      const range = [profileId, from, to];
-      const totals = await db.getFirstAsync(
-        `SELECT min(local_date) AS firstDate, max(local_date) AS lastDate, total(sample_count) AS sampleCount,
-           total(type = 'spot') AS spotCount, total((type = 'spot') * (ended_at - started_at)) / 1000 AS spotSeconds,
-           count(pr_drop) AS recoveryCount, avg(pr_drop) AS averageDrop
-         FROM sessions LEFT JOIN recoveries ON session = key WHERE ${IN_RANGE}`,
-        range,
-      );
-      const figures = await db.getAllAsync(
-        `SELECT parameter, min(min) AS min, ${WEIGHTED_AVERAGE} AS avg, max(max) AS max FROM ${SPOT_SUMMARIES}
-         GROUP BY parameter`,
-        range,
-      );
-      return { ...totals, summary: Object.fromEntries(figures.map((row) => [row.parameter, row])) };
-    }),
 });
