@@ -19,7 +19,7 @@ export default function HistoryFilters({ tags, filter, onChange }) {
         <Narrowing text={dateInWords(filter.from)} onClear={() => onChange({ ...filter, from: null, to: null })} />
       )}
       {filter.unsent && (
-        <Narrowing text={`Not sent to ${storeName}`} onClear={() => onChange({ ...filter, unsent: false })} />
+        <Narrowing text={`Not fully sent to ${storeName}`} onClear={() => onChange({ ...filter, unsent: false })} />
       )}
     </FilterBar>
   );

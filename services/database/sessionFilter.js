@@ -1,3 +1,5 @@
+import { UNSENT } from './syncQueue';
+
 const KINDS = {
   short: "type = 'spot' AND is_long = 0",
   long: "type = 'spot' AND is_long = 1",
@@ -11,7 +13,7 @@ export function sessionsMatching(profileId, { from, to, kind, tag, unsent } = {}
     from && ['local_date BETWEEN ? AND ?', from, to],
     kind && [KINDS[kind]],
     tag && ['EXISTS (SELECT 1 FROM session_tags WHERE session = sessions.key AND tag = ?)', tag],
-    unsent && ["sync_state = 'off'"],
+    unsent && [UNSENT],
   ].filter(Boolean);
   return { where: parts.map(([sql]) => sql).join(' AND '), values: parts.flatMap(([, ...values]) => values) };
 }
