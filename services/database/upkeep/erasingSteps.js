@@ -5,6 +5,7 @@ import { withRoom } from './reserve';
 const SESSIONS_PER_STEP = 10;
 const SAMPLES_PER_STEP = 8000;
 const PAGES_PER_STEP = 128;
+const BLANK_ROWS = 1000;
 
 // Newest first throughout: that frees the end of the file, which can be cut off without moving anything.
 async function eraseSomeSessions(db, profileId) {
@@ -17,18 +18,37 @@ async function eraseSomeSessions(db, profileId) {
   if (changes < SESSIONS_PER_STEP) await db.runAsync('DELETE FROM profiles WHERE id = ?', [profileId]);
 }
 
+/**
+ * A page that the sessions shared with their neighbours can keep stale copies of a few samples in its unused part.
+ * Blank rows that fill the gap for a moment overwrite those. Sessions that lay side by side leave one gap.
+ */
+const FILL_GAPS = `
+  WITH RECURSIVE blanks (second) AS (SELECT 0 UNION ALL SELECT second + 1 FROM blanks LIMIT ${BLANK_ROWS})
+  INSERT INTO samples (session, second, flags) SELECT session, second, 0 FROM erasures CROSS JOIN blanks
+  WHERE session BETWEEN ? AND ? AND session - 1 NOT IN (SELECT session FROM erasures)`;
+
 /** Takes several short sessions' samples at once, or the end of a long one's. */
 async function eraseSomeSamples(db, newest) {
-  const firstLeft = await db.getFirstAsync(
-    `SELECT erasures.session, second FROM erasures CROSS JOIN samples ON samples.session = erasures.session
-     WHERE erasures.session <= ? ORDER BY erasures.session DESC, second DESC LIMIT 1 OFFSET ${SAMPLES_PER_STEP}`,
+  const { oldest } = await db.getFirstAsync(
+    `SELECT min(session) AS oldest FROM (
+       SELECT session FROM erasures WHERE session <= ? ORDER BY session DESC LIMIT ${SESSIONS_PER_STEP})`,
     [newest],
   );
-  const { session, second } = firstLeft ?? { session: 0, second: 0 };
-  const finished = 'FROM erasures WHERE session > ? AND session <= ?';
-  await db.runAsync(`DELETE FROM samples WHERE session IN (SELECT session ${finished})`, [session, newest]);
-  await db.runAsync(`DELETE ${finished}`, [session, newest]);
-  await db.runAsync('DELETE FROM samples WHERE session = ? AND second > ?', [session, second]);
+  const firstLeft = await db.getFirstAsync(
+    `SELECT erasures.session, second FROM erasures CROSS JOIN samples ON samples.session = erasures.session
+     WHERE erasures.session BETWEEN ? AND ? ORDER BY erasures.session DESC, second DESC
+     LIMIT 1 OFFSET ${SAMPLES_PER_STEP}`,
+    [oldest, newest],
+  );
+  if (firstLeft) {
+    await db.runAsync('DELETE FROM samples WHERE session = ? AND second > ?', [firstLeft.session, firstLeft.second]);
+    if (firstLeft.session === newest) return;
+  }
+  const finished = 'FROM erasures WHERE session BETWEEN ? AND ?';
+  const deleteSamples = `DELETE FROM samples WHERE session IN (SELECT session ${finished})`;
+  for (const sql of [deleteSamples, FILL_GAPS, deleteSamples, `DELETE ${finished}`]) {
+    await db.runAsync(sql, [firstLeft ? firstLeft.session + 1 : oldest, newest]);
+  }
 }
 
 /**
