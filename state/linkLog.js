@@ -4,7 +4,8 @@ import { KEPT_EVENTS, codeOf } from '../rules/linkEvents';
 /** What happened on the way to the sensor and the health store, kept across launches for the sensor report. */
 export const createLinkLogStore = ({ database, clock, sensorSource }) =>
   createStore(() => {
-    let unwritten = [];
+    // Written with the first event, so a launch that never touches the sensor writes nothing.
+    let unwritten = [{ at: clock.now(), what: 'launch', code: '' }];
     let writing = null;
 
     /** What comes during a write goes in the next. After a failure the events wait, in memory, for the next event. */

@@ -41,7 +41,7 @@ export const createSensorStore = ({ database, clock, sensorSource, system, appSt
 
     const passOnAppState = ({ foreground }) => sensorSource.setForeground(foreground);
     passOnAppState(appState.getState());
-    appState.subscribe((now, before) => now.foreground !== before.foreground && passOnAppState(now));
+    appState.subscribe(passOnAppState);
 
     return {
       ...sensorSource.getStatus(),

@@ -1,6 +1,7 @@
 import { crc8, littleEndian } from './framing';
 
 const SPOT_CHECK_MODE = 1;
+const MENU_MODE = 3;
 const FIRST_FINISHED_STAGE = 3;
 
 function createReader() {
@@ -15,6 +16,8 @@ function createReader() {
   }
 
   function readMode(bytes) {
+    // While its menu is open, the mode has yet to be chosen.
+    if (bytes[5] === MENU_MODE) return {};
     const spotCheck = bytes[5] === SPOT_CHECK_MODE;
     holdsResult = spotCheck && bytes[6] >= FIRST_FINISHED_STAGE;
     return { spotCheck };
@@ -36,6 +39,7 @@ export const pc60fw = {
   service: '6e400001-b5a3-f393-e0a9-e50e24dcca9e',
   notifyOn: '6e400003-b5a3-f393-e0a9-e50e24dcca9e',
   connectHint: 'It turns itself off without a finger, so put it on and try again.',
+  turnsItselfOff: true,
   framing: {
     start: [0xaa, 0x55],
     lengthAt: 3,

@@ -1,17 +1,11 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import { BleErrorCode, BleManager, ScanMode } from 'react-native-ble-plx';
+import { BleManager } from 'react-native-ble-plx';
 import { createEmitter } from '../emitter';
 import { openBleLink } from './bleLink';
+import { createBleScans } from './bleScans';
 
 // Anything else ('Unknown', 'Resetting') is a state on its way to one of these.
 const SETTLED_STATES = { PoweredOn: 'on', PoweredOff: 'off', Unauthorized: 'denied', Unsupported: 'unsupported' };
-
-const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
-
-const SCAN_FAILURES = {
-  [BleErrorCode.LocationServicesDisabled]: 'locationOff',
-  [BleErrorCode.ScanStartFailed]: 'tooOften',
-};
 
 /** iOS asks by itself when the manager is made, and reports a refusal as a state. Android does neither. */
 async function isPermitted(ask) {
@@ -28,7 +22,10 @@ async function isPermitted(ask) {
 /** The phone's Bluetooth, as the radio of a `SensorSource`. */
 export function createBleRadio({ clock }) {
   const states = createEmitter();
+  const events = createEmitter();
+  const note = (what, cause) => events.emit({ what, cause });
   let manager = null;
+  let scans = null;
   let permitted = false;
   let reports = 0;
   let lastLinkReleased = Promise.resolve();
@@ -38,46 +35,39 @@ export function createBleRadio({ clock }) {
     states.emit(permitted ? (SETTLED_STATES[state] ?? 'unknown') : 'denied');
   }
 
-  function startScan(onSighting, onFailure) {
-    let running = true;
-    const fail = (error) => running && onFailure(SCAN_FAILURES[error.errorCode] ?? 'failed');
-    function listener(error, device) {
-      if (error) fail(error);
-      else if (running) onSighting({ id: device.id, names: [device.localName, device.name], rssi: device.rssi });
-    }
-    // Neither sensor reliably advertises its service, so there is no filter.
-    lastLinkReleased.then(() => running && manager.startDeviceScan(null, SCAN_OPTIONS, listener)).catch(fail);
-    return () => {
-      if (running) manager.stopDeviceScan().catch(() => {});
-      running = false;
-    };
+  /** On first need, because making it raises the iOS prompt. */
+  function makeManager() {
+    manager = new BleManager();
+    scans = createBleScans({ manager, clock, note, released: () => lastLinkReleased });
+    manager.onStateChange((state) => {
+      scans.forget();
+      report(state);
+    });
   }
 
   return {
     onState: states.on,
-    startScan,
+    onEvent: events.on,
+    startScan: (onSighting, onFailure) => scans.start(onSighting, onFailure),
 
     async check({ ask }) {
       try {
         permitted = await isPermitted(ask);
-        if (permitted && !manager) {
-          // Made on first need, because making it raises the iOS prompt.
-          manager = new BleManager();
-          manager.onStateChange(report);
-        }
+        if (permitted && !manager) makeManager();
         const before = reports;
         const state = await manager?.state();
         // An event that came meanwhile is newer than this answer.
         if (reports === before) report(state);
-      } catch {
-        // The state is read again with the next scan, connect or return to the foreground.
+      } catch (error) {
+        // It is read again with the next scan, connect or return to the foreground.
+        note('radio state not read', error);
       }
     },
 
     open(sensor, handlers) {
-      const link = openBleLink({ manager, clock, startScan, after: lastLinkReleased, sensor }, handlers);
-      return () => {
-        lastLinkReleased = link.close();
+      const link = openBleLink({ manager, scans, clock, note, after: lastLinkReleased, sensor }, handlers);
+      return (cause) => {
+        lastLinkReleased = link.close(cause);
       };
     },
   };

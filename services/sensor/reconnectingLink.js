@@ -1,37 +1,32 @@
+import { openWatchedLink } from './watchedLink';
+
 const BACK_OFF_MS = [500, 1000, 2000, 4000];
 const GIVE_UP_MS = 5 * 60_000;
-const SILENCE_MS = 15_000;
-const CONNECT_TIMEOUT_MS = 10_000;
-// The radio's own timeout covers neither discovery nor a sensor's start-up.
-const ATTEMPT_MS = 20_000;
 const PAIRING_ATTEMPTS = 2;
-const BACKGROUND_RETRIES = 3;
+// Only attempts that end too soon to have reached the air, very many in a row, wait for a timer in the background.
+const HASTY_MS = 50;
+const HASTY_ATTEMPTS = 100;
 
 /** What a sensor says of itself holds only for that link. */
 export const UNTOLD = { battery: null, spotCheck: false };
 
-/** The link half of a `SensorSource`: one state machine, with at most one link and one timer. */
-export function createReconnectingLink({ radio, clock, getStatus, update, onFrame }) {
-  let closeLink = null;
-  let cancelTimer = null;
+/** The link half of a `SensorSource`: one state machine, with at most one link or one wait for the next. */
+export function createReconnectingLink({ radio, clock, getStatus, update, note, onFrame, onNotification }) {
+  let release = null;
   let settlePairing = null;
   let foreground = true;
   let needed = false;
+  let attempts = 0;
   let failures = 0;
+  let hastyFailures = 0;
   let seekingSince = 0;
-  let lastHeard = 0;
 
   const isSeeking = () => ['connecting', 'reconnecting'].includes(getStatus().link);
+  const isWanted = () => foreground || needed;
 
-  function setTimer(cancel) {
-    cancelTimer?.();
-    cancelTimer = cancel;
-  }
-
-  function release() {
-    setTimer(null);
-    closeLink?.();
-    closeLink = null;
+  function stop() {
+    release?.();
+    release = null;
   }
 
   function endPairing(outcome) {
@@ -39,63 +34,53 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
     settlePairing = null;
   }
 
-  function attempt() {
-    release();
-    const { radio: state, scan, sensor } = getStatus();
-    if (!isSeeking() || state !== 'on' || scan === 'scanning') return;
-    let readyAt = 0;
-    let heard = false;
-    closeLink = radio.open(sensor, {
-      // Timers stop in the background, so there the system is left to finish one connect whenever it can.
-      timeoutMs: foreground ? CONNECT_TIMEOUT_MS : undefined,
-      onReady() {
-        readyAt = lastHeard = clock.steady();
-        watchForSilence();
-        update({ link: 'connected' });
-        endPairing('connected');
-      },
-      onFrame(frame) {
-        heard = true;
-        lastHeard = clock.steady();
-        const told = Object.keys(UNTOLD).find((field) => field in frame);
-        if (!told) onFrame({ t: Math.round(lastHeard - readyAt), ...frame });
-        else if (frame[told] !== getStatus()[told]) update({ [told]: frame[told] });
-      },
-      onFirmware: (firmware) => update({ firmware }),
-      onClose: ended,
-    });
-    if (foreground) setTimer(clock.after(ATTEMPT_MS, ended));
-
-    function watchForSilence() {
-      const left = lastHeard + SILENCE_MS - clock.steady();
-      if (left <= 0) ended();
-      else setTimer(clock.afterBacklog(left, watchForSilence));
-    }
-
-    /** Only a link that delivered something starts the count afresh, so one that is made and lost in a loop backs off. */
-    function ended(reason = 'failed') {
-      release();
-      if (heard) seek('reconnecting');
-      else retry(reason);
-    }
+  function received(frame) {
+    const status = getStatus();
+    const { battery = status.battery, spotCheck = status.spotCheck } = frame;
+    if (status.silent || battery !== status.battery || spotCheck !== status.spotCheck)
+      update({ silent: false, battery, spotCheck });
+    if (frame.pleth || frame.signalOk !== undefined) onFrame(frame);
   }
 
-  function retry(reason) {
+  function attempt() {
+    stop();
+    const { radio: state, scan, sensor } = getStatus();
+    if (!isSeeking() || !isWanted() || state !== 'on' || scan === 'scanning') return;
+    const link = ++attempts;
+    const begunAt = clock.steady();
+    release = openWatchedLink(
+      { radio, clock, sensor, inBackground: !foreground },
+      {
+        onReady() {
+          update({ link: 'connected' });
+          endPairing('connected');
+        },
+        onFrame: received,
+        onNotification: (value) => onNotification({ value, link }),
+        onFirmware: (firmware) => update({ firmware }),
+        onQuiet: () => update({ silent: true }),
+        // Only a link that delivered something starts the count afresh, so one that is made and lost in a loop backs off.
+        onEnd: (reason, heard) => (heard ? seek('reconnecting') : retry(reason, clock.steady() - begunAt)),
+      },
+    );
+  }
+
+  function retry(reason, tookMs) {
     failures += 1;
-    if (settlePairing && (reason === 'wrongService' || failures >= PAIRING_ATTEMPTS)) {
-      drop(reason);
-    } else if (foreground && !needed && clock.steady() - seekingSince >= GIVE_UP_MS) {
-      update({ link: 'lost', ...UNTOLD });
-    } else {
-      const wasConnected = getStatus().link === 'connected';
-      if (wasConnected) update({ link: 'reconnecting', ...UNTOLD });
-      if (foreground ? wasConnected && failures === 1 : failures <= BACKGROUND_RETRIES) attempt();
-      else setTimer(clock.after(BACK_OFF_MS[Math.min(failures, BACK_OFF_MS.length) - 1], attempt));
-    }
+    hastyFailures = tookMs < HASTY_MS ? hastyFailures + 1 : 0;
+    if (settlePairing && (reason === 'wrongService' || failures >= PAIRING_ATTEMPTS)) return drop(reason);
+    if (!needed && clock.steady() - seekingSince >= GIVE_UP_MS) return update({ link: 'lost', ...UNTOLD });
+
+    const wasConnected = getStatus().link === 'connected';
+    if (wasConnected) update({ link: 'reconnecting', ...UNTOLD });
+    // A timer may never run in the background, so there the next connect is made at once.
+    if (foreground ? wasConnected && failures === 1 : hastyFailures < HASTY_ATTEMPTS) return attempt();
+    stop();
+    release = clock.after(BACK_OFF_MS[Math.min(failures, BACK_OFF_MS.length) - 1], attempt);
   }
 
   function seek(link, change) {
-    failures = 0;
+    failures = hastyFailures = 0;
     seekingSince = clock.steady();
     update({ link, ...UNTOLD, ...change });
     attempt();
@@ -107,9 +92,17 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
   }
 
   function drop(pairingOutcome = 'cancelled') {
-    release();
-    update({ link: 'idle', sensor: null, firmware: null, ...UNTOLD });
+    stop();
+    update({ link: 'idle', sensor: null, firmware: null, silent: false, ...UNTOLD });
     endPairing(pairingOutcome);
+  }
+
+  /** At once, since in the background neither phone can be trusted to run a timer. The sensor is sought on return. */
+  function letGo() {
+    if (settlePairing) return drop();
+    if (['idle', 'lost'].includes(getStatus().link)) return;
+    note('sensor let go');
+    seek('connecting', { silent: false });
   }
 
   const isLinkedTo = ({ id }) => getStatus().link === 'connected' && getStatus().sensor.id === id;
@@ -117,12 +110,14 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
   function follow(sensor) {
     if (isLinkedTo(sensor)) return;
     endPairing('cancelled');
-    seek('connecting', { sensor, firmware: null });
+    note('seeking', sensor.model);
+    seek('connecting', { sensor, firmware: null, silent: false });
   }
 
   return {
     follow,
     drop: () => drop(),
+    seeks: (id) => isSeeking() && getStatus().sensor.id === id,
 
     pair(sensor) {
       if (isLinkedTo(sensor)) return Promise.resolve('connected');
@@ -135,7 +130,7 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
 
     pause() {
       if (settlePairing) drop();
-      else if (isSeeking()) release();
+      else if (isSeeking()) stop();
     },
 
     resume() {
@@ -148,14 +143,18 @@ export function createReconnectingLink({ radio, clock, getStatus, update, onFram
     },
 
     setNeeded(value) {
+      if (value === needed) return;
+      const wasWanted = isWanted();
       needed = value;
+      note('recording', needed ? 'begun' : 'ended');
+      if (!isWanted()) letGo();
+      else if (!wasWanted || (needed && getStatus().link === 'lost')) seekAgain();
     },
 
     setForeground(value) {
-      if (value === foreground) return;
       foreground = value;
-      if (settlePairing) return;
-      if (isSeeking() || (foreground && getStatus().link === 'lost')) seekAgain();
+      if (!isWanted()) letGo();
+      else if (!settlePairing && getStatus().link !== 'connected') seekAgain();
     },
   };
 }

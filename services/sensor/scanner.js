@@ -4,20 +4,24 @@ const SCAN_MS = 15_000;
 // Sightings come many times a second; a list that changed with each would be hard to read and to tap.
 const RSSI_STEP = 5;
 
-/** The scan half of a `SensorSource`. */
-export function createScanner({ radio, clock, getStatus, update, onStart, onEnd }) {
+/** The scan half of a `SensorSource`. A scan and a connection attempt cannot share the radio, so `link` pauses. */
+export function createScanner({ radio, clock, getStatus, update, link }) {
   let release = null;
   let checking = null;
+  let foreground = true;
+  let hadToWait = false;
 
   function end(scan) {
     const wasRunning = release !== null;
     release?.();
     release = null;
     update({ scan });
-    if (wasRunning) onEnd();
+    if (wasRunning) link.resume();
   }
 
   function sighted({ id, names, rssi }) {
+    // Whoever has just turned Bluetooth on is most likely waiting for the sensor that they already have.
+    if (hadToWait && link.seeks(id)) return end('done');
     const { found } = getStatus();
     const known = found.find((sensor) => sensor.id === id);
     if (!known) {
@@ -30,9 +34,9 @@ export function createScanner({ radio, clock, getStatus, update, onStart, onEnd 
 
   function beginIfPossible() {
     const { scan, radio: state } = getStatus();
-    if (scan !== 'waiting' || state !== 'on' || checking) return;
+    if (scan !== 'waiting' || state !== 'on' || checking || !foreground) return;
     update({ scan: 'scanning', found: [] });
-    onStart();
+    link.pause();
     const stopScan = radio.startScan(sighted, end);
     const cancelTimer = clock.after(SCAN_MS, () => end('done'));
     release = () => {
@@ -41,9 +45,16 @@ export function createScanner({ radio, clock, getStatus, update, onStart, onEnd 
     };
   }
 
+  function conditionsChanged() {
+    hadToWait = true;
+    if (release) end('waiting');
+    beginIfPossible();
+  }
+
   return {
     async start(checkRadio) {
       if (release) return;
+      hadToWait = false;
       update({ scan: 'waiting', found: [] });
       checking ??= checkRadio().finally(() => {
         checking = null;
@@ -54,14 +65,12 @@ export function createScanner({ radio, clock, getStatus, update, onStart, onEnd 
 
     stop: () => end('idle'),
 
-    /** The timer that ends a scan does not run in the background. */
-    interrupt() {
-      if (release) end('done');
-    },
+    radioChanged: conditionsChanged,
 
-    radioChanged() {
-      if (release) end('waiting');
-      beginIfPossible();
+    /** In the background a scan waits, as the timer that ends it may not run there. */
+    setForeground(value) {
+      foreground = value;
+      conditionsChanged();
     },
   };
 }

@@ -2,36 +2,55 @@ import { createEmitter } from '../emitter';
 import { UNTOLD, createReconnectingLink } from './reconnectingLink';
 import { createScanner } from './scanner';
 
+const LOGGED = ['radio', 'scan', 'link', 'silent', 'spotCheck'];
+
 /**
  * The `SensorSource`, over a radio: the phone's Bluetooth or the stand-in. Its status has
  *
  * - `radio`: 'unknown', 'on', 'off', 'denied' or 'unsupported'
- * - `scan`: 'idle', 'waiting' (for the radio), 'scanning', 'done', 'locationOff', 'tooOften' or 'failed', and `found`
+ * - `scan`: 'idle', 'waiting' (for the radio or the foreground), 'scanning', 'done', 'locationOff', 'tooOften' or 'failed', and `found`
  * - `link`: 'idle', 'connecting', 'connected', 'reconnecting' or 'lost', with `sensor` and `firmware`
  * - `battery`, from 0 to 1 or null, and `spotCheck`: whether the sensor is set to stop after a short measurement
+ * - `silent`: nothing has come for some seconds. It stays so on a new link until something does
  *
- * A radio has `onState(listener)`, `check({ ask })`, `startScan(onSighting, onFailure)`, which returns a function
- * that stops it, and `open(sensor, handlers)`, which returns one that closes the link. It calls no handler before
- * it has returned, and none after that function was called.
+ * `onEvent` gives `{ what, cause }` for the log, and `onNotification` the raw `{ value, link }`.
+ *
+ * A radio has `onState(listener)`, `onEvent(listener)`, `check({ ask })`, `startScan(onSighting, onFailure)`, which
+ * returns a function that stops it, and `open(sensor, handlers)`, which returns one that closes the link. It calls no
+ * handler before it has returned, and none after that function was called.
  */
 export function createSensorSource({ radio, clock }) {
   const frames = createEmitter();
   const statuses = createEmitter();
   const events = createEmitter();
   const notifications = createEmitter();
-  let status = { radio: 'unknown', scan: 'idle', found: [], link: 'idle', sensor: null, firmware: null, ...UNTOLD };
+  let status = {
+    radio: 'unknown',
+    scan: 'idle',
+    found: [],
+    link: 'idle',
+    sensor: null,
+    firmware: null,
+    silent: false,
+    ...UNTOLD,
+  };
   let radioInUse = false;
+  let inForeground = true;
+
+  const note = (what, cause) => events.emit({ what, cause });
 
   function update(change) {
+    const before = status;
     status = { ...status, ...change };
+    for (const field of LOGGED) if (status[field] !== before[field]) note(field, String(status[field]));
     statuses.emit(status);
   }
 
   const shared = { radio, clock, getStatus: () => status, update };
-  const link = createReconnectingLink({ ...shared, onFrame: frames.emit });
-  // A scan and a connection attempt cannot share the radio, so attempts pause for a scan.
-  const scanner = createScanner({ ...shared, onStart: link.pause, onEnd: link.resume });
+  const link = createReconnectingLink({ ...shared, note, onFrame: frames.emit, onNotification: notifications.emit });
+  const scanner = createScanner({ ...shared, link });
 
+  radio.onEvent(events.emit);
   radio.onState((state) => {
     if (state === status.radio) return;
     update({ radio: state });
@@ -80,8 +99,11 @@ export function createSensorSource({ radio, clock }) {
     setNeeded: link.setNeeded,
 
     setForeground(foreground) {
-      if (!foreground) scanner.interrupt();
+      if (foreground === inForeground) return;
+      inForeground = foreground;
+      if (radioInUse) note('app', foreground ? 'foreground' : 'background');
       link.setForeground(foreground);
+      scanner.setForeground(foreground);
       // Android sends no event when a permission is granted in Settings.
       if (foreground && radioInUse) checkRadio(false);
     },

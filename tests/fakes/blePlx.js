@@ -1,92 +1,36 @@
 // react-native-ble-plx 3.5, with the habits that its source shows on each platform.
+import { bluetooth } from './blePlxRoom';
 import { life } from './life';
-import { createPeripheral } from './peripheral';
 
-export const BleErrorCode = { ScanStartFailed: 600, LocationServicesDisabled: 601 };
+export { PermissionsAndroid, bluetooth } from './blePlxRoom';
+
+export const BleErrorCode = {
+  BluetoothPoweredOff: 102,
+  DeviceNotFound: 204,
+  ScanStartFailed: 600,
+  LocationServicesDisabled: 601,
+};
 export const ScanMode = { LowLatency: 2 };
 
-const bleError = (errorCode) => Object.assign(new Error(`BleError ${errorCode}`), { errorCode });
+// Android's own limits: on a connect without `autoConnect`, and (in RxAndroidBle) on discovery.
+const DIRECT_CONNECT_MS = 30_000;
+const DISCOVERY_MS = 20_000;
+// How long Android goes on calling a device connected after our cancel, and how long it takes to refuse a call.
+const LINGER_MS = 30;
+const REFUSAL_MS = 10;
+
+/** As the library's do, its texts name the device. */
+function bleError(errorCode, { id, name } = {}, codes = {}) {
+  const reason = `Device ${id} (${name}) failed`;
+  const unset = { attErrorCode: null, iosErrorCode: null, androidErrorCode: null };
+  return Object.assign(new Error(reason), { name: 'BleError', errorCode, reason, ...unset, ...codes });
+}
+
+const rejectAfter = (ms, error) => new Promise((_, reject) => life.after(ms, () => reject(error)));
+
 const soon = (run) => {
   const launch = life.launches;
   life.after(0, () => life.alive && launch === life.launches && run());
-};
-
-/** The phone's Bluetooth and the room around it. `misuse` lists what the app did that the library does not allow. */
-export const bluetooth = {
-  reset({ os, apiLevel = 34, now = Date.now }) {
-    Object.assign(this, {
-      os,
-      apiLevel,
-      now,
-      powered: true,
-      permitted: true,
-      answersPromptWith: true,
-      prompts: [],
-      locationOn: true,
-      connectMs: 100,
-      /** A connect with a timeout to a peripheral out of reach fails without waiting for it. */
-      failsFast: false,
-      peripherals: [],
-      scanStarts: [],
-      connects: [],
-      misuse: [],
-      manager: null,
-    });
-  },
-
-  add(options) {
-    const peripheral = createPeripheral(options);
-    this.peripherals.push(peripheral);
-    return peripheral;
-  },
-
-  leave(peripheral) {
-    peripheral.inReach = false;
-    this.manager?.lose(peripheral, 201);
-  },
-
-  comeBack(peripheral) {
-    peripheral.inReach = true;
-    this.manager?.pending.get(peripheral.id)?.tryNow();
-  },
-
-  setPower(powered) {
-    if (powered === this.powered) return;
-    this.powered = powered;
-    this.manager?.powerChanged();
-  },
-
-  appDied() {
-    this.manager?.scan?.stop();
-    for (const attempt of this.manager?.pending.values() ?? []) attempt.forget();
-    for (const peripheral of this.peripherals) peripheral.link = null;
-    this.manager = null;
-  },
-
-  /** What the app holds open. */
-  held() {
-    const { scan, pending, disconnectListeners, stateListeners } = this.manager ?? {};
-    const links = this.peripherals.filter(({ link }) => link);
-    return {
-      scans: scan ? 1 : 0,
-      links: links.length + (pending?.size ?? 0),
-      monitors: links.flatMap(({ link }) => link.monitors).length,
-      disconnectListeners: disconnectListeners?.size ?? 0,
-      stateListeners: stateListeners?.size ?? 0,
-    };
-  },
-};
-
-export const PermissionsAndroid = {
-  PERMISSIONS: { BLUETOOTH_SCAN: 'scan', BLUETOOTH_CONNECT: 'connect', ACCESS_FINE_LOCATION: 'location' },
-  RESULTS: { GRANTED: 'granted' },
-  check: () => life.answer('permission', () => bluetooth.permitted),
-  requestMultiple: (permissions) =>
-    life.answer('permission', () => {
-      bluetooth.prompts.push(permissions);
-      bluetooth.permitted = bluetooth.answersPromptWith;
-      return Object.fromEntries(permissions.map((name) => [name, bluetooth.permitted ? 'granted' : 'never_ask_again']));
-    }),
 };
 
 const find = (id) => bluetooth.peripherals.find((peripheral) => peripheral.id === id);
@@ -101,6 +45,7 @@ export class BleManager {
   stateListeners = new Set();
   disconnectListeners = new Set();
   pending = new Map();
+  cancelledAt = new Map();
   scan = null;
   settled = isAndroid();
 
@@ -136,6 +81,8 @@ export class BleManager {
     if (!bluetooth.powered) {
       for (const peripheral of bluetooth.peripherals) this.lose(peripheral, 102);
       for (const attempt of [...this.pending.values()]) attempt.fail(102);
+      this.scan?.stop();
+      if (isAndroid()) this.scan?.listener(bleError(102), null);
     }
     if (isAndroid()) this.emitState('Resetting');
     this.emitState(this.currentState());
@@ -146,8 +93,8 @@ export class BleManager {
     if (!link) return;
     peripheral.link = null;
     for (const { listener } of [...link.monitors]) {
-      listener(bleError(code), null);
-      if (!isAndroid()) soon(() => listener(bleError(code), null));
+      listener(bleError(code, peripheral), null);
+      if (!isAndroid()) soon(() => listener(bleError(code, peripheral), null));
     }
     this.emitDisconnect(peripheral);
   }
@@ -159,31 +106,34 @@ export class BleManager {
   onDeviceDisconnected = (id, listener) => subscribe(this.disconnectListeners, { id, listener });
 
   scanError() {
-    const recent = bluetooth.scanStarts.filter(({ at }) => bluetooth.now() - at < 30_000);
+    const recent = bluetooth.scanStarts.filter(({ at, error }) => !error && bluetooth.now() - at < 30_000);
     if (this.currentState() !== 'PoweredOn') return 102;
     if (!bluetooth.permitted) return 101;
     if (isAndroid() && bluetooth.apiLevel < 31 && !bluetooth.locationOn) return 601;
-    return isAndroid() && recent.length > 5 ? 600 : null;
+    return isAndroid() && recent.length >= 5 ? 600 : bluetooth.scanFailure;
   }
 
   async startDeviceScan(services, options, listener) {
     if (bluetooth.manager !== this) return;
     if (this.scan) bluetooth.misuse.push('a scan was started during another');
-    bluetooth.scanStarts.push({ at: bluetooth.now(), services, options });
     const error = this.scanError();
+    bluetooth.scanStarts.push({ at: bluetooth.now(), services, options, error });
+    const isSeen = ({ inReach, link, advertisesService, wire }) =>
+      inReach && !link && (services ? advertisesService && services.includes(wire.service) : !bluetooth.screenOff);
     let round = 0;
     const advertise = () => {
       if (error) return listener(bleError(error), null);
       this.scan.stop = life.after(200, advertise);
       round += 1;
-      for (const peripheral of bluetooth.peripherals.filter(({ inReach, link }) => inReach && !link)) {
+      for (const peripheral of bluetooth.peripherals.filter(isSeen)) {
         const { id, name, rssi } = peripheral;
         peripheral.knownToPhone = true;
         // Either name may be absent from one sighting and there in the next.
-        listener(null, { id, rssi, name: round % 3 === 0 ? name : null, localName: round % 3 === 2 ? name : null });
+        const names = { name: round % 3 === 0 ? name : null, localName: round % 3 === 2 ? name : null };
+        listener(null, { id, rssi: rssi ?? (isAndroid() ? null : 127), ...names });
       }
     };
-    this.scan = { stop: life.after(50, advertise) };
+    this.scan = { listener, stop: life.after(50, advertise) };
   }
 
   async stopDeviceScan() {
@@ -192,67 +142,85 @@ export class BleManager {
   }
 
   async connectToDevice(id, options = {}) {
-    if (isAndroid() && (await life.answer('isConnected', () => Boolean(find(id)?.link)))) {
-      bluetooth.misuse.push('a connected device was connected again');
-      await this.cancelDeviceConnection(id);
+    if (isAndroid()) {
+      if (await life.answer('isConnected', () => Boolean(find(id)?.link))) {
+        bluetooth.misuse.push('a connected device was connected again');
+        await this.cancelDeviceConnection(id);
+      } else if (bluetooth.now() - this.cancelledAt.get(id) < LINGER_MS) {
+        // The library takes it for connected, cancels it first, and that fails.
+        await rejectAfter(REFUSAL_MS, bleError(205, find(id)));
+      }
     }
     if (bluetooth.manager !== this) return new Promise(() => {});
     const peripheral = find(id);
     bluetooth.connects.push({ at: bluetooth.now(), id, ...options });
-    if (this.scan) bluetooth.misuse.push('a connect was made during a scan');
+    // One that is left to the system waits, and does not compete for the radio.
+    if (this.scan && !(isAndroid() && options.autoConnect)) bluetooth.misuse.push('a connect was made during a scan');
     if (bluetooth.held().links > 0) bluetooth.misuse.push('a second link was opened');
     if (!bluetooth.powered) throw bleError(102);
-    if (!isAndroid() && !peripheral.knownToPhone) throw bleError(204);
+    if (!isAndroid() && !peripheral.knownToPhone) throw bleError(204, peripheral);
+    return new Promise((resolve, reject) => this.beginConnect(peripheral, options, resolve, reject));
+  }
 
-    return new Promise((resolve, reject) => {
-      const timers = [];
-      const attempt = {
-        forget: () => {
-          timers.forEach((cancel) => cancel());
-          this.pending.delete(id);
-        },
-        fail: (code) => {
-          attempt.forget();
-          this.emitDisconnect(peripheral);
-          reject(bleError(code));
-        },
-        tryNow: () => {
-          timers.push(
-            life.after(bluetooth.connectMs, () => {
-              if (!peripheral.inReach) return;
-              attempt.forget();
-              peripheral.link = { monitors: [] };
-              resolve({ id });
-            }),
-          );
-        },
-      };
-      this.pending.set(id, attempt);
-      if (options.timeout) {
-        const wait = bluetooth.failsFast && !peripheral.inReach ? 0 : options.timeout;
-        timers.push(life.after(wait, () => attempt.fail(isAndroid() ? 2 : 3)));
+  beginConnect(peripheral, { timeout, autoConnect }, resolve, reject) {
+    const { id } = peripheral;
+    // Android never says that it does not know a device. A connect aimed wrongly stays so, whatever is seen later.
+    const aimedRight = peripheral.knownToPhone;
+    const timers = [];
+    const attempt = {
+      forget: () => {
+        timers.forEach((cancel) => cancel());
+        this.pending.delete(id);
+      },
+      fail: (code, codes) => {
+        attempt.forget();
+        if (isAndroid() || code !== 2) this.emitDisconnect(peripheral);
+        reject(bleError(code, peripheral, codes));
+      },
+      tryNow: () => timers.push(life.after(bluetooth.connectMs, answer)),
+    };
+    const refuse = () =>
+      isAndroid() ? attempt.fail(201, { androidErrorCode: 133 }) : attempt.fail(200, { iosErrorCode: 10 });
+
+    function answer() {
+      if (!peripheral.inReach || !aimedRight) return;
+      if (peripheral.connectsToFail > 0) {
+        peripheral.connectsToFail -= 1;
+        return refuse();
       }
-      attempt.tryNow();
-    });
+      attempt.forget();
+      peripheral.link = { monitors: [] };
+      resolve({ id });
+    }
+
+    this.pending.set(id, attempt);
+    if (timeout) {
+      const wait = bluetooth.failsFast && !peripheral.inReach ? 0 : timeout;
+      timers.push(life.after(wait, () => attempt.fail(isAndroid() ? 2 : 3)));
+    }
+    if (isAndroid() && !autoConnect) timers.push(life.after(DIRECT_CONNECT_MS, refuse));
+    attempt.tryNow();
   }
 
   cancelDeviceConnection = (id) =>
     life.answer('cancel', () => {
-      if (this.pending.has(id)) this.pending.get(id).fail(2);
-      else if (find(id).link) this.lose(find(id), 201);
-      else throw bleError(205);
+      if (this.pending.has(id)) return this.pending.get(id).fail(2);
+      if (!find(id).link) throw bleError(205, find(id));
+      this.cancelledAt.set(id, bluetooth.now());
+      this.lose(find(id), 201);
     });
 
   onLink(name, id, work) {
     return life.answer(name, () => {
-      if (!find(id).link) throw bleError(205);
+      if (!find(id).link) throw bleError(205, find(id));
       return work(find(id));
     });
   }
 
   discoverAllServicesAndCharacteristicsForDevice = (id) =>
     this.onLink('discover', id, (peripheral) => {
-      if (peripheral.discoveryHangs) return new Promise(() => {});
+      if (peripheral.discoveryHangs)
+        return isAndroid() ? rejectAfter(DISCOVERY_MS, bleError(3, peripheral)) : new Promise(() => {});
       peripheral.link.discovered = true;
       return { id, serviceUUIDs: peripheral.services };
     });

@@ -14,8 +14,12 @@ export function createPeripheral({ name, id = `id:${name}`, firmware = null, ser
     wire,
     services: services ?? [wire.service, ...(firmware ? [DEVICE_INFORMATION] : [])],
     inReach: true,
-    /** iOS connects only to a peripheral that it has seen. */
+    randomAddress: wire === WIRE.basic,
+    /** Whether a sensor does is not known, so none does unless a test says so. */
+    advertisesService: false,
+    /** A scan makes it so. iOS connects to no other peripheral, and Android to no other with a random address. */
     knownToPhone: true,
+    connectsToFail: 0,
     discoveryHangs: false,
     /** How long a subscription takes to come into force. What is sent before then is lost. */
     subscribeMs: 0,

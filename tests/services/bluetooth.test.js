@@ -121,6 +121,7 @@ test('in the background one connect is left pending, and the start-up needs no t
   await launchWith({ firmware: '1', subscribeMs: 300 });
   await phone.pair(phone.sensor);
   await phone.stream(1);
+  phone.source.setNeeded(true);
   phone.setForeground(false);
   bluetooth.connects = [];
   bluetooth.leave(phone.sensor);
@@ -202,7 +203,7 @@ if (Platform.OS === 'ios') {
     await scan();
     expect(sensorState().scan).toBe('locationOff');
     bluetooth.locationOn = true;
-    for (let again = 0; again < 5; again++) {
+    for (let again = 0; again < 6; again++) {
       sensorState().stopScan();
       await scan();
     }

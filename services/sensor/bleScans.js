@@ -1,0 +1,115 @@
+import { Platform } from 'react-native';
+import { BleErrorCode, ScanMode } from 'react-native-ble-plx';
+
+const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
+
+// Android refuses a sixth start within 30 seconds. The app's own looks leave the last two to the user.
+const RATE_WINDOW_MS = 30_000;
+const STARTS_ALLOWED = 5;
+const STARTS_FOR_LOOKS = 3;
+
+const OPEN_LOOK_MS = 10_000;
+const FILTERED_LOOK_MS = 20_000;
+
+/** The scans of a ble-plx manager, one at a time. Each begins once `released()` says that no link is closing. */
+export function createBleScans({ manager, clock, note, released }) {
+  const isAndroid = Platform.OS === 'android';
+  const seen = new Set();
+  let starts = [];
+  let lastLookWasOpen = false;
+
+  function recentStarts() {
+    starts = starts.filter((at) => isAndroid && clock.steady() - at <= RATE_WINDOW_MS);
+    return starts;
+  }
+
+  /** Without `services` it finds both sensors, neither of which reliably advertises its own. */
+  function start(onSighting, onFailure, services = null) {
+    let running = true;
+    let overLimit = false;
+
+    function fail(error) {
+      if (!running) return;
+      note('scan failed', error);
+      // The radio's new state follows, and that ends the scan.
+      if (error.errorCode === BleErrorCode.BluetoothPoweredOff) return;
+      if (error.errorCode === BleErrorCode.LocationServicesDisabled) onFailure('locationOff');
+      else onFailure(overLimit && error.errorCode === BleErrorCode.ScanStartFailed ? 'tooOften' : 'failed');
+    }
+
+    function listener(error, device) {
+      if (error) return fail(error);
+      if (!running) return;
+      const { id, localName, name, rssi } = device;
+      seen.add(id);
+      // iOS gives 127 for unknown.
+      onSighting({ id, names: [localName, name], rssi: rssi < 0 ? rssi : null });
+    }
+
+    function begin() {
+      overLimit = recentStarts().length >= STARTS_ALLOWED;
+      if (!overLimit) starts.push(clock.steady());
+      return manager.startDeviceScan(services, SCAN_OPTIONS, listener);
+    }
+
+    released()
+      .then(() => running && begin())
+      .catch(fail);
+    return () => {
+      if (running) manager.stopDeviceScan().catch((error) => note('stopping a scan failed', error));
+      running = false;
+    };
+  }
+
+  /**
+   * Scans until one sensor is seen, or the returned function is called. With the screen off only a scan for the
+   * sensor's service finds anything, and only if the sensor advertises it, so in the background both take turns.
+   */
+  function lookFor({ id, service, inBackground }, onSeen) {
+    let stopScan = null;
+    let cancelTimer = null;
+
+    function stop() {
+      stopScan?.();
+      cancelTimer?.();
+    }
+
+    function sighted(sighting) {
+      if (sighting.id !== id) return;
+      stop();
+      note('sensor seen');
+      onSeen();
+    }
+
+    function look() {
+      stop();
+      const blocking = recentStarts().at(-STARTS_FOR_LOOKS);
+      if (blocking !== undefined) {
+        cancelTimer = clock.after(blocking + RATE_WINDOW_MS + 1 - clock.steady(), look);
+        return;
+      }
+      const filtered = inBackground && lastLookWasOpen;
+      lastLookWasOpen = !filtered;
+      stopScan = start(sighted, () => stopScan(), filtered ? [service] : null);
+      if (inBackground) cancelTimer = clock.after(filtered ? FILTERED_LOOK_MS : OPEN_LOOK_MS, look);
+    }
+
+    look();
+    return stop;
+  }
+
+  return {
+    start,
+    lookFor,
+    markSeen: (id) => seen.add(id),
+
+    /** Android takes an address for a public one until a scan has seen it, and never says that it is in doubt. */
+    mayMisaim: (id) => isAndroid && !seen.has(id),
+
+    /** Bluetooth was switched. That takes a person at a lit screen, so an open scan comes first. */
+    forget() {
+      seen.clear();
+      lastLookWasOpen = false;
+    },
+  };
+}

@@ -1,0 +1,66 @@
+// The radio's own timeout covers neither a search for a forgotten sensor, nor discovery, nor a sensor's start-up.
+const CONNECT_MS = 20_000;
+const SET_UP_MS = 15_000;
+const QUIET_MS = 5000;
+const SILENCE_MS = 15_000;
+
+/**
+ * One link through the radio, which ends if it is not made in time or goes silent. In the background its connect
+ * waits without end. `onEnd` is told the reason and whether anything was heard. Returns a function that closes it.
+ */
+export function openWatchedLink({ radio, clock, sensor, inBackground }, { onReady, onFrame, onQuiet, onEnd, ...rest }) {
+  let cancelTimer = null;
+  let readyAt = 0;
+  let lastHeard = 0;
+  let heard = false;
+  let quiet = false;
+  let open = true;
+
+  function setTimer(ms, run) {
+    cancelTimer?.();
+    cancelTimer = clock.afterBacklog(ms, run);
+  }
+
+  function close(cause) {
+    cancelTimer?.();
+    if (open) closeRadioLink(cause);
+    open = false;
+  }
+
+  function end(reason, cause) {
+    close(cause);
+    onEnd(reason, heard);
+  }
+
+  const giveUpAfter = (ms, cause) => setTimer(ms, () => end('failed', cause));
+
+  /** The second wait starts only now, so a phone that has just woken has all of it to take in its backlog. */
+  function watch() {
+    const left = lastHeard + QUIET_MS - clock.steady();
+    quiet = left <= 0;
+    if (!quiet) return setTimer(left, watch);
+    giveUpAfter(SILENCE_MS - QUIET_MS, 'silent');
+    onQuiet();
+  }
+
+  const closeRadioLink = radio.open(sensor, {
+    ...rest,
+    inBackground,
+    onConnected: () => giveUpAfter(SET_UP_MS, 'timed out'),
+    onReady() {
+      readyAt = lastHeard = clock.steady();
+      watch();
+      onReady();
+    },
+    onFrame(frame) {
+      heard = true;
+      lastHeard = clock.steady();
+      if (quiet) watch();
+      onFrame({ t: Math.round(lastHeard - readyAt), ...frame });
+    },
+    onClose: end,
+  });
+  if (!inBackground) giveUpAfter(CONNECT_MS, 'timed out');
+
+  return () => close();
+}
