@@ -1,3 +1,4 @@
+import { hasValues } from '../../rules/readings';
 import { openWatchedLink } from './watchedLink';
 
 const BACK_OFF_MS = [500, 1000, 2000, 4000];
@@ -39,7 +40,7 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
     const { battery = status.battery, spotCheck = status.spotCheck } = frame;
     if (status.silent || battery !== status.battery || spotCheck !== status.spotCheck)
       update({ silent: false, battery, spotCheck });
-    if (frame.pleth || frame.signalOk !== undefined) onFrame(frame);
+    if (frame.pleth || hasValues(frame)) onFrame(frame);
   }
 
   function attempt() {

@@ -28,6 +28,6 @@ export default {
     await app.relaunch();
     await app.sees('Connect a sensor');
     await app.tab('History');
-    await app.shows('session-row', /PR \/min64\.0/);
+    await app.shows('session-row', /PR 64\.0 \/min/);
   },
 };
