@@ -2,18 +2,17 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
-import Card, { useCardStyle } from '../components/Card';
-import Icon from '../components/Icon';
+import Card from '../components/Card';
 import Message, { Spinner } from '../components/Message';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
-import Row, { Fill } from '../components/Row';
 import Text from '../components/Text';
-import Touchable from '../components/Touchable';
 import { SENSORS, sensorOfModel } from '../rules/sensors/catalogue';
 import { isRunning } from '../state/recorder';
 import { useCommands, useSelect } from '../state/storesContext';
 import { useAttempt } from './hooks/useAttempt';
+import SensorCard from './sensor/SensorCard';
+import { describeStrength } from './sensor/sensorWords';
 
 const BLOCKED = {
   off: { title: 'Turn on Bluetooth', text: 'The search starts as soon as it is on.' },
@@ -36,36 +35,16 @@ const BLOCKED = {
   recording: { title: 'Recording', text: 'Stop the recording before you change sensor.' },
 };
 
-function describeStrength(rssi) {
-  if (rssi === null) return 'Signal unknown';
-  return `${rssi > -65 ? 'Strong' : rssi > -80 ? 'Fair' : 'Weak'} signal (${rssi} dBm)`;
-}
+const FAILURES = {
+  failed: ({ name, model }) => `Could not connect to ${name}. ${sensorOfModel(model).connectHint}`,
+  wrongService: ({ name }) => `${name} has the name of a supported sensor, but does not work like one.`,
+};
 
-function SensorCard({ sensor, status, connecting, onPress }) {
-  return (
-    <Touchable style={useCardStyle()} onPress={onPress}>
-      <Row>
-        <Icon name="pulse" size={28} />
-        <Fill>
-          <Text bold>{sensor.name}</Text>
-          <Text variant="label" tone="label">
-            {sensorOfModel(sensor.model).product}
-          </Text>
-          <Text variant="label" tone="accent">
-            {status}
-          </Text>
-        </Fill>
-        {connecting ? <Spinner label="Connecting" /> : <Icon name="chevron-forward" tone="label" />}
-      </Row>
-    </Touchable>
-  );
-}
-
-export default function PairingScreen({ navigation }) {
+export default function PairingScreen({ navigation, route }) {
   const attempt = useAttempt();
   const state = useSelect('sensor', (all) => all);
   const recording = useSelect('recorder', isRunning);
-  const [failure, setFailure] = useState(null);
+  const [failed, setFailed] = useState(null);
   const { radio, scan, link, sensor, pairingId, stopScan } = state;
   const { searchForSensors, pairSensor } = useCommands();
   const current = link === 'connected' ? sensor : null;
@@ -74,6 +53,9 @@ export default function PairingScreen({ navigation }) {
   const empty = scan === 'done' && found.length === 0 && !current;
   const blocked = BLOCKED[radio] ?? (recording ? BLOCKED.recording : BLOCKED[empty ? 'empty' : scan]);
 
+  // A failure is about the list that it was tapped in, and about a sensor that has not connected since.
+  if (failed && (searching || failed.sensor.id === current?.id)) setFailed(null);
+
   useFocusEffect(
     useCallback(() => {
       searchForSensors();
@@ -81,20 +63,19 @@ export default function PairingScreen({ navigation }) {
     }, [searchForSensors, stopScan]),
   );
 
-  const toLive = () => navigation.popTo('Tabs', { screen: 'Live' });
+  const leave = () =>
+    route.params?.from === 'Recovery' ? navigation.goBack() : navigation.popTo('Tabs', { screen: 'Live' });
 
-  async function pair({ id, name, model }) {
-    setFailure(null);
-    const outcome = await pairSensor(id);
-    if (outcome === 'connected' && navigation.isFocused()) toLive();
-    if (outcome === 'failed') setFailure(`Could not connect to ${name}. ${sensorOfModel(model).connectHint}`);
-    if (outcome === 'wrongService')
-      setFailure(`${name} has the name of a supported sensor, but does not work like one.`);
+  async function pair(one) {
+    setFailed(null);
+    const outcome = await pairSensor(one.id);
+    if (outcome === 'connected' && navigation.isFocused()) leave();
+    if (FAILURES[outcome]) setFailed({ sensor: one, text: FAILURES[outcome](one) });
   }
 
   return (
     <Page>
-      {current && <SensorCard sensor={current} status="Connected" onPress={toLive} />}
+      {current && <SensorCard sensor={current} status="Connected" onPress={leave} />}
       {blocked ? (
         <Message icon="bluetooth" title={blocked.title} text={blocked.text}>
           {blocked.settings && (
@@ -108,13 +89,13 @@ export default function PairingScreen({ navigation }) {
           text={`Then tap it below. The app works with the ${SENSORS.map(({ product }) => product).join(' and the ')}.`}
         />
       )}
-      {failure && <Notice role="alert" text={failure} />}
+      {failed && <Notice spoken text={failed.text} />}
       {!blocked &&
         found.map((one) => (
           <SensorCard
             key={one.id}
             sensor={one}
-            status={one.id === pairingId ? 'Connecting…' : describeStrength(one.rssi)}
+            status={describeStrength(one.rssi)}
             connecting={one.id === pairingId}
             onPress={() => attempt('Could not pair', () => pair(one))}
           />
@@ -130,7 +111,7 @@ export default function PairingScreen({ navigation }) {
       {!searching && !recording && !pairingId && radio !== 'off' && radio !== 'unsupported' && (
         <Button title="Search again" icon="refresh" onPress={searchForSensors} />
       )}
-      {!state.device && <Button kind="quiet" title="Not now" onPress={toLive} />}
+      {!state.device && <Button kind="quiet" title="Not now" onPress={leave} />}
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
@@ -6,39 +6,41 @@ import Touchable from '../../components/Touchable';
 import { useActions, useSelect } from '../../state/storesContext';
 import { RADIUS, SHADOW, SPACE } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
+import BatteryGauge from './BatteryGauge';
+import { describeBattery, describeLink } from './sensorWords';
 
-const RADIO_PROBLEMS = { off: 'Turn on Bluetooth', denied: 'Allow Bluetooth', unsupported: 'No Bluetooth' };
-const LINK_STATES = {
-  connecting: 'Connecting…',
-  reconnecting: 'Reconnecting…',
-  lost: 'Reconnect',
-  idle: 'Connect a sensor',
+// While all is well the bar is quieter than the readings.
+const LOOKS = {
+  well: { fill: 'card', edge: 'border', tone: 'label', mark: 'connected' },
+  silent: { fill: 'notice', edge: 'notice', tone: 'onNotice', mark: 'onNotice' },
+  down: { fill: 'disconnected', edge: 'disconnected', tone: 'onFill', mark: 'onFill' },
 };
 
-function describeLink({ link, radio, sensor }) {
-  if (link === 'connected') return `Connected: ${sensor.name}`;
-  return (link !== 'idle' && RADIO_PROBLEMS[radio]) || LINK_STATES[link];
-}
+const healthOf = ({ link, silent }) => (link !== 'connected' ? 'down' : silent ? 'silent' : 'well');
 
 export default function ConnectionBar({ style }) {
   const navigation = useNavigation();
+  const from = useRoute().name;
   const colors = useColors();
   const { followRemembered } = useActions('sensor');
-  const link = useSelect('sensor', (state) => state.link);
-  const batteryLow = useSelect('sensor', ({ battery }) => battery === 0);
+  const lost = useSelect('sensor', ({ link }) => link === 'lost');
+  const battery = useSelect('sensor', (state) => state.battery);
   const text = useSelect('sensor', describeLink);
-  const connected = link === 'connected';
+  const health = useSelect('sensor', healthOf);
+  const { fill, edge, tone, mark } = LOOKS[health];
 
   return (
     <Touchable
       testID="connection"
-      onPress={() => (link === 'lost' ? followRemembered({ ask: true }) : navigation.navigate('Pairing'))}
-      style={[styles.bar, { backgroundColor: connected ? colors.connected : colors.disconnected }, style]}
+      aria-label={battery === null ? text : `${text}, battery ${describeBattery(battery)}`}
+      onPress={() => (lost ? followRemembered({ ask: true }) : navigation.navigate('Pairing', { from }))}
+      style={[styles.bar, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]}
     >
-      <Icon name={batteryLow ? 'battery-dead' : 'bluetooth'} tone="onFill" size={18} />
-      <Text variant="bar" bold tone="onFill">
-        {batteryLow ? 'Connected: battery low' : text}
+      <Icon name="bluetooth" tone={mark} size={18} />
+      <Text variant="bar" bold={health !== 'well'} tone={tone}>
+        {text}
       </Text>
+      {battery !== null && <BatteryGauge battery={battery} tone={tone} />}
     </Touchable>
   );
 }
@@ -48,9 +50,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
+    gap: 6,
     paddingHorizontal: SPACE.tight,
     borderRadius: RADIUS.button,
+    borderWidth: 1,
     boxShadow: SHADOW,
   },
 });

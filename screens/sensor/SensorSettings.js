@@ -7,11 +7,12 @@ import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { isRunning } from '../../state/recorder';
 import { useCommands, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
+import { describeBattery } from './sensorWords';
 
 export default function SensorSettings({ onPair }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const { device, link, battery } = useSelect('sensor', (state) => state);
+  const { device, link, silent, battery } = useSelect('sensor', (state) => state);
   const { forgetSensor } = useCommands();
   const recording = useSelect('recorder', isRunning);
 
@@ -36,8 +37,8 @@ export default function SensorSettings({ onPair }) {
     <Card>
       <Fact label="Name" value={device.name} />
       <Fact label="Model" value={sensorOfModel(device.model).product} />
-      <Fact label="Status" value={link === 'connected' ? 'Connected' : 'Not connected'} />
-      {battery !== null && <Fact label="Battery" value={`${Math.round(battery * 3)} of 3 bars`} />}
+      <Fact label="Status" value={link !== 'connected' ? 'Not connected' : silent ? 'No data' : 'Connected'} />
+      {battery !== null && <Fact label="Battery" value={describeBattery(battery)} />}
       {device.firmware && <Fact label="Firmware" value={device.firmware} />}
       {recording ? (
         <Text variant="label" tone="label">

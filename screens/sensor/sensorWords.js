@@ -1,3 +1,5 @@
+import { sensorOfModel } from '../../rules/sensors/catalogue';
+
 const RADIO_PROBLEMS = { off: 'Turn on Bluetooth', denied: 'Allow Bluetooth', unsupported: 'No Bluetooth' };
 const LINK_STATES = {
   connecting: 'Connecting…',
@@ -5,14 +7,23 @@ const LINK_STATES = {
   lost: 'Reconnect',
   idle: 'Connect a sensor',
 };
-const BATTERY_BARS = 3;
+export const BATTERY_BARS = 3;
 
 /** What keeps the phone from reaching any sensor, or undefined. */
 export const radioProblem = ({ radio }) => RADIO_PROBLEMS[radio];
 
 export function describeLink(status) {
-  if (status.link === 'connected') return `Connected: ${status.sensor.name}`;
-  return (status.link !== 'idle' && radioProblem(status)) || LINK_STATES[status.link];
+  const { link, sensor, silent } = status;
+  if (link === 'idle') return LINK_STATES.idle;
+  if (link === 'connected') return silent ? 'No data from the sensor' : `Connected: ${sensor.name}`;
+  // For such a sensor a disconnect is the usual end of use.
+  const resting = link === 'reconnecting' && sensorOfModel(sensor.model).turnsItselfOff;
+  return radioProblem(status) ?? (resting ? 'Waiting for the sensor…' : LINK_STATES[link]);
+}
+
+export function describeStrength(rssi) {
+  if (rssi === null) return 'Signal unknown';
+  return `${rssi > -65 ? 'Strong' : rssi > -80 ? 'Fair' : 'Weak'} signal (${rssi} dBm)`;
 }
 
 export const batteryBars = (battery) => Math.round(battery * BATTERY_BARS);

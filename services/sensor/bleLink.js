@@ -1,4 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { createFrameFinder } from '../../rules/sensors/framing';
 import { createBleConnection } from './bleConnection';
@@ -6,6 +7,9 @@ import { createBleConnection } from './bleConnection';
 const DEVICE_INFORMATION = '0000180a-0000-1000-8000-00805f9b34fb';
 const FIRMWARE_REVISION = '00002a26-0000-1000-8000-00805f9b34fb';
 const QUERY_AGAIN_MS = 1000;
+// For discovery and a sensor's start-up. iOS suspends an app about ten seconds after Bluetooth woke it.
+const SET_UP_MS = 15_000;
+const WOKEN_SET_UP_MS = 8000;
 
 /**
  * One link through a ble-plx manager, from connect to close. It is never reused, so its buffer starts empty and
@@ -76,7 +80,7 @@ export function openBleLink({ manager, scans, clock, note, after, sensor }, { in
     if (!isClosed()) await connection.make();
     if (isClosed()) return;
     phase = 'discovery';
-    handlers.onConnected();
+    handlers.onConnected(inBackground && Platform.OS === 'ios' ? WOKEN_SET_UP_MS : SET_UP_MS);
 
     // Not before now: the event also fires for a failed connect, and for the cancel of the link before this one.
     cleanUps.push(manager.onDeviceDisconnected(id, () => end('disconnected')).remove);

@@ -20,13 +20,14 @@ export function createScanner({ radio, clock, getStatus, update, link }) {
   }
 
   function sighted({ id, names, rssi }) {
-    // Whoever has just turned Bluetooth on is most likely waiting for the sensor that they already have.
-    if (hadToWait && link.seeks(id)) return end('done');
     const { found } = getStatus();
     const known = found.find((sensor) => sensor.id === id);
     if (!known) {
       const sensor = recognise(names);
-      if (sensor) update({ found: [...found, { ...sensor, id, rssi }] });
+      if (!sensor) return;
+      update({ found: [...found, { ...sensor, id, rssi }] });
+      // Whoever has just turned Bluetooth on is most likely waiting for the sensor that they already have.
+      if (hadToWait && link.seeks(id)) end('done');
     } else if (rssi !== null && Math.abs(rssi - known.rssi) >= RSSI_STEP) {
       update({ found: found.map((sensor) => (sensor === known ? { ...known, rssi } : sensor)) });
     }

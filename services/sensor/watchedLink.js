@@ -1,6 +1,5 @@
-// The radio's own timeout covers neither a search for a forgotten sensor, nor discovery, nor a sensor's start-up.
+// The radio's own timeout does not cover a search for a forgotten sensor.
 const CONNECT_MS = 20_000;
-const SET_UP_MS = 15_000;
 const QUIET_MS = 5000;
 const SILENCE_MS = 15_000;
 
@@ -46,7 +45,7 @@ export function openWatchedLink({ radio, clock, sensor, inBackground }, { onRead
   const closeRadioLink = radio.open(sensor, {
     ...rest,
     inBackground,
-    onConnected: () => giveUpAfter(SET_UP_MS, 'timed out'),
+    onConnected: (setUpMs) => giveUpAfter(setUpMs, 'timed out'),
     onReady() {
       readyAt = lastHeard = clock.steady();
       watch();

@@ -16,6 +16,56 @@ export default {
     await app.sees('Strong signal (-52 dBm)');
   },
 
+  async 'spot-check mode and a low battery are named on Live, and go when they are over'(app) {
+    await getLive(app, { scenario: 'steady' });
+    await app.press('Demo');
+    await app.choose('Spot-check mode');
+    await app.press('Back');
+    await app.wait(2000);
+    await app.shows('sensor-notice', /^The sensor is in spot-check mode.*Choose Continuous in its menu\.$/);
+    await app.offers('Connected: PC-60F Demo, battery 3 of 3 bars');
+    await app.wait(30_000);
+    await app.shows('value-spo2', /^--$/);
+
+    await app.demo('play', 'lowBattery');
+    await app.wait(1000);
+    await app.shows('sensor-notice', /^The sensor’s battery is low\.$/);
+    await app.offers(/battery 1 of 3 bars$/);
+    await app.demo('play', 'steady');
+    await app.wait(1000);
+    await app.has('sensor-notice', 0);
+  },
+
+  async 'a silent link is never called connected, however often it is made again'(app) {
+    await getLive(app);
+    await app.demo('play', 'silent');
+    await app.wait(6000);
+    await app.shows('connection', /No data from the sensor/);
+    await app.wait(11_000);
+    await app.shows('connection', /No data from the sensor/);
+    await app.demo('play', 'steady');
+    await app.wait(1000);
+    await app.sees('Connected: MightySat Demo');
+  },
+
+  async 'a PC-60FW that has turned itself off is waited for'(app) {
+    await getLive(app, { model: 'basic' });
+    await app.demo('play', 'disconnect');
+    await app.sees('Waiting for the sensor…');
+  },
+
+  async 'pairing from the recovery test leads back to it'(app) {
+    await app.launch();
+    await onboard(app);
+    await app.press('Not now');
+    await app.press('Recovery Test');
+    await app.press('Connect a sensor');
+    await app.wait(1000);
+    await app.press(/MightySat Demo/);
+    await app.wait(1500);
+    await app.offers('Start');
+  },
+
   async 'Settings changes the units and forgets the sensor, keeping its sessions'(app) {
     await getLive(app);
     await record(app, [5]);

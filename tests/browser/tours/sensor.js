@@ -8,4 +8,16 @@ export default async function tour(app, inspect) {
   await app.press(/^Connected/);
   await app.wait(1000);
   await inspect('Device Pairing');
+  await app.demo('play', 'steady');
+  await app.press(/PC-60F Demo/);
+  await app.wait(1500);
+  await inspect('Live with a battery');
+  await app.demo('play', 'spotCheck');
+  await app.demo('send', { battery: 0, spotCheck: true });
+  await inspect('Live in spot-check mode');
+  await app.demo('play', 'silent');
+  await app.wait(6000);
+  await inspect('Live with a silent link');
+  await app.tab('Settings');
+  await inspect('Settings with a sensor');
 }
