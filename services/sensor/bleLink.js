@@ -48,7 +48,7 @@ export function openBleLink({ manager, scans, clock, note, after, sensor }, { in
   }
 
   function becomeReady() {
-    phase = 'ready';
+    phase = 'streaming';
     cancelQuery?.();
     if (startUp) write(startUp.start);
     handlers.onReady();
@@ -60,7 +60,7 @@ export function openBleLink({ manager, scans, clock, note, after, sensor }, { in
     handlers.onNotification(characteristic.value);
     for (const bytes of finder.push(toByteArray(characteristic.value))) {
       if (phase === 'start-up' && startUp.isAnswer(bytes)) becomeReady();
-      const frame = phase === 'ready' && read(bytes);
+      const frame = phase === 'streaming' && read(bytes);
       if (frame) handlers.onFrame(frame);
     }
   }

@@ -29,6 +29,7 @@ test.each([
   [['PC-60F_SN8812'], 'basic'],
   [[null, 'ks-60fw 0042'], 'basic'],
   [['My MIGHTYSAT Rx', null], 'extended'],
+  [['OxySmart 1234'], 'basic'],
   [['PC-60NW'], undefined],
   [['Not a PC-60F'], undefined],
   [[null, null], undefined],
@@ -92,7 +93,7 @@ test('PC-60FW: zero is missing, any status is a poor signal, and other frames ar
     [1, [0, 60, 0, 0, 0, 0]],
     [1, [97, 44, 1, 5, 8, 0]],
     [1, [97, 60, 0, 5, 0]],
-    [0x21, [2, 0, 0, 0]],
+    [0x22, [2, 0, 0, 0]],
     [2, [1, 0x85, 3, 4, 5]],
   ];
   expect(
@@ -103,6 +104,18 @@ test('PC-60FW: zero is missing, any status is a poor signal, and other frames ar
     { pleth: [1, 5, 3, 4, 5] },
     { battery: 0 },
   ]);
+});
+
+test('PC-60FW: the result that a finished spot check holds is no reading, until it measures again', () => {
+  const { mode, values } = WIRE.basic;
+  const after = (...modes) => decode('basic', [...modes, values({ spo2: 97, pr: 60 })]);
+  for (const stage of [0, 1, 2, 3, 4, 5])
+    expect(after(mode('spotCheck', stage))).toMatchObject([{ spotCheck: true }, { signalOk: stage < 3 }]);
+
+  const finished = mode('spotCheck', 5);
+  expect(after(finished, mode('menu')).at(-1).signalOk).toBe(false);
+  expect(after(finished, mode('spotCheck', 2)).at(-1).signalOk).toBe(true);
+  expect(after(finished, mode('continuous', 5)).slice(1)).toMatchObject([{ spotCheck: false }, { signalOk: true }]);
 });
 
 test('MightySat: any flag on PVI or RRp is low confidence, and any on SpO2 or pulse a poor signal', () => {
