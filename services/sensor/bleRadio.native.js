@@ -1,8 +1,8 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 import { createEmitter } from '../emitter';
-import { openBleLink } from './bleLink';
-import { createBleScans } from './bleScans';
+import { openBleLink } from './bleLink.native';
+import { createBleScans } from './bleScans.native';
 
 // Anything else ('Unknown', 'Resetting') is a state on its way to one of these.
 const SETTLED_STATES = { PoweredOn: 'on', PoweredOff: 'off', Unauthorized: 'denied', Unsupported: 'unsupported' };

@@ -1,5 +1,5 @@
 // Getting the sensor back, and letting it go: after a reboot or a toggle, in the background, and without timers.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 import { createClock } from '../../services/clock';
 import { createBleRadio } from '../../services/sensor/bleRadio';

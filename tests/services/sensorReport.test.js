@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Share from 'react-native-share';
 import { withScratchFolder } from '../../tools/node/scratch';
 import { playTrace } from '../../tools/replay/playTrace';

@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { createFrameFinder } from '../../rules/sensors/framing';
-import { createBleConnection } from './bleConnection';
+import { createBleConnection } from './bleConnection.native';
 
 const DEVICE_INFORMATION = '0000180a-0000-1000-8000-00805f9b34fb';
 const FIRMWARE_REVISION = '00002a26-0000-1000-8000-00805f9b34fb';
