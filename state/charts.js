@@ -5,7 +5,6 @@ import { createSessionView } from './sessionView';
 export const createChartStore = ({ database: { samples } }) =>
   createStore(() => ({
     readOverview: samples.overview,
-    readExcerpt: samples.excerpt,
     readStretches: samples.stretches,
     openView: (session, overview) => createSessionView({ samples, session, overview }),
   }));

@@ -18,7 +18,7 @@ export default function LineChart({ layout, children, ...props }) {
 
 const Picture = memo(function Picture({ layout }) {
   return (
-    <Svg aria-hidden width={layout.width} height={layout.height} style={styles.untouched}>
+    <Svg width={layout.width} height={layout.height} style={styles.untouched}>
       <ChartDrawing layout={layout} colors={useColors()} />
     </Svg>
   );

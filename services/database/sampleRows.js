@@ -51,7 +51,7 @@ export const SAMPLES_BETWEEN = 'samples WHERE session = key AND second >= ? AND 
  */
 export async function readSamples(connection, sessionId, query, ...values) {
   const row = await connection.first(
-    `SELECT 0 AS isDamaged, (${query}) AS json FROM sessions WHERE id = ?`,
+    `SELECT is_damaged AS isDamaged, (${query}) AS json FROM sessions WHERE id = ?`,
     ...values,
     sessionId,
   );

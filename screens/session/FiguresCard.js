@@ -1,0 +1,138 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Card, { Divider } from '../../components/Card';
+import { FieldError } from '../../components/Field';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { hasLine } from '../../rules/charts/thinning';
+import { PARAMETERS, formatAverage, formatValue } from '../../rules/parameters';
+import { describeTimeOutside } from '../../rules/stretches';
+import { useActions } from '../../state/storesContext';
+import { RADIUS } from '../../theme/spacing';
+import { LARGE_TEXT } from '../../theme/type';
+import { useColors } from '../../theme/useColors';
+import { useTextScale } from '../../theme/useTextScale';
+import { useUnits } from '../hooks/selections';
+import { useUsualWords } from '../usual/useUsualWords';
+import { formatShare } from './SessionSummary';
+
+function Figure({ name, value, parameter, onPress }) {
+  const { inset } = useColors();
+  const content = (
+    <>
+      <Text variant="barCaption" tone={onPress ? 'value' : 'label'} center>
+        {name}
+      </Text>
+      <Text variant="section" bold center>
+        {value}
+      </Text>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible style={styles.figure}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={`${name} ${value}: show on the ${parameter.label} chart`}
+      style={[styles.figure, { backgroundColor: inset }]}
+      onPress={onPress}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function Series({ parameter, figures, remarks, onExtreme }) {
+  const isStacked = useTextScale() >= LARGE_TEXT;
+  const extreme = (name, figure) => (
+    <Figure
+      name={name}
+      value={formatValue(parameter, figures[figure])}
+      parameter={parameter}
+      onPress={onExtreme && (() => onExtreme(parameter.key, figure))}
+    />
+  );
+  return (
+    <View testID={`series-${parameter.key}`} style={styles.series}>
+      <Row style={styles.line}>
+        <View style={isStacked ? styles.nameAbove : styles.name}>
+          <Text bold heading={2}>
+            {parameter.label}
+          </Text>
+          <Text variant="caption" tone="label">
+            {parameter.units[useUnits()]}
+          </Text>
+        </View>
+        {figures && extreme('Min', 'min')}
+        {figures && <Figure name="Average" value={formatAverage(parameter, figures.avg)} />}
+        {figures && extreme('Max', 'max')}
+      </Row>
+      {remarks !== '' && (
+        <Text variant="caption" tone="label">
+          {remarks}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Each parameter's figures. The overview and the stretches add to them once they are read. */
+export default function FiguresCard({ session, overview, limits, stretches, onExtreme }) {
+  const usual = useUsualWords(session);
+  const hasRrpOrPvi = useActions('sensor').reportsRrpOrPvi(session.deviceId);
+  const isDrawn = (parameter) => overview && hasLine(overview, parameter);
+  const parameters = PARAMETERS.filter(
+    (one) => !one.confidence || hasRrpOrPvi || session.summary[one.key] || isDrawn(one),
+  );
+
+  function remarksOn(parameter) {
+    const { key } = parameter;
+    const figures = session.summary[key];
+    if (!figures)
+      return [
+        `No average: ${isDrawn(parameter) ? 'every value had low confidence' : 'the sensor gave no usable value'}`,
+      ];
+    return [
+      usual.remarkOn(parameter),
+      parameter.confidence && `High confidence for ${formatShare(figures.count, session.sampleCount)} of the session`,
+      stretches?.[key] && `Time outside: ${describeTimeOutside(parameter, stretches[key], limits[key])}`,
+    ].filter(Boolean);
+  }
+
+  return (
+    <Card testID="session-figures">
+      {parameters.map((parameter, place) => (
+        <Fragment key={parameter.key}>
+          {place > 0 && <Divider />}
+          <Series
+            parameter={parameter}
+            figures={session.summary[parameter.key]}
+            remarks={remarksOn(parameter)
+              .map((remark) => `${remark}.`)
+              .join(' ')}
+            onExtreme={onExtreme}
+          />
+        </Fragment>
+      ))}
+      {usual.footnote && (
+        <Text variant="caption" tone="label">
+          {usual.footnote}
+        </Text>
+      )}
+      <FieldError message={usual.error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  series: { gap: 4 },
+  line: { flexWrap: 'wrap', columnGap: 4, rowGap: 4 },
+  name: { width: 52 },
+  nameAbove: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  figure: { flexGrow: 1, flexBasis: 0, paddingVertical: 2, borderRadius: RADIUS.button },
+});
