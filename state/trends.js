@@ -11,8 +11,11 @@ export const createTrendStore = ({ database, clock, config }) =>
   createStore(() => {
     const datesOf = (rangeKey) => rangeDates(rangeKey, localDate(clock.now(), clock.utcOffset()));
 
-    const trendOver = async (profileId, measureKey, dates, filter) =>
-      buildTrend(await database.trends.dailyValues(profileId, measureKey, { ...filter, ...dates }), dates);
+    const trendOver = async (profileId, measureKey, dates, filter) => ({
+      ...buildTrend(await database.trends.dailyValues(profileId, measureKey, { ...filter, ...dates }), dates),
+      // Nobody takes a test each day, so the days between two are not missing.
+      isOccasional: measureKey === 'drop',
+    });
 
     const usualAt = async (profileId, kind, at) =>
       usualRanges(await database.trends.earlierAverages(profileId, kind, at));

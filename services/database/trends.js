@@ -10,7 +10,7 @@ function sourceOf(profileId, measureKey, filter) {
     return {
       value: 'pr_drop',
       weight: '1.0',
-      tables: `${sessions} CROSS JOIN recoveries ON session = key`,
+      tables: `${sessions} CROSS JOIN recoveries ON recoveries.session = key`,
       where,
       values,
     };
@@ -19,7 +19,7 @@ function sourceOf(profileId, measureKey, filter) {
   return {
     value: 'avg',
     weight: 'count',
-    tables: `${sessions} CROSS JOIN summaries ON session = key`,
+    tables: `${sessions} CROSS JOIN summaries ON summaries.session = key`,
     where: `${where} AND type = 'spot' AND parameter = ?`,
     values: [...values, measureKey],
   };
