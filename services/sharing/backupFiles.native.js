@@ -66,7 +66,7 @@ export const backupFiles = {
     return {
       bytesToCopy: isOwnCopy ? 0 : (picked.size ?? 0),
       async takeIn({ file }, startBytes, check) {
-        await (isOwnCopy ? picked.move(file) : picked.copy(file));
+        await (isOwnCopy ? new File(picked.uri).move(file) : picked.copy(file));
         return check(readStart(file, startBytes), file.size);
       },
       release() {

@@ -1,6 +1,7 @@
 import { recoveryResult } from '../../../rules/recovery';
 import { summariseSamples } from '../../../rules/summariser';
 import { DATE_LONG_SESSIONS, NOTE_TRIED_PARAMETERS } from '../formats/format2';
+import { NOTE_PADDING } from '../notes';
 import { writeResults } from '../recordings';
 import { sampleTable } from '../samples';
 import { attachTags } from '../tags';
@@ -10,7 +11,8 @@ const AS_THEY_ARE =
   'id, profile_id, device_id, type, state, started_at, utc_offset, local_date, ended_at, sample_count, note';
 
 /** A restore sends nothing. It keeps what the health store may hold, so that a later write or removal can find it. */
-const syncColumns = (format) => ({
+const reworkedColumns = (format) => ({
+  note_padding: `iif(note IS NULL, NULL, ${NOTE_PADDING})`,
   sync_state: "iif(sync_state = 'synced', 'synced', 'off')",
   sync_attempts: 'coalesce(CAST(sync_attempts AS INTEGER), 0)',
   ...(format > 1 && {
@@ -41,10 +43,10 @@ export async function addSessions(db, format, sessions) {
     "SELECT coalesce(max(seq), 0) + 1 AS firstKey FROM main.sqlite_sequence WHERE name = 'sessions'",
   );
   const newKey = `${firstKey} + picked.key`;
-  const sync = syncColumns(format);
+  const reworked = reworkedColumns(format);
   await db.runAsync(
-    `INSERT INTO main.sessions (key, ${AS_THEY_ARE}, ${Object.keys(sync)})
-     SELECT ${newKey}, ${AS_THEY_ARE.replace(/\w+/g, 'old.$&')}, ${Object.values(sync)}
+    `INSERT INTO main.sessions (key, ${AS_THEY_ARE}, ${Object.keys(reworked)})
+     SELECT ${newKey}, ${AS_THEY_ARE.replace(/\w+/g, 'old.$&')}, ${Object.values(reworked)}
      FROM ${PICKED} CROSS JOIN backup.sessions AS old ON old.key = picked.value`,
     [keysOf(sessions)],
   );

@@ -26,7 +26,11 @@ const COLUMNS_ADDED = [
     overviews: 'session json',
     recoveries: 'session peak_pr pr60 pr_drop',
   },
-  { sessions: 'sync_version tried_parameters is_damaged', tags: 'profile_id name', session_tags: 'session tag' },
+  {
+    sessions: 'sync_version tried_parameters is_damaged note_padding',
+    tags: 'profile_id name',
+    session_tags: 'session tag',
+  },
 ];
 
 /** What a file's first bytes say of it. SQLite would take an empty file for a database, and half of one for damage. */

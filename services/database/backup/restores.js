@@ -5,10 +5,13 @@ import { inBatches } from './batches';
 import { HEADER_BYTES, readHeader, tooDamaged } from './fileFormat';
 import { survey } from './survey';
 
+// What else ATTACH says of a file whose first page is damaged.
+const UNREADABLE = /not a database|unsupported file format|unable to open database/;
+
 /** Nothing is ever written to the attached file, so none of its triggers runs. */
 async function withAttached(connection, { path }, task) {
   await connection.unseen.run('ATTACH ? AS backup', path).catch((error) => {
-    throw isDamage(error) || /not a database|unsupported file format/.test(error.message) ? tooDamaged() : error;
+    throw isDamage(error) || UNREADABLE.test(error.message) ? tooDamaged() : error;
   });
   try {
     return await task();

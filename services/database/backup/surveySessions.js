@@ -1,5 +1,6 @@
 import { isDamage } from '../../../rules/errors';
 import { PARAMETERS } from '../../../rules/parameters';
+import { NOTE_PADDING } from '../notes';
 import { PICKED, inBatches, keysOf } from './batches';
 import { tooDamaged } from './fileFormat';
 
@@ -11,11 +12,13 @@ export const unlessDamaged = (reading) => reading.catch((error) => (isDamage(err
 // Text and blobs sort after every number, so a range also tests the type.
 const IS_A_TIME = 'BETWEEN 0 AND 253402214400000';
 
+// A note reaches into pages of its own. Its length reads them, and its padding shows whether they are as they were.
 const isSoundSession = (format) => `
-  typeof(id) = 'text' AND typeof(profile_id) = 'text' AND typeof(device_id) = 'text' AND typeof(note) IN ('text', 'null')
+  typeof(id) = 'text' AND typeof(profile_id) = 'text' AND typeof(device_id) = 'text'
+  AND (note IS NULL OR typeof(note) = 'text' AND length(note) >= 0)
   AND state = 'saved' AND type IN ('spot', 'recovery') AND started_at ${IS_A_TIME} AND utc_offset BETWEEN -1440 AND 1440
   AND local_date = date(local_date) AND ended_at - started_at BETWEEN 1 AND 864e5 * 2 AND sample_count BETWEEN 1 AND 1e6
-  ${format > 1 ? 'AND NOT is_damaged' : ''}`;
+  ${format > 1 ? `AND NOT is_damaged AND (note IS NULL OR note_padding = ${NOTE_PADDING})` : ''}`;
 
 const NAMED_BY = `key, profile_id AS profileId, iif(started_at ${IS_A_TIME}, started_at, NULL) AS startedAt`;
 
