@@ -1,5 +1,6 @@
 const SET_BACK_MS = 50;
-const BACKLOG_MS = 500;
+const OVERDUE_MS = 500;
+const BACKLOG_MS = 2000;
 
 const phoneTime = {
   wall: () => Date.now(),
@@ -34,11 +35,11 @@ export function createClock(time = phoneTime) {
     return () => time.clearTimeout(timer);
   }
 
-  /** For deadlines that a reading could still meet: if the phone was busy, the readings held up with it come first. */
+  /** For deadlines that a reading could still meet: if the phone was busy or asleep, those held up with it come first. */
   function afterBacklog(ms, run) {
-    const due = steady() + Math.max(0, ms);
+    const due = steady() + ms;
     let cancel = after(ms, () => {
-      if (steady() - due > BACKLOG_MS) cancel = after(BACKLOG_MS, run);
+      if (steady() - due > OVERDUE_MS) cancel = afterBacklog(BACKLOG_MS, run);
       else run();
     });
     return () => cancel();

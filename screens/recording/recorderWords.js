@@ -6,8 +6,12 @@ export const KEEP_SCREEN_ON = 'Keep the screen on and this app open, or the reco
 const OFFERS = {
   break: ({ breakSeconds }) =>
     `The recording ended at its last valid reading, because none came for ${breakSeconds / 60} minutes.`,
-  killed: ({ startedAt, utcOffset, seconds }) =>
-    `The app closed during a recording (${formatDateAndTime(startedAt, utcOffset)}, ${formatDuration(seconds)}).`,
+  killed({ startedAt, utcOffset, seconds, isDamaged }) {
+    const when = formatDateAndTime(startedAt, utcOffset);
+    return isDamaged
+      ? `The app closed during a recording (${when}). Part of it is damaged, but the rest can be kept.`
+      : `The app closed during a recording (${when}, ${formatDuration(seconds)}).`;
+  },
   undiscarded: () => 'The recording has stopped, but could not be discarded.',
 };
 
@@ -18,7 +22,6 @@ export function describeRecorder({ phase, because, problem, session }, name) {
   if (phase === 'interrupted')
     return `The sensor disconnected. Save for ${name} now, or wait: recording goes on if it comes back.`;
   if (phase !== 'ended' || !OFFERS[because]) return null;
-  if (session.type === 'recovery') return 'The test has stopped, but could not be removed. Cancel it again.';
   return `${OFFERS[because](session)} Save it for ${name}?`;
 }
 

@@ -1,9 +1,10 @@
 import { dateOf } from '../../rules/sessionKinds';
 import { localDate } from '../../rules/time';
+import { OVERVIEW_FROM_SAMPLES } from './sampleExcerpts';
 import { writeSamples } from './samples';
 
-// A shorter session is quick to chart from its samples, and a stored overview would be much of its size.
-const OVERVIEW_FROM_SAMPLES = 1800;
+const removeFrom = (db, key, second) =>
+  db.runAsync('DELETE FROM samples WHERE session = ? AND second >= ?', [key, second]);
 
 async function ensureSession(db, { id, profileId, deviceId, type, startedAt, utcOffset }) {
   await db.runAsync(
@@ -34,23 +35,34 @@ export const recordingTable = (connection) => ({
   /** The session's row is made with its first write, so a recording can begin on a full disk. */
   writerFor(session) {
     let key = null;
+    let lastWritten = -1;
     return {
-      async append(samples) {
+      /** Makes `samples` all that the session holds from the second `from` on. */
+      async replaceFrom(from, samples) {
         // One statement is atomic by itself, and that is the write of almost every second.
-        if (key !== null && samples.length === 1) return connection.enqueue((db) => writeSamples(db, key, samples));
-        key = await connection.unseen.transaction(async (db) => {
-          const sessionKey = await ensureSession(db, session);
-          await writeSamples(db, sessionKey, samples);
-          return sessionKey;
-        });
+        if (key !== null && samples.length === 1 && from > lastWritten) {
+          await connection.enqueue((db) => writeSamples(db, key, samples));
+        } else {
+          key = await connection.unseen.transaction(async (db) => {
+            const sessionKey = await ensureSession(db, session);
+            await removeFrom(db, sessionKey, from);
+            await writeSamples(db, sessionKey, samples);
+            return sessionKey;
+          });
+        }
+        lastWritten = samples.at(-1)?.second ?? from - 1;
       },
 
       /** Samples, summary, state and the wish to sync are stored together or not at all. */
-      save: ({ samples, results, recovery, sync = true }) =>
+      save: ({ from = Infinity, samples, results, recovery, sync = true }) =>
         connection.transaction(async (db) => {
           const sessionKey = await ensureSession(db, session);
-          await writeSamples(db, sessionKey, samples);
-          await db.runAsync('DELETE FROM samples WHERE session = ? AND second >= ?', [sessionKey, results.seconds]);
+          await removeFrom(db, sessionKey, Math.min(from, results.seconds));
+          await writeSamples(
+            db,
+            sessionKey,
+            samples.filter(({ second }) => second < results.seconds),
+          );
           await writeResults(db, sessionKey, results, recovery);
           await db.runAsync(
             `UPDATE sessions SET state = 'saved', ended_at = started_at + ?, sample_count = ?, is_long = ?,
@@ -73,7 +85,6 @@ export const recordingTable = (connection) => ({
   /** What a killed app left behind, oldest first. */
   unfinished: () =>
     connection.all(`
-      SELECT id, profile_id AS profileId, device_id AS deviceId, type, started_at AS startedAt, utc_offset AS utcOffset,
-        (SELECT coalesce(max(second) + 1, 0) FROM samples WHERE session = sessions.key) AS seconds
+      SELECT id, profile_id AS profileId, device_id AS deviceId, type, started_at AS startedAt, utc_offset AS utcOffset
       FROM sessions INDEXED BY sessions_unfinished WHERE state = 'recording' ORDER BY key`),
 });

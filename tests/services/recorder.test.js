@@ -1,4 +1,5 @@
 import { bluetooth } from '../fakes/blePlx';
+import { display } from '../fakes/keepAwake';
 import { life } from '../fakes/life';
 import { disk } from '../fakes/sqliteNative';
 import { RESTING, createPhone } from '../support/phone';
@@ -41,7 +42,7 @@ test('each sample is written as it comes, flagged or partly missing, and the scr
     pviConfidence: 'low',
     signalOk: true,
   });
-  expect(phone.awake).toBe(true);
+  expect(display.keptOn).toBe(true);
 
   await recorder().stop();
   await phone.stream(2);
@@ -50,7 +51,7 @@ test('each sample is written as it comes, flagged or partly missing, and the scr
     seconds: 7,
     summary: { spo2: { count: 6 }, pr: { count: 5 }, pvi: { count: 5 } },
   });
-  expect([phone.awake, (await secondsStored()).length]).toEqual([false, 7]);
+  expect([display.keptOn, (await secondsStored()).length]).toEqual([false, 7]);
 });
 
 test('too few valid samples, or Discard, leave nothing behind', async () => {
@@ -143,7 +144,7 @@ test.each([true, false])(
     await phone.advance(2000);
     await phone.stream(3);
     expect(phone.state('live').reading).not.toBeNull();
-    expect([recorder().phase, recorder().because, phone.awake]).toEqual(['ended', 'linkLost', false]);
+    expect([recorder().phase, recorder().because, display.keptOn]).toEqual(['ended', 'linkLost', false]);
     await expect(recorder().start()).rejects.toThrow('Save or discard the open recording first.');
     expect(await stopAndList()).toEqual(upTo(6));
   },
@@ -262,7 +263,7 @@ describe('a recovery test', () => {
     await phone.stream(1, { pr: 170 });
     bluetooth.leave(phone.sensor);
     await phone.advance(50_000);
-    expect([recorder().phase, phone.awake]).toEqual(['recording', true]);
+    expect([recorder().phase, display.keptOn]).toEqual(['recording', true]);
     bluetooth.comeBack(phone.sensor);
     await phone.advance(9000);
     await phone.stream(1, { pr: 131 });

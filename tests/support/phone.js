@@ -9,9 +9,13 @@ import { createBleRadio } from '../../services/sensor/bleRadio.native';
 import { createSensorSource } from '../../services/sensor/sensorSource';
 import { backupFiles } from '../../services/sharing/backupFiles.native';
 import { shareSheet } from '../../services/sharing/shareSheet.native';
+import { createForegroundService as createIosService } from '../../services/wakefulness/foregroundService';
+import { createForegroundService as createAndroidService } from '../../services/wakefulness/foregroundService.android';
+import { createKeepAwake } from '../../services/wakefulness/keepAwake';
 import { createStores } from '../../state/createStores';
 import { bluetooth } from '../fakes/blePlx';
 import { healthStore } from '../fakes/healthStore';
+import { display } from '../fakes/keepAwake';
 import { life } from '../fakes/life';
 import { foregroundHost } from '../fakes/notifyKit';
 import { disk } from '../fakes/sqliteNative';
@@ -30,6 +34,7 @@ export function createWorld({ folder, apiLevel = 34, start } = {}) {
   healthStore.reset({ now: time.forApp.wall });
   Object.defineProperty(Platform, 'Version', { value: apiLevel, configurable: true });
   foregroundHost.reset();
+  display.reset();
   return time;
 }
 
@@ -50,7 +55,6 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
   const system = {
     appState: () => phone.appState,
     onAppStateChange: (listener) => appStates.on(listener),
-    keepAwake: (awake) => Object.assign(phone, { awake }),
     readActiveProfileId: async () => phone.storedActiveId,
     writeProfileFlags: (storedActiveId) => life.answer('flags', () => Object.assign(phone, { storedActiveId })),
   };
@@ -69,13 +73,14 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
       shareSheet,
       backupFiles,
       newId: randomUUID,
+      keepAwake: createKeepAwake(),
+      foregroundService: (Platform.OS === 'ios' ? createIosService : createAndroidService)({ clock }),
     });
     phone.commands = phone.stores.commands;
   }
 
   const phone = {
     time,
-    awake: false,
     appState: 'active',
     /** In the background, timers also stall whenever no link keeps the phone awake. */
     dozes: false,
@@ -120,7 +125,7 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
       healthStore.initialized = false;
       foregroundHost.appDied();
       appStates = createEmitter();
-      phone.awake = false;
+      display.reset();
     },
 
     async relaunch() {

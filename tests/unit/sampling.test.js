@@ -1,72 +1,195 @@
 import * as fc from 'fast-check';
-import { createSampler } from '../../rules/sampling';
+import { createSampler } from '../../rules/sampling/sampler';
 import { forAll } from './properties';
 
-/** Each arrival is a time, or `{ link }` for a new link. Checks that the writes leave what was settled. */
-function sample(arrivals) {
-  const settled = [];
-  const written = new Map();
-  const sampler = createSampler((one) => settled.push(one));
-  arrivals.forEach((at, n) => {
-    if (at.link) return sampler.startLink(at.link);
-    const from = sampler.place({ n }, at);
-    for (const one of [...settled, ...sampler.movable()]) if (one.second >= from) written.set(one.second, one);
+const VALID = { signalOk: true, spo2: 97, pr: 60 };
+
+/**
+ * Plays `{ at }` for a reading and `{ link }` for a new link, and writes each change as the app does.
+ * Gives the settled samples, with `n` for their place among the events, and the number of rows written.
+ */
+function play(events, afterEach = () => {}) {
+  const samples = [];
+  const stored = [];
+  let rowsWritten = 0;
+  const sampler = createSampler({ lastSecond: Infinity, onSettled: (sample) => samples.push(sample) });
+
+  function write() {
+    const from = sampler.takeChangedFrom();
+    while (stored.at(-1)?.second >= from) stored.pop();
+    const rows = [
+      ...samples.slice(samples.findLastIndex(({ second }) => second < from) + 1),
+      ...sampler.pendingFrom(from),
+    ];
+    for (const row of rows) stored.push(row);
+    rowsWritten += rows.length;
+  }
+
+  events.forEach(({ at, link }, n) => {
+    if (link) sampler.startLink(link);
+    else sampler.add({ ...VALID, n }, at);
+    write();
+    afterEach(stored, n);
   });
   sampler.settleAll();
-  expect([...written.values()].sort((a, b) => a.second - b.second)).toEqual(settled);
-  return settled;
+  write();
+  const places = (rows) => rows.map(({ n, second }) => `${n}@${second}`).join();
+  expect(places(stored)).toBe(places(samples));
+  return { samples, rowsWritten };
 }
 
-const secondsOf = (arrivals) => sample(arrivals).map(({ second }) => second);
-const phase = fc.integer({ min: 250, max: 1249 });
-const jitters = fc.array(fc.oneof(fc.integer({ min: -250, max: 250 }), fc.constantFrom(-250, 250)), {
-  minLength: 5,
-  maxLength: 200,
-  size: 'max',
-});
+const secondsOf = (arrivals) => play(arrivals.map((at) => (at.link ? at : { at }))).samples.map(({ second }) => second);
 
-test('250 ms of jitter either way loses no reading, at any phase and with a slow sensor clock', () => {
-  forAll([phase, jitters, fc.constantFrom(1000, 1001, 1010)], (start, jitter, period) => {
-    const arrivals = jitter.map((by, n) => start + n * period + by);
-    const samples = sample(arrivals);
-    expect(samples.map(({ n }) => n)).toEqual([...arrivals.keys()]);
-    for (const { second, n } of samples) expect(Math.abs(second * 1000 - arrivals[n])).toBeLessThan(2000);
+/** A backlog holds `count` readings back, and hands them over in `parts`. Later ones wait behind it. */
+function measure({ phase, period, jitter, backlogs, tail = 20 }) {
+  const readings = [];
+  const add = (heldUntil = 0) => {
+    const n = readings.length;
+    const measured = phase + n * period;
+    const at = Math.max(measured + jitter[n % jitter.length], heldUntil, readings.at(-1)?.at ?? 0);
+    readings.push({ measured, at });
+  };
+  const catchUp = () => {
+    while (readings.at(-1).at > readings.at(-1).measured + 250) add();
+  };
+  for (const { after, count, parts, apartMs, lateMs } of backlogs) {
+    for (let n = 0; n < after; n++) add();
+    const end = phase + (readings.length + count - 1) * period + lateMs;
+    for (let n = 0; n < count; n++) add(end + Math.floor((n * Math.min(parts, count)) / count) * apartMs);
+    catchUp();
+  }
+  for (let n = 0; n < tail; n++) add();
+  return readings;
+}
+
+const farthest = (samples, distance) => samples.reduce((most, sample) => Math.max(most, distance(sample)), 0);
+const worstError = (samples, readings) =>
+  farthest(samples, ({ n, second }) => Math.abs(second * 1000 - readings[n].measured));
+
+const int = (min, max) => fc.integer({ min, max });
+const anyJitter = fc.oneof(
+  fc.constant([0]),
+  fc.array(fc.oneof(int(-250, 250), fc.constantFrom(-250, 250)), { minLength: 2, maxLength: 60, size: 'max' }),
+);
+const anyBacklog = (soonest) =>
+  fc.record({
+    after: int(soonest, 60),
+    count: fc.oneof(int(2, 14), int(15, 280)),
+    parts: fc.oneof(int(1, 4), int(5, 14)),
+    apartMs: fc.oneof(int(0, 400), int(400, 2500), int(2500, 14_000)),
+    lateMs: int(0, 999),
   });
-});
-
-test('a burst, however slowly it is handed over, ends up in the seconds that it missed', () => {
-  forAll([fc.integer({ min: 2, max: 120 }), fc.nat(999), fc.nat(40)], (held, lateBy, spacing) => {
-    const arrivals = [];
-    for (let n = 0; n < held + 20; n++) {
-      const due = 300 + n * 1000;
-      arrivals.push(n < 3 ? due : Math.max(due, 300 + (2 + held) * 1000 + lateBy, arrivals.at(-1) + spacing));
-    }
-    const samples = sample(arrivals);
-    expect(samples).toHaveLength(arrivals.length);
-    for (const { second, n } of samples) expect(Math.abs(second - n)).toBeLessThanOrEqual(1);
+const anyStream = (period, soonest = 0) =>
+  fc.record({
+    phase: int(250, 999),
+    period,
+    jitter: anyJitter,
+    backlogs: fc.array(anyBacklog(soonest), { maxLength: 4 }),
   });
+
+test('a once-a-second or slow sensor loses nothing to jitter and backlogs, and each sample keeps its time', () => {
+  forAll(
+    [anyStream(fc.constantFrom(1000, 1000, 1001, 1020))],
+    (stream) => {
+      const readings = measure({ ...stream, tail: 120 });
+      const { samples, rowsWritten } = play(readings);
+      expect(samples.length).toBe(readings.length);
+      expect(worstError(samples, readings)).toBeLessThanOrEqual(1500);
+      expect(rowsWritten).toBeLessThan(6 * readings.length);
+    },
+    Number(process.env.RUNS ?? 300),
+  );
 });
 
-test('whatever the arrivals, samples keep their order and each has its own second, never far in the future', () => {
-  forAll([fc.array(fc.oneof(fc.nat(20), fc.nat(1500), fc.nat(9000)), { maxLength: 80, size: 'max' })], (pauses) => {
-    let now = 0;
-    const arrivals = pauses.map((pause) => (now += pause));
-    sample(arrivals).forEach(({ second, n }, at, all) => {
-      expect(second > (all[at - 1]?.second ?? -1) && n > (all[at - 1]?.n ?? -1)).toBe(true);
-      expect(second * 1000 - arrivals[n]).toBeLessThanOrEqual(2000);
-    });
+test('a fast sensor loses only its surplus', () => {
+  forAll(
+    [anyStream(fc.constantFrom(995, 970, 900, 750, 500, 250), 30)],
+    (stream) => {
+      const jitter = stream.jitter.map((ms) => (ms * stream.period) / 1000);
+      const backlogs = stream.backlogs.map((one) => ({
+        ...one,
+        apartMs: ((one.apartMs % 2500) * stream.period) / 1000,
+      }));
+      const readings = measure({ ...stream, jitter, backlogs, tail: 120 });
+      const { samples } = play(readings);
+      expect(samples.length).toBeGreaterThanOrEqual(Math.floor((readings.at(-1).measured - stream.phase) / 1000) - 1);
+      expect(worstError(samples, readings)).toBeLessThanOrEqual(1500);
+    },
+    Number(process.env.RUNS ?? 300),
+  );
+});
+
+test('readings that never came leave their seconds empty, at any rate', () => {
+  const holes = fc.array(fc.record({ after: int(30, 80), count: fc.oneof(int(1, 3), int(4, 200)) }), { maxLength: 5 });
+  forAll(
+    [anyStream(fc.constantFrom(1000, 1020, 970, 500)), holes],
+    (stream, missing) => {
+      const jitter = stream.jitter.map((ms) => (ms * stream.period) / 1000);
+      const all = measure({ ...stream, jitter, backlogs: [], tail: 1500 });
+      const readings = missing.flatMap(({ after, count }) => all.splice(0, after + count).slice(0, after));
+      readings.push(...all.slice(0, 100));
+      const { samples } = play(readings);
+      expect(worstError(samples, readings)).toBeLessThanOrEqual(1500);
+      if (stream.period >= 1000) expect(samples.length).toBe(readings.length);
+    },
+    Number(process.env.RUNS ?? 300),
+  );
+});
+
+test('whatever comes, what is stored is in order, a second each, and never over a second after its arrival', () => {
+  const step = fc.record({
+    pause: fc.oneof(fc.nat(20), fc.nat(1500), fc.nat(9000)),
+    isLink: fc.nat(15).map((n) => n === 0),
   });
+  forAll(
+    [fc.array(step, { maxLength: 120, size: 'max' })],
+    (steps) => {
+      let now = 1;
+      const events = steps.map(({ pause, isLink }) => ({ [isLink ? 'link' : 'at']: (now += pause) }));
+      const isSound = ({ second, n }, at, all) =>
+        second > (all[at - 1]?.second ?? -1) && n > (all[at - 1]?.n ?? -1) && second * 1000 <= events[n].at + 1000;
+      const { samples } = play(events, (stored) => expect(stored.every(isSound)).toBe(true));
+      expect(samples.every(isSound)).toBe(true);
+    },
+    Number(process.env.RUNS ?? 300),
+  );
 });
 
-test('one burst straight after another loses no reading', () => {
-  const arrivals = [0, ...Array(4).fill(5500), ...Array(6).fill(9760), 10_760];
-  expect(secondsOf(arrivals)).toEqual([...arrivals.keys()]);
+test.each([
+  ['all at once', 1, 0],
+  ['in parts', 180, 350],
+  ['a reading at a time', 1800, 310],
+  ['hardly faster than they were measured', 1800, 900],
+])('half an hour of backlog, %s, is stored as it comes, for a few writes each', (_, parts, apartMs) => {
+  const backlogs = [{ after: 5, count: 1800, parts, apartMs, lateMs: 100 }];
+  const readings = measure({ phase: 300, period: 1000, jitter: [0], backlogs });
+  const { samples, rowsWritten } = play(readings, (stored, n) => {
+    // The first look like another finger's, until they have shown themselves to be a backlog.
+    if (n > 15 && stored.length < n) throw new Error(`A kill after reading ${n} would lose some.`);
+  });
+  expect([samples.length, worstError(samples, readings)]).toEqual([readings.length, 300]);
+  expect(rowsWritten).toBeLessThan(3 * readings.length);
+});
+
+test('a backlog that shows itself only at its end costs no more', () => {
+  const backlogs = [{ after: 5, count: 250, parts: 250, apartMs: 2000, lateMs: 0 }];
+  const readings = measure({ phase: 300, period: 1000, jitter: [0], backlogs });
+  const { samples, rowsWritten } = play(readings);
+  expect([samples.length, worstError(samples, readings)]).toEqual([readings.length, 300]);
+  expect(rowsWritten).toBeLessThan(6 * readings.length);
 });
 
 test('a missed reading leaves a hole', () => expect(secondsOf([300, 1300, 3300, 4300])).toEqual([0, 1, 3, 4]));
 
-test('a stream that is too fast gives one sample a second', () => {
-  expect(secondsOf(Array.from({ length: 50 }, (_, n) => n * 200))).toEqual([...Array(12).keys()]);
+test('jitter across a second’s edge leaves none', () =>
+  expect(secondsOf([950, 2100, 2900, 4200])).toEqual([0, 1, 2, 3]));
+
+test('a backlog that is cut short begins where the stream stopped', () => {
+  expect(secondsOf([300, 1300, 14_300, 14_300, 14_300])).toEqual([0, 1, 2, 3, 4]);
+});
+
+test('a backlog that lost readings ends where the stream goes on', () => {
+  expect(secondsOf([300, 1300, 14_300, 14_300, 14_300, 15_300])).toEqual([0, 1, 12, 13, 14, 15]);
 });
 
 test('a burst on a new link does not fill the time without one', () => {

@@ -1,0 +1,27 @@
+export const SECOND_MS = 1000;
+/** Jitter of 250 ms either way can put two readings this much closer together, or further apart. */
+export const JITTER_MS = 500;
+
+const REMEMBERED = 30;
+// Whatever the sensor, readings any closer than this were held up, and between any further apart one is missing.
+const FASTEST_MS = 100;
+const FURTHEST_MS = 1750;
+
+/** Learns a sensor's period from its readings: a second, unless it is plainly faster. It errs on the short side. */
+export function createPace() {
+  const spacings = [];
+  let total = 0;
+
+  return {
+    learn(spacing) {
+      if (spacing < FASTEST_MS || spacing > FURTHEST_MS) return;
+      total += spacing;
+      if (spacings.push(spacing) > REMEMBERED) total -= spacings.shift();
+    },
+
+    period() {
+      const isFast = total + 1.5 * JITTER_MS < spacings.length * SECOND_MS;
+      return isFast ? Math.max(FASTEST_MS, (total - JITTER_MS) / spacings.length) : SECOND_MS;
+    },
+  };
+}

@@ -1,0 +1,160 @@
+import { SHORT_BREAK_SECONDS } from '../sessionEnd';
+import { fileAfter } from './filing';
+import { JITTER_MS, SECOND_MS, createPace } from './pace';
+
+// Readings that come sooner than this share of the sensor's period are catching up.
+const CATCHING_UP = 0.96;
+// A backlog whose readings would be further apart than this has lost some.
+const SLOWEST_MS = 1250;
+// How many later readings a run waits for: a few, and more for each second that is empty before it.
+const PATIENCE = { least: 8, perEmptySecond: 25, most: 600 };
+
+const toSample = ({ reading, second }) => ({ ...reading, second });
+
+/**
+ * Works out when each reading was measured, and gives it a second. Times are milliseconds from the session's start.
+ *
+ * A reading was measured no later than it arrived, and a period before the next one. So one that comes early shows that
+ * those before it were late, and joins them in a *run*. A run that is later than jitter explains is a backlog. It is
+ * *settled*, spread over the time that it missed, once later readings have come on time for long enough.
+ *
+ * Until then every reading still has a second, so that it can be stored: that of its arrival, or in a backlog the next
+ * free one. This moves a reading only a few times, however long the backlog. `onSettled` gets each sample once, in order.
+ */
+export function createSampler({ lastSecond, onSettled }) {
+  const pace = createPace();
+  let settled = { number: -1, time: -SECOND_MS / 2, second: -1, lastValid: -1 };
+  const pending = [];
+  // The pending entries in order, as `{ count, arrival, lateBy }`, with the arrival of a run's last reading.
+  const runs = [];
+  // The numbers of the pending entries that still stand where they arrived.
+  let unmoved = [];
+  let changedFrom = Infinity;
+
+  const newest = () => pending.at(-1) ?? settled;
+  const indexOf = (number) => number - settled.number - 1;
+  const isBacklog = (run) => run.lateBy > JITTER_MS;
+  const spanOf = (run) => run.arrival - settled.time;
+  const nextInLine = (before, { arrival }) => Math.min(arrival, before.time + pace.period());
+
+  function file(entry, before) {
+    const { second, isKept } = entry;
+    fileAfter(before, entry, lastSecond);
+    const hasChanged = entry.isKept !== isKept || (isKept && entry.second !== second);
+    if (hasChanged) changedFrom = Math.min(changedFrom, before.second + 1, isKept ? second : Infinity);
+  }
+
+  function fileFrom(index, timeOf = (_, entry) => entry.time) {
+    for (let at = index; at < pending.length; at++) {
+      const before = pending[at - 1] ?? settled;
+      pending[at].time = timeOf(before, pending[at]);
+      file(pending[at], before);
+    }
+  }
+
+  function joinRuns(arrival) {
+    const run = { count: 1, arrival, lateBy: 0 };
+    while (runs.length > 0) {
+      const overlap = runs.at(-1).arrival - (arrival - run.count * pace.period() * CATCHING_UP);
+      if (overlap <= 0) break;
+      const { count, lateBy } = runs.pop();
+      run.count += count;
+      run.lateBy = Math.max(run.lateBy, lateBy + overlap);
+    }
+    runs.push(run);
+    return run;
+  }
+
+  /** It reaches twice as far back as it must, so that a backlog that is found out bit by bit is not moved each time. */
+  function closeUp(run) {
+    const end = newest().number + 1;
+    let from = end;
+    while (unmoved.at(-1) >= end - run.count) from = unmoved.pop();
+    const reach = from - (end - from);
+    while (unmoved.at(-1) >= reach) from = unmoved.pop();
+    fileFrom(indexOf(from), nextInLine);
+  }
+
+  /** A backlog that lost readings ends where it arrived, unless it `isCutShort`: then the lost ones were its last. */
+  function timingOf(run, isCutShort) {
+    const span = spanOf(run);
+    if (!isBacklog(run)) return (_, { arrival }) => arrival;
+    if (isCutShort && span > (run.count + 1) * SECOND_MS && span < SHORT_BREAK_SECONDS * SECOND_MS) return nextInLine;
+    const spacing = span <= JITTER_MS + run.count * SLOWEST_MS ? span / run.count : SECOND_MS;
+    const last = settled.number + run.count;
+    return (_, { arrival, number }) => Math.min(arrival, run.arrival - (last - number) * spacing);
+  }
+
+  function settleOldestRun(isCutShort = false) {
+    const run = runs.shift();
+    const timeOf = timingOf(run, isCutShort);
+    for (const entry of pending.splice(0, run.count)) {
+      entry.time = timeOf(settled, entry);
+      file(entry, settled);
+      if (settled.reading) pace.learn(entry.time - settled.time);
+      settled = entry;
+      if (entry.isKept) onSettled(toSample(entry));
+    }
+  }
+
+  function isRipe(run) {
+    if (spanOf(run) <= run.count * pace.period() * CATCHING_UP) return true;
+    const emptySeconds = Math.max(0, spanOf(run) - run.count * pace.period()) / SECOND_MS;
+    const later = pending.length - run.count - runs.at(-1).count;
+    return later >= Math.min(PATIENCE.most, PATIENCE.least + emptySeconds * PATIENCE.perEmptySecond);
+  }
+
+  function settleRipeRuns() {
+    const before = settled;
+    while (runs.length > 0 && isRipe(runs[0])) settleOldestRun();
+    if (settled === before) return;
+    unmoved = unmoved.filter((number) => number > settled.number);
+    fileFrom(0);
+  }
+
+  function settleAll() {
+    while (runs.length > 0) settleOldestRun(runs.length === 1);
+    unmoved = [];
+  }
+
+  return {
+    add(reading, arrival) {
+      const entry = { reading, arrival, time: arrival, number: newest().number + 1, isKept: false };
+      pending.push(entry);
+      unmoved.push(entry.number);
+      const run = joinRuns(arrival);
+      if (isBacklog(run)) closeUp(run);
+      else fileFrom(pending.length - 1);
+      settleRipeRuns();
+    },
+
+    settleAll,
+
+    /** Nothing that a new link brings was measured before it was made. */
+    startLink(at) {
+      settleAll();
+      settled = { ...settled, reading: null, time: Math.max(settled.time, at - SECOND_MS / 2) };
+    },
+
+    /** The first second whose sample has come, gone or changed since the last call, or Infinity. */
+    takeChangedFrom() {
+      const from = changedFrom;
+      changedFrom = Infinity;
+      return from;
+    },
+
+    /** The samples from a second on that are not settled yet, where they stand now. */
+    pendingFrom: (second) =>
+      pending
+        .slice(pending.findLastIndex((entry) => entry.second < second) + 1)
+        .filter(({ isKept }) => isKept)
+        .map(toSample),
+
+    lastValidSecond: () => newest().lastValid,
+    newestSecond: () => newest().second,
+    settledSecond: () => settled.second,
+
+    /** How much of the time up to `at` no reading accounts for. A backlog may yet come for it. */
+    unaccountedFor: (at) => at - settled.time - pending.length * pace.period(),
+  };
+}
