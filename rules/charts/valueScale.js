@@ -1,4 +1,4 @@
-import { formatValue, roundTo } from '../parameters';
+import { formatValue } from '../parameters';
 import { multiples } from './ticks';
 
 // Heights, in font sizes.
@@ -29,9 +29,14 @@ function spanOf(lines, { range, chartSpan }, band) {
   return { from, to: Math.min(range[1], Math.max(max + padding, from + chartSpan)) };
 }
 
-function roundStep(least) {
+/** Round values at least `least` apart. One alone would give no scale, so the span's ends then stand in. */
+function tickValues({ from, to }, least) {
   const magnitude = 10 ** Math.floor(Math.log10(least));
-  return [1, 2, 5, 10].map((factor) => factor * magnitude).find((step) => step >= least);
+  const step = [1, 2, 5, 10].map((factor) => factor * magnitude).find((size) => size >= least);
+  const values = multiples(step, from, to);
+  if (values.length > 1) return values;
+  const finer = multiples(magnitude, from, to);
+  return finer.at(-1) - finer[0] >= least ? [finer[0], finer.at(-1)] : values;
 }
 
 /**
@@ -64,11 +69,11 @@ export function valueScale({ lines, measure, limit, band, top, bottom, fontSize 
     limits[1].labelY = limits[0].labelY - room;
   }
 
-  const step = roundStep(Math.max((fontSize * TICK_ROOM) / perUnit, (span.to - span.from) / 6));
-  const ticks = multiples(step, span.from, span.to).map((value) => {
+  const leastStep = Math.max((fontSize * TICK_ROOM) / perUnit, (span.to - span.from) / 6);
+  const ticks = tickValues(span, leastStep).map((value) => {
     const y = toY(value);
     const isCrowded = limits.some(({ labelY }) => Math.abs(labelY - y) < room);
-    return { y, labelY: y, label: isCrowded ? null : String(roundTo(value, 2)) };
+    return { y, labelY: y, label: isCrowded ? null : String(value) };
   });
   const breaks = [over.length > 0 && ceiling - row / 2, under.length > 0 && floor + row / 2].filter(Boolean);
   return { ...span, toY, ticks, limits, breaks };

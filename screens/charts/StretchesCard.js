@@ -8,6 +8,7 @@ import { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { PARAMETER, PARAMETERS } from '../../rules/parameters';
+import { plural } from '../../rules/wording';
 import { useColors } from '../../theme/useColors';
 import { useUnits } from '../hooks/selections';
 import { describeStretch } from './stretchWords';
@@ -70,7 +71,11 @@ function StretchesCard({ session, stretches, order, onOrder, onPick }) {
       {!key && <Text tone="label">No value that counts went outside today’s limits.</Text>}
       {key && (
         <>
-          <Choices label="Parameter" options={options} value={key} onChange={choose} />
+          {options.length > 1 ? (
+            <Choices label="Parameter" options={options} value={key} onChange={choose} />
+          ) : (
+            <Text tone="label">{`${PARAMETER[key].label}, ${plural(stretches[key].length, 'time')}`}</Text>
+          )}
           {stretches[key].length > 1 && <Choices label="Order" options={ORDERS} value={order} onChange={onOrder} />}
           <StretchList
             key={`${key} ${order}`}

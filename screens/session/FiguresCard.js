@@ -72,11 +72,11 @@ function Series({ parameter, figures, remarks, onExtreme }) {
         {figures && <Figure name="Average" value={formatAverage(parameter, figures.avg)} />}
         {figures && extreme('Max', 'max')}
       </Row>
-      {remarks !== '' && (
-        <Text variant="caption" tone="label">
-          {remarks}
-        </Text>
-      )}
+      <View>
+        {remarks.map((remark) => (
+          <Text key={remark} variant="caption" tone="label">{`${remark}.`}</Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -112,9 +112,7 @@ export default function FiguresCard({ session, overview, limits, stretches, onEx
           <Series
             parameter={parameter}
             figures={session.summary[parameter.key]}
-            remarks={remarksOn(parameter)
-              .map((remark) => `${remark}.`)
-              .join(' ')}
+            remarks={remarksOn(parameter)}
             onExtreme={onExtreme}
           />
         </Fragment>

@@ -69,6 +69,11 @@ describe('the value axis', () => {
     expect(layoutOf('spo2', [96, 90, 96]).pastLimits).toBe('');
   });
 
+  test('has two ticks where only one round value lies in its span', () => {
+    const { yLabels } = layoutOf('rrp', [11, 19]);
+    expect(yLabels.filter(({ side }) => !side).length).toBeGreaterThan(1);
+  });
+
   test('keeps the order of two limits on one side', () => {
     const layout = layoutOf('pr', [140, 165]);
     const [[, low], [, high]] = limitsOf(layout);
