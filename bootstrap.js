@@ -8,6 +8,7 @@ import { phoneSystem } from './services/phoneSystem';
 import { createSensorSource } from './services/sensor/sensorSource';
 import { generateHistory } from './services/sensor/standInHistory';
 import { createStandInRadio } from './services/sensor/standInRadio';
+import { backupFiles } from './services/sharing/backupFiles';
 import { shareSheet } from './services/sharing/shareSheet';
 import { createForegroundService } from './services/wakefulness/foregroundService';
 import { createKeepAwake } from './services/wakefulness/keepAwake';
@@ -29,6 +30,7 @@ export async function startApp(appConfig) {
     database,
     healthWriter,
     shareSheet,
+    backupFiles,
     // The stand-in has no settings page, so its button does what the user would do there.
     system: demo ? { ...phoneSystem, openAppSettings: async () => radio.controls.play('steady') } : phoneSystem,
     newId: randomUUID,

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from '../components/useReducedMotion';
+import BackupScreen from '../screens/BackupScreen';
 import DemoScreen from '../screens/DemoScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import PairingScreen from '../screens/PairingScreen';
@@ -12,6 +13,7 @@ import ShareScreen from '../screens/ShareScreen';
 import ThresholdsScreen from '../screens/ThresholdsScreen';
 import { useStores } from '../state/storesContext';
 import { useColors } from '../theme/useColors';
+import NotificationTap from './NotificationTap';
 import { pushedLayout, pushedOptions } from './pushedScreens';
 import TabNavigator from './TabNavigator';
 
@@ -49,6 +51,7 @@ export default function RootNavigator() {
           <Stack.Screen name="Pairing" component={PairingScreen} options={{ title: 'Device Pairing' }} />
           <Stack.Screen name="SessionDetail" component={SessionDetailScreen} options={SESSION_OPTIONS} />
           <Stack.Screen name="Share" component={ShareScreen} options={{ title: 'Share' }} />
+          <Stack.Screen name="Backup" component={BackupScreen} options={{ title: 'Backup' }} />
           <Stack.Screen name="ParameterInfo" component={ParameterInfoScreen} options={{ title: 'Parameter Info' }} />
           <Stack.Screen
             name="ProfileEdit"
@@ -64,6 +67,7 @@ export default function RootNavigator() {
           {config.demo && <Stack.Screen name="Demo" component={DemoScreen} options={{ title: 'Demo' }} />}
         </Stack.Group>
       </Stack.Navigator>
+      <NotificationTap />
     </NavigationContainer>
   );
 }

@@ -6,6 +6,7 @@ import PageTitle from '../components/PageTitle';
 import { Fact } from '../components/Row';
 import Text from '../components/Text';
 import { useActions } from '../state/storesContext';
+import BackupSettings from './backup/BackupSettings';
 import DemoButton from './demo/DemoButton';
 import HealthSettings from './health/HealthSettings';
 import { useUnits } from './hooks/selections';
@@ -36,6 +37,8 @@ export default function SettingsScreen({ navigation }) {
       <Section title="Sensor" />
       <SensorSettings onPair={() => navigation.navigate('Pairing')} />
       <SensorReport />
+      <Section title="Backup" />
+      <BackupSettings />
       <Section title={useActions('healthSync').storeName} />
       <HealthSettings />
       <Section title="Units" />
@@ -52,8 +55,7 @@ export default function SettingsScreen({ navigation }) {
         <Fact label="Pulse Oximeter Companion" value={Constants.expoConfig?.version} />
         <Text variant="label">{DISCLAIMER}</Text>
         <Text variant="label" tone="label">
-          Your data stays on this phone, and is left out of cloud backups. To keep a copy, open Trends, pick All, and
-          share it as a CSV.
+          Your data stays on this phone, unless you share it or back it up.
         </Text>
       </Card>
     </Page>

@@ -1,10 +1,12 @@
 import { createAlarmStore } from './alarms';
 import { createAppStateStore } from './appState';
+import { createBackupStore } from './backup';
 import { createChartStore } from './charts';
 import { createProfileCommands } from './commands/profileCommands';
 import { createSensorCommands } from './commands/sensorCommands';
 import { createSessionCommands } from './commands/sessionCommands';
 import { createDemoStore } from './demo';
+import { createFileJobs } from './fileJobs';
 import { createHealthSyncStore } from './healthSync';
 import { createHistoryStore } from './history';
 import { createLinkLogStore } from './linkLog';
@@ -15,6 +17,7 @@ import { createPreferenceStore } from './preferences';
 import { createProfileStore } from './profiles';
 import { createRecorderStore } from './recorder';
 import { createRecoveryStore } from './recoveries';
+import { createRestoreStore } from './restore';
 import { createRevisionStore } from './revision';
 import { createSensorStore } from './sensor';
 import { createSensorReportStore } from './sensorReport';
@@ -37,6 +40,7 @@ function wire({
   sensorSource,
   healthWriter,
   shareSheet,
+  backupFiles,
   demoControls,
 }) {
   const notices = createNoticeStore();
@@ -63,7 +67,6 @@ function wire({
     appState,
     notices,
     linkLog,
-
     profiles,
   });
   const recorder = createRecorderStore({
@@ -92,6 +95,10 @@ function wire({
     thresholds,
     trends,
   });
+  const fileJobs = createFileJobs({ database, backupFiles, newId, recorder });
+  const forFiles = { database, clock, config, backupFiles, shareSheet, fileJobs, preferences };
+  const backup = createBackupStore({ ...forFiles, appState, notices });
+  const restore = createRestoreStore({ ...forFiles, profiles, thresholds, healthSync });
 
   const commands = {
     ...createProfileCommands({ profiles, recorder, healthSync }),
@@ -125,6 +132,8 @@ function wire({
     recorder,
     alarms,
     share,
+    backup,
+    restore,
     demo,
   };
 }

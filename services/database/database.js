@@ -1,4 +1,6 @@
 import { openAppFile } from './appFile';
+import { backups } from './backup/backups';
+import { restores } from './backup/restores';
 import { exportQueries } from './exports';
 import { healthRemovals } from './healthRemovals';
 import { historyQueries } from './history';
@@ -20,6 +22,7 @@ export async function openDatabase(name) {
   return {
     onChange: connection.onChange,
     ...settingTables(connection),
+    backups: backups(connection),
     erasure: erasure(connection),
     exports: exportQueries(connection),
     healthRemovals: healthRemovals(connection),
@@ -29,6 +32,7 @@ export async function openDatabase(name) {
     profiles: profileTable(connection),
     recordings: recordingTable(connection),
     recoveries: recoveryQueries(connection),
+    restores: restores(connection),
     samples: sampleTable(connection),
     sessions: sessionTable(connection),
     syncQueue: syncQueue(connection),
