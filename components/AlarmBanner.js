@@ -29,13 +29,13 @@ export function Banner({ icon, tone, fill, testID, ...text }) {
   );
 }
 
-/** Each alarm has a line, or two where that lets the text be larger within `height`. */
+/** Each alarm has a line, or two where that makes the text clearly larger within `height`. */
 export default function AlarmBanner({ alarms, units, height }) {
   const width = Math.min(useWindowDimensions().width, APP_WIDTH) - BESIDE_TEXT;
   const sentences = alarms.map((alarm) => describeAlarm(alarm, units));
   const halves = sentences.flatMap((sentence) => sentence.replace(', ', ',\n').split('\n'));
   const [whole, halved] = [sentences, halves].map((lines) => fit(lines, width, height - AROUND_TEXT));
-  const { text, size } = halved.size > whole.size ? halved : whole;
+  const { text, size } = halved.size > 1.2 * whole.size ? halved : whole;
   const fontSize = Math.min(size, useTypeStyle('section').fontSize);
   return (
     <Banner

@@ -8,6 +8,8 @@ import Text, { useTypeStyle } from '../components/Text';
 import { isRunning } from '../state/recorder';
 import { useSelect, useStores } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
+import { LARGE_TEXT } from '../theme/type';
+import { useTextScale } from '../theme/useTextScale';
 import DemoButton from './demo/DemoButton';
 import BannerSlot from './live/BannerSlot';
 import DimmedScreen from './live/DimmedScreen';
@@ -43,7 +45,8 @@ function EntryPoints() {
 function useLeastHeight() {
   const digits = useTypeStyle('hero').lineHeight * useLiveSizes().heroZoom;
   const label = useTypeStyle('label').lineHeight;
-  return useKeyboardShown() ? 0 : SPACE.gutter + label + digits + Math.min(label, SPACE.gutter);
+  const labelCount = useTextScale() < LARGE_TEXT ? 2 : 1;
+  return useKeyboardShown() ? 0 : SPACE.gutter + digits + labelCount * label;
 }
 
 function Readings() {

@@ -25,6 +25,8 @@ export function useSignalHint() {
   const inFront = useInFront();
   const connected = useIsConnected();
   const signalOk = useReading((reading) => reading?.signalOk);
+  const spotCheck = useSelect('sensor', (state) => state.spotCheck);
   if (!inFront || !connected || signalOk) return null;
+  if (spotCheck) return 'No reading in spot-check mode. Choose Continuous in the sensor’s menu.';
   return `${signalOk === false ? 'Poor signal.' : 'No reading.'} Put your finger all the way in and keep still.`;
 }

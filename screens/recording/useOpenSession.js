@@ -18,7 +18,7 @@ export function useRecorderMessage() {
 /** The open session's state in a few words, for a place away from its own screen. */
 export const useRecorderHeadline = () =>
   useSelect('recorder', ({ phase, problem, session }) => {
-    if (session?.type === 'recovery') return problem ? 'Recovery test not stored yet' : 'Recovery test running';
+    if (session?.type === 'recovery') return phase === 'recording' ? 'Recovery test running' : 'Recovery test';
     if (problem) return 'Recording not stored yet';
     if (phase === 'interrupted') return 'Sensor disconnected: save or wait';
     return phase === 'ended' ? 'A recording is waiting to be saved' : 'Recording';

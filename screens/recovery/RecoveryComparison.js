@@ -19,7 +19,7 @@ function EarlierTests({ comparison }) {
   }
   const { previous, best, average } = comparison;
   const others = [
-    datedRow('Best before', best),
+    datedRow('Earlier best', best),
     { key: 'average', title: 'Average', detail: `of the last ${average.count}`, test: average },
   ];
   return (

@@ -70,7 +70,7 @@ export default {
     await stream(app, 60, { pr: 104 });
     await app.shows('recovery-drop', /^4$/);
     await app.sees(/your pulse rose/);
-    await app.shows('test-table', /Previous.*15013020Best before.*17012050Averageof the last 216012535$/);
+    await app.shows('test-table', /Previous.*15013020Earlier best.*17012050Averageof the last 216012535$/);
     await app.press('Back');
     await app.doesNotSee(/^Recovery test saved/);
   },
