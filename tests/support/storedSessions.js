@@ -33,7 +33,7 @@ export async function storeSession(
   const startedAt = phone.time.forApp.wall() - seconds * 1000;
   const session = { id: randomUUID(), profileId, deviceId: 'sensor', type: 'spot', startedAt, utcOffset: 0 };
   const writer = phone.database.recordings.writerFor(session);
-  await (unfinished ? writer.append(samples) : writer.save({ samples, results: summariseSamples(samples) }));
+  await (unfinished ? writer.replaceFrom(0, samples) : writer.save({ samples, results: summariseSamples(samples) }));
   if (note) await phone.database.notes.save(session.id, note);
   return session.id;
 }
