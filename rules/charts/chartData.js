@@ -58,9 +58,9 @@ export function excerptChart(session, key, view, excerpts) {
 export const sessionChart = (session, overview, key) => excerptChart(session, key, overview, [overview]);
 
 /** `days` are `{ day, value }` in order, with `day` counted from 1970. */
-export function trendChart({ days, firstDay, dayCount }) {
+export function trendChart({ days, firstDay, dayCount, isOccasional }) {
   const [first, last] = [firstDay, firstDay + dayCount - 1];
-  const dotted = dayCount <= MAX_DOTTED_DAYS;
+  const dotted = isOccasional || dayCount <= MAX_DOTTED_DAYS;
   const chart = { first, last, lines: { good: [] }, gaps: [], tickSets: dayTicks(first, last), dotted };
   if (days.length === 0) return chart;
 
