@@ -12,7 +12,7 @@ import { isRunning } from '../state/recorder';
 import { useCommands, useSelect } from '../state/storesContext';
 import { useAttempt } from './hooks/useAttempt';
 import SensorCard from './sensor/SensorCard';
-import { describeStrength } from './sensor/sensorWords';
+import { describeStrength, linkInBrief } from './sensor/sensorWords';
 
 const BLOCKED = {
   off: { title: 'Turn on Bluetooth', text: 'The search starts as soon as it is on.' },
@@ -75,7 +75,7 @@ export default function PairingScreen({ navigation, route }) {
 
   return (
     <Page>
-      {current && <SensorCard sensor={current} status="Connected" onPress={leave} />}
+      {current && <SensorCard sensor={current} status={linkInBrief(state)} onPress={leave} />}
       {blocked ? (
         <Message icon="bluetooth" title={blocked.title} text={blocked.text}>
           {blocked.settings && (
@@ -85,7 +85,7 @@ export default function PairingScreen({ navigation, route }) {
       ) : (
         <Message
           icon="bluetooth"
-          title="Put your sensor on"
+          title={current ? 'Put another sensor on' : 'Put your sensor on'}
           text={`Then tap it below. The app works with the ${SENSORS.map(({ product }) => product).join(' and the ')}.`}
         />
       )}

@@ -7,7 +7,7 @@ import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { isRunning } from '../../state/recorder';
 import { useCommands, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
-import { describeBattery } from './sensorWords';
+import { describeBattery, linkInBrief } from './sensorWords';
 
 export default function SensorSettings({ onPair }) {
   const confirm = useConfirm();
@@ -37,7 +37,7 @@ export default function SensorSettings({ onPair }) {
     <Card>
       <Fact label="Name" value={device.name} />
       <Fact label="Model" value={sensorOfModel(device.model).product} />
-      <Fact label="Status" value={link !== 'connected' ? 'Not connected' : silent ? 'No data' : 'Connected'} />
+      <Fact label="Status" value={linkInBrief({ link, silent })} />
       {battery !== null && <Fact label="Battery" value={describeBattery(battery)} />}
       {device.firmware && <Fact label="Firmware" value={device.firmware} />}
       {recording ? (

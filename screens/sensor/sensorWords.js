@@ -21,6 +21,12 @@ export function describeLink(status) {
   return radioProblem(status) ?? (resting ? 'Waiting for the sensor…' : LINK_STATES[link]);
 }
 
+/** For where the sensor is named already. */
+export function linkInBrief({ link, silent }) {
+  if (link !== 'connected') return 'Not connected';
+  return silent ? 'No data' : 'Connected';
+}
+
 export function describeStrength(rssi) {
   if (rssi === null) return 'Signal unknown';
   return `${rssi > -65 ? 'Strong' : rssi > -80 ? 'Fair' : 'Weak'} signal (${rssi} dBm)`;
@@ -36,6 +42,4 @@ export function batteryWarning({ battery }) {
 }
 
 export const spotCheckWarning = ({ spotCheck }) =>
-  spotCheck
-    ? 'The sensor is in spot-check mode, so it soon stops measuring. Choose Continuous in its menu.'
-    : undefined;
+  spotCheck ? 'The sensor is in spot-check mode. To keep it measuring, choose Continuous in its menu.' : undefined;

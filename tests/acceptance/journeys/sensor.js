@@ -22,7 +22,7 @@ export default {
     await app.choose('Spot-check mode');
     await app.press('Back');
     await app.wait(2000);
-    await app.shows('sensor-notice', /^The sensor is in spot-check mode.*Choose Continuous in its menu\.$/);
+    await app.shows('sensor-notice', /^The sensor is in spot-check mode.*choose Continuous in its menu\.$/);
     await app.offers('Connected: PC-60F Demo, battery 3 of 3 bars');
     await app.wait(30_000);
     await app.shows('value-spo2', /^--$/);
