@@ -25,15 +25,15 @@ export function planProfiles(inBackup, onPhone) {
   return inBackup.map((profile, place) => {
     if (settled[place]) return settled[place];
     taken.push(freeName(profile.name, taken));
-    return { ...profile, isNew: true, name: taken.at(-1), healthSync: false };
+    return { ...profile, isNew: true, isNumbered: true, name: taken.at(-1), healthSync: false };
   });
 }
 
 /** What the user is shown: the profiles that gain something from `sessions`, and what they gain. */
 export const describeAdditions = (plan, sessions) =>
   plan
-    .map(({ id, name, isNew, replaces, healthSync }) => {
+    .map(({ id, name, isNew, isNumbered, replaces, healthSync }) => {
       const own = sessions.filter(({ profileId }) => profileId === id).sort((a, b) => a.startedAt - b.startedAt);
-      return { id, name, isNew, replaces, healthSync, count: own.length, first: own[0], last: own.at(-1) };
+      return { id, name, isNew, isNumbered, replaces, healthSync, count: own.length, first: own[0], last: own.at(-1) };
     })
     .filter(({ isNew, count }) => isNew || count > 0);

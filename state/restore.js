@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { explain, isDamage } from '../rules/errors';
+import { explain } from '../rules/errors';
 import { describeAdditions } from '../rules/restorePlan';
 import { refuseIfNoRoom } from '../rules/space';
 
@@ -33,12 +33,7 @@ export const createRestoreStore = ({
     };
 
     /** Damage in the backup is dealt with where it is read. What is left is the phone's own, which can be repaired. */
-    const onSoundDatabase = (task) =>
-      erasure.whileSettled(task).catch(async (error) => {
-        if (!isDamage(error)) throw error;
-        await erasure.repair();
-        return erasure.whileSettled(task);
-      });
+    const onSoundDatabase = (task) => erasure.despiteDamage(() => erasure.whileSettled(task));
 
     function describe(backup, plan, sessions) {
       const { alreadyHere, unreadable, lostThresholds, lostTags } = backup;

@@ -24,7 +24,7 @@ export default function BackupReminder() {
   return (
     <Row style={[styles.line, { backgroundColor: colors.notice }]}>
       <Touchable style={styles.link} onPress={() => navigation.navigate('Backup')}>
-        <Text variant="label" tone="onNotice" bold>
+        <Text variant="label" tone="onNotice" bold style={styles.underlined}>
           Back up your readings
         </Text>
       </Touchable>
@@ -40,5 +40,6 @@ export default function BackupReminder() {
 
 const styles = StyleSheet.create({
   line: { borderRadius: RADIUS.button, marginTop: SPACE.tight },
+  underlined: { textDecorationLine: 'underline' },
   link: { flex: 1, justifyContent: 'center', paddingLeft: 12 },
 });

@@ -14,7 +14,8 @@ export function describeSessions({ count, first, last }) {
   return `${plural(count, 'session')}, ${[...dates].join(' to ')}`;
 }
 
-export function describePlace({ isNew, replaces }) {
+export function describePlace({ isNew, isNumbered, replaces }) {
+  if (isNumbered) return 'New profile, with a number because its name is taken';
   if (replaces) return 'Takes the place of the empty profile of this name';
   return isNew ? 'New profile' : 'Already on this phone';
 }

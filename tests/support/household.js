@@ -31,7 +31,7 @@ export async function addSession(phone, profileId, { seconds = 8, daysAgo = 1, t
 }
 
 /** A new phone. Each of `people` is a profile's fields, perhaps with `sessions` and `thresholds`. */
-export async function phoneWith(people, options) {
+export async function phoneOf(people, options) {
   const phone = createPhone({ start: START, ...options });
   await phone.launch();
   for (const { sessions = [], thresholds = {}, ...fields } of people) {

@@ -7,6 +7,8 @@ const oneOf = (...words) => ({
   wanted: words.map((word) => `"${word}"`).join(' or '),
 });
 
+const PATH = { test: (file) => typeof file === 'string' && file !== '', wanted: 'the path of a file' };
+
 const KINDS = {
   sensor: { test: (name) => typeof name === 'string', wanted: 'the name that the sensor advertises' },
   hex: {
@@ -19,6 +21,8 @@ const KINDS = {
   },
   press: oneOf('record', 'stop', 'recovery'),
   link: oneOf('lost', 'back'),
+  backup: PATH,
+  restore: PATH,
   app: oneOf('killed'),
 };
 

@@ -1,13 +1,11 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import { withScratchFolder } from '../node/scratch';
-import { playTrace } from './playTrace';
+import { fromCaller, isFile, playTrace } from './playTrace';
 import { readTrace } from './readTrace';
 
 export async function main([name]) {
-  // npm runs scripts from the project's root, wherever it was called from.
-  const file = name && path.resolve(process.env.INIT_CWD ?? '.', name);
-  if (!file || !fs.existsSync(file)) {
+  const file = name && fromCaller(name);
+  if (!file || !isFile(file)) {
     throw Object.assign(new Error(file ? `There is no file ${name}.` : 'Usage: npm run replay -- TRACE'), {
       forUser: true,
     });
