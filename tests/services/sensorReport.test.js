@@ -55,7 +55,11 @@ test('with raw data, a replay gives the values that Live showed, through drops a
       phone.sensor.notify(bytes.slice(0, cut));
       phone.sensor.notify(bytes.slice(cut));
       await phone.advance(1000);
-      if (awayMs !== null) await drop(awayMs);
+      if (awayMs === null) continue;
+      // Halves that come on two links are no frame.
+      phone.sensor.notify(bytes.slice(0, cut));
+      await drop(awayMs);
+      phone.sensor.notify(bytes.slice(cut));
     }
     const text = await report(true);
     expect(text).not.toMatch(new RegExp(`${SERIAL}|Kim|Sam`));
