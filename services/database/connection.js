@@ -3,6 +3,19 @@ import { isDamage } from '../../rules/errors';
 import { createQueue } from '../../rules/queue';
 import { createEmitter } from '../emitter';
 
+/** Finalizing a statement that failed fails too, and in a browser that second error would hide the cause. */
+function keepingCauses(db) {
+  const prepare = db.prepareAsync.bind(db);
+  db.prepareAsync = async (sql) => {
+    const statement = await prepare(sql);
+    const finalize = statement.finalizeAsync.bind(statement);
+    statement.finalizeAsync = () =>
+      finalize().catch((error) => /Error finalizing/.test(error.message) || Promise.reject(error));
+    return statement;
+  };
+  return db;
+}
+
 /**
  * One connection behind one queue. expo-sqlite lets any query join a transaction that is open, so nothing may
  * reach it except through `enqueue` or `transaction`. Their task gets the connection, and must not call either.
@@ -11,7 +24,7 @@ import { createEmitter } from '../emitter';
  * `onDamage` hears of each task that fails on a damaged page, with its query if that was `all` or `first`.
  */
 export async function openConnection(name, directory) {
-  const open = () => openDatabaseAsync(name, { useNewConnection: true }, directory);
+  const open = () => openDatabaseAsync(name, { useNewConnection: true }, directory).then(keepingCauses);
   let db = await open();
   const changes = createEmitter();
   const damage = createEmitter();

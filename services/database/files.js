@@ -17,6 +17,6 @@ export const files = {
   },
 
   settleDraft: (name, draftName) => deleteDatabaseAsync(draftName),
-  keepReserve() {},
+  async keepReserve() {},
   releaseReserve() {},
 };

@@ -3,6 +3,7 @@ import { defaultDatabaseDirectory } from 'expo-sqlite';
 
 const RESERVE = 'reserve';
 const RESERVE_BYTES = 2 * 2 ** 20;
+const LEFT_FREE_BYTES = 2 ** 19;
 
 const fileNamed = (name) => new File(`file://${encodeURI(defaultDatabaseDirectory)}`, name);
 
@@ -32,9 +33,10 @@ export const files = {
   },
 
   /** Sets a little space aside, since even deleting has to write. */
-  keepReserve() {
+  async keepReserve() {
     const reserve = fileNamed(RESERVE);
-    if (!reserve.exists && this.freeBytes() > 2 * RESERVE_BYTES) reserve.write(new Uint8Array(RESERVE_BYTES));
+    const bytes = Math.min(RESERVE_BYTES, this.freeBytes() - LEFT_FREE_BYTES);
+    if (bytes > (reserve.size ?? 0)) reserve.write(new Uint8Array(bytes));
   },
 
   releaseReserve: () => remove(RESERVE),

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { files } from '../../services/database/files.native';
 import { shareSheet } from '../../services/sharing/shareSheet.native';
 import { disk } from '../fakes/disk';
 import { life } from '../fakes/life';
@@ -132,12 +133,17 @@ describe('on a full disk', () => {
     expect(await phone.samplesOf(await phone.record(10))).toHaveLength(10);
   });
 
-  test('the app launches, or with its reserve used up, names the cause', async () => {
+  test('the app launches and can still delete, and with no reserve it names the cause', async () => {
     phone.kill();
     disk.fill();
     await phone.launch();
-    expect(names()).toEqual(['Sam', NAME]);
+    await upkeepDone(phone);
+    disk.fill();
+    await phone.commands.deleteProfile(other.profileId);
+    expect(names()).toEqual(['Sam']);
+    await upkeepDone(phone);
     phone.kill();
+    files.releaseReserve();
     disk.fill();
     await expect(phone.launch()).rejects.toThrow('disk is full');
   });

@@ -67,6 +67,8 @@ describe('the rewrite of a file from format 1', () => {
     oldPhone();
     await launchWithoutRoom();
     expect([isRewritten(), filesHolding(LONG_GONE)]).toEqual([false, [DATABASE]]);
+    const [id] = savedIds();
+    await phone.database.tags.attach(id, ['Morning', 'My own']);
     const before = contents();
 
     phone.setForeground(false);
@@ -116,6 +118,20 @@ describe('the rewrite of a file from format 1', () => {
     expect(phone.query('SELECT count(*) AS n FROM samples')).toEqual(
       phone.query('SELECT sum(sample_count) AS n FROM sessions'),
     );
+  });
+
+  test.each([1, 2])('loses nothing when moving the new file into place fails %d times', async (times) => {
+    oldPhone();
+    const before = savedIds();
+    let failures = 0;
+    life.onCall = (name, when) => {
+      if (name === 'move' && when === 'before' && failures++ < times) throw new Error('Unable to move');
+    };
+    await phone.launch();
+    await upkeepDone(phone);
+    expect(failures).toBeGreaterThan(times);
+    await phone.relaunch();
+    expect([isRewritten(), savedIds()]).toEqual([true, before]);
   });
 
   test('loses nothing to a kill at any call, and is tried again', async () => {

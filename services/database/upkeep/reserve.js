@@ -1,7 +1,8 @@
 import { isDiskFull } from '../../../rules/errors';
 import { files } from '../files';
 
-const NEARLY_NOTHING = 2 ** 20;
+// Android counts as free the blocks that only the system may use.
+const NEARLY_NOTHING = 256 * 2 ** 20;
 
 export const diskFull = () => new Error('The disk is full.');
 

@@ -33,7 +33,15 @@ export async function rewrite(connection, beforeStep) {
     // A journal that was left would be played onto the new file.
     const { busy } = await db.getFirstAsync('PRAGMA main.wal_checkpoint(TRUNCATE)');
     if (busy) throw new Error('The database is in use.');
-    await configure(await connection.reopenAfter(() => files.replaceWithDraft(name, draftOf(name))));
+    let failure = null;
+    const replace = () =>
+      files.replaceWithDraft(name, draftOf(name)).catch((error) => {
+        failure = error;
+        // Opening a missing file would make an empty one, so the app goes on only with the old file or the new.
+        return settleRewrite(name);
+      });
+    await configure(await connection.reopenAfter(replace));
+    if (failure) throw failure;
   }
 
   try {

@@ -50,10 +50,8 @@ export function createUpkeep(connection) {
     isPutOff = false;
     isDamaged ||= await connection.first(READ_LAST_PAGES).then(() => false, isDamage);
     await eraseDeleted(connection);
+    await files.keepReserve().catch(() => {});
     await rewriteIfNeeded();
-    // What was deleted during a rewrite may be in the new file.
-    await eraseDeleted(connection);
-    files.keepReserve();
   }
 
   const work = () => (nextRound ??= inTurn(round));
