@@ -1,19 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useStores } from '../state/storesContext';
+import { useReturnToSession } from '../screens/recording/useOpenSession';
+import { useActions, useSelect } from '../state/storesContext';
 
-/** A tap on a recording's notification leads to Live. A running test is on top already, and stays there. */
+/** A tap on the notification leads to Live, or to the test that is running. */
 export default function NotificationTap() {
-  const navigation = useNavigation();
-  const { recorder } = useStores();
-
-  useEffect(
-    () =>
-      recorder.getState().onNotificationTap(() => {
-        if (recorder.getState().session?.type === 'spot')
-          navigation.navigate('Tabs', { screen: 'Live' }, { pop: true });
-      }),
-    [navigation, recorder],
-  );
+  const { onNotificationTap } = useActions('recorder');
+  const returnToSession = useReturnToSession(useSelect('recorder', ({ session }) => session?.type));
+  useEffect(() => onNotificationTap(returnToSession), [onNotificationTap, returnToSession]);
   return null;
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { explain, refuseIf } from '../rules/errors';
 import { PARAMETER } from '../rules/parameters';
 import { MIN_VALID_SAMPLES, counts, hasValues, toReading } from '../rules/readings';
+import { sensorOfModel } from '../rules/sensors/catalogue';
 import { onReturn } from './appState';
 import { isProfileChosen } from './profiles';
 import { reopenSession } from './recording/killedSession';
@@ -20,7 +21,7 @@ const canBeSaved = ({ results, recovery }) => (recovery ? !recovery.problem : re
  * Records spot sessions and recovery tests. Its `phase` is
  *
  * - 'idle', with the `outcome` of the last session: 'saved', 'invalid', 'discarded' or (a test) 'killed'
- * - 'recording', or 'interrupted' while the link is down and Save is offered
+ * - 'recording', or 'interrupted' with Save on offer, `because` the sensor is 'disconnected', 'turnedOff' or 'silent'
  * - 'ended' and waiting, `because` of 'break', 'killed', 'unsaved', 'undiscarded' or 'asked' (see `holdSave`)
  * - 'closing' while it saves or discards
  *
@@ -111,15 +112,18 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, conf
     }
 
     sensorSource.onFrame((frame) => {
-      if (get().phase === 'interrupted') enter('recording');
+      if (get().phase === 'interrupted') enter('recording', { because: null });
       if (get().phase === 'recording' && hasValues(frame)) unsaved.add(toReading(frame));
     });
 
-    sensorSource.onStatus(({ link }) => {
+    sensorSource.onStatus(({ link, silent, sensor }) => {
       if (linked === (link === 'connected')) return;
       linked = !linked;
       if (isRunning(get())) unsaved.setLinked(linked);
-      if (!linked && get().phase === 'recording' && get().session.type === 'spot') enter('interrupted');
+      if (!isRunning(get()) || get().session.type !== 'spot') return;
+      const lostBecause = sensorOfModel(sensor.model).turnsItselfOff ? 'turnedOff' : 'disconnected';
+      if (silent) enter('interrupted', { because: 'silent' });
+      else if (!linked) enter('interrupted', { because: lostBecause });
     });
 
     onReturn(appState, () => isRunning(get()) && unsaved.wake());

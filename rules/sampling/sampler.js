@@ -55,11 +55,13 @@ export function createSampler({ lastSecond, onSettled }) {
   function joinRuns(arrival) {
     const run = { count: 1, arrival, lateBy: 0 };
     while (runs.length > 0) {
-      const overlap = runs.at(-1).arrival - (arrival - run.count * pace.period() * CATCHING_UP);
-      if (overlap <= 0) break;
-      const { count, lateBy } = runs.pop();
-      run.count += count;
-      run.lateBy = Math.max(run.lateBy, lateBy + overlap);
+      const before = runs.at(-1);
+      const overlap = before.arrival - (arrival - run.count * pace.period() * CATCHING_UP);
+      const lateBy = before.lateBy + overlap;
+      // What came on time, but for jitter, is no part of the backlog after it.
+      if (overlap <= 0 || (isBacklog(run) && lateBy <= JITTER_MS)) break;
+      run.count += runs.pop().count;
+      run.lateBy = Math.max(run.lateBy, lateBy);
     }
     runs.push(run);
     return run;

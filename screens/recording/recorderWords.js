@@ -3,6 +3,12 @@ import { formatDateAndTime, formatDuration } from '../../rules/time';
 
 export const KEEP_SCREEN_ON = 'Keep the screen on and this app open, or the recording may pause.';
 
+const INTERRUPTIONS = {
+  disconnected: 'The sensor disconnected.',
+  turnedOff: 'The sensor disconnected, as it does when the finger is out.',
+  silent: 'The sensor stopped sending.',
+};
+
 const OFFERS = {
   break: ({ breakSeconds }) =>
     `The recording ended at its last valid reading, because none came for ${breakSeconds / 60} minutes.`,
@@ -20,7 +26,7 @@ export function describeRecorder({ phase, because, problem, session }, name) {
   if (problem)
     return `Not stored yet. ${problem} Your readings are kept while the app stays open, and it keeps trying.`;
   if (phase === 'interrupted')
-    return `The sensor disconnected. Save for ${name} now, or wait: recording goes on if it comes back.`;
+    return `${INTERRUPTIONS[because]} Save for ${name} now, or wait: recording goes on if it comes back.`;
   if (phase !== 'ended' || !OFFERS[because]) return null;
   return `${OFFERS[because](session)} Save it for ${name}?`;
 }

@@ -77,7 +77,7 @@ export function createForegroundService({ clock }) {
         await show();
         await clock.within(RUNNER_WAIT_MS, running);
       } catch {
-        return false;
+        return finishRunner !== null;
       }
       if (wanted?.mayAsk && !hasAsked) askToNotify().catch(() => {});
       return true;
