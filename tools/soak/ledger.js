@@ -1,85 +1,135 @@
 import assert from 'node:assert/strict';
+import { Platform } from 'react-native';
 import { bluetooth } from '../../tests/fakes/blePlx';
+import { display } from '../../tests/fakes/keepAwake';
 import { life } from '../../tests/fakes/life';
+import { foregroundHost } from '../../tests/fakes/notifyKit';
 import { disk } from '../../tests/fakes/sqliteNative';
 import { numberOf } from './busySensor';
+import { checkSession, endOf } from './sessionAccount';
 
 const KILL_ALLOWANCE_MS = 2000;
+const DOUBLE_PRESS_MS = 500;
+// How long the phone may take to act on a change, and the app to wait for a backlog before it ends a session.
+const REACTION_MS = 1500;
+const JUDGING_MS = 120_000;
 
-/** Watches an app from outside, keeps its own account of what each session must hold, and checks the app against it. */
-export function createLedger(phone, sensor) {
+/**
+ * Watches an app from outside, keeps its own account of what each session must hold, and checks the app against it.
+ * From the app it takes only that a session has begun. When that ends, it works out for itself.
+ */
+export function createLedger(phone, sensor, trueTime) {
   const { time } = phone;
   const sessions = new Map();
   const faults = [];
+  let open = null;
+  let sending = null;
   let newest = null;
   let storedUpTo = 0;
-
-  const open = () => sessions.get(phone.state('recorder').session?.id);
+  let changedAt = 0;
 
   // A check that fails inside one of the app's callbacks could be swallowed there, so faults are collected.
   const check = (holds, fault) => holds || faults.push(`${fault}, at ${time.awake} ms`);
+  const elapsed = () => trueTime() - open.origin;
+  const isRunning = () => open !== null && open.closedAt === undefined;
 
-  sensor.afterDelivery = (number) =>
-    check(number === null || newest?.number === number, `reading ${number} was not decoded`);
+  function close() {
+    if (!isRunning()) return;
+    open.closedAt = elapsed();
+    changedAt = time.awake;
+  }
 
-  const ledger = {
-    /** Time that the phone has slept. */
-    slept: 0,
+  sensor.beforeDelivery = (reading) => {
+    sending = reading;
+    if (!disk.full && !phone.state('recorder').problem) storedUpTo = trueTime();
+    if (isRunning()) open.readings.push({ ...reading, measured: reading.measured - open.origin, arrived: elapsed() });
+  };
+  sensor.afterDelivery = ({ number }) => check(newest?.number === number, `reading ${number} was not decoded`);
 
+  function checkWakefulness() {
+    if (time.awake - changedAt < REACTION_MS) return;
+    const isOverdue = isRunning() && elapsed() > endOf(open).latest;
+    if (isOverdue) open.overdueSince ??= time.awake;
+    else if (open) open.overdueSince = null;
+    const mustRun = isRunning() && elapsed() < endOf(open).earliest && !open.mayHaveEnded;
+    if (isRunning() && !mustRun) open.mayHaveEnded = true;
+    if (isRunning() && !mustRun && !(isOverdue && time.awake - open.overdueSince > JUDGING_MS)) return;
+    assert.equal(display.keptOn, mustRun, 'the screen is kept on exactly while recording');
+    if (Platform.OS === 'android' && !phone.state('recorder').screenMustStayOn)
+      assert.equal(foregroundHost.running, mustRun, 'the service runs exactly while recording');
+  }
+
+  function checkLive() {
+    const { reading } = phone.state('live');
+    const { alarms } = phone.state('alarms');
+    const pulseCounts = phone.state('recorder').session?.type !== 'recovery';
+    if (!reading) return assert.deepEqual(alarms, [], 'an alarm without a reading');
+    assert.ok(phone.sensor.link && numberOf(reading) === newest.number, 'a value from an old link or reading');
+    assert.ok(time.awake - newest.at <= 3000, 'a stale value');
+    assert.equal(
+      alarms.length > 0,
+      reading.signalOk && (reading.spo2 < 90 || (pulseCounts && (reading.pr < 40 || reading.pr > 120))),
+      'a wrong alarm',
+    );
+  }
+
+  return {
     watchLaunch() {
       newest = null;
       phone.source.onFrame((frame) => {
         if (frame.signalOk === undefined) return;
         const number = numberOf(frame);
-        check(
-          sensor.intact.get(number)?.valid === frame.signalOk && number > (newest?.number ?? 0),
-          `reading ${number} is false`,
-        );
-        newest = { number, at: time.awake + ledger.slept };
-        const { phase, problem } = phone.state('recorder');
-        if (!disk.full && !problem) storedUpTo = time.awake;
-        // A recovery test has already begun to close when its last reading gets here.
-        if (phase === 'recording' || open()?.type === 'recovery')
-          open().accepted.push({ number, at: time.awake, valid: frame.signalOk });
+        check(number === sending?.number && frame.signalOk === sending.valid, `reading ${number} is false`);
+        newest = { number, at: time.awake };
       });
       phone.stores.recorder.subscribe(({ session }) => {
         if (!session || sessions.has(session.id)) return;
-        sessions.set(session.id, { type: session.type, profileId: phone.state('profiles').activeId, accepted: [] });
+        check(!isRunning() || elapsed() >= endOf(open).earliest || open.mayHaveEnded, 'a session began during another');
+        close();
+        open = { type: session.type, profileId: phone.state('profiles').activeId, origin: trueTime(), readings: [] };
+        sessions.set(session.id, open);
+        changedAt = time.awake;
       });
     },
 
-    noteDiscard() {
-      if (open()) open().mayBeGone = true;
+    noteStop() {
+      if (isRunning() && elapsed() >= DOUBLE_PRESS_MS) close();
+    },
+
+    /** Gives a function for when the question has been answered. */
+    noteAsking() {
+      const session = isRunning() && elapsed() < endOf(open).earliest && !open.mayHaveEnded ? open : {};
+      session.isAsked = true;
+      return () => (session.isAsked = false);
+    },
+
+    async noteDiscard(discard) {
+      const session = sessions.get(phone.state('recorder').session?.id);
+      const isSure = session?.isAsked || (isRunning() && elapsed() < endOf(open).earliest && !open.mayHaveEnded);
+      close();
+      if (session) session.mayBeGone = true;
+      await discard();
+      if (isSure) session.mustBeGone = true;
     },
 
     noteKill() {
-      const session = open();
+      close();
+      const session = sessions.get(phone.state('recorder').session?.id);
       if (!session) return;
       const failing = disk.full || phone.state('recorder').problem;
-      const safeUpTo = (failing ? storedUpTo : time.awake) - KILL_ALLOWANCE_MS;
-      session.required ??= session.accepted.filter(({ at }) => at < safeUpTo).length;
+      session.safeUpTo ??= (failing ? storedUpTo : trueTime()) - KILL_ALLOWANCE_MS - session.origin;
     },
 
     checkNow() {
       assert.deepEqual([...faults, ...bluetooth.misuse], []);
       assert.ok(bluetooth.held().links <= 1 && bluetooth.held().disconnectListeners <= 1, 'a link or listener leaked');
-      if (!life.alive || time.appTimersStopped) return;
-      const { reading } = phone.state('live');
-      const { alarms } = phone.state('alarms');
-      const pulseCounts = phone.state('recorder').session?.type !== 'recovery';
-      assert.equal(phone.awake, phone.state('recorder').isRunning(), 'the screen is kept awake only while recording');
-      if (!reading) return assert.deepEqual(alarms, [], 'an alarm without a reading');
-      assert.ok(phone.sensor.link && numberOf(reading) === newest.number, 'a value from an old link or reading');
-      assert.ok(time.awake + ledger.slept - newest.at <= 3000, 'a stale value');
-      assert.equal(
-        alarms.length > 0,
-        reading.signalOk && (reading.spo2 < 90 || (pulseCounts && (reading.pr < 40 || reading.pr > 120))),
-        'a wrong alarm',
-      );
+      if (!life.alive) return;
+      if (time.appTimersRun()) checkWakefulness();
+      if (time.appTimersRun() && phone.appState === 'active') checkLive();
     },
 
     async checkStored(counts) {
-      const profiles = phone.query('SELECT id FROM profiles').map(({ id }) => id);
+      const profiles = phone.query('SELECT id FROM profiles WHERE NOT is_erased').map(({ id }) => id);
       const rows = new Map(phone.query('SELECT * FROM sessions').map((row) => [row.id, row]));
       assert.deepEqual(
         phone.query('SELECT 1 FROM samples WHERE session NOT IN (SELECT key FROM sessions)'),
@@ -88,27 +138,15 @@ export function createLedger(phone, sensor) {
       );
       for (const id of rows.keys()) assert.ok(sessions.has(id), 'a session that nobody started');
 
-      for (const [id, { type, profileId, accepted, required = accepted.length, mayBeGone }] of sessions) {
+      for (const [id, account] of sessions) {
         const row = rows.get(id);
         if (!row) {
-          const worthSaving = accepted.slice(0, required).filter(({ valid }) => valid).length >= 5;
-          assert.ok(
-            !worthSaving || mayBeGone || type === 'recovery' || !profiles.includes(profileId),
-            'a session was lost',
-          );
+          if (profiles.includes(account.profileId)) checkSession(account, null);
           continue;
         }
         const samples = await phone.samplesOf(id);
-        assert.deepEqual([row.state, row.profile_id, row.sample_count], ['saved', profileId, samples.length]);
-        assert.deepEqual(
-          samples.map(numberOf),
-          accepted.slice(0, samples.length).map(({ number }) => number),
-          'samples differ',
-        );
-        assert.ok(
-          samples.length >= required || type === 'recovery',
-          `${samples.length} of ${required} samples were kept`,
-        );
+        assert.deepEqual([row.state, row.profile_id, row.sample_count], ['saved', account.profileId, samples.length]);
+        checkSession(account, samples);
         const { summary } = await phone.until(phone.database.sessions.get(id));
         assert.equal(summary.spo2.count, samples.filter(({ signalOk }) => signalOk).length);
         counts.sessionsSaved += 1;
@@ -116,5 +154,4 @@ export function createLedger(phone, sensor) {
       }
     },
   };
-  return ledger;
 }

@@ -1,6 +1,7 @@
 // Usage: npm run soak -- [--short] [--seed N] [--histories N]
 import { parseArgs } from 'node:util';
 import { Platform } from 'react-native';
+import { recordNightInBackground } from './backgroundNight';
 import { historyCounts, runHistory } from './histories';
 import { runLongRecording } from './longRecording';
 import { runRealKills } from './realKills';
@@ -16,17 +17,21 @@ const report = (title, counts) =>
       .join('\n')}`,
   );
 
+const platformOf = (seed) => (seed % 2 ? 'ios' : 'android');
+
 export async function main(args) {
   const { values } = parseArgs({ args, options: OPTIONS });
   const firstSeed = Number(values.seed);
-  const size = values.short ? { histories: 200, kills: 10, hours: 3 } : { histories: 10_000, kills: 200, hours: 24 };
+  const size = values.short
+    ? { histories: 200, kills: 10, nights: 2, hours: 3 }
+    : { histories: 10_000, kills: 200, nights: 20, hours: 24 };
   const histories = Number(values.histories ?? size.histories);
   if (![firstSeed, histories].every(Number.isInteger))
     throw Object.assign(new Error('--seed and --histories take whole numbers.'), { forUser: true });
 
   const counts = historyCounts();
   for (let seed = firstSeed; seed < firstSeed + histories; seed++) {
-    Platform.OS = seed % 2 ? 'ios' : 'android';
+    Platform.OS = platformOf(seed);
     await runHistory(seed, counts).catch((error) => {
       console.error(`To repeat this history: npm run soak -- --seed ${seed} --histories 1`);
       throw error;
@@ -35,6 +40,13 @@ export async function main(args) {
   report(`Random histories: ${histories}`, counts);
   if (values.histories) return;
 
+  const nights = { samples: 0, drops: 0 };
+  for (let seed = firstSeed; seed < firstSeed + size.nights; seed++) {
+    Platform.OS = platformOf(seed);
+    const night = await recordNightInBackground(seed);
+    for (const key in nights) nights[key] += night[key];
+  }
+  report(`Nights in the background: ${size.nights}`, nights);
   report(`Real kills: ${size.kills}`, await runRealKills(size.kills, firstSeed));
   report('Long recording', await runLongRecording(size.hours, firstSeed));
   console.log('No fault was found.');
