@@ -35,6 +35,8 @@ export function createSampler({ lastSecond, onSettled }) {
   const indexOf = (number) => number - settled.number - 1;
   const isBacklog = (run) => run.lateBy > JITTER_MS;
   const spanOf = (run) => run.arrival - settled.time;
+  /** How much later a reading came than one that arrived `count` readings after it allows. */
+  const overlapOf = (arrival, laterArrival, count) => arrival - (laterArrival - count * pace.period() * CATCHING_UP);
   const nextInLine = (before, { arrival }) => Math.min(arrival, before.time + pace.period());
 
   function file(entry, before) {
@@ -56,7 +58,7 @@ export function createSampler({ lastSecond, onSettled }) {
     const run = { count: 1, arrival, lateBy: 0 };
     while (runs.length > 0) {
       const before = runs.at(-1);
-      const overlap = before.arrival - (arrival - run.count * pace.period() * CATCHING_UP);
+      const overlap = overlapOf(before.arrival, arrival, run.count);
       const lateBy = before.lateBy + overlap;
       // What came on time, but for jitter, is no part of the backlog after it.
       if (overlap <= 0 || (isBacklog(run) && lateBy <= JITTER_MS)) break;
@@ -67,12 +69,21 @@ export function createSampler({ lastSecond, onSettled }) {
     return run;
   }
 
-  /** It reaches twice as far back as it must, so that a backlog that is found out bit by bit is not moved each time. */
+  /** Whether the newest reading shows that it, or one in its run that has not moved yet, belongs to a backlog. */
+  function showsBacklog(run) {
+    const { number, arrival } = newest();
+    const oldest = unmoved[unmoved.findLastIndex((one) => one <= number - run.count) + 1];
+    const earlier = Math.min(oldest, number - 1);
+    return overlapOf(pending[indexOf(earlier)].arrival, arrival, number - earlier) > JITTER_MS;
+  }
+
+  /** To move readings again it reaches twice as far back, so that a backlog that is found out bit by bit costs little. */
   function closeUp(run) {
     const end = newest().number + 1;
+    const before = unmoved.length;
     let from = end;
     while (unmoved.at(-1) >= end - run.count) from = unmoved.pop();
-    const reach = from - (end - from);
+    const reach = end - from > before - unmoved.length ? from - (end - from) : from;
     while (unmoved.at(-1) >= reach) from = unmoved.pop();
     fileFrom(indexOf(from), nextInLine);
   }
@@ -100,7 +111,7 @@ export function createSampler({ lastSecond, onSettled }) {
   }
 
   function isRipe(run) {
-    if (spanOf(run) <= run.count * pace.period() * CATCHING_UP) return true;
+    if (overlapOf(settled.time, run.arrival, run.count) >= 0) return true;
     const emptySeconds = Math.max(0, spanOf(run) - run.count * pace.period()) / SECOND_MS;
     const later = pending.length - run.count - runs.at(-1).count;
     return later >= Math.min(PATIENCE.most, PATIENCE.least + emptySeconds * PATIENCE.perEmptySecond);
@@ -125,7 +136,7 @@ export function createSampler({ lastSecond, onSettled }) {
       pending.push(entry);
       unmoved.push(entry.number);
       const run = joinRuns(arrival);
-      if (isBacklog(run)) closeUp(run);
+      if (isBacklog(run) && showsBacklog(run)) closeUp(run);
       else fileFrom(pending.length - 1);
       settleRipeRuns();
     },

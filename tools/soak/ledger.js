@@ -33,6 +33,8 @@ export function createLedger(phone, sensor, trueTime) {
   const elapsed = () => trueTime() - open.origin;
   const isRunning = () => open !== null && open.closedAt === undefined;
 
+  const isSureToRun = () => isRunning() && elapsed() < endOf(open).earliest && !open.mayHaveEnded;
+
   function close() {
     if (!isRunning()) return;
     open.closedAt = elapsed();
@@ -51,7 +53,7 @@ export function createLedger(phone, sensor, trueTime) {
     const isOverdue = isRunning() && elapsed() > endOf(open).latest;
     if (isOverdue) open.overdueSince ??= time.awake;
     else if (open) open.overdueSince = null;
-    const mustRun = isRunning() && elapsed() < endOf(open).earliest && !open.mayHaveEnded;
+    const mustRun = isSureToRun();
     if (isRunning() && !mustRun) open.mayHaveEnded = true;
     if (isRunning() && !mustRun && !(isOverdue && time.awake - open.overdueSince > JUDGING_MS)) return;
     assert.equal(display.keptOn, mustRun, 'the screen is kept on exactly while recording');
@@ -82,9 +84,10 @@ export function createLedger(phone, sensor, trueTime) {
         check(number === sending?.number && frame.signalOk === sending.valid, `reading ${number} is false`);
         newest = { number, at: time.awake };
       });
+      phone.stores.appState.subscribe(() => (changedAt = time.awake));
       phone.stores.recorder.subscribe(({ session }) => {
         if (!session || sessions.has(session.id)) return;
-        check(!isRunning() || elapsed() >= endOf(open).earliest || open.mayHaveEnded, 'a session began during another');
+        check(!isSureToRun(), 'a session began during another');
         close();
         open = { type: session.type, profileId: phone.state('profiles').activeId, origin: trueTime(), readings: [] };
         sessions.set(session.id, open);
@@ -98,14 +101,14 @@ export function createLedger(phone, sensor, trueTime) {
 
     /** Gives a function for when the question has been answered. */
     noteAsking() {
-      const session = isRunning() && elapsed() < endOf(open).earliest && !open.mayHaveEnded ? open : {};
+      const session = isSureToRun() ? open : {};
       session.isAsked = true;
       return () => (session.isAsked = false);
     },
 
     async noteDiscard(discard) {
       const session = sessions.get(phone.state('recorder').session?.id);
-      const isSure = session?.isAsked || (isRunning() && elapsed() < endOf(open).earliest && !open.mayHaveEnded);
+      const isSure = session?.isAsked || isSureToRun();
       close();
       if (session) session.mayBeGone = true;
       await discard();
