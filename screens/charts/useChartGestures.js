@@ -6,7 +6,8 @@ import { plotEdges, xScale } from '../../rules/charts/layout';
 import { holds, spanOf, viewAround } from '../../rules/charts/view';
 import { TOUCH } from '../../theme/spacing';
 
-const TWO_FINGER_SLOP = 6;
+const middleOf = ([a, b]) => (a.x + b.x) / 2;
+const spreadOf = ([a, b]) => Math.max(1, Math.hypot(a.x - b.x, a.y - b.y));
 
 function createGestures(store, session, plot) {
   const { show, heading, pointAt } = store.getState();
@@ -20,52 +21,42 @@ function createGestures(store, session, plot) {
     return (nowAt, scale = 1) => show(viewAround(session, second, spanOf(view) / scale, shareAt(nowAt)));
   }
 
-  // Two fingers, which may lie on two charts: a pinch gives their spread, and a pan their middle.
-  let both = null;
-  const activeOfBoth = new Set();
-  const ofTwoFingers = (gesture, changeOf) =>
-    gesture
-      .runOnJS(true)
-      .onStart((event) => {
-        const pixel = event.focalX ?? event.x;
-        if (activeOfBoth.size === 0) both = { move: grip(pixel), pixel, scale: 1 };
-        activeOfBoth.add(gesture);
-      })
-      .onChange((event) => {
-        // As one finger lifts, the middle leaps to the other.
-        if (event.numberOfPointers !== 2) return;
-        Object.assign(both, changeOf(event));
-        both.move(both.pixel, both.scale);
-      })
-      .onFinalize(() => activeOfBoth.delete(gesture));
-  const pinch = ofTwoFingers(Gesture.Pinch(), ({ focalX, scaleChange }) => ({
-    pixel: focalX,
-    scale: both.scale * scaleChange,
-  }));
-  const slide = ofTwoFingers(
-    Gesture.Pan().minPointers(2).averageTouches(true).activeOffsetX([-TWO_FINGER_SLOP, TWO_FINGER_SLOP]),
-    ({ x }) => ({ pixel: x }),
-  );
+  // Two fingers, which may lie on two charts, zoom and move at once. This goes by the touches themselves, as a pinch's
+  // own events ignore fingers that only slide, and in a browser give their middle in other coordinates.
+  let held = null;
+  const letGo = () => {
+    held = null;
+  };
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onTouchesDown(({ allTouches }) => {
+      held = allTouches.length === 2 ? { move: grip(middleOf(allTouches)), spread: spreadOf(allTouches) } : null;
+    })
+    .onTouchesMove(({ allTouches }) => {
+      if (allTouches.length === 2) held?.move(middleOf(allTouches), spreadOf(allTouches) / held.spread);
+    })
+    .onTouchesUp(letGo)
+    .onFinalize(letGo);
 
   /** One finger moves the cursor. On a zoomed chart it moves the chart, unless it took hold of the cursor. */
   function forChart(key) {
     const point = (pixel) => pointAt(scaleOf(store.getState().view).xAt(pixel), key);
     let move = null;
     const drag = dragGesture()
-      .simultaneousWithExternalGesture(pinch, slide)
+      .simultaneousWithExternalGesture(pinch)
       .onBegin(({ x }) => {
         const { view, cursor } = store.getState();
         const onCursor = holds(view, cursor?.second) && Math.abs(scaleOf(view).toX(cursor.second) - x) < TOUCH / 2;
         move = onCursor || spanOf(view) === session.seconds ? point : grip(x);
       })
       .onUpdate(({ x }) => {
-        if (activeOfBoth.size > 0) move = null;
+        if (held) move = null;
         move?.(x);
       });
     return Gesture.Race(drag, tapGesture(point));
   }
 
-  return { forAll: Gesture.Simultaneous(pinch, slide), forChart };
+  return { forAll: pinch, forChart };
 }
 
 /** `forAll` goes around a session's charts, and `forChart(key)` around each. */

@@ -45,7 +45,7 @@ test.describe('by touch', () => {
     await touch(page, [214.5, y]);
     await app.shows('readout-spo2', /80%11:50:00.PM/);
     await app.has('cursor', 5);
-    await touch(page, [100, y, 370, y + 8]);
+    await touch(page, [100, y, 351, y + 8]);
     await expect.poll(() => pulse(page)).toBe(169);
   });
 
