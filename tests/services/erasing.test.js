@@ -61,7 +61,9 @@ test('a deleted profile leaves no trace in any file, its space goes back, and th
   const before = disk.usedBytes();
   expect(traces()).toEqual([DATABASE, DATABASE, DATABASE]);
   shareSheet.createFile({ id: 'export', name: 'sessions.csv' }).append(NOTE);
-  expect(filesHolding(NOTE)).toContain('sessions.csv');
+  // Enough writes that the erasing would not happen to write over them all.
+  for (let n = 0; n < 100; n++) await phone.database.notes.save(other.night, `${NOTE} ${n}`);
+  expect(filesHolding(NOTE).sort()).toEqual([DATABASE, `${DATABASE}-wal`, 'sessions.csv']);
 
   await phone.commands.deleteProfile(other.profileId);
   await phone.advance(0);
