@@ -5,14 +5,14 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A small pill to tap, filled while it is `on`. Its touch target is taller than it looks. */
-export default function Chip({ text, icon, endIcon, on, variant = 'label', ...props }) {
+export default function Chip({ text, icon, endIcon, on, ...props }) {
   const colors = useColors();
   const tone = on ? 'onFill' : 'value';
   return (
     <Touchable style={styles.target} {...props}>
       <View style={[styles.pill, { backgroundColor: on ? colors.header : colors.inset }]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant={variant} tone={tone}>
+        <Text variant="label" tone={tone}>
           {text}
         </Text>
         {endIcon && <Icon name={endIcon} size={14} tone={tone} />}

@@ -8,6 +8,7 @@ import Text from '../components/Text';
 import { monthInWords } from '../rules/dateWords';
 import { plural } from '../rules/wording';
 import { SPACE } from '../theme/spacing';
+import BackupReminder from './backup/BackupReminder';
 import DemoButton from './demo/DemoButton';
 import HistoryFilters from './history/HistoryFilters';
 import SessionRow from './history/SessionRow';
@@ -81,6 +82,7 @@ export default function HistoryScreen({ navigation }) {
             <PageTitle title="History" subtitle={sessions ? `${name}, ${plural(count, 'session')}` : name}>
               <DemoButton />
             </PageTitle>
+            <BackupReminder />
             {!(sessions && count === 0) && <HistoryFilters tags={tags} filter={filter} onChange={setFilter} />}
           </View>
         }

@@ -43,7 +43,7 @@ export default function TrendsScreen({ navigation }) {
 
   return (
     <Page belowStatusBar aboveTabs>
-      <View testID="trend-pickers" style={styles.pickers}>
+      <View style={styles.pickers}>
         <PageTitle title="Trends" subtitle={name}>
           <DemoButton />
         </PageTitle>
@@ -56,6 +56,7 @@ export default function TrendsScreen({ navigation }) {
       {view?.trend.figures && (
         <>
           <TrendCard key={key} view={view} measure={measure} limit={limits[measureKey]} onOpenDay={openDay} />
+          {ofTests && <RecoveryTestList profileId={profileId} dates={view.dates} tag={filter.tag} />}
           <TagComparisons
             profileId={profileId}
             measure={measure}
@@ -63,7 +64,6 @@ export default function TrendsScreen({ navigation }) {
             kinds={view.kinds}
             tag={filter.tag}
           />
-          {ofTests && <RecoveryTestList profileId={profileId} dates={view.dates} tag={filter.tag} />}
         </>
       )}
       <Button

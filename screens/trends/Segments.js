@@ -10,7 +10,7 @@ const isLong = (label) => label.length > 8;
 /** One of a few, in one strip. Each option is `{ key, label }`; a long label is set small, and may take two lines. */
 export default function Segments({ label, options, value, onChange }) {
   const colors = useColors();
-  const longWidth = 60 * useTextScale();
+  const scale = useTextScale();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.strip, { backgroundColor: colors.inset }]}>
       {options.map((option) => {
@@ -24,7 +24,7 @@ export default function Segments({ label, options, value, onChange }) {
             onPress={() => onChange(option.key)}
             style={[
               styles.option,
-              long ? { flexBasis: longWidth } : styles.short,
+              long ? { flexBasis: 60 * scale } : { paddingHorizontal: 2 * scale ** 2 },
               chosen && { backgroundColor: colors.header },
             ]}
           >
@@ -41,5 +41,4 @@ export default function Segments({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.button },
   option: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.button },
-  short: { paddingHorizontal: 2 },
 });

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import Card from '../../components/Card';
 import { Pending } from '../../components/Message';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { KIND_NAMES } from '../../rules/sessionFilter';
 import { NEEDED_ON_EACH_SIDE } from '../../rules/tagComparison';
@@ -8,6 +9,21 @@ import { useActions } from '../../state/storesContext';
 import { useUnits } from '../hooks/selections';
 import { useQuery } from '../hooks/useQuery';
 import { describeComparison } from './trendWords';
+
+/** Where it does not fit, it breaks between its two sides. */
+function Line({ name, withTag, without }) {
+  return (
+    <Row accessible style={{ flexWrap: 'wrap', columnGap: 0 }}>
+      <Text variant="label">
+        <Text variant="label" bold>
+          {name}
+        </Text>
+        {withTag}
+      </Text>
+      <Text variant="label">{without}</Text>
+    </Row>
+  );
+}
 
 /** A line for each tag that has enough sessions with it and without it. With a `tag`, only that one's. */
 export default function TagComparisons({ profileId, measure, dates, kinds, tag }) {
@@ -35,9 +51,7 @@ export default function TagComparisons({ profileId, measure, dates, kinds, tag }
             {`${KIND_NAMES[kind]}, average ${measure.name.toLowerCase()}`}
           </Text>
           {lines.map((line) => (
-            <Text key={line.tag} variant="label">
-              {describeComparison(line, measure, kind, units)}
-            </Text>
+            <Line key={line.tag} {...describeComparison(line, measure, kind, units)} />
           ))}
         </Fragment>
       ))}

@@ -8,12 +8,16 @@ import { SESSION_NOUNS, describeMissing } from '../usual/usualWords';
 
 const IN_WHOLE_BEATS = ['pr', 'drop'];
 
-/** As "Poor sleep: 65 bpm (9 readings); without: 58 (71)". */
+/** The parts of "Poor sleep: 65 bpm (9 readings); without: 58 (71)". */
 export function describeComparison({ tag, tagged, untagged }, measure, kind, units) {
   const mean = (side) =>
     IN_WHOLE_BEATS.includes(measure.key) ? String(Math.round(side.mean)) : formatAverage(measure, side.mean);
   const withTag = `${withUnit(mean(tagged), measure, units)} (${plural(tagged.count, SESSION_NOUNS[kind])})`;
-  return `${isolate(tag)}: ${withTag}; without: ${mean(untagged)} (${untagged.count})`;
+  return {
+    name: `${isolate(tag)}: `,
+    withTag: `${withTag}; `,
+    without: `without: ${mean(untagged)} (${untagged.count})`,
+  };
 }
 
 function describeBand({ kinds, usual }, measure) {

@@ -14,7 +14,7 @@ function Average({ parameter, value, remark }) {
       <Text variant="label" tone="label" style={{ width: 40 * scale }}>
         {parameter.label}
       </Text>
-      <Text variant="label" bold digits style={{ minWidth: 80 * scale }}>
+      <Text variant="label" bold digits style={{ minWidth: 88 * scale }}>
         {withUnit(formatAverage(parameter, value), parameter, useUnits())}
       </Text>
       {remark && <Text variant="caption">{remark}</Text>}

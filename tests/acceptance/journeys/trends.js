@@ -93,7 +93,7 @@ export default {
     await app.choose('PR');
     await app.sees(/^A tag is compared once/);
     await app.choose('30 days');
-    await app.sees('Poor sleep: 65 bpm (5 readings); without: 58 (6)');
+    await app.shows('tag-comparisons', /Poor sleep: 65 bpm \(5 readings\); without: 58 \(6\)$/);
     await app.has('band', 1);
 
     await addSessions(app, [{ daysAgo: 20, seconds: 8 * 3600, pr: 50 }]);

@@ -17,6 +17,7 @@ export default async function tour(app, inspect) {
   await app.toggle('Poor sleep');
   await app.press('New tag');
   await app.type('New tag', LONG_TAG);
+  await app.offersSwitch(LONG_TAG, true);
   await app.press('Edit tags');
   await app.press(`Rename ${LONG_TAG}`);
   await app.type('Tag name', 'stress');
