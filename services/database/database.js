@@ -26,6 +26,7 @@ export async function openDatabase(name) {
     erasure: erasure(connection),
     exports: exportQueries(connection),
     healthRemovals: healthRemovals(connection),
+    demoSessions: demoSessions(connection),
     history: historyQueries(connection),
     linkEvents: linkEventTable(connection),
     notes: noteTable(connection),
