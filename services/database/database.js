@@ -1,6 +1,7 @@
 import { openAppFile } from './appFile';
 import { backups } from './backup/backups';
 import { restores } from './backup/restores';
+import { demoSessions } from './demoSessions';
 import { exportQueries } from './exports';
 import { healthRemovals } from './healthRemovals';
 import { historyQueries } from './history';
