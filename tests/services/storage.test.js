@@ -62,7 +62,7 @@ test('a sample takes at most 30 bytes, its session’s overview included, and bo
 
   const stored = await phone.database.samples.overview(id);
   disk.open(DATABASE).exec('DELETE FROM overviews');
-  expect(JSON.stringify(await phone.state('sessions').readOverview(id))).toBe(JSON.stringify(stored));
+  expect(JSON.stringify(await phone.state('charts').readOverview(id))).toBe(JSON.stringify(stored));
 });
 
 test('deleting the active profile takes all that is its own, and activates the oldest that remains', async () => {
