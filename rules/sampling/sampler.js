@@ -34,7 +34,6 @@ export function createSampler({ lastSecond, onSettled }) {
   const newest = () => pending.at(-1) ?? settled;
   const indexOf = (number) => number - settled.number - 1;
   const isBacklog = (run) => run.lateBy > JITTER_MS;
-  const spanOf = (run) => run.arrival - settled.time;
   /** How much later a reading came than one that arrived `count` readings after it allows. */
   const overlapOf = (arrival, laterArrival, count) => arrival - (laterArrival - count * pace.period() * CATCHING_UP);
   const nextInLine = (before, { arrival }) => Math.min(arrival, before.time + pace.period());
@@ -88,14 +87,24 @@ export function createSampler({ lastSecond, onSettled }) {
     fileFrom(indexOf(from), nextInLine);
   }
 
+  /** The first of the readings that end the oldest run on time. */
+  function endOfBacklog({ count, arrival }) {
+    let at = count - 1;
+    while (at > 0 && overlapOf(pending[at - 1].arrival, arrival, count - at) <= JITTER_MS) at -= 1;
+    return pending[at];
+  }
+
   /** A backlog that lost readings ends where it arrived, unless it `isCutShort`: then the lost ones were its last. */
   function timingOf(run, isCutShort) {
-    const span = spanOf(run);
     if (!isBacklog(run)) return (_, { arrival }) => arrival;
-    if (isCutShort && span > (run.count + 1) * SECOND_MS && span < SHORT_BREAK_SECONDS * SECOND_MS) return nextInLine;
-    const spacing = span <= JITTER_MS + run.count * SLOWEST_MS ? span / run.count : SECOND_MS;
-    const last = settled.number + run.count;
-    return (_, { arrival, number }) => Math.min(arrival, run.arrival - (last - number) * spacing);
+    const end = endOfBacklog(run);
+    const count = end.number - settled.number;
+    const span = end.arrival - settled.time;
+    const mayGoOn = isCutShort && count === run.count && span < SHORT_BREAK_SECONDS * SECOND_MS;
+    if (mayGoOn && span > (count + 1) * SECOND_MS) return nextInLine;
+    const spacing = span <= JITTER_MS + count * SLOWEST_MS ? span / count : SECOND_MS;
+    return (_, { arrival, number }) =>
+      number > end.number ? arrival : Math.min(arrival, end.arrival - (end.number - number) * spacing);
   }
 
   function settleOldestRun(isCutShort = false) {
@@ -112,7 +121,7 @@ export function createSampler({ lastSecond, onSettled }) {
 
   function isRipe(run) {
     if (overlapOf(settled.time, run.arrival, run.count) >= 0) return true;
-    const emptySeconds = Math.max(0, spanOf(run) - run.count * pace.period()) / SECOND_MS;
+    const emptySeconds = Math.max(0, run.arrival - settled.time - run.count * pace.period()) / SECOND_MS;
     const later = pending.length - run.count - runs.at(-1).count;
     return later >= Math.min(PATIENCE.most, PATIENCE.least + emptySeconds * PATIENCE.perEmptySecond);
   }

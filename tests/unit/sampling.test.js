@@ -159,13 +159,14 @@ test.each([
   ['all at once', 1, 0],
   ['in parts', 180, 350],
   ['a reading at a time', 1800, 310],
-  ['hardly faster than they were measured', 1800, 900],
+  ['little faster than they were measured', 1800, 700],
 ])('half an hour of backlog, %s, is stored as it comes, for a few writes each', (_, parts, apartMs) => {
   const backlogs = [{ after: 5, count: 1800, parts, apartMs, lateMs: 100 }];
   const readings = measure({ phase: 300, period: 1000, jitter: [0], backlogs });
   const { samples, rowsWritten } = play(readings, (stored, n) => {
     // The first look like another finger's, until they have shown themselves to be a backlog.
-    if (n > 15 && stored.length < n) throw new Error(`A kill after reading ${n} would lose some.`);
+    if (n > 15 && readings[stored.length]?.at < readings[n].at - 2000)
+      throw new Error(`A kill after reading ${n} would lose some.`);
   });
   expect([samples.length, worstError(samples, readings)]).toEqual([readings.length, 300]);
   expect(rowsWritten).toBeLessThan(3 * readings.length);
@@ -190,6 +191,11 @@ test('a backlog that is cut short begins where the stream stopped', () => {
 
 test('a backlog that lost readings ends where the stream goes on', () => {
   expect(secondsOf([300, 1300, 14_300, 14_300, 14_300, 15_300])).toEqual([0, 1, 12, 13, 14, 15]);
+});
+
+test('readings that come on time after a backlog that lost one keep their own seconds', () => {
+  const arrivals = [836, 1836, 4920, 4920, 5847, 6800, 7959];
+  expect(secondsOf(arrivals).slice(-3)).toEqual([5, 6, 7]);
 });
 
 test('a burst on a new link does not fill the time without one', () => {

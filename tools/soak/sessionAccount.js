@@ -11,10 +11,10 @@ const wasHeld = ({ arrived, measured }) => arrived - measured > 250;
 
 /**
  * Each reading with the `earliest` and `latest` time that its sample may have. Where readings went missing from a
- * backlog, or beside it, it can lie anywhere between the reading before the backlog and its own arrival. So can the
+ * backlog, or beside it, or to a kill, it can lie anywhere between the reading before the backlog and its own arrival. So can the
  * two readings that end it, which cannot be told from it.
  */
-function withBounds(readings) {
+function withBounds({ readings, safeUpTo = Infinity }) {
   const bounded = readings.map((one) => ({
     ...one,
     earliest: one.measured - TOLERANCE_MS,
@@ -23,19 +23,21 @@ function withBounds(readings) {
   const followsGap = (at) => (readings[at]?.measured ?? Infinity) - (readings[at - 1]?.measured ?? -500) > 1100;
   for (let from = 0, to; from < readings.length; from = to + 1) {
     for (to = from; to < readings.length && wasHeld(readings[to]);) to++;
-    if (to === from || !Array.from({ length: to - from + 1 }, (_, n) => from + n).some(followsGap)) continue;
-    const earliest = (readings[from - 1]?.measured ?? 0) - TOLERANCE_MS;
+    const wasCutOff = to > from && readings[to - 1].arrived >= safeUpTo;
+    if (to === from || (!wasCutOff && !Array.from({ length: to - from + 1 }, (_, n) => from + n).some(followsGap)))
+      continue;
+    const earliest = bounded[from - 1]?.earliest ?? -TOLERANCE_MS;
     for (const one of bounded.slice(from, to + 2)) Object.assign(one, { earliest, latest: Infinity });
   }
   return bounded.map((one) => ({ ...one, latest: Math.min(one.latest, one.arrived + 1000) }));
 }
 
 /** The `earliest` and the `latest` time at which a session ends by itself, if no more readings come. */
-export function endOf({ type, readings }) {
-  if (type === 'recovery') return { earliest: TEST_MS, latest: TEST_MS + 2000 };
+export function endOf(account) {
+  if (account.type === 'recovery') return { earliest: TEST_MS, latest: TEST_MS + 2000 };
   const end = { earliest: breakAfter(0) - 1000, latest: breakAfter(0) };
   let isBroken = false;
-  for (const { earliest, latest } of withBounds(readings).filter(({ valid }) => valid)) {
+  for (const { earliest, latest } of withBounds(account).filter(({ valid }) => valid)) {
     if (earliest > end.latest) break;
     isBroken ||= latest > end.earliest;
     if (!isBroken) end.earliest = Math.max(end.earliest, earliest + breakAfter(earliest));
@@ -57,7 +59,7 @@ function checkNotLost(account, readings) {
 /** Throws where a session's stored `samples` are wrong, or where there are none and it had to be saved. */
 export function checkSession(account, samples) {
   const { type, closedAt, safeUpTo = Infinity } = account;
-  const readings = withBounds(account.readings.filter(({ measured }) => measured > -TOLERANCE_MS));
+  const readings = withBounds(account);
   if (!samples) return checkNotLost(account, readings);
   assert.ok(!account.mustBeGone, 'a session that was discarded is saved');
 
