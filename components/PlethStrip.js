@@ -64,7 +64,7 @@ const Flat = ({ width, height }) => (
   </Svg>
 );
 
-/** While `running`, it draws the wave of `feed` twice a second at most, and renders nothing but itself. */
+/** While `running`, it draws the wave of `feed` about once a second, and renders nothing but itself. */
 function PlethStrip({ feed, running, width, height }) {
   const still = useReducedMotion();
   const [{ sheets, drawnAt }, setDrawn] = useState(NOTHING);

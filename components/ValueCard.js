@@ -3,17 +3,36 @@ import { StyleSheet, View } from 'react-native';
 import { formatValue } from '../rules/parameters';
 import { RADIUS } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
-import Icon from './Icon';
 import Text, { useTypeStyle } from './Text';
 import Touchable from './Touchable';
 
-const ALARM = { low: { word: 'Low', icon: 'arrow-down-circle' }, high: { word: 'High', icon: 'arrow-up-circle' } };
+// Five cards may change with one reading, so each is kept to three texts. That is why its icon is a character.
+const ALARM = { low: { word: 'Low', icon: '▼' }, high: { word: 'High', icon: '▲' } };
 
-const Heading = memo(function Heading({ label, unit, onAlarm }) {
+const Unit = memo(function Unit({ unit }) {
+  return <Text variant="caption" style={styles.inherited}>{` ${unit}`}</Text>;
+});
+
+const Heading = memo(function Heading({ label, unit, tone }) {
   return (
-    <Text variant="label" bold center tone={onAlarm ? 'onFill' : 'value'}>
+    <Text variant="label" bold center tone={tone}>
       {label}
-      <Text variant="caption" tone={onAlarm ? 'onFill' : 'label'}>{` ${unit}`}</Text>
+      <Unit unit={unit} />
+    </Text>
+  );
+});
+
+const Status = memo(function Status({ text, hint, variant, lines, ...look }) {
+  const minHeight = useTypeStyle(variant).lineHeight * lines;
+  return (
+    <Text variant={variant} center style={{ minHeight }} {...look}>
+      {text}
+      {hint && '\n'}
+      {hint && (
+        <Text variant="caption" bold tone="accent">
+          {hint}
+        </Text>
+      )}
     </Text>
   );
 });
@@ -21,17 +40,16 @@ const Heading = memo(function Heading({ label, unit, onAlarm }) {
 /** One live value. It always has room for `statusLines`, so that its size does not depend on what it shows. */
 function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, zoom = 1, statusLines, onPress }) {
   const colors = useColors();
-  const statusVariant = variant === 'hero' ? 'label' : 'caption';
-  const { lineHeight } = useTypeStyle(statusVariant);
   const digits = useTypeStyle(variant);
-  const tone = (normal) => (alarmSide ? 'onFill' : normal);
+  const alarm = ALARM[alarmSide];
+  const tone = (normal) => (alarm ? 'onFill' : normal);
   const Face = onPress ? Touchable : View;
-  const status = ALARM[alarmSide]?.word ?? (isDim ? 'low confidence' : parameter.shortName);
+  const calm = isDim ? 'low confidence' : parameter.shortName;
   // It begins with the words on the card, in their order, so that voice control can name it.
   const spoken = [
     `${parameter.label} ${parameter.units[units]}`,
     value !== null && formatValue(parameter, value),
-    alarmSide ? `${status} alarm` : status,
+    alarm ? `${alarm.word} alarm` : calm,
     hint,
     value === null && 'no value',
   ];
@@ -42,9 +60,9 @@ function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, z
       testID={`card-${parameter.key}`}
       aria-label={spoken.filter(Boolean).join(', ')}
       {...(onPress ? { onPress: () => onPress(parameter) } : { role: 'img' })}
-      style={[styles.card, alarmSide && { backgroundColor: colors.alarm }]}
+      style={[styles.card, alarm && { backgroundColor: colors.alarm }]}
     >
-      <Heading label={parameter.label} unit={parameter.units[units]} onAlarm={Boolean(alarmSide)} />
+      <Heading label={parameter.label} unit={parameter.units[units]} tone={tone('value')} />
       <Text
         testID={`value-${parameter.key}`}
         variant={variant}
@@ -55,19 +73,14 @@ function ValueCard({ parameter, units, value, isDim, alarmSide, hint, variant, z
       >
         {formatValue(parameter, value)}
       </Text>
-      <View style={{ minHeight: lineHeight * statusLines }}>
-        <View style={styles.status}>
-          {alarmSide && <Icon name={ALARM[alarmSide].icon} size={lineHeight - 2} tone="onFill" />}
-          <Text variant={statusVariant} bold={Boolean(alarmSide)} center tone={tone('label')}>
-            {status}
-          </Text>
-        </View>
-        {hint && (
-          <Text variant="caption" bold center tone="accent">
-            {hint}
-          </Text>
-        )}
-      </View>
+      <Status
+        text={alarm ? `${alarm.icon} ${alarm.word}` : calm}
+        hint={hint}
+        variant={variant === 'hero' ? 'label' : 'caption'}
+        lines={statusLines}
+        bold={Boolean(alarm)}
+        tone={tone('label')}
+      />
     </Face>
   );
 }
@@ -76,5 +89,5 @@ export default memo(ValueCard);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingVertical: 6, borderRadius: RADIUS.button },
-  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3 },
+  inherited: { color: null },
 });

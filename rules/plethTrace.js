@@ -5,12 +5,13 @@ export const SHEET_MS = 4000;
 /** A sheet goes on a little into the next, so that no seam shows between them. */
 export const SHEET_OVERLAP_MS = 40;
 /** A moving wave needs drawing no more often than this. */
-export const DRAW_MS = 500;
+export const DRAW_MS = 750;
 
 // A point comes into view this long after it arrived, by when it has been drawn.
 const LEAD_MS = DRAW_MS + 200;
 // Points that are this far behind their place follow a gap. Points this far ahead of it are a backlog.
 const ASTRAY_MS = 2000;
+const RATE_KNOWN_MS = 500;
 const RATE_MEMORY_MS = 5000;
 const RATE = { least: 2, most: 200, beforeKnown: 50 };
 // A nearly flat wave stays nearly flat: its noise is not blown up into a pulse.
@@ -46,7 +47,7 @@ export function createPlethTrace() {
 
   function pointsPerSecond() {
     const [first, last] = [arrivals[0], arrivals.at(-1)];
-    if (last.at - first.at < DRAW_MS) return RATE.beforeKnown;
+    if (last.at - first.at < RATE_KNOWN_MS) return RATE.beforeKnown;
     return clamp(((last.total - first.total) * 1000) / (last.at - first.at), RATE.least, RATE.most);
   }
 

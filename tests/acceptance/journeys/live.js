@@ -47,13 +47,13 @@ export default {
   async 'PVI offers to be steadied only while a finger is in'(app) {
     await getLive(app);
     await send(app, { pviConf: 'low' });
-    await app.sees('Steady it ›');
+    await app.shows('card-pvi', /Steady it/);
     await send(app, { pvi: null });
-    await app.sees('Steady it ›');
+    await app.shows('card-pvi', /Steady it/);
     await send(app, { signalOk: false });
-    await app.doesNotSee('Steady it ›');
+    await app.doesNotSee(/Steady it/);
     await app.wait(3100);
-    await app.doesNotSee('Steady it ›');
+    await app.doesNotSee(/Steady it/);
   },
 
   async 'a dimmed recording shows faint values and alarms, and a tap ends the dimming'(app) {
