@@ -3,6 +3,7 @@ import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from 'exp
 /** A browser's databases are within SQLite's reach alone, and it does not say how much room is left. */
 export const files = {
   freeBytes: () => Infinity,
+  sizeOf: () => 0,
 
   /** This copy is one transaction. */
   async replaceWithDraft(name, draftName) {

@@ -19,6 +19,7 @@ function removeDatabase(name) {
 /** What is done to the databases' folder from outside SQLite. */
 export const files = {
   freeBytes: () => Paths.availableDiskSpace ?? Infinity,
+  sizeOf: (name) => fileNamed(name).size ?? 0,
 
   /** No call replaces a file in one step, so the app can be killed between these two. */
   async replaceWithDraft(name, draftName) {

@@ -187,6 +187,7 @@ describe('deleting a damaged session', () => {
     await upkeepDone(phone);
     expect([await phone.database.sessions.get(sessions[3].id), filesHolding(NOTE)]).toEqual([null, []]);
     expect(phone.query('SELECT session FROM erasures')).toEqual([{ session: 4 }]);
+    expect(phone.state('notices').latest).toMatchObject({ detail: expect.stringMatching(/storage is full/) });
     disk.statements = [];
     await phone.advance(10_000);
     expect(disk.statements.filter(({ sql }) => /erasures/.test(sql))).toEqual([]);

@@ -1,4 +1,4 @@
-import { isDamage } from '../../../rules/errors';
+import { Damage, isDamage } from '../../../rules/errors';
 import { withRoom } from './reserve';
 
 // A step holds up a recording's write, and its journal must fit into the reserve.
@@ -9,6 +9,11 @@ const SAMPLES_PER_STEP = 8000;
 const PAGES_PER_STEP = 128;
 const BLANK_ROWS = 1000;
 
+/** In a page that is out of order, a row can be read but not found again. Erasing would then never end. */
+async function deleteSome(db, sql, values) {
+  if ((await db.runAsync(sql, values)).changes === 0) throw new Damage();
+}
+
 /** The keys of the rows up to the last one of `limit` that `isCostly`. */
 function keysWithin(rows, limit) {
   const last = rows.filter(({ isCostly }) => isCostly)[limit - 1];
@@ -16,14 +21,16 @@ function keysWithin(rows, limit) {
 }
 
 // Newest first throughout: that frees the end of the file, which can be cut off without moving anything.
-async function eraseSomeSessions(db, profileId) {
+async function eraseSomeSessions(db, profileKey) {
   const rows = await db.getAllAsync(
     `SELECT key, key IN (SELECT session FROM overviews) AS isCostly FROM sessions
-     WHERE profile_id = ? AND state = 'saved' ORDER BY started_at DESC LIMIT ${SESSIONS_PER_STEP}`,
-    [profileId],
+     WHERE profile_id = (SELECT id FROM profiles WHERE key = ?) AND state = 'saved'
+     ORDER BY started_at DESC LIMIT ${SESSIONS_PER_STEP}`,
+    [profileKey],
   );
-  if (rows.length === 0) await db.runAsync('DELETE FROM profiles WHERE id = ?', [profileId]);
-  else await db.runAsync(`DELETE FROM sessions WHERE key IN (${keysWithin(rows, OVERVIEWS_PER_STEP)})`);
+  if (rows.length === 0) return deleteSome(db, 'DELETE FROM profiles WHERE key = ?', [profileKey]);
+  const keys = JSON.stringify(keysWithin(rows, OVERVIEWS_PER_STEP));
+  await deleteSome(db, 'DELETE FROM sessions WHERE key IN (SELECT value FROM json_each(?))', [keys]);
 }
 
 // Sessions that lie side by side leave one gap among the samples.
@@ -52,9 +59,8 @@ async function eraseSomeSamples(db, newest) {
      LIMIT 1 OFFSET ${SAMPLES_PER_STEP}`,
     [oldest, newest],
   );
-  if (firstLeft) {
-    await db.runAsync('DELETE FROM samples WHERE session = ? AND second > ?', [firstLeft.session, firstLeft.second]);
-    if (firstLeft.session === newest) return;
+  if (firstLeft?.session === newest) {
+    return deleteSome(db, 'DELETE FROM samples WHERE session = ? AND second > ?', [newest, firstLeft.second]);
   }
   const finished = 'FROM erasures WHERE session BETWEEN ? AND ?';
   const deleteSamples = `DELETE FROM samples WHERE session IN (SELECT session ${finished})`;
@@ -92,21 +98,19 @@ export async function eraseDeleted(connection) {
     return true;
   }
 
+  /** Does steps of `task(db, key)` on the highest key that `query` finds under a limit, until it finds none. */
+  async function workOff(query, task) {
+    for (let limit = Number.MAX_SAFE_INTEGER; ;) {
+      const key = await valueOf(query, limit);
+      if (key === null) return;
+      if (!(await step((db) => task(db, key)))) limit = key;
+    }
+  }
+
   await emptyJournal();
-
-  for (let above = '', id; (id = await valueOf('SELECT min(id) FROM profiles WHERE is_erased AND id > ?', above));) {
-    if (!(await step((db) => eraseSomeSessions(db, id)))) above = id;
-  }
-
-  for (
-    let below = Number.MAX_SAFE_INTEGER, key;
-    (key = await valueOf('SELECT max(session) FROM erasures WHERE session < ?', below));
-  ) {
-    if (!(await step((db) => eraseSomeSamples(db, key)))) below = key;
-  }
-
-  if (await valueOf('PRAGMA main.auto_vacuum')) {
-    while (isSound && (await valueOf('PRAGMA main.freelist_count')) > 0) await step();
-  }
+  await workOff('SELECT max(key) FROM profiles WHERE is_erased AND key < ?', eraseSomeSessions);
+  await workOff('SELECT max(session) FROM erasures WHERE session < ?', eraseSomeSamples);
+  const freePages = (await valueOf('PRAGMA main.auto_vacuum')) && (await valueOf('PRAGMA main.freelist_count'));
+  for (let left = freePages; left > 0 && isSound; left -= PAGES_PER_STEP) await step();
   return isSound;
 }

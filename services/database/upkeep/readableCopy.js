@@ -77,9 +77,10 @@ async function copyTables(db) {
 
   await copyRows(db, 'profiles', 'NOT is_erased');
   await copyByKey('sessions', 'key', OF_KEPT_PROFILE);
-  await db.execAsync(
-    'DELETE FROM draft.sqlite_sequence; INSERT INTO draft.sqlite_sequence SELECT * FROM main.sqlite_sequence',
-  );
+  // No key is used twice, since samples may still wait to be erased under it.
+  await db.execAsync(`
+    DELETE FROM draft.sqlite_sequence;
+    INSERT INTO draft.sqlite_sequence SELECT 'sessions', max(${limit - 1}, coalesce(max(session), 0)) FROM draft.erasures`);
 
   const tables = await db.getAllAsync(`
     SELECT name, (SELECT "table" FROM pragma_foreign_key_list(tables.name)) AS parent
@@ -120,10 +121,11 @@ async function catchUp(db, copied, damaged) {
   return { lostCount, lostSettings };
 }
 
-async function createEmpty(name, directory) {
+async function createDraft(name, directory, prepare) {
   const draft = await openConnection(name, directory);
   try {
     await migrate(draft);
+    await prepare?.(draft);
     return draft.path;
   } finally {
     await draft.close();
@@ -134,12 +136,13 @@ async function createEmpty(name, directory) {
  * Makes a new database of all that can be read and has not been deleted. The samples go in short steps, with other
  * work in between. A saved session that cannot be read whole is marked `is_damaged`.
  *
+ * `prepare(draft)` gets a connection of the new database's own, while that is empty.
  * `onProgress(share)` is awaited before each step, and may throw to stop. `whenCopied(db)` runs in the same turn as the
  * last step, so nothing has changed since. Gives `lostCount`, the sessions that are not in the copy at all, and
  * `lostSettings`, whether a table of settings is not.
  */
-export async function copyReadable(connection, { name, directory }, { onProgress, whenCopied } = {}) {
-  const path = await createEmpty(name, directory);
+export async function copyReadable(connection, { name, directory }, { prepare, onProgress, whenCopied } = {}) {
+  const path = await createDraft(name, directory, prepare);
   await connection.unseen.run('ATTACH ? AS draft', path);
   let isAttached = true;
   const detach = (db) => db.execAsync('DETACH draft').then(() => (isAttached = false));

@@ -10,6 +10,8 @@ const draftOf = (name) => `${name}.draft`;
 /** Finishes or clears away a rewrite that was cut short. */
 export const settleRewrite = (name) => files.settleDraft(name, draftOf(name));
 
+export const draftBytes = ({ name }) => files.sizeOf(draftOf(name));
+
 /** A file from format 1 cannot give space back, and may hold what was deleted from it long ago. */
 export const isOldFile = async (connection) => !(await connection.first('PRAGMA main.auto_vacuum')).auto_vacuum;
 
@@ -25,7 +27,7 @@ export async function usedBytes(connection) {
  * Replaces the app's file with a copy of what can be read in it. SQLite's own VACUUM would not do: it takes the file's
  * size in memory, holds up every write until it ends, and stops at a damaged page.
  */
-export async function rewrite(connection, beforeStep) {
+export async function rewrite(connection, beforeStep, prepare) {
   const { name } = connection;
   if (files.freeBytes() < (await usedBytes(connection)) + SPARE_BYTES) throw diskFull();
 
@@ -45,7 +47,11 @@ export async function rewrite(connection, beforeStep) {
   }
 
   try {
-    return await copyReadable(connection, { name: draftOf(name) }, { onProgress: beforeStep, whenCopied: replaceFile });
+    return await copyReadable(
+      connection,
+      { name: draftOf(name) },
+      { prepare, onProgress: beforeStep, whenCopied: replaceFile },
+    );
   } finally {
     await settleRewrite(name);
   }

@@ -16,6 +16,7 @@ const RECORDING = "SELECT 1 FROM sessions INDEXED BY sessions_unfinished WHERE s
 export function createUpkeep(connection) {
   const inTurn = createQueue();
   const losses = createEmitter();
+  const failedRepairs = createEmitter();
   let isDamaged = false;
   // Damage that a rewrite could not get round. It would only meet it again.
   let beyondRepair = null;
@@ -41,7 +42,9 @@ export function createUpkeep(connection) {
       if (loss.lostCount > 0 || loss.lostSettings) losses.emit(loss);
     } catch (error) {
       if (isDamage(error)) beyondRepair = error;
-      if (!(error instanceof Cancelled)) throw error;
+      if (error instanceof Cancelled) return;
+      if (isDamaged) failedRepairs.emit(error);
+      throw error;
     }
   }
 
@@ -82,6 +85,7 @@ export function createUpkeep(connection) {
 
     /** Tells what a rewrite had to leave out altogether: `{ lostCount, lostSettings }`. */
     onLoss: losses.on,
+    onFailedRepair: failedRepairs.on,
 
     /**
      * Runs `task({ isErased })` once all that was deleted has been erased, and does nothing to the file until it ends.
