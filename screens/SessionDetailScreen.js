@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import { Pending } from '../components/Message';
@@ -24,23 +25,29 @@ export default function SessionDetailScreen({ navigation, route }) {
   const overviewQuery = useQuery(id, () => readOverview(id).catch(nullIfDamaged), { fixed: true });
   // A later read that fails must not take a half-typed note off the screen.
   const session = query.data ?? query.lastData;
+  const isRead = Boolean(session) && (overviewQuery.data !== undefined || Boolean(overviewQuery.error));
+  // The first frame has the figures and one chart. The rest follows, and gives way to a touch.
+  const isComplete = useDeferredValue(isRead);
 
   async function remove() {
     if (await deleteSession(session)) navigation.goBack();
   }
 
   return (
-    <Page ref={places.refFor('page')}>
-      {!query.data && <Pending what="this session" {...query} />}
-      {session && (
+    <Page {...places.pageProps}>
+      {!(query.data && isRead) && <Pending what="this session" {...query} />}
+      {isRead && (
+        <SessionResults
+          key={id}
+          session={session}
+          overviewQuery={overviewQuery}
+          places={places}
+          isComplete={isComplete}
+          onShare={() => navigation.navigate('Share', { sessionId: id })}
+        />
+      )}
+      {isRead && isComplete && (
         <>
-          <SessionResults
-            key={id}
-            session={session}
-            overviewQuery={overviewQuery}
-            places={places}
-            onShare={() => navigation.navigate('Share', { sessionId: id })}
-          />
           <Card testID="session-facts">
             <SessionOwner session={session} />
             <Fact label="Samples" value={String(session.sampleCount)} />

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { columnWidthFor } from '../rules/charts/thinning';
+import { formatMoment } from '../rules/charts/ticks';
 import { holds, isSameView, nextSpan, spanOf, viewAround, viewOfStretch, wholeView } from '../rules/charts/view';
 
 const MIN_DRAFT_COLUMNS = 16;
@@ -27,7 +28,7 @@ function latestOnly(onError) {
 
 /**
  * What one open session's charts show. They draw `view` from `excerpts`: at once from what is at hand, if that is fine
- * enough, and then from the view's own samples. `cursor` is `{ second, sample }`, with no sample in a gap, and
+ * enough, and then from the view's own samples. `cursor` is `{ second, time, sample }`, with no sample in a gap, and
  * `picked` is `{ key, stretch }`.
  */
 export const createSessionView = ({ samples, session, overview }) =>
@@ -62,7 +63,8 @@ export const createSessionView = ({ samples, session, overview }) =>
 
     async function cursorIn(range, key, usual) {
       const sample = await samples.furthest(session.id, range, key, usual);
-      return { second: sample?.second ?? Math.floor((range.from + range.to) / 2), sample };
+      const second = sample?.second ?? Math.floor((range.from + range.to) / 2);
+      return { second, time: formatMoment(session, second), sample };
     }
     const cursorAt = (second) => cursorIn({ from: second, to: second + 1 }, 'spo2', 0);
 

@@ -47,10 +47,15 @@ function traceExcerpts(chart, key, { from, to }, [excerpt, ...others]) {
   traceExcerpts(chart, key, { from: part.to, to }, others);
 }
 
+// A session's charts share their view, and so the work of wording its times.
+const ticksByView = new WeakMap();
+
 /** One parameter of a session, over the seconds of `view`. */
 export function excerptChart(session, key, view, excerpts) {
   const [first, last] = [view.from, view.to - 1];
-  const chart = { first, last, lines: { low: [], good: [] }, gaps: [], tickSets: sessionTicks(session, first, last) };
+  if (ticksByView.get(view)?.session !== session)
+    ticksByView.set(view, { session, tickSets: sessionTicks(session, first, last) });
+  const chart = { first, last, lines: { low: [], good: [] }, gaps: [], tickSets: ticksByView.get(view).tickSets };
   traceExcerpts(chart, key, view, excerpts);
   return chart;
 }

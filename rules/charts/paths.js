@@ -1,6 +1,15 @@
 // SVG paths. A stroke is a list of points, as x and y in turn.
 
-const tenths = (value) => Math.round(value * 10) / 10;
+// Turning a fraction into text is slow, and a chart has only so many places.
+const TEXTS = new Map();
+function text(pixels) {
+  const tenths = Math.round(pixels * 10);
+  let known = TEXTS.get(tenths);
+  if (known === undefined) TEXTS.set(tenths, (known = String(tenths / 10)));
+  return known;
+}
+
+const pointAt = (points, at) => `${text(points[at])} ${text(points[at + 1])}`;
 
 /** Each run as a stroke through each column's lowest and highest value, the nearer one first. */
 export const strokesOf = (runs, toX, toY) =>
@@ -20,9 +29,9 @@ export const strokesOf = (runs, toX, toY) =>
 export function linePath(strokes) {
   let path = '';
   for (const points of strokes) {
-    path += `M${points[0]} ${points[1]}`;
+    path += `M${pointAt(points, 0)}`;
     for (let at = 2; at < points.length; at += 2) {
-      path += points[at] === points[at - 2] ? `V${points[at + 1]}` : `L${points[at]} ${points[at + 1]}`;
+      path += points[at] === points[at - 2] ? `V${text(points[at + 1])}` : `L${pointAt(points, at)}`;
     }
   }
   return path;
@@ -32,7 +41,7 @@ export function linePath(strokes) {
 export function dotsPath(strokes) {
   let path = '';
   for (const points of strokes) {
-    for (let at = 0; at < points.length; at += 2) path += `M${points[at]} ${points[at + 1]}h0.01`;
+    for (let at = 0; at < points.length; at += 2) path += `M${pointAt(points, at)}h0.01`;
   }
   return path;
 }
@@ -47,14 +56,13 @@ export function pathPast(strokes, { y: edge, side }) {
       const isPast = (points[at + 1] - edge) * direction > 0;
       if (at > 0 && isPast !== wasPast) {
         const share = (edge - points[at - 1]) / (points[at + 1] - points[at - 1]);
-        path += `${isPast ? 'M' : 'L'}${tenths(points[at - 2] + share * (points[at] - points[at - 2]))} ${edge}`;
+        path += `${isPast ? 'M' : 'L'}${text(points[at - 2] + share * (points[at] - points[at - 2]))} ${edge}`;
       }
-      if (isPast) path += at === 0 ? `M${points[0]} ${points[1]}h0.01` : `L${points[at]} ${points[at + 1]}`;
+      if (isPast) path += at === 0 ? `M${pointAt(points, 0)}h0.01` : `L${pointAt(points, at)}`;
       wasPast = isPast;
     }
   }
   return path;
 }
 
-export const boxPath = (left, right, top, bottom) =>
-  `M${tenths(left)} ${top}H${tenths(right)}V${bottom}H${tenths(left)}Z`;
+export const boxPath = (left, right, top, bottom) => `M${text(left)} ${top}H${text(right)}V${bottom}H${text(left)}Z`;

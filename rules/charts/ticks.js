@@ -33,11 +33,16 @@ function clockLabel(session, second, step) {
   return hour && /\p{L}/u.test(hour) ? hour : formatTime(...moment);
 }
 
+function once(make) {
+  let made;
+  return () => (made ??= make());
+}
+
 export function sessionTicks(session, first, last) {
   const zero = session.isLong ? startOfSecond(session, 0) / 1000 + session.utcOffset * 60 : 0;
   const tick = (x, step) => ({ x, label: session.isLong ? clockLabel(session, x, step) : formatElapsed(x) });
-  return TIME_STEPS.filter((step) => (last - first) / step < MAX_TICKS).map(
-    (step) => () => multiples(step, zero + first, zero + last).map((time) => tick(time - zero, step)),
+  return TIME_STEPS.filter((step) => (last - first) / step < MAX_TICKS).map((step) =>
+    once(() => multiples(step, zero + first, zero + last).map((time) => tick(time - zero, step))),
   );
 }
 

@@ -1,8 +1,7 @@
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
-import { formatMoment } from '../../rules/charts/ticks';
+import Text, { useTypeStyle } from '../../components/Text';
 import { formatValue, withUnit } from '../../rules/parameters';
 import { quality, shownValue } from '../../rules/readings';
 import { useUnits } from '../hooks/selections';
@@ -14,32 +13,56 @@ export function trustInWords(sample, parameter) {
   return parameter.confidence ? `${grade === 'good' ? 'high' : 'low'} confidence` : '';
 }
 
-/** A chart's name, and what the cursor stands on. It has two lines either way, so nothing moves under the finger. */
-export default function ChartHeading({ store, session, parameter }) {
+// Each of these is drawn again only when its own words change.
+
+function Value({ store, parameter }) {
   const units = useUnits();
-  const cursor = useStore(store, (state) => state.cursor);
-  const value = cursor && shownValue(cursor.sample, parameter);
-  const shown =
-    value === null ? formatValue(parameter, null) : withUnit(formatValue(parameter, value), parameter, units);
-  const counts = cursor && quality(cursor.sample, parameter) === 'good';
+  const counts = useStore(store, ({ cursor }) => quality(cursor?.sample, parameter) === 'good');
+  const text = useStore(store, ({ cursor }) => {
+    if (!cursor) return parameter.units[units];
+    const value = shownValue(cursor.sample, parameter);
+    const number = formatValue(parameter, value);
+    return value === null ? number : withUnit(number, parameter, units);
+  });
   return (
-    <View accessible testID={`readout-${parameter.key}`}>
-      <Row spread>
-        <Text variant="bar" bold>
-          {parameter.label}
-        </Text>
-        <Text variant="bar" bold={counts} digits tone={counts ? 'value' : 'label'}>
-          {cursor ? shown : parameter.units[units]}
-        </Text>
-      </Row>
-      <Row spread>
-        <Text variant="barCaption" tone="label" digits>
-          {cursor ? formatMoment(session, cursor.second) : parameter.name}
-        </Text>
-        <Text variant="barCaption" tone="label">
-          {cursor ? trustInWords(cursor.sample, parameter) : ''}
-        </Text>
-      </Row>
+    <Text variant="bar" bold={counts} digits tone={counts ? 'value' : 'label'} style={styles.topRight}>
+      {text}
+    </Text>
+  );
+}
+
+function Caption({ store, wordsFor, style }) {
+  return (
+    <Text variant="barCaption" tone="label" digits style={style}>
+      {useStore(store, ({ cursor }) => wordsFor(cursor))}
+    </Text>
+  );
+}
+
+/** A chart's name, and what the cursor stands on. Its height is fixed, so nothing moves under the finger. */
+function ChartHeading({ store, parameter }) {
+  const height = useTypeStyle('bar').lineHeight + useTypeStyle('barCaption').lineHeight;
+  return (
+    <View accessible testID={`readout-${parameter.key}`} style={{ height }}>
+      <Text variant="bar" bold style={styles.topLeft}>
+        {parameter.label}
+      </Text>
+      <Value store={store} parameter={parameter} />
+      <Caption store={store} style={styles.bottomLeft} wordsFor={(cursor) => cursor?.time ?? parameter.name} />
+      <Caption
+        store={store}
+        style={styles.bottomRight}
+        wordsFor={(cursor) => (cursor ? trustInWords(cursor.sample, parameter) : '')}
+      />
     </View>
   );
 }
+
+export default memo(ChartHeading);
+
+const styles = StyleSheet.create({
+  topLeft: { position: 'absolute', top: 0, left: 0 },
+  topRight: { position: 'absolute', top: 0, right: 0 },
+  bottomLeft: { position: 'absolute', bottom: 0, left: 0 },
+  bottomRight: { position: 'absolute', bottom: 0, right: 0 },
+});

@@ -50,9 +50,9 @@ function legend({ session, overview, parameters, limits }, zooms) {
   ].filter(Boolean);
 }
 
-/** A session's charts, one under the other and moving together. `places` keeps their views, to be scrolled to. */
+/** A session's charts, one under the other and moving together. Until it `isComplete` it has only the first. */
 function ChartsCard(props) {
-  const { store, session, parameters, limits, stretches, places } = props;
+  const { store, session, parameters, limits, stretches, places, isComplete } = props;
   const gestures = useChartGestures(store, session);
   const zooms = session.type !== 'recovery' && canZoomIn(wholeView(session));
   return (
@@ -63,11 +63,11 @@ function ChartsCard(props) {
         </Text>
         <Span store={store} />
       </Row>
-      {zooms && <ZoomBar store={store} session={session} />}
+      {isComplete && zooms && <ZoomBar store={store} session={session} />}
       <ReadProblem store={store} />
       <GestureDetector gesture={gestures.forAll} touchAction={TOUCH_ACTION}>
         <View collapsable={false} style={styles.charts}>
-          {parameters.map((parameter) => (
+          {(isComplete ? parameters : parameters.slice(0, 1)).map((parameter) => (
             <View key={parameter.key} ref={places.refFor(parameter.key)} collapsable={false}>
               <SessionChart
                 store={store}
@@ -75,6 +75,7 @@ function ChartsCard(props) {
                 parameter={parameter}
                 limit={limits[parameter.key]}
                 gestures={gestures}
+                places={places}
               />
               <StretchStepper
                 store={store}
@@ -87,7 +88,7 @@ function ChartsCard(props) {
         </View>
       </GestureDetector>
       <Text variant="caption" tone="label">
-        {legend(props, zooms).join(' ')}
+        {isComplete && legend(props, zooms).join(' ')}
       </Text>
     </Card>
   );

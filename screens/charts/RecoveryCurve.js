@@ -45,6 +45,7 @@ export default function RecoveryCurve({ store, session, profileId, places }) {
         parameter={PARAMETER.pr}
         gestures={useChartGestures(store, session)}
         adorn={adorn}
+        places={places}
         height={180}
       />
       <Text variant="caption" tone="label">{`Only the two tinted windows decide the result.${behind}`}</Text>

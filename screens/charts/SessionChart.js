@@ -8,18 +8,18 @@ import { steppingProps } from '../../components/charts/stepping';
 import { useChartSize } from '../../components/charts/useChartSize';
 import { excerptChart } from '../../rules/charts/chartData';
 import { layOutChart } from '../../rules/charts/layout';
-import { formatMoment } from '../../rules/charts/ticks';
 import { holds } from '../../rules/charts/view';
 import { formatValue } from '../../rules/parameters';
 import { quality, shownValue } from '../../rules/readings';
 import ChartHeading, { trustInWords } from './ChartHeading';
+import { usePacedStore } from './usePacedStore';
 
-export const CHART_HEIGHT = 120;
+const CHART_HEIGHT = 120;
 
-function cursorInWords(session, parameter, { second, sample }) {
+function cursorInWords(parameter, { time, sample }) {
   const value = shownValue(sample, parameter);
   const amount = value !== null && `${formatValue(parameter, value)} ${parameter.units.spoken}`;
-  return [formatMoment(session, second), amount, trustInWords(sample, parameter)].filter(Boolean).join(', ');
+  return [time, amount, trustInWords(sample, parameter)].filter(Boolean).join(', ');
 }
 
 function figuresInWords({ summary }, parameter) {
@@ -35,7 +35,7 @@ function Plot({ store, session, parameter, layout, view }) {
     first: 0,
     last: session.seconds - 1,
     now: cursor?.second,
-    text: cursor ? cursorInWords(session, parameter, cursor) : figuresInWords(session, parameter),
+    text: cursor ? cursorInWords(parameter, cursor) : figuresInWords(session, parameter),
     onStep: store.getState().step,
   });
   return (
@@ -69,15 +69,16 @@ function Drawn({ store, session, parameter, limit, adorn, height: wanted }) {
 }
 
 /** One parameter of the session that `store` shows. `adorn(chart, view)` may give a chart with more on it. */
-function SessionChart({ gestures, height = CHART_HEIGHT, ...props }) {
-  const { store, session, parameter } = props;
+function SessionChart({ store: shared, places, gestures, height = CHART_HEIGHT, ...props }) {
+  const { parameter } = props;
+  const store = usePacedStore(shared, places, parameter.key);
   const gesture = useMemo(() => gestures.forChart(parameter.key), [gestures, parameter]);
   return (
     <>
-      <ChartHeading store={store} session={session} parameter={parameter} />
+      <ChartHeading store={store} parameter={parameter} />
       <GestureDetector gesture={gesture} touchAction={TOUCH_ACTION}>
         <View collapsable={false}>
-          <Drawn height={height} {...props} />
+          <Drawn store={store} height={height} {...props} />
         </View>
       </GestureDetector>
     </>

@@ -14,11 +14,17 @@ function createGestures(store, session, plot) {
   const shareAt = (pixel) => (pixel - plot.left) / (plot.right - plot.left);
   const scaleOf = ({ from, to }) => xScale({ first: from, last: to - 1 }, plot);
 
+  let frame;
+
   /** The second under `pixel` stays under it, wherever that goes and whatever the span becomes. */
   function grip(pixel) {
     const view = heading();
     const second = view.from + shareAt(pixel) * spanOf(view);
-    return (nowAt, scale = 1) => show(viewAround(session, second, spanOf(view) / scale, shareAt(nowAt)));
+    return (nowAt, scale = 1) => {
+      // Each finger reports for itself, and some screens more than once a frame.
+      cancelAnimationFrame(frame);
+      frame = requestAnimationFrame(() => show(viewAround(session, second, spanOf(view) / scale, shareAt(nowAt))));
+    };
   }
 
   // Two fingers, which may lie on two charts, zoom and move at once. This goes by the touches themselves, as a pinch's

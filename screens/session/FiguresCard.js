@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card, { Divider } from '../../components/Card';
 import { FieldError } from '../../components/Field';
@@ -47,7 +47,7 @@ function Figure({ name, value, parameter, onPress }) {
   );
 }
 
-function Series({ parameter, figures, remarks, onExtreme }) {
+const FigureRow = memo(function FigureRow({ parameter, figures, onExtreme }) {
   const isStacked = useTextScale() >= LARGE_TEXT;
   const extreme = (name, figure) => (
     <Figure
@@ -58,30 +58,31 @@ function Series({ parameter, figures, remarks, onExtreme }) {
     />
   );
   return (
-    <View testID={`series-${parameter.key}`} style={styles.series}>
-      <Row style={styles.line}>
-        <View style={isStacked ? styles.nameAbove : styles.name}>
-          <Text bold heading={2}>
-            {parameter.label}
-          </Text>
-          <Text variant="caption" tone="label">
-            {parameter.units[useUnits()]}
-          </Text>
-        </View>
-        {figures && extreme('Min', 'min')}
-        {figures && <Figure name="Average" value={formatAverage(parameter, figures.avg)} />}
-        {figures && extreme('Max', 'max')}
-      </Row>
-      <View>
-        {remarks.map((remark) => (
-          <Text key={remark} variant="caption" tone="label">{`${remark}.`}</Text>
-        ))}
+    <Row style={styles.line}>
+      <View style={isStacked ? styles.nameAbove : styles.name}>
+        <Text bold heading={2}>
+          {parameter.label}
+        </Text>
+        <Text variant="caption" tone="label">
+          {parameter.units[useUnits()]}
+        </Text>
       </View>
-    </View>
+      {figures && extreme('Min', 'min')}
+      {figures && <Figure name="Average" value={formatAverage(parameter, figures.avg)} />}
+      {figures && extreme('Max', 'max')}
+    </Row>
   );
-}
+});
 
-/** Each parameter's figures. The overview and the stretches add to them once they are read. */
+const Remark = memo(function Remark({ text }) {
+  return (
+    <Text variant="caption" tone="label">
+      {text}
+    </Text>
+  );
+});
+
+/** Each parameter's figures. The stretches add to them once they are read. */
 export default function FiguresCard({ session, overview, limits, stretches, onExtreme }) {
   const usual = useUsualWords(session);
   const hasRrpOrPvi = useActions('sensor').reportsRrpOrPvi(session.deviceId);
@@ -109,27 +110,22 @@ export default function FiguresCard({ session, overview, limits, stretches, onEx
       {parameters.map((parameter, place) => (
         <Fragment key={parameter.key}>
           {place > 0 && <Divider />}
-          <Series
-            parameter={parameter}
-            figures={session.summary[parameter.key]}
-            remarks={remarksOn(parameter)}
-            onExtreme={onExtreme}
-          />
+          <View testID={`series-${parameter.key}`}>
+            <FigureRow parameter={parameter} figures={session.summary[parameter.key]} onExtreme={onExtreme} />
+            {remarksOn(parameter).map((remark) => (
+              <Remark key={remark} text={`${remark}.`} />
+            ))}
+          </View>
         </Fragment>
       ))}
-      {usual.footnote && (
-        <Text variant="caption" tone="label">
-          {usual.footnote}
-        </Text>
-      )}
+      {usual.footnote && <Remark text={usual.footnote} />}
       <FieldError message={usual.error} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  series: { gap: 4 },
-  line: { flexWrap: 'wrap', columnGap: 4, rowGap: 4 },
+  line: { flexWrap: 'wrap', columnGap: 4, rowGap: 4, marginBottom: 4 },
   name: { width: 52 },
   nameAbove: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   figure: { flexGrow: 1, flexBasis: 0, paddingVertical: 2, borderRadius: RADIUS.button },

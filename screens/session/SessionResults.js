@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import Message, { Pending } from '../../components/Message';
@@ -16,7 +16,7 @@ import SessionSummary from './SessionSummary';
 import { useSessionCharts } from './useSessionCharts';
 
 /** All that a session has to say, in the order in which it matters. `overviewQuery` gives null for a damaged one. */
-export default function SessionResults({ session, overviewQuery, places, onShare }) {
+export default function SessionResults({ session, overviewQuery, places, isComplete, onShare }) {
   const overview = overviewQuery.data;
   const { charted, store, limits, stretches, stretchesQuery, order, setOrder, ...charts } = useSessionCharts(
     session,
@@ -25,21 +25,22 @@ export default function SessionResults({ session, overviewQuery, places, onShare
   const isDamaged = overview === null || charts.isDamaged;
   const isCharted = Boolean(store) && !isDamaged;
   const isTest = !useStores().config.regionFeaturesDisabled && session.type === 'recovery';
-  const hasLimits = Object.keys(limits).length > 0;
+  const listsStretches = isCharted && isComplete && Object.keys(limits).length > 0;
 
-  // What lies far down the page is drawn after the first frame.
-  const isComplete = useDeferredValue(isCharted, false);
-  const parameters = useMemo(() => {
-    const drawn = PARAMETERS.filter((one) => overview && hasLine(overview, one) && !(isTest && one.key === 'pr'));
-    return isComplete ? drawn : drawn.slice(0, 1);
-  }, [overview, isTest, isComplete]);
+  const parameters = useMemo(
+    () => PARAMETERS.filter((one) => overview && hasLine(overview, one) && !(isTest && one.key === 'pr')),
+    [overview, isTest],
+  );
 
-  const goTo = useCallback((key, jump) => jump.then(() => places.reveal(key)), [places]);
+  const goTo = useCallback(
+    (key, jump) => jump.then(() => places.reveal(key, isTest && key === 'pr' ? key : 'charts')),
+    [places, isTest],
+  );
   const showStretch = useCallback(
     (key, stretch) => goTo(key, store.getState().showStretch(key, stretch)),
     [goTo, store],
   );
-  const showExtreme = (key, figure) => goTo(key, store.getState().showExtreme(key, figure));
+  const showExtreme = useCallback((key, figure) => goTo(key, store.getState().showExtreme(key, figure)), [goTo, store]);
 
   return (
     <>
@@ -51,7 +52,7 @@ export default function SessionResults({ session, overviewQuery, places, onShare
         {isTest && session.recovery && <RecoveryComparison session={session} />}
         <ButtonRow>
           {!isDamaged && (
-            <Button kind="quiet" title="Charts" icon="analytics-outline" onPress={() => places.reveal('charts')} />
+            <Button kind="quiet" title="Charts" icon="analytics-outline" onPress={() => places.scrollTo('charts')} />
           )}
           <Button title="Share" icon="share-outline" onPress={onShare} />
         </ButtonRow>
@@ -70,10 +71,12 @@ export default function SessionResults({ session, overviewQuery, places, onShare
         stretches={stretches}
         onExtreme={isCharted ? showExtreme : undefined}
       />
-      <Card title="Note and tags">
-        <NoteEditor session={session} compact />
-        <TagPicker session={session} />
-      </Card>
+      {isComplete && (
+        <Card title="Note and tags">
+          <NoteEditor session={session} compact />
+          <TagPicker session={session} />
+        </Card>
+      )}
       {!isCharted && !isDamaged && <Pending what="the charts" {...overviewQuery} />}
       {isCharted && (
         <ChartsCard
@@ -84,10 +87,11 @@ export default function SessionResults({ session, overviewQuery, places, onShare
           limits={limits}
           stretches={stretches}
           places={places}
+          isComplete={isComplete}
         />
       )}
-      {isCharted && hasLimits && !stretches && <Pending what="the stretches" {...stretchesQuery} />}
-      {isCharted && hasLimits && stretches && (
+      {listsStretches && !stretches && <Pending what="the stretches" {...stretchesQuery} />}
+      {listsStretches && stretches && (
         <StretchesCard session={charted} stretches={stretches} order={order} onOrder={setOrder} onPick={showStretch} />
       )}
     </>
