@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import { Refusal } from '../rules/errors';
-import { summariseStoredSamples } from './unsavedSession';
 
 /** Reads and changes one saved session. */
 export const createSessionStore = ({ database }) =>
@@ -10,9 +9,6 @@ export const createSessionStore = ({ database }) =>
       if (!session) throw new Refusal('This session has been deleted.');
       return session;
     },
-
-    readOverview: async (id) =>
-      (await database.samples.overview(id)) ?? (await summariseStoredSamples(database, id)).overview,
 
     move: database.sessions.move,
 

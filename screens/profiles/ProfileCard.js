@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import Card from '../../components/Card';
-import Pill from '../../components/Pill';
-import Row, { Fill } from '../../components/Row';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { SPACE } from '../../theme/spacing';
 import ProfileRow from './ProfileRow';
@@ -17,22 +16,21 @@ export default function ProfileCard({ profile, active, status, onSwitch, onEdit,
         active={active}
         aria-label={birthYear ? `${label}, born ${birthYear}` : label}
         onPress={onSwitch}
-      >
-        {active && <Pill text="Active" fill="connected" />}
-      </ProfileRow>
-      <Row>
-        <Fill>
-          <Text variant="label" tone="label">
-            {status}
-          </Text>
-        </Fill>
-        <IconButton icon="create-outline" label={`Edit ${name}`} onPress={onEdit} />
-        <IconButton icon="trash-outline" label={`Delete ${name}`} tone="alarm" onPress={onDelete} />
+      />
+      <Row spread>
+        <Text variant="label" tone="label">
+          {status}
+        </Text>
+        <Row style={styles.actions}>
+          <IconButton icon="create-outline" label={`Edit ${name}`} onPress={onEdit} />
+          <IconButton icon="trash-outline" label={`Delete ${name}`} tone="alarm" onPress={onDelete} />
+        </Row>
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { marginLeft: 'auto' },
   card: { gap: 0, paddingVertical: SPACE.tight },
 });

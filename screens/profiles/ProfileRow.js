@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
-import { Fill } from '../../components/Row';
+import Pill from '../../components/Pill';
+import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { formatDate } from '../../rules/time';
@@ -16,19 +17,21 @@ export function describeActivity(activity) {
 export const profileOption = ({ id, name }) => ({ key: id, label: name, icon: 'person-circle-outline' });
 
 /** A profile to pick, with its birth year and an optional `detail` under its name. */
-export default function ProfileRow({ profile: { name, birthYear }, active, detail, children, ...props }) {
+export default function ProfileRow({ profile: { name, birthYear }, active, detail, ...props }) {
   return (
     <Touchable style={styles.row} {...props}>
       <Icon name={active ? 'checkmark-circle' : 'ellipse-outline'} size={28} tone={active ? 'connected' : 'label'} />
       <Fill>
-        <Text variant="section">{name}</Text>
+        <Row spread>
+          <Text variant="section">{name}</Text>
+          {active && <Pill text="Active" fill="connected" />}
+        </Row>
         {[birthYear && `Born ${birthYear}`, detail].filter(Boolean).map((line) => (
           <Text key={line} variant="label" tone="label">
             {line}
           </Text>
         ))}
       </Fill>
-      {children}
     </Touchable>
   );
 }

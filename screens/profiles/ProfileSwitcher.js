@@ -36,7 +36,7 @@ export default function ProfileSwitcher({ style }) {
   return (
     <Touchable aria-label={`${active.name}, switch profile`} onPress={ask} style={[styles.row, style]}>
       <Icon name="person-circle-outline" size={18} />
-      <Text testID="recording-for" variant="bar" bold style={styles.name}>
+      <Text testID="recording-for" variant="bar" bold>
         {active.name}
       </Text>
       <Icon name="chevron-down" size={16} />
@@ -46,5 +46,4 @@ export default function ProfileSwitcher({ style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
-  name: { minWidth: 0 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import { useChoose, useConfirm } from '../../components/Dialog';
 import Icon from '../../components/Icon';
-import Row, { Fill } from '../../components/Row';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { mayBeInStore } from '../../rules/healthSync';
 import { findProfile } from '../../state/profiles';
@@ -33,8 +33,8 @@ export default function SessionOwner({ session }) {
 
   async function move() {
     const id = await choose({
-      title: 'Move this session to',
-      text: 'Its note and tags go with it.',
+      title: 'Whose session is this?',
+      text: 'It moves to that profile, with its note and tags.',
       options: others.map(profileOption),
     });
     const target = findProfile({ profiles }, id);
@@ -45,11 +45,12 @@ export default function SessionOwner({ session }) {
   }
 
   return (
-    <Row testID="session-owner">
-      <Icon name="person-circle-outline" />
-      <Fill>
+    <Row spread testID="session-owner">
+      <Row style={styles.owner}>
+        {' '}
+        <Icon name="person-circle-outline" />
         <Text bold>{owner?.name}</Text>
-      </Fill>
+      </Row>
       {others.length > 0 && (
         <Button
           kind="quiet"
@@ -65,5 +66,6 @@ export default function SessionOwner({ session }) {
 }
 
 const styles = StyleSheet.create({
+  owner: { flexShrink: 1 },
   move: { minHeight: TOUCH, paddingHorizontal: 16, paddingVertical: 0 },
 });

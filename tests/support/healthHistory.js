@@ -1,7 +1,9 @@
+import fs from 'node:fs';
 import { toReading } from '../../rules/readings';
 import { summariseSamples } from '../../rules/summariser';
 import { healthStore } from '../fakes/healthStore';
 import { life } from '../fakes/life';
+import { backUpTo, restoreFrom } from './backups';
 import { RESTING, createPhone } from './phone';
 import { createRandom } from './random';
 
@@ -19,6 +21,8 @@ const STEPS = {
   send: 1,
   deleteSession: 2,
   deleteProfile: 0.3,
+  backUp: 1,
+  restore: 2,
 };
 const SLOW_MS = 45_000;
 const FAULTS = ['decline', 'throw', 'hang', 'lostAnswer', 500, SLOW_MS];
@@ -29,7 +33,7 @@ const sessionOf = (record) => record.id.replace(/-\w+$/, '');
  * One random history of a household and a faulty health store. Beside the app it keeps what each session is owed:
  * `mustSync`, `mustBeGone` from the store, or the keys that `mustStay` there.
  */
-export async function playHealthHistory(seed, seen) {
+export async function playHealthHistory(seed, seen, backupFile) {
   const random = createRandom(seed);
   const phone = createPhone();
   const sessions = new Map();
@@ -47,6 +51,7 @@ export async function playHealthHistory(seed, seen) {
   const anySession = () => random.pick([...sessions.values()].filter(({ id }) => rowOf(id)));
   const owe = (session, debts) =>
     Object.assign(session, { mustSync: false, mustBeGone: false, mustStay: [], ...debts });
+  fs.rmSync(backupFile, { force: true });
   let lastSlowRemoval = -Infinity;
 
   await phone.launch();
@@ -57,7 +62,7 @@ export async function playHealthHistory(seed, seen) {
   healthStore.rejectsUnknownIds = random.chance(0.5);
   healthStore.onWrite = (record) => {
     const session = sessions.get(sessionOf(record));
-    if (!rowOf(session.id)?.health_sync) forbidden.push(record.id);
+    if (!rowOf(session.id)?.health_sync || session.mustNotBeSent) forbidden.push(record.id);
     session.mustBeGone = false;
     session.writes += 1;
   };
@@ -111,6 +116,7 @@ export async function playHealthHistory(seed, seen) {
     async move() {
       const [session, target] = [anySession(), random.pick(profiles().profiles)];
       if (!session || rowOf(session.id).profile_id === target.id) return;
+      session.mustNotBeSent = false;
       await phone.until(phone.commands.moveSession(session.id, target.id));
       return () => {
         if (rowOf(session.id).profile_id !== target.id) return;
@@ -124,6 +130,7 @@ export async function playHealthHistory(seed, seen) {
       if (!session) return;
       // A write that is cut short can have cancelled the removal before its first record.
       if (rowOf(session.id).health_sync) session.mustBeGone = false;
+      session.mustNotBeSent = false;
       sync().send(session.id);
     },
 
@@ -136,6 +143,18 @@ export async function playHealthHistory(seed, seen) {
         if (!rowOf(session.id))
           owe(session, { mustBeGone: fromHealthStore || session.mustBeGone, mustStay: fromHealthStore ? [] : held });
       };
+    },
+
+    backUp: () => backUpTo(phone, backupFile),
+
+    async restore() {
+      const gone = [...sessions.values()].filter(({ id }) => !rowOf(id));
+      if (gone.length === 0 || !fs.existsSync(backupFile)) return;
+      await restoreFrom(phone, backupFile);
+      for (const session of gone.filter(({ id }) => rowOf(id))) {
+        Object.assign(session, { mustSync: false, mustNotBeSent: true });
+        seen.restored += 1;
+      }
     },
 
     async deleteProfile() {
@@ -168,7 +187,7 @@ export async function playHealthHistory(seed, seen) {
   await phone.relaunch();
   await phone.advance(180_000);
 
-  const faults = forbidden.map((id) => `${id} was written with sync off`);
+  const faults = forbidden.map((id) => `${id} was written unasked`);
   const check = (id, holds, fault) => holds || faults.push(`${id} ${fault}`);
   const keysOf = (id) => recordsOf(id).map(({ key }) => key);
 
@@ -191,6 +210,7 @@ export async function playHealthHistory(seed, seen) {
     if (writes > 3) seen.rewritten += 1;
   }
 
+  for (const session of sessions.values()) session.mustNotBeSent = false;
   for (const { id } of profiles().profiles) await phone.until(sync().sendAll(id));
   for (const { id, averages, mayHaveLost } of sessions.values()) {
     const row = rowOf(id);

@@ -7,8 +7,9 @@ export default async function tour(app, inspect) {
   await addDays(app, [1, 2]);
   await app.demo('setHealthMode', 'refuse');
   await record(app, [5]);
-  await app.demo('setHealthMode', 'partial');
   await app.press('View');
+  await app.sees('Sync to Demo Health failed');
+  await app.demo('setHealthMode', 'partial');
   await app.press('Retry');
   await app.sees('Partly synced to Demo Health');
   await reveal('sync-status');
