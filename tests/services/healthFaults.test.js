@@ -11,6 +11,5 @@ test(`${RUNS} histories of faults, moves, removals and restores leave the health
       expect([seed, await playHealthHistory(seed, seen, path.join(folder, 'backup.db'))]).toEqual([seed, []]);
     }
   });
-  console.log(seen);
   expect(Object.entries(seen).filter(([, count]) => count < RUNS / 20)).toEqual([]);
 }, 900_000);

@@ -3,8 +3,9 @@ import { toReading } from '../../rules/readings';
 import { summariseSamples } from '../../rules/summariser';
 import { healthStore } from '../fakes/healthStore';
 import { life } from '../fakes/life';
+import { disk } from '../fakes/sqliteNative';
 import { backUpTo, restoreFrom } from './backups';
-import { RESTING, createPhone } from './phone';
+import { DATABASE, RESTING, createPhone } from './phone';
 import { createRandom } from './random';
 
 const TYPES = ['spo2', 'pr', 'rrp'];
@@ -19,13 +20,15 @@ const STEPS = {
   kill: 3,
   move: 4,
   send: 1,
-  deleteSession: 2,
+  deleteSession: 3,
   deleteProfile: 0.3,
-  backUp: 1,
-  restore: 2,
+  restore: 3,
 };
 const SLOW_MS = 45_000;
 const FAULTS = ['decline', 'throw', 'hang', 'lostAnswer', 500, SLOW_MS];
+
+const SELECT_SESSION =
+  'SELECT * FROM sessions JOIN profiles ON profiles.id = profile_id WHERE sessions.id = ? AND NOT is_erased';
 
 const sessionOf = (record) => record.id.replace(/-\w+$/, '');
 
@@ -40,12 +43,8 @@ export async function playHealthHistory(seed, seen, backupFile) {
   const forbidden = [];
   const profiles = () => phone.state('profiles');
   const sync = () => phone.state('healthSync');
-  const rowOf = (id) =>
-    phone.query(
-      'SELECT * FROM sessions JOIN profiles ON profiles.id = profile_id WHERE sessions.id = ? AND name != ?',
-      id,
-      '',
-    )[0];
+  let reader = null;
+  const rowOf = (id) => (reader ??= disk.open(DATABASE).prepare(SELECT_SESSION)).get(id);
   const recordsOf = (id) => healthStore.records.filter((record) => sessionOf(record) === id);
   const allGranted = () => TYPES.every((key) => healthStore.permissions[key] === 'granted');
   const anySession = () => random.pick([...sessions.values()].filter(({ id }) => rowOf(id)));
@@ -137,6 +136,8 @@ export async function playHealthHistory(seed, seen, backupFile) {
     async deleteSession() {
       const [session, fromHealthStore] = [anySession(), random.chance(0.6)];
       if (!session) return;
+      if (random.chance(0.5)) await backUpTo(phone, backupFile);
+      if (!life.alive) return;
       const held = session.wasRemoved ? [] : recordsOf(session.id).map(({ key }) => key);
       await phone.until(phone.commands.deleteSession(session.id, { fromHealthStore }));
       return () => {
@@ -144,8 +145,6 @@ export async function playHealthHistory(seed, seen, backupFile) {
           owe(session, { mustBeGone: fromHealthStore || session.mustBeGone, mustStay: fromHealthStore ? [] : held });
       };
     },
-
-    backUp: () => backUpTo(phone, backupFile),
 
     async restore() {
       const gone = [...sessions.values()].filter(({ id }) => !rowOf(id));
@@ -224,5 +223,6 @@ export async function playHealthHistory(seed, seen, backupFile) {
   check('The queue', phone.query('SELECT 1 FROM health_removals').length === 0, 'still holds a removal');
   check('The app', healthStore.prompts + healthStore.crashes.length === 0, 'prompted or crashed');
   check('The app', !sync().problem, `reported: ${sync().problem}`);
+  reader?.database.close();
   return faults;
 }
