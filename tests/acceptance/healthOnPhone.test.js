@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { healthStore } from '../fakes/healthStore';
 import { disk } from '../fakes/sqliteNative';
+import { START } from '../fixtures/releasedData';
 import { DATABASE } from '../support/phone';
 import { addProfile, getLive, onboard } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
@@ -23,6 +24,7 @@ test('someone who skipped the permission is offered the prompt in Settings', asy
 });
 
 test('a session that the first release synced can be sent again, and removed', async () => {
+  jest.setSystemTime(START + 3_600_000);
   await app.launch({
     demo: false,
     prepare() {
