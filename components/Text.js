@@ -22,7 +22,8 @@ export default function Text({ variant = 'body', tone = 'value', bold, digits, c
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         useTypeStyle(variant, bold),
-        { color, flexShrink: 1 },
+        // Without `minWidth`, a browser lets a word that is too long for its row run out of it.
+        { color, flexShrink: 1, minWidth: 0 },
         digits && { fontVariant: ['tabular-nums'] },
         center && { textAlign: 'center' },
         style,

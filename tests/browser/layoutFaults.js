@@ -21,7 +21,8 @@ export function layoutFaults() {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
-      if (range.getClientRects().length > 1) faults.push(`"${word}" breaks across lines`);
+      // A name of 30 letters and no space has to break.
+      if (range.getClientRects().length > 1 && word.length < 30) faults.push(`"${word}" breaks across lines`);
       words.push({ word, parent, box: range.getBoundingClientRect(), scroller: scrollerOf(parent) });
     }
   }
