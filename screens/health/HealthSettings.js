@@ -42,7 +42,7 @@ export default function HealthSettings() {
   const canSend = healthSync && lacking.some((key) => access?.permissions[key] === 'granted');
 
   async function askToSendAll() {
-    const text = `The averages of every session in this profile that ${storeName} does not have yet will go there.`;
+    const text = `This adds the averages of all this profile’s unsent sessions to ${storeName}, each at its own date.`;
     if (await confirm({ title: `Send all for ${name}?`, text, yes: 'Send', kind: 'primary' })) {
       await attempt('Could not send', () => sendAll(id));
     }

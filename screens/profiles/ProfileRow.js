@@ -22,7 +22,7 @@ export default function ProfileRow({ profile: { name, birthYear }, active, detai
     <Touchable style={styles.row} {...props}>
       <Icon name={active ? 'checkmark-circle' : 'ellipse-outline'} size={28} tone={active ? 'connected' : 'label'} />
       <Fill>
-        <Row spread>
+        <Row spread style={styles.name}>
           <Text variant="section">{name}</Text>
           {active && <Pill text="Active" fill="connected" />}
         </Row>
@@ -38,4 +38,5 @@ export default function ProfileRow({ profile: { name, birthYear }, active, detai
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  name: { rowGap: 4 },
 });

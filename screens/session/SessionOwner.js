@@ -7,7 +7,7 @@ import Text from '../../components/Text';
 import { mayBeInStore } from '../../rules/healthSync';
 import { findProfile } from '../../state/profiles';
 import { useActions, useCommands, useSelect } from '../../state/storesContext';
-import { TOUCH } from '../../theme/spacing';
+import { SPACE, TOUCH } from '../../theme/spacing';
 import { useAttempt } from '../hooks/useAttempt';
 import { profileOption } from '../profiles/ProfileRow';
 
@@ -45,7 +45,7 @@ export default function SessionOwner({ session }) {
   }
 
   return (
-    <Row spread testID="session-owner">
+    <Row spread testID="session-owner" style={styles.row}>
       <Row style={styles.owner}>
         {' '}
         <Icon name="person-circle-outline" />
@@ -66,6 +66,7 @@ export default function SessionOwner({ session }) {
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: SPACE.tight },
   owner: { flexShrink: 1 },
   move: { minHeight: TOUCH, paddingHorizontal: 16, paddingVertical: 0 },
 });

@@ -24,10 +24,10 @@ test('someone who skipped the permission is offered the prompt in Settings', asy
 });
 
 test('a session that the first release synced can be sent again, and removed', async () => {
-  jest.setSystemTime(START + 3_600_000);
   await app.launch({
     demo: false,
     prepare() {
+      jest.setSystemTime(START + 3_600_000);
       const db = disk.open(DATABASE).exec(fs.readFileSync('tests/fixtures/format-1.sql', 'utf8'));
       db.exec("DELETE FROM sessions WHERE sync_state != 'synced'").close();
       healthStore.grant('spo2', 'pr', 'rrp');
