@@ -4,7 +4,6 @@ import { refuseIfNoRoom } from '../rules/space';
 import { fileStamp } from '../rules/time';
 
 const REMIND_AFTER_MS = 30 * 86_400_000;
-const PROGRESS_MS = 200;
 
 /**
  * Makes a backup and hands it over. Its `step` is 'idle', with the `problem` of the last try; 'copying'; 'ready', with
@@ -17,7 +16,6 @@ export const createBackupStore = ({
   backupFiles,
   shareSheet,
   fileJobs,
-  appState,
   notices,
   preferences,
 }) =>
@@ -25,23 +23,17 @@ export const createBackupStore = ({
     let job = null;
     let made = null;
 
-    /** The copy is a single statement, so only its file tells how far it is. */
-    async function followSize(own, file, expectedBytes) {
-      const bytes = appState.getState().inFront ? await file.size() : 0;
-      if (job !== own || get().step !== 'copying') return;
-      set({ percent: Math.max(get().percent, Math.min(99, Math.floor((bytes * 100) / expectedBytes))) });
-      clock.after(PROGRESS_MS, () => followSize(own, file, expectedBytes));
-    }
-
     async function copy(own, file, { isErased }) {
       own.stopIfEnded();
       const expectedBytes = await database.backups.expectedBytes();
       refuseIfNoRoom(expectedBytes, await shareSheet.freeBytes());
-      followSize(own, file, expectedBytes);
-      const leftOut = await database.backups.write(file, { demo: config.demo, isErased, onProgress: own.stopIfEnded });
-      const bytes = (await file.size()) || expectedBytes;
+      const leftOut = await own.following(
+        database.backups.write(file, { demo: config.demo, isErased, onProgress: own.stopIfEnded }),
+        { readBytes: file.size, expectedBytes },
+        (share) => set({ percent: Math.floor(share * 100) }),
+      );
       own.stopIfEnded();
-      set({ step: 'ready', bytes, leftOut });
+      set({ step: 'ready', bytes: file.size() || expectedBytes, leftOut });
     }
 
     const handOver = (how) => async () => {

@@ -1,8 +1,10 @@
 import { Cancelled, refuseIf } from '../rules/errors';
 import { createQueue } from '../rules/queue';
 
+const PROGRESS_MS = 200;
+
 /** Backups and restores take turns. Each has one file, which goes when it ends. */
-export function createFileJobs({ database, backupFiles, newId, recorder }) {
+export function createFileJobs({ database, clock, backupFiles, newId, appState, recorder }) {
   const inTurn = createQueue();
   let current = null;
 
@@ -33,6 +35,18 @@ export function createFileJobs({ database, backupFiles, newId, recorder }) {
             file ??= await backupFiles.reserve({ id: newId(), name });
             return task(file);
           }),
+
+        /** Only its file tells how far a single long statement is. Tells `onShare` of that until `statement` ends. */
+        following(statement, { readBytes, expectedBytes }, onShare) {
+          let stop = null;
+          const look = () => {
+            if (current !== job) return;
+            if (appState.getState().inFront) onShare(Math.min(0.99, readBytes() / expectedBytes));
+            stop = clock.after(PROGRESS_MS, look);
+          };
+          look();
+          return statement.finally(() => stop?.());
+        },
 
         end({ why = null, keepFile = false } = {}) {
           if (current !== job) return;

@@ -3,11 +3,14 @@ import { explain } from '../rules/errors';
 import { describeAdditions } from '../rules/restorePlan';
 import { refuseIfNoRoom } from '../rules/space';
 
+// How much of the progress bar goes to copying the samples, where they go first.
+const PRELOAD_SHARE = 0.9;
+
 export const isUnderWay = ({ step }) => step !== 'idle' && step !== 'picking';
 
 /**
  * Restores a backup. Its `step` is 'idle', with the `problem` of the last try; 'picking' a file, and 'checking' it; 'preview';
- * 'adding'; or 'done', with an `outcome` that is shaped as the preview is, and the `problem` if it stopped early.
+ * 'adding', and 'stopping' that; or 'done', with an `outcome` that is shaped as the preview is, and the `problem` if it stopped early.
  */
 export const createRestoreStore = ({
   database,
@@ -26,11 +29,13 @@ export const createRestoreStore = ({
     let job = null;
     let found = null;
 
-    const progressOf = (own) => (share) => {
-      own.stopIfEnded();
-      const percent = Math.floor(share * 100);
-      if (percent !== get().percent) set({ percent });
-    };
+    const progressOf =
+      (own, from = 0, to = 1) =>
+      (share) => {
+        own.stopIfEnded();
+        const percent = Math.floor((from + share * (to - from)) * 100);
+        if (percent !== get().percent) set({ percent });
+      };
 
     /** Damage in the backup is dealt with where it is read. What is left is the phone's own, which can be repaired. */
     const onSoundDatabase = (task) => erasure.despiteDamage(() => erasure.whileSettled(task));
@@ -53,7 +58,7 @@ export const createRestoreStore = ({
         job = found = null;
         // Adding says for itself how far it got.
         if (get().step !== 'adding') set({ step: 'idle', problem });
-        else set({ problem });
+        else set({ step: 'stopping', problem });
       });
       return job;
     }
@@ -86,9 +91,17 @@ export const createRestoreStore = ({
     async function add(own, backup, file, done) {
       own.stopIfEnded();
       done.plan ??= await addProfiles(backup);
-      const rest = { ...backup, sessions: backup.sessions.slice(done.sessions.length) };
+      const sessions = backup.sessions.slice(done.sessions.length);
+      const preloaded =
+        backup.canPreload &&
+        (await own.following(
+          restores.preloadSamples(file, backup, own.stopIfEnded),
+          { readBytes: restores.preloadedBytes, expectedBytes: backup.bytesToAdd },
+          progressOf(own, 0, PRELOAD_SHARE),
+        ));
+      const onProgress = progressOf(own, preloaded ? PRELOAD_SHARE : 0);
       const onAdded = (batch) => done.sessions.push(...batch);
-      await restores.addSessions(file, rest, { onProgress: progressOf(own), onAdded });
+      await restores.addSessions(file, { ...backup, sessions, preloaded }, { onProgress, onAdded });
     }
 
     return {

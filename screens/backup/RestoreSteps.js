@@ -70,6 +70,7 @@ export default function RestoreSteps({ onDone }) {
       {step === 'checking' && <Progress label="Checking the backup" percent={percent} onCancel={cancel} />}
       {step === 'preview' && <Preview problem={problem} />}
       {step === 'adding' && <Progress label="Restoring" percent={percent} onCancel={cancel} />}
+      {step === 'stopping' && <Spinner label="Finishing" />}
       {step === 'done' && <Outcome outcome={outcome} problem={problem} onDone={onDone} />}
     </Card>
   );

@@ -39,7 +39,7 @@ export const backupFiles = {
   async reserve({ name }) {
     await clear();
     const path = `${defaultDatabaseDirectory}/${NAME}`;
-    return { name: NAME, downloadAs: name, path, size: async () => 0, empty: clear, discard: clear };
+    return { name: NAME, downloadAs: name, path, size: () => 0, empty: clear, discard: clear };
   },
 
   async save({ downloadAs }) {

@@ -17,7 +17,7 @@ function describe({ file, discard }) {
     directory,
     path,
     discard,
-    size: async () => file.size ?? 0,
+    size: () => file.size ?? 0,
     empty: () => file.exists && file.delete(),
   };
 }

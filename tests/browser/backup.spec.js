@@ -68,3 +68,22 @@ test('an empty file is refused, and a damaged format 1 file gives the rest', asy
   await app.press('Restore');
   await app.sees('Added 2 profiles and 1 session');
 });
+
+test('a backup large enough to be copied in bulk survives a reload', async ({ app }, info) => {
+  const file = info.outputPath('large.db');
+  new Database(file)
+    .exec(fs.readFileSync('tests/fixtures/format-1.sql', 'utf8'))
+    .exec(
+      `DELETE FROM sessions WHERE state = 'recording';
+       WITH RECURSIVE later (second) AS (SELECT 1800 UNION ALL SELECT second + 1 FROM later WHERE second < 59999)
+       INSERT OR IGNORE INTO samples SELECT key, second, 96, 60, 300, NULL, NULL, 1 FROM sessions, later`,
+    )
+    .close();
+  await app.launch();
+  await pick(app, file);
+  await app.press('Restore');
+  await app.sees('Added 2 profiles and 2 sessions');
+  await app.relaunch();
+  await app.press(/^Sam/);
+  expect(rowsOf(await backUp(app)).samples.length).toBe(1800 + 63 + 2 * 58_200);
+});

@@ -5,7 +5,6 @@ import { NOTE_PADDING } from '../notes';
 import { writeResults } from '../recordings';
 import { sampleTable } from '../samples';
 import { attachTags } from '../tags';
-import { PICKED, keysOf } from './batches';
 
 const AS_THEY_ARE =
   'id, profile_id, device_id, type, state, started_at, utc_offset, local_date, ended_at, sample_count, note';
@@ -21,8 +20,8 @@ const reworkedColumns = (format) => ({
   }),
 });
 
-const PARTS = [
-  { table: 'samples', columns: 'second, spo2, pr, pi, rrp, pvi, flags', has: () => true },
+const SAMPLES = { table: 'samples', columns: 'second, spo2, pr, pi, rrp, pvi, flags', has: () => true };
+const RESULTS = [
   { table: 'summaries', columns: 'parameter, min, avg, max, count', has: ({ hasSummary }) => hasSummary },
   { table: 'overviews', columns: 'json', has: ({ hasOverview }) => hasOverview },
   { table: 'recoveries', columns: 'peak_pr, pr60, pr_drop', has: ({ hasRecovery }) => hasRecovery },
@@ -37,39 +36,58 @@ async function rebuildResults(db, key, { id, type, hasRecovery }) {
   await writeResults(db, key, summariseSamples(samples), recovery && !recovery.problem && recovery);
 }
 
-/** Copies a batch of surveyed sessions from the attached backup, under new keys. It is one transaction's task. */
-export async function addSessions(db, format, sessions) {
-  const { firstKey } = await db.getFirstAsync(
-    "SELECT coalesce(max(seq), 0) + 1 AS firstKey FROM main.sqlite_sequence WHERE name = 'sessions'",
-  );
-  const newKey = `${firstKey} + picked.key`;
+// Bound as a JSON object, which has the key that each session gets for the one that it had.
+const KEYS = 'json_each(?) AS moved';
+const [NEW_KEY, OLD_KEY] = ['moved.value', 'CAST(moved.key AS INTEGER)'];
+const IS_ADDED = 'key IN (SELECT value FROM json_each(?))';
+
+async function freeKeys(db, count) {
+  const used = await db.getFirstAsync("SELECT seq FROM main.sqlite_sequence WHERE name = 'sessions'");
+  return Array.from({ length: count }, (_, place) => (used?.seq ?? 0) + 1 + place);
+}
+
+/**
+ * Copies a batch of surveyed sessions from the attached backup. It is one transaction's task. They get new keys, unless
+ * their samples are `preloaded` under the old ones.
+ */
+export async function addSessions(db, { format, preloaded }, sessions) {
+  const keys = preloaded ? sessions.map(({ key }) => key) : await freeKeys(db, sessions.length);
+  const keysIf = (has) => [
+    JSON.stringify(Object.fromEntries(sessions.flatMap((one, place) => (has(one) ? [[one.key, keys[place]]] : [])))),
+  ];
+  const added = keysIf(() => true);
+  const fromOld = (columns) => columns.replace(/\w+/g, 'old.$&');
+
   const reworked = reworkedColumns(format);
   await db.runAsync(
     `INSERT INTO main.sessions (key, ${AS_THEY_ARE}, ${Object.keys(reworked)})
-     SELECT ${newKey}, ${AS_THEY_ARE.replace(/\w+/g, 'old.$&')}, ${Object.values(reworked)}
-     FROM ${PICKED} CROSS JOIN backup.sessions AS old ON old.key = picked.value`,
-    [keysOf(sessions)],
+     SELECT ${NEW_KEY}, ${fromOld(AS_THEY_ARE)}, ${Object.values(reworked)}
+     FROM ${KEYS} CROSS JOIN backup.sessions AS old ON old.key = ${OLD_KEY}`,
+    added,
   );
+  if (preloaded) await db.runAsync('DELETE FROM erasures WHERE session IN (SELECT value FROM json_each(?))', added);
 
-  for (const { table, columns, has } of PARTS.filter((part) => sessions.some(part.has))) {
+  for (const { table, columns, has } of preloaded ? RESULTS : [SAMPLES, ...RESULTS]) {
+    if (!sessions.some(has)) continue;
     await db.runAsync(
-      `INSERT OR IGNORE INTO main.${table} (session, ${columns}) SELECT ${newKey}, ${columns.replace(/\w+/g, 'old.$&')}
-       FROM ${PICKED} CROSS JOIN backup.${table} AS old ON old.session = picked.value`,
-      [keysOf(sessions.map((session) => (has(session) ? session : { key: null })))],
+      `INSERT OR IGNORE INTO main.${table} (session, ${columns}) SELECT ${NEW_KEY}, ${fromOld(columns)}
+       FROM ${KEYS} CROSS JOIN backup.${table} AS old ON old.session = ${OLD_KEY}`,
+      keysIf(has),
     );
   }
 
   for (const [place, session] of sessions.entries()) {
     const { hasSummary, hasRecovery, type, profileId, tags } = session;
-    if (!hasSummary || (type === 'recovery' && !hasRecovery)) await rebuildResults(db, firstKey + place, session);
-    await attachTags(db, firstKey + place, profileId, tags);
+    if (!hasSummary || (type === 'recovery' && !hasRecovery)) await rebuildResults(db, keys[place], session);
+    await attachTags(db, keys[place], profileId, tags);
   }
 
-  const isAdded = `key >= ${firstKey}`;
-  await db.execAsync(`
-    ${DATE_LONG_SESSIONS} AND ${isAdded};
-    ${format > 1 ? '' : `${NOTE_TRIED_PARAMETERS} AND ${isAdded};`}
-    UPDATE profiles SET session_count = session_count + added.count
-    FROM (SELECT profile_id, count(*) AS count FROM sessions NOT INDEXED WHERE ${isAdded} GROUP BY profile_id) AS added
-    WHERE id = added.profile_id`);
+  await db.runAsync(`${DATE_LONG_SESSIONS} AND ${IS_ADDED}`, added);
+  if (format === 1) await db.runAsync(`${NOTE_TRIED_PARAMETERS} AND ${IS_ADDED}`, added);
+  await db.runAsync(
+    `UPDATE profiles SET session_count = session_count + gained.count
+     FROM (SELECT profile_id, count(*) AS count FROM sessions WHERE ${IS_ADDED} GROUP BY profile_id) AS gained
+     WHERE id = gained.profile_id`,
+    added,
+  );
 }

@@ -2,20 +2,18 @@
 const SAMPLES_PER_BATCH = 20_000;
 const SESSIONS_PER_BATCH = 100;
 
-/** The keys of a batch, bound as JSON. `picked.value` is a key in the backup, and `picked.key` its place from 0. */
-export const PICKED = 'json_each(?) AS picked';
 export const keysOf = (sessions) => JSON.stringify(sessions.map(({ key }) => key));
 
 export const countSamples = (sessions) => sessions.reduce((sum, { sampleCount }) => sum + sampleCount, 0);
 
 /** Hands whole sessions to `task`, a few at a time. `onProgress(share)` comes before each batch, and may throw. */
-export async function inBatches(sessions, onProgress, task) {
+export async function inBatches(sessions, { onProgress, samplesPerBatch = SAMPLES_PER_BATCH }, task) {
   const total = countSamples(sessions);
   let done = 0;
   for (let next = 0; next < sessions.length;) {
     onProgress(done / total);
     const batch = [];
-    const limit = done + SAMPLES_PER_BATCH;
+    const limit = done + samplesPerBatch;
     while (next < sessions.length && done < limit && batch.length < SESSIONS_PER_BATCH) {
       done += sessions[next].sampleCount;
       batch.push(sessions[next++]);

@@ -1,8 +1,10 @@
 import { isDamage } from '../../../rules/errors';
+import { draftBytes } from '../upkeep/rewrite';
 import { addProfiles, planFor } from './addProfiles';
 import { addSessions } from './addSessions';
 import { inBatches } from './batches';
 import { HEADER_BYTES, readHeader, tooDamaged } from './fileFormat';
+import { preloadSamples } from './preloadSamples';
 import { survey } from './survey';
 
 // What else ATTACH says of a file whose first page is damaged.
@@ -31,11 +33,14 @@ export const restores = (connection) => ({
 
   addProfiles: ({ profiles }) => connection.transaction((db) => addProfiles(db, profiles)),
 
+  preloadSamples: (file, { sessions }, beforeStep) => preloadSamples(connection, file, sessions, beforeStep),
+  preloadedBytes: () => draftBytes(connection),
+
   /** `onAdded` gets each batch once it is stored. Screens are told once, at the end, however it ends. */
-  addSessions: (file, { format, sessions }, { onProgress, onAdded }) =>
+  addSessions: (file, { format, sessions, preloaded }, { onProgress, onAdded }) =>
     withAttached(connection, file, () =>
-      inBatches(sessions, onProgress, async (batch) => {
-        await connection.unseen.transaction((db) => addSessions(db, format, batch));
+      inBatches(sessions, { onProgress, ...(preloaded && { samplesPerBatch: Infinity }) }, async (batch) => {
+        await connection.unseen.transaction((db) => addSessions(db, { format, preloaded }, batch));
         onAdded(batch);
       }),
     ).finally(connection.announce),

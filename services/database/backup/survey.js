@@ -5,6 +5,7 @@ import { thresholdProblem } from '../../../rules/thresholds';
 import { cleanName, nameProblem } from '../../../rules/typedInput';
 import { countSamples } from './batches';
 import { FROM_DEMO, checkTables } from './fileFormat';
+import { canPreload } from './preloadSamples';
 import { examineSessions, listSessions, unlessDamaged } from './surveySessions';
 
 const NAMELESS = 'Restored profile';
@@ -57,12 +58,15 @@ export async function survey(connection, { format, isDemo, size }, { demo, onPro
   await examineSessions(connection, format, readable(), onProgress);
 
   const sessions = readable();
+  const lostSessionTags = sessions.some(({ tags }) => !tags);
+  for (const session of sessions) session.tags = (session.tags ?? []).filter(isTag);
   const { lostTags, ...owners } = await readProfiles(connection, format, sessions);
   return {
     ...owners,
     format,
-    sessions: sessions.map((session) => ({ ...session, tags: (session.tags ?? []).filter(isTag) })),
-    lostTags: lostTags || sessions.some(({ tags }) => !tags),
+    sessions,
+    lostTags: lostTags || lostSessionTags,
+    canPreload: (await unlessDamaged(canPreload(connection, sessions))) ?? false,
     unreadable: wanted.filter(({ isSound }) => !isSound),
     alreadyHere: all.length - wanted.length,
     bytesToAdd: (size * countSamples(sessions)) / (countSamples(all.filter(({ isSound }) => isSound)) || 1),

@@ -1,7 +1,7 @@
 import { isDamage } from '../../../rules/errors';
 import { PARAMETERS } from '../../../rules/parameters';
 import { NOTE_PADDING } from '../notes';
-import { PICKED, inBatches, keysOf } from './batches';
+import { inBatches, keysOf } from './batches';
 import { tooDamaged } from './fileFormat';
 
 const SESSIONS_PER_READ = 2000;
@@ -79,7 +79,7 @@ const TAGS = part("json_group_array(tag) FILTER (WHERE typeof(tag) = 'text')", '
 /** For each session, what it has of each part. A part that is damaged is null. */
 async function readParts(connection, sessions, parts) {
   const columns = Object.entries(parts).map(([name, value]) => `${value} AS ${name}`);
-  const rows = await unlessDamaged(connection.all(`SELECT ${columns} FROM ${PICKED}`, keysOf(sessions)));
+  const rows = await unlessDamaged(connection.all(`SELECT ${columns} FROM json_each(?) AS picked`, keysOf(sessions)));
   if (rows) return rows;
   if (sessions.length > 1)
     return (await Promise.all(sessions.map((one) => readParts(connection, [one], parts)))).flat();
@@ -93,14 +93,14 @@ async function readParts(connection, sessions, parts) {
 
 /**
  * Reads every sample of `sessions`, so that what the user is promised can be added, and marks those that are not whole.
- * Each gains `hasSummary`, `hasRecovery`, `hasOverview` and its `tags`, which are null if they cannot be read.
+ * Each gains its count of `soundSamples`, `hasSummary`, `hasRecovery`, `hasOverview` and its `tags`, which are null if they cannot be read.
  */
 export async function examineSessions(connection, format, sessions, onProgress) {
   const parts = { ...PARTS, tags: format > 1 ? TAGS : "'[]'" };
-  await inBatches(sessions, onProgress, async (batch) => {
-    (await readParts(connection, batch, parts)).forEach(({ soundSamples, tags, ...has }, place) => {
+  await inBatches(sessions, { onProgress }, async (batch) => {
+    (await readParts(connection, batch, parts)).forEach(({ tags, ...has }, place) => {
       const session = batch[place];
-      Object.assign(session, has, { tags: JSON.parse(tags), isSound: soundSamples >= session.sampleCount });
+      Object.assign(session, has, { tags: JSON.parse(tags), isSound: has.soundSamples >= session.sampleCount });
     });
   });
 }
