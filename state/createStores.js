@@ -95,9 +95,9 @@ function wire({
     thresholds,
     trends,
   });
-  const fileJobs = createFileJobs({ database, backupFiles, newId, recorder });
+  const fileJobs = createFileJobs({ database, clock, backupFiles, newId, appState, recorder });
   const forFiles = { database, clock, config, backupFiles, shareSheet, fileJobs, preferences };
-  const backup = createBackupStore({ ...forFiles, appState, notices });
+  const backup = createBackupStore({ ...forFiles, notices });
   const restore = createRestoreStore({ ...forFiles, profiles, thresholds, healthSync });
 
   const commands = {
