@@ -17,6 +17,8 @@ export const FORMAT_2 = `
 
   DROP INDEX sessions_by_date;
   CREATE INDEX sessions_by_date ON sessions (profile_id, state, local_date, type, is_long);
+  -- A trend reads one parameter, and so a fraction of the pages that the table would take.
+  CREATE INDEX summaries_by_parameter ON summaries (parameter, session, avg, count);
   CREATE INDEX sessions_by_kind ON sessions (profile_id, state, type, is_long, started_at);
 
   CREATE TRIGGER session_moved AFTER UPDATE OF profile_id ON sessions WHEN new.state = 'saved' BEGIN
