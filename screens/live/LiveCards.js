@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import PlethStrip from '../../components/PlethStrip';
 import { useCardWidth } from '../../components/useCardWidth';
@@ -15,9 +15,6 @@ import { useInView } from '../hooks/useInView';
 import LiveValue from './LiveValue';
 import { useLiveSizes } from './useLiveSizes';
 import ValuePair from './ValuePair';
-
-// Three tiles side by side need this much screen for "low confidence" to fit on one line.
-const ROOM_FOR_THREE = 360;
 
 function useOpenInfo() {
   const navigation = useNavigation();
@@ -48,12 +45,11 @@ export function Tiles() {
   const openInfo = useOpenInfo();
   const hasRrpOrPvi = useSelect('sensor', ({ device }) => device?.reportsRrpOrPvi);
   const textScale = useTextScale();
-  const { tileZoom } = useLiveSizes();
-  const threeFit = useWindowDimensions().width >= ROOM_FOR_THREE * textScale;
+  const { tileZoom, threeTilesFit } = useLiveSizes();
   return (
     <View style={styles.tiles}>
       {[PARAMETER.pi, ...(hasRrpOrPvi ? PARAMETERS_WITH_CONFIDENCE : [])].map((parameter) => (
-        <Card key={parameter.key} style={[styles.tile, { flexBasis: threeFit ? 0 : 120 * textScale }]}>
+        <Card key={parameter.key} style={[styles.tile, { flexBasis: threeTilesFit ? 0 : 120 * textScale }]}>
           <LiveValue
             parameter={parameter}
             variant="tile"

@@ -6,8 +6,8 @@ import { useTextScale } from '../../theme/useTextScale';
 // The height of the smallest screen that shows everything without scrolling, and the most spare height that is used.
 const SNUG_HEIGHT = 640;
 const MOST_SPARE = 260;
-// On a screen this wide, three digits of the usual size fill half of the hero card.
-const WIDTH_FOR_THREE_DIGITS = 290;
+// On screens this wide, the longest values fill half of the hero card, and a tile in a row of three.
+const SNUG_WIDTH = { hero: 290, tile: 360 };
 
 /**
  * How Live shares out the height of a tall phone. It depends on the screen alone, so nothing changes size as the
@@ -16,13 +16,15 @@ const WIDTH_FOR_THREE_DIGITS = 290;
 export function useLiveSizes() {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const textScale = useTextScale();
+  const textScale = Math.max(1, useTextScale());
   // Large text takes the spare height for itself.
   const spare = Math.min(MOST_SPARE, Math.max(0, height - top - bottom - SNUG_HEIGHT)) / textScale ** 2;
+  const zoom = (snugWidth) => Math.max(1, Math.min(1 + spare / 400, Math.min(width, APP_WIDTH) / snugWidth));
   return {
-    bannerHeight: Math.round((80 + spare * 0.06) * Math.min(1.25, Math.max(1, textScale))),
-    heroZoom: Math.min(1 + spare / 400, Math.max(1, Math.min(width, APP_WIDTH) / WIDTH_FOR_THREE_DIGITS)),
-    tileZoom: 1 + Math.min(0.2, spare / 800),
+    bannerHeight: Math.round((80 + spare * 0.06) * Math.min(1.25, textScale)),
+    heroZoom: zoom(SNUG_WIDTH.hero),
+    tileZoom: zoom(SNUG_WIDTH.tile * textScale),
+    threeTilesFit: width >= SNUG_WIDTH.tile * textScale,
     plethHeight: Math.round(64 + spare * 0.55),
   };
 }

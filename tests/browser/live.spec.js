@@ -1,5 +1,6 @@
 import { LONG_NAME, getLive, record, send, stream } from '../acceptance/flows';
 import { expect, test } from './fixtures';
+import { layoutFaults } from './layoutFaults';
 
 const FIVE_ALARMS = { spo2: 88, pr: 130, pi: 0.25, rrp: 30, pvi: 100 };
 
@@ -48,6 +49,13 @@ for (const [width, height, percent] of [
         const [box, text] = await Promise.all([banner, banner.getByText(/limit/)].map((part) => part.boundingBox()));
         expect(text.height).toBeLessThanOrEqual(box.height);
       }
+    });
+
+    test('the longest values fit their cards', async ({ app, page }) => {
+      await getLive(app);
+      await send(app, { spo2: 100, pr: 240, pi: 18.88, pvi: 100 });
+      await app.shows('value-pi', /^18\.88$/);
+      expect(await page.evaluate(layoutFaults)).toEqual([]);
     });
 
     test('the card after Stop and an offer leave the values and the main button in view', async ({ app, page }) => {
