@@ -1,9 +1,11 @@
 // What Live does that only a phone's build shows: the app's state, the native animation and the screen reader.
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { SHEET_MS } from '../../rules/plethTrace';
+import { foregroundHost } from '../fakes/notifyKit';
 import { getLive, send, stream } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
+import { startTest } from './recoveryFlows';
 
 withPhoneApp();
 
@@ -99,4 +101,15 @@ test('pulse alarms are muted on the Recovery screen, and not on a screen above i
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
     ['PR 160 beats a minute, above your limit of 120'],
   ]);
+});
+
+test.each([
+  ['a recording', () => app.press('Start Recording')],
+  ['a recovery test', () => startTest(app)],
+])('%s says to keep the screen on only where Android’s service did not start', async (_, start) => {
+  await getLive(app);
+  foregroundHost.manifestHasType = false;
+  await start();
+  await stream(app, 6);
+  expect(screen.queryAllByText(/^Keep the screen on/)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
 });

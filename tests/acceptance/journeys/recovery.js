@@ -74,4 +74,20 @@ export default {
     await app.press('Back');
     await app.doesNotSee(/^Recovery test saved/);
   },
+
+  async 'Trends lists tests ten at a time, and each leads to its session'(app) {
+    await getLive(app);
+    await addTests(
+      app,
+      Array.from({ length: 12 }, (_, place) => [150 + place, 120]),
+    );
+    await app.tab('Trends');
+    await app.choose('Recovery drop');
+    await app.choose('All');
+    await app.shows('test-table', /16112041.*15212032\W*$/);
+    await app.press('Older');
+    await app.shows('test-table', /15112031.*15012030\W*$/);
+    await app.press(/peak 150, at 60 s 120, drop 30$/);
+    await app.sees('There is no earlier test to compare it with.');
+  },
 };
