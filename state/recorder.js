@@ -50,7 +50,8 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, conf
       cancelRetry?.();
       heldSave = null;
       set({ phase, ...change });
-      stayAwakeFor(isRunning(get()) ? get().session : null);
+      // The phone must not freeze the app in the middle of a save.
+      if (phase !== 'closing') stayAwakeFor(isRunning(get()) ? get().session : null);
     }
 
     const isRepeatedPress = () => clock.steady() - pressedAt < DOUBLE_PRESS_MS;
