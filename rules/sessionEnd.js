@@ -1,4 +1,4 @@
-import { isValidSample } from './readings';
+import { MIN_VALID_SAMPLES, isValidSample } from './readings';
 import { LAST_TEST_SECOND } from './recovery';
 import { LONG_SECONDS } from './sessionKinds';
 import { createSummariser } from './summariser';
@@ -13,6 +13,9 @@ const LONG_BREAK_SECONDS = 60 * 60;
  */
 export const breakSecondsAfter = (lastValid) =>
   lastValid + 1 >= LONG_SECONDS ? LONG_BREAK_SECONDS : SHORT_BREAK_SECONDS;
+
+export const canBeSaved = ({ results, recovery }) =>
+  recovery ? !recovery.problem : results.validCount >= MIN_VALID_SAMPLES;
 
 /** A summariser that holds back the samples since the last valid one. They count only after `keepTail`. */
 export function createTrimmingSummariser() {

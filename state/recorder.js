@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import { explain, refuseIf } from '../rules/errors';
 import { PARAMETER } from '../rules/parameters';
-import { MIN_VALID_SAMPLES, counts, hasValues, toReading } from '../rules/readings';
+import { counts, hasValues, toReading } from '../rules/readings';
 import { sensorOfModel } from '../rules/sensors/catalogue';
+import { canBeSaved } from '../rules/sessionEnd';
 import { onReturn } from './appState';
 import { isProfileChosen } from './profiles';
-import { reopenSession } from './recording/killedSession';
+import { recoverKilledSessions, removeUnusable } from './recording/killedSession';
 import { startSession } from './recording/runningSession';
+import { createSaveHold } from './recording/saveHold';
 import { createWakefulness } from './recording/wakefulness';
 
 const SAVE_RETRY_MS = 5000;
@@ -15,25 +17,33 @@ const DOUBLE_PRESS_MS = 500;
 
 export const isRunning = ({ phase }) => phase === 'recording' || phase === 'interrupted';
 
-const canBeSaved = ({ results, recovery }) => (recovery ? !recovery.problem : results.validCount >= MIN_VALID_SAMPLES);
-
 /**
  * Records spot sessions and recovery tests. Its `phase` is
  *
  * - 'idle', with the `outcome` of the last session: 'saved', 'invalid', 'discarded' or (a test) 'killed'
  * - 'recording', or 'interrupted' with Save on offer, `because` the sensor is 'disconnected', 'turnedOff' or 'silent'
- * - 'ended' and waiting, `because` of 'break', 'killed', 'unsaved', 'undiscarded' or 'asked' (see `holdSave`)
+ * - 'ended' and waiting, `because` of 'break', 'killed', 'unsaved', 'undiscarded' or 'asked' (whether to discard)
  * - 'closing' while it saves or discards
  *
  * `problem` is the cause of a write that failed and is being tried again.
  */
-export const createRecorderStore = ({ database, clock, newId, sensorSource, config, ...rest }) =>
+export const createRecorderStore = ({
+  database,
+  clock,
+  newId,
+  sensorSource,
+  keepAwake,
+  foregroundService,
+  config,
+  appState,
+  profiles,
+  live,
+  healthSync,
+}) =>
   createStore((set, get) => {
-    const { keepAwake, foregroundService, appState, profiles, live, healthSync } = rest;
-    const leftovers = [];
-    const holds = new Set();
+    const saveHold = createSaveHold();
+    let leftovers = [];
     let unsaved = null;
-    let heldSave = null;
     let cancelRetry = null;
     let linked = false;
     let pressedAt = -Infinity;
@@ -48,7 +58,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, conf
 
     function enter(phase, change) {
       cancelRetry?.();
-      heldSave = null;
+      saveHold.onRelease(null);
       set({ phase, ...change });
       // The phone must not freeze the app in the middle of a save.
       if (phase !== 'closing') stayAwakeFor(isRunning(get()) ? get().session : null);
@@ -68,9 +78,6 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, conf
       offerNextLeftover();
     }
 
-    /** A session that can never be saved is also removed at the next launch, so a failure here loses nothing. */
-    const removeUnusable = (id) => database.erasure.removeSession(id).catch(() => {});
-
     /** Writes that are under way come first in the queue; later ones would undo the save or the discard. */
     function close() {
       unsaved.release();
@@ -85,7 +92,7 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, conf
         const finished = await unsaved.finish();
         const { results, recovery } = finished;
         if (!canBeSaved(finished)) {
-          await removeUnusable(session.id);
+          await removeUnusable(database, session);
           return conclude({ kind: 'invalid', validCount: results.validCount, problem: recovery?.problem });
         }
         await finished.save();
@@ -101,14 +108,14 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, conf
 
     /** For every save that the user has not just asked for. */
     function saveUnlessHeld(options) {
-      if (holds.size === 0) return save(options);
+      if (!saveHold.isHeld()) return save(options);
       if (isRunning(get())) enter('ended', { because: 'asked' });
-      heldSave = () => save(options);
+      saveHold.onRelease(() => save(options));
     }
 
-    function endedByItself({ breakSeconds, validCount }) {
+    function endedByItself({ breakSeconds, results }) {
       if (!breakSeconds) saveUnlessHeld({ atLimit: true });
-      else if (validCount < MIN_VALID_SAMPLES) saveUnlessHeld();
+      else if (!canBeSaved({ results })) saveUnlessHeld();
       else enter('ended', { because: 'break', session: { ...get().session, breakSeconds } });
     }
 
@@ -158,21 +165,13 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, conf
       isRunning: () => isRunning(get()),
       elapsedMs: () => unsaved?.elapsed() ?? 0,
       dismissOutcome: () => set({ outcome: null }),
+      holdSave: saveHold.take,
       onNotificationTap: foregroundService.onOpen,
 
       async load() {
-        for (const session of await database.recordings.unfinished()) {
-          const leftover = session.type === 'spot' && (await reopenSession({ session, database }));
-          if (leftover && (!leftover.results || canBeSaved(leftover))) {
-            leftovers.push(leftover);
-          } else {
-            await removeUnusable(session.id);
-            const outcome = leftover
-              ? { kind: 'invalid', validCount: leftover.results.validCount }
-              : { kind: 'killed' };
-            set({ outcome: { ...outcome, type: session.type } });
-          }
-        }
+        const found = await recoverKilledSessions(database);
+        leftovers = found.leftovers;
+        set({ outcome: found.outcome });
         offerNextLeftover();
       },
 
@@ -198,13 +197,6 @@ export const createRecorderStore = ({ database, clock, newId, sensorSource, conf
         if (!canBeClosed() || isRepeatedPress()) return;
         pressedAt = clock.steady();
         await save();
-      },
-
-      /** While the user is asked whether to discard, nothing saves itself. Gives a function that lets go. */
-      holdSave() {
-        const hold = {};
-        holds.add(hold);
-        return () => void (holds.delete(hold) && holds.size === 0 && heldSave?.());
       },
 
       async discard() {

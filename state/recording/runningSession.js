@@ -9,7 +9,7 @@ const LAST_READING_MS = 2000;
 
 /**
  * A session that is being recorded. It calls `onEnd` once when it has ended by itself: with `{}` at its last second, or
- * `{ breakSeconds, validCount }` after a break. A backlog could change either, so both are judged only when none can come.
+ * `{ breakSeconds, results }` after a break. A backlog could change either, so both are judged only when none can come.
  */
 export function startSession({ session, database, clock, onWrite, onEnd }) {
   const origin = clock.steady();
@@ -59,7 +59,7 @@ export function startSession({ session, database, clock, onWrite, onEnd }) {
     settle();
     if (elapsed() < endsAt()) return;
     stop();
-    onEnd(endsInBreak() ? { breakSeconds: breakSeconds(), validCount: summariser.result().validCount } : {});
+    onEnd(endsInBreak() ? { breakSeconds: breakSeconds(), results: summariser.result() } : {});
   }
 
   /** For when no reading comes. Timers count only the time that the phone is awake, so waking sets this again. */

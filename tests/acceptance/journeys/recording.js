@@ -17,6 +17,19 @@ export default {
     expect((await app.pathOf('line-good')).match(/M/g)).toHaveLength(2);
   },
 
+  async 'five minutes with no finger end a recording, and the next finger is not in it'(app) {
+    await getLive(app);
+    await app.press('Start Recording');
+    await stream(app, 6);
+    await stream(app, 3, { signalOk: false });
+    await app.wait(320_000);
+    await stream(app, 3, { spo2: 93 });
+    await app.sees(/ended at its last valid reading, because none came for 5 minutes\. Save it for Sam\?/);
+    await app.press('Save');
+    await app.press('View');
+    await app.shows('session-facts', /Samples6(?!\d)/);
+  },
+
   async 'a relaunch in mid-recording offers the session, whole'(app) {
     await getLive(app);
     await app.press('Start Recording');

@@ -1,0 +1,45 @@
+import { Platform } from 'react-native';
+import { bluetooth } from '../fakes/blePlx';
+import { EventType, foregroundHost } from '../fakes/notifyKit';
+import { EMPTY_HISTORY, getLive, stream } from './flows';
+import { createPhoneApp, withPhoneApp } from './phoneApp';
+import { startTest } from './recoveryFlows';
+
+withPhoneApp();
+
+const app = createPhoneApp();
+const onAndroid = Platform.OS === 'android' ? test : test.skip;
+
+test('a test is not held for ever when the screens are rebuilt while its Cancel is being asked', async () => {
+  await getLive(app);
+  await startTest(app);
+  await stream(app, 51, { pr: 120 });
+  await app.press('Cancel');
+  await stream(app, 12, { pr: 120 });
+  await app.rebuildScreens();
+  await app.tab('History');
+  app.doesNotSee(EMPTY_HISTORY);
+  app.has('session-row', 1);
+});
+
+onAndroid('a tap on the notification leads to Live', async () => {
+  await getLive(app);
+  await app.press('Start Recording');
+  await stream(app, 2);
+  app.doesNotSee(/^Keep the screen on/);
+  await app.tab('Settings');
+  await app.press('Demo');
+  await app.perform(() => foregroundHost.emit(EventType.PRESS));
+  app.offers('Stop Recording');
+  app.has('recording-bar', 0);
+});
+
+onAndroid('Live says to keep the screen on when the service cannot start', async () => {
+  await getLive(app);
+  bluetooth.permitted = false;
+  await app.press('Start Recording');
+  await stream(app, 6);
+  app.sees(/^Keep the screen on/);
+  await app.press('Stop Recording');
+  app.doesNotSee(/^Keep the screen on/);
+});
