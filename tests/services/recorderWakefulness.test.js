@@ -4,7 +4,7 @@ import { bluetooth } from '../fakes/blePlx';
 import { display } from '../fakes/keepAwake';
 import { EventType, foregroundHost } from '../fakes/notifyKit';
 import { createPhone } from '../support/phone';
-import { MINUTE, recorderOf, upTo } from '../support/recording';
+import { recorderOf, upTo } from '../support/recording';
 
 let phone;
 const { recorder, start, stopAndList } = recorderOf(() => phone);
@@ -48,7 +48,7 @@ onAndroid('the foreground service', () => {
   test.each([
     ['Stop', 'spot', () => recorder().stop()],
     ['Discard', 'spot', () => recorder().discard()],
-    ['a break', 'spot', () => phone.advance(5 * MINUTE)],
+    ['a break', 'spot', () => phone.stream(301, { signalOk: false })],
     ['the end of a test', 'recovery', () => phone.stream(60)],
   ])('runs, and keeps timers going, until %s', async (_, type, end) => {
     await phone.stream(1);

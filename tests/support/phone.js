@@ -9,7 +9,7 @@ import { createBleRadio } from '../../services/sensor/bleRadio.native';
 import { createSensorSource } from '../../services/sensor/sensorSource';
 import { backupFiles } from '../../services/sharing/backupFiles.native';
 import { shareSheet } from '../../services/sharing/shareSheet.native';
-import { createForegroundService as createIosService } from '../../services/wakefulness/foregroundService';
+import { createForegroundService as createIosService } from '../../services/wakefulness/foregroundService.js';
 import { createForegroundService as createAndroidService } from '../../services/wakefulness/foregroundService.android';
 import { createKeepAwake } from '../../services/wakefulness/keepAwake';
 import { createStores } from '../../state/createStores';
