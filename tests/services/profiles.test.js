@@ -107,7 +107,7 @@ describe('on a phone', () => {
       await phone.state('history').refresh(profileId);
       const { sessions, count } = phone.state('history');
       const trends = phone.state('trends');
-      const { days } = await trends.readTrend(profileId, 'pr', 'all');
+      const { days } = (await trends.readView(profileId, 'pr', 'all')).trend;
       return {
         count,
         sessions: sessions.map(({ id, note, tags }) => [id, note, [...tags].sort()]),
