@@ -1,19 +1,16 @@
-import { formatAverage, mapParameters } from './parameters';
+import { formatAverage } from './parameters';
 
 /** A usual range comes from the last 30 earlier sessions of the same kind within 90 days, and needs 7 averages. */
 export const USUAL = { sessions: 30, withinMs: 90 * 86_400_000, needs: 7 };
 
 const nearestRank = (sorted, percent) => sorted[Math.ceil((sorted.length * percent) / 100) - 1];
 
-function usualRange(averages) {
+/** `{ low, high }`, or how many averages are still `missing`. */
+export function usualRange(averages) {
   if (averages.length < USUAL.needs) return { missing: USUAL.needs - averages.length };
   const sorted = [...averages].sort((a, b) => a - b);
   return { low: nearestRank(sorted, 10), high: nearestRank(sorted, 90), missing: 0 };
 }
-
-/** From rows of `{ parameter, avg }`: for each parameter `{ low, high }`, or how many averages are still `missing`. */
-export const usualRanges = (rows) =>
-  mapParameters(({ key }) => usualRange(rows.filter(({ parameter }) => parameter === key).map(({ avg }) => avg)));
 
 /** 'within', 'above' or 'below', decided on the numbers as they are shown. */
 export function placeInRange(parameter, value, { low, high }) {

@@ -1,45 +1,43 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
-import Message, { Pending } from '../components/Message';
+import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
 import { RANGES, trendMeasures } from '../rules/trends';
 import { useActions, useStores } from '../state/storesContext';
+import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';
-import { useActiveProfile, useLimits } from './hooks/selections';
+import { useActiveProfile } from './hooks/selections';
 import { useQuery } from './hooks/useQuery';
-import RecoveryTestList from './recovery/RecoveryTestList';
 import FilterBar from './tags/FilterBar';
 import { useTags, withKnownTag } from './tags/useTags';
 import Segments from './trends/Segments';
-import TagComparisons from './trends/TagComparisons';
-import TrendCard from './trends/TrendCard';
-import { describeEmpty } from './trends/trendWords';
+import TrendView from './trends/TrendView';
 
 const KINDS = ['short', 'long'];
 
 export default function TrendsScreen({ navigation }) {
   const { id: profileId, name } = useActiveProfile();
   const measures = trendMeasures(useStores().config);
-  const limits = useLimits(profileId);
   const known = useTags(profileId);
   const { readView } = useActions('trends');
   const [measureKey, setMeasureKey] = useState('spo2');
   const [rangeKey, setRangeKey] = useState('7');
   const [chosen, setChosen] = useState({ kind: null, tag: null });
 
-  const measure = measures.find(({ key }) => key === measureKey);
   const ofTests = measureKey === 'drop';
   const filter = withKnownTag(ofTests ? { ...chosen, kind: null } : chosen, known);
-  const key = JSON.stringify([profileId, measureKey, rangeKey, filter]);
-  const query = useQuery(key, () => readView(profileId, measureKey, rangeKey, filter));
-  const view = query.data;
-
-  function openDay(date) {
-    const kind = ofTests ? 'recovery' : filter.kind;
-    navigation.navigate('History', { filter: { ...filter, kind, from: date, to: date } });
-  }
+  const query = useQuery(JSON.stringify([profileId, measureKey, rangeKey, filter]), async () => ({
+    ...(await readView(profileId, measureKey, rangeKey, filter)),
+    profileId,
+    filter,
+    measure: measures.find(({ key }) => key === measureKey),
+  }));
+  // The last view stays until the next is read, so that the page does not jump. It names what it shows.
+  const [last, setLast] = useState(null);
+  if (query.data && query.data !== last) setLast(query.data);
+  const view = !query.error && last?.profileId === profileId && last;
 
   return (
     <Page belowStatusBar aboveTabs>
@@ -51,21 +49,9 @@ export default function TrendsScreen({ navigation }) {
         <Segments label="Range" options={RANGES} value={rangeKey} onChange={setRangeKey} />
         <FilterBar kinds={ofTests ? [] : KINDS} tags={known.tags} filter={filter} onChange={setChosen} />
       </View>
-      {!view && <Pending what="your trends" {...query} />}
-      {view && !view.trend.figures && <Message icon="analytics-outline" {...describeEmpty(view, measure, filter)} />}
-      {view?.trend.figures && (
-        <>
-          <TrendCard key={key} view={view} measure={measure} limit={limits[measureKey]} onOpenDay={openDay} />
-          {ofTests && <RecoveryTestList profileId={profileId} dates={view.dates} tag={filter.tag} />}
-          <TagComparisons
-            profileId={profileId}
-            measure={measure}
-            dates={view.dates}
-            kinds={view.kinds}
-            tag={filter.tag}
-          />
-        </>
-      )}
+      <View testID="trend-view" aria-busy={!query.data && !query.error} style={styles.view}>
+        {view ? <TrendView view={view} /> : <Pending what="your trends" {...query} />}
+      </View>
       <Button
         title="Share this range"
         icon="share-outline"
@@ -77,4 +63,5 @@ export default function TrendsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   pickers: { gap: 6, marginBottom: -10 },
+  view: { gap: SPACE.gap },
 });

@@ -47,9 +47,9 @@ export function describeTrend(view, measure, limit) {
 }
 
 /** The `title` and `text` for a range with no value, naming the reason. */
-export function describeEmpty({ kinds, leavesOutTests }, measure, { kind, tag }) {
+export function describeEmpty({ hasReadings, leavesOutTests }, measure, { kind, tag }) {
   const sessions = measure.key === 'drop' ? KIND_NAMES.recovery : (KIND_NAMES[kind] ?? 'Readings');
-  if (kinds.length > 0) {
+  if (hasReadings) {
     const lacking = measure.confidence ? `${measure.label} with high confidence` : measure.label;
     return { title: `No ${measure.label} in this range`, text: `None of these sessions has ${lacking}.` };
   }

@@ -25,7 +25,7 @@ async function recordAt(moment, pr, seconds = 10) {
 }
 
 async function trend(key = 'pr', range = '7') {
-  const { days } = await phone.state('trends').readTrend(phone.profileId, key, range);
+  const { days } = (await phone.state('trends').readView(phone.profileId, key, range)).trend;
   return Object.fromEntries(
     days.map(({ day, value }) => [new Date(day * 86_400_000).toISOString().slice(5, 10), value]),
   );
@@ -87,7 +87,7 @@ test('nights begun at 00:30 and at 23:30 on one date are two days', async () => 
 test('a range’s average gives each day the same weight', async () => {
   await recordAt('2027-02-01T08:00:00+00:00', 90, 200);
   await recordAt('2027-02-02T08:00:00+00:00', 95, 10);
-  const { figures } = await phone.state('trends').readTrend(phone.profileId, 'pr', '7');
+  const { figures } = (await phone.state('trends').readView(phone.profileId, 'pr', '7')).trend;
   expect(figures).toEqual({ min: 90, avg: 92.5, max: 95 });
 });
 
