@@ -107,8 +107,8 @@ export function createLedger(phone, sensor, trueTime) {
     },
 
     async noteDiscard(discard) {
-      const session = sessions.get(phone.state('recorder').session?.id);
-      const isSure = session?.isAsked || isSureToRun();
+      const isSure = open?.isAsked || isSureToRun();
+      const session = isSure ? open : sessions.get(phone.state('recorder').session?.id);
       close();
       if (session) session.mayBeGone = true;
       await discard();
