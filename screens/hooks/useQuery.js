@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { explain } from '../../rules/errors';
 import { useSelect } from '../../state/storesContext';
-import { useInView } from './useInView';
+import { useEffectInView } from './useEffectInView';
 
 /**
  * `{ data, error, retry }` of a read. It reads again when `key` changes, and unless it is `fixed`, when stored
@@ -9,16 +9,13 @@ import { useInView } from './useInView';
  * read for another key is never given.
  */
 export function useQuery(key, read, { fixed = false } = {}) {
-  const inView = useInView() || fixed;
   const revision = useSelect('revision', ({ count }) => (fixed ? 0 : count));
   const [tries, setTries] = useState(0);
   const [result, setResult] = useState(null);
-  const readNow = useEffectEvent(() => read());
 
-  useEffect(() => {
-    if (!inView) return undefined;
+  function start() {
     let wanted = true;
-    readNow().then(
+    read().then(
       (data) => wanted && setResult({ key, data }),
       (error) =>
         wanted &&
@@ -31,7 +28,8 @@ export function useQuery(key, read, { fixed = false } = {}) {
     return () => {
       wanted = false;
     };
-  }, [key, inView, revision, tries]);
+  }
+  useEffectInView(start, `${key} ${revision} ${tries}`, { always: fixed });
 
   const { data, error, lastData } = result?.key === key ? result : {};
   return { data, error, lastData, retry: () => setTries(tries + 1) };
