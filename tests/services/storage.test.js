@@ -127,7 +127,7 @@ test('no query at launch, or for History or Trends, scans the sessions or touche
   // Behind the launch, the upkeep looks at the last few pages of samples.
   disk.statements = disk.statements.filter(({ sql }) => !/ORDER BY session DESC, second DESC LIMIT/.test(sql));
   await phone.state('history').refresh(phone.profileId);
-  for (const key of ['spo2', 'drop']) await phone.state('trends').readTrend(phone.profileId, key, 'all');
+  for (const key of ['spo2', 'drop']) await phone.state('trends').readView(phone.profileId, key, 'all');
 
   const reads = disk.statements.filter(({ sql }) => /^\s*SELECT/.test(sql));
   const steps = reads.flatMap(({ sql, values }) =>
