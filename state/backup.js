@@ -66,6 +66,7 @@ export const createBackupStore = ({
       save: handOver('save'),
       share: handOver('share'),
       cancel: () => job?.end(),
+      forgetProblem: () => set({ problem: null }),
 
       async make() {
         if (job) return;

@@ -111,6 +111,7 @@ export const createRestoreStore = ({
       outcome: null,
 
       cancel: () => job?.end(),
+      forgetProblem: () => get().step !== 'done' && set({ problem: null }),
       dismiss: () => get().step === 'done' && set({ step: 'idle', outcome: null, problem: null }),
 
       /** Asks for a file, and finds out what it would add. */

@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { FieldError } from '../../components/Field';
@@ -10,12 +12,20 @@ import BackupSteps from './BackupSteps';
 import RestoreButton from './RestoreButton';
 import RestoreSteps from './RestoreSteps';
 
+/** A refusal may no longer be true when the user comes back. */
+function useForgettingProblem(store) {
+  const { forgetProblem } = useActions(store);
+  useFocusEffect(useCallback(() => forgetProblem, [forgetProblem]));
+}
+
 export default function BackupSettings() {
   const { make } = useActions('backup');
   const isBackingUp = useSelect('backup', ({ step }) => step !== 'idle');
   const isRestoring = useSelect('restore', isUnderWay);
   const problem = useSelect('backup', (state) => state.problem);
   const last = useSelect('preferences', (state) => state.lastBackup);
+  useForgettingProblem('backup');
+  useForgettingProblem('restore');
   if (isBackingUp) return <BackupSteps />;
   if (isRestoring) return <RestoreSteps />;
   return (

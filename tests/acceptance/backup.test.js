@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { fileSystem } from '../fakes/fileSystem';
 import { withCarriedFiles } from '../support/household';
 import { restoreInOnboarding, setUpHousehold } from './backupFlows';
-import { onboard } from './flows';
+import { getLive, onboard } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
 
 withPhoneApp();
@@ -66,4 +66,19 @@ test('with one profile in the backup, Onboarding asks for no name, and the same 
   await app.sees('Nothing to add');
   await app.press('Close');
   await app.offers('Back up now');
+});
+
+test('both are refused while recording, and that is not said any more on coming back', async () => {
+  const app = createPhoneApp();
+  await getLive(app);
+  await app.wait(600);
+  await app.press(/^(Start Recording|Record)$/);
+  await app.tab('Settings');
+  await app.press('Back up now');
+  await app.press('Restore a backup');
+  await app.sees('No backup was made. Stop the recording before you back up.');
+  await app.sees('Nothing was restored. Stop the recording before you restore.');
+  await app.tab('Live');
+  await app.tab('Settings');
+  await app.doesNotSee(/Stop the recording before you (back up|restore)/);
 });

@@ -60,7 +60,7 @@ test('an empty file is refused, and a damaged format 1 file gives the rest', asy
   await app.sees(/This file is empty/);
 
   const db = new Database(file).exec(fs.readFileSync('tests/fixtures/format-1.sql', 'utf8'));
-  const long = db.exec('PRAGMA journal_mode = WAL').prepare('SELECT id FROM sessions').pluck().get();
+  const long = db.exec('PRAGMA journal_mode = WAL').prepare('SELECT id FROM sessions ORDER BY key').pluck().get();
   db.close();
   damageSession(file, long);
   await pick(app, file);

@@ -19,10 +19,9 @@ export const fileSystem = {
   /** The path that the user picks next, in any picker. With none, they cancel. */
   picks: null,
   dismissesSheet: false,
-  freeBytes: Infinity,
 
   reset() {
-    Object.assign(this, { picks: null, dismissesSheet: false, freeBytes: Infinity });
+    Object.assign(this, { picks: null, dismissesSheet: false });
   },
 
   /** The path of each file in the app's cache and temporary folder. */
@@ -40,10 +39,10 @@ const uriOf = (file) => pathToFileURL(file).href;
 const providedUriOf = (file) => uriOf(file).replace('file://', PROVIDER);
 const hasRoomFor = (bytes) => bytes <= Paths.availableDiskSpace;
 
-function takeRoom(bytes) {
-  if (hasRoomFor(bytes)) fileSystem.freeBytes -= bytes;
-  else if (onIos()) throw new Error('You can’t save the file because the volume “Data” is out of space.');
-  else throw new Error('write failed: ENOSPC (No space left on device)');
+function needRoom(bytes) {
+  if (hasRoomFor(bytes)) return;
+  if (onIos()) throw new Error('You can’t save the file because the volume “Data” is out of space.');
+  throw new Error('write failed: ENOSPC (No space left on device)');
 }
 
 export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w', Append: 'wa', Truncate: 'wt' };
@@ -53,7 +52,7 @@ export const Paths = {
     return new Directory(uriOf(appFolder('cache')));
   },
   get availableDiskSpace() {
-    return Math.min(disk.freeBytes(), fileSystem.freeBytes, 64e9);
+    return Math.min(disk.freeBytes(), 64e9);
   },
 };
 
@@ -92,7 +91,7 @@ export class Directory extends Entry {
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error('Unable to create file or directory: it already exists');
-    takeRoom(1);
+    needRoom(1);
     fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
   }
 }
@@ -126,7 +125,7 @@ export class File extends Entry {
       life.alive = false;
       return;
     }
-    takeRoom(bytes.length);
+    needRoom(bytes.length);
     fs.writeFileSync(pathOf(this.uri), bytes, { flag: append ? 'a' : 'w' });
   }
 
@@ -141,7 +140,7 @@ export class File extends Entry {
       },
       writeBytes(bytes) {
         if (!ArrayBuffer.isView(bytes)) throw new Error('The argument cannot be cast to Data');
-        takeRoom(bytes.length);
+        needRoom(bytes.length);
         fs.writeSync(handle, bytes);
       },
       close: () => fs.closeSync(handle),
@@ -157,7 +156,7 @@ export class File extends Entry {
   copy = (destination) =>
     life.answer('copy', () => {
       const target = this.#targetIn(destination);
-      takeRoom(this.size);
+      needRoom(this.size);
       fs.copyFileSync(pathOf(this.uri), pathOf(target.uri));
     });
 

@@ -87,6 +87,7 @@ test.each([
   ['a damaged page', () => damageSession(file, 'night')],
   ['a missing sample', () => change(`DELETE FROM samples ${OF_NIGHT} AND second = 9`)],
   ['an impossible value', () => change(`UPDATE samples SET spo2 = 140 ${OF_NIGHT} AND second = 9`)],
+  ['half a second', () => change(`UPDATE samples SET second = 9.5 ${OF_NIGHT} AND second = 9`)],
   ['text for a number', () => change(`UPDATE samples SET pr = 'high' ${OF_NIGHT} AND second = 9`)],
   ['an impossible time', () => change("UPDATE sessions SET started_at = 1e30 WHERE id = 'night'")],
 ])('a session with %s is named, and the rest arrive', async (_, spoil) => {

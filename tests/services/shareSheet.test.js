@@ -17,7 +17,7 @@ test('text and bytes are appended in order', () => {
 
 test('a disk that fills up gives an error, and the app lives', async () => {
   const file = createFile();
-  fileSystem.freeBytes = 6;
+  disk.fill(6);
   file.append('four');
   const error = await (async () => file.append('more'))().catch((thrown) => thrown);
   expect([life.alive, await shareSheet.freeBytes()]).toEqual([true, 2]);

@@ -16,7 +16,7 @@ const reworkedColumns = (format) => ({
   sync_attempts: 'coalesce(CAST(sync_attempts AS INTEGER), 0)',
   ...(format > 1 && {
     sync_version: 'coalesce(CAST(sync_version AS INTEGER), 0)',
-    tried_parameters: "iif(json_valid(tried_parameters), tried_parameters, '[]')",
+    tried_parameters: "iif(json_valid(tried_parameters) AND tried_parameters LIKE '[%', tried_parameters, '[]')",
   }),
 });
 

@@ -31,7 +31,7 @@ async function readInPages(connection, format) {
   const sessions = [];
   for (;;) {
     const sql = `${selectSessions(format)} AND key > ? ORDER BY key LIMIT ${SESSIONS_PER_READ}`;
-    const page = await connection.all(sql, sessions.at(-1)?.key ?? 0);
+    const page = await connection.all(sql, sessions.at(-1)?.key ?? Number.MIN_SAFE_INTEGER);
     sessions.push(...page);
     if (page.length < SESSIONS_PER_READ) return sessions;
   }
@@ -57,7 +57,9 @@ const IS_SOUND_SAMPLE = PARAMETERS.map(({ key, range, decimals }) => {
   const [low, high] = range.map((limit) => Math.round(limit * 10 ** decimals));
   return `(${key} ISNULL OR ${key} BETWEEN ${low} AND ${high})`;
 })
-  .concat('second BETWEEN 0 AND 172800', 'flags BETWEEN 0 AND 7')
+  .concat(
+    ...Object.entries({ second: 17, flags: 3 }).map(([column, bits]) => `${column} & ${2 ** bits - 1} = ${column}`),
+  )
   .join(' AND ');
 
 const IS_SOUND_SUMMARY = PARAMETERS.map(

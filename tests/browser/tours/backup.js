@@ -15,7 +15,19 @@ export default async function tour(app, inspect) {
   await inspect('Backup reminder');
   await app.press('Back up your readings');
   await inspect('Backup');
+  // The check for space waits, so that the progress stays on the screen.
+  await app.page.evaluate(() => {
+    const { storage } = navigator;
+    storage.estimate = () =>
+      new Promise((resolve) => {
+        delete storage.estimate;
+        globalThis.goOn = () => resolve(storage.estimate());
+      });
+  });
   await app.press('Back up now');
+  await app.sees('Making the backup');
+  await inspect('Backup progress');
+  await app.page.waitForFunction(() => globalThis.goOn?.() ?? 'goOn' in globalThis);
   await app.offers('Download backup');
   await inspect('Backup ready');
   const file = await download(app);
