@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { columnWidthFor } from '../rules/charts/thinning';
 import { formatMoment } from '../rules/charts/ticks';
 import { holds, isSameView, nextSpan, spanOf, viewAround, viewOfStretch, wholeView } from '../rules/charts/view';
+import { createColumnTips } from './columnTips';
 
 const MIN_DRAFT_COLUMNS = 16;
 const AROUND_AN_EXTREME = 300;
@@ -36,6 +36,7 @@ export const createSessionView = ({ samples, session, overview }) =>
     // Where the charts are heading. `view` follows as soon as there is something to draw.
     let wanted = wholeView(session);
     let detail = overview;
+    const tipAt = createColumnTips(samples, session);
     const fail = (error) => set({ error });
     const [forExcerpt, forCursor] = [latestOnly(fail), latestOnly(fail)];
 
@@ -61,12 +62,8 @@ export const createSessionView = ({ samples, session, overview }) =>
         draw();
       });
 
-    async function cursorIn(range, key, usual) {
-      const sample = await samples.furthest(session.id, range, key, usual);
-      const second = sample?.second ?? Math.floor((range.from + range.to) / 2);
-      return { second, time: formatMoment(session, second), sample };
-    }
-    const cursorAt = (second) => cursorIn({ from: second, to: second + 1 }, 'spo2', 0);
+    const cursorOn = (second, sample) => ({ second, time: formatMoment(session, second), sample });
+    const cursorAt = async (second) => cursorOn(second, await samples.at(session.id, second));
 
     /** Goes to a moment in one step, with no draft between. */
     function jump(view, second, picked) {
@@ -94,7 +91,8 @@ export const createSessionView = ({ samples, session, overview }) =>
       showExtreme: (key, figure) =>
         forCursor(async () => {
           const opposite = session.summary[key][figure === 'min' ? 'max' : 'min'];
-          const { second } = await cursorIn(wholeView(session), key, opposite);
+          const whole = { ...wholeView(session), width: session.seconds };
+          const [{ second }] = await samples.furthest(session.id, whole, key, opposite);
           await jump(viewAround(session, second, AROUND_AN_EXTREME), second, null);
         }),
 
@@ -107,14 +105,11 @@ export const createSessionView = ({ samples, session, overview }) =>
 
       shift: (direction) => show(viewAround(session, direction > 0 ? wanted.to : wanted.from, spanOf(wanted))),
 
-      /** A column holds many seconds, so the cursor goes to the one that makes its tip on the chart of `key`. */
+      /** The cursor goes to the tip of that second's column on the chart of `key`, so that a touch on a dip finds it. */
       pointAt: (second, key) =>
         forCursor(async () => {
-          const { view } = get();
-          const width = columnWidthFor(spanOf(view));
-          const start = Math.floor(second / width) * width;
-          const column = { from: Math.max(view.from, start), to: Math.min(view.to, start + width) };
-          set({ cursor: await cursorIn(column, key, session.summary[key]?.avg ?? 0) });
+          const sample = await tipAt(get().view, key, second);
+          set({ cursor: cursorOn(sample?.second ?? second, sample) });
         }),
 
       /** The view follows a cursor that leaves it. */

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useColors } from '../../theme/useColors';
 import ChartDrawing from './ChartDrawing';
@@ -9,7 +9,7 @@ const DOT = 10;
 /** A chart on a screen. Its children lie over it. */
 export default function LineChart({ layout, children, ...props }) {
   return (
-    <View accessible collapsable={false} {...props}>
+    <View accessible collapsable={false} style={styles.chart} {...props}>
       <Picture layout={layout} />
       {children}
     </View>
@@ -50,6 +50,8 @@ export function ChartCursor({ layout, x, value, tone = 'accent' }) {
 }
 
 const styles = StyleSheet.create({
+  // Time runs to the right in every language, and the cursor must lie where the picture has it.
+  chart: Platform.select({ native: { direction: 'ltr' }, default: {} }),
   untouched: { pointerEvents: 'none' },
   cursor: { position: 'absolute', left: -0.5, width: 1, pointerEvents: 'none' },
   dot: { left: (1 - DOT) / 2, top: -DOT / 2, width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 1.5 },

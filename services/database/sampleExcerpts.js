@@ -1,7 +1,7 @@
 import { columnWidthFor, widenColumn } from '../../rules/charts/thinning';
 import { isDamage } from '../../rules/errors';
 import { mapParameters } from '../../rules/parameters';
-import { FIELDS, SIGNAL_OK, gradesOf, readSamples } from './sampleRows';
+import { FIELDS, SIGNAL_OK, forEachColumn, gradesOf, readSamples } from './sampleRows';
 
 /** A shorter session is quick to chart from its samples, and a stored overview would be much of its size. */
 export const OVERVIEW_FROM_SAMPLES = 1800;
@@ -12,22 +12,17 @@ const LINES = FIELDS.flatMap((field) =>
 const figuresOf = ({ key, lowBit, test }) =>
   ['min', 'max', 'count'].map((figure) => `${figure}(${key})${lowBit ? ` FILTER (WHERE ${test})` : ''}`);
 
-// Each column is a range of the primary key, so nothing is sorted, as GROUP BY would do.
-const COLUMNS_BETWEEN = `
-  WITH RECURSIVE span (first, stop, width) AS (SELECT CAST(? AS INTEGER), CAST(? AS INTEGER), CAST(? AS INTEGER)),
-    starts (start) AS (
-      SELECT first / width * width FROM span UNION ALL SELECT start + width FROM starts, span WHERE start + width < stop)
-  SELECT json_group_array(json((
-    SELECT json_array(count(coalesce(spo2, pr)), ${LINES.flatMap(figuresOf)}) FROM samples
-    WHERE session = key AND second >= max(start, first) AND second < min(start + width, stop) AND flags & ${SIGNAL_OK}
-  ))) FROM starts, span`;
+const FIGURES_BY_COLUMN = forEachColumn(
+  (samples) =>
+    `SELECT json_array(count(coalesce(spo2, pr)), ${LINES.flatMap(figuresOf)}) FROM ${samples} AND flags & ${SIGNAL_OK}`,
+);
 
 /** What charts are drawn from: see rules/charts/thinning.js. */
 export function excerptQueries(connection) {
   /** It reads no sample outside `from` and `to`. */
   async function excerpt(sessionId, { from, to }) {
     const columnSeconds = columnWidthFor(to - from);
-    const rows = (await readSamples(connection, sessionId, COLUMNS_BETWEEN, from, to, columnSeconds)) ?? [];
+    const rows = (await readSamples(connection, sessionId, FIGURES_BY_COLUMN, from, to, columnSeconds)) ?? [];
     const series = mapParameters(() => ({ good: [], low: [] }));
     LINES.forEach(({ key, tone, scale }, line) => {
       const at = 1 + line * 3;

@@ -42,8 +42,18 @@ export const gradesOf = ({ lowBit = 0 }) => ({
   ...(lowBit && { low: `flags & ${SIGNAL_OK | lowBit} = ${SIGNAL_OK | lowBit}` }),
 });
 
-/** Inside `readSamples`: the session's samples from one second to just before another. */
-export const SAMPLES_BETWEEN = 'samples WHERE session = key AND second >= ? AND second < ?';
+/**
+ * For `readSamples`: a list with the JSON that `queryOf(samples)` gives for each column of a chart. Its first three values
+ * are the first second, the one to stop before, and a column's width. Each column is a range of the primary key, so
+ * nothing is sorted, as GROUP BY would do.
+ */
+export const forEachColumn = (queryOf) => `
+  WITH RECURSIVE span (first, stop, width) AS (SELECT CAST(? AS INTEGER), CAST(? AS INTEGER), CAST(? AS INTEGER)),
+    starts (start) AS (
+      SELECT first / width * width FROM span UNION ALL SELECT start + width FROM starts, span WHERE start + width < stop)
+  SELECT json_group_array(json((
+    ${queryOf('samples WHERE session = key AND second >= max(start, first) AND second < min(start + width, stop)')}
+  ))) FROM starts, span`;
 
 /**
  * Runs `query`, which gives one JSON text about the session whose key is `key`; null if there is no such session.

@@ -1,26 +1,22 @@
 import { createStretchFinder } from '../../rules/stretches';
-import { COLUMNS, FIELDS, SAMPLES_BETWEEN, fromRow, gradesOf, readSamples } from './sampleRows';
+import { COLUMNS, FIELDS, forEachColumn, fromRow, gradesOf, readSamples } from './sampleRows';
 
 const SECONDS_PER_PAGE = 2 * 3600;
 
 /** Finds moments in a session. SQLite goes through the samples, and hands over only those that are wanted. */
 export const sampleSearches = (connection) => ({
   /**
-   * Of the samples in `view`, the one whose value of `key` lies furthest from `usual`; values that count come first,
-   * and then the earliest. Null if none is stored there.
+   * For each column of `width` seconds that has samples, the one whose value of `key` lies furthest from `usual`.
+   * Values that count come first, and then the earliest.
    */
-  async furthest(sessionId, { from, to }, key, usual) {
+  async furthest(sessionId, { from, to, width }, key, usual) {
     const field = FIELDS.find((one) => one.key === key);
-    const row = await readSamples(
-      connection,
-      sessionId,
-      `SELECT json_array(${COLUMNS}) FROM (SELECT ${COLUMNS} FROM ${SAMPLES_BETWEEN}
-         ORDER BY iif(${gradesOf(field).good}, abs(${key} - ?), NULL) DESC, second LIMIT 1)`,
-      from,
-      to,
-      usual * field.scale,
+    const query = forEachColumn(
+      (samples) => `SELECT json_array(${COLUMNS}) FROM (SELECT ${COLUMNS} FROM ${samples}
+        ORDER BY iif(${gradesOf(field).good}, abs(${key} - ?), NULL) DESC, second LIMIT 1)`,
     );
-    return row && fromRow(row);
+    const rows = await readSamples(connection, sessionId, query, from, to, width, usual * field.scale);
+    return rows?.filter(Boolean).map(fromRow) ?? [];
   },
 
   /** For each parameter in `limits`, its stretches in order. Other queries get in between the pages. */
@@ -35,7 +31,7 @@ export const sampleSearches = (connection) => ({
     });
 
     for (let from = 0; from < seconds && fields.length > 0; from += SECONDS_PER_PAGE) {
-      const query = `SELECT json_array(${lists}) FROM ${SAMPLES_BETWEEN}`;
+      const query = `SELECT json_array(${lists}) FROM samples WHERE session = key AND second >= ? AND second < ?`;
       const page = await readSamples(connection, id, query, from, from + SECONDS_PER_PAGE);
       fields.forEach(({ scale }, n) =>
         page?.[2 * n].forEach((second, at) => finders[n].add(second, page[2 * n + 1][at] / scale)),

@@ -19,6 +19,13 @@ export const sampleTable = (connection) => ({
   ...excerptQueries(connection),
   ...sampleSearches(connection),
 
+  /** Null if that second has no sample. */
+  async at(sessionId, second) {
+    const query = `SELECT json_array(${COLUMNS}) FROM samples WHERE session = key AND second = ?`;
+    const row = await readSamples(connection, sessionId, query, second);
+    return row && fromRow(row);
+  },
+
   /** Hands a session's samples to `onPage` in order, a page at a time, until it gives false. Other queries get in between. */
   async readPages(sessionId, onPage) {
     let after = -1;
