@@ -15,7 +15,7 @@ export default function ShareScreen({ route: { params } }) {
   const { readSessionSubject, readRangeSubject } = useActions('share');
   const profileId = useSelect('profiles', (state) => state.activeId);
   const read = () => (params.sessionId ? readSessionSubject(params.sessionId) : readRangeSubject(profileId, params));
-  const query = useQuery(params, read, { fixed: true });
+  const query = useQuery(JSON.stringify(params), read, { fixed: true });
   const subject = query.data;
 
   return (
