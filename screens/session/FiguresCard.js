@@ -10,15 +10,18 @@ import { PARAMETERS, formatAverage, formatValue } from '../../rules/parameters';
 import { describeTimeOutside } from '../../rules/stretches';
 import { useActions } from '../../state/storesContext';
 import { RADIUS } from '../../theme/spacing';
-import { LARGE_TEXT } from '../../theme/type';
 import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
 import { useUnits } from '../hooks/selections';
 import { useUsualWords } from '../usual/useUsualWords';
 import { formatShare } from './SessionSummary';
 
+// At the usual text size a name and three figures only just fit a small phone.
+const useIsStacked = () => useTextScale() > 1;
+
 function Figure({ name, value, parameter, onPress }) {
   const { inset } = useColors();
+  const style = [styles.figure, !useIsStacked() && styles.evenShare];
   const content = (
     <>
       <Text variant="barCaption" tone={onPress ? 'value' : 'label'} center>
@@ -31,7 +34,7 @@ function Figure({ name, value, parameter, onPress }) {
   );
   if (!onPress) {
     return (
-      <View accessible style={styles.figure}>
+      <View accessible style={style}>
         {content}
       </View>
     );
@@ -39,7 +42,7 @@ function Figure({ name, value, parameter, onPress }) {
   return (
     <Touchable
       aria-label={`${name} ${value}: show on the ${parameter.label} chart`}
-      style={[styles.figure, { backgroundColor: inset }]}
+      style={[style, { backgroundColor: inset }]}
       onPress={onPress}
     >
       {content}
@@ -48,7 +51,7 @@ function Figure({ name, value, parameter, onPress }) {
 }
 
 const FigureRow = memo(function FigureRow({ parameter, figures, onExtreme }) {
-  const isStacked = useTextScale() >= LARGE_TEXT;
+  const isStacked = useIsStacked();
   const extreme = (name, figure) => (
     <Figure
       name={name}
@@ -128,5 +131,6 @@ const styles = StyleSheet.create({
   line: { flexWrap: 'wrap', columnGap: 4, rowGap: 4, marginBottom: 4 },
   name: { width: 52 },
   nameAbove: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: 8 },
-  figure: { flexGrow: 1, flexBasis: 0, paddingVertical: 2, borderRadius: RADIUS.button },
+  figure: { flexGrow: 1, paddingVertical: 2, borderRadius: RADIUS.button },
+  evenShare: { flexBasis: 0 },
 });

@@ -204,6 +204,16 @@ describe('one night', () => {
     expect(view()).toMatchObject({ view: { from: 500 }, error: null });
   });
 
+  test('a finger that crosses a zoomed chart reads only within it, and far less often than it moves', async () => {
+    const { session, overview } = await open(night());
+    const furthest = jest.fn(phone.database.samples.furthest);
+    const view = createSessionView({ samples: { ...phone.database.samples, furthest }, session, overview }).getState;
+    await view().show({ from: 1003, to: 1203 });
+    for (let second = 1003; second < 1203; second++) await view().pointAt(second, 'pr');
+    const ranges = furthest.mock.calls.map(([, range]) => range);
+    expect([ranges[0].from, ranges.at(-1).to, ranges.length, view().cursor.second]).toEqual([1003, 1203, 14, 1202]);
+  });
+
   test.each([
     [
       'is from format 1',
