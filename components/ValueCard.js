@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { formatValue } from '../rules/parameters';
 import { RADIUS } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
@@ -9,8 +9,9 @@ import Touchable from './Touchable';
 // Five cards may change with one reading, so each is kept to three texts. That is why its icon is a character.
 const ALARM = { low: { word: 'Low', icon: '▼' }, high: { word: 'High', icon: '▲' } };
 
+/** It has no colour of its own, so it follows its heading's without rendering again. */
 const Unit = memo(function Unit({ unit }) {
-  return <Text variant="caption" style={styles.inherited}>{` ${unit}`}</Text>;
+  return <NativeText allowFontScaling={false} style={useTypeStyle('caption')}>{` ${unit}`}</NativeText>;
 });
 
 const Heading = memo(function Heading({ label, unit, tone }) {
@@ -89,5 +90,4 @@ export default memo(ValueCard);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingVertical: 6, borderRadius: RADIUS.button },
-  inherited: { color: null },
 });

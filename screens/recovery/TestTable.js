@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1, minHeight: 44, alignContent: 'center' },
   name: { flex: 2 },
   line: { width: '100%' },
-  figure: { flex: 1, textAlign: 'right' },
+  figure: { flex: 1, minWidth: '15%', textAlign: 'right' },
   chevron: { width: CHEVRON + 4, alignItems: 'flex-end' },
 });

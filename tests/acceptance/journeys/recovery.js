@@ -56,6 +56,8 @@ export default {
   async 'a test that a restart cut off gets a notice'(app) {
     await getLive(app);
     await startTest(app);
+    // The test's clock outruns the disk. A later write waits for those of the running test.
+    await addTests(app, [[150, 120]]);
     await app.relaunch();
     await app.sees(/^The app closed during a recovery test/);
   },
