@@ -2,7 +2,7 @@ import { Damage, isDamage } from '../../../rules/errors';
 import { withRoom } from './reserve';
 
 // A step holds up a recording's write, and its journal must fit into the reserve.
-const SESSIONS_PER_STEP = 100;
+const SESSIONS_PER_STEP = 40;
 const OVERVIEWS_PER_STEP = 10;
 const GAPS_PER_STEP = 5;
 const SAMPLES_PER_STEP = 8000;
