@@ -1,16 +1,17 @@
 import fs from 'node:fs';
 import { toReading } from '../../rules/readings';
 import { summariseSamples } from '../../rules/summariser';
+import { MIGRATIONS } from '../../services/database/migrations';
 import { bluetooth } from '../fakes/blePlx';
 import { healthStore } from '../fakes/healthStore';
 import { disk } from '../fakes/sqliteNative';
-import { NAME, NOTE, SECONDS, START, THRESHOLD, frameAt } from '../fixtures/releasedData';
+import { NAME, NOTE, SECONDS, START, TAGS, THRESHOLD, frameAt } from '../fixtures/releasedData';
 import { DATABASE, createPhone } from '../support/phone';
 
 const samplesFor = (seconds) =>
   Array.from({ length: seconds }, (_, second) => ({ ...toReading(frameAt(second)), second }));
 
-test.each([1])('a database of format %d opens whole', async (format) => {
+test.each(MIGRATIONS.map((_, index) => index + 1))('a database of format %d opens whole', async (format) => {
   const phone = createPhone({ start: START + 3_600_000 });
   disk.open(DATABASE).exec(fs.readFileSync(`tests/fixtures/format-${format}.sql`, 'utf8'));
   healthStore.grant('spo2', 'pr', 'rrp');
@@ -32,6 +33,7 @@ test.each([1])('a database of format %d opens whole', async (format) => {
   const [recovery, long] = await phone.database.history.page(profiles[0].id, 10);
   const [unfinished] = await phone.database.history.page(profiles[1].id, 10);
   expect(long).toMatchObject({ type: 'spot', note: NOTE, utcOffset: 780, syncState: 'synced' });
+  expect([long.isLong, recovery.isLong, new Set(long.tags)]).toEqual([true, false, new Set(format < 2 ? [] : TAGS)]);
   expect(recovery).toMatchObject({ recovery: { peakPr: 170, pr60: 110, drop: 60 }, syncState: 'synced' });
   expect(new Set(healthStore.records.map(({ id }) => id.slice(0, 36)))).toEqual(new Set([recovery.id]));
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PARAMETER } from '../../rules/parameters';
 import { thresholdProblem } from '../../rules/thresholds';
 import { readTypedLimits } from '../../rules/typedLimits';
