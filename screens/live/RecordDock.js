@@ -8,7 +8,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { isRunning } from '../../state/recorder';
 import { useActions, useSelect } from '../../state/storesContext';
-import { SPACE, TOUCH } from '../../theme/spacing';
+import { TOUCH } from '../../theme/spacing';
 import { LARGE_TEXT } from '../../theme/type';
 import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
