@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { trendChart } from '../../rules/charts/chartData';
@@ -9,8 +10,6 @@ import { TOUCH_ACTION, dragGesture, tapGesture } from './gestures';
 import LineChart, { ChartCursor } from './LineChart';
 import { steppingProps } from './stepping';
 import { useChartSize } from './useChartSize';
-
-const DAY_MS = 86_400_000;
 
 const nearest = (days, to) =>
   days.reduce((best, one) => (Math.abs(one.day - to) < Math.abs(best.day - to) ? one : best));
@@ -34,7 +33,7 @@ export default function TrendChart({ trend, measure, limit, band, selected, onSe
   const say = (value) => `${formatAverage(measure, value)} ${measure.units.spoken}`;
   const coverage = `${days.length} of ${plural(dayCount, 'day')} with readings`;
   const text = point
-    ? `${formatDate(point.day * DAY_MS)}: ${say(point.value)}`
+    ? `${formatDate(point.day * millisecondsInDay)}: ${say(point.value)}`
     : `from ${formatAverage(measure, figures.min)} to ${say(figures.max)}`;
   return (
     <GestureDetector gesture={Gesture.Race(drag, tapGesture(pick))} touchAction={TOUCH_ACTION}>

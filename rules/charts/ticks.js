@@ -1,9 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { roundTo } from '../parameters';
 import { formatDayAndMonth, formatElapsed, formatMonthAndYear, formatTime, formatter } from '../time';
 
 // `tickSets` are the ways to label an x axis, fullest first. Each is a function that gives a list of `{ x, label }`.
 
-const DAY_MS = 86_400_000;
 const MAX_TICKS = 6;
 const TIME_STEPS = [1, 2, 5, 10, 15, 20, 30, 60, 120, 300, 600, 900, 1200, 1800].concat(
   [1, 2, 3, 4, 6, 8, 12].map((hours) => hours * 3600),
@@ -52,6 +52,9 @@ export function dayTicks(first, last) {
   return Array.from({ length: MAX_TICKS - 1 }, (_, fewer) => () => {
     const step = Math.max(1, Math.floor(span / (MAX_TICKS - 1 - fewer)));
     const format = step > 45 && span > 180 ? formatMonthAndYear : formatDayAndMonth;
-    return multiples(step, -span, 0).map((back) => ({ x: last + back, label: format((last + back) * DAY_MS) }));
+    return multiples(step, -span, 0).map((back) => ({
+      x: last + back,
+      label: format((last + back) * millisecondsInDay),
+    }));
   });
 }

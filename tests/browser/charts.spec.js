@@ -1,3 +1,4 @@
+import { DOUBLE_TAP } from '../../components/doubleTap';
 import { generateNight } from '../../services/sensor/standInNight';
 import { getLive, onboard } from '../acceptance/flows';
 import { openStored, samplesOf } from '../acceptance/nights';
@@ -90,6 +91,7 @@ test.describe('by touch', () => {
   test('a tapped stretch brings its chart into view', async ({ app, page }) => {
     await openNight(app, samples);
     await page.getByRole('button', { name: 'Delete' }).scrollIntoViewIfNeeded();
+    await page.waitForTimeout(DOUBLE_TAP.ms);
     await page.getByTestId('stretch').tap();
     await expect(page.getByTestId('chart-spo2')).toBeInViewport({ ratio: 1 });
     await expect(page.getByTestId('stretch-stepper')).toBeInViewport({ ratio: 1 });

@@ -23,7 +23,7 @@ export default async function tour(app, inspect) {
   await inspect('Night charts');
   await scrollTo('stretches');
   await inspect('Night stretches');
-  await app.page.getByTestId('stretch').first().click();
+  await app.press(/down to/);
   await app.has('stretch-stepper', 1);
   await inspect('Night stretch');
   await app.press('Back');
