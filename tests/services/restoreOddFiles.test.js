@@ -97,6 +97,11 @@ test.each([
   expect(sessionsOn(phone)).toEqual(others);
 });
 
+test.each([0, 0xa5])('a note whose page is filled with %d is never taken for the user’s words', async (fill) => {
+  damagePage(file, Math.floor(bytes.indexOf('A note') / 4096) + 1, Buffer.alloc(4096, fill));
+  expect((await restore()).outcome.unreadable).toMatchObject([{ id: 'first' }]);
+});
+
 test.each(['summaries', 'recoveries'])('damaged %s are worked out again', async (table) => {
   damagePage(file, pagesOf(file, table).at(-1).page);
   await restore();

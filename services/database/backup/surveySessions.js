@@ -12,10 +12,10 @@ export const unlessDamaged = (reading) => reading.catch((error) => (isDamage(err
 // Text and blobs sort after every number, so a range also tests the type.
 const IS_A_TIME = 'BETWEEN 0 AND 253402214400000';
 
-// A note reaches into pages of its own. Its length reads them, and its padding shows whether they are as they were.
+// A note reaches into pages of its own. If one was wiped, the note has a NUL, and if overwritten, its padding shows it.
 const isSoundSession = (format) => `
   typeof(id) = 'text' AND typeof(profile_id) = 'text' AND typeof(device_id) = 'text'
-  AND (note IS NULL OR typeof(note) = 'text' AND length(note) >= 0)
+  AND (note IS NULL OR typeof(note) = 'text' AND NOT instr(CAST(note AS BLOB), x'00'))
   AND state = 'saved' AND type IN ('spot', 'recovery') AND started_at ${IS_A_TIME} AND utc_offset BETWEEN -1440 AND 1440
   AND local_date = date(local_date) AND ended_at - started_at BETWEEN 1 AND 864e5 * 2 AND sample_count BETWEEN 1 AND 1e6
   ${format > 1 ? `AND NOT is_damaged AND (note IS NULL OR note_padding = ${NOTE_PADDING})` : ''}`;
