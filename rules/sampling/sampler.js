@@ -4,6 +4,7 @@ import { JITTER_MS, SECOND_MS, createPace } from './pace';
 
 // Readings that come sooner than this share of the sensor's period are catching up.
 const CATCHING_UP = 0.96;
+const PLAINLY_FAST_MS = 850;
 // A backlog whose readings would be further apart than this has lost some.
 const SLOWEST_MS = 1250;
 // How many later readings a run waits for: a few, and more for each second that is empty before it.
@@ -36,7 +37,9 @@ export function createSampler({ lastSecond, onSettled }) {
   const isBacklog = (run) => run.lateBy > JITTER_MS;
   /** How much later a reading came than one that arrived `count` readings after it allows. */
   const overlapOf = (arrival, laterArrival, count) => arrival - (laterArrival - count * pace.period() * CATCHING_UP);
-  const nextInLine = (before, { arrival }) => Math.min(arrival, before.time + pace.period());
+  // A sensor that seems only a little fast may not be, and must then lose nothing.
+  const nextInLine = (before, { arrival }) =>
+    Math.min(arrival, before.time + (pace.period() < PLAINLY_FAST_MS ? pace.period() : SECOND_MS));
 
   function file(entry, before) {
     const { second, isKept } = entry;

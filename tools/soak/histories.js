@@ -87,6 +87,7 @@ export async function runHistory(seed, counts) {
   // With the faults over, the app must come back to work, and then let go of everything.
   life.onCall = null;
   disk.full = false;
+  phone.sensor.connectsToFail = 0;
   await phone.until(phone.state('sensor').followRemembered());
   await wait(12_000, 12_000);
   while (recorder().phase !== 'idle') {
