@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
 import Message, { Pending, ReadFailure } from '../components/Message';
@@ -32,15 +32,10 @@ const withMonthHeadings = (sessions) =>
 
 export default function HistoryScreen({ navigation }) {
   const { id: profileId, name } = useActiveProfile();
-  const { key, sessions, count, error, retry, loadMore, tags, filter, setFilter } = useHistory(profileId);
+  const { sessions, count, error, retry, loadMore, tags, filter, setFilter } = useHistory(profileId);
   const units = useUnits();
   const onDelete = useDeleteSession();
-  const list = useRef(null);
   const items = useMemo(() => withMonthHeadings(sessions ?? []), [sessions]);
-
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
-  }, [key]);
 
   const onOpen = useCallback(({ id }) => navigation.navigate('SessionDetail', { id }), [navigation]);
 
@@ -68,7 +63,6 @@ export default function HistoryScreen({ navigation }) {
   return (
     <Backdrop belowStatusBar>
       <ShrinkableList
-        ref={list}
         data={items}
         keyExtractor={idOf}
         getItemType={typeOf}
@@ -82,7 +76,7 @@ export default function HistoryScreen({ navigation }) {
             <PageTitle title="History" subtitle={sessions ? `${name}, ${plural(count, 'session')}` : name}>
               <DemoButton />
             </PageTitle>
-            <BackupReminder />
+            {!Object.values(filter).some(Boolean) && <BackupReminder />}
             {!(sessions && count === 0) && <HistoryFilters tags={tags} filter={filter} onChange={setFilter} />}
           </View>
         }

@@ -62,7 +62,7 @@ function SessionRow({ session, units, onOpen, onDelete }) {
 export default memo(SessionRow);
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.tight, paddingHorizontal: 12, gap: 3 },
-  swipe: { marginBottom: SPACE.tight, borderRadius: RADIUS.card },
+  card: { paddingVertical: 7, paddingHorizontal: 12, gap: 3 },
+  swipe: { marginBottom: 6, borderRadius: RADIUS.card },
   deleteMark: { width: 80, marginLeft: SPACE.tight, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useLayoutEffect, useRef } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 const LengthContext = createContext(null);
@@ -9,15 +9,23 @@ function Cell({ index, onLayout, ...props }) {
   return <View {...props} onLayout={(event) => index < length.current && onLayout(event)} />;
 }
 
-/** FlashList throws on a layout event that comes for a row after the list has shrunk, so those are dropped here. */
+/**
+ * A FlashList that survives losing rows. It would throw on a layout event that comes for a row that is gone, so those
+ * are dropped. And once emptied it starts afresh, at the top: if it last measured its rows on a hidden tab, it would
+ * take new ones to have no height, and draw none.
+ */
 export default function ShrinkableList(props) {
+  const isEmpty = props.data.length === 0;
+  const [life, setLife] = useState({ number: 0, isEmpty });
+  if (isEmpty !== life.isEmpty) setLife({ number: life.number + Number(isEmpty), isEmpty });
+
   const length = useRef(0);
   useLayoutEffect(() => {
     length.current = props.data.length;
   });
   return (
     <LengthContext value={length}>
-      <FlashList CellRendererComponent={Cell} {...props} />
+      <FlashList key={life.number} CellRendererComponent={Cell} {...props} />
     </LengthContext>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { listKey } from '../../state/history';
 import { useSelect } from '../../state/storesContext';
-import { useInView } from '../hooks/useInView';
+import { useEffectInView } from '../hooks/useEffectInView';
 import { useTags, withKnownTag } from '../tags/useTags';
 
 /** The filter is a parameter of the route, so that other screens can link to a part of History. */
@@ -29,15 +29,11 @@ export function useHistory(profileId) {
   const [filter, setFilter] = useFilter(known);
   const history = useSelect('history', (state) => state);
   const revision = useSelect('revision', (state) => state.count);
-  const inView = useInView();
   const key = listKey(profileId, filter);
   const retry = () => history.refresh(profileId, filter);
-  const refresh = useEffectEvent(retry);
 
-  useEffect(() => {
-    if (inView) refresh();
-  }, [inView, key, revision]);
+  useEffectInView(() => void retry(), `${key} ${revision}`);
 
   const { sessions, count, error } = history.key === key ? history : {};
-  return { key, sessions, count, error, retry, loadMore: history.loadMore, tags: known.tags, filter, setFilter };
+  return { sessions, count, error, retry, loadMore: history.loadMore, tags: known.tags, filter, setFilter };
 }

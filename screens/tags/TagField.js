@@ -45,6 +45,8 @@ export default function TagField({ label, name = '', onSave, onClose }) {
 
   return (
     <View>
+      {/* Above the field, which may be the last thing in sight. */}
+      <FieldError message={problem} />
       <Row>
         <Fill>
           <Input
@@ -61,7 +63,6 @@ export default function TagField({ label, name = '', onSave, onClose }) {
         </Fill>
         <IconButton icon="checkmark" label="Save tag" onPress={save} />
       </Row>
-      <FieldError message={problem} />
     </View>
   );
 }

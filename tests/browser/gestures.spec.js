@@ -74,6 +74,8 @@ test('six sessions fit on 390 × 844, and the pickers of Trends take less room t
 test('a touch on the chart gives that day, and leads to its sessions', async ({ app, page }) => {
   await getLive(app);
   await addDays(app, [0, 6, 6]);
+  await app.tab('History');
+  await app.sees('January 2027');
   await app.tab('Trends');
   await page.getByTestId('trend-chart').click({ position: { x: 60, y: 80 } });
   await app.shows('trend-day', /^Thu, Dec 31, 2026: 96\.0%/);
