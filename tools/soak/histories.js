@@ -89,7 +89,9 @@ export async function runHistory(seed, counts) {
   disk.full = false;
   phone.sensor.connectsToFail = 0;
   await phone.until(phone.state('sensor').followRemembered());
+  // Android refuses a sixth scan within 30 seconds, and may need one to find the sensor.
   await wait(12_000, 12_000);
+  if (!phone.sensor.isStreaming()) await wait(45_000, 45_000);
   while (recorder().phase !== 'idle') {
     await phone.until(stop());
     await wait(600, 600);
