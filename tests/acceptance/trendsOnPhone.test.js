@@ -46,20 +46,6 @@ test('a layout event for a row that is gone does not throw', async () => {
   expect(() => act(() => void onLayout({ nativeEvent: { layout: { width: 360, height: 80 } } }))).not.toThrow();
 });
 
-test('History draws a new list after its rows were measured on a hidden tab', async () => {
-  await getLive(app);
-  await addDays(app, [...Array(12).keys()]);
-  await app.tab('History');
-  // Hidden rows have no height, and rounding can leave the list's running average of them just under zero.
-  const measuring = jest.requireMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout');
-  const hidden = jest.spyOn(measuring, 'measureItemLayout').mockReturnValue({ width: 360, height: -1e-14 });
-  await addDays(app, [20]);
-  hidden.mockRestore();
-  await app.press('Kind: All kinds');
-  await app.choose('Spot readings');
-  app.shows('session-row', /Spot reading/);
-});
-
 test('a tag that is still being typed is saved on leaving the screen, or the user is told', async () => {
   const leaveWhileTyping = async (text) => {
     await app.press('New tag');

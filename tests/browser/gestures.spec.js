@@ -1,4 +1,4 @@
-import { EMPTY_HISTORY, addDays, getLive } from '../acceptance/flows';
+import { EMPTY_HISTORY, addDays, getLive, record } from '../acceptance/flows';
 import { expect, test } from './fixtures';
 
 test('a swipe in History asks, then deletes, and does not open the session', async ({ app, page }) => {
@@ -82,4 +82,19 @@ test('a touch on the chart gives that day, and leads to its sessions', async ({ 
   await app.press('Sessions');
   await app.sees('December 2026');
   await app.has('session-row', 2);
+});
+
+test('History draws a day from Trends after its rows were measured on a hidden tab', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await getLive(app);
+  await app.demo('addHistory');
+  await record(app, [7]);
+  await app.toggle('Caffeine');
+  await app.tab('History');
+  await app.sees('Back up your readings');
+  await app.tab('Trends');
+  await app.choose('30 days');
+  await app.tap(page.getByTestId('trend-chart'));
+  await app.press('Sessions');
+  await app.sees('December 2026');
 });
