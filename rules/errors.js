@@ -16,6 +16,9 @@ const causeOf = (error) => String(error?.message ?? error);
 
 export const isDamage = (error) => error instanceof Damage || /is malformed|malformed database/.test(causeOf(error));
 
+/** What `reading` gives, or null if it meets damage. */
+export const unlessDamaged = (reading) => reading.catch((error) => (isDamage(error) ? null : Promise.reject(error)));
+
 export const isDiskFull = (error) => /disk is full|(no|out of|enough) space|ENOSPC|quota/i.test(causeOf(error));
 
 /** One sentence for the user that names the cause. */

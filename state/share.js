@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
-import { Refusal } from '../rules/errors';
+import { Cancelled, Refusal } from '../rules/errors';
 import { csvHeader, csvRows } from '../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../rules/sharing/sessionsCsv';
 import { refuseIfNoRoom } from '../rules/space';
@@ -9,8 +9,6 @@ import { csvBytes, subjectReaders } from './shareSubjects';
 
 const CAPTURE_MS = 10_000;
 const IMAGE_BYTES = 2e6;
-
-class Cancelled extends Error {}
 
 /** A file's name holds no text of the user's. */
 function baseName({ session, rangeKey, selection }) {

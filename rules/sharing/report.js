@@ -80,8 +80,9 @@ function sessionParts({ session, overview, limits, stretches }, { units, withTag
 
 function testRemarks({ first, latest }, units) {
   const line = (which, test) =>
-    `${which}, ${formatDate(test.startedAt, test.utcOffset)}: ${describeTest(test.recovery, units)}.`;
-  return first.id === latest.id ? [line('The test', first)] : [line('First', first), line('Latest', latest)];
+    test.recovery && `${which}, ${formatDate(test.startedAt, test.utcOffset)}: ${describeTest(test.recovery, units)}.`;
+  // Damage can have taken a test's result.
+  return present(first.id === latest.id ? [line('The test', first)] : [line('First', first), line('Latest', latest)]);
 }
 
 function rangeParts({ totals, filter, measures, chosenKey, trends, tests, limits }, { units, withTags }) {

@@ -1,4 +1,4 @@
-import { isDamage } from '../../rules/errors';
+import { unlessDamaged } from '../../rules/errors';
 import { sessionsMatching } from './sessionFilter';
 import { SELECT_SAVED, toSession } from './sessionRows';
 
@@ -56,13 +56,9 @@ export function exportQueries(connection) {
 
     /** Whether all of a session's samples can be read, so that a file never holds a part of one. */
     async isReadable({ key, sampleCount }) {
-      try {
-        const { count } = await connection.first('SELECT count(flags) AS count FROM samples WHERE session = ?', key);
-        return count === sampleCount;
-      } catch (error) {
-        if (isDamage(error)) return false;
-        throw error;
-      }
+      const sql = `SELECT count(flags) AS count FROM sessions CROSS JOIN samples ON session = key
+        WHERE key = ? AND NOT is_damaged`;
+      return (await unlessDamaged(connection.first(sql, key)))?.count === sampleCount;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { isDamage } from '../../rules/errors';
+import { unlessDamaged } from '../../rules/errors';
 import { LAST_SECOND, canBeSaved, createTrimmingSummariser } from '../../rules/sessionEnd';
 
 async function summarise(database, { id }) {
@@ -8,8 +8,6 @@ async function summarise(database, { id }) {
   });
   return summariser.result();
 }
-
-const unlessDamaged = (reading) => reading.catch((error) => (isDamage(error) ? null : Promise.reject(error)));
 
 /**
  * A recording that a killed app left in the database, up to its last valid sample. Where some of it is damaged,

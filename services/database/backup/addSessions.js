@@ -1,9 +1,6 @@
-import { recoveryResult } from '../../../rules/recovery';
-import { summariseSamples } from '../../../rules/summariser';
 import { DATE_LONG_SESSIONS, NOTE_TRIED_PARAMETERS } from '../formats/format2';
+import { rebuildResults } from '../lostResults';
 import { NOTE_PADDING } from '../notes';
-import { writeResults } from '../recordings';
-import { sampleTable } from '../samples';
 import { attachTags } from '../tags';
 
 const AS_THEY_ARE =
@@ -26,15 +23,6 @@ const RESULTS = [
   { table: 'overviews', columns: 'json', has: ({ hasOverview }) => hasOverview },
   { table: 'recoveries', columns: 'peak_pr, pr60, pr_drop', has: ({ hasRecovery }) => hasRecovery },
 ];
-
-/** Figures that were lost are worked out again from the samples. */
-async function rebuildResults(db, key, { id, type, hasRecovery }) {
-  const samples = [];
-  const inTransaction = { first: (sql, ...values) => db.getFirstAsync(sql, values) };
-  await sampleTable(inTransaction).readPages(id, (page) => samples.push(...page));
-  const recovery = type === 'recovery' && !hasRecovery && recoveryResult(samples);
-  await writeResults(db, key, summariseSamples(samples), recovery && !recovery.problem && recovery);
-}
 
 // Bound as a JSON object, which has the key that each session gets for the one that it had.
 const KEYS = 'json_each(?) AS moved';

@@ -1,5 +1,6 @@
 import { isDamage } from '../../../rules/errors';
 import { openConnection } from '../connection';
+import { mendSessions } from '../lostResults';
 import { copyReadable } from '../upkeep/readableCopy';
 import { usedBytes } from '../upkeep/rewrite';
 import { applicationId } from './fileFormat';
@@ -28,6 +29,7 @@ async function finish({ name, directory }, { demo }) {
   const copy = await openConnection(name, directory);
   try {
     await copy.unseen.run(`PRAGMA application_id = ${applicationId({ demo })}`);
+    await mendSessions(copy);
     return await copy.all(`
       SELECT name, started_at AS startedAt, utc_offset AS utcOffset
       FROM sessions JOIN profiles ON profiles.id = profile_id WHERE is_damaged ORDER BY started_at`);

@@ -1,4 +1,4 @@
-import { refuseIf } from '../../../rules/errors';
+import { refuseIf, unlessDamaged } from '../../../rules/errors';
 import { PARAMETER } from '../../../rules/parameters';
 import { tagProblem } from '../../../rules/tags';
 import { thresholdProblem } from '../../../rules/thresholds';
@@ -6,7 +6,7 @@ import { cleanName, nameProblem } from '../../../rules/typedInput';
 import { countSamples } from './batches';
 import { FROM_DEMO, checkTables } from './fileFormat';
 import { canPreload } from './preloadSamples';
-import { examineSessions, listSessions, unlessDamaged } from './surveySessions';
+import { examineSessions, listSessions } from './surveySessions';
 
 const NAMELESS = 'Restored profile';
 

@@ -1,13 +1,10 @@
-import { isDamage } from '../../../rules/errors';
+import { unlessDamaged } from '../../../rules/errors';
 import { PARAMETERS } from '../../../rules/parameters';
 import { NOTE_PADDING } from '../notes';
 import { inBatches, keysOf } from './batches';
 import { tooDamaged } from './fileFormat';
 
 const SESSIONS_PER_READ = 2000;
-
-/** What `reading` gives, or null if it meets damage. */
-export const unlessDamaged = (reading) => reading.catch((error) => (isDamage(error) ? null : Promise.reject(error)));
 
 // Text and blobs sort after every number, so a range also tests the type.
 const IS_A_TIME = 'BETWEEN 0 AND 253402214400000';

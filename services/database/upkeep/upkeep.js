@@ -2,6 +2,7 @@ import { Cancelled, isDamage } from '../../../rules/errors';
 import { createQueue } from '../../../rules/queue';
 import { createEmitter } from '../../emitter';
 import { files } from '../files';
+import { mendSessions } from '../lostResults';
 import { eraseDeleted } from './erasingSteps';
 import { isOldFile, rewrite } from './rewrite';
 
@@ -20,6 +21,8 @@ export function createUpkeep(connection) {
   let isDamaged = false;
   // Damage that a rewrite could not get round. It would only meet it again.
   let beyondRepair = null;
+  // A kill may have come between a repair and this, so each launch looks.
+  let isMended = false;
   let isPutOff = false;
   let waitingTasks = 0;
   let isTaskRunning = false;
@@ -38,7 +41,7 @@ export function createUpkeep(connection) {
     try {
       await giveWayIfBusy();
       const loss = await rewrite(connection, giveWayIfBusy);
-      isDamaged = false;
+      isDamaged = isMended = false;
       if (loss.lostCount > 0 || loss.lostSettings) losses.emit(loss);
     } catch (error) {
       if (isDamage(error)) beyondRepair = error;
@@ -55,6 +58,8 @@ export function createUpkeep(connection) {
     await eraseDeleted(connection);
     await files.keepReserve().catch(() => {});
     await rewriteIfNeeded();
+    if (!isMended) await mendSessions(connection);
+    isMended = true;
   }
 
   const work = () => (nextRound ??= inTurn(round));
