@@ -4,7 +4,7 @@ import Card from '../components/Card';
 import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import { Fact } from '../components/Row';
-import { isDamage } from '../rules/errors';
+import { unlessDamaged } from '../rules/errors';
 import { useActions } from '../state/storesContext';
 import SyncStatus from './health/SyncStatus';
 import { useQuery } from './hooks/useQuery';
@@ -13,8 +13,6 @@ import SessionResults from './session/SessionResults';
 import { useDeleteSession } from './session/useDeleteSession';
 import { usePlaces } from './session/usePlaces';
 
-const nullIfDamaged = (error) => (isDamage(error) ? null : Promise.reject(error));
-
 export default function SessionDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const { readSession } = useActions('sessions');
@@ -22,7 +20,7 @@ export default function SessionDetailScreen({ navigation, route }) {
   const deleteSession = useDeleteSession();
   const places = usePlaces();
   const query = useQuery(id, () => readSession(id));
-  const overviewQuery = useQuery(id, () => readOverview(id).catch(nullIfDamaged), { fixed: true });
+  const overviewQuery = useQuery(id, () => unlessDamaged(readOverview(id)), { fixed: true });
   // A later read that fails must not take a half-typed note off the screen.
   const session = query.data ?? query.lastData;
   const isRead = Boolean(session) && (overviewQuery.data !== undefined || Boolean(overviewQuery.error));
