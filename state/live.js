@@ -15,6 +15,7 @@ export const createLiveStore = ({ clock, sensorSource, appState }) =>
 
     sensorSource.onFrame((frame) => {
       if (!hasValues(frame)) return;
+      if (frame.late) return clear();
       cancelExpiry?.();
       cancelExpiry = clock.after(READING_LIFETIME_MS, clear);
       set({ reading: toReading(frame) });

@@ -1,10 +1,11 @@
 export const SECOND_MS = 1000;
 /** Jitter of 250 ms either way can put two readings this much closer together, or further apart. */
 export const JITTER_MS = 500;
+/** Whatever the sensor, readings any closer than this were held up. */
+export const FASTEST_MS = 100;
 
 const REMEMBERED = 30;
-// Whatever the sensor, readings any closer than this were held up, and between any further apart one is missing.
-const FASTEST_MS = 100;
+// Between readings any further apart, one is missing.
 const FURTHEST_MS = 1750;
 
 /** Learns a sensor's period from its readings: a second, unless it is plainly faster. It errs on the short side. */

@@ -1,5 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
+import { hasValues } from '../../rules/readings';
+import { createLatenessWatch } from '../../rules/sampling/lateness';
 import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { createFrameFinder } from '../../rules/sensors/framing';
 import { createBleConnection } from './bleConnection.native';
@@ -21,6 +23,7 @@ export function openBleLink({ manager, scans, clock, note, after, sensor }, { in
   const connection = createBleConnection({ manager, scans, id, service, inBackground });
   const finder = createFrameFinder(framing);
   const read = createReader();
+  const isLate = createLatenessWatch();
   const cleanUps = [];
   let phase = 'connect';
   let cancelQuery = null;
@@ -61,7 +64,7 @@ export function openBleLink({ manager, scans, clock, note, after, sensor }, { in
     for (const bytes of finder.push(toByteArray(characteristic.value))) {
       if (phase === 'start-up' && startUp.isAnswer(bytes)) becomeReady();
       const frame = phase === 'streaming' && read(bytes);
-      if (frame) handlers.onFrame(frame);
+      if (frame) handlers.onFrame(hasValues(frame) && isLate(clock.steady()) ? { ...frame, late: true } : frame);
     }
   }
 
