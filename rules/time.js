@@ -1,3 +1,5 @@
+import { isolate } from './textDirection';
+
 // A moment is `at` (UTC milliseconds) and `offset` (minutes east of UTC where it happened). It is always shown as
 // the clock read there, so travel and clock changes move nothing.
 
@@ -30,7 +32,7 @@ export function formatter(options) {
   const formats = {};
   return (at, offset = 0) => {
     formats[hourCycle] ??= new Intl.DateTimeFormat(undefined, { ...options, hourCycle, timeZone: 'UTC' });
-    return formats[hourCycle].format(wallClock(at, offset));
+    return isolate(formats[hourCycle].format(wallClock(at, offset)));
   };
 }
 
