@@ -37,7 +37,7 @@ const READS = {
     Promise.all(['pr', 'drop'].map((key) => query(id, key, filter))),
   ),
   'trends.earlierAverages': (query, id) => query(id, 'short', LATER.startedAt),
-  'trends.kindsPresent': byFilter((query, id, filter) => query(id, ['short', 'long', 'recovery'], filter)),
+  'trends.overview': byFilter((query, id, filter) => query(id, 'pr', filter, LATER.startedAt)),
   'trends.totalsByTag': (query, id) => query(id, 'pr', { ...DATES, kind: 'short' }),
 };
 
