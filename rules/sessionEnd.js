@@ -4,7 +4,7 @@ import { LONG_SECONDS } from './sessionKinds';
 import { createSummariser } from './summariser';
 
 export const LAST_SECOND = { spot: 24 * 3600 - 1, recovery: LAST_TEST_SECOND };
-export const SHORT_BREAK_SECONDS = 5 * 60;
+const SHORT_BREAK_SECONDS = 5 * 60;
 const LONG_BREAK_SECONDS = 60 * 60;
 
 /**

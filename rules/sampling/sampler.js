@@ -1,4 +1,4 @@
-import { SHORT_BREAK_SECONDS } from '../sessionEnd';
+import { breakSecondsAfter } from '../sessionEnd';
 import { fileAfter } from './filing';
 import { JITTER_MS, SECOND_MS, createPace } from './pace';
 
@@ -7,6 +7,8 @@ const CATCHING_UP = 0.96;
 const PLAINLY_FAST_MS = 850;
 // A backlog whose readings would be further apart than this has lost some.
 const SLOWEST_MS = 1250;
+// A sensor's own clock may leave this share of a whole backlog's time empty.
+const DRIFT = 0.025;
 // How many later readings a run waits for: a few, and more for each second that is empty before it.
 const PATIENCE = { least: 8, perEmptySecond: 25, most: 600 };
 
@@ -103,8 +105,9 @@ export function createSampler({ lastSecond, onSettled }) {
     const end = endOfBacklog(run);
     const count = end.number - settled.number;
     const span = end.arrival - settled.time;
-    const mayGoOn = isCutShort && count === run.count && span < SHORT_BREAK_SECONDS * SECOND_MS;
-    if (mayGoOn && span > (count + 1) * SECOND_MS) return nextInLine;
+    const empty = span - count * SECOND_MS;
+    const mayGoOn = isCutShort && count === run.count && empty < breakSecondsAfter(settled.lastValid) * SECOND_MS;
+    if (mayGoOn && empty > Math.max(SECOND_MS, span * DRIFT)) return nextInLine;
     const spacing = span <= JITTER_MS + count * SLOWEST_MS ? span / count : SECOND_MS;
     return (_, { arrival, number }) =>
       number > end.number ? arrival : Math.min(arrival, end.arrival - (end.number - number) * spacing);

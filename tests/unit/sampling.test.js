@@ -201,3 +201,23 @@ test('readings that come on time after a backlog that lost one keep their own se
 test('a burst on a new link does not fill the time without one', () => {
   expect(secondsOf([300, 1300, { link: 20_000 }, 22_300, 22_301, 22_302])).toEqual([0, 1, 20, 21, 22]);
 });
+
+test('a backlog of many minutes that is cut short begins there too, unless it leaves a break', () => {
+  const arrivals = (count) => [300, 1300, ...Array(count).fill(400_300)];
+  expect(secondsOf(arrivals(200)).at(-1)).toBe(201);
+  expect(secondsOf(arrivals(50))).toEqual([0, 1]);
+});
+
+test('a sensor that loses many readings is not taken for a slow one', () => {
+  forAll([fc.array(int(1, 4), { minLength: 100, maxLength: 100 })], (steps) => {
+    let second = 0;
+    const seconds = [1, 1, ...steps, ...Array(50).fill(1)].map((step) => (second += step));
+    expect(secondsOf(seconds.map((one) => one * 1000 + 300))).toEqual(seconds);
+  });
+});
+
+test('a whole backlog from a slightly slow sensor is not taken as cut short when nothing follows it', () => {
+  const backlogs = [{ after: 20, count: 250, parts: 1, apartMs: 0, lateMs: 100 }];
+  const readings = measure({ phase: 300, period: 1020, jitter: [0], backlogs, tail: 0 });
+  expect(worstError(play(readings).samples, readings)).toBeLessThanOrEqual(1500);
+});
