@@ -1,7 +1,7 @@
 // SVG text cannot be measured before it is drawn, so its width is judged from its characters, on the wide side.
 
 const EM_WIDTHS = [
-  [/[\u200e\u200f\u061c]/, 0],
+  [/[\u200e\u200f\u061c\u2068\u2069]/, 0],
   [/[\s.,:]/, 0.3],
   [/[mwMW]/, 0.98],
   [/[\da-z/-]/, 0.64],
