@@ -44,6 +44,11 @@ const APP_FILES = [
 ];
 // The app makes no network call.
 const NOT_IN_THE_APP = [...hermes.globals, 'fetch', 'XMLHttpRequest', 'WebSocket'];
+const BARE_TEXT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'A phone shows text only inside <Text>.',
+};
 const COLOUR = { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Colours live in theme/.' };
 
 module.exports = defineConfig([
@@ -78,7 +83,7 @@ module.exports = defineConfig([
     files: APP_FILES,
     ignores: ['theme/**'],
     rules: {
-      'no-restricted-syntax': ['error', ...hermes.syntax, COLOUR],
+      'no-restricted-syntax': ['error', ...hermes.syntax, COLOUR, BARE_TEXT],
     },
   },
   {

@@ -47,7 +47,6 @@ export default function SessionOwner({ session }) {
   return (
     <Row spread testID="session-owner" style={styles.row}>
       <Row style={styles.owner}>
-        {' '}
         <Icon name="person-circle-outline" />
         <Text bold>{owner?.name}</Text>
       </Row>
