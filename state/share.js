@@ -64,8 +64,8 @@ export const createShareStore = ({
       });
     }
 
-    async function writeSessions(file, { subject: { selection, totals }, options }) {
-      const { header, rows } = sessionsCsv(options);
+    async function writeSessions(file, { subject: { selection, totals, withRecovery }, options }) {
+      const { header, rows } = sessionsCsv({ ...options, withRecovery });
       const advance = progressOver(totals.count);
       file.append(header);
       await database.exports.readPages(selection, (page) => {

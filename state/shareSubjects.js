@@ -55,14 +55,15 @@ export const subjectReaders = ({ database, config, sessions, thresholds, trends 
       chosenKey: measureKey,
       trends: byMeasure,
       tests: withTests && { first, latest },
+      withRecovery: !config.regionFeaturesDisabled || totals.recoveryCount > 0,
       limits: thresholds.getState().limitsFor(profileId),
     };
   },
 });
 
 /** About how many bytes a subject's CSV will have. `attachment` is 'samples' or 'sessions'. */
-export function csvBytes({ session, totals, summary, some }, attachment, options) {
-  if (attachment === 'sessions') return sessionsCsvBytes({ count: totals.count, some }, options);
+export function csvBytes({ session, totals, summary, some, withRecovery }, attachment, options) {
+  if (attachment === 'sessions') return sessionsCsvBytes({ count: totals.count, some }, { ...options, withRecovery });
   return samplesCsvBytes(
     { rows: totals.sampleCount, usualSecond: totals.usualSecond, summary },
     { withSession: !session },

@@ -25,6 +25,8 @@ const FIGURE_COLUMNS = [
       ({ summary }) => summary[key] && roundTo(summary[key][figure], 3),
     ]),
   ),
+];
+const RECOVERY_COLUMNS = [
   ['recovery_peak_pr', ({ recovery }) => recovery?.peakPr],
   ['recovery_pr60', ({ recovery }) => recovery?.pr60],
   ['recovery_drop', ({ recovery }) => recovery?.drop],
@@ -33,8 +35,13 @@ const TAGS_COLUMN = ['tags', ({ tags }) => asText(tags.join(', '))];
 const NOTE_COLUMN = ['note', ({ note }) => asText(note)];
 
 /** The `header` of a CSV with one row for each session, and a function that gives the `rows` of some. */
-export function sessionsCsv({ withTags, withNote }) {
-  const columns = [...FIGURE_COLUMNS, withTags && TAGS_COLUMN, withNote && NOTE_COLUMN].filter(Boolean);
+export function sessionsCsv({ withRecovery, withTags, withNote }) {
+  const columns = [
+    ...FIGURE_COLUMNS,
+    ...(withRecovery ? RECOVERY_COLUMNS : []),
+    withTags && TAGS_COLUMN,
+    withNote && NOTE_COLUMN,
+  ].filter(Boolean);
   return {
     header: `${withTags || withNote ? BYTE_ORDER_MARK : ''}${columns.map(([name]) => name)}\r\n`,
     // A null joins as an empty cell.

@@ -38,7 +38,7 @@ export default function ReportImage({ report, units, ref }) {
     <View
       accessible
       role="img"
-      aria-label="The report image: the text above, with a chart of each value"
+      aria-label="The report image: the text below, with a chart of each value"
       testID="report-image"
     >
       <Svg

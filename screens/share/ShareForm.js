@@ -25,7 +25,7 @@ const ROWS = [
 ];
 
 function describeFile(subject, attachment, options) {
-  if (attachment === 'image') return `With an image ${REPORT_WIDTH * PIXELS_PER_UNIT} pixels wide, of under 1 MB.`;
+  if (attachment === 'image') return `With an image ${REPORT_WIDTH * PIXELS_PER_UNIT} pixels wide: under 1 MB.`;
   const { sampleCount, count } = subject.totals;
   const [rows, each] = attachment === 'samples' ? [sampleCount, 'sample'] : [count, 'session'];
   const size = formatBytes(csvBytes(subject, attachment, options));
@@ -81,10 +81,10 @@ export default function ShareForm({ subject }) {
         request={{ subject, text, attachment, options: ticked, captureImage: () => image.current.capture() }}
       />
       <Card title="Preview">
+        {format === 'image' && <ReportImage ref={image} report={report} units={units} />}
         <Text testID="share-text" variant="label" selectable>
           {text.message}
         </Text>
-        {format === 'image' && <ReportImage ref={image} report={report} units={units} />}
       </Card>
     </>
   );
