@@ -14,6 +14,12 @@ export const createTrendStore = ({ database, clock, config }) =>
   createStore(() => {
     const datesOf = (rangeKey) => rangeDates(rangeKey, localDate(clock.now(), clock.utcOffset()));
 
+    async function usualAt(at, session) {
+      if (session.type !== 'spot') return null;
+      const averages = await database.trends.earlierAverages(session.profileId, kindOf(session), at);
+      return mapParameters(({ key }) => usualRange(averages[key]));
+    }
+
     return {
       datesOf,
 
@@ -51,10 +57,9 @@ export const createTrendStore = ({ database, clock, config }) =>
       },
 
       /** For each parameter. Null for a recovery test, which has none. */
-      async readUsualFor(session) {
-        if (session.type !== 'spot') return null;
-        const averages = await database.trends.earlierAverages(session.profileId, kindOf(session), session.startedAt);
-        return mapParameters(({ key }) => usualRange(averages[key]));
-      },
+      readUsualFor: (session) => usualAt(session.startedAt, session),
+
+      /** The same for a session of its kind that began now. */
+      readUsualToday: (session) => usualAt(clock.now(), session),
     };
   });

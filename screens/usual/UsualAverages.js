@@ -28,6 +28,9 @@ export default function UsualAverages({ session }) {
   const { remarkOn, footnote, error } = useUsualWords(session);
   return (
     <View style={styles.list}>
+      <Text variant="caption" tone="label">
+        Averages
+      </Text>
       {PARAMETERS.filter(({ key }) => summary[key]).map((parameter) => (
         <Average
           key={parameter.key}

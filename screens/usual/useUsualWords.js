@@ -2,7 +2,7 @@ import { PARAMETERS, PARAMETERS_WITH_CONFIDENCE } from '../../rules/parameters';
 import { kindOf } from '../../rules/sessionKinds';
 import { useActions } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
-import { describeMissing, describePlace } from './usualWords';
+import { describeMissing, describePlace, describeTooFew } from './usualWords';
 
 /**
  * What is said of a session's averages: `remarkOn(parameter)` sets one beside the usual range, the `footnote` is for all
@@ -10,26 +10,39 @@ import { describeMissing, describePlace } from './usualWords';
  */
 export function useUsualWords(session) {
   const { id, profileId, deviceId, summary } = session;
-  const { readUsualFor } = useActions('trends');
+  const { readUsualFor, readUsualToday } = useActions('trends');
   const { reportsRrpOrPvi } = useActions('sensor');
-  const { data: usual, error } = useQuery(`${id} ${profileId}`, () => readUsualFor(session));
+  const averaged = PARAMETERS.filter(({ key }) => summary[key]);
+  const { data, error } = useQuery(`${id} ${profileId}`, async () => {
+    const usual = await readUsualFor(session);
+    const isLacking = averaged.some(({ key }) => usual?.[key].missing);
+    return { usual, today: isLacking && (await readUsualToday(session)) };
+  });
+  const { usual, today } = data ?? {};
+
+  /** A count of what is still needed holds only while this session is all that has been added since. */
+  function lackInWords({ key }) {
+    const missing = usual?.[key].missing;
+    if (!missing) return null;
+    const kind = kindOf(session);
+    return today[key].missing === missing - 1 ? describeMissing(kind, missing) : describeTooFew(kind);
+  }
 
   const unsettled = PARAMETERS_WITH_CONFIDENCE.filter(({ key }) => !summary[key]).map(({ label }) => label);
   const wereExpected = reportsRrpOrPvi(deviceId) || unsettled.length < PARAMETERS_WITH_CONFIDENCE.length;
   // A newcomer is told once, and not beside each average.
-  const missing = new Set(PARAMETERS.filter(({ key }) => summary[key]).map(({ key }) => usual?.[key].missing));
-  const [allMissing] = missing.size === 1 ? missing : [];
+  const lacks = new Set(averaged.map(lackInWords));
+  const [allLack] = lacks.size === 1 ? lacks : [];
   const footnotes = [
     wereExpected && unsettled.length > 0 && `${unsettled.join(' and ')} never reached high confidence.`,
-    allMissing && `${describeMissing(kindOf(session), allMissing)}.`,
+    allLack && `${allLack}.`,
   ];
 
   return {
     remarkOn(parameter) {
       const range = usual?.[parameter.key];
-      if (!range || !summary[parameter.key] || allMissing) return null;
-      if (range.missing) return describeMissing(kindOf(session), range.missing);
-      return describePlace(parameter, summary[parameter.key].avg, range);
+      if (!range || !summary[parameter.key] || allLack) return null;
+      return lackInWords(parameter) ?? describePlace(parameter, summary[parameter.key].avg, range);
     },
     footnote: footnotes.filter(Boolean).join(' ') || null,
     error: error ? `Could not read your usual range. ${error}` : null,

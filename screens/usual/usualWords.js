@@ -10,3 +10,5 @@ export const describePlace = (parameter, value, range) =>
 
 export const describeMissing = (kind, missing) =>
   `Your usual range needs ${plural(missing, `more ${SESSION_NOUNS[kind]}`)}`;
+
+export const describeTooFew = (kind) => `Too few earlier ${SESSION_NOUNS[kind]}s for a usual range`;
