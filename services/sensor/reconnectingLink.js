@@ -21,6 +21,8 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
   let failures = 0;
   let hastyFailures = 0;
   let seekingSince = 0;
+  let wasInSpotCheck = false;
+  let mayHoldResult = false;
 
   const isSeeking = () => ['connecting', 'reconnecting'].includes(getStatus().link);
   const isWanted = () => foreground || needed;
@@ -40,13 +42,20 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
     const { battery = status.battery, spotCheck = status.spotCheck } = frame;
     if (status.silent || battery !== status.battery || spotCheck !== status.spotCheck)
       update({ silent: false, battery, spotCheck });
-    if (frame.pleth || hasValues(frame)) onFrame(frame);
+    wasInSpotCheck = frame.spotCheck ?? wasInSpotCheck;
+    if (frame.spotCheck !== undefined) mayHoldResult = false;
+    if (mayHoldResult && hasValues(frame)) {
+      mayHoldResult = false;
+      onFrame({ ...frame, signalOk: false });
+    } else if (frame.pleth || hasValues(frame)) onFrame(frame);
   }
 
   function attempt() {
     stop();
     const { radio: state, scan, sensor } = getStatus();
     if (!isSeeking() || !isWanted() || state !== 'on' || scan === 'scanning') return;
+    // A spot check may have finished meanwhile, and the link's first values can come before the sensor says so.
+    mayHoldResult = wasInSpotCheck;
     const link = ++attempts;
     const begunAt = clock.steady();
     release = openWatchedLink(
@@ -111,6 +120,7 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
   function follow(sensor) {
     if (isLinkedTo(sensor)) return;
     endPairing('cancelled');
+    if (sensor.id !== getStatus().sensor?.id) wasInSpotCheck = false;
     note('seeking', sensor.model);
     seek('connecting', { sensor, firmware: null, silent: false });
   }
