@@ -2,12 +2,14 @@ import { useCallback, useMemo } from 'react';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import Message, { Pending } from '../../components/Message';
+import RecoveryFigures from '../../components/RecoveryFigures';
 import { hasLine } from '../../rules/charts/thinning';
 import { PARAMETERS } from '../../rules/parameters';
 import { useStores } from '../../state/storesContext';
 import ChartsCard from '../charts/ChartsCard';
 import RecoveryCurve from '../charts/RecoveryCurve';
 import StretchesCard from '../charts/StretchesCard';
+import { useUnits } from '../hooks/selections';
 import RecoveryComparison from '../recovery/RecoveryComparison';
 import TagPicker from '../tags/TagPicker';
 import FiguresCard from './FiguresCard';
@@ -18,6 +20,7 @@ import { useSessionCharts } from './useSessionCharts';
 /** All that a session has to say, in the order in which it matters. `overviewQuery` gives null for a damaged one. */
 export default function SessionResults({ session, overviewQuery, places, isComplete, onShare }) {
   const overview = overviewQuery.data;
+  const units = useUnits();
   const { charted, store, limits, stretches, stretchesQuery, order, setOrder, ...charts } = useSessionCharts(
     session,
     overview,
@@ -50,6 +53,7 @@ export default function SessionResults({ session, overviewQuery, places, isCompl
           <RecoveryCurve store={store} session={charted} profileId={session.profileId} places={places} />
         )}
         {isTest && session.recovery && <RecoveryComparison session={session} />}
+        {!isTest && session.recovery && <RecoveryFigures recovery={session.recovery} units={units} />}
         <ButtonRow>
           {!isDamaged && (
             <Button kind="quiet" title="Charts" icon="analytics-outline" onPress={() => places.scrollTo('charts')} />
