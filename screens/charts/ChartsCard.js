@@ -43,8 +43,8 @@ function ReadProblem({ store }) {
 function legend({ session, overview, parameters, limits }, zooms) {
   return [
     'Touch a chart to read it.',
-    zooms && 'Pinch to zoom; then drag the line to read, or the chart to move.',
-    parameters.some((one) => passableLimits(one, limits[one.key]).length > 0) && 'Dashed: today’s limits.',
+    zooms && 'Pinch to zoom, then drag the chart to move along it.',
+    parameters.some((one) => passableLimits(one, limits[one.key]).length > 0) && 'Dashed: your current limits.',
     parameters.some((one) => hasLowConfidence(overview, one)) && 'Thin grey line: low confidence, not counted.',
     overview.validCount < session.seconds && 'Grey bands: no reading.',
   ].filter(Boolean);

@@ -48,7 +48,7 @@ export default function RecoveryCurve({ store, session, profileId, places }) {
         places={places}
         height={180}
       />
-      <Text variant="caption" tone="label">{`Only the two tinted windows decide the result.${behind}`}</Text>
+      <Text variant="caption" tone="label">{`The result comes from the two shaded parts.${behind}`}</Text>
       <FieldError message={error && `Could not read the previous test. ${error}`} />
     </View>
   );

@@ -68,7 +68,7 @@ function StretchesCard({ session, stretches, order, onOrder, onPick }) {
   const key = (options.find((option) => option.key === chosen) ?? options[0])?.key;
   return (
     <Card testID="stretches" title="Outside your limits">
-      {!key && <Text tone="label">No value that counts went outside today’s limits.</Text>}
+      {!key && <Text tone="label">Nothing went outside your current limits.</Text>}
       {key && (
         <>
           {options.length > 1 ? (

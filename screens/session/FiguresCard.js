@@ -104,7 +104,7 @@ export default function FiguresCard({ session, overview, limits, stretches, onEx
     return [
       usual.remarkOn(parameter),
       parameter.confidence && `High confidence for ${formatShare(figures.count, session.sampleCount)} of the session`,
-      stretches?.[key] && `Time outside: ${describeTimeOutside(parameter, stretches[key], limits[key])}`,
+      stretches?.[key] && `Outside your limits: ${describeTimeOutside(parameter, stretches[key], limits[key])}`,
     ].filter(Boolean);
   }
 

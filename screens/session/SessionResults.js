@@ -65,7 +65,7 @@ export default function SessionResults({ session, overviewQuery, places, isCompl
         <Message
           icon="alert-circle-outline"
           title="This session cannot be read"
-          text="Its samples are damaged, so there are no charts. Its figures were stored apart, and still hold. You can delete it at the foot of this page."
+          text="Its samples are damaged, so there are no charts. Its figures below are still right. You can delete it at the foot of this page."
         />
       )}
       <FiguresCard

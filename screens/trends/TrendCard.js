@@ -10,6 +10,7 @@ import { dateInWords } from '../../rules/dateWords';
 import { formatAverage, withUnit } from '../../rules/parameters';
 import { dateOfDay } from '../../rules/trends';
 import { TOUCH } from '../../theme/spacing';
+import { useTextScale } from '../../theme/useTextScale';
 import { useUnits } from '../hooks/selections';
 import { describeTrend } from './trendWords';
 
@@ -18,10 +19,11 @@ const CHART_HEIGHT = 220;
 /** It keeps its room while no day is chosen, so that a touch moves nothing. */
 function ChosenDay({ point, measure, onOpen }) {
   const units = useUnits();
+  const besideChip = { flexGrow: 1, flexBasis: 120 * useTextScale() };
   const date = point && dateOfDay(point.day);
   return (
     <Row spread testID="trend-day" style={styles.day}>
-      <Text variant="label" bold={Boolean(point)} tone={point ? 'value' : 'label'}>
+      <Text variant="label" bold={Boolean(point)} tone={point ? 'value' : 'label'} style={besideChip}>
         {point
           ? `${dateInWords(date)}: ${withUnit(formatAverage(measure, point.value), measure, units)}`
           : 'Touch the chart to see one day.'}

@@ -24,7 +24,7 @@ function describeBand({ kinds, usual }, measure) {
   if (kinds.length > 1) return 'Choose spot readings or long recordings to see your usual range.';
   if (!usual) return null;
   if (usual.missing) return `${describeMissing(kinds[0], usual.missing)}.`;
-  return `The band is your usual range for ${KIND_NAMES[kinds[0]].toLowerCase()}, ${formatRange(measure, usual)}.`;
+  return `The coloured band is your usual range for ${KIND_NAMES[kinds[0]].toLowerCase()}, ${formatRange(measure, usual)}.`;
 }
 
 function describeLimits(measure, limit) {

@@ -112,7 +112,7 @@ export const CHECKS = {
     await app.press('View');
     await app.has('chart-spo2', 1);
     await app.has('limit-lines', 0);
-    await app.doesNotSee(/Time outside/);
+    await app.doesNotSee(/Outside your limits/);
     await app.press('Back');
     await app.tab('Trends');
     await app.has('trend-chart', 1);

@@ -18,7 +18,7 @@ export default {
     await record(app, [4, { pviConf: 'low' }], [3, { spo2: 87, pviConf: 'low' }]);
     await app.press('View');
     await app.shows('series-pvi', /No average: every value had low confidence/);
-    await app.shows('series-spo2', /Time outside: 3 s below 90\./);
+    await app.shows('series-spo2', /Outside your limits: 3 s below 90\./);
     await app.press('Delete');
     await app.press('Delete');
     await app.tab('History');
@@ -29,7 +29,7 @@ export default {
     await getLive(app);
     await openStored(app, NIGHT);
     await app.shows('session-summary', /Jan 4 – Jan 5, 2027.*10:50.PM – 12:10.AM, 1 h 20 min.*Good signal for 95%/);
-    await app.shows('series-spo2', /Time outside: 2 min below 90\./);
+    await app.shows('series-spo2', /Outside your limits: 2 min below 90\./);
     await app.has('stretch', 5);
     await app.press('Show more (1 left)');
     await app.has('stretch', 6);
@@ -69,7 +69,7 @@ export default {
     await app.has('line-earlier', 1);
     expect((await app.pathOf('band')).match(/M/g)).toHaveLength(2);
     await app.has('chart-pr', 1);
-    await app.sees('No value that counts went outside today’s limits.');
+    await app.sees('Nothing went outside your current limits.');
     await app.doesNotSee(/above (120|25)/);
     await app.has('limit-lines', 3);
   },
