@@ -35,9 +35,13 @@ function outsideRemarks(session, parameter, stretches, limit) {
   const time = describeTimeOutside(parameter, stretches, limit);
   const count = stretches.length === 1 ? '1 stretch' : `${stretches.length} stretches`;
   const depth = `${formatDuration(seconds)} ${SIDE_WORD[side]} ${formatValue(parameter, limit[side])}`;
+  // With no chart beside it, "at 0:45" reads as a time of day.
+  const when = session.isLong
+    ? `at ${formatMoment(session, extremeAt)}`
+    : `${formatDuration(extremeAt)} after the start`;
   return [
     `Outside limits: ${time}, in ${count}.`,
-    `Worst: ${depth}, ${side === 'low' ? 'down' : 'up'} to ${formatValue(parameter, extreme)}, at ${formatMoment(session, extremeAt)}.`,
+    `Worst: ${depth}, ${side === 'low' ? 'down' : 'up'} to ${formatValue(parameter, extreme)}, ${when}.`,
   ];
 }
 

@@ -4,6 +4,7 @@ import Pill from '../../components/Pill';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { distinctName } from '../../rules/profileNames';
 import { formatDate } from '../../rules/time';
 import { SPACE } from '../../theme/spacing';
 
@@ -13,8 +14,11 @@ export function describeActivity(activity) {
   return activity.lastDate ? `Last reading ${formatDate(Date.parse(activity.lastDate))}` : 'No readings yet';
 }
 
-/** A profile as one of a dialog's options. */
-export const profileOption = ({ id, name }) => ({ key: id, label: name, icon: 'person-circle-outline' });
+/** Each of `profiles` but the one with `exceptId`, as a dialog's options. */
+export const profileOptions = (profiles, exceptId) =>
+  profiles
+    .filter(({ id }) => id !== exceptId)
+    .map((profile) => ({ key: profile.id, label: distinctName(profile, profiles), icon: 'person-circle-outline' }));
 
 /** A profile to pick, with its birth year and an optional `detail` under its name. */
 export default function ProfileRow({ profile: { name, birthYear }, active, detail, ...props }) {

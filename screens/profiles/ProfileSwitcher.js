@@ -8,7 +8,7 @@ import { useCommands, useStores } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import { useActiveProfile } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
-import { profileOption } from './ProfileRow';
+import { profileOptions } from './ProfileRow';
 
 const ADD = { key: 'add', label: 'Add profile', icon: 'add' };
 
@@ -22,11 +22,10 @@ export default function ProfileSwitcher({ style }) {
   const active = useActiveProfile();
 
   async function ask() {
-    const others = profiles.getState().profiles.filter(({ id }) => id !== active.id);
     const key = await choose({
       title: 'Switch profile',
       text: `Readings now go to ${active.name}.`,
-      options: [...others.map(profileOption), ADD],
+      options: [...profileOptions(profiles.getState().profiles, active.id), ADD],
       staleWhen: { store: recorder, why: profileSwitchProblem },
     });
     if (key === ADD.key) navigation.navigate('ProfileEdit', {});

@@ -9,7 +9,7 @@ import { findProfile } from '../../state/profiles';
 import { useActions, useCommands, useSelect } from '../../state/storesContext';
 import { SPACE, TOUCH } from '../../theme/spacing';
 import { useAttempt } from '../hooks/useAttempt';
-import { profileOption } from '../profiles/ProfileRow';
+import { profileOptions } from '../profiles/ProfileRow';
 
 /** What a move to `target` does in the health store, or null if nothing. */
 function healthEffect(session, { name, healthSync }, storeName) {
@@ -29,13 +29,12 @@ export default function SessionOwner({ session }) {
   const { storeName } = useActions('healthSync');
   const profiles = useSelect('profiles', (state) => state.profiles);
   const owner = findProfile({ profiles }, session.profileId);
-  const others = profiles.filter((profile) => profile !== owner);
 
   async function move() {
     const id = await choose({
       title: 'Whose session is this?',
       text: 'It moves to that profile, with its note and tags.',
-      options: others.map(profileOption),
+      options: profileOptions(profiles, session.profileId),
     });
     const target = findProfile({ profiles }, id);
     if (!target) return;
@@ -50,7 +49,7 @@ export default function SessionOwner({ session }) {
         <Icon name="person-circle-outline" />
         <Text bold>{owner?.name}</Text>
       </Row>
-      {others.length > 0 && (
+      {profiles.length > 1 && (
         <Button
           kind="quiet"
           compact

@@ -23,6 +23,12 @@ async function perform(action) {
   for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(0).then(settle));
 }
 
+/** A phone reports text outside a Text as an error. The test renderer lets it through. */
+function expectNoLooseText() {
+  const isLoose = ({ type, children }) => type === 'View' && children.some((child) => typeof child === 'string');
+  expect(screen.UNSAFE_root.findAll(isLoose).map(textOf)).toEqual([]);
+}
+
 function last(nodes) {
   expect(nodes.length).toBeGreaterThan(0);
   return nodes.at(-1);
@@ -30,7 +36,7 @@ function last(nodes) {
 
 const byRole = (role, name) => last(screen.getAllByRole(role, { name }));
 const byId = (id) => last(screen.getAllByTestId(id));
-const tap = (node) => perform(() => void fireEvent.press(node));
+const tap = (node) => perform(() => void fireEvent.press(node)).then(expectNoLooseText);
 
 /** Gives each test fake timers, and fails it on any console error. */
 export function withPhoneApp() {

@@ -173,3 +173,15 @@ test('a task that needs the file still begins only when nothing deleted is left 
   const seen = await phone.until(phone.database.erasure.whileSettled(({ isErased }) => [isErased, traces()]));
   expect(seen).toEqual([true, []]);
 });
+
+test.each(['samples', 'sessions', 'profiles'])('erasing ends though %s can be read and not deleted', async (table) => {
+  await setUp();
+  // A page that is out of order does the same.
+  disk.open(DATABASE).exec(`CREATE TRIGGER stuck BEFORE DELETE ON ${table} BEGIN SELECT RAISE(IGNORE); END`).close();
+  let calls = 0;
+  life.onCall = () => ++calls === 5000 && phone.kill();
+  await phone.commands.deleteProfile(other.profileId);
+  await upkeepDone(phone);
+  expect(life.alive).toBe(true);
+  await expectOnlySamsData();
+});

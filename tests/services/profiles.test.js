@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { freeName, sameName } from '../../rules/profileNames';
+import { distinctName, freeName, sameName } from '../../rules/profileNames';
 import { nameProblem } from '../../rules/typedInput';
 import { disk } from '../fakes/sqliteNative';
 import { DATABASE, createPhone } from '../support/phone';
@@ -155,6 +155,24 @@ test.each([
   ['Zoë', 'Zoe', false],
   ['Mary Ann', 'Maryann', false],
 ])('%s and %s are the same name: %s', (one, other, same) => expect(sameName(one, other)).toBe(same));
+
+test('profiles that share a name are told apart by their birth years, or else by their places', () => {
+  const people = [
+    ['Sam', 1950],
+    ['Jo', 1980],
+    ['sam', null],
+    ['Sam', 1990],
+    ['Sam', 1990],
+  ];
+  const all = people.map(([name, birthYear], id) => ({ id, name, birthYear }));
+  expect(all.map((profile) => distinctName(profile, all))).toEqual([
+    'Sam (born 1950)',
+    'Jo',
+    'sam (profile 3)',
+    'Sam (profile 4)',
+    'Sam (profile 5)',
+  ]);
+});
 
 test('a free name is valid and differs from all that are taken', () => {
   const anyName = fc

@@ -106,6 +106,12 @@ test('a session’s text gives the time outside its limits and the worst stretch
   );
 });
 
+test('a short session’s text does not give its worst moment as a time of day', async () => {
+  const id = await phone.record(80, (second) => ({ spo2: second === 75 ? 85 : 96 }));
+  const subject = await phone.until(phone.state('share').readSessionSubject(id));
+  expect(textOf(subject)).toContain('down to 85, 1 min 15 s after the start.');
+});
+
 test('a range’s text gives each day the same weight, and the first and the latest test', async () => {
   await recordTest(130);
   phone.time.wallBase += DAY_MS;
