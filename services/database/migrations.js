@@ -5,13 +5,31 @@ import { FORMAT_2 } from './formats/format2';
 /** Migration N takes the database from format N - 1 to N. One that has been released is never edited. */
 export const MIGRATIONS = [FORMAT_1, FORMAT_2];
 
-// Hides the samples from a migration that damage keeps from reading them. Each session ends with a valid one here.
+// These hide a table from a migration that damage keeps from reading it. Each session ends with a valid sample here.
 const assumingSamples = (migration) => `
   CREATE TEMP TABLE samples AS
     SELECT key AS session, (ended_at - started_at) / 1000 - 1 AS second, 1 AS flags, 0 AS spo2, 0 AS pr FROM sessions;
   CREATE INDEX temp.samples_by_session ON samples (session);
   ${migration};
   DROP TABLE temp.samples`;
+
+// The real table then lacks its new index until the rewrite, which also works out what was lost.
+const assumingSummaries = (migration) => `
+  CREATE TEMP TABLE summaries AS
+    SELECT sessions.key AS session, value AS parameter, 0 AS avg, 0 AS count FROM sessions, json_each('["spo2", "pr", "rrp"]');
+  ${migration};
+  DROP TABLE temp.summaries`;
+
+/** What to try in turn, for as long as a migration meets damage. */
+const waysToApply = (migration) =>
+  migration === FORMAT_2
+    ? [
+        migration,
+        assumingSamples(migration),
+        assumingSummaries(migration),
+        assumingSamples(assumingSummaries(migration)),
+      ]
+    : [migration];
 
 export const formatOf = async (connection) => (await connection.first('PRAGMA user_version')).user_version;
 
@@ -31,10 +49,8 @@ export async function migrate(connection, migrations = MIGRATIONS) {
 
   for (let next = format + 1; next <= migrations.length; next++) {
     const apply = (sql) => connection.transaction((db) => db.execAsync(`${sql}; PRAGMA user_version = ${next}`));
-    const migration = migrations[next - 1];
-    await apply(migration).catch((error) => {
-      if (migration !== FORMAT_2 || !isDamage(error)) throw error;
-      return apply(assumingSamples(migration));
-    });
+    const applyOneOf = ([sql, ...others]) =>
+      apply(sql).catch((error) => (isDamage(error) && others.length > 0 ? applyOneOf(others) : Promise.reject(error)));
+    await applyOneOf(waysToApply(migrations[next - 1]));
   }
 }

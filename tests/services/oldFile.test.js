@@ -190,6 +190,20 @@ describe('the migration to format 2', () => {
     expect(await migrated()).toEqual({ isLong: 1, date: '2027-01-06' });
   });
 
+  test('gets round damaged summaries, and the rewrite brings them back', async () => {
+    const stored = () => [phone.query('SELECT * FROM summaries'), phone.query('SELECT name FROM sqlite_schema')];
+    oldPhone();
+    await phone.launch();
+    await upkeepDone(phone);
+    const whole = stored();
+
+    oldPhone();
+    damagePage(databaseFile(), pagesOf(databaseFile(), 'summaries').at(-1).page);
+    await phone.launch();
+    await upkeepDone(phone);
+    expect([stored(), phone.query('SELECT id FROM sessions WHERE is_damaged')]).toEqual([whole, []]);
+  });
+
   test('keeps the profiles’ counts right through a move and a delete', async () => {
     oldPhone();
     await migrated();
