@@ -92,10 +92,14 @@ export const syncQueue = (connection) => ({
       id,
     ),
 
-  /** A removal that landed late may have taken the records of a write that came after it. */
+  /**
+   * A removal that landed late may have taken the records of a write that came after it. A session that a restore
+   * brought back as synced had no such write, and is not sent.
+   */
   sendAgain: (id) =>
     connection.run(
-      `UPDATE sessions SET sync_state = iif(${PROFILE_SYNCS}, 'pending', 'off'), synced_parameters = '[]'
+      `UPDATE sessions SET synced_parameters = '[]',
+         sync_state = iif(${PROFILE_SYNCS} AND (${WAITING} OR synced_parameters IS NOT NULL), 'pending', 'off')
        WHERE id = ? AND sync_state != 'off'`,
       id,
     ),

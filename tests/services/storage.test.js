@@ -134,7 +134,9 @@ test('no query at launch, or for History or Trends, scans the sessions or touche
     phone.query(`EXPLAIN QUERY PLAN ${sql}`, ...values).map(({ detail }) => detail),
   );
   expect(
-    steps.filter((step) => /SCAN (samples|summaries|sessions(?!.*(unfinished|waiting)))|TEMP B-TREE/.test(step)),
+    steps.filter((step) =>
+      /SCAN (samples|summaries|sessions(?!.*(unfinished|waiting|damaged)))|TEMP B-TREE/.test(step),
+    ),
   ).toEqual([]);
-  expect(reads.filter(({ sql }) => /samples/.test(sql) && !/unfinished/.test(sql))).toEqual([]);
+  expect(reads.filter(({ sql }) => /samples/.test(sql) && !/unfinished|WHERE is_damaged/.test(sql))).toEqual([]);
 });

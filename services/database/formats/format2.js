@@ -45,6 +45,7 @@ export const FORMAT_2 = `
   CREATE TRIGGER session_erased AFTER DELETE ON sessions BEGIN INSERT OR IGNORE INTO erasures VALUES (old.key); END;
   ALTER TABLE profiles ADD COLUMN is_erased INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE sessions ADD COLUMN is_damaged INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX sessions_damaged ON sessions (key) WHERE is_damaged;
 
   -- A profile's own tags. The standard ones are not stored.
   CREATE TABLE tags (
