@@ -26,7 +26,7 @@ export const MEASURES = [...PARAMETERS, RECOVERY_DROP];
 export const trendMeasures = ({ regionFeaturesDisabled }) => (regionFeaturesDisabled ? PARAMETERS : MEASURES);
 
 /** Days are counted from 1970. */
-export const dayOfDate = (date) => Date.parse(date) / DAY_MS;
+const dayOfDate = (date) => Date.parse(date) / DAY_MS;
 
 export const dateOfDay = (day) => localDate(day * DAY_MS, 0);
 

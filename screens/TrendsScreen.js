@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
+import Choices from '../components/Choices';
 import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
@@ -12,7 +13,6 @@ import { useActiveProfile } from './hooks/selections';
 import { useQuery } from './hooks/useQuery';
 import FilterBar from './tags/FilterBar';
 import { useTags, withKnownTag } from './tags/useTags';
-import Segments from './trends/Segments';
 import TrendView from './trends/TrendView';
 
 const KINDS = ['short', 'long'];
@@ -45,8 +45,8 @@ export default function TrendsScreen({ navigation }) {
         <PageTitle title="Trends" subtitle={name}>
           <DemoButton />
         </PageTitle>
-        <Segments label="Parameter" options={measures} value={measureKey} onChange={setMeasureKey} />
-        <Segments label="Range" options={RANGES} value={rangeKey} onChange={setRangeKey} />
+        <Choices strip label="Parameter" options={measures} value={measureKey} onChange={setMeasureKey} />
+        <Choices strip label="Range" options={RANGES} value={rangeKey} onChange={setRangeKey} />
         <FilterBar kinds={ofTests ? [] : KINDS} tags={known.tags} filter={filter} onChange={setChosen} />
       </View>
       <View testID="trend-view" aria-busy={!query.data && !query.error} style={styles.view}>

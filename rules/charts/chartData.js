@@ -62,6 +62,9 @@ export function excerptChart(session, key, view, excerpts) {
 
 export const sessionChart = (session, overview, key) => excerptChart(session, key, overview, [overview]);
 
+export const shadesMissingDays = ({ days, dayCount }) =>
+  dayCount > MAX_DOTTED_DAYS && days.at(-1).day - days[0].day >= days.length;
+
 /** `days` are `{ day, value }` in order, with `day` counted from 1970. */
 export function trendChart({ days, firstDay, dayCount, isOccasional }) {
   const [first, last] = [firstDay, firstDay + dayCount - 1];

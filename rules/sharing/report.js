@@ -12,8 +12,8 @@ import { formatDate, formatDateAndTime, formatDuration } from '../time';
 import { plural } from '../wording';
 
 // A report is what is shared, before it takes the form of a text or an image:
-// `{ title, facts, personal, sections, footer }`. `personal` holds the lines that the user wrote and ticked. A section
-// is `{ measure, figures, remarks, chart, limit, legend }`, where the last three are for the image.
+// `{ title, facts, sections, footer }`. A section is
+// `{ measure, figures, remarks, chart, limit, legend }`, where the last three are for the image.
 
 const present = (lines) => lines.filter(Boolean);
 
@@ -135,17 +135,16 @@ export function composeReport(subject, options) {
   const { title, facts, personal, sections } = (subject.session ? sessionParts : rangeParts)(subject, options);
   return {
     title,
-    facts: present(facts),
-    personal: present([options.name && `Name: ${isolate(options.name)}`, ...personal]),
+    facts: present([...facts, options.name && `Name: ${isolate(options.name)}`, ...personal]),
     sections,
     footer: present([options.demo && 'Demo data, not from a real sensor.', 'For wellness use, not for diagnosis.']),
   };
 }
 
-export function reportText({ title, facts, personal, sections, footer }) {
+export function reportText({ title, facts, sections, footer }) {
   const figures = sections.flatMap(({ measure, figures, remarks }) => [
     `${measure.label}: ${figures}`,
     ...remarks.map((remark) => `  ${remark}`),
   ]);
-  return { subject: title, message: [title, ...facts, ...personal, ...figures, ...footer].join('\n') };
+  return { subject: title, message: [title, ...facts, ...figures, ...footer].join('\n') };
 }

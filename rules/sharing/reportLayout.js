@@ -31,15 +31,15 @@ function wrap(text, size) {
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** Places a report from top to bottom: its `texts`, its `charts`, the `rules` between its parts, and its `height`. */
-export function layOutReport({ title, facts, personal, sections, footer }, units) {
+export function layOutReport({ title, facts, sections, footer }, units) {
   const [texts, charts, rules] = [[], [], []];
   let y = MARGIN;
 
-  function say(paragraphs, styleName, isPersonal = false) {
+  function say(paragraphs, styleName) {
     const style = STYLES[styleName];
     for (const text of paragraphs.flatMap((paragraph) => wrap(paragraph, style.size))) {
       y += style.size * 1.4;
-      texts.push({ ...style, text, isPersonal, x: MARGIN, y, width: INNER_WIDTH });
+      texts.push({ ...style, text, x: MARGIN, y, width: INNER_WIDTH });
     }
   }
 
@@ -51,7 +51,6 @@ export function layOutReport({ title, facts, personal, sections, footer }, units
 
   say([title], 'title');
   say(facts, 'body');
-  say(personal, 'body', true);
   for (const { measure, figures, remarks, chart, limit, legend } of sections) {
     const name = measure.name === measure.label ? measure.name : `${measure.name} (${measure.label})`;
     rule();

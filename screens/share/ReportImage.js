@@ -8,13 +8,15 @@ import { DAY, GRADIENT } from '../../theme/palettes';
 import { FONT } from '../../theme/type';
 
 const IN_BROWSER = Platform.OS === 'web';
+// Anything beyond Latin, Greek, Cyrillic and punctuation.
+const NEEDS_SHAPING = /[^ -\u052f\u2010-\u205f]/;
 const BOLD = IN_BROWSER ? { fontFamily: `${FONT.bold}, sans-serif`, fontWeight: 'bold' } : { fontFamily: FONT.bold };
 
-function Line({ text, x, y, width, size, bold, tone, isPersonal }) {
+function Line({ text, x, y, width, size, bold, tone }) {
   return (
     <Text x={x} y={y} fontSize={size} fontFamily={CHART_FONT} fill={DAY[tone]} {...(bold && BOLD)}>
       {/* Only with an inline size do the phones lay text out themselves, and so join Arabic letters and emoji. */}
-      {isPersonal && !IN_BROWSER ? <TSpan inlineSize={width}>{text}</TSpan> : text}
+      {!IN_BROWSER && NEEDS_SHAPING.test(text) ? <TSpan inlineSize={width}>{text}</TSpan> : text}
     </Text>
   );
 }

@@ -15,8 +15,8 @@ import ReportImage from './ReportImage';
 import ShareButtons from './ShareButtons';
 
 const FORMATS = [
-  { key: 'csv', label: 'Text and CSV' },
-  { key: 'image', label: 'Text and image' },
+  { key: 'csv', label: 'With CSV' },
+  { key: 'image', label: 'With image' },
   { key: 'text', label: 'Text only' },
 ];
 const ROWS = [

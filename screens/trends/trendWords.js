@@ -1,3 +1,4 @@
+import { shadesMissingDays } from '../../rules/charts/chartData';
 import { passableLimits } from '../../rules/charts/valueScale';
 import { formatAverage, formatValue, withUnit } from '../../rules/parameters';
 import { KIND_NAMES } from '../../rules/sessionFilter';
@@ -37,6 +38,7 @@ export function describeTrend(view, measure, limit) {
   const { trend, leavesOutTests } = view;
   return [
     `Daily averages, on ${trend.days.length} of ${trend.dayCount} days.`,
+    shadesMissingDays(trend) && 'Grey stripes are days with none.',
     measure.confidence && 'High-confidence values only.',
     leavesOutTests && 'Recovery tests are left out.',
     describeBand(view, measure),

@@ -6,7 +6,7 @@ const AWKWARD = `=1+1 <b>&amp; "50%" #1 O'Neil سلام \u0001 ${'w'.repeat(80)}
 
 /** Downloads the image. Gives its size, how much of it is ink or see-through, and the preview's lines of text. */
 async function shareImage({ page, ...app }, name) {
-  await app.choose('Text and image');
+  await app.choose('With image');
   const [download] = await Promise.all([page.waitForEvent('download'), app.press('Download file')]);
   if (process.env.SCREENSHOTS) await download.saveAs(`${process.env.SCREENSHOTS}/${name}.png`);
   const png = fs.readFileSync(await download.path());

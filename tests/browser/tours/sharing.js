@@ -5,7 +5,7 @@ export default async function tour(app, inspect) {
   await record(app, [4], [3, { spo2: 86, pviConf: 'low' }]);
   await app.press('View');
   await app.press('Share');
-  await app.choose('Text and image');
+  await app.choose('With image');
   await inspect('Share Composer');
   await app.press('Back');
   await app.press('Back');
