@@ -11,8 +11,9 @@ const wasHeld = ({ arrived, measured }) => arrived - measured > 250;
 
 /**
  * Each reading with the `earliest` and `latest` time that its sample may have. Where readings went missing from a
- * backlog, or beside it, or to a kill, it can lie anywhere between the reading before the backlog and its own arrival. So can the
- * two readings that end it, which cannot be told from it.
+ * backlog, or beside it, or to a kill, it can lie anywhere between the reading before the backlog and its own arrival.
+ * So can the two readings that end it, which cannot be told from it, and in a killed session a backlog that begins
+ * with one of those.
  */
 function withBounds({ readings, safeUpTo = Infinity }) {
   const bounded = readings.map((one) => ({
@@ -21,11 +22,14 @@ function withBounds({ readings, safeUpTo = Infinity }) {
     latest: one.measured + TOLERANCE_MS,
   }));
   const followsGap = (at) => (readings[at]?.measured ?? Infinity) - (readings[at - 1]?.measured ?? -500) > 1100;
+  let unsureUpTo = -1;
   for (let from = 0, to; from < readings.length; from = to + 1) {
     for (to = from; to < readings.length && wasHeld(readings[to]);) to++;
-    const wasCutOff = to > from && readings[to - 1].arrived >= safeUpTo;
+    const wasCutOff =
+      to > from && (readings[to - 1].arrived >= safeUpTo || (safeUpTo < Infinity && from <= unsureUpTo));
     if (to === from || (!wasCutOff && !Array.from({ length: to - from + 1 }, (_, n) => from + n).some(followsGap)))
       continue;
+    unsureUpTo = to + 1;
     const earliest = bounded[from - 1]?.earliest ?? -TOLERANCE_MS;
     for (const one of bounded.slice(from, to + 2)) Object.assign(one, { earliest, latest: Infinity });
   }
