@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { explain } from '../rules/errors';
+import { explain, explainUnsaved } from '../rules/errors';
 import { refuseIfNoRoom } from '../rules/space';
 import { fileStamp } from '../rules/time';
 
@@ -44,7 +44,7 @@ export const createBackupStore = ({
       try {
         if (!(await own.work(backupFiles[how]))) return stayReady(null);
       } catch (error) {
-        return stayReady(`Not saved. ${explain(error)}`);
+        return stayReady(explainUnsaved(error));
       }
       // The app that it was shared with may read it later.
       own.end({ keepFile: how === 'share' });

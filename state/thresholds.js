@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
+import { createQueue } from '../rules/queue';
 import { DEFAULT_THRESHOLDS, limitsInForce } from '../rules/thresholds';
 
 export const thresholdsOf = ({ byProfile }, profileId) => byProfile[profileId] ?? DEFAULT_THRESHOLDS;
 
 export const createThresholdStore = ({ database, config }) =>
   createStore((set, get) => {
-    let lastSave = Promise.resolve();
+    const inTurn = createQueue();
 
     const hold = (profileId, key, threshold) =>
       set((state) => ({
@@ -24,14 +25,11 @@ export const createThresholdStore = ({ database, config }) =>
       limitsFor: (profileId) => limitsInForce(thresholdsOf(get(), profileId), config),
 
       /** What `change` leaves out stays as the saves before it left it. */
-      save(profileId, key, change) {
-        const saving = lastSave.then(async () => {
+      save: (profileId, key, change) =>
+        inTurn(async () => {
           const threshold = { ...thresholdsOf(get(), profileId)[key], ...change };
           await database.thresholds.save(profileId, key, threshold);
           hold(profileId, key, threshold);
-        });
-        lastSave = saving.catch(() => {});
-        return saving;
-      },
+        }),
     };
   });

@@ -3,7 +3,7 @@ import { findProfile } from '../../state/profiles';
 import { useSelect } from '../../state/storesContext';
 import { describeRecorder } from './recorderWords';
 
-/** The name of the profile that the open session belongs to. After a restart, that need not be the active one. */
+/** The name of the profile that the open session belongs to. */
 export function useSessionOwnerName() {
   const profileId = useSelect('recorder', ({ session }) => session?.profileId);
   return useSelect('profiles', (state) => findProfile(state, profileId)?.name);
