@@ -5,7 +5,7 @@ import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import { Fact } from '../components/Row';
 import { unlessDamaged } from '../rules/errors';
-import { useActions } from '../state/storesContext';
+import { useStores } from '../state/storesContext';
 import SyncStatus from './health/SyncStatus';
 import { useQuery } from './hooks/useQuery';
 import SessionOwner from './session/SessionOwner';
@@ -15,8 +15,8 @@ import { usePlaces } from './session/usePlaces';
 
 export default function SessionDetailScreen({ navigation, route }) {
   const { id } = route.params;
-  const { readSession } = useActions('sessions');
-  const { readOverview } = useActions('charts');
+  const { readSession } = useStores().sessions;
+  const { readOverview } = useStores().charts;
   const deleteSession = useDeleteSession();
   const places = usePlaces();
   const query = useQuery(id, () => readSession(id));

@@ -6,7 +6,7 @@ import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
 import { RANGES, trendMeasures } from '../rules/trends';
-import { useActions, useStores } from '../state/storesContext';
+import { useStores } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';
 import { useActiveProfile } from './hooks/selections';
@@ -21,7 +21,7 @@ export default function TrendsScreen({ navigation }) {
   const { id: profileId, name } = useActiveProfile();
   const measures = trendMeasures(useStores().config);
   const known = useTags(profileId);
-  const { readView } = useActions('trends');
+  const { readView } = useStores().trends;
   const [measureKey, setMeasureKey] = useState('spo2');
   const [rangeKey, setRangeKey] = useState('7');
   const [chosen, setChosen] = useState({ kind: null, tag: null });

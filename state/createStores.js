@@ -1,31 +1,31 @@
 import { createAlarmStore } from './alarms';
 import { createAppStateStore } from './appState';
 import { createBackupStore } from './backup';
-import { createChartStore } from './charts';
+import { createCharts } from './charts';
 import { createProfileCommands } from './commands/profileCommands';
 import { createSensorCommands } from './commands/sensorCommands';
 import { createSessionCommands } from './commands/sessionCommands';
 import { createDemoStore } from './demo';
+import { createEventLog } from './eventLog';
 import { createFileJobs } from './fileJobs';
 import { createHealthSyncStore } from './healthSync';
 import { createHistoryStore } from './history';
-import { createLinkLogStore } from './linkLog';
 import { createLiveStore } from './live';
 import { createNoteStore } from './notes';
 import { createNoticeStore } from './notices';
 import { createPreferenceStore } from './preferences';
 import { createProfileStore } from './profiles';
 import { createRecorderStore } from './recorder';
-import { createRecoveryStore } from './recoveries';
+import { createRecoveries } from './recoveries';
 import { createRestoreStore } from './restore';
 import { createRevisionStore } from './revision';
 import { createSensorStore } from './sensor';
 import { createSensorReportStore } from './sensorReport';
-import { createSessionStore } from './sessions';
+import { createSessions } from './sessions';
 import { createShareStore } from './share';
-import { createTagStore } from './tags';
+import { createTags } from './tags';
 import { createThresholdStore } from './thresholds';
-import { createTrendStore } from './trends';
+import { createTrends } from './trends';
 import { loadWithUpkeep } from './upkeep';
 
 /** Each store is handed what it needs, so it can know only those above it here. What spans stores is a command. */
@@ -48,25 +48,25 @@ function wire({
   const revision = createRevisionStore({ database });
   const preferences = createPreferenceStore({ database });
   const thresholds = createThresholdStore({ database, config });
-  const sessions = createSessionStore({ database });
+  const sessions = createSessions({ database });
   const notes = createNoteStore({ database });
-  const tags = createTagStore({ database });
-  const charts = createChartStore({ database });
+  const tags = createTags({ database });
+  const charts = createCharts({ database });
   const history = createHistoryStore({ database });
-  const trends = createTrendStore({ database, clock, config });
-  const recoveries = createRecoveryStore({ database });
+  const trends = createTrends({ database, clock, config });
+  const recoveries = createRecoveries({ database });
   const profiles = createProfileStore({ database, clock, newId, system, notices });
-  const linkLog = createLinkLogStore({ database, clock, sensorSource });
+  const eventLog = createEventLog({ database, clock, sensorSource });
   const live = createLiveStore({ clock, sensorSource, appState });
   const sensor = createSensorStore({ database, clock, sensorSource, system, appState, notices, preferences, live });
-  const sensorReport = createSensorReportStore({ clock, newId, sensorSource, shareSheet, linkLog, profiles, sensor });
+  const sensorReport = createSensorReportStore({ clock, newId, sensorSource, shareSheet, eventLog, profiles, sensor });
   const healthSync = createHealthSyncStore({
     database,
     clock,
     healthWriter,
     appState,
     notices,
-    linkLog,
+    eventLog,
     profiles,
   });
   const recorder = createRecorderStore({
@@ -126,7 +126,7 @@ function wire({
     profiles,
     live,
     sensor,
-    linkLog,
+    eventLog,
     sensorReport,
     healthSync,
     recorder,

@@ -9,7 +9,7 @@ import { findProfile } from './profiles';
 const CAUSES = { refused: 'declined it', error: 'reported an error', noAnswer: 'did not answer' };
 
 /** Works through the writes and removals that wait for the health store, one at a time, and never prompts. */
-export const createHealthSyncStore = ({ database, clock, healthWriter, appState, notices, linkLog, profiles }) =>
+export const createHealthSyncStore = ({ database, clock, healthWriter, appState, notices, eventLog, profiles }) =>
   createStore((set, get) => {
     const storeName = healthWriter.name;
     const { warn } = notices.getState();
@@ -34,7 +34,7 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
       database,
       clock,
       healthWriter,
-      linkLog,
+      eventLog,
       onAccess: (access) => set({ access }),
 
       async onLateAnswer(kind, id) {

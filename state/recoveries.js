@@ -1,23 +1,21 @@
-import { createStore } from 'zustand/vanilla';
 import { RECENT_TESTS, averageOfTests } from '../rules/recovery';
 
 /** Reads a profile's saved recovery tests. */
-export const createRecoveryStore = ({ database }) =>
-  createStore(() => ({
-    readPreviousTest: async (session) => (await database.recoveries.before(session, 1))[0] ?? null,
+export const createRecoveries = ({ database }) => ({
+  readPreviousTest: async (session) => (await database.recoveries.before(session, 1))[0] ?? null,
 
-    /** What a test stands beside: only earlier ones, so that later tests do not rewrite it. Null for a first test. */
-    async readComparison(session) {
-      const [recent, best] = await Promise.all([
-        database.recoveries.before(session, RECENT_TESTS),
-        database.recoveries.bestBefore(session),
-      ]);
-      return recent.length > 0 ? { previous: recent[0], best, average: averageOfTests(recent) } : null;
-    },
+  /** What a test stands beside: only earlier ones, so that later tests do not rewrite it. Null for a first test. */
+  async readComparison(session) {
+    const [recent, best] = await Promise.all([
+      database.recoveries.before(session, RECENT_TESTS),
+      database.recoveries.bestBefore(session),
+    ]);
+    return recent.length > 0 ? { previous: recent[0], best, average: averageOfTests(recent) } : null;
+  },
 
-    /** `filter` has the local dates `from` and `to`, and may have a `tag`. */
-    async listTests(profileId, filter, { skip, limit }) {
-      const tests = await database.recoveries.page(profileId, filter, { skip, limit: limit + 1 });
-      return { tests: tests.slice(0, limit), hasMore: tests.length > limit };
-    },
-  }));
+  /** `filter` has the local dates `from` and `to`, and may have a `tag`. */
+  async listTests(profileId, filter, { skip, limit }) {
+    const tests = await database.recoveries.page(profileId, filter, { skip, limit: limit + 1 });
+    return { tests: tests.slice(0, limit), hasMore: tests.length > limit };
+  },
+});

@@ -3,7 +3,7 @@ import { RAW_MS, sensorReportText } from '../rules/sensorReport';
 import { sensorOfModel } from '../rules/sensors/catalogue';
 
 /** The report that Settings shares. `hasRaw` says whether there are notifications, which are held in memory only. */
-export const createSensorReportStore = ({ clock, newId, sensorSource, shareSheet, linkLog, profiles, sensor }) =>
+export const createSensorReportStore = ({ clock, newId, sensorSource, shareSheet, eventLog, profiles, sensor }) =>
   createStore((set, get) => {
     let sender = null;
     let held = [];
@@ -39,7 +39,7 @@ export const createSensorReportStore = ({ clock, newId, sensorSource, shareSheet
         const text = sensorReportText({
           versions: { app, system, sensor: sensorOfModel(model)?.product, firmware: device?.firmware },
           raw: withRaw && get().hasRaw && { sensor: sender, notifications: lastMinutes() },
-          events: await linkLog.getState().read(),
+          events: await eventLog.read(),
         });
         const file = shareSheet.createFile({ id: newId(), name: 'sensor-report.txt', type: 'text/plain' });
         try {

@@ -1,17 +1,15 @@
-import { createStore } from 'zustand/vanilla';
 import { Refusal } from '../rules/errors';
 
 /** Reads and changes one saved session. */
-export const createSessionStore = ({ database }) =>
-  createStore(() => ({
-    async readSession(id) {
-      const session = await database.sessions.get(id);
-      if (!session) throw new Refusal('This session has been deleted.');
-      return session;
-    },
+export const createSessions = ({ database }) => ({
+  async readSession(id) {
+    const session = await database.sessions.get(id);
+    if (!session) throw new Refusal('This session has been deleted.');
+    return session;
+  },
 
-    move: database.sessions.move,
+  move: database.sessions.move,
 
-    remove: (id, { fromHealthStore } = {}) =>
-      database.erasure.removeSession(id, fromHealthStore ? database.healthRemovals.removalOf(id) : undefined),
-  }));
+  remove: (id, { fromHealthStore } = {}) =>
+    database.erasure.removeSession(id, fromHealthStore ? database.healthRemovals.removalOf(id) : undefined),
+});

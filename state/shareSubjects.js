@@ -11,7 +11,7 @@ const SESSIONS_TO_JUDGE_SIZE_BY = 30;
  */
 export const subjectReaders = ({ database, config, sessions, thresholds, trends }) => ({
   async readSessionSubject(id) {
-    const session = await sessions.getState().readSession(id);
+    const session = await sessions.readSession(id);
     const limits = limitsOfSession(session, thresholds.getState().limitsFor(session.profileId));
     const [overview, stretches] = await Promise.all([
       database.samples.overview(id),
@@ -29,7 +29,7 @@ export const subjectReaders = ({ database, config, sessions, thresholds, trends 
   },
 
   async readRangeSubject(profileId, { rangeKey, measureKey, filter = {} }) {
-    const { datesOf, readRange } = trends.getState();
+    const { datesOf, readRange } = trends;
     const dates = datesOf(rangeKey);
     const [totals, byMeasure] = await Promise.all([
       database.exports.totals({ profileId, ...dates, ...filter }),

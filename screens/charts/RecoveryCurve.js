@@ -6,7 +6,7 @@ import { excerptChart } from '../../rules/charts/chartData';
 import { PARAMETER } from '../../rules/parameters';
 import { TEST_WINDOWS } from '../../rules/recovery';
 import { formatDate } from '../../rules/time';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 import SessionChart from './SessionChart';
 import { useChartGestures } from './useChartGestures';
@@ -18,8 +18,8 @@ const SPANS = [
 
 /** A recovery test's pulse, with the two windows that decide it, over the profile's previous test. */
 export default function RecoveryCurve({ store, session, profileId, places }) {
-  const { readPreviousTest } = useActions('recoveries');
-  const { readOverview } = useActions('charts');
+  const { readPreviousTest } = useStores().recoveries;
+  const { readOverview } = useStores().charts;
   const { data: previous, error } = useQuery(
     `${session.id} ${profileId}`,
     async () => {

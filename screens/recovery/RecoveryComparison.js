@@ -2,7 +2,7 @@ import { Pending } from '../../components/Message';
 import RecoveryFigures from '../../components/RecoveryFigures';
 import Text from '../../components/Text';
 import { formatDate } from '../../rules/time';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { useUnits } from '../hooks/selections';
 import { useQuery } from '../hooks/useQuery';
 import TestTable from './TestTable';
@@ -35,7 +35,7 @@ function EarlierTests({ comparison }) {
 
 /** A saved test's result, beside the profile's earlier tests. */
 export default function RecoveryComparison({ session }) {
-  const { readComparison } = useActions('recoveries');
+  const { readComparison } = useStores().recoveries;
   const query = useQuery(`${session.id} ${session.profileId}`, () => readComparison(session));
   return (
     <>

@@ -4,7 +4,7 @@ import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import { Pending } from '../../components/Message';
 import { formatDate, formatTime } from '../../rules/time';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 import TestTable from './TestTable';
 
@@ -12,7 +12,7 @@ const PAGE = 10;
 
 function Pages({ profileId, dates, tag }) {
   const navigation = useNavigation();
-  const { listTests } = useActions('recoveries');
+  const { listTests } = useStores().recoveries;
   const [page, setPage] = useState(0);
   const query = useQuery(page, () => listTests(profileId, { ...dates, tag }, { skip: page * PAGE, limit: PAGE }));
   // The page before stays until this one is read, so that the list does not close up under the finger.

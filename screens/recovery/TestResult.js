@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import Message, { Pending } from '../../components/Message';
-import { useActions } from '../../state/storesContext';
+import { useActions, useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 import RecoveryComparison from './RecoveryComparison';
 import RecoveryFrame from './RecoveryFrame';
 
 function Saved({ sessionId, onAgain }) {
   const navigation = useNavigation();
-  const { readSession } = useActions('sessions');
+  const { readSession } = useStores().sessions;
   const query = useQuery(sessionId, () => readSession(sessionId));
   // The session can be deleted or moved from its own screen, so this result is not there to come back to.
   const view = () => navigation.replace('SessionDetail', { id: sessionId });

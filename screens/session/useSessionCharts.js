@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { isDamage } from '../../rules/errors';
 import { limitsOfSession, worstFirst } from '../../rules/stretches';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { useLimits } from '../hooks/selections';
 import { useQuery } from '../hooks/useQuery';
 
@@ -10,7 +10,7 @@ import { useQuery } from '../hooks/useQuery';
  * `charted` is the session as it was first read, so that a note, a tag or a sync does not draw the charts again.
  */
 export function useSessionCharts(session, overview) {
-  const { readStretches, openView } = useActions('charts');
+  const { readStretches, openView } = useStores().charts;
   const [charted] = useState(session);
   const [order, setOrder] = useState('time');
   const [isDamaged, setDamaged] = useState(false);

@@ -4,14 +4,14 @@ import { useConfirm } from '../../components/Dialog';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { isolate } from '../../rules/textDirection';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import TagField from './TagField';
 
 function OwnTag({ profileId, name }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const { rename, remove } = useActions('tags');
+  const { rename, remove } = useStores().tags;
   const [renaming, setRenaming] = useState(false);
 
   async function askToRemove() {

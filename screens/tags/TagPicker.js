@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import { FieldError } from '../../components/Field';
 import { isStandardTag } from '../../rules/tags';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import OwnTags from './OwnTags';
 import TagField from './TagField';
@@ -12,7 +12,7 @@ import { useTags } from './useTags';
 /** A session's tags, each saved as it is tapped. It goes inside a card. */
 export default function TagPicker({ session: { id, profileId, tags: chosen } }) {
   const attempt = useAttempt();
-  const { attach, detach } = useActions('tags');
+  const { attach, detach } = useStores().tags;
   const { tags, error } = useTags(profileId);
   const [adding, setAdding] = useState(false);
   const [editing, setEditing] = useState(false);

@@ -1,10 +1,10 @@
 import { STANDARD_TAGS } from '../../rules/tags';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 
 /** The `tags` that a profile can use. Until its own `areRead`, they are the standard ones. */
 export function useTags(profileId) {
-  const { readTags } = useActions('tags');
+  const { readTags } = useStores().tags;
   const { data, lastData, error } = useQuery(profileId, () => readTags(profileId));
   return { tags: data ?? lastData ?? STANDARD_TAGS, areRead: Boolean(data), error };
 }

@@ -5,7 +5,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { KIND_NAMES } from '../../rules/sessionFilter';
 import { NEEDED_ON_EACH_SIDE } from '../../rules/tagComparison';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { useUnits } from '../hooks/selections';
 import { useQuery } from '../hooks/useQuery';
 import { describeComparison } from './trendWords';
@@ -27,7 +27,7 @@ function Line({ name, withTag, without }) {
 
 /** A line for each tag that has enough sessions with it and without it. With a `tag`, only that one's. */
 export default function TagComparisons({ profileId, measure, dates, kinds, tag }) {
-  const { readTagComparisons } = useActions('trends');
+  const { readTagComparisons } = useStores().trends;
   const units = useUnits();
   const query = useQuery(JSON.stringify([profileId, measure.key, dates, kinds]), () =>
     Promise.all(kinds.map((kind) => readTagComparisons(profileId, measure.key, dates, kind))),

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Pending } from '../../components/Message';
-import { useActions } from '../../state/storesContext';
+import { useStores } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import { useQuery } from '../hooks/useQuery';
 import NoteEditor from '../session/NoteEditor';
@@ -9,7 +9,7 @@ import UsualAverages from './UsualAverages';
 
 /** What a session that was just saved came to, with its tags and note. None of it needs an answer. */
 export default function AfterStop({ sessionId }) {
-  const { readSession } = useActions('sessions');
+  const { readSession } = useStores().sessions;
   const query = useQuery(sessionId, () => readSession(sessionId));
   if (!query.data) return query.error ? <Pending what="this session" {...query} /> : null;
   return (

@@ -1,6 +1,6 @@
 import { PARAMETERS, PARAMETERS_WITH_CONFIDENCE } from '../../rules/parameters';
 import { kindOf } from '../../rules/sessionKinds';
-import { useActions } from '../../state/storesContext';
+import { useActions, useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 import { describeMissing, describePlace, describeTooFew } from './usualWords';
 
@@ -10,7 +10,7 @@ import { describeMissing, describePlace, describeTooFew } from './usualWords';
  */
 export function useUsualWords(session) {
   const { id, profileId, deviceId, summary } = session;
-  const { readUsualFor, readUsualToday } = useActions('trends');
+  const { readUsualFor, readUsualToday } = useStores().trends;
   const { reportsRrpOrPvi } = useActions('sensor');
   const averaged = PARAMETERS.filter(({ key }) => summary[key]);
   const { data, error } = useQuery(`${id} ${profileId}`, async () => {

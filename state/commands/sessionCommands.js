@@ -10,11 +10,11 @@ export function createSessionCommands({ sessions, notes, recorder, healthSync })
   }
 
   return {
-    moveSession: (id, profileId) => takeAway(id, () => sessions.getState().move(id, profileId)),
+    moveSession: (id, profileId) => takeAway(id, () => sessions.move(id, profileId)),
 
     /** With `fromHealthStore`, its records are taken out of the health store too. */
     async deleteSession(id, options) {
-      await takeAway(id, () => sessions.getState().remove(id, options));
+      await takeAway(id, () => sessions.remove(id, options));
       notes.getState().forget(id);
     },
   };

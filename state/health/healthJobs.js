@@ -15,10 +15,10 @@ const LATE_WRITE_MS = 2 * 60_000;
  * One try at a write or a removal. Each is given the `access` that was just read, and an `attempt` that is called off
  * by making it no longer `wanted`. `onLateAnswer(kind, id)` tells of a call that was answered after its time was up.
  */
-export function createHealthJobs({ database, clock, healthWriter, linkLog, onAccess, onLateAnswer, runIn }) {
+export function createHealthJobs({ database, clock, healthWriter, eventLog, onAccess, onLateAnswer, runIn }) {
   const unansweredWrites = new Set();
 
-  const noteFailure = ({ step, cause }) => linkLog.getState().note(`health ${step} failed`, cause);
+  const noteFailure = ({ step, cause }) => eventLog.note(`health ${step} failed`, cause);
   healthWriter.onFailure(noteFailure);
 
   async function readAccess() {

@@ -8,7 +8,7 @@ const MINUTE = 60_000;
 let phone, alex;
 const sync = () => phone.state('healthSync');
 const inStore = (sessionId) => healthStore.records.filter(({ id }) => id.startsWith(sessionId)).map(({ key }) => key);
-const stateOf = async (id) => (await phone.state('sessions').readSession(id)).syncState;
+const stateOf = async (id) => (await phone.stores.sessions.readSession(id)).syncState;
 const outstanding = async () => (await sync().readFigures(alex)).removals;
 const queued = () => phone.query('SELECT 1 FROM health_removals').length;
 

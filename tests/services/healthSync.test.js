@@ -11,7 +11,7 @@ const states = () => phone.query('SELECT sync_state FROM sessions ORDER BY key')
 const written = () => healthStore.records.map(({ key }) => key);
 const setSync = (healthSync) => phone.until(phone.commands.updateProfile(phone.profileId, { name: 'Sam', healthSync }));
 const figures = (profileId = phone.profileId) => sync().readFigures(profileId);
-const read = (id) => phone.state('sessions').readSession(id);
+const read = (id) => phone.stores.sessions.readSession(id);
 const notice = () => phone.state('notices').latest;
 const testOnAndroid = Platform.OS === 'android' ? test : () => {};
 
@@ -233,7 +233,7 @@ test('the cause of each failure goes into the sensor report, as a code', async (
   healthStore.faultFor = (key) => ({ spo2: 'throw', pr: 'decline', rrp: 'hang' })[key];
   await record();
   await phone.advance(31_000);
-  const events = (await phone.state('linkLog').read()).filter(({ what }) => what === 'health write failed');
+  const events = (await phone.stores.eventLog.read()).filter(({ what }) => what === 'health write failed');
   expect(events.map(({ code }) => code)).toEqual(
     Platform.OS === 'ios'
       ? ['no code', 'refused', 'timeout']

@@ -44,7 +44,7 @@ describe('on a phone', () => {
       await expect(recorder().start()).rejects.toThrow('Choose a profile first.');
 
       await phone.commands.switchProfile(sam);
-      const session = await phone.state('sessions').readSession(await phone.record(5));
+      const session = await phone.stores.sessions.readSession(await phone.record(5));
       expect([profiles().undecided, phone.storedActiveId, session.profileId]).toEqual([false, sam, sam]);
     },
   );
@@ -106,7 +106,7 @@ describe('on a phone', () => {
     async function seenBy(profileId) {
       await phone.state('history').refresh(profileId);
       const { sessions, count } = phone.state('history');
-      const trends = phone.state('trends');
+      const trends = phone.stores.trends;
       const { days } = (await trends.readView(profileId, 'pr', 'all')).trend;
       return {
         count,

@@ -67,13 +67,13 @@ const figures = ({ id, startedAt, utcOffset, peakPr, pr60, drop }) => ({
 test('a test stands beside its own profile’s previous test, best and last five', () =>
   forAllHistories(async (phone, { tests }) => {
     for (const [place, { id }] of tests.entries()) {
-      const session = await phone.until(phone.state('sessions').readSession(id));
+      const session = await phone.until(phone.stores.sessions.readSession(id));
       const earlier = tests.slice(place + 1).map(figures);
       const five = earlier.slice(0, 5);
       const mean = (key) => Math.round(five.reduce((sum, test) => sum + test[key], 0) / five.length);
 
-      expect(await phone.until(phone.state('recoveries').readPreviousTest(session))).toEqual(earlier[0] ?? null);
-      expect(await phone.until(phone.state('recoveries').readComparison(session))).toEqual(
+      expect(await phone.until(phone.stores.recoveries.readPreviousTest(session))).toEqual(earlier[0] ?? null);
+      expect(await phone.until(phone.stores.recoveries.readComparison(session))).toEqual(
         earlier.length === 0
           ? null
           : {
@@ -93,9 +93,7 @@ test.each([
   forAllHistories(async (phone, { id, tests }) => {
     const listed = [];
     for (let hasMore = true; hasMore;) {
-      const page = await phone.until(
-        phone.state('recoveries').listTests(id, filter, { skip: listed.length, limit: 3 }),
-      );
+      const page = await phone.until(phone.stores.recoveries.listTests(id, filter, { skip: listed.length, limit: 3 }));
       listed.push(...page.tests);
       hasMore = page.hasMore;
     }

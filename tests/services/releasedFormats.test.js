@@ -43,7 +43,7 @@ test.each(MIGRATIONS.map((_, index) => index + 1))('a database of format %d open
     const { summary, overview } = summariseSamples(samples);
     expect(await phone.samplesOf(session.id)).toEqual(samples);
     expect(session).toMatchObject({ seconds: SECONDS[name], sampleCount: SECONDS[name], summary });
-    expect(JSON.stringify(await phone.state('charts').readOverview(session.id))).toBe(JSON.stringify(overview));
+    expect(JSON.stringify(await phone.stores.charts.readOverview(session.id))).toBe(JSON.stringify(overview));
   }
   expect(await phone.state('profiles').readActivity()).toMatchObject({
     [profiles[0].id]: { sessionCount: 2, lastDate: '2027-01-07' },

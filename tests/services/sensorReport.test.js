@@ -100,8 +100,8 @@ test('without raw data it has each cause, from earlier launches too, and no read
   phone.sensor.connectsToFail = 3;
   await drop(0);
   await phone.advance(16_000);
-  phone.state('linkLog').note('health write failed', Object.assign(new Error('Sam 177'), { code: 'IO_EXCEPTION' }));
-  phone.state('linkLog').note('health write failed', Object.assign(new Error('Sam'), { code: 'Sam has 177' }));
+  phone.stores.eventLog.note('health write failed', Object.assign(new Error('Sam 177'), { code: 'IO_EXCEPTION' }));
+  phone.stores.eventLog.note('health write failed', Object.assign(new Error('Sam'), { code: 'Sam has 177' }));
   await phone.advance(1);
   await phone.relaunch();
 
@@ -130,7 +130,7 @@ test('only the last 500 events are kept, and writing them announces nothing', as
   await phone.advance(100);
   const changed = jest.fn();
   phone.database.onChange(changed);
-  for (let event = 1; event <= 700; event++) phone.state('linkLog').note(`event ${event}`);
+  for (let event = 1; event <= 700; event++) phone.stores.eventLog.note(`event ${event}`);
   await phone.advance(100);
   const rows = phone.query('SELECT what FROM link_events ORDER BY key');
   expect([rows.length, rows[0].what, rows.at(-1).what]).toEqual([500, 'event 201', 'event 700']);
@@ -141,12 +141,12 @@ test('events that a full disk refused are in the report, and are written once th
   phone = await createPhone().setUp();
   await phone.advance(100);
   disk.full = true;
-  phone.state('linkLog').note('while full');
+  phone.stores.eventLog.note('while full');
   await phone.advance(100);
   disk.full = false;
   expect(phone.query(`SELECT 1 FROM link_events WHERE what = 'while full'`)).toEqual([]);
   expect(await logOf()).toMatch(/while full/);
-  phone.state('linkLog').note('with room');
+  phone.stores.eventLog.note('with room');
   await phone.advance(100);
   await phone.relaunch();
   expect((await logOf()).match(/while full|with room/g)).toEqual(['while full', 'with room']);

@@ -49,9 +49,9 @@ async function open(samples, owner = profileId) {
     utcOffset: 0,
   };
   await phone.database.recordings.writerFor(fields).save({ samples, results: summariseSamples(samples) });
-  const session = await phone.state('sessions').readSession(fields.id);
-  const overview = await phone.state('charts').readOverview(session.id);
-  return { session, overview, view: phone.state('charts').openView(session, overview).getState };
+  const session = await phone.stores.sessions.readSession(fields.id);
+  const overview = await phone.stores.charts.readOverview(session.id);
+  return { session, overview, view: phone.stores.charts.openView(session, overview).getState };
 }
 
 const anyView = fc
@@ -144,7 +144,7 @@ test('stretches are the values that count outside a limit, joined across 10 seco
         });
       },
     );
-    expect(await phone.state('charts').readStretches(session, { [key]: { low, high } })).toEqual({
+    expect(await phone.stores.charts.readStretches(session, { [key]: { low, high } })).toEqual({
       [key]: expected.sort((a, b) => a.from - b.from),
     });
   }
@@ -224,7 +224,7 @@ describe('one night', () => {
   ])('an overview that %s is made again and kept, and a full disk does not stop the charts', async (_, sql) => {
     const { session, overview } = await open(night());
     disk.open(DATABASE).exec(sql);
-    const read = async () => JSON.stringify(await phone.state('charts').readOverview(session.id));
+    const read = async () => JSON.stringify(await phone.stores.charts.readOverview(session.id));
     disk.full = true;
     expect(await read()).toBe(JSON.stringify(overview));
     await phone.advance(1);

@@ -62,7 +62,7 @@ test('a sample takes at most 30 bytes, its session’s overview included, and bo
 
   const stored = await phone.database.samples.overview(id);
   disk.open(DATABASE).exec('DELETE FROM overviews');
-  expect(JSON.stringify(await phone.state('charts').readOverview(id))).toBe(JSON.stringify(stored));
+  expect(JSON.stringify(await phone.stores.charts.readOverview(id))).toBe(JSON.stringify(stored));
 });
 
 test('deleting the active profile takes all that is its own, and activates the oldest that remains', async () => {
@@ -127,7 +127,7 @@ test('no query at launch, or for History or Trends, scans the sessions or touche
   // Behind the launch, the upkeep looks at the last few pages of samples.
   disk.statements = disk.statements.filter(({ sql }) => !/ORDER BY session DESC, second DESC LIMIT/.test(sql));
   await phone.state('history').refresh(phone.profileId);
-  for (const key of ['spo2', 'drop']) await phone.state('trends').readView(phone.profileId, key, 'all');
+  for (const key of ['spo2', 'drop']) await phone.stores.trends.readView(phone.profileId, key, 'all');
 
   const reads = disk.statements.filter(({ sql }) => /^\s*SELECT/.test(sql));
   const steps = reads.flatMap(({ sql, values }) =>

@@ -7,11 +7,11 @@ let id;
 
 beforeEach(async () => {
   phone = await createPhone().setUp();
-  tags = phone.state('tags');
+  tags = phone.stores.tags;
   id = await phone.record(6);
 });
 
-const tagsOn = async (sessionId) => (await phone.state('sessions').readSession(sessionId)).tags;
+const tagsOn = async (sessionId) => (await phone.stores.sessions.readSession(sessionId)).tags;
 const ownTags = async (profileId = phone.profileId) => (await tags.readTags(profileId)).slice(STANDARD_TAGS.length);
 
 test.each(['=1+1', '<b>', 'قهوة', "'); DROP TABLE tags; --", '%', '__proto__', '👨‍👩‍👧'.repeat(24)])(

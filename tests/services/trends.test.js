@@ -25,7 +25,7 @@ async function recordAt(moment, pr, seconds = 10) {
 }
 
 async function trend(key = 'pr', range = '7') {
-  const { days } = (await phone.state('trends').readView(phone.profileId, key, range)).trend;
+  const { days } = (await phone.stores.trends.readView(phone.profileId, key, range)).trend;
   return Object.fromEntries(
     days.map(({ day, value }) => [new Date(day * 86_400_000).toISOString().slice(5, 10), value]),
   );
@@ -87,7 +87,7 @@ test('nights begun at 00:30 and at 23:30 on one date are two days', async () => 
 test('a range’s average gives each day the same weight', async () => {
   await recordAt('2027-02-01T08:00:00+00:00', 90, 200);
   await recordAt('2027-02-02T08:00:00+00:00', 95, 10);
-  const { figures } = (await phone.state('trends').readView(phone.profileId, 'pr', '7')).trend;
+  const { figures } = (await phone.stores.trends.readView(phone.profileId, 'pr', '7')).trend;
   expect(figures).toEqual({ min: 90, avg: 92.5, max: 95 });
 });
 
@@ -103,7 +103,7 @@ test('within, above and below are decided on the numbers as shown', () => {
 
 test('Trends, the usual range and History read no samples, and scan no table', async () => {
   await recordAt('2027-02-01T08:00:00+00:00', 60);
-  const trends = phone.state('trends');
+  const trends = phone.stores.trends;
   const dates = trends.datesOf('30');
   disk.statements = [];
   for (const filter of [{}, { kind: 'short' }, { tag: 'Stress' }]) {

@@ -52,7 +52,7 @@ async function store(phone, history) {
     await phone.database.recordings
       .writerFor({ id, type, profileId: profileIds[owner], deviceId: 'sensor', startedAt, utcOffset })
       .save({ samples, results: summariseSamples(samples), recovery });
-    for (const tag of tags) await phone.state('tags').attach(id, tag);
+    for (const tag of tags) await phone.stores.tags.attach(id, tag);
     if (movedTo !== null && movedTo !== owner) await phone.commands.moveSession(id, profileIds[movedTo]);
     if (deleted) await phone.until(phone.commands.deleteSession(id));
 
@@ -126,7 +126,7 @@ describe.each(HISTORIES)('history $#', ({ history, utcOffset }) => {
   beforeAll(async () => {
     phone = createPhone({ start: NOW });
     await phone.launch();
-    trends = phone.state('trends');
+    trends = phone.stores.trends;
     profiles = await store(phone, history);
     Object.assign(phone.time, { utcOffset, wallBase: NOW - phone.time.awake });
   });
@@ -155,7 +155,7 @@ describe.each(HISTORIES)('history $#', ({ history, utcOffset }) => {
   test('the usual range, of each session and of today', () =>
     forEachProfile(async ({ profileId, sessions }) => {
       for (const { id, kind, startedAt } of sessions) {
-        const usual = await trends.readUsualFor(await phone.state('sessions').readSession(id));
+        const usual = await trends.readUsualFor(await phone.stores.sessions.readSession(id));
         const plain = Object.fromEntries(KEYS.map((key) => [key, plainUsual(sessions, key, kind, startedAt)]));
         expect(usual).toEqual(kind === 'recovery' ? null : plain);
       }

@@ -6,7 +6,7 @@ const samplesOf = async (phone, { id }) =>
 
 async function stretchesOf(phone, session) {
   const limits = limitsOfSession(session, phone.state('thresholds').limitsFor(session.profileId));
-  return phone.state('charts').readStretches(session, limits);
+  return phone.stores.charts.readStretches(session, limits);
 }
 
 /** The active profile's newest session. */
