@@ -20,7 +20,7 @@ export async function startApp(appConfig) {
   const clock = createClock();
   follow24HourSwitch();
   // Demo data has a file of its own, so a real build installed over a demo one never syncs or shows it.
-  const database = await openDatabase(demo ? 'demo.db' : 'oximeter.db');
+  const database = await openDatabase(demo ? 'demo.db' : 'oximeter.db', { clock });
   const radio = demo ? createStandInRadio({ clock }) : hardware.createRadio({ clock });
   const healthWriter = demo ? createStandInWriter() : hardware.createHealthWriter();
 

@@ -32,6 +32,9 @@ export const counts = (reading, parameter) => quality(reading, parameter) === 'g
 export const shownValue = (reading, parameter) =>
   quality(reading, parameter) === 'missing' ? null : reading[parameter.key];
 
-export const isValidSample = (sample) => counts(sample, PARAMETER.spo2) || counts(sample, PARAMETER.pr);
+/** A sample is *valid* if either of these counts. */
+export const VITAL_PARAMETERS = [PARAMETER.spo2, PARAMETER.pr];
+
+export const isValidSample = (sample) => VITAL_PARAMETERS.some((parameter) => counts(sample, parameter));
 
 export const hasRrpOrPvi = (reading) => PARAMETERS_WITH_CONFIDENCE.some(({ key }) => reading[key] !== null);

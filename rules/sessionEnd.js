@@ -1,7 +1,6 @@
 import { MIN_VALID_SAMPLES, isValidSample } from './readings';
 import { LAST_TEST_SECOND } from './recovery';
 import { LONG_SECONDS } from './sessionKinds';
-import { createSummariser } from './summariser';
 
 export const LAST_SECOND = { spot: 24 * 3600 - 1, recovery: LAST_TEST_SECOND };
 const SHORT_BREAK_SECONDS = 5 * 60;
@@ -19,14 +18,18 @@ export const canBeSaved = ({ results, recovery }) =>
 
 /** A summariser that holds back the samples since the last valid one. They count only after `keepTail`. */
 export function createTrimmingSummariser() {
-  const summariser = createSummariser();
+  const results = { seconds: 0, validCount: 0 };
   const tail = [];
-  const keepTail = () => tail.splice(0).forEach(summariser.add);
+  const keepTail = () =>
+    tail.splice(0).forEach((sample) => {
+      results.seconds = sample.second + 1;
+      if (isValidSample(sample)) results.validCount += 1;
+    });
 
   function add(sample) {
     tail.push(sample);
     if (isValidSample(sample)) keepTail();
   }
 
-  return { add, keepTail, result: summariser.result };
+  return { add, keepTail, result: () => results };
 }

@@ -1,11 +1,12 @@
-import { formatValue } from './parameters';
+import { PARAMETERS, formatValue } from './parameters';
+import { forEachValue } from './samples/track';
 import { SIDE_WORD, limitsAtEffort, sidePassed } from './thresholds';
 import { formatDuration } from './time';
 
 // A stretch is `{ side, from, to, seconds, extreme, extremeAt }`: values that count and lie outside a limit on the same
 // side. It runs from the second `from` to just before `to`, and `seconds` of those were outside.
 
-const MAX_SECONDS_APART = 10;
+export const MAX_SECONDS_APART = 10;
 
 /** Gathers one parameter's `stretches`, in order, from the values that count. */
 export function createStretchFinder(threshold) {
@@ -31,6 +32,16 @@ export function createStretchFinder(threshold) {
   return { add, stretches };
 }
 
+/** The stretches of each parameter that has a limit in `limits`, by its key. */
+export function stretchesOf(track, limits) {
+  const find = (parameter) => {
+    const { add, stretches } = createStretchFinder(limits[parameter.key]);
+    forEachValue(track, parameter, 'good', add);
+    return [parameter.key, stretches];
+  };
+  return Object.fromEntries(PARAMETERS.filter(({ key }) => limits[key]).map(find));
+}
+
 /** Furthest past its limit first, and of those the longest. */
 export function worstFirst(stretches, threshold) {
   const distance = ({ side, extreme }) => Math.abs(extreme - threshold[side]);
@@ -47,5 +58,6 @@ export function describeTimeOutside(parameter, stretches, threshold) {
   return spells.join(', ') || 'none';
 }
 
-/** Of a profile's limits, those that apply to a saved session. */
-export const limitsOfSession = ({ type }, limits) => (type === 'recovery' ? limitsAtEffort(limits) : limits);
+/** Of a profile's limits, those that apply to a saved session. A guessed Workout may be a racing pulse at rest. */
+export const limitsOfSession = ({ type, kind, isKindChosen }, limits) =>
+  type === 'recovery' || (kind === 'workout' && isKindChosen) ? limitsAtEffort(limits) : limits;

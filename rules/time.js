@@ -5,6 +5,25 @@ import { isolate } from './textDirection';
 
 const wallClock = (at, offset) => new Date(at + offset * 60_000);
 
+/** The offset by which a moment of a session is shown. The phone's clock may have changed in the middle of it. */
+export const offsetAt = ({ utcOffset, clockChange }, at) =>
+  clockChange && at >= clockChange.at ? clockChange.offset : utcOffset;
+
+/**
+ * `{ at, offset }` of the change that the phone's zone made during a session, or null. A zone that did not have the
+ * session's offset at its start is not the one that it was made in, and says nothing about it.
+ */
+export function findClockChange({ startedAt, utcOffset, seconds }, zoneOffsetAt) {
+  let [before, after] = [Math.floor(startedAt), Math.floor(startedAt) + seconds * 1000];
+  if (zoneOffsetAt(before) !== utcOffset || zoneOffsetAt(after) === utcOffset) return null;
+  while (after - before > 1) {
+    const middle = Math.floor((before + after) / 2);
+    if (zoneOffsetAt(middle) === utcOffset) before = middle;
+    else after = middle;
+  }
+  return { at: after, offset: zoneOffsetAt(after) };
+}
+
 export const twoDigits = (number) => (number < 10 ? `0${number}` : String(number));
 
 /** As 2027-01-06T08:30:00, with no zone. */

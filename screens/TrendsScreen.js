@@ -15,7 +15,7 @@ import FilterBar from './tags/FilterBar';
 import { useTags, withKnownTag } from './tags/useTags';
 import TrendView from './trends/TrendView';
 
-const KINDS = ['short', 'long'];
+const KINDS = ['reading', 'night'];
 
 export default function TrendsScreen({ navigation }) {
   const { id: profileId, name } = useActiveProfile();

@@ -5,7 +5,8 @@ const BACKLOG_MS = 2000;
 const phoneTime = {
   wall: () => Date.now(),
   monotonic: () => performance.now(),
-  utcOffset: () => -new Date().getTimezoneOffset(),
+  // Written so that UTC gives 0 and not -0.
+  utcOffset: (at = Date.now()) => 0 - new Date(at).getTimezoneOffset(),
   setTimeout: (run, ms) => setTimeout(run, ms),
   clearTimeout: (timer) => clearTimeout(timer),
 };

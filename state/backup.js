@@ -23,12 +23,12 @@ export const createBackupStore = ({
     let job = null;
     let made = null;
 
-    async function copy(own, file, { isErased }) {
+    async function copy(own, file) {
       own.stopIfEnded();
       const expectedBytes = await database.backups.expectedBytes();
       refuseIfNoRoom(expectedBytes, await shareSheet.freeBytes());
       const leftOut = await own.following(
-        database.backups.write(file, { demo: config.demo, isErased, onProgress: own.stopIfEnded }),
+        database.backups.write(file, { demo: config.demo, onProgress: own.stopIfEnded }),
         { readBytes: file.size, expectedBytes },
         (share) => set({ percent: Math.floor(share * 100) }),
       );
@@ -79,7 +79,7 @@ export const createBackupStore = ({
         try {
           fileJobs.refuseIfRecording('back up');
           set({ step: 'copying', percent: 0, problem: null });
-          await own.work((file) => database.erasure.whileSettled((erasing) => copy(own, file, erasing)));
+          await own.work((file) => copy(own, file));
         } catch (error) {
           own.end({ why: `No backup was made. ${explain(error)}` });
         }

@@ -6,6 +6,7 @@ import { createProfileCommands } from './commands/profileCommands';
 import { createSensorCommands } from './commands/sensorCommands';
 import { createSessionCommands } from './commands/sessionCommands';
 import { createDemoStore } from './demo';
+import { keepErasing } from './erasing';
 import { createEventLog } from './eventLog';
 import { createFileJobs } from './fileJobs';
 import { createHealthSyncStore } from './healthSync';
@@ -26,7 +27,6 @@ import { createShareStore } from './share';
 import { createTags } from './tags';
 import { createThresholdStore } from './thresholds';
 import { createTrends } from './trends';
-import { loadWithUpkeep } from './upkeep';
 
 /** Each store is handed what it needs, so it can know only those above it here. What spans stores is a command. */
 function wire({
@@ -141,15 +141,12 @@ function wire({
 /** Makes the stores and loads what the first screen needs. The sensor link and the health sync start behind it. */
 export async function createStores(services) {
   const stores = wire(services);
-  const { preferences, profiles, thresholds, sensor, recorder, healthSync, appState, notices } = stores;
-  await loadWithUpkeep(
-    { database: services.database, shareSheet: services.shareSheet, appState, notices },
-    async () => {
-      await preferences.getState().load();
-      await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
-    },
-  );
+  const { preferences, profiles, thresholds, sensor, recorder, healthSync, appState } = stores;
+  const { config, database, shareSheet } = services;
+  await Promise.all([database.sessions.showTestsFor(config), preferences.getState().load()]);
+  await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
 
+  keepErasing({ database, shareSheet, appState });
   sensor.getState().followRemembered();
   healthSync.getState().run();
   return stores;

@@ -11,7 +11,7 @@ export function createFileJobs({ database, clock, backupFiles, newId, appState, 
   // What a killed app left behind.
   inTurn(backupFiles.clear);
   // A copy may hold what was deleted.
-  database.erasure.onErase(() => current?.end({ why: 'Something was deleted meanwhile. Please start again.' }));
+  database.erasing.onErase(() => current?.end({ why: 'Something was deleted meanwhile. Please start again.' }));
 
   return {
     refuseIfRecording(action) {

@@ -92,7 +92,7 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
 
       remove: (id) =>
         whileGoing(id, async () => {
-          await database.erasure.removeProfile(id);
+          await database.erasing.removeProfile(id);
           adopt(get().profiles.filter((profile) => profile.id !== id));
         }),
     };

@@ -203,7 +203,7 @@ export const createRecorderStore = ({
         if (!canBeClosed()) return;
         close();
         try {
-          await database.erasure.removeSession(get().session.id);
+          await database.erasing.removeSession(get().session.id);
         } catch (error) {
           // A test is never offered again, and the next launch removes it.
           if (get().session.type === 'spot') {

@@ -25,7 +25,7 @@ export const createRestoreStore = ({
   healthSync,
 }) =>
   createStore((set, get) => {
-    const { restores, erasure } = database;
+    const { restores } = database;
     let job = null;
     let found = null;
 
@@ -38,7 +38,7 @@ export const createRestoreStore = ({
       };
 
     /** Damage in the backup is dealt with where it is read. What is left is the phone's own, which can be repaired. */
-    const onSoundDatabase = (task) => erasure.despiteDamage(() => erasure.whileSettled(task));
+    const onSoundDatabase = (task) => task();
 
     function describe(backup, plan, sessions) {
       const { alreadyHere, unreadable, lostThresholds, lostTags } = backup;

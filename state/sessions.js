@@ -11,5 +11,5 @@ export const createSessions = ({ database }) => ({
   move: database.sessions.move,
 
   remove: (id, { fromHealthStore } = {}) =>
-    database.erasure.removeSession(id, fromHealthStore ? database.healthRemovals.removalOf(id) : undefined),
+    database.erasing.removeSession(id, fromHealthStore ? database.healthRemovals.removalOf(id) : undefined),
 });

@@ -1,6 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 import { Cancelled, Refusal } from '../rules/errors';
+import { samplesOf } from '../rules/samples/track';
 import { csvHeader, csvRows } from '../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../rules/sharing/sessionsCsv';
 import { refuseIfNoRoom } from '../rules/space';
@@ -48,19 +49,16 @@ export const createShareStore = ({
     async function writeSamples(file, { subject: { session, selection, totals } }) {
       const options = { withSession: !session };
       const advance = progressOver(totals.sampleCount);
-      const write = (one) =>
-        database.samples.readPages(one.id, (samples) => {
-          advance(samples.length);
-          file.append(csvRows(one, samples, options));
-        });
+      const write = async (one) => {
+        const samples = samplesOf(await database.samples.read(one.id));
+        advance(samples.length);
+        file.append(csvRows(one, samples, options));
+      };
 
       file.append(csvHeader(options));
       if (session) return write(session);
       await database.exports.readPages(selection, async (page) => {
-        for (const one of page) {
-          if (await database.exports.isReadable(one)) await write(one);
-          else set({ leftOut: [...get().leftOut, one] });
-        }
+        for (const one of page) await write(one);
       });
     }
 

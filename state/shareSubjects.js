@@ -1,6 +1,7 @@
+import { excerptOf } from '../rules/charts/thinning';
 import { samplesCsvBytes } from '../rules/sharing/samplesCsv';
 import { sessionsCsvBytes } from '../rules/sharing/sessionsCsv';
-import { limitsOfSession } from '../rules/stretches';
+import { limitsOfSession, stretchesOf } from '../rules/stretches';
 import { trendMeasures } from '../rules/trends';
 
 const SESSIONS_TO_JUDGE_SIZE_BY = 30;
@@ -13,10 +14,9 @@ export const subjectReaders = ({ database, config, sessions, thresholds, trends 
   async readSessionSubject(id) {
     const session = await sessions.readSession(id);
     const limits = limitsOfSession(session, thresholds.getState().limitsFor(session.profileId));
-    const [overview, stretches] = await Promise.all([
-      database.samples.overview(id),
-      database.samples.stretches(session, limits),
-    ]);
+    const track = await database.samples.read(id);
+    const overview = excerptOf(track, { from: 0, to: track.seconds });
+    const stretches = stretchesOf(track, limits);
     const { profileId, sampleCount, seconds, summary, tags, note } = session;
     const totals = {
       count: 1,

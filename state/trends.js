@@ -1,5 +1,4 @@
 import { mapParameters } from '../rules/parameters';
-import { kindOf } from '../rules/sessionKinds';
 import { compareByTag } from '../rules/tagComparison';
 import { localDate } from '../rules/time';
 import { MEASURES, buildTrend, rangeDates } from '../rules/trends';
@@ -14,7 +13,7 @@ export function createTrends({ database, clock, config }) {
 
   async function usualAt(at, session) {
     if (session.type !== 'spot') return null;
-    const averages = await database.trends.earlierAverages(session.profileId, kindOf(session), at);
+    const averages = await database.trends.earlierAverages(session.profileId, session.kind, at);
     return mapParameters(({ key }) => usualRange(averages[key]));
   }
 
@@ -29,7 +28,7 @@ export function createTrends({ database, clock, config }) {
       const view = { dates, trend: trendOf(measureKey, days, dates) };
       if (measureKey === 'drop') return { ...view, kinds: ['recovery'], usual: null };
 
-      const kinds = [hasShort && 'short', hasLong && 'long'].filter(Boolean);
+      const kinds = [hasShort && 'reading', hasLong && 'night'].filter(Boolean);
       return {
         ...view,
         kinds,

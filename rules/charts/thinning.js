@@ -1,3 +1,7 @@
+import { mapParameters } from '../parameters';
+import { forEachValue, sliceTrack } from '../samples/track';
+import { countSamples } from '../summariser';
+
 // A line is thinned to columns. The array holds each column's lowest value, highest value and number of values in
 // turn, so that a short dip and a short gap both show. An empty column holds nothing or null.
 //
@@ -22,12 +26,17 @@ export function widenColumn(columns, index, lowest, highest, count) {
   columns[at + 2] = (columns[at + 2] ?? 0) + count;
 }
 
-export function halveColumns(columns) {
-  const merged = [];
-  for (let index = 0, at = 0; at < columns.length; index++, at += COLUMN_SIZE) {
-    if (columns[at] != null) widenColumn(merged, index >> 1, columns[at], columns[at + 1], columns[at + 2]);
-  }
-  return merged;
+export function excerptOf(track, { from, to }) {
+  const columnSeconds = columnWidthFor(to - from);
+  const first = Math.floor(from / columnSeconds);
+  const lineOf = (parameter, grade) => {
+    const columns = [];
+    const add = (second, value) => widenColumn(columns, Math.floor(second / columnSeconds) - first, value, value, 1);
+    if (grade === 'good' || parameter.confidence) forEachValue(track, parameter, grade, add, from, to);
+    return columns;
+  };
+  const series = mapParameters((parameter) => ({ good: lineOf(parameter, 'good'), low: lineOf(parameter, 'low') }));
+  return { from, to, columnSeconds, validCount: countSamples(sliceTrack(track, from, to)).validCount, series };
 }
 
 export const hasLowConfidence = ({ series }, { key }) => series[key].low.length > 0;

@@ -1,5 +1,4 @@
 import { PARAMETERS, PARAMETERS_WITH_CONFIDENCE } from '../../rules/parameters';
-import { kindOf } from '../../rules/sessionKinds';
 import { useActions, useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 import { describeMissing, describePlace, describeTooFew } from './usualWords';
@@ -24,7 +23,7 @@ export function useUsualWords(session) {
   function lackInWords({ key }) {
     const missing = usual?.[key].missing;
     if (!missing) return null;
-    const kind = kindOf(session);
+    const { kind } = session;
     return today[key].missing === missing - 1 ? describeMissing(kind, missing) : describeTooFew(kind);
   }
 

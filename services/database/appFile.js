@@ -1,11 +1,10 @@
 import { openConnection } from './connection';
 import { keepOutOfBackup } from './keepOutOfBackup';
 import { formatOf, migrate } from './migrations';
-import { withRoom } from './upkeep/reserve';
-import { settleRewrite } from './upkeep/rewrite';
+import { withRoom } from './reserve';
 
-async function openAndMigrate(name) {
-  const connection = await openConnection(name);
+async function openAndMigrate(name, clock) {
+  const connection = await openConnection(name, { clock });
   try {
     // The mark lasts, so only a first launch must not go on without it. A later one may be on a full disk.
     await keepOutOfBackup().catch(async (error) => {
@@ -20,7 +19,6 @@ async function openAndMigrate(name) {
 }
 
 /** The connection to the app's own database, in today's format. */
-export async function openAppFile(name) {
-  await settleRewrite(name);
-  return withRoom(() => openAndMigrate(name));
+export async function openAppFile(name, clock) {
+  return withRoom(() => openAndMigrate(name, clock));
 }

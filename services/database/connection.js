@@ -23,7 +23,7 @@ function keepingCauses(db) {
  * `run` and `transaction` announce each commit. Their twins in `unseen` are for writes that no screen reads back.
  * `onDamage` hears of each task that fails on a damaged page, with its query if that was `all` or `first`.
  */
-export async function openConnection(name, directory) {
+export async function openConnection(name, { directory, clock } = {}) {
   const open = () => openDatabaseAsync(name, { useNewConnection: true }, directory).then(keepingCauses);
   let db = await open();
   const changes = createEmitter();
@@ -62,6 +62,7 @@ export async function openConnection(name, directory) {
 
   return {
     name,
+    clock,
     path: db.databasePath,
     enqueue,
     onChange: changes.on,

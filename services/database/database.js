@@ -1,7 +1,6 @@
 import { openAppFile } from './appFile';
-import { backups } from './backup/backups';
-import { restores } from './backup/restores';
-import { demoSessions } from './demoSessions';
+import { backups } from './backups';
+import { erasing } from './erasing';
 import { exportQueries } from './exports';
 import { healthRemovals } from './healthRemovals';
 import { historyQueries } from './history';
@@ -10,35 +9,33 @@ import { noteTable } from './notes';
 import { profileTable } from './profiles';
 import { recordingTable } from './recordings';
 import { recoveryQueries } from './recoveries';
-import { sampleTable } from './samples';
+import { sampleReader } from './samples';
 import { sessionTable } from './sessions';
 import { settingTables } from './settings';
 import { syncQueue } from './syncQueue';
 import { tagTable } from './tags';
 import { trendQueries } from './trends';
-import { erasure } from './upkeep/erasure';
 
-export async function openDatabase(name) {
-  const connection = await openAppFile(name);
+export async function openDatabase(name, { clock }) {
+  const connection = await openAppFile(name, clock);
+  const eraser = erasing(connection);
   return {
     onChange: connection.onChange,
     ...settingTables(connection),
     backups: backups(connection),
-    erasure: erasure(connection),
+    erasing: eraser,
     exports: exportQueries(connection),
     healthRemovals: healthRemovals(connection),
-    demoSessions: demoSessions(connection),
     history: historyQueries(connection),
     linkEvents: linkEventTable(connection),
-    notes: noteTable(connection),
+    notes: noteTable(connection, eraser),
     profiles: profileTable(connection),
     recordings: recordingTable(connection),
     recoveries: recoveryQueries(connection),
-    restores: restores(connection),
-    samples: sampleTable(connection),
+    samples: sampleReader(connection),
     sessions: sessionTable(connection),
     syncQueue: syncQueue(connection),
-    tags: tagTable(connection),
+    tags: tagTable(connection, eraser),
     trends: trendQueries(connection),
   };
 }

@@ -1,6 +1,5 @@
-import { unlessDamaged } from '../../rules/errors';
 import { sessionsMatching } from './sessionFilter';
-import { SELECT_SAVED, toSession } from './sessionRows';
+import { SELECT_SESSIONS, toSession } from './sessionRows';
 
 const SESSIONS_PER_PAGE = 200;
 const BEFORE_ALL = { startedAt: -Number.MAX_SAFE_INTEGER, key: 0 };
@@ -16,7 +15,7 @@ export function exportQueries(connection) {
   async function sessionsOf(selection, { after = BEFORE_ALL, order = 'ASC', limit }) {
     const { where, values } = conditionOf(selection);
     const rows = await connection.all(
-      `${SELECT_SAVED} AND ${where} AND (started_at, key) > (?, ?) ORDER BY started_at ${order}, key ${order} LIMIT ?`,
+      `${SELECT_SESSIONS} WHERE ${where} AND (started_at, key) > (?, ?) ORDER BY started_at ${order}, key ${order} LIMIT ?`,
       ...values,
       after.startedAt,
       after.key,
@@ -33,7 +32,7 @@ export function exportQueries(connection) {
            total(type = 'spot' AND NOT is_long) AS shortCount, total(is_long) AS longCount,
            total(type = 'recovery') AS recoveryCount, total(sample_count) AS sampleCount,
            total(sample_count * sample_count) / total(sample_count) / 2 AS usualSecond,
-           total(length(note)) > 0 AS hasNotes,
+           total(EXISTS (SELECT 1 FROM notes WHERE session = key)) > 0 AS hasNotes,
            total(EXISTS (SELECT 1 FROM session_tags WHERE session = key)) > 0 AS hasTags
          FROM sessions WHERE ${where}`,
         ...values,
@@ -52,13 +51,6 @@ export function exportQueries(connection) {
         await onPage(page);
         after = page.at(-1);
       }
-    },
-
-    /** Whether all of a session's samples can be read, so that a file never holds a part of one. */
-    async isReadable({ key, sampleCount }) {
-      const sql = `SELECT count(flags) AS count FROM sessions CROSS JOIN samples ON session = key
-        WHERE key = ? AND NOT is_damaged`;
-      return (await unlessDamaged(connection.first(sql, key)))?.count === sampleCount;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { sessionsMatching } from './sessionFilter';
-import { SELECT_SAVED, toSession } from './sessionRows';
+import { SELECT_SESSIONS, toSession } from './sessionRows';
 
 const BEFORE_ALL = { startedAt: Number.MAX_SAFE_INTEGER, key: 0 };
 const RARE_TAG = 100;
@@ -17,7 +17,7 @@ export function historyQueries(connection) {
       const byTag = filter.tag && (await isRare(filter.tag));
       const source = byTag ? 'session_tags CROSS JOIN sessions NOT INDEXED ON key = session AND tag = ?' : 'sessions';
       const rows = await connection.all(
-        `${SELECT_SAVED} AND key IN (
+        `${SELECT_SESSIONS} WHERE key IN (
            SELECT key FROM ${source} WHERE ${where} AND (started_at, key) < (?, ?)
            ORDER BY started_at DESC, key DESC LIMIT ?)`,
         ...(byTag ? [filter.tag] : []),

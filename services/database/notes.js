@@ -1,11 +1,24 @@
-/** Stored with each note, so that deleting wipes it: see format 2. */
-export const NOTE_PADDING = 'zeroblob(4096)';
+import { wipeOldNotes } from './erasing';
+import { findSession, touchSession } from './sessionRows';
 
-const SET_NOTE = `UPDATE sessions SET note_padding = ${NOTE_PADDING}, note = ? WHERE id = ?`;
+export function noteTable(connection, { erase }) {
+  /** A note of null clears it, which erases the old one. */
+  const write = (transaction) => (sessionId, note) =>
+    (note === null ? erase : transaction)(async (db) => {
+      const { key, note: before } = await findSession(db, sessionId);
+      if (note === before) return false;
+      if (note === null) {
+        await db.runAsync('DELETE FROM notes WHERE session = ?', [key]);
+        await wipeOldNotes(db);
+      } else await db.runAsync('REPLACE INTO notes VALUES (?, ?)', [key, note]);
+      await touchSession(db, key, connection.clock.now());
+      return true;
+    });
 
-export const noteTable = (connection) => ({
-  save: (sessionId, note) => connection.run(SET_NOTE, note, sessionId),
+  return {
+    save: write(connection.transaction),
 
-  /** Unannounced, so that the screen does not read all that it shows again for each letter. */
-  keepWhileTyping: (sessionId, note) => connection.unseen.run(SET_NOTE, note, sessionId),
-});
+    /** Unannounced, so that the screen does not read all that it shows again for each letter. */
+    keepWhileTyping: write(connection.unseen.transaction),
+  };
+}

@@ -6,7 +6,7 @@ import { WAITING } from './syncQueue';
 async function listProfiles(db) {
   const rows = await db.getAllAsync(`
     SELECT id, name, birth_year AS birthYear, health_sync AS healthSync, created_at AS createdAt FROM profiles
-    WHERE NOT is_erased ORDER BY key`);
+    WHERE NOT is_being_deleted ORDER BY key`);
   return rows.map((row) => ({ ...row, healthSync: row.healthSync === 1 }));
 }
 
@@ -36,7 +36,7 @@ export function profileTable(connection) {
       change(async (db) => {
         await refuseTakenName(db, name, id);
         await db.runAsync(
-          'UPDATE profiles SET name = ?, birth_year = ?, health_sync = ? WHERE id = ? AND NOT is_erased',
+          'UPDATE profiles SET name = ?, birth_year = ?, health_sync = ? WHERE id = ? AND NOT is_being_deleted',
           [name, birthYear, healthSync, id],
         );
         if (healthSync) return;
@@ -46,9 +46,9 @@ export function profileTable(connection) {
     /** For each profile's id, its `sessionCount` and the `lastDate` on which it took a reading. */
     async activity() {
       const rows = await connection.all(`
-        SELECT id, session_count AS sessionCount,
-          (SELECT max(local_date) FROM sessions WHERE profile_id = profiles.id AND state = 'saved') AS lastDate
-        FROM profiles WHERE NOT is_erased`);
+        SELECT id, (SELECT count(*) FROM sessions WHERE profile_id = profiles.id) AS sessionCount,
+          (SELECT max(local_date) FROM sessions WHERE profile_id = profiles.id) AS lastDate
+        FROM profiles WHERE NOT is_being_deleted`);
       return Object.fromEntries(rows.map((row) => [row.id, row]));
     },
   };

@@ -1,90 +1,50 @@
-import { dateOf } from '../../rules/sessionKinds';
-import { localDate } from '../../rules/time';
-import { OVERVIEW_FROM_SAMPLES } from './sampleExcerpts';
-import { writeSamples } from './samples';
+import { trackOf } from '../../rules/samples/track';
+import { findClockChange } from '../../rules/time';
+import { addSession } from './sessionWrites';
 
-const removeFrom = (db, key, second) =>
-  db.runAsync('DELETE FROM samples WHERE session = ? AND second >= ?', [key, second]);
+const KEY = '(SELECT key FROM recordings WHERE id = ?)';
 
-async function ensureSession(db, { id, profileId, deviceId, type, startedAt, utcOffset }) {
-  await db.runAsync(
-    `INSERT INTO sessions (id, profile_id, device_id, type, started_at, utc_offset, local_date)
-     VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
-    [id, profileId, deviceId, type, startedAt, utcOffset, localDate(startedAt, utcOffset)],
-  );
-  return (await db.getFirstAsync('SELECT key FROM sessions WHERE id = ?', [id])).key;
+async function samplesOf(db, id) {
+  const rows = await db.getAllAsync(`SELECT json FROM readings WHERE recording = ${KEY} ORDER BY second`, [id]);
+  return rows.map(({ json }) => JSON.parse(json));
 }
 
-export async function writeResults(db, key, { summary, overview, sampleCount }, recovery) {
-  for (const [parameter, figures] of Object.entries(summary)) {
-    if (!figures) continue;
-    const { min, avg, max, count } = figures;
-    await db.runAsync('REPLACE INTO summaries VALUES (?, ?, ?, ?, ?, ?)', [key, parameter, min, avg, max, count]);
-  }
-  if (sampleCount >= OVERVIEW_FROM_SAMPLES) {
-    await db.runAsync('REPLACE INTO overviews VALUES (?, ?)', [key, JSON.stringify(overview)]);
-  }
-  if (recovery) {
-    const { peakPr, pr60, drop } = recovery;
-    await db.runAsync('REPLACE INTO recoveries VALUES (?, ?, ?, ?)', [key, peakPr, pr60, drop]);
-  }
+async function replaceFrom(db, { id, profileId, deviceId, type, startedAt, utcOffset }, from, samples) {
+  await db.runAsync(
+    `INSERT INTO recordings (id, profile_id, device_id, type, started_at, utc_offset)
+     VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
+    [id, profileId, deviceId, type, startedAt, utcOffset],
+  );
+  await db.runAsync(`DELETE FROM readings WHERE recording = ${KEY} AND second >= ?`, [id, Math.min(from, 1e6)]);
+  await db.runAsync(`REPLACE INTO readings SELECT ${KEY}, value ->> 'second', value FROM json_each(?)`, [
+    id,
+    JSON.stringify(samples),
+  ]);
 }
 
 /** Sessions while they are being made. Every write can be repeated without harm. */
 export const recordingTable = (connection) => ({
-  /** The session's row is made with its first write, so a recording can begin on a full disk. */
-  writerFor(session) {
-    let key = null;
-    let lastWritten = -1;
-    return {
-      /** Makes `samples` all that the session holds from the second `from` on. */
-      async replaceFrom(from, samples) {
-        // One statement is atomic by itself, and that is the write of almost every second.
-        if (key !== null && samples.length === 1 && from > lastWritten) {
-          await connection.enqueue((db) => writeSamples(db, key, samples));
-        } else {
-          key = await connection.unseen.transaction(async (db) => {
-            const sessionKey = await ensureSession(db, session);
-            await removeFrom(db, sessionKey, from);
-            await writeSamples(db, sessionKey, samples);
-            return sessionKey;
-          });
-        }
-        lastWritten = samples.at(-1)?.second ?? from - 1;
-      },
+  writerFor: (session) => ({
+    replaceFrom: (from, samples) => connection.unseen.transaction((db) => replaceFrom(db, session, from, samples)),
 
-      /** Samples, summary, state and the wish to sync are stored together or not at all. */
-      save: ({ from = Infinity, samples, results, recovery, sync = true }) =>
-        connection.transaction(async (db) => {
-          const sessionKey = await ensureSession(db, session);
-          await removeFrom(db, sessionKey, Math.min(from, results.seconds));
-          await writeSamples(
-            db,
-            sessionKey,
-            samples.filter(({ second }) => second < results.seconds),
-          );
-          await writeResults(db, sessionKey, results, recovery);
-          await db.runAsync(
-            `UPDATE sessions SET state = 'saved', ended_at = started_at + ?, sample_count = ?, is_long = ?,
-               local_date = ?,
-               sync_state = (SELECT iif(health_sync AND ?, 'pending', 'off') FROM profiles WHERE id = profile_id)
-             WHERE key = ?`,
-            [
-              results.seconds * 1000,
-              results.sampleCount,
-              results.isLong,
-              dateOf({ ...session, ...results }),
-              sync,
-              sessionKey,
-            ],
-          );
-        }),
-    };
-  },
+    /** Samples, figures and the wish to sync are stored together or not at all. */
+    save: ({ from = Infinity, samples, results: { seconds }, sync = true }) =>
+      connection.transaction(async (db) => {
+        await replaceFrom(db, session, from, samples);
+        const track = trackOf((await samplesOf(db, session.id)).filter(({ second }) => second < seconds));
+        const profile = await db.getFirstAsync('SELECT health_sync FROM profiles WHERE id = ?', [session.profileId]);
+        const clockChange = findClockChange({ ...session, seconds }, connection.clock.utcOffset);
+        const syncState = sync && profile.health_sync ? 'pending' : 'off';
+        await db.runAsync('DELETE FROM recordings WHERE id = ?', [session.id]);
+        await addSession(db, { ...session, clockChange, syncState }, track);
+      }),
+  }),
+
+  samplesOf: (id) => connection.enqueue((db) => samplesOf(db, id)),
 
   /** What a killed app left behind, oldest first. */
   unfinished: () =>
     connection.all(`
       SELECT id, profile_id AS profileId, device_id AS deviceId, type, started_at AS startedAt, utc_offset AS utcOffset
-      FROM sessions INDEXED BY sessions_unfinished WHERE state = 'recording' ORDER BY key`),
+      FROM recordings ORDER BY key`),
 });

@@ -8,7 +8,7 @@ export function recoveryQueries(connection) {
     const { where, values } = sessionsMatching(profileId, { ...filter, kind: 'recovery' });
     return connection.all(
       `SELECT id, started_at AS startedAt, utc_offset AS utcOffset, peak_pr AS peakPr, pr60, pr_drop AS "drop"
-       FROM sessions INDEXED BY sessions_by_kind CROSS JOIN recoveries ON recoveries.session = key
+       FROM sessions INDEXED BY sessions_by_kind
        WHERE ${where} ${rest}`,
       ...values,
       ...restValues,

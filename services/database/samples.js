@@ -1,45 +1,34 @@
-import { excerptQueries } from './sampleExcerpts';
-import { COLUMNS, fromRow, readSamples, toRow } from './sampleRows';
-import { sampleSearches } from './sampleSearches';
+import { Damage } from '../../rules/errors';
+import { lostSpans, unpackPieces } from '../../rules/samples/pieces';
+import { sliceTrack } from '../../rules/samples/track';
+import { LAST_SECOND } from '../../rules/sessionEnd';
+import { readPieces } from './pieces';
+import { findSession } from './sessionRows';
 
-const ROWS_PER_INSERT = 500;
-const ROWS_PER_PAGE = 1000;
-const PLACES = `(?, ${COLUMNS.replace(/\w+/g, '?')})`;
+const isBetween = (low, value, high) => Number.isInteger(value) && low <= value && value <= high;
 
-/** A sample replaces whatever its second held. */
-export async function writeSamples(db, sessionKey, samples) {
-  for (let from = 0; from < samples.length; from += ROWS_PER_INSERT) {
-    const rows = samples.slice(from, from + ROWS_PER_INSERT).map((sample) => toRow(sessionKey, sample));
-    const places = rows.map(() => PLACES).join(', ');
-    await db.runAsync(`REPLACE INTO samples (session, ${COLUMNS}) VALUES ${places}`, rows.flat());
-  }
+/** The seconds of the recording that a session keeps. Times that do not fit together would misplace every sample. */
+export function keptPart({ startedAt, seconds, recordedAt, recordedSeconds }) {
+  const from = (startedAt - recordedAt) / 1000;
+  const fits =
+    isBetween(1, recordedSeconds, LAST_SECOND.spot + 1) &&
+    isBetween(0, from, recordedSeconds) &&
+    isBetween(1, seconds, recordedSeconds - from);
+  if (!fits) throw new Damage();
+  return { from, to: from + seconds };
 }
 
-export const sampleTable = (connection) => ({
-  ...excerptQueries(connection),
-  ...sampleSearches(connection),
+/** The track of the part that a session keeps, or of the `whole` recording. What is `damaged` in it is a gap. */
+export async function readTrack(db, session, { whole = false } = {}) {
+  const kept = keptPart(session);
+  const part = whole ? { from: 0, to: session.recordedSeconds } : kept;
+  const pieces = await readPieces(db, session);
+  const track = sliceTrack(unpackPieces(pieces, session.recordedSeconds), part.from, part.to);
+  return { ...track, damaged: lostSpans(pieces, part) };
+}
 
-  /** Null if that second has no sample. */
-  async at(sessionId, second) {
-    const query = `SELECT json_array(${COLUMNS}) FROM samples WHERE session = key AND second = ?`;
-    const row = await readSamples(connection, sessionId, query, second);
-    return row && fromRow(row);
-  },
-
-  /** Hands a session's samples to `onPage` in order, a page at a time, until it gives false. Other queries get in between. */
-  async readPages(sessionId, onPage) {
-    let after = -1;
-    for (;;) {
-      const rows = await readSamples(
-        connection,
-        sessionId,
-        `SELECT json_group_array(json_array(${COLUMNS})) FROM (
-           SELECT ${COLUMNS} FROM samples WHERE session = key AND second > ? ORDER BY second LIMIT ${ROWS_PER_PAGE})`,
-        after,
-      );
-      const samples = rows?.map(fromRow) ?? [];
-      if (samples.length === 0 || onPage(samples) === false || samples.length < ROWS_PER_PAGE) return;
-      after = samples.at(-1).second;
-    }
-  },
+/** The one way to a saved session's samples. */
+export const sampleReader = (connection) => ({
+  read: (sessionId, options) =>
+    connection.enqueue(async (db) => readTrack(db, await findSession(db, sessionId), options)),
 });

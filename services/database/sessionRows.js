@@ -1,26 +1,60 @@
+import { refuseIf } from '../../rules/errors';
 import { mapParameters } from '../../rules/parameters';
 
-export const SELECT_SAVED = `
-  SELECT key, id, profile_id AS profileId, device_id AS deviceId, type, started_at AS startedAt,
-    utc_offset AS utcOffset, ended_at AS endedAt, sample_count AS sampleCount, note, sync_state AS syncState,
-    is_long AS isLong, local_date AS localDate, synced_parameters AS syncedParameters,
-    tried_parameters AS triedParameters,
-    (SELECT json_group_array(tag) FROM session_tags WHERE session = key) AS tags,
-    (SELECT json_group_object(parameter, json_object('min', min, 'avg', avg, 'max', max, 'count', count))
-      FROM summaries WHERE session = key) AS summary,
-    (SELECT json_object('peakPr', peak_pr, 'pr60', pr60, 'drop', pr_drop) FROM recoveries WHERE session = key) AS recovery
-  FROM sessions WHERE state = 'saved'`;
+/** Goes on with WHERE. */
+export const SELECT_SESSIONS = `
+  SELECT *, (SELECT note FROM notes WHERE session = key) AS note,
+    (SELECT json_group_array(tag) FROM session_tags WHERE session = key) AS tags
+  FROM sessions`;
 
-export function toSession(row) {
-  const summary = JSON.parse(row.summary);
-  return {
-    ...row,
-    isLong: row.isLong === 1,
-    tags: JSON.parse(row.tags),
-    syncedParameters: JSON.parse(row.syncedParameters),
-    triedParameters: JSON.parse(row.triedParameters),
-    seconds: (row.endedAt - row.startedAt) / 1000,
-    summary: mapParameters(({ key }) => summary[key] ?? null),
-    recovery: JSON.parse(row.recovery),
-  };
+const figuresOf = (row, key) =>
+  row[`${key}_count`] > 0
+    ? { min: row[`${key}_min`], avg: row[`${key}_avg`], max: row[`${key}_max`], count: row[`${key}_count`] }
+    : null;
+
+export const toSession = (row) => ({
+  key: row.key,
+  id: row.id,
+  profileId: row.profile_id,
+  deviceId: row.device_id,
+  source: row.source,
+  type: row.type,
+  kind: row.kind,
+  isKindChosen: row.is_kind_chosen === 1,
+  changedAt: row.changed_at,
+  recordedAt: row.recorded_at,
+  recordedOffset: row.recorded_offset,
+  recordedSeconds: row.recorded_seconds,
+  clockChange: row.clock_changed_at === null ? null : { at: row.clock_changed_at, offset: row.offset_after_change },
+  isTrimmed: row.seconds < row.recorded_seconds,
+  startedAt: row.started_at,
+  endedAt: row.started_at + row.seconds * 1000,
+  utcOffset: row.utc_offset,
+  seconds: row.seconds,
+  localDate: row.local_date,
+  isLong: row.is_long === 1,
+  sampleCount: row.sample_count,
+  validCount: row.valid_count,
+  summary: mapParameters(({ key }) => figuresOf(row, key)),
+  spo2Below: JSON.parse(row.spo2_below),
+  recovery: row.kind === 'recovery' ? { peakPr: row.peak_pr, pr60: row.pr60, drop: row.pr_drop } : null,
+  note: row.note,
+  tags: JSON.parse(row.tags),
+  syncState: row.sync_state,
+  syncCaveat: row.sync_caveat,
+  syncedParameters: JSON.parse(row.synced_parameters),
+  triedParameters: JSON.parse(row.tried_parameters),
+});
+
+/** For a task that cannot go on without it. */
+export async function findSession(db, id) {
+  const row = await db.getFirstAsync(`${SELECT_SESSIONS} WHERE id = ?`, [id]);
+  refuseIf(!row && 'This session has been deleted.');
+  return toSession(row);
 }
+
+/** Notes a change to the owner, note, tags, kind or trim of sessions. Of two copies, a restore keeps the later. */
+export const touchSessions = (db, where, values, now) =>
+  db.runAsync(`UPDATE sessions SET changed_at = max(changed_at + 1, ?) WHERE ${where}`, [now, ...values]);
+
+export const touchSession = (db, key, now) => touchSessions(db, 'key = ?', [key], now);

@@ -7,16 +7,18 @@ export const UNSENT = "(sync_state != 'synced' OR partly_synced)";
 
 const PROFILE_SYNCS = '(SELECT health_sync FROM profiles WHERE profiles.id = profile_id)';
 const QUEUED = `${WAITING} AND ${PROFILE_SYNCS}`;
-const unsentOf = (profile) =>
-  `sessions INDEXED BY sessions_unsent WHERE profile_id = ${profile} AND state = 'saved' AND ${UNSENT}`;
+const unsentOf = (profile) => `sessions INDEXED BY sessions_unsent WHERE profile_id = ${profile} AND ${UNSENT}`;
 
-/** A session that is not waiting has an average, of a parameter that passes `test`, which sending would add. */
-const lacks = (test) => `NOT ${WAITING} AND EXISTS (
-  SELECT 1 FROM summaries WHERE session = sessions.key AND ${test}
-    AND (sync_state = 'off' OR NOT instr(synced_parameters, json_quote(parameter))))`;
+/** A session that is not waiting has an average, of one of the parameters `keys`, which sending would add. */
+function lacks(keys) {
+  const lacking = keys.map(
+    (key) => `${key}_count AND (sync_state = 'off' OR NOT instr(synced_parameters, '"${key}"'))`,
+  );
+  return `NOT ${WAITING} AND (${[0, ...lacking].join(' OR ')})`;
+}
 
 const LACKING = SYNCED_PARAMETERS.map(
-  ({ key }) => `EXISTS (SELECT 1 FROM ${unsentOf('profiles.id')} AND ${lacks(`parameter = '${key}'`)}) AS ${key}`,
+  ({ key }) => `EXISTS (SELECT 1 FROM ${unsentOf('profiles.id')} AND ${lacks([key])}) AS ${key}`,
 );
 
 export const syncQueue = (connection) => ({
@@ -28,7 +30,7 @@ export const syncQueue = (connection) => ({
   /** One profile's figures. `lacking` has the keys of the parameters for which `sendAll` would find a session. */
   async figures(profileId) {
     const row = await connection.first(
-      `SELECT counts.*, last_sync AS lastSync, session_count - waiting - off AS synced, ${LACKING.join(', ')}
+      `SELECT counts.*, last_sync AS lastSync, (SELECT count(*) FROM sessions WHERE profile_id = profiles.id) - waiting - off AS synced, ${LACKING.join(', ')}
        FROM (
          SELECT total(${WAITING}) AS waiting, total(sync_state = 'failed') AS failed, total(sync_state = 'off') AS off,
            total(sync_state = 'synced') AS partly
@@ -86,11 +88,7 @@ export const syncQueue = (connection) => ({
     ),
 
   /** Puts a session in the queue, if its profile syncs. */
-  send: (id) =>
-    connection.run(
-      `UPDATE sessions SET sync_state = 'pending' WHERE id = ? AND state = 'saved' AND ${PROFILE_SYNCS}`,
-      id,
-    ),
+  send: (id) => connection.run(`UPDATE sessions SET sync_state = 'pending' WHERE id = ? AND ${PROFILE_SYNCS}`, id),
 
   /**
    * A removal that landed late may have taken the records of a write that came after it. A session that a restore
@@ -107,8 +105,7 @@ export const syncQueue = (connection) => ({
   sendAll: (profileId, granted) =>
     connection.run(
       `UPDATE sessions SET sync_state = 'pending'
-       WHERE key IN (SELECT key FROM ${unsentOf('?')} AND ${lacks('instr(?, json_quote(parameter))')}) AND ${PROFILE_SYNCS}`,
+       WHERE key IN (SELECT key FROM ${unsentOf('?')} AND ${lacks(granted)}) AND ${PROFILE_SYNCS}`,
       profileId,
-      JSON.stringify(granted),
     ),
 });

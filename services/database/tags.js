@@ -1,5 +1,7 @@
 import { refuseIf } from '../../rules/errors';
 import { STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/tags';
+import { wipeOldTags } from './erasing';
+import { findSession, touchSession, touchSessions } from './sessionRows';
 
 const OF_PROFILE = 'EXISTS (SELECT 1 FROM sessions WHERE key = session AND profile_id = ?)';
 
@@ -34,38 +36,49 @@ export async function moveTags(db, sessionKey, profileId) {
 }
 
 /** Each profile's tags, and the sessions that carry them. */
-export const tagTable = (connection) => ({
-  list: (profileId) => connection.enqueue((db) => listTags(db, profileId)),
-
-  attach: (sessionId, names) =>
+export function tagTable(connection, { erase }) {
+  const changeSession = (sessionId, change) =>
     connection.transaction(async (db) => {
-      const session = await db.getFirstAsync('SELECT key, profile_id AS profileId FROM sessions WHERE id = ?', [
-        sessionId,
-      ]);
-      refuseIf(!session && 'This session has been deleted.');
-      await attachTags(db, session.key, session.profileId, names);
-    }),
+      const session = await findSession(db, sessionId);
+      await change(db, session);
+      await touchSession(db, session.key, connection.clock.now());
+    });
 
-  detach: (sessionId, name) =>
-    connection.run(
-      'DELETE FROM session_tags WHERE session = (SELECT key FROM sessions WHERE id = ?) AND tag = ?',
-      sessionId,
-      name,
-    ),
+  /** Takes an own tag away, and gives its sessions the tag `newName` in its place if there is one. */
+  async function replace(db, profileId, name, newName) {
+    const { changes } = await db.runAsync('DELETE FROM tags WHERE name = ? AND profile_id = ?', [name, profileId]);
+    refuseIf(changes === 0 && 'Only your own tags can be changed.');
+    await touchSessions(
+      db,
+      `profile_id = ? AND key IN (SELECT session FROM session_tags WHERE tag = ?)`,
+      [profileId, name],
+      connection.clock.now(),
+    );
+    if (newName) {
+      await db.runAsync('INSERT INTO tags (profile_id, name) VALUES (?, ?)', [profileId, newName]);
+      await db.runAsync(`UPDATE session_tags SET tag = ? WHERE tag = ? AND ${OF_PROFILE}`, [newName, name, profileId]);
+    } else await db.runAsync(`DELETE FROM session_tags WHERE tag = ? AND ${OF_PROFILE}`, [name, profileId]);
+    await wipeOldTags(db);
+  }
 
-  rename: (profileId, oldName, name) =>
-    connection.transaction(async (db) => {
-      const others = (await listTags(db, profileId)).filter((tag) => tag !== oldName);
-      refuseIf(tagProblem(name, others));
-      const values = [name, oldName, profileId];
-      const { changes } = await db.runAsync('UPDATE tags SET name = ? WHERE name = ? AND profile_id = ?', values);
-      refuseIf(changes === 0 && 'Only your own tags can be renamed.');
-      await db.runAsync(`UPDATE session_tags SET tag = ? WHERE tag = ? AND ${OF_PROFILE}`, values);
-    }),
+  return {
+    list: (profileId) => connection.enqueue((db) => listTags(db, profileId)),
 
-  remove: (profileId, name) =>
-    connection.transaction(async (db) => {
-      const { changes } = await db.runAsync('DELETE FROM tags WHERE name = ? AND profile_id = ?', [name, profileId]);
-      if (changes > 0) await db.runAsync(`DELETE FROM session_tags WHERE tag = ? AND ${OF_PROFILE}`, [name, profileId]);
-    }),
-});
+    attach: (sessionId, names) =>
+      changeSession(sessionId, (db, { key, profileId }) => attachTags(db, key, profileId, names)),
+
+    detach: (sessionId, name) =>
+      changeSession(sessionId, (db, { key }) =>
+        db.runAsync('DELETE FROM session_tags WHERE session = ? AND tag = ?', [key, name]),
+      ),
+
+    rename: (profileId, oldName, name) =>
+      erase(async (db) => {
+        const others = (await listTags(db, profileId)).filter((tag) => tag !== oldName);
+        refuseIf(tagProblem(name, others));
+        await replace(db, profileId, oldName, name);
+      }),
+
+    remove: (profileId, name) => erase((db) => replace(db, profileId, name)),
+  };
+}

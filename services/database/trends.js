@@ -7,19 +7,16 @@ import { sessionsMatching } from './sessionFilter';
 /** Where a measure's value for each matching session is, and what that session weighs within its day. */
 function sourceOf(profileId, measureKey, filter) {
   const { where, values } = sessionsMatching(profileId, filter);
-  // These indexes hold all that is needed, in order, so neither table is read.
-  const sessions = 'sessions INDEXED BY sessions_by_date';
   if (measureKey === 'drop') {
-    const tables = `${sessions} CROSS JOIN recoveries ON recoveries.session = key`;
-    return { value: 'pr_drop', weight: '1.0', tables, where, values };
+    return { value: 'pr_drop', weight: '1.0', tables: 'sessions', where: `${where} AND kind = 'recovery'`, values };
   }
+  const weight = `${measureKey}_count`;
   return {
-    value: 'avg',
-    weight: 'count',
-    tables: `${sessions} CROSS JOIN summaries INDEXED BY summaries_by_parameter ON summaries.session = key`,
-    // Recovery tests are taken at effort, so they are left out of averages.
-    where: `${where} AND type = 'spot' AND parameter = ?`,
-    values: [...values, measureKey],
+    value: `${measureKey}_avg`,
+    weight,
+    tables: 'sessions',
+    where: `${where} AND type = 'spot' AND ${weight}`,
+    values,
   };
 }
 
@@ -41,10 +38,10 @@ function anySession(profileId, type, filter) {
 function earlierAverages(profileId, parameterKey, kind, at) {
   const { where, values } = sessionsMatching(profileId, { kind });
   return {
-    sql: `SELECT json_group_array(avg) FROM summaries WHERE parameter = ? AND session IN (
-            SELECT key FROM sessions WHERE ${where} AND started_at >= ? AND started_at < ?
+    sql: `SELECT json_group_array(avg) FILTER (WHERE avg IS NOT NULL) FROM (
+            SELECT ${parameterKey}_avg AS avg FROM sessions WHERE ${where} AND started_at >= ? AND started_at < ?
             ORDER BY started_at DESC, key DESC LIMIT ${USUAL.sessions})`,
-    values: [parameterKey, ...values, at - USUAL.withinMs, at],
+    values: [...values, at - USUAL.withinMs, at],
   };
 }
 
@@ -73,8 +70,8 @@ export function trendQueries(connection) {
         daily: dailyValues(sourceOf(profileId, measureKey, filter)),
         hasReadings: anySession(profileId, 'spot', filter),
         hasTests: anySession(profileId, 'recovery', filter),
-        short: earlierAverages(profileId, measureKey, 'short', now),
-        long: earlierAverages(profileId, measureKey, 'long', now),
+        reading: earlierAverages(profileId, measureKey === 'drop' ? 'pr' : measureKey, 'reading', now),
+        night: earlierAverages(profileId, measureKey === 'drop' ? 'pr' : measureKey, 'night', now),
       }),
 
     /** For each parameter. */

@@ -3,9 +3,8 @@ import { LAST_SECOND, canBeSaved, createTrimmingSummariser } from '../../rules/s
 
 async function summarise(database, { id }) {
   const summariser = createTrimmingSummariser();
-  await database.samples.readPages(id, (samples) => {
-    for (const sample of samples) if (sample.second <= LAST_SECOND.spot) summariser.add(sample);
-  });
+  for (const sample of await database.recordings.samplesOf(id))
+    if (sample.second <= LAST_SECOND.spot) summariser.add(sample);
   return summariser.result();
 }
 
@@ -24,7 +23,7 @@ async function reopenSession(database, session) {
     resume() {},
 
     async finish() {
-      const results = known ?? (await database.erasure.despiteDamage(() => summarise(database, session)));
+      const results = known ?? (await summarise(database, session));
       const save = () => database.recordings.writerFor(session).save({ samples: [], results });
       return { results, recovery: null, save };
     },
@@ -32,7 +31,7 @@ async function reopenSession(database, session) {
 }
 
 /** A session that can never be saved is also removed at the next launch, so a failure here loses nothing. */
-export const removeUnusable = (database, { id }) => database.erasure.removeSession(id).catch(() => {});
+export const removeUnusable = (database, { id }) => database.erasing.removeSession(id).catch(() => {});
 
 /** Gives the `leftovers` to offer. Tests, and recordings that are too short, are removed, and `outcome` says so. */
 export async function recoverKilledSessions(database) {

@@ -36,6 +36,9 @@ const call = (name, work) =>
 /** iOS binds every number as a real, and Android a whole one as an integer. */
 const bound = (value) => (Platform.OS === 'android' && Number.isInteger(value) ? BigInt(value) : value);
 
+const withPlainBlobs = (row) =>
+  row.map((value) => (Buffer.isBuffer(value) ? new Uint8Array(value.buffer, value.byteOffset, value.length) : value));
+
 class NativeDatabase {
   constructor(file) {
     this.file = disk.pathOf(file);
@@ -102,7 +105,10 @@ class NativeDatabase {
 }
 
 class NativeStatement {
-  runAsync(connection, parameters) {
+  runAsync(connection, primitives, blobs) {
+    // A blob is copied on its way to the native side.
+    const parameters = { ...primitives };
+    for (const [at, bytes] of Object.entries(blobs)) parameters[at] = Buffer.from(bytes);
     return call('statement', () => {
       const { sql } = this;
       const statement = connection.prepare(sql);
@@ -113,7 +119,7 @@ class NativeStatement {
           const { changes, lastInsertRowid } = statement.run(values);
           return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
         }
-        this.rows = statement.raw().all(values);
+        this.rows = statement.raw().all(values).map(withPlainBlobs);
         this.columns = statement.columns().map(({ name }) => name);
         return { changes: 0, lastInsertRowId: 0, firstRowValues: this.rows.shift() ?? [] };
       });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
+import { samplesOf } from '../../rules/samples/track';
 import { createClock } from '../../services/clock';
 import { openDatabase } from '../../services/database/database';
 import { createEmitter } from '../../services/emitter';
@@ -61,7 +62,7 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
 
   async function start() {
     const clock = createClock(time.forApp);
-    phone.database = await openDatabase(DATABASE);
+    phone.database = await openDatabase(DATABASE, { clock });
     phone.source = createSensorSource({ radio: createBleRadio({ clock }), clock });
     phone.stores = await createStores({
       config: { regionFeaturesDisabled, demo: false },
@@ -181,11 +182,7 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
       return id;
     },
 
-    async samplesOf(id) {
-      const samples = [];
-      await phone.until(phone.database.samples.readPages(id, (page) => samples.push(...page)));
-      return samples;
-    },
+    samplesOf: async (id) => samplesOf(await phone.until(phone.database.samples.read(id))),
 
     /** Rows, read from outside the app. */
     query(sql, ...values) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { toReading } from '../../rules/readings';
-import { summariseSamples } from '../../rules/summariser';
+import { trackOf } from '../../rules/samples/track';
 import { bluetooth } from '../fakes/blePlx';
 import { disk } from '../fakes/disk';
 import { WIRE } from '../fakes/wire';
@@ -24,7 +24,7 @@ export const pulseAt = (second) => ({ pr: 50 + (second % 100) });
 /** Stores a session without playing it through a sensor, and gives its id. `unfinished` is as a kill leaves one. */
 export async function storeSession(
   phone,
-  { seconds, profileId = phone.profileId, note, unfinished, frameAt = pulseAt },
+  { seconds, profileId = phone.profileId, unfinished, frameAt = pulseAt, ...facts },
 ) {
   const samples = Array.from({ length: seconds }, (_, second) => ({
     ...toReading({ ...RESTING, ...frameAt(second) }),
@@ -32,9 +32,8 @@ export async function storeSession(
   }));
   const startedAt = phone.time.forApp.wall() - seconds * 1000;
   const session = { id: randomUUID(), profileId, deviceId: 'sensor', type: 'spot', startedAt, utcOffset: 0 };
-  const writer = phone.database.recordings.writerFor(session);
-  await (unfinished ? writer.replaceFrom(0, samples) : writer.save({ samples, results: summariseSamples(samples) }));
-  if (note) await phone.database.notes.save(session.id, note);
+  if (unfinished) await phone.database.recordings.writerFor(session).replaceFrom(0, samples);
+  else await phone.database.sessions.add([{ facts: { ...session, ...facts }, track: trackOf(samples) }]);
   return session.id;
 }
 
@@ -81,4 +80,4 @@ export const installFormat1 = () =>
   disk.open(DATABASE).exec(fs.readFileSync('tests/fixtures/format-1.sql', 'utf8')).exec('PRAGMA journal_mode = WAL');
 
 /** Waits for the work behind a launch or a delete. */
-export const upkeepDone = (phone) => phone.until(phone.database.erasure.resume());
+export const upkeepDone = (phone) => phone.until(phone.database.erasing.resume());

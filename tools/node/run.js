@@ -11,6 +11,7 @@ const REPLACED = {
   'react-native-health-connect': 'tests/fakes/healthConnect.js',
   '@kingstinct/react-native-healthkit': 'tests/fakes/healthKit.js',
   'react-native-share': 'tests/fakes/share.js',
+  'expo-crypto': 'tests/fakes/crypto.js',
   'expo-file-system': 'tests/fakes/fileSystem.js',
   'react-native-notify-kit': 'tests/fakes/notifyKit.js',
   'expo-keep-awake': 'tests/fakes/keepAwake.js',

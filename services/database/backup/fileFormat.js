@@ -1,5 +1,5 @@
 import { Refusal, refuseIf } from '../../../rules/errors';
-import { MIGRATIONS } from '../migrations';
+import { FORMAT } from '../migrations';
 
 export const HEADER_BYTES = 100;
 
@@ -44,7 +44,7 @@ export function readHeader(bytes, size) {
   const isMarked = [true, false].some((demo) => id === applicationId({ demo }));
   refuseIf((format === 0 || (id !== 0 && !isMarked)) && FOREIGN);
   refuseIf(size < pages * pageBytes && CUT_SHORT);
-  refuseIf(isMarked && format > MIGRATIONS.length && NEWER);
+  refuseIf(isMarked && format > FORMAT && NEWER);
   return { format, size, isDemo: id === applicationId({ demo: true }) };
 }
 
@@ -62,6 +62,6 @@ export async function checkTables(connection, format) {
   };
   const [first, ...later] = COLUMNS_ADDED.slice(0, format);
   refuseIf(!(await hasTables(first)) && FOREIGN);
-  refuseIf(format > MIGRATIONS.length && NEWER);
+  refuseIf(format > FORMAT && NEWER);
   for (const added of later) refuseIf(!(await hasTables(added)) && FOREIGN);
 }

@@ -1,5 +1,5 @@
-import { isDiskFull } from '../../../rules/errors';
-import { files } from '../files';
+import { isDiskFull } from '../../rules/errors';
+import { files } from './files';
 
 // Android counts as free the blocks that only the system may use.
 const NEARLY_NOTHING = 256 * 2 ** 20;

@@ -1,0 +1,106 @@
+import { refuseIf } from '../../rules/errors';
+import { createEmitter } from '../emitter';
+import { files } from './files';
+import { withRoom } from './reserve';
+
+// A profile's sessions go about this many seconds at a time, so that a recording's writes get in between and the
+// journal fits into the reserve. A session's own row counts as a piece.
+const STEP = { seconds: 100_000, secondsForRow: 1800 };
+
+/**
+ * SQLite wipes a deleted row, but not a copy that it left behind when it moved that row between pages. Emptying the
+ * table wipes those pages too.
+ */
+async function refill(db, table) {
+  await db.execAsync(`
+    CREATE TEMP TABLE kept AS SELECT * FROM ${table};
+    DELETE FROM ${table};
+    INSERT INTO ${table} SELECT * FROM kept;
+    DROP TABLE kept`);
+}
+
+export const wipeOldNotes = (db) => refill(db, 'notes');
+
+export async function wipeOldTags(db) {
+  for (const table of ['tags', 'session_tags']) await refill(db, table);
+}
+
+/** Gives whether there was any. */
+async function deleteSomeSessions(db, profileId) {
+  const newest = await db.getAllAsync(
+    'SELECT key, recorded_seconds AS seconds FROM sessions WHERE profile_id = ? ORDER BY started_at DESC LIMIT ?',
+    [profileId, Math.ceil(STEP.seconds / STEP.secondsForRow)],
+  );
+  const keys = [];
+  for (let left = STEP.seconds; left > 0 && keys.length < newest.length;) {
+    const { key, seconds } = newest[keys.length];
+    keys.push(key);
+    left -= seconds + STEP.secondsForRow;
+  }
+  await db.runAsync('DELETE FROM sessions WHERE key IN (SELECT value FROM json_each(?))', [JSON.stringify(keys)]);
+  return keys.length > 0;
+}
+
+/** Deleting, so that nothing of what is deleted stays in the app's files. It works on a full disk too. */
+export function erasing(connection) {
+  const erased = createEmitter();
+
+  /** The journal holds earlier copies of the pages. If it cannot be emptied now, the next launch does that. */
+  const emptyJournal = () => withRoom(() => connection.first('PRAGMA main.wal_checkpoint(TRUNCATE)')).catch(() => {});
+
+  async function step(transaction, task) {
+    const result = await withRoom(() => transaction(task));
+    await emptyJournal();
+    return result;
+  }
+
+  /** Runs a transaction that deletes something. Unless `task` gives false, that may also be in an export. */
+  async function erase(task) {
+    if ((await step(connection.transaction, task)) !== false) erased.emit();
+    await files.keepReserve().catch(() => {});
+  }
+
+  async function finishDeleting(id) {
+    while (await step(connection.unseen.transaction, (db) => deleteSomeSessions(db, id)));
+    await erase(async (db) => {
+      await db.runAsync('DELETE FROM profiles WHERE id = ?', [id]);
+      await wipeOldNotes(db);
+      await wipeOldTags(db);
+    });
+  }
+
+  return {
+    erase,
+    onErase: erased.on,
+
+    /** Also discards a recording. `first(db)` runs in the same transaction. */
+    removeSession: (id, first) =>
+      erase(async (db) => {
+        await first?.(db);
+        await db.runAsync('DELETE FROM recordings WHERE id = ?', [id]);
+        const hasNote = await db.getFirstAsync('SELECT 1 FROM sessions JOIN notes ON session = key WHERE id = ?', [id]);
+        const { changes } = await db.runAsync('DELETE FROM sessions WHERE id = ?', [id]);
+        if (hasNote) await wipeOldNotes(db);
+        return changes > 0;
+      }),
+
+    async removeProfile(id) {
+      await step(connection.unseen.transaction, async (db) => {
+        const other = await db.getFirstAsync('SELECT 1 FROM profiles WHERE id != ? AND NOT is_being_deleted', [id]);
+        refuseIf(!other && 'The last profile cannot be deleted.');
+        await db.runAsync('UPDATE profiles SET is_being_deleted = 1, health_sync = 0 WHERE id = ?', [id]);
+        await db.runAsync('DELETE FROM recordings WHERE profile_id = ?', [id]);
+      });
+      await finishDeleting(id);
+    },
+
+    /** Finishes what a kill or a failure cut off, and sets the reserve aside. */
+    async resume() {
+      for (const { id } of await connection.all('SELECT id FROM profiles WHERE is_being_deleted')) {
+        await finishDeleting(id);
+      }
+      await emptyJournal();
+      await files.keepReserve().catch(() => {});
+    },
+  };
+}

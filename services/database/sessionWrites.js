@@ -1,0 +1,83 @@
+import { recoveryResult, LAST_TEST_SECOND } from '../../rules/recovery';
+import { samplesOf, sliceTrack } from '../../rules/samples/track';
+import { LONG_SECONDS, dateOf, guessKind } from '../../rules/sessionKinds';
+import { summarise } from '../../rules/summariser';
+import { offsetAt } from '../../rules/time';
+import { writePieces } from './pieces';
+import { attachTags } from './tags';
+
+const FIGURES = ['min', 'avg', 'max'];
+
+/** The columns that follow from the samples that a session keeps. */
+function columnsFrom(track, session, chosenKind) {
+  const results = summarise(track);
+  const figures = Object.entries(results.summary).flatMap(([key, summary]) => [
+    ...FIGURES.map((figure) => [`${key}_${figure}`, summary?.[figure] ?? null]),
+    [`${key}_count`, summary?.count ?? 0],
+  ]);
+  return {
+    kind: chosenKind ?? guessKind(session, results),
+    started_at: session.startedAt,
+    utc_offset: session.utcOffset,
+    seconds: results.seconds,
+    local_date: dateOf(session, results),
+    is_long: results.validSeconds >= LONG_SECONDS,
+    sample_count: results.sampleCount,
+    valid_count: results.validCount,
+    spo2_below: JSON.stringify(results.spo2Below),
+    ...Object.fromEntries(figures),
+  };
+}
+
+function recoveryColumns({ type, recovery }, track) {
+  if (type !== 'recovery') return {};
+  const result = recovery ?? recoveryResult(samplesOf(sliceTrack(track, 0, LAST_TEST_SECOND + 1)));
+  // Damage can cost a test its result. What is left is a record of effort.
+  if (result.problem) return { type: 'spot', kind: 'workout', is_kind_chosen: true };
+  return { peak_pr: result.peakPr, pr60: result.pr60, pr_drop: result.drop };
+}
+
+/**
+ * Stores a new session, within a transaction, and gives its key. `facts` has its `id`, `profileId`, `deviceId`, `type`,
+ * `startedAt` and `utcOffset`, and may have `source`, `clockChange`, `chosenKind`, `changedAt`, `syncState`, `recovery`,
+ * `note` and `tags`. All else follows from the track.
+ */
+export async function addSession(db, facts, track) {
+  const { id, profileId, clockChange, chosenKind, note, tags = [] } = facts;
+  const startedAt = Math.round(facts.startedAt);
+  const row = {
+    id,
+    profile_id: profileId,
+    device_id: facts.deviceId,
+    source: facts.source ?? null,
+    type: facts.type,
+    is_kind_chosen: Boolean(chosenKind),
+    changed_at: facts.changedAt ?? startedAt + track.seconds * 1000,
+    recorded_at: startedAt,
+    recorded_offset: facts.utcOffset,
+    recorded_seconds: track.seconds,
+    clock_changed_at: clockChange?.at ?? null,
+    offset_after_change: clockChange?.offset ?? null,
+    sync_state: facts.syncState ?? 'off',
+    ...columnsFrom(track, { ...facts, startedAt }, chosenKind),
+    ...recoveryColumns(facts, track),
+  };
+  const names = Object.keys(row);
+  const sql = `INSERT INTO sessions (${names}) VALUES (${names.map(() => '?')})`;
+  const { lastInsertRowId: key } = await db.runAsync(sql, Object.values(row));
+  await writePieces(db, { key, id }, track);
+  if (note) await db.runAsync('INSERT INTO notes VALUES (?, ?)', [key, note]);
+  await attachTags(db, key, profileId, tags);
+  return key;
+}
+
+/** Makes a stored session the seconds `from` to `to` of its whole track: in its times, date, guessed kind and figures. */
+export async function keepPart(db, session, wholeTrack, { from, to }) {
+  const { key, type, kind, isKindChosen, recordedAt, recordedOffset, clockChange } = session;
+  const startedAt = recordedAt + from * 1000;
+  const utcOffset = offsetAt({ utcOffset: recordedOffset, clockChange }, startedAt);
+  const part = sliceTrack(wholeTrack, from, to);
+  const row = columnsFrom(part, { type, startedAt, utcOffset, clockChange }, isKindChosen ? kind : null);
+  const changes = Object.keys(row).map((name) => `${name} = ?`);
+  await db.runAsync(`UPDATE sessions SET ${changes} WHERE key = ?`, [...Object.values(row), key]);
+}
