@@ -34,7 +34,7 @@ export function ChartCursor({ layout, x, value, tone = 'accent' }) {
       testID="cursor"
       style={[
         styles.cursor,
-        { top, height: bottom - top, backgroundColor: colors.value, transform: [{ translateX: layout.toX(x) }] },
+        { top, height: bottom - top, backgroundColor: colors.label, transform: [{ translateX: layout.toX(x) }] },
       ]}
     >
       {y >= top && y <= bottom && (

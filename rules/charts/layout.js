@@ -49,7 +49,7 @@ export function layOutChart({ chart, measure, limit, band, width, height, fontSi
   const spanLabels = spans.map(({ from, to, label }) => ({ at: toX((from + to - 1) / 2), label }));
   const lines = Object.entries(chart.lines)
     .filter(([, runs]) => runs.length > 0)
-    .map(([tone, runs]) => drawLine(tone, strokesOf(runs, toX, toY), chart.dotted));
+    .map(([tone, runs]) => drawLine(tone, strokesOf(runs, toX, toY), chart.dotted && tone === 'good'));
   const good = lines.find(({ tone }) => tone === 'good')?.strokes ?? [];
 
   return {
@@ -63,10 +63,11 @@ export function layOutChart({ chart, measure, limit, band, width, height, fontSi
     dotted: chart.dotted,
     // A line of many columns is drawn thin, or it would be a solid band.
     isDense: chart.last - chart.first > right - left,
-    grid: across(ticks) + xLabels.map(({ at }) => `M${at} ${bottom}v4`).join(''),
+    grid: across(ticks),
     axis: `M${left} ${top}${breaks.map((y) => `V${y - 5}l-4 2.5l8 5l-4 2.5`).join('')}V${bottom}`,
     gaps: shade(chart.gaps),
-    highlights: shade(spans) + (band && scale ? boxPath(left, right, toY(band.high) - 1, toY(band.low) + 1) : ''),
+    highlights: shade(spans),
+    band: band && scale ? boxPath(left, right, toY(band.high) - 1, toY(band.low) + 1) : '',
     limitLines: across(limits),
     lines,
     pastLimits: chart.dotted ? '' : limits.map((one) => pathPast(good, one)).join(''),

@@ -67,7 +67,7 @@ export default {
     await openStored(app, ...TWO_TESTS);
     await app.shows('recovery-curve', /Grey line: the test of Jan 4, 2027/);
     await app.has('line-earlier', 1);
-    expect((await app.pathOf('band')).match(/M/g)).toHaveLength(2);
+    expect((await app.pathOf('spans')).match(/M/g)).toHaveLength(2);
     await app.has('chart-pr', 1);
     await app.sees('Nothing went outside your current limits.');
     await app.doesNotSee(/above (120|25)/);
