@@ -13,6 +13,7 @@ const onPhone = (os) => ({
     '^react-native-health-connect$': fake('healthConnect'),
     '^@kingstinct/react-native-healthkit$': fake('healthKit'),
     '^react-native-notify-kit$': fake('notifyKit'),
+    '^react-native-(reanimated|worklets)$': fake('reanimated'),
     '^expo-keep-awake$': fake('keepAwake'),
     '^expo-file-system$': fake('fileSystem'),
   },
