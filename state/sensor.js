@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { hasRrpOrPvi } from '../rules/readings';
 
-/** The source's status, and `device`: the sensor that the app remembers. */
+/**
+ * The source's status, `device`: the sensor that the app remembers, and `failedModel`: that of the last pairing, if it
+ * failed.
+ */
 export const createSensorStore = ({ database, clock, sensorSource, system, appState, notices, preferences, live }) =>
   createStore((set, get) => {
     const known = new Map();
@@ -47,6 +50,7 @@ export const createSensorStore = ({ database, clock, sensorSource, system, appSt
       ...sensorSource.getStatus(),
       device: null,
       pairingId: null,
+      failedModel: null,
 
       /** After the preferences, which say which sensor is remembered. */
       async load() {
@@ -72,8 +76,9 @@ export const createSensorStore = ({ database, clock, sensorSource, system, appSt
       async pair(id) {
         if (get().pairingId) return 'cancelled';
         set({ pairingId: id });
+        const model = get().found.find((sensor) => sensor.id === id)?.model;
         const outcome = await sensorSource.connect(id);
-        set({ pairingId: null });
+        set({ pairingId: null, failedModel: outcome === 'connected' ? null : model });
         if (get().link === 'idle') get().followRemembered();
         return outcome;
       },

@@ -29,15 +29,22 @@ export const createSensorReportStore = ({ clock, newId, sensorSource, shareSheet
     // They hold one person's readings.
     profiles.subscribe(({ activeId }, before) => activeId !== before.activeId && clear());
 
+    /** After a pairing that failed, the report is about that sensor. */
+    function describeSensor() {
+      const { device, failedModel } = sensor.getState();
+      const productOf = (model) => sensorOfModel(model)?.product;
+      if (!failedModel) return { sensor: productOf(device?.model ?? sender?.model), firmware: device?.firmware };
+      const paired = device && { 'still paired with': productOf(device.model) };
+      return { sensor: `${productOf(failedModel)} (did not pair)`, ...paired };
+    }
+
     return {
       hasRaw: false,
 
       /** `app` and `system` are their versions. */
       async share({ app, system, withRaw }) {
-        const { device } = sensor.getState();
-        const model = device?.model ?? sender?.model;
         const text = sensorReportText({
-          versions: { app, system, sensor: sensorOfModel(model)?.product, firmware: device?.firmware },
+          versions: { app, system, ...describeSensor() },
           raw: withRaw && get().hasRaw && { sensor: sender, notifications: lastMinutes() },
           events: await eventLog.read(),
         });

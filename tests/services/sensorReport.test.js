@@ -151,3 +151,13 @@ test('events that a full disk refused are in the report, and are written once th
   await phone.relaunch();
   expect((await logOf()).match(/while full|with room/g)).toEqual(['while full', 'with room']);
 });
+
+test('after a failed pairing it names the sensor that failed, until one pairs', async () => {
+  phone = await createPhone().setUp({ model: 'basic' });
+  const other = Object.assign(bluetooth.add({ name: 'MightySat' }), { connectsToFail: 2 });
+  expect(await phone.pair(other)).toBe('failed');
+  await phone.stream(3);
+  expect(await logOf()).toMatch(/"sensor: Masimo MightySat \(did not pair\)".*\n.*still paired with: Wellue/);
+  expect(await phone.pair(other)).toBe('connected');
+  expect(await logOf()).toContain('"sensor: Masimo MightySat"');
+});
