@@ -1,14 +1,14 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { hasValues } from '../../rules/readings';
 import { createLatenessWatch } from '../../rules/sampling/lateness';
 import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { createFrameFinder } from '../../rules/sensors/framing';
 import { createBleConnection } from './bleConnection.native';
+import { createStartUp } from './bleStartUp.native';
 
 const DEVICE_INFORMATION = '0000180a-0000-1000-8000-00805f9b34fb';
 const FIRMWARE_REVISION = '00002a26-0000-1000-8000-00805f9b34fb';
-const QUERY_AGAIN_MS = 1000;
 // For discovery and a sensor's start-up. iOS suspends an app about ten seconds after Bluetooth woke it.
 const SET_UP_MS = 15_000;
 const WOKEN_SET_UP_MS = 8000;
@@ -19,14 +19,14 @@ const WOKEN_SET_UP_MS = 8000;
  */
 export function openBleLink({ manager, scans, clock, note, after, sensor }, { inBackground, ...handlers }) {
   const { id } = sensor;
-  const { service, notifyOn, framing, createReader, startUp } = sensorOfModel(sensor.model);
+  const model = sensorOfModel(sensor.model);
+  const { service, notifyOn, framing, createReader } = model;
   const connection = createBleConnection({ manager, scans, id, service, inBackground });
   const finder = createFrameFinder(framing);
   const read = createReader();
   const isLate = createLatenessWatch();
   const cleanUps = [];
   let phase = 'connect';
-  let cancelQuery = null;
 
   const isClosed = () => phase === 'closed';
 
@@ -37,34 +37,28 @@ export function openBleLink({ manager, scans, clock, note, after, sensor }, { in
     handlers.onClose(reason);
   }
 
-  const write = (bytes) =>
-    manager
-      .writeCharacteristicWithoutResponseForDevice(id, service, startUp.writeTo, fromByteArray(bytes))
-      .catch((error) => end('write failed', error));
-
-  /** Nothing says when a subscription is in place, so the query is repeated until it is answered. */
-  function query() {
-    cancelQuery?.();
-    if (phase !== 'start-up') return;
-    write(startUp.query);
-    cancelQuery = clock.after(QUERY_AGAIN_MS, query);
-  }
-
-  function becomeReady() {
-    phase = 'streaming';
-    cancelQuery?.();
-    if (startUp) write(startUp.start);
-    handlers.onReady();
-  }
+  const startUp = createStartUp(
+    { manager, clock, id, model },
+    {
+      onReady() {
+        phase = 'streaming';
+        handlers.onReady();
+      },
+      onWriteFailed: (error) => end('write failed', error),
+      onTimeout: () => end(`${phase} given up`, 'timed out'),
+    },
+  );
 
   function notified(error, characteristic) {
     if (error) return end('notifications ended', error);
     if (isClosed() || !characteristic.value) return;
     handlers.onNotification(characteristic.value);
     for (const bytes of finder.push(toByteArray(characteristic.value))) {
-      if (phase === 'start-up' && startUp.isAnswer(bytes)) becomeReady();
+      if (phase === 'start-up') startUp.hear(bytes);
       const frame = phase === 'streaming' && read(bytes);
-      if (frame) handlers.onFrame(hasValues(frame) && isLate(clock.steady()) ? { ...frame, late: true } : frame);
+      if (!frame) continue;
+      startUp.stop();
+      handlers.onFrame(hasValues(frame) && isLate(clock.steady()) ? { ...frame, late: true } : frame);
     }
   }
 
@@ -93,15 +87,9 @@ export function openBleLink({ manager, scans, clock, note, after, sensor }, { in
     if (!has(service)) return end('discovery failed', 'wrong service', 'wrongService');
 
     cleanUps.push(manager.monitorCharacteristicForDevice(id, service, notifyOn, notified).remove);
-    if (startUp) {
-      phase = 'start-up';
-      query();
-    } else {
-      becomeReady();
-    }
-    // Firmware is optional. The read also queues behind the subscription, so when it ends a query that came too
-    // early can be repeated, even in the background where the timer may not run.
-    if (has(DEVICE_INFORMATION)) await readFirmware().then(query);
+    phase = 'start-up';
+    if (has(DEVICE_INFORMATION)) readFirmware();
+    await startUp.run();
   }
 
   open().catch((error) => end(`${phase} failed`, error));
@@ -111,7 +99,7 @@ export function openBleLink({ manager, scans, clock, note, after, sensor }, { in
     async close(cause) {
       if (cause) note(`${phase} given up`, cause);
       phase = 'closed';
-      cancelQuery?.();
+      startUp.stop();
       cleanUps.splice(0).forEach((cleanUp) => cleanUp());
       await Promise.all([after, connection.cancel()]);
     },

@@ -18,6 +18,8 @@ const DISCOVERY_MS = 20_000;
 // How long Android goes on calling a device connected after our cancel, and how long it takes to refuse a call.
 const LINGER_MS = 30;
 const REFUSAL_MS = 10;
+// Two connection intervals of a sensor that saves its battery.
+const ROUND_TRIP_MS = 250;
 
 /** As the library's do, its texts name the device. */
 function bleError(errorCode, { id, name } = {}, codes = {}) {
@@ -120,11 +122,14 @@ export class BleManager {
     bluetooth.scanStarts.push({ at: bluetooth.now(), services, options, error });
     const isSeen = ({ inReach, link, advertisesService, wire }) =>
       inReach && !link && (services ? advertisesService && services.includes(wire.service) : !bluetooth.screenOff);
+    // Android 10 and 11 show an app in the background nothing without a location permission of its own.
+    const isBlind = () => isAndroid() && [29, 30].includes(bluetooth.apiLevel) && bluetooth.screenOff;
     let round = 0;
     const advertise = () => {
       if (error) return listener(bleError(error), null);
       this.scan.stop = life.after(200, advertise);
       round += 1;
+      if (isBlind()) return;
       for (const peripheral of bluetooth.peripherals.filter(isSeen)) {
         const { id, name, rssi } = peripheral;
         peripheral.knownToPhone = true;
@@ -233,11 +238,38 @@ export class BleManager {
       return { value: Buffer.from(`${firmware}\0`).toString('base64') };
     });
 
-  writeCharacteristicWithoutResponseForDevice = (id, service, characteristic, value) =>
-    this.onLink('write', id, (peripheral) => {
-      if (characteristic !== peripheral.wire.writeTo) throw bleError(404);
-      peripheral.receive(Buffer.from(value, 'base64').toString('hex'));
+  readDescriptorForDevice = (id, service, characteristic, descriptor) =>
+    this.onLink('read', id, async (peripheral) => {
+      const { link, wire, descriptorIsReadable } = peripheral;
+      if (!descriptorIsReadable || characteristic !== wire.notifyOn || !descriptor.startsWith('00002902'))
+        throw bleError(503);
+      await new Promise((resolve) => life.after(ROUND_TRIP_MS, resolve));
+      if (peripheral.link !== link) throw bleError(201, peripheral);
+      return { value: 'AQA=' };
     });
+
+  characteristicsForDevice = (id) =>
+    this.onLink('characteristics', id, ({ wire, writableWithoutResponse }) => [
+      { uuid: wire.notifyOn, isWritableWithoutResponse: false },
+      { uuid: wire.writeTo, isWritableWithoutResponse: writableWithoutResponse },
+    ]);
+
+  write(id, characteristic, value, withResponse) {
+    return this.onLink('write', id, (peripheral) => {
+      const { wire, writableWithoutResponse } = peripheral;
+      if (characteristic !== wire.writeTo) throw bleError(404);
+      if (withResponse && writableWithoutResponse) throw bleError(401, peripheral, { attErrorCode: 3 });
+      // iOS drops, without a word, a write of a kind that the characteristic does not list. Android sends it.
+      if (withResponse || writableWithoutResponse || isAndroid())
+        peripheral.receive(Buffer.from(value, 'base64').toString('hex'));
+    });
+  }
+
+  writeCharacteristicWithoutResponseForDevice = (id, service, characteristic, value) =>
+    this.write(id, characteristic, value, false);
+
+  writeCharacteristicWithResponseForDevice = (id, service, characteristic, value) =>
+    this.write(id, characteristic, value, true);
 
   monitorCharacteristicForDevice(id, service, characteristic, listener) {
     const peripheral = find(id);

@@ -21,8 +21,13 @@ export function createPeripheral({ name, id = `id:${name}`, firmware = null, ser
     knownToPhone: true,
     connectsToFail: 0,
     discoveryHangs: false,
+    descriptorIsReadable: true,
     /** How long a subscription takes to come into force. What is sent before then is lost. */
     subscribeMs: 0,
+    /** Whether its command characteristic takes writes that are not acknowledged. */
+    writableWithoutResponse: true,
+    /** Gives whether the sensor misses a command, which is passed in hexadecimal. */
+    misses: () => false,
     written: [],
     /** `{ discovered, started, monitors }` while connected. */
     link: null,
@@ -47,6 +52,7 @@ export function createPeripheral({ name, id = `id:${name}`, firmware = null, ser
     receive(hex) {
       const { link } = peripheral;
       peripheral.written.push(hex);
+      if (peripheral.misses(hex)) return;
       if (hex === wire.start && link.answered) link.started = true;
       if (hex !== wire.query) return;
       life.after(20, () => {

@@ -56,10 +56,23 @@ test('the MightySat is asked until it answers, then started once, on every conne
   expect(phone.sensor.written).toEqual([query, query, query, start]);
 
   Object.assign(phone.sensor, { written: [], subscribeMs: 0 });
+  await phone.stream(1);
   bluetooth.leave(phone.sensor);
   bluetooth.comeBack(phone.sensor);
-  await phone.advance(5000);
+  await phone.advance(1000);
+  await phone.stream(5);
   expect(phone.sensor.written).toEqual([query, start]);
+});
+
+test('a MightySat that takes only acknowledged writes is started', async () => {
+  await launchWith({ writableWithoutResponse: false });
+  expect([await phone.pair(phone.sensor), phone.sensor.isStreaming()]).toEqual(['connected', true]);
+});
+
+test('where the radio cannot pace the start-up, a timer does', async () => {
+  await launchWith({ descriptorIsReadable: false, subscribeMs: 1500 });
+  expect(await phone.pair(phone.sensor)).toBe('connected');
+  expect(phone.sensor.written).toEqual([query, query, query, start]);
 });
 
 test('the firmware is read where it exists, and the battery is reported', async () => {
@@ -128,8 +141,9 @@ test('in the background one connect is left pending, and the start-up needs no t
   await phone.advance(3_600_000);
   expect(bluetooth.connects.map(({ timeout }) => timeout)).toEqual([undefined]);
 
+  phone.time.appTimersStopped = true;
   bluetooth.comeBack(phone.sensor);
-  await phone.advance(1000);
+  await phone.advance(1500);
   expect(phone.sensor.isStreaming()).toBe(true);
 });
 

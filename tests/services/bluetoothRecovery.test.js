@@ -149,6 +149,25 @@ describe.each(isAndroid ? [true, false] : [true])('in the background, with timer
     expect(await streamsWithin(500)).toBe(true);
   });
 
+  test.each(['query', 'start'])('a MightySat that misses its %s command is sent it again', async (command) => {
+    await recordLocked('extended');
+    let misses = 3;
+    sensor.misses = (hex) => hex === WIRE.extended[command] && misses-- > 0;
+    bluetooth.leave(sensor);
+    bluetooth.comeBack(sensor);
+    expect(await streamsWithin(4000)).toBe(true);
+  });
+
+  test.each(['basic', 'extended'])('a new link to a %s sensor that stays silent is made again', async (model) => {
+    await recordLocked(model);
+    sensor.subscribeMs = 3_600_000;
+    bluetooth.leave(sensor);
+    bluetooth.comeBack(sensor);
+    await time.advance(1000);
+    sensor.subscribeMs = 0;
+    expect(await streamsWithin(16_000)).toBe(true);
+  });
+
   test('a discovery that hangs is given up, as often as it does', async () => {
     await recordLocked('extended');
     sensor.discoveryHangs = true;

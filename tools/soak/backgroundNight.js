@@ -1,26 +1,31 @@
 import assert from 'node:assert/strict';
+import { Platform } from 'react-native';
 import { bluetooth } from '../../tests/fakes/blePlx';
 import { foregroundHost } from '../../tests/fakes/notifyKit';
 import { RESTING, createPhone } from '../../tests/support/phone';
 import { createRandom } from '../../tests/support/random';
 
-const SECONDS = 8 * 3600;
 const BREAK_SECONDS = 20 * 60;
 const BACK_WITHIN_SECONDS = 120;
 
-/** A night with the screen off, through drops, failed connects, backlogs and one long break. Every reading must be kept. */
-export async function recordNightInBackground(seed) {
+/**
+ * A night with the screen off, through drops, failed connects, missed commands, backlogs and one long break. Every
+ * reading must be kept. With `frozen`, an Android phone runs no timer from the first second to the last.
+ */
+export async function recordNightInBackground(seed, { model, frozen, seconds = 8 * 3600 }) {
   const random = createRandom(seed);
-  const phone = await createPhone().setUp({ model: random.pick(['basic', 'extended']) });
+  const phone = await createPhone().setUp({ model });
   const { sensor, time } = phone;
   await phone.state('recorder').start();
   const { id } = phone.state('recorder').session;
   await time.advance(random.int(300, 900));
   const phase = phone.state('recorder').elapsedMs();
-  phone.dozes = seed % 4 < 2;
+  phone.dozes = random.chance(0.5);
+  if (frozen && Platform.OS === 'android') time.systemRunsAppTimers = () => false;
+  sensor.misses = () => random.chance(0.4);
   phone.setForeground(false);
 
-  const breakFrom = random.int(3600, 6 * 3600);
+  const breakFrom = random.int(700, seconds - 2 * BREAK_SECONDS);
   const delivered = [];
   const held = [];
   let drops = 0;
@@ -34,7 +39,7 @@ export async function recordNightInBackground(seed) {
     sensor.connectsToFail = random.int(0, 8);
   }
 
-  for (let second = 0; second < SECONDS; second++) {
+  for (let second = 0; second < seconds; second++) {
     const isCalm = second > heldUntil && second > awayUntil + BACK_WITHIN_SECONDS;
     if (second === awayUntil) bluetooth.comeBack(sensor);
     assert.ok(!isCalm || sensor.isStreaming(), `the link was not made again, at second ${second}`);
@@ -43,7 +48,7 @@ export async function recordNightInBackground(seed) {
     else if (isCalm && random.chance(1 / 2000)) heldUntil = second + random.int(2, 600);
 
     if (sensor.isStreaming()) held.push({ pr: 40 + (second % 200), measured: phase + second * 1000 });
-    time.appTimersStopped = second < heldUntil && second < SECONDS - 1;
+    time.appTimersStopped = second < heldUntil && second < seconds - 1;
     if (!time.appTimersStopped)
       for (const one of held.splice(0)) sensor.send({ ...RESTING, pr: one.pr }) && delivered.push(one);
     await time.advance(1000);

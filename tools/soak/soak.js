@@ -43,7 +43,10 @@ export async function main(args) {
   const nights = { samples: 0, drops: 0 };
   for (let seed = firstSeed; seed < firstSeed + size.nights; seed++) {
     Platform.OS = platformOf(seed);
-    const night = await recordNightInBackground(seed);
+    const night = await recordNightInBackground(seed, {
+      model: seed % 4 < 2 ? 'extended' : 'basic',
+      frozen: seed % 3 > 0,
+    });
     for (const key in nights) nights[key] += night[key];
   }
   report(`Nights in the background: ${size.nights}`, nights);
