@@ -9,7 +9,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-share', () => ({ open: jest.fn(require('../fakes/share').default.open) }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn(async () => {}) } }));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => [{ uses24hourClock: false }]) }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => require('../fakes/crypto'));
 
 // There is no layout pass here, so the list is told its size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
