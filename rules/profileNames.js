@@ -1,17 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { cleanName, nameProblem } from './typedInput';
-
-/** A name as it reads, whatever its case, its Unicode form, its spacing and what cannot be seen in it. */
-const asRead = (name) =>
-  cleanName(name)
-    .replace(/[\p{Cf}\uFE00-\uFE0F]/gu, '')
-    .normalize('NFKD')
-    // Both ways, as ẞ, ß and SS meet only like this.
-    .toLowerCase()
-    .toUpperCase()
-    .normalize('NFKD')
-    .replace(/\s+/g, ' ')
-    .trim();
+import { asRead, nameProblem } from './typedInput';
 
 export const sameName = (one, other) => asRead(one) === asRead(other);
 

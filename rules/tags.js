@@ -1,4 +1,4 @@
-import { cleanName, isBlank, lengthProblem } from './typedInput';
+import { asRead, cleanName, isBlank, lengthProblem } from './typedInput';
 
 export const STANDARD_TAGS = ['Morning', 'After exercise', 'Poor sleep', 'Stress', 'Caffeine', 'Alcohol', 'Unwell'];
 
@@ -8,10 +8,8 @@ export const cleanTag = (text) => cleanName(text).replace(/\s+/g, ' ').normalize
 
 export const isStandardTag = (name) => STANDARD_TAGS.includes(name);
 
-const folded = (name) => cleanTag(name.replace(/\p{Cf}/gu, '')).toLowerCase();
-
 /** The one of `tags` that a reader would take for `name`, whatever its case and spacing. */
-export const findTag = (tags, name) => tags.find((tag) => folded(tag) === folded(name));
+export const findTag = (tags, name) => tags.find((tag) => asRead(tag) === asRead(name));
 
 /** Why `text` cannot stand beside the tags in `others`, or null. */
 export function tagProblem(text, others = []) {

@@ -38,7 +38,22 @@ export function lengthProblem(what, text, limit) {
   return count > limit ? `A ${what} can have ${limit} characters. This one has ${count}.` : null;
 }
 
-export const isBlank = (text) => !/[^\s\p{Cf}]/u.test(text);
+// Some of these count as letters or symbols, such as the Hangul filler U+3164 and the empty Braille cell U+2800.
+const UNSEEN = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
+export const isBlank = (text) => text.replace(UNSEEN, '').trim() === '';
+
+/** A text as it reads, whatever its case, its Unicode form, its spacing and what cannot be seen in it. */
+export const asRead = (text) =>
+  cleanName(text)
+    .replace(UNSEEN, '')
+    .normalize('NFKD')
+    // Both ways, as ẞ, ß and SS meet only like this.
+    .toLowerCase()
+    .toUpperCase()
+    .normalize('NFKD')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 export function nameProblem(text) {
   const name = cleanName(text);

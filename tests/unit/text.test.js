@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { toReading } from '../../rules/readings';
 import { recoveryResult } from '../../rules/recovery';
 import { csvHeader, csvRows } from '../../rules/sharing/samplesCsv';
+import { tagProblem } from '../../rules/tags';
 import { formatDuration, formatElapsed } from '../../rules/time';
 import { birthYearProblem, cleanName, nameProblem, parseBirthYear, parseNumber } from '../../rules/typedInput';
 import { anyFrame, forAll } from './properties';
@@ -25,7 +26,10 @@ test.each([
 test('a name has 1 to 30 characters as a reader counts them', () => {
   expect(nameProblem('e\u0301'.repeat(30))).toBeNull();
   expect(nameProblem('👩🏽‍🚀'.repeat(31))).toBe('A name can have 30 characters. This one has 31.');
-  expect(nameProblem(' \u200b\n')).toBe('Enter a name.');
+  for (const unseen of [' \u200b\n', '\u3164', '\u115f\u1160', '\uffa0 \u2800', '\ufe0f']) {
+    expect([nameProblem(unseen), tagProblem(unseen)]).toEqual(['Enter a name.', 'Enter a name for the tag.']);
+  }
+  expect(tagProblem('Stress\u3164', ['Stress'])).toMatch(/already a tag/);
   expect(cleanName('  Ana\n\0María ')).toBe('Ana María');
 });
 
