@@ -1,17 +1,19 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH } from '../theme/spacing';
-import { isStrayTap } from './doubleTap';
+import { useTapGuard } from './useTapGuard';
 
 /**
  * Large enough for a thumb, and shows the press. It ignores presses while a promise from `onPress` is open, and the
- * second half of a double tap that was meant for something else, or for another `meaning` of its own.
+ * second tap of a double tap if it has only just come under the finger, or taken on another `meaning`.
  */
 export default function Touchable({ onPress, meaning, disabled, style, role = 'button', ...props }) {
   const busy = useRef(false);
+  const view = useRef(null);
+  const isStray = useTapGuard(view, meaning);
 
   function press(event) {
-    if (isStrayTap(event, busy, meaning) || busy.current) return;
+    if (isStray(event) || busy.current) return;
     const result = onPress();
     if (!result?.finally) return;
     busy.current = true;
@@ -22,6 +24,7 @@ export default function Touchable({ onPress, meaning, disabled, style, role = 'b
 
   return (
     <Pressable
+      ref={view}
       role={role}
       onPress={press}
       disabled={disabled}

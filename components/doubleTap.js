@@ -1,21 +1,45 @@
 export const DOUBLE_TAP = { ms: 500, points: 40 };
 
-let first = null;
+const holds = ({ left, right, top, bottom }, { x, y }) => x >= left && x <= right && y >= top && y <= bottom;
 
 /**
- * Whether `event` is the second tap of a double tap that began on another control, or on this one while it meant
- * something else. That tap was not aimed at what now lies under the finger. The times are the touches' own, so a
- * busy thread does not part them. A press from a keyboard or a screen reader has no place, and always acts.
+ * Tells a stray tap from a quick one. The second tap of a double tap is stray if it lands on a control that was not in
+ * that place when the first one landed: it was not aimed at what has come there since.
+ *
+ * A control is `{ meaning, box() }`, and its box is null while its screen is not the one on top.
  */
-export function isStrayTap(event, control, meaning) {
-  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-  if (!x && !y) return false;
-  const at = event.timeStamp;
-  const isSecond =
+export function createTapJudge() {
+  const controls = new Set();
+  let first = null;
+
+  const isSecond = ({ at, x, y }) =>
     first !== null &&
     Math.abs(at - first.at) < DOUBLE_TAP.ms &&
     Math.hypot(x - first.x, y - first.y) < DOUBLE_TAP.points;
-  const isStray = isSecond && (control !== first.control || meaning !== first.meaning);
-  first = isStray ? { ...first, at } : { at, x, y, control, meaning };
-  return isStray;
+
+  function wasThere(control, tap) {
+    const then = first.scene.get(control);
+    if (!then || then.meaning !== control.meaning) return false;
+    if (control === first.control) return true;
+    // What was tapped has gone, as a dialog does, so it may have covered this control.
+    return controls.has(first.control) && Boolean(then.box) && holds(then.box, tap);
+  }
+
+  return {
+    add(control) {
+      controls.add(control);
+      return () => void controls.delete(control);
+    },
+
+    /** A `tap` is `{ at, x, y }`. */
+    isStray(control, tap) {
+      if (isSecond(tap) && !wasThere(control, tap)) {
+        first.at = tap.at;
+        return true;
+      }
+      const scene = new Map([...controls].map((each) => [each, { meaning: each.meaning, box: each.box() }]));
+      first = { ...tap, control, scene };
+      return false;
+    },
+  };
 }
