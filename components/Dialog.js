@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import DialogCard from './DialogCard';
 
 const AskContext = createContext(null);
@@ -13,7 +13,10 @@ const AskContext = createContext(null);
  */
 export const useConfirm = () => useContext(AskContext);
 
-/** `choose({ title, text, options, no, staleWhen })` resolves to the `key` of one of `{ key, label, icon }`, or false. */
+/**
+ * `choose({ title, text, options, chosen, no, staleWhen })` resolves to the `key` of one of `{ key, label, icon }`, or
+ * to false. The option whose key is `chosen` has a tick. `body(answer)` draws choices of its own in place of `options`.
+ */
 export const useChoose = useConfirm;
 
 export function DialogProvider({ onStale, children }) {
@@ -52,12 +55,21 @@ export function DialogProvider({ onStale, children }) {
   useEffect(() => () => open.current.forEach(({ answer }) => answer(false)), []);
 
   const [first] = questions;
+  const dismiss = () => first?.answer(false);
   return (
     <AskContext value={ask}>
       {children}
-      {first && (
-        <DialogCard key={first.number} question={first} onAnswer={first.answer} onDismiss={() => first.answer(false)} />
-      )}
+      {/* Always the same Modal: iOS may refuse to show one while another is going. */}
+      <Modal
+        visible={Boolean(first)}
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={first?.title}
+        onRequestClose={dismiss}
+      >
+        {first && <DialogCard key={first.number} question={first} onAnswer={first.answer} onDismiss={dismiss} />}
+      </Modal>
     </AskContext>
   );
 }

@@ -1,38 +1,49 @@
 import { useState } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { APP_WIDTH, SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
 import Button, { ButtonRow } from './Button';
 import Card from './Card';
+import ListRow, { Ruled } from './ListRow';
 import Text from './Text';
 import Toggle from './Toggle';
 
 /** One question, over everything else. It has `options` to choose from, or a `yes` with perhaps an `option` to tick. */
 export default function DialogCard({ question, onAnswer, onDismiss }) {
-  const { title, text, yes, no = 'Cancel', kind = 'danger', option, options = [] } = question;
+  const { title, text, yes, no = 'Cancel', kind = 'danger', option, options, chosen, body } = question;
   const colors = useColors();
   const [ticked, setTicked] = useState(false);
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={{ backgroundColor: colors.scrim }}
-        contentContainerStyle={styles.centre}
-      >
-        <Card title={title} style={[styles.dialog, { backgroundColor: colors.solidCard }]}>
-          {Boolean(text) && <Text>{text}</Text>}
-          {option && <Toggle {...option} value={ticked} onChange={setTicked} />}
-          {options.map(({ key, label, icon }) => (
-            <Button key={key} title={label} icon={icon} onPress={() => onAnswer(key)} />
-          ))}
-          <ButtonRow>
-            <Button kind="quiet" title={no} onPress={onDismiss} />
-            {yes && <Button kind={kind} title={yes} onPress={() => onAnswer(option ? { ticked } : true)} />}
-          </ButtonRow>
-        </Card>
-      </ScrollView>
-    </Modal>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={{ backgroundColor: colors.scrim }}
+      contentContainerStyle={styles.centre}
+    >
+      <Card title={title} style={[styles.dialog, { backgroundColor: colors.solidCard }]}>
+        {Boolean(text) && <Text>{text}</Text>}
+        {option && <Toggle {...option} value={ticked} onChange={setTicked} />}
+        {options && (
+          <Ruled>
+            {options.map(({ key, label, icon }) => (
+              <ListRow
+                key={key}
+                title={label}
+                icon={icon}
+                endIcon={key === chosen ? 'checkmark' : null}
+                aria-current={key === chosen}
+                onPress={() => onAnswer(key)}
+              />
+            ))}
+          </Ruled>
+        )}
+        {body?.(onAnswer)}
+        <ButtonRow>
+          <Button kind="quiet" title={no} onPress={onDismiss} />
+          {yes && <Button kind={kind} title={yes} onPress={() => onAnswer(option ? { ticked } : true)} />}
+        </ButtonRow>
+      </Card>
+    </ScrollView>
   );
 }
 
