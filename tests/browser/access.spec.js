@@ -1,46 +1,58 @@
 import { subjectsIn } from '../support/subjects';
 import { expect, test } from './fixtures';
 import { layoutFaults } from './layoutFaults';
+import { MEDIUM, SMALL, TALL, setPhone } from './phones';
 
 // Each tour visits the screens and states of one subject, and calls `inspect` on each.
 const TOURS = subjectsIn(__dirname, 'tours');
 
-/** Set SCREENSHOTS to a folder to keep a picture of each stop. */
-async function faultsOnTour(tour, app, find) {
-  const faults = [];
-  await tour(app, async (screen) => {
-    const path = process.env.SCREENSHOTS && `${process.env.SCREENSHOTS}/${test.info().titlePath[1]}/${screen}.png`;
-    if (path) await app.page.screenshot({ path });
-    faults.push(...(await find()).map((fault) => `${screen}: ${fault}`));
-  });
-  return faults;
+/** Set SCREENSHOTS to a folder to tour every size and look, and to keep a picture of each stop. */
+const SCREENSHOTS = process.env.SCREENSHOTS;
+
+const LARGE_TEXT = { colorScheme: 'dark', viewport: SMALL, textPercent: 200 };
+const QUICK = [{ colorScheme: 'light', viewport: TALL, notch: true, alsoAt: SMALL }, LARGE_TEXT];
+const EVERY = ['light', 'dark'].flatMap((colorScheme) =>
+  [SMALL, MEDIUM, TALL].flatMap((viewport) => [false, true].map((notch) => ({ colorScheme, viewport, notch }))),
+);
+
+const titleOf = ({ colorScheme, viewport, notch, textPercent }) =>
+  [colorScheme, `${viewport.width}x${viewport.height}`, notch && 'notch', textPercent && `text ${textPercent}`]
+    .filter(Boolean)
+    .join(' ');
+
+const axeViolations = async () =>
+  (await globalThis.axe.run()).violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id} ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
+  );
+
+async function resize(page, viewport) {
+  await page.setViewportSize(viewport);
+  // One frame tells the app of its size, and the next shows what it has measured.
+  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test.describe(colorScheme, () => {
-    test.use({ colorScheme });
+async function faultsAt(page, { viewport, alsoAt }) {
+  const faults = await page.evaluate(layoutFaults);
+  if (alsoAt) {
+    await resize(page, alsoAt);
+    faults.push(...(await page.evaluate(layoutFaults)).map((fault) => `${fault} at ${alsoAt.width} wide`));
+    await resize(page, viewport);
+  }
+  return [...faults, ...(await page.evaluate(axeViolations))];
+}
+
+for (const phone of SCREENSHOTS ? [...EVERY, LARGE_TEXT] : QUICK) {
+  test.describe(titleOf(phone), () => {
+    setPhone(phone);
     for (const [subject, tour] of TOURS)
-      test(`${subject}: axe finds no violation`, async ({ app, page }) => {
+      test(`${subject}: nothing is clipped, targets are 44 points, and axe finds nothing`, async ({ app, page }) => {
         await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });
-        const violations = () =>
-          page.evaluate(async () =>
-            (await globalThis.axe.run()).violations.flatMap(({ id, nodes }) =>
-              nodes.map(({ html }) => `${id} ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
-            ),
-          );
-        expect(await faultsOnTour(tour, app, violations)).toEqual([]);
-      });
-  });
-}
-
-for (const percent of [100, 200]) {
-  test.describe(`320 × 568 with text at ${percent}%`, () => {
-    test.use({ viewport: { width: 320, height: 568 } });
-    for (const [subject, tour] of TOURS)
-      test(`${subject}: nothing is clipped or overlaps, and targets are 44 points`, async ({ app, page, context }) => {
-        const browser = await context.newCDPSession(page);
-        await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
-        expect(await faultsOnTour(tour, app, () => page.evaluate(layoutFaults))).toEqual([]);
+        const faults = [];
+        await tour(app, async (screen) => {
+          if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/${titleOf(phone)}/${screen}.png` });
+          faults.push(...(await faultsAt(page, phone)).map((fault) => `${screen}: ${fault}`));
+        });
+        expect(faults).toEqual([]);
       });
   });
 }
