@@ -7,7 +7,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const KINDS = {
-  primary: { fill: 'button', edge: 'button', tone: 'onFill' },
+  primary: { fill: 'button', edge: 'button', tone: 'onButton' },
   danger: { fill: 'alarm', edge: 'alarm', tone: 'onFill' },
   quiet: { fill: 'solidCard', edge: 'divider', tone: 'accent' },
   quietDanger: { fill: 'solidCard', edge: 'divider', tone: 'alarm' },

@@ -7,10 +7,10 @@ import Touchable from './Touchable';
 /** A small pill to tap, filled while it is `on`. Its touch target is taller than it looks. */
 export default function Chip({ text, icon, endIcon, on, ...props }) {
   const colors = useColors();
-  const tone = on ? 'onFill' : 'value';
+  const tone = on ? 'onButton' : 'value';
   return (
-    <Touchable style={styles.target} {...props}>
-      <View style={[styles.pill, { backgroundColor: on ? colors.header : colors.inset }]}>
+    <Touchable meaning={text} style={styles.target} {...props}>
+      <View style={[styles.pill, { backgroundColor: on ? colors.button : colors.inset }]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="label" tone={tone}>
           {text}

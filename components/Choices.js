@@ -29,10 +29,10 @@ export default function Choices({ label, options, value, onChange, strip }) {
             style={[
               styles.option,
               small ? { flexBasis: 60 * scale } : { paddingHorizontal: strip ? 2 * scale ** 2 : 8 },
-              { backgroundColor: chosen ? colors.header : colors.inset },
+              { backgroundColor: chosen ? colors.button : colors.inset },
             ]}
           >
-            <Text variant={small ? 'caption' : 'label'} bold center tone={chosen ? 'onFill' : 'value'}>
+            <Text variant={small ? 'caption' : 'label'} bold center tone={chosen ? 'onButton' : 'value'}>
               {option.label}
             </Text>
           </Touchable>

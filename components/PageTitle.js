@@ -12,11 +12,7 @@ export default function PageTitle({ title, subtitle, children }) {
         </Text>
         {children}
       </Row>
-      {subtitle && (
-        <Text variant="label" tone="onPage">
-          {subtitle}
-        </Text>
-      )}
+      {subtitle && <Text tone="onPage">{subtitle}</Text>}
     </View>
   );
 }

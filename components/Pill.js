@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/useColors';
 import Text from './Text';
 
-export default function Pill({ text, fill = 'header', tone = 'onFill' }) {
+export default function Pill({ text, fill = 'button', tone = fill === 'button' ? 'onButton' : 'onFill' }) {
   return (
     <View style={[styles.pill, { backgroundColor: useColors()[fill] }]}>
       <Text variant="barCaption" bold tone={tone}>

@@ -5,7 +5,7 @@ export default function SwitchFace({ on }) {
   const colors = useColors();
   return (
     <View aria-hidden style={{ pointerEvents: 'none' }}>
-      <Switch value={on} trackColor={{ true: colors.header, false: colors.disconnected }} />
+      <Switch value={on} trackColor={{ true: colors.accent, false: colors.disconnected }} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useColors } from '../theme/useColors';
 export default function SwitchFace({ on }) {
   const colors = useColors();
   return (
-    <View style={[styles.track, { backgroundColor: on ? colors.header : colors.disconnected }, on && styles.on]}>
+    <View style={[styles.track, { backgroundColor: on ? colors.accent : colors.disconnected }, on && styles.on]}>
       <View style={[styles.thumb, { backgroundColor: colors.onFill }]} />
     </View>
   );

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../theme/spacing';
+import Icon from './Icon';
 import { Fill } from './Row';
 import SwitchFace from './SwitchFace';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /** The whole row is the switch. */
-export default function Toggle({ label, hint, value, onChange }) {
+export default function Toggle({ icon, label, hint, value, onChange }) {
   return (
     <Touchable
       role="switch"
@@ -15,8 +15,9 @@ export default function Toggle({ label, hint, value, onChange }) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
+      {icon && <Icon name={icon} size={22} />}
       <Fill>
-        <Text bold>{label}</Text>
+        <Text>{label}</Text>
         {hint && (
           <Text variant="label" tone="label">
             {hint}
@@ -29,5 +30,5 @@ export default function Toggle({ label, hint, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

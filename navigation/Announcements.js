@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { announce } from '../components/announce';
@@ -10,7 +10,7 @@ import { describeAlarm } from '../rules/thresholds';
 import { describeOutcome } from '../screens/recording/recorderWords';
 import { useRecorderMessage } from '../screens/recording/useOpenSession';
 import { useSelect, useStores } from '../state/storesContext';
-import { SPACE } from '../theme/spacing';
+import { HEADER_HEIGHT, SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
 
 function ToastCard({ title, detail, isProblem }) {
@@ -27,8 +27,16 @@ function ToastCard({ title, detail, isProblem }) {
 const TOASTS = { notice: ({ props, isVisible }) => (isVisible ? <ToastCard {...props} /> : null) };
 const NO_MOTION = { type: 'timing', duration: 0 };
 
+// The height of the tab bar and of Live's dock, with a gap. There a toast hides no alarm, SpO2, pulse or Stop.
+const ABOVE_DOCK = 172;
+
 function show(notice) {
-  Toast.show({ type: 'notice', props: notice, visibilityTime: notice.isProblem ? 7000 : 3000 });
+  Toast.show({
+    type: 'notice',
+    props: notice,
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
+    visibilityTime: notice.isProblem ? 7000 : 3000,
+  });
   announce([notice.title, notice.detail].filter(Boolean).join('. '));
 }
 
@@ -67,8 +75,15 @@ export default function Announcements() {
     [alarms],
   );
 
-  const topOffset = useSafeAreaInsets().top + 60;
-  return <Toast config={TOASTS} topOffset={topOffset} {...(useReducedMotion() && { animationConfig: NO_MOTION })} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOASTS}
+      topOffset={top + HEADER_HEIGHT}
+      bottomOffset={bottom + ABOVE_DOCK}
+      {...(useReducedMotion() && { animationConfig: NO_MOTION })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -22,7 +22,7 @@ function Bar({ type, bottomInset = 0 }) {
   const failing = useSelect('recorder', ({ problem }) => problem !== null);
   const alarm = useAlarms((alarms) => (running && alarms.length > 0 ? summariseAlarms(alarms, units) : null));
   const urgent = alarm !== null || failing;
-  const tone = urgent ? 'onFill' : 'onRecording';
+  const tone = urgent ? 'onFill' : 'onButton';
   return (
     <Touchable
       testID="recording-bar"

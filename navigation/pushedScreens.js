@@ -28,14 +28,15 @@ export const pushedLayout = (props) => <Frame {...props} />;
 
 /** The navigator's own header. Its Back is our button, so that a double tap goes back once. */
 export const pushedOptions =
-  (colors, { demo }) =>
+  (colors, { demo }, topInset) =>
   ({ navigation, route }) => ({
     headerShown: true,
-    headerStyle: { backgroundColor: colors.headerBar, height: HEADER_HEIGHT },
+    // Only a browser takes the height, and there it includes the status bar.
+    headerStyle: { backgroundColor: colors.headerBar, height: topInset + HEADER_HEIGHT },
     headerShadowVisible: false,
     headerBackVisible: false,
     headerTitle: ({ children }) => (
-      <Text variant="header" tone="onHeaderBar" heading={1} numberOfLines={1}>
+      <Text variant="header" tone="onButton" heading={1} numberOfLines={1}>
         {children}
       </Text>
     ),
@@ -43,7 +44,7 @@ export const pushedOptions =
       <IconButton
         icon="arrow-back"
         label="Back"
-        tone="onHeaderBar"
+        tone="onButton"
         size={24}
         style={BUTTON_INSET}
         onPress={() => navigation.isFocused() && navigation.goBack()}

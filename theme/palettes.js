@@ -1,5 +1,11 @@
 export const GRADIENT = ['#FF6B00', '#FFB800', '#00CFC1'];
 
+const TEAL = '#008392';
+
+/**
+ * `accent` is for text, icons and lines. `button` is the same hue as a fill, and `onButton` is the text on it, on the
+ * header and on the dock while recording. `onFill` is the text on any other fill.
+ */
 export const DAY = {
   isNight: false,
   page: '#FFB800',
@@ -15,12 +21,10 @@ export const DAY = {
   label: '#697576',
   alarm: '#D32B1A',
   accent: '#007F8D',
-  header: '#008392',
-  headerBar: '#008392',
-  onHeaderBar: '#FFFFFF',
-  recording: '#008392',
-  onRecording: '#FFFFFF',
-  button: '#007EB5',
+  button: TEAL,
+  headerBar: TEAL,
+  recording: TEAL,
+  onButton: '#FFFFFF',
   onFill: '#FFFFFF',
   connected: '#2D8827',
   disconnected: '#687A7C',
@@ -44,12 +48,10 @@ export const NIGHT = {
   label: '#AAAAAA',
   alarm: '#FF6B6B',
   accent: '#00D4FF',
-  header: '#00D4FF',
+  button: '#0E7490',
   headerBar: '#1E1E2E',
-  onHeaderBar: '#FFFFFF',
   recording: '#0B5566',
-  onRecording: '#FFFFFF',
-  button: '#00D4FF',
+  onButton: '#FFFFFF',
   onFill: '#0A0A1E',
   connected: '#4ADE80',
   disconnected: '#AAAAAA',

@@ -26,7 +26,7 @@ const useIsRoomy = () => useTextScale() < LARGE_TEXT;
 function OpenSession({ running, onDim }) {
   const roomy = useIsRoomy();
   const name = useSessionOwnerName();
-  const tone = running ? 'onRecording' : 'value';
+  const tone = running ? 'onButton' : 'value';
   return (
     <Row style={styles.session}>
       {(roomy || !running) && (
@@ -77,13 +77,7 @@ function Buttons({ running }) {
         (roomy ? (
           <Button kind="quietDanger" title="Discard" onPress={discard} />
         ) : (
-          <IconButton
-            icon="trash"
-            label="Discard"
-            tone={running ? 'onRecording' : 'alarm'}
-            size={28}
-            onPress={discard}
-          />
+          <IconButton icon="trash" label="Discard" tone={running ? 'onButton' : 'alarm'} size={28} onPress={discard} />
         ))}
       <Button kind={running ? 'quiet' : 'primary'} style={styles.main} {...mainAction()} />
     </Row>

@@ -23,7 +23,7 @@ export default function SessionSummary({ session, overview }) {
         <Text bold heading={2}>
           {dates.filter(Boolean).join(' – ')}
         </Text>
-        <Pill text={kindLabel(session)} fill={type === 'spot' ? 'header' : 'value'} />
+        <Pill text={kindLabel(session)} fill={type === 'spot' ? 'button' : 'value'} />
       </Row>
       <Text>{`${[...times].join(' – ')}, ${formatDuration(seconds)}`}</Text>
       {overview && (

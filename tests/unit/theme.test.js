@@ -26,10 +26,9 @@ const PAIRS = [
     ...['dim', 'connected'].map((ink) => [ink, ground, 3]),
   ]),
   ['value', 'inset', 4.5],
-  ['onHeaderBar', 'headerBar', 4.5],
-  ['onRecording', 'recording', 4.5],
+  ...['button', 'headerBar', 'recording'].map((fill) => ['onButton', fill, 4.5]),
   ['onNotice', 'notice', 4.5],
-  ...['header', 'button', 'alarm', 'connected', 'disconnected', 'value'].map((fill) => ['onFill', fill, 4.5]),
+  ...['accent', 'alarm', 'connected', 'disconnected', 'value'].map((fill) => ['onFill', fill, 4.5]),
 ];
 
 describe.each([
