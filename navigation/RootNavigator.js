@@ -1,13 +1,16 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../components/useReducedMotion';
 import BackupScreen from '../screens/BackupScreen';
 import DemoScreen from '../screens/DemoScreen';
+import HealthScreen from '../screens/HealthScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import PairingScreen from '../screens/PairingScreen';
 import ParameterInfoScreen from '../screens/ParameterInfoScreen';
 import ProfileEditScreen from '../screens/ProfileEditScreen';
 import RecoveryScreen from '../screens/RecoveryScreen';
+import SensorScreen from '../screens/SensorScreen';
 import SessionDetailScreen from '../screens/SessionDetailScreen';
 import ShareScreen from '../screens/ShareScreen';
 import ThresholdsScreen from '../screens/ThresholdsScreen';
@@ -32,6 +35,7 @@ function firstScreens({ activeId }, { session }) {
 export default function RootNavigator() {
   const { config, profiles, recorder } = useStores();
   const colors = useColors();
+  const { top } = useSafeAreaInsets();
   const base = colors.isNight ? DarkTheme : DefaultTheme;
   const theme = {
     ...base,
@@ -47,8 +51,10 @@ export default function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Group screenLayout={pushedLayout} screenOptions={pushedOptions(colors, config)}>
+        <Stack.Group screenLayout={pushedLayout} screenOptions={pushedOptions(colors, config, top)}>
           <Stack.Screen name="Pairing" component={PairingScreen} options={{ title: 'Device Pairing' }} />
+          <Stack.Screen name="Sensor" component={SensorScreen} options={{ title: 'Sensor' }} />
+          <Stack.Screen name="Health" component={HealthScreen} options={{ title: 'Sync Status' }} />
           <Stack.Screen name="SessionDetail" component={SessionDetailScreen} options={SESSION_OPTIONS} />
           <Stack.Screen name="Share" component={ShareScreen} options={{ title: 'Share' }} />
           <Stack.Screen name="Backup" component={BackupScreen} options={{ title: 'Backup' }} />

@@ -11,14 +11,18 @@ import { birthYearProblem, nameProblem, parseBirthYear } from '../rules/typedInp
 import { findProfile } from '../state/profiles';
 import { useActions, useCommands, useSelect } from '../state/storesContext';
 import HealthAccessHint, { useHealthAccess } from './health/HealthAccessHint';
+import { useAttempt } from './hooks/useAttempt';
 import { useLeaveGuard } from './hooks/useLeaveGuard';
+import { useSyncQuestion } from './profiles/useSyncQuestion';
 
 export default function ProfileEditScreen({ route }) {
-  const { id } = route.params;
+  const { id, activate } = route.params;
   const confirm = useConfirm();
+  const attempt = useAttempt();
+  const maySync = useSyncQuestion();
   const access = useHealthAccess();
   const { storeName, requestAccess } = useActions('healthSync');
-  const { updateProfile } = useCommands();
+  const { updateProfile, switchProfile } = useCommands();
   const { profiles, add, thisYear } = useSelect('profiles', (state) => state);
   const { name = '', birthYear, healthSync = false } = findProfile({ profiles }, id) ?? {};
   const { control, handleSubmit, setValue, setError, formState } = useForm({
@@ -31,22 +35,21 @@ export default function ProfileEditScreen({ route }) {
   );
 
   async function setSync(on) {
-    const shared = profiles[0].id !== id || profiles.some((other) => other.id !== id && other.healthSync);
-    const question = {
-      title: 'Sync a second person?',
-      text: `${storeName} belongs to this phone’s owner. The two people’s readings will mix there.`,
-      yes: 'Turn on',
-      kind: 'primary',
-    };
-    if (on && shared && !(await confirm(question))) return;
+    if (on && !(await maySync(id))) return;
     setValue('healthSync', on, { shouldDirty: true });
     if (on) await requestAccess();
+  }
+
+  async function addProfile(fields) {
+    const added = await add(fields);
+    if (activate) await attempt('Could not switch', () => switchProfile(added));
   }
 
   const save = handleSubmit(async (values) => {
     const fields = { ...values, birthYear: parseBirthYear(values.birthYear) };
     try {
-      await (id ? updateProfile(id, fields) : add(fields));
+      if (id) await updateProfile(id, fields);
+      else await addProfile(fields);
       leave();
     } catch (error) {
       setError('root', { message: explainUnsaved(error) });

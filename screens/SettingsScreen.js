@@ -1,63 +1,77 @@
 import Constants from 'expo-constants';
+import { StyleSheet, View } from 'react-native';
 import Card from '../components/Card';
-import Choices from '../components/Choices';
+import ListRow, { ListCard } from '../components/ListRow';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
-import { Fact } from '../components/Row';
 import Text from '../components/Text';
-import { useActions } from '../state/storesContext';
-import BackupSettings from './backup/BackupSettings';
+import { formatDate } from '../rules/time';
+import { useActions, useSelect, useStores } from '../state/storesContext';
+import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';
-import HealthSettings from './health/HealthSettings';
-import { useUnits } from './hooks/selections';
-import { useAttempt } from './hooks/useAttempt';
+import { useActiveProfile } from './hooks/selections';
 import { DISCLAIMER } from './info/infoText';
-import SensorReport from './sensor/SensorReport';
-import SensorSettings from './sensor/SensorSettings';
+import { linkInBrief } from './sensor/sensorWords';
+import SyncCard from './settings/SyncCard';
+import UnitsRow from './settings/UnitsRow';
 
-const UNITS = [
-  { key: 'named', label: 'bpm and br/min' },
-  { key: 'perMinute', label: '/min' },
-];
+const Section = ({ title, children }) => (
+  <View style={styles.section}>
+    <Text variant="section" tone="onPage" heading={2}>
+      {title}
+    </Text>
+    {children}
+  </View>
+);
 
-const Section = ({ title }) => (
-  <Text variant="section" tone="onPage" heading={2}>
-    {title}
-  </Text>
+const About = () => (
+  <Card style={styles.about}>
+    <Text variant="label" bold>{`Pulse Oximeter Companion ${Constants.expoConfig?.version}`}</Text>
+    <Text variant="caption" tone="label">
+      {`${DISCLAIMER} Your data stays on this phone, unless you share it or back it up.`}
+    </Text>
+  </Card>
 );
 
 export default function SettingsScreen({ navigation }) {
-  const attempt = useAttempt();
-  const { save } = useActions('preferences');
+  const { regionFeaturesDisabled } = useStores().config;
+  const { name } = useActiveProfile();
+  const sensor = useSelect('sensor', (status) => (status.device ? linkInBrief(status) : 'Not paired'));
+  const lastBackup = useSelect('preferences', (state) => state.lastBackup);
+  const open = (route) => () => navigation.navigate(route);
   return (
     <Page belowStatusBar aboveTabs>
       <PageTitle title="Settings">
         <DemoButton />
       </PageTitle>
-      <Section title="Sensor" />
-      <SensorSettings onPair={() => navigation.navigate('Pairing')} />
-      <SensorReport />
-      <Section title="Backup" />
-      <BackupSettings />
-      <Section title={useActions('healthSync').storeName} />
-      <HealthSettings />
-      <Section title="Units" />
-      <Card>
-        <Choices
-          label="Units for rates"
-          options={UNITS}
-          value={useUnits()}
-          onChange={(units) => attempt('Could not save', () => save('units', units))}
-        />
-      </Card>
-      <Section title="About" />
-      <Card>
-        <Fact label="Pulse Oximeter Companion" value={Constants.expoConfig?.version} />
-        <Text variant="label">{DISCLAIMER}</Text>
-        <Text variant="label" tone="label">
-          Your data stays on this phone, unless you share it or back it up.
-        </Text>
-      </Card>
+      <Section title="Measuring">
+        <ListCard>
+          <ListRow icon="bluetooth" title="Sensor" value={sensor} onPress={open('Sensor')} />
+          {!regionFeaturesDisabled && (
+            <ListRow icon="options-outline" title="Thresholds" value={`For ${name}`} onPress={open('Thresholds')} />
+          )}
+          <UnitsRow />
+        </ListCard>
+      </Section>
+      <Section title={useActions('healthSync').storeName}>
+        <SyncCard />
+      </Section>
+      <Section title="Your data">
+        <ListCard>
+          <ListRow
+            icon="archive-outline"
+            title="Backup and restore"
+            value={lastBackup ? formatDate(lastBackup.at, lastBackup.offset) : 'No backup'}
+            onPress={open('Backup')}
+          />
+        </ListCard>
+      </Section>
+      <About />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.tight },
+  about: { gap: 4 },
+});

@@ -73,7 +73,7 @@ export default function HealthSettings() {
             <Button
               kind="quiet"
               title="Show unsent"
-              onPress={() => navigation.navigate('History', { filter: { unsent: true } })}
+              onPress={() => navigation.popTo('Tabs', { screen: 'History', params: { filter: { unsent: true } } })}
             />
           )}
         </ButtonRow>

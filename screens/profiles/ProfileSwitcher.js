@@ -28,7 +28,7 @@ export default function ProfileSwitcher({ style }) {
       options: [...profileOptions(profiles.getState().profiles, active.id), ADD],
       staleWhen: { store: recorder, why: profileSwitchProblem },
     });
-    if (key === ADD.key) navigation.navigate('ProfileEdit', {});
+    if (key === ADD.key) navigation.navigate('ProfileEdit', { activate: true });
     else if (key) await attempt('Could not switch', () => switchProfile(key));
   }
 

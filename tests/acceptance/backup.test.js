@@ -50,6 +50,7 @@ test('with one profile in the backup, Onboarding asks for no name, and the same 
   await onboard(app, { name: 'Ann' });
   await app.relaunch();
   await app.tab('Settings');
+  await app.press(/^Backup and restore/);
   const file = await saveBackup(app);
 
   await app.launch();
@@ -62,6 +63,7 @@ test('with one profile in the backup, Onboarding asks for no name, and the same 
 
   await app.relaunch();
   await app.tab('Settings');
+  await app.press(/^Backup and restore/);
   await pick(app, file);
   await app.sees('Nothing to add');
   await app.press('Close');
@@ -74,11 +76,12 @@ test('both are refused while recording, and that is not said any more on coming 
   await app.wait(600);
   await app.press(/^(Start Recording|Record)$/);
   await app.tab('Settings');
+  await app.press(/^Backup and restore/);
   await app.press('Back up now');
   await app.press('Restore a backup');
   await app.sees('No backup was made. Stop the recording before you back up.');
   await app.sees('Nothing was restored. Stop the recording before you restore.');
-  await app.tab('Live');
-  await app.tab('Settings');
+  await app.press('Back');
+  await app.press(/^Backup and restore/);
   await app.doesNotSee(/Stop the recording before you (back up|restore)/);
 });

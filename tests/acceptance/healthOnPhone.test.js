@@ -18,6 +18,7 @@ test('someone who skipped the permission is offered the prompt in Settings', asy
   await onboard(app);
   await app.press('Back');
   await app.tab('Settings');
+  await app.press(/^Sync status/);
   await app.press('Allow access');
   await app.doesNotSee('Allow access');
   expect([healthStore.prompts, Object.values(healthStore.permissions)]).toEqual([1, Array(3).fill('granted')]);
@@ -35,7 +36,9 @@ test('a session that the first release synced can be sent again, and removed', a
   });
   await app.press(/^Sam/);
   await app.tab('Settings');
+  await app.press(/^Sync status/);
   await app.shows('health-settings', /Last sync[^N]*2027/);
+  await app.press('Back');
   await app.tab('History');
   await app.press(/Long recording|Spot reading/);
   await app.sees(`Synced to ${STORE}`);

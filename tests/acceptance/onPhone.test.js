@@ -53,7 +53,8 @@ test('a denied health permission leaves the first profile’s sync off', async (
   await onboard(app, { health: true });
   await app.press('Not now');
   await app.tab('Settings');
-  app.sees('Off');
+  app.offersSwitch('Sync for Sam', false);
+  await app.press(/^Sync status/);
   app.offers(/^Open .* settings$/);
 });
 

@@ -64,6 +64,7 @@ test('Settings shares the report, with raw data only the one time that it is tic
   const sensor = await pairWith({ firmware: '1.2.3' });
   await app.perform(() => sensor.send(FRAME));
   await app.tab('Settings');
+  await app.press(/^Sensor,/);
   const share = async () => {
     await app.press('Share sensor report');
     return String(readFile(Share.open.mock.lastCall[0].url));
@@ -74,4 +75,10 @@ test('Settings shares the report, with raw data only the one time that it is tic
   const plain = await share();
   expect(plain).toMatch(/system: (iOS|Android API) 34.*firmware: 1\.2\.3.*link: connected/s);
   expect(plain).not.toMatch(/hex/);
+
+  // Nor does a tick wait for whoever comes next.
+  await app.toggle('Add raw data');
+  await app.press('Back');
+  await app.press(/^Sensor,/);
+  app.offersSwitch('Add raw data', false);
 });

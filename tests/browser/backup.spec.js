@@ -24,6 +24,7 @@ function rowsOf(file) {
 
 async function backUp(app, name) {
   await app.tab('Settings');
+  await app.press(/^Backup and restore/);
   await app.press('Back up now');
   return download(app, name);
 }

@@ -31,24 +31,30 @@ export default {
     await record(app, [5]);
     await addDays(app, [1, 2]);
     await app.tab('Settings');
+    await app.press(/^Sync status/);
     await app.shows('health-settings', /Not sent2 sessions/);
     await app.press('Show unsent');
     await app.has('session-row', 2);
 
     await app.tab('Settings');
+    await app.press(/^Sync status/);
     await app.demo('setHealthMode', 'refuse');
     await app.press('Send all');
     await app.press('Send');
     await app.notifies('Demo Health declined it.');
     await app.shows('health-settings', /Failed2 sessions/);
 
+    await app.press('Back');
     await addProfile(app, 'Alex');
     await app.press('Switch to Alex');
     await app.tab('Settings');
+    await app.press(/^Sync status/);
     await app.shows('health-settings', /^Sync for AlexOffLast syncNeverBlood/);
+    await app.press('Back');
     await app.tab('Profiles');
     await app.press('Switch to Sam');
     await app.tab('Settings');
+    await app.press(/^Sync status/);
     await app.demo('setHealthMode', 'allow');
     await app.press('Retry');
     await app.doesNotSee('2 sessions');
@@ -64,6 +70,7 @@ export default {
     await app.toggle('Remove from Demo Health too');
     await app.press('Delete');
     await app.tab('Settings');
+    await app.press(/^Sync status/);
     await app.shows('health-settings', /Still to be removed.*1 session/);
     await app.press('Retry');
     await app.notifies('Still not removed');

@@ -17,6 +17,33 @@ export default {
     await app.has('profile', 1);
   },
 
+  async 'the switch in Settings asks only when someone else syncs'(app) {
+    await getLive(app);
+    await addProfile(app, 'Alex');
+    await app.press('Switch to Alex');
+    await app.tab('Settings');
+    await app.toggle('Sync for Alex');
+    await app.offersSwitch('Sync for Alex', true);
+    await app.tab('Profiles');
+    await app.press('Switch to Sam');
+    await app.tab('Settings');
+    await app.toggle('Sync for Sam');
+    await app.sees(/two people’s readings will mix/);
+    await app.press('Cancel');
+    await app.offersSwitch('Sync for Sam', false);
+  },
+
+  async 'a profile that is added from Live becomes the active one, and one added in Profiles does not'(app) {
+    await getLive(app);
+    await app.press('Sam, switch profile');
+    await app.press('Add profile');
+    await app.type('Name', 'Alex');
+    await app.press('Save');
+    await app.shows('recording-for', /^Alex$/);
+    await addProfile(app, 'Kim');
+    await app.offers('Alex, active');
+  },
+
   async 'a name that is taken is refused at its field, and a birth year shows on the row'(app) {
     await getLive(app);
     await app.tab('Profiles');

@@ -70,7 +70,9 @@ export default {
     await getLive(app);
     await record(app, [5]);
     await app.tab('Settings');
-    await app.choose('/min');
+    await app.press(/^Units/);
+    await app.press('/min');
+    await app.press('Sensor, Connected');
     await app.press('Forget');
     await app.press('Forget');
     await app.sees('No sensor is paired.');

@@ -22,6 +22,7 @@ export default async function tour(app, inspect) {
 
   await record(app, [5]);
   await app.tab('Settings');
+  await app.press(/^Sync status/);
   await app.sees('Failed');
   await reveal('health-settings');
   await inspect('Health settings');

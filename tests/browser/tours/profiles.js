@@ -39,6 +39,6 @@ export default async function tour(app, inspect) {
   await app.press(/WWW/);
   await app.shows('recording-for', /WWW/);
   await app.tab('Settings');
-  await app.sees('Last sync');
+  await app.offers(/^Sync status/);
   await inspect('Settings, with an unbroken name');
 }

@@ -19,5 +19,7 @@ export default async function tour(app, inspect) {
   await app.wait(6000);
   await inspect('Live with a silent link');
   await app.tab('Settings');
-  await inspect('Settings with a sensor');
+  await inspect('Settings');
+  await app.press(/^Sensor,/);
+  await inspect('Sensor');
 }
