@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
-import { UNREACHABLE, accessProblem, grantedKeys, isStoreDown } from '../rules/healthSync';
+import { LATE_CALL_MS, UNREACHABLE, accessProblem, grantedKeys, isStoreDown } from '../rules/healthSync';
 import { onReturn } from './appState';
 import { createHealthJobs } from './health/healthJobs';
 import { createWorkLoop } from './health/workLoop';
@@ -21,6 +21,12 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
     const describeFailure = () =>
       CAUSES[lastOutcome] ? `${storeName} ${CAUSES[lastOutcome]}.` : accessProblem(get().access, storeName)?.message;
 
+    /** For what only needs time: the store's quota, or a call that may still land. Coming back to the app runs it too. */
+    function runLater() {
+      cancelTimer?.();
+      cancelTimer = clock.after(LATE_CALL_MS, () => appState.getState().inFront && loop.run());
+    }
+
     function tellOutcome(id, state) {
       const why = awaited.get(id);
       awaited.delete(id);
@@ -36,15 +42,12 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
       healthWriter,
       eventLog,
       onAccess: (access) => set({ access }),
+      runAgain: () => void loop.run(),
+      runLater,
 
       async onLateAnswer(kind, id) {
         if (kind === 'remove') await loop.holdDuring(() => database.syncQueue.sendAgain(id)).catch(noteProblem);
         loop.run();
-      },
-
-      runIn(ms) {
-        cancelTimer?.();
-        cancelTimer = clock.after(ms, loop.run);
       },
     });
 
@@ -55,7 +58,7 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
     }
 
     const loop = createWorkLoop({
-      onStart: () => set({ busy: true, problem: null }),
+      onStart: () => set({ busy: true, problem: null, isThrottled: false }),
       onError: noteProblem,
       onEnd: () => set({ busy: false }),
 
@@ -77,6 +80,11 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
           return false;
         }
         const { state, outcome } = (await jobs[job.isRemoval ? 'remove' : 'write'](job, access, attempt)) ?? {};
+        if (outcome === 'throttled') {
+          set({ isThrottled: true });
+          runLater();
+          return false;
+        }
         if (CAUSES[outcome] || state === 'off') lastOutcome = state === 'off' ? null : outcome;
         if (state) tellOutcome(job.id, state);
         return true;
@@ -90,13 +98,14 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
         database.syncQueue.figures(profileId),
         database.healthRemovals.count(),
       ]);
-      return { ...figures, removals };
+      return { ...figures, waiting: figures.pending + figures.failed, removals };
     }
 
-    /** Tries all that waits, and says so if some of it still does. */
+    /** Tries all that waits, and says so if some of it failed. */
     async function retry(profileId) {
       lastOutcome = null;
       await loop.run();
+      if (get().isThrottled) return;
       const { failed, removals } = await readFigures(profileId);
       if (failed + removals > 0) warn(failed > 0 ? 'Still not sent' : 'Still not removed', describeFailure());
     }
@@ -106,13 +115,15 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
       access: null,
       busy: false,
       problem: null,
+      /** The store's quota is used up, and what waits goes on by itself. */
+      isThrottled: false,
       readAccess,
       readFigures,
       isBeingRemoved: database.healthRemovals.has,
       retry,
       run: loop.run,
 
-      /** For a change that turns sync off, moves or deletes, so that no record follows it. */
+      /** For a change that turns sync off, moves, trims or deletes, so that no record follows it. */
       holdDuring: loop.holdDuring,
 
       sessionSaved({ id, profileId }) {
@@ -127,8 +138,9 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
         awaited.delete(id);
       },
 
-      async sendAll(profileId) {
-        await database.syncQueue.sendAll(profileId, grantedKeys(await readAccess()));
+      /** With `restored` it sends those that were sent before a backup, and without, all others that the store lacks. */
+      async sendAll(profileId, { restored = false } = {}) {
+        await database.syncQueue.sendAll(profileId, grantedKeys(await readAccess()), restored);
         await retry(profileId);
       },
 

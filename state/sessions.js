@@ -8,8 +8,10 @@ export const createSessions = ({ database }) => ({
     return session;
   },
 
+  readNeighbours: database.sessions.neighboursOf,
+  setKind: database.sessions.setKind,
   move: database.sessions.move,
 
   remove: (id, { fromHealthStore } = {}) =>
-    database.erasing.removeSession(id, fromHealthStore ? database.healthRemovals.removalOf(id) : undefined),
+    database.erasing.removeSession(id, fromHealthStore ? database.sessions.removalOf(id) : undefined),
 });

@@ -4,6 +4,7 @@ import { cleanTag, tagProblem } from '../rules/tags';
 /** A profile's tags: the standard ones, and its own. */
 export const createTags = ({ database }) => ({
   readTags: database.tags.list,
+  readByUse: database.tags.listByUse,
 
   /** A name that the session's profile does not have yet becomes one of its own tags. */
   async attach(sessionId, text) {

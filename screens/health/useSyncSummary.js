@@ -8,7 +8,7 @@ export function useSyncSummary() {
   const { readFigures } = useActions('healthSync');
   const { data } = useQuery(id, () => readFigures(id));
   if (!data) return null;
-  const { failed, waiting, removals, off, partly, outdated = 0 } = data;
+  const { failed, waiting, removals, off, partly, outdated } = data;
   const counts = { failed, waiting, 'to remove': removals, 'not sent': healthSync && off + partly + outdated };
   const words = Object.keys(counts).find((key) => counts[key] > 0);
   return words ? `${counts[words]} ${words}` : null;

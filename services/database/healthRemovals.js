@@ -1,55 +1,69 @@
-import { WAITING } from './syncQueue';
+export const WAITING = "sync_state IN ('pending', 'failed')";
 
 // A session that waits to be written again has its removal held back, as that write will cancel it.
 const DUE = `health_removals WHERE NOT EXISTS (SELECT 1 FROM sessions WHERE id = session_id AND ${WAITING})`;
 // Those that may still have records there.
 const OUTSTANDING = `${DUE} AND NOT cleared AND tried_parameters != '[]'`;
 
-/** From here on the session answers for no record in the store. One that a restore brought back as synced is not. */
-const disown = (db, sessionId) =>
-  db.runAsync(
-    `UPDATE sessions SET sync_state = iif(${WAITING}, sync_state, 'off'), synced_parameters = '[]', tried_parameters = '[]'
-     WHERE id = ?`,
-    [sessionId],
-  );
-
-/** A step for the transaction that deletes or moves the session, so that a kill cannot come between the two. */
-export const removalOf = (sessionId) => async (db) => {
+/** Adds the records for `keys` to the session's removal. They were last written at `lastWriteAt`. */
+export async function queueRemoval(db, id, keys, lastWriteAt) {
+  const row = await db.getFirstAsync('SELECT tried_parameters AS tried FROM health_removals WHERE session_id = ?', [
+    id,
+  ]);
+  const tried = new Set([...JSON.parse(row?.tried ?? '[]'), ...keys]);
   await db.runAsync(
-    `INSERT OR IGNORE INTO health_removals (session_id, tried_parameters, last_write_at)
-     SELECT id, tried_parameters, sync_version FROM sessions WHERE id = ?`,
-    [sessionId],
+    `INSERT INTO health_removals (session_id, tried_parameters, last_write_at) VALUES (?, ?, ?)
+     ON CONFLICT DO UPDATE SET tried_parameters = excluded.tried_parameters, cleared = 0,
+       last_write_at = max(last_write_at, excluded.last_write_at)`,
+    [id, JSON.stringify([...tried]), lastWriteAt],
   );
-  await disown(db, sessionId);
-};
+}
+
+/** Cancels the session's removal, and gives the keys that it had. */
+export async function dropRemoval(db, id) {
+  const [row] = await db.getAllAsync('DELETE FROM health_removals WHERE session_id = ? RETURNING tried_parameters', [
+    id,
+  ]);
+  return JSON.parse(row?.tried_parameters ?? '[]');
+}
 
 /** Records that wait to be taken out of the health store. One that is `cleared` only waits for a last look. */
 export const healthRemovals = (connection) => ({
-  removalOf,
-
-  async waiting() {
-    const rows = await connection.all(
-      `SELECT session_id AS id, tried_parameters AS tried, last_write_at AS lastWriteAt, attempts FROM ${DUE}`,
-    );
-    return rows.map((row) => ({ ...row, tried: JSON.parse(row.tried) }));
-  },
+  waiting: () => connection.all(`SELECT session_id AS id, attempts FROM ${DUE}`),
 
   count: async () => (await connection.first(`SELECT count(*) AS count FROM ${OUTSTANDING}`)).count,
 
   has: async (id) => Boolean(await connection.first(`SELECT 1 FROM ${OUTSTANDING} AND session_id = ?`, id)),
 
-  noteFailure: (id) =>
-    connection.unseen.run('UPDATE health_removals SET attempts = attempts + 1 WHERE session_id = ?', id),
+  /** When the store was last handed a removal for this session that it did not answer. */
+  calledAt: async (id) =>
+    (await connection.first('SELECT called_at FROM health_removals WHERE session_id = ?', id))?.called_at,
 
-  /** The records are gone. Unless that is `final`, the removal stays in the queue. */
-  settle: (id, { final }) =>
-    connection.transaction(async (db) => {
-      await db.runAsync(
-        final
-          ? 'DELETE FROM health_removals WHERE session_id = ?'
-          : 'UPDATE health_removals SET cleared = 1, attempts = attempts + 1 WHERE session_id = ?',
+  /** Notes a call before it is made. Gives the removal as it stood, with the keys that its session has `kept`. */
+  begin: (id, now) =>
+    connection.unseen.transaction(async (db) => {
+      const row = await db.getFirstAsync(
+        `SELECT tried_parameters AS tried, last_write_at AS lastWriteAt, called_at AS calledAt,
+           (SELECT tried_parameters FROM sessions WHERE id = session_id) AS kept
+         FROM ${DUE} AND session_id = ?`,
         [id],
       );
-      await disown(db, id);
+      if (!row) return null;
+      await db.runAsync('UPDATE health_removals SET called_at = ?, attempts = attempts + 1 WHERE session_id = ?', [
+        now,
+        id,
+      ]);
+      return { ...row, tried: JSON.parse(row.tried), kept: JSON.parse(row.kept ?? '[]') };
     }),
+
+  /** The removal stays in the queue, whether or not it `isCleared`. */
+  noteTry: (id, { isCleared, calledAt }) =>
+    connection.run(
+      'UPDATE health_removals SET cleared = cleared OR ?, called_at = ? WHERE session_id = ?',
+      isCleared,
+      calledAt,
+      id,
+    ),
+
+  finish: (id) => connection.transaction((db) => dropRemoval(db, id)),
 });

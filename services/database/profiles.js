@@ -1,6 +1,6 @@
 import { refuseIf } from '../../rules/errors';
 import { takenNameProblem } from '../../rules/profileNames';
-import { WAITING } from './syncQueue';
+import { WAITING } from './healthRemovals';
 
 /** Oldest first. */
 async function listProfiles(db) {

@@ -1,8 +1,8 @@
 import { refuseIf } from '../../rules/errors';
 import { CHOOSABLE_KINDS } from '../../rules/sessionKinds';
-import { removalOf } from './healthRemovals';
 import { SELECT_SESSIONS, findSession, toSession, touchSession } from './sessionRows';
 import { addSession } from './sessionWrites';
+import { removeRecords } from './syncChanges';
 import { moveTags } from './tags';
 
 /** Saved sessions. */
@@ -11,6 +11,22 @@ export const sessionTable = (connection) => ({
     const row = await connection.first(`${SELECT_SESSIONS} WHERE id = ?`, id);
     return row && toSession(row);
   },
+
+  /** The ids of the `previous` and the `next` session of the same profile and kind, or null. */
+  neighboursOf({ key, profileId, kind, startedAt }) {
+    const nearest = (side, order) => `(
+      SELECT id FROM sessions WHERE profile_id = ? AND kind = ? AND (started_at, key) ${side} (?, ?)
+      ORDER BY started_at ${order}, key ${order} LIMIT 1)`;
+    const values = [profileId, kind, startedAt, key];
+    return connection.first(
+      `SELECT ${nearest('<', 'DESC')} AS previous, ${nearest('>', 'ASC')} AS next`,
+      ...values,
+      ...values,
+    );
+  },
+
+  /** The step that a delete takes first, if the session's records are to leave the health store too. */
+  removalOf: (id) => (db) => removeRecords(db, id),
 
   /** Each is `{ facts, track }`. They share one transaction, since a browser takes long over each commit. */
   add: (sessions) =>
@@ -45,13 +61,13 @@ export const sessionTable = (connection) => ({
       refuseIf(!profile && 'That profile has been deleted.');
       if (session.profileId === profileId) return;
 
-      if (!profile.syncs) await removalOf(id)(db);
+      if (!profile.syncs) await removeRecords(db, id);
       await db.runAsync('UPDATE sessions SET profile_id = ?, sync_state = ? WHERE key = ?', [
         profileId,
         profile.syncs ? 'pending' : 'off',
         session.key,
       ]);
-      await moveTags(db, session.key, profileId);
+      await moveTags(db, session, profileId);
       await touchSession(db, session.key, connection.clock.now());
     }),
 });

@@ -1,25 +1,22 @@
 import { SYNCED_PARAMETERS } from '../../rules/healthSync';
+import { WAITING, dropRemoval, queueRemoval } from './healthRemovals';
 
-export const WAITING = "sync_state IN ('pending', 'failed')";
+/** Sessions of which the health store lacks something, or may. The index `sessions_unsent` has these very words. */
+export const UNSENT = "(sync_state != 'synced' OR partly_synced OR sync_caveat IS NOT NULL)";
 
-/** Sessions of which the health store lacks something. The index `sessions_unsent` has these very words. */
-export const UNSENT = "(sync_state != 'synced' OR partly_synced)";
+export const PROFILE_SYNCS = '(SELECT health_sync FROM profiles WHERE profiles.id = profile_id)';
 
-const PROFILE_SYNCS = '(SELECT health_sync FROM profiles WHERE profiles.id = profile_id)';
 const QUEUED = `${WAITING} AND ${PROFILE_SYNCS}`;
-const unsentOf = (profile) => `sessions INDEXED BY sessions_unsent WHERE profile_id = ${profile} AND ${UNSENT}`;
+const UNSENT_OF_PROFILE = `sessions INDEXED BY sessions_unsent WHERE profile_id = ? AND ${UNSENT}`;
 
-/** A session that is not waiting has an average, of one of the parameters `keys`, which sending would add. */
-function lacks(keys) {
-  const lacking = keys.map(
-    (key) => `${key}_count AND (sync_state = 'off' OR NOT instr(synced_parameters, '"${key}"'))`,
-  );
-  return `NOT ${WAITING} AND (${[0, ...lacking].join(' OR ')})`;
-}
+// An unsent session's standing, as `standingOf` has it.
+const STANDING = "iif(sync_state = 'synced', coalesce(sync_caveat, 'partly'), sync_state)";
 
-const LACKING = SYNCED_PARAMETERS.map(
-  ({ key }) => `EXISTS (SELECT 1 FROM ${unsentOf('profiles.id')} AND ${lacks([key])}) AS ${key}`,
-);
+/** Whether sending a session that is not waiting would add its average for the parameter `key`. */
+const lacks = (key) =>
+  `(${key}_count > 0 AND (${STANDING} IN ('off', 'restored') OR NOT instr(synced_parameters, '"${key}"')))`;
+
+const KEYS = SYNCED_PARAMETERS.map(({ key }) => key);
 
 export const syncQueue = (connection) => ({
   waiting: () =>
@@ -27,53 +24,54 @@ export const syncQueue = (connection) => ({
       SELECT id, sync_attempts AS attempts FROM sessions INDEXED BY sessions_waiting WHERE ${QUEUED}
       ORDER BY sync_attempts, key`),
 
-  /** One profile's figures. `lacking` has the keys of the parameters for which `sendAll` would find a session. */
+  /**
+   * One profile's `lastSync`, and how many of its sessions have each standing. `lacking` has the keys of the parameters
+   * for which `sendAll` would find a session.
+   */
   async figures(profileId) {
-    const row = await connection.first(
-      `SELECT counts.*, last_sync AS lastSync, (SELECT count(*) FROM sessions WHERE profile_id = profiles.id) - waiting - off AS synced, ${LACKING.join(', ')}
-       FROM (
-         SELECT total(${WAITING}) AS waiting, total(sync_state = 'failed') AS failed, total(sync_state = 'off') AS off,
-           total(sync_state = 'synced') AS partly
-         FROM ${unsentOf('?')}) AS counts
-       LEFT JOIN profiles ON id = ?`,
-      profileId,
+    const groups = await connection.all(
+      `SELECT ${STANDING} AS standing, count(*) AS count, ${KEYS.map((key) => `max(${lacks(key)}) AS ${key}`)}
+       FROM ${UNSENT_OF_PROFILE} GROUP BY standing`,
       profileId,
     );
-    const { waiting, failed, off, partly, synced, lastSync } = row;
-    const lacking = SYNCED_PARAMETERS.map(({ key }) => key).filter((key) => row[key]);
-    return { waiting, failed, off, partly, synced, lacking, lastSync: JSON.parse(lastSync) };
+    const profile = await connection.first('SELECT last_sync FROM profiles WHERE id = ?', profileId);
+    const counts = { pending: 0, failed: 0, off: 0, partly: 0, outdated: 0, restored: 0 };
+    for (const { standing, count } of groups) counts[standing] = count;
+    const sendable = groups.filter(({ standing }) => ['off', 'partly', 'outdated'].includes(standing));
+    const lacking = KEYS.filter((key) => sendable.some((group) => group[key]));
+    return { ...counts, lacking, lastSync: JSON.parse(profile?.last_sync ?? null) };
   },
 
   /**
-   * Notes a write before it is made, which cancels a removal, and gives its version; null if the session no longer
-   * waits. The version is the time, since a restore would rewind a counter and the store ignores a lower one.
+   * Notes a write of `keys` before it is made. That cancels a removal, but for records of averages that are no longer
+   * `present`. Gives the write's `version`, and whether the session still `hasRemoval`; null if it no longer waits.
+   * The version is the time, since a restore would rewind a counter and the store ignores a lower one.
    */
-  beginWrite: (id, keys, now) =>
+  beginWrite: (id, { keys, present, now }) =>
     connection.unseen.transaction(async (db) => {
       const row = await db.getFirstAsync(
         `SELECT tried_parameters AS tried, sync_version AS version FROM sessions WHERE id = ? AND ${QUEUED}`,
         [id],
       );
       if (!row) return null;
-      const [removal] = await db.getAllAsync(
-        'DELETE FROM health_removals WHERE session_id = ? RETURNING tried_parameters AS tried',
-        [id],
-      );
-      const tried = new Set([...JSON.parse(row.tried), ...JSON.parse(removal?.tried ?? '[]'), ...keys]);
+      const mayBeHeld = [...JSON.parse(row.tried), ...(await dropRemoval(db, id)), ...keys];
+      const stale = mayBeHeld.filter((key) => !present.includes(key));
+      if (stale.length > 0) await queueRemoval(db, id, stale, row.version);
       const version = Math.max(Math.floor(now), row.version + 1);
       await db.runAsync(
         'UPDATE sessions SET sync_attempts = sync_attempts + 1, sync_version = ?, tried_parameters = ? WHERE id = ?',
-        [version, JSON.stringify([...tried]), id],
+        [version, JSON.stringify(present.filter((key) => mayBeHeld.includes(key))), id],
       );
-      return version;
+      return { version, hasRemoval: stale.length > 0 };
     }),
 
   /** The store now holds the averages `held`. `when` is `{ at, offset }`. */
-  settleSynced: ({ id, profileId }, { held, isPartial, when }) =>
+  settleSynced: ({ id, profileId }, { held, isPartial, caveat, when }) =>
     connection.transaction(async (db) => {
       const { changes } = await db.runAsync(
-        `UPDATE sessions SET sync_state = 'synced', synced_parameters = ?, partly_synced = ? WHERE id = ? AND ${WAITING}`,
-        [JSON.stringify(held), isPartial, id],
+        `UPDATE sessions SET sync_state = 'synced', synced_parameters = ?, partly_synced = ?, sync_caveat = ?
+         WHERE id = ? AND ${WAITING}`,
+        [JSON.stringify(held), isPartial, caveat, id],
       );
       if (changes)
         await db.runAsync('UPDATE profiles SET last_sync = ? WHERE id = ?', [JSON.stringify(when), profileId]);
@@ -90,22 +88,22 @@ export const syncQueue = (connection) => ({
   /** Puts a session in the queue, if its profile syncs. */
   send: (id) => connection.run(`UPDATE sessions SET sync_state = 'pending' WHERE id = ? AND ${PROFILE_SYNCS}`, id),
 
-  /**
-   * A removal that landed late may have taken the records of a write that came after it. A session that a restore
-   * brought back as synced had no such write, and is not sent.
-   */
+  /** A removal that landed very late may have taken the records of a write that came after it. */
   sendAgain: (id) =>
     connection.run(
       `UPDATE sessions SET synced_parameters = '[]',
-         sync_state = iif(${PROFILE_SYNCS} AND (${WAITING} OR synced_parameters IS NOT NULL), 'pending', 'off')
-       WHERE id = ? AND sync_state != 'off'`,
+         sync_state = iif(sync_state != 'off' AND ${PROFILE_SYNCS}, 'pending', 'off')
+       WHERE id = ? AND sync_caveat IS NOT 'restored'`,
       id,
     ),
 
-  sendAll: (profileId, granted) =>
+  /** Queues the sessions that lack a `granted` type: those that are `restored`, or all the others. */
+  sendAll: (profileId, granted, restored) =>
     connection.run(
-      `UPDATE sessions SET sync_state = 'pending'
-       WHERE key IN (SELECT key FROM ${unsentOf('?')} AND ${lacks(granted)}) AND ${PROFILE_SYNCS}`,
+      `UPDATE sessions SET sync_state = 'pending' WHERE ${PROFILE_SYNCS} AND key IN (
+         SELECT key FROM ${UNSENT_OF_PROFILE} AND NOT ${WAITING} AND (${STANDING} = 'restored') = ?
+           AND (${granted.map(lacks).join(' OR ') || 'false'}))`,
       profileId,
+      restored,
     ),
 });

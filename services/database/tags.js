@@ -3,6 +3,7 @@ import { STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/tags';
 import { wipeOldTags } from './erasing';
 import { findSession, touchSession, touchSessions } from './sessionRows';
 
+const RECENT_SESSIONS = 100;
 const OF_PROFILE = 'EXISTS (SELECT 1 FROM sessions WHERE key = session AND profile_id = ?)';
 
 async function listTags(db, profileId) {
@@ -28,11 +29,29 @@ export async function attachTags(db, sessionKey, profileId, names) {
   }
 }
 
-/** For a session that goes to another profile. */
-export async function moveTags(db, sessionKey, profileId) {
-  const rows = await db.getAllAsync('DELETE FROM session_tags WHERE session = ? RETURNING tag', [sessionKey]);
-  const names = rows.map(({ tag }) => tag);
-  await attachTags(db, sessionKey, profileId, names);
+/** For a session that goes to another profile. An own tag that only it had leaves its old owner's list. */
+export async function moveTags(db, { key, profileId: oldOwner, tags }, profileId) {
+  await db.runAsync('DELETE FROM session_tags WHERE session = ?', [key]);
+  await attachTags(db, key, profileId, tags);
+  for (const name of tags) {
+    await db.runAsync(
+      `DELETE FROM tags WHERE profile_id = ? AND name = ?
+       AND NOT EXISTS (SELECT 1 FROM session_tags WHERE tag = ? AND ${OF_PROFILE})`,
+      [oldOwner, name, name, oldOwner],
+    );
+  }
+}
+
+/** A profile's tags, those first that its latest sessions other than `key` have most often. */
+async function listByUse(db, { key, profileId }) {
+  const rows = await db.getAllAsync(
+    `SELECT tag, count(*) AS uses FROM session_tags WHERE session IN (
+       SELECT key FROM sessions WHERE profile_id = ? AND key != ? ORDER BY started_at DESC LIMIT ${RECENT_SESSIONS})
+     GROUP BY tag`,
+    [profileId, key],
+  );
+  const uses = new Map(rows.map((row) => [row.tag, row.uses]));
+  return (await listTags(db, profileId)).sort((one, other) => (uses.get(other) ?? 0) - (uses.get(one) ?? 0));
 }
 
 /** Each profile's tags, and the sessions that carry them. */
@@ -63,6 +82,7 @@ export function tagTable(connection, { erase }) {
 
   return {
     list: (profileId) => connection.enqueue((db) => listTags(db, profileId)),
+    listByUse: (session) => connection.enqueue((db) => listByUse(db, session)),
 
     attach: (sessionId, names) =>
       changeSession(sessionId, (db, { key, profileId }) => attachTags(db, key, profileId, names)),

@@ -4,12 +4,13 @@ import { createEmitter } from '../emitter';
 /** Never undefined, and the same at each try, so that a later write replaces a record and never adds another. */
 const recordId = (sessionId, key) => `${sessionId}-${key}`;
 
-/** Takes each key in turn while `stillWanted`, and gives the worst of the outcomes. */
+/** Takes each key in turn while `stillWanted`, and gives the worst of the outcomes. A used-up quota ends it. */
 async function forEachKey(keys, stillWanted, outcomeOf) {
   let outcome = 'ok';
   for (const key of keys) {
     if (!stillWanted()) return 'error';
     const result = await outcomeOf(key);
+    if (result === 'throttled') return result;
     if (result !== 'ok' && outcome !== 'error') outcome = result;
   }
   return outcome;
@@ -17,8 +18,9 @@ async function forEachKey(keys, stillWanted, outcomeOf) {
 
 /**
  * The `HealthWriter`, over one platform's `store`:
- * `{ name, access(), requestPermission(), openSettings(), saveRecord(record), deleteRecord(record), isRefusal(error) }`,
- * where `saveRecord` gives whether the record was taken. `onFailure` tells the `step` and `cause` of each failure.
+ * `{ name, access(), requestPermission(), openSettings(), saveRecord(record), deleteRecord(record), outcomeOf(error) }`,
+ * where `saveRecord` gives whether the record was taken, and `outcomeOf` is for a store whose errors can be told apart.
+ * `onFailure` tells the `step` and `cause` of each failure.
  */
 export function createHealthWriter(store) {
   const failures = createEmitter();
@@ -30,7 +32,7 @@ export function createHealthWriter(store) {
       throw error;
     });
 
-  const outcomeOf = (error) => (store.isRefusal?.(error) ? 'refused' : 'error');
+  const { outcomeOf = () => 'error' } = store;
   const access = () => reporting('access', store.access());
 
   function refuse(cause) {
@@ -56,8 +58,8 @@ export function createHealthWriter(store) {
     },
 
     /**
-     * Writes each of `averages` as one record at the instant `at`, and gives 'ok', 'refused' or 'error'.
-     * Nothing more is written once `stillWanted` says no.
+     * Writes each of `averages` as one record at the instant `at`, and gives 'ok', 'refused', 'error' or, when the
+     * store's quota is used up, 'throttled'. Nothing more is written once `stillWanted` says no.
      */
     write: ({ sessionId, at, version, averages }, stillWanted = () => true) =>
       forEachKey(Object.keys(averages), stillWanted, (key) => {

@@ -35,11 +35,14 @@ const TYPES = {
 
 const storeState = async () => STORE_STATES[await getSdkStatus()] ?? 'missing';
 
+// The quota's error has no code of its own: it shares one with an unknown id, or from Android 14 with a lost service.
+const isQuota = (error) => /quota|rate limit/i.test(error.message);
+
 /** Gives whether Health Connect took the delete. Some versions answer an unknown id as they do a lost connection. */
 const tryDelete = (key, id) =>
   deleteRecordsByUuids(TYPES[key].recordType, [], [id]).then(
     () => true,
-    (error) => (error.code === 'UNDERLYING_ERROR' ? false : Promise.reject(error)),
+    (error) => (error.code === 'UNDERLYING_ERROR' && !isQuota(error) ? false : Promise.reject(error)),
   );
 
 export const createPhoneWriter = () =>
@@ -82,5 +85,8 @@ export const createPhoneWriter = () =>
       await tryDelete(key, id);
     },
 
-    isRefusal: (error) => REFUSALS.includes(error.code),
+    outcomeOf(error) {
+      if (isQuota(error)) return 'throttled';
+      return REFUSALS.includes(error.code) ? 'refused' : 'error';
+    },
   });

@@ -1,21 +1,30 @@
 import {
   UNREACHABLE,
+  afterWrite,
   grantedKeys,
   hasWritableAverage,
   isStoreDown,
-  storedAverages,
+  mayStillLand,
+  presentParameters,
   writableAverages,
 } from '../../rules/healthSync';
 
 const ANSWER_MS = 30_000;
-// A write that the store has been handed can still land for this long, even if the app was killed meanwhile.
-const LATE_WRITE_MS = 2 * 60_000;
 
 /**
  * One try at a write or a removal. Each is given the `access` that was just read, and an `attempt` that is called off
  * by making it no longer `wanted`. `onLateAnswer(kind, id)` tells of a call that was answered after its time was up.
  */
-export function createHealthJobs({ database, clock, healthWriter, eventLog, onAccess, onLateAnswer, runIn }) {
+export function createHealthJobs({
+  database,
+  clock,
+  healthWriter,
+  eventLog,
+  onAccess,
+  onLateAnswer,
+  runAgain,
+  runLater,
+}) {
   const unansweredWrites = new Set();
 
   const noteFailure = ({ step, cause }) => eventLog.note(`health ${step} failed`, cause);
@@ -54,45 +63,52 @@ export function createHealthJobs({ database, clock, healthWriter, eventLog, onAc
   return {
     readAccess,
 
-    /** Gives the session's new `state` and the store's `outcome`, or nothing if the try was called off. */
+    /** Gives the session's new `state`, if it has one, and the store's `outcome`. Nothing if the try was called off. */
     async write({ id }, access, attempt) {
+      // A removal that lands after this write would undo it, and a killed app would never hear of that.
+      if (mayStillLand(await database.healthRemovals.calledAt(id), clock.now())) return runLater();
       const session = await database.sessions.get(id);
       if (!session || !attempt.wanted) return undefined;
       const averages = writableAverages(session.summary, access);
       const keys = Object.keys(averages);
-      if (keys.length === 0) return settle(id, 'off');
+      const present = presentParameters(session).map(({ key }) => key);
 
-      const version = await database.syncQueue.beginWrite(id, keys, clock.now());
-      if (version === null) return undefined;
-      const outcome = await call('write', { sessionId: id, at: session.startedAt, version, averages }, attempt);
-      const after = outcome === 'ok' ? access : await readAccess();
+      const begun = await database.syncQueue.beginWrite(id, { keys, present, now: clock.now() });
+      if (!begun) return undefined;
+      const request = { sessionId: id, at: session.startedAt, version: begun.version, averages };
+      const outcome = keys.length > 0 ? await call('write', request, attempt) : null;
+      if (outcome === 'throttled') return { outcome };
+      const after = outcome === 'ok' || !outcome ? access : await readAccess();
       if (!attempt.wanted) return undefined;
-      if (outcome !== 'ok') {
-        return settle(id, isStoreDown(after) || hasWritableAverage(session.summary, after) ? 'failed' : 'off', outcome);
-      }
+      if (outcome !== 'ok' && (isStoreDown(after) || hasWritableAverage(session.summary, after)))
+        return settle(id, 'failed', outcome);
 
-      const held = [...new Set([...(session.syncedParameters ?? []), ...keys])];
-      const isPartial = storedAverages({ ...session, syncedParameters: held }).leftOut.length > 0;
+      if (begun.hasRemoval) runAgain();
+      if (outcome !== 'ok') return settle(id, 'off', outcome);
       const when = { at: clock.now(), offset: clock.utcOffset() };
-      await database.syncQueue.settleSynced(session, { held, isPartial, when });
+      await database.syncQueue.settleSynced(session, { ...afterWrite(session, keys), when });
       return { state: 'synced', outcome };
     },
 
-    /** Takes out every type that it may, and waits for permission only for those that a write was tried for. */
-    async remove({ id, tried, lastWriteAt }, access, attempt) {
-      const keys = grantedKeys(access);
-      const sinceWrite = Math.abs(clock.now() - lastWriteAt);
+    /**
+     * Takes out every type that it may, but for those that the session still answers for. It waits for permission only
+     * for the types that a write was tried for.
+     */
+    async remove({ id }, access, attempt) {
+      const now = clock.now();
+      const removal = await database.healthRemovals.begin(id, now);
+      if (!removal) return undefined;
+      const { tried, kept, lastWriteAt, calledAt } = removal;
+      const keys = grantedKeys(access).filter((key) => !kept.includes(key));
       const isWriteOpen = [...unansweredWrites].some(({ sessionId }) => sessionId === id);
       const outcome = await call('remove', { sessionId: id, keys }, attempt);
-      if (!attempt.wanted) return undefined;
-      const isBarred = access.store !== 'missing' && tried.some((key) => !keys.includes(key));
-      if (outcome !== 'ok' || isBarred) {
-        await database.healthRemovals.noteFailure(id);
-        return { outcome };
-      }
 
-      if (sinceWrite < LATE_WRITE_MS) runIn(LATE_WRITE_MS);
-      await database.healthRemovals.settle(id, { final: sinceWrite >= LATE_WRITE_MS && !isWriteOpen });
+      const isBarred = access.store !== 'missing' && tried.some((key) => !keys.includes(key));
+      const isCleared = attempt.wanted && outcome === 'ok' && !isBarred;
+      const isEarly = mayStillLand(lastWriteAt, now) || mayStillLand(calledAt, now);
+      if (isCleared && isEarly) runLater();
+      if (isCleared && !isEarly && !isWriteOpen) await database.healthRemovals.finish(id);
+      else await database.healthRemovals.noteTry(id, { isCleared, calledAt: outcome === 'noAnswer' ? now : calledAt });
       return { outcome };
     },
   };

@@ -1,17 +1,29 @@
 // react-native-health-connect 4.
+import { Platform } from 'react-native';
 import { healthStore } from './healthStore';
 import { life } from './life';
 
 const KEYS = { OxygenSaturation: 'spo2', HeartRate: 'pr', RespiratoryRate: 'rrp' };
+const QUOTA_MS = 15 * 60_000;
 let prompting = false;
 
-const coded = (code) => Object.assign(new Error(code), { code });
+const coded = (code, message = code) => Object.assign(new Error(message), { code });
 const errorFor = (cause) => coded(cause === 'denied' ? 'PERMISSION_ERROR' : 'IO_EXCEPTION');
 const keyOf = (recordType) => KEYS[recordType] ?? healthStore.crash(`unknown record type ${recordType}`);
 
 function requireClient() {
   if (healthStore.state !== 'available') throw coded('SERVICE_UNAVAILABLE');
   if (!healthStore.initialized) throw coded('CLIENT_NOT_INITIALIZED');
+}
+
+/** Inserts and deletes share one quota. Up to Android 13, its error has the code that an unknown id has. */
+function spendQuota() {
+  const { callTimes, quota, now } = healthStore;
+  while (callTimes[0] <= now() - QUOTA_MS) callTimes.shift();
+  if (callTimes.length < quota) return void callTimes.push(now());
+  throw Platform.Version < 34
+    ? coded('UNDERLYING_ERROR', 'Request rejected. Rate limited request quota has been exceeded.')
+    : coded('SERVICE_UNAVAILABLE', 'API call quota exceeded, availableQuota: 0.0 requested: 1');
 }
 
 const granted = () =>
@@ -87,8 +99,9 @@ export function insertRecords(records) {
   if (new Set(records.map(({ recordType }) => recordType)).size !== 1)
     throw new Error('All records must have the same type');
   return Promise.all(
-    records.map(async (fields) => {
+    records.map(async (fields, place) => {
       requireClient();
+      if (place === 0) spendQuota();
       if (!(await healthStore.write(toRecord(fields), errorFor))) throw coded('ARGUMENT_VALIDATION_ERROR');
       return fields.metadata.clientRecordId;
     }),
@@ -99,6 +112,7 @@ export function insertRecords(records) {
 export async function deleteRecordsByUuids(recordType, uuids, clientRecordIds) {
   requireClient();
   if (!KEYS[recordType]) return new Promise(() => {});
+  spendQuota();
   const count = await healthStore.remove(KEYS[recordType], ({ id }) => clientRecordIds.includes(id), errorFor);
   if (healthStore.rejectsUnknownIds && count < uuids.length + clientRecordIds.length) throw coded('UNDERLYING_ERROR');
   return true;

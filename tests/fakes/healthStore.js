@@ -4,6 +4,7 @@ import { life } from './life';
  * The phone's health store, behind the fakes of both libraries. `crashes` lists what would have ended the real app.
  * `faultFor(key)` can give a write 'decline', 'throw', 'hang' (never written), 'lostAnswer' (written, never answered)
  * or a number of milliseconds after which it lands. `removalFaultFor(key)` does the same for a removal.
+ * Health Connect takes `quota` calls in 15 minutes.
  */
 export const healthStore = {
   reset({ now = Date.now } = {}) {
@@ -22,6 +23,8 @@ export const healthStore = {
       onWrite: null,
       denials: 0,
       rejectsUnknownIds: true,
+      quota: 1000,
+      callTimes: [],
     });
   },
 

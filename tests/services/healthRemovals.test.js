@@ -106,13 +106,25 @@ test.each([
   landed.mockRestore();
 });
 
-test('a removal that lands after a later write is made good', async () => {
+test.each([1, 10])('a removal that lands %i minutes late does not undo a later write', async (minutes) => {
   const id = await record();
-  healthStore.removalFaultFor = () => MINUTE;
+  healthStore.removalFaultFor = () => minutes * MINUTE;
   await move(id, alex);
   await move(id, phone.profileId);
-  await phone.advance(2 * MINUTE);
+  await phone.advance((minutes + 3) * MINUTE);
   expect([await stateOf(id), inStore(id).sort()]).toEqual(['synced', [...ALL].sort()]);
+});
+
+test('a slow removal, a move back and a kill leave the session with its records', async () => {
+  const id = await record();
+  healthStore.removalFaultFor = () => 45_000;
+  await move(id, alex);
+  await move(id, phone.profileId);
+  await phone.relaunch();
+  await phone.advance(MINUTE);
+  expect([await stateOf(id), inStore(id)]).toEqual(['pending', ['pr', 'rrp']]);
+  await phone.advance(2 * MINUTE);
+  expect([await stateOf(id), inStore(id).sort(), queued()]).toEqual(['synced', [...ALL].sort(), 0]);
 });
 
 test('a kill at any step leaves either the session, or nothing of it in the store', async () => {

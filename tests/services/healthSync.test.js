@@ -153,11 +153,7 @@ test('a session remembers what was left out, and sends the rest once that is all
   await phone.relaunch();
   expect([await isOffered(), written()]).toEqual([true, ['pr']]);
   await phone.until(sync().send(id));
-  expect([await isOffered(), written(), await figures()]).toMatchObject([
-    false,
-    ['pr', 'spo2'],
-    { partly: 0, synced: 1 },
-  ]);
+  expect([await isOffered(), written(), await figures()]).toMatchObject([false, ['pr', 'spo2'], { partly: 0, off: 0 }]);
 });
 
 test('sending all takes the unsent and partly sent sessions of one profile, and no others', async () => {
@@ -190,8 +186,8 @@ test('the figures are one profile’s own, its last sync included', async () => 
   await record();
   healthStore.faultFor = () => 'decline';
   await record();
-  expect(await figures()).toMatchObject({ synced: 1, waiting: 1, failed: 1, lastSync: { at: expect.any(Number) } });
-  expect(await figures(alex)).toMatchObject({ synced: 0, waiting: 0, failed: 0, lastSync: null, lacking: [] });
+  expect(await figures()).toMatchObject({ waiting: 1, failed: 1, lastSync: { at: expect.any(Number) } });
+  expect(await figures(alex)).toMatchObject({ waiting: 0, failed: 0, lastSync: null, lacking: [] });
 });
 
 test.each([

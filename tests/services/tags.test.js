@@ -59,3 +59,24 @@ test('renaming and removing reach all of a profile’s sessions, and no other pr
   await tags.remove(phone.profileId, 'Jog');
   expect(await state()).toEqual([['Swim'], [], ['Jog'], ['Swim'], ['Jog']]);
 });
+
+test('an own tag goes with a session that is moved, and stays behind only if another session has it', async () => {
+  const alex = await phone.until(phone.state('profiles').add({ name: 'Alex' }));
+  for (const name of ['Insulin', 'Run', 'Stress']) await tags.attach(id, name);
+  await tags.attach(await phone.record(6), 'Run');
+  await phone.until(phone.commands.moveSession(id, alex));
+  expect([await tagsOn(id), await ownTags(), await ownTags(alex)]).toEqual([
+    ['Insulin', 'Run', 'Stress'],
+    ['Run'],
+    ['Insulin', 'Run'],
+  ]);
+});
+
+test('the tags that a person uses most come first, and a session’s own do not change the order', async () => {
+  const others = [await phone.record(6), await phone.record(6)];
+  for (const other of others) await tags.attach(other, 'Run');
+  await tags.attach(others[0], 'Alcohol');
+  await tags.attach(id, 'Unwell');
+  const byUse = await tags.readByUse(await phone.stores.sessions.readSession(id));
+  expect([byUse.slice(0, 3), byUse.at(-1)]).toEqual([['Run', 'Alcohol', 'Morning'], 'Unwell']);
+});

@@ -94,8 +94,8 @@ export const FORMAT_3 = `
   CREATE INDEX sessions_by_date ON sessions (profile_id, local_date);
   CREATE INDEX sessions_tests ON sessions (kind) WHERE type = 'recovery';
   CREATE INDEX sessions_waiting ON sessions (sync_attempts) WHERE sync_state IN ('pending', 'failed');
-  CREATE INDEX sessions_unsent ON sessions (profile_id, started_at, sync_state, partly_synced)
-  WHERE sync_state != 'synced' OR partly_synced;
+  CREATE INDEX sessions_unsent ON sessions (profile_id, started_at, sync_state)
+  WHERE sync_state != 'synced' OR partly_synced OR sync_caveat IS NOT NULL;
 
   CREATE TABLE pieces (
     session INTEGER NOT NULL REFERENCES sessions ON DELETE CASCADE,
@@ -136,6 +136,7 @@ export const FORMAT_3 = `
     session_id TEXT PRIMARY KEY,
     tried_parameters TEXT NOT NULL,
     last_write_at INTEGER NOT NULL,
+    called_at INTEGER,
     attempts INTEGER NOT NULL DEFAULT 0,
     cleared INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID;

@@ -1,0 +1,44 @@
+// What a change to a session means for the health store. Each is a step for the transaction that makes the change, so
+// that a kill cannot come between the two.
+import { WAITING, queueRemoval } from './healthRemovals';
+import { PROFILE_SYNCS } from './syncQueue';
+
+/** The session is deleted along with its records, or goes to someone who does not sync. */
+export async function removeRecords(db, id) {
+  const row = await db.getFirstAsync('SELECT tried_parameters, sync_version FROM sessions WHERE id = ?', [id]);
+  if (!row) return;
+  await queueRemoval(db, id, JSON.parse(row.tried_parameters), row.sync_version);
+  await db.runAsync(
+    `UPDATE sessions SET sync_state = 'off', sync_caveat = NULL, synced_parameters = '[]', tried_parameters = '[]'
+     WHERE id = ?`,
+    [id],
+  );
+}
+
+/** Whatever the store holds of the session is no longer its averages. `state` is the SQL for its new state. */
+const outdate = (db, id, state) =>
+  db.runAsync(
+    `UPDATE sessions SET sync_state = ${state}, synced_parameters = '[]',
+       sync_caveat = iif(sync_state = 'synced' OR tried_parameters != '[]', 'outdated', NULL)
+     WHERE id = ?`,
+    [id],
+  );
+
+/** A trim, or its undo, has changed the session's averages. */
+export const followTrim = (db, id) =>
+  outdate(db, id, `iif(sync_state = 'synced' AND ${PROFILE_SYNCS}, 'pending', sync_state)`);
+
+/** A restore, which sends nothing, has changed the session's trim or owner. */
+export const markOutdated = (db, id) => outdate(db, id, `iif(${WAITING}, 'off', sync_state)`);
+
+/** A restore has added the session, with its sync columns as the backup had them. This phone's store may lack it. */
+export async function noteRestored(db, id) {
+  if (await db.getFirstAsync('SELECT 1 FROM health_removals WHERE session_id = ?', [id])) return removeRecords(db, id);
+  await db.runAsync(
+    `UPDATE sessions SET sync_state = iif(sync_state = 'synced', 'synced', 'off'),
+       sync_caveat = iif(sync_state = 'synced', coalesce(sync_caveat, 'restored'), nullif(sync_caveat, 'restored')),
+       synced_parameters = iif(sync_state = 'synced', synced_parameters, '[]')
+     WHERE id = ?`,
+    [id],
+  );
+}
