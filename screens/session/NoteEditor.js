@@ -4,27 +4,32 @@ import { useConfirm } from '../../components/Dialog';
 import { FieldError, Input } from '../../components/Field';
 import Text from '../../components/Text';
 import { NOTE_LIMIT, characterCount, cleanNote } from '../../rules/typedInput';
-import { useActions, useSelect, useStores } from '../../state/storesContext';
+import { useActions, useSelect } from '../../state/storesContext';
 import { useInView } from '../hooks/useInView';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
+const COUNT_FROM = 400;
+
 /** A session's note, saved as it is typed. One that is too long is never cut. It goes inside a card. */
-export default function NoteEditor({ session: { id, note }, compact }) {
+export default function NoteEditor({ session: { id, note }, autoFocus }) {
   const confirm = useConfirm();
   const inView = useInView();
-  const { notes } = useStores();
   const { warn } = useActions('notices');
   const { type, finish, forget } = useActions('notes');
   const draft = useSelect('notes', (state) => (state.sessionId === id ? state : null));
-  const { text = note ?? '', problem = null } = draft ?? {};
+  const { text = note ?? '', problem = null, isSaved, isFinished } = draft ?? {};
   const count = characterCount(cleanNote(text));
 
   useEffect(() => {
     if (!inView) return undefined;
-    return () => {
-      if (notes.getState().problem) finish(id).then((cause) => cause && warn('Your note is not saved', cause));
-    };
-  }, [inView, id, notes, finish, warn]);
+    return () => void finish(id).then((cause) => cause && warn('Your note is not saved', cause));
+  }, [inView, id, finish, warn]);
+
+  // Once the session has been read again, the field shows what is stored.
+  const isReadBack = isFinished && cleanNote(text) === (note ?? '');
+  useEffect(() => {
+    if (isReadBack) forget(id);
+  }, [isReadBack, id, forget]);
 
   useLeaveGuard(problem !== null, async () => {
     const cause = await finish(id);
@@ -39,16 +44,19 @@ export default function NoteEditor({ session: { id, note }, compact }) {
       <Input
         label="Note"
         multiline
+        autoFocus={autoFocus}
         placeholder="Add a note"
         invalid={problem !== null}
         value={text}
-        onChangeText={(typed) => type(id, typed)}
+        onChangeText={(typed) => type(id, typed, note)}
         onBlur={() => finish(id)}
-        style={[styles.input, !compact && styles.tall]}
+        style={styles.input}
       />
       <FieldError message={problem} />
       {draft && !problem && (
-        <Text variant="caption" tone="label">{`Saved. ${count} of ${NOTE_LIMIT} characters.`}</Text>
+        <Text testID="note-status" variant="caption" tone="label">
+          {`${isSaved ? 'Saved.' : 'Saving…'}${count < COUNT_FROM ? '' : ` ${count} of ${NOTE_LIMIT} characters.`}`}
+        </Text>
       )}
     </View>
   );
@@ -57,5 +65,4 @@ export default function NoteEditor({ session: { id, note }, compact }) {
 const styles = StyleSheet.create({
   editor: { gap: 4 },
   input: { textAlignVertical: 'top' },
-  tall: { minHeight: 88 },
 });
