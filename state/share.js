@@ -1,8 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 import { Cancelled, Refusal } from '../rules/errors';
-import { samplesOf } from '../rules/samples/track';
-import { csvHeader, csvRows } from '../rules/sharing/samplesCsv';
+import { samplesCsv } from '../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../rules/sharing/sessionsCsv';
 import { refuseIfNoRoom } from '../rules/space';
 import { fileStamp } from '../rules/time';
@@ -47,23 +46,23 @@ export const createShareStore = ({
 
     /** Each page is awaited from the database, so the screen draws between pieces and only one piece is in memory. */
     async function writeSamples(file, { subject: { session, selection, totals } }) {
-      const options = { withSession: !session };
+      const { header, rows } = samplesCsv({ withSession: !session });
       const advance = progressOver(totals.sampleCount);
       const write = async (one) => {
-        const samples = samplesOf(await database.samples.read(one.id));
-        advance(samples.length);
-        file.append(csvRows(one, samples, options));
+        const track = await database.samples.read(one.id);
+        advance(one.sampleCount);
+        file.append(rows(one, track));
       };
 
-      file.append(csvHeader(options));
+      file.append(header);
       if (session) return write(session);
       await database.exports.readPages(selection, async (page) => {
         for (const one of page) await write(one);
       });
     }
 
-    async function writeSessions(file, { subject: { selection, totals, withRecovery }, options }) {
-      const { header, rows } = sessionsCsv({ ...options, withRecovery });
+    async function writeSessions(file, { subject: { selection, totals, limits }, options }) {
+      const { header, rows } = sessionsCsv({ ...options, ...config, limits });
       const advance = progressOver(totals.count);
       file.append(header);
       await database.exports.readPages(selection, (page) => {

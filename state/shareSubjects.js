@@ -62,10 +62,7 @@ export const subjectReaders = ({ database, config, sessions, thresholds, trends 
 });
 
 /** About how many bytes a subject's CSV will have. `attachment` is 'samples' or 'sessions'. */
-export function csvBytes({ session, totals, summary, some, withRecovery }, attachment, options) {
-  if (attachment === 'sessions') return sessionsCsvBytes({ count: totals.count, some }, { ...options, withRecovery });
-  return samplesCsvBytes(
-    { rows: totals.sampleCount, usualSecond: totals.usualSecond, summary },
-    { withSession: !session },
-  );
+export function csvBytes({ session, some, limits }, attachment, options) {
+  if (attachment === 'sessions') return sessionsCsvBytes(some, { ...options, limits });
+  return samplesCsvBytes(some ?? [session], { withSession: !session });
 }

@@ -1,16 +1,22 @@
-import { PARAMETERS_WITH_CONFIDENCE, PARAMETERS } from '../parameters';
+import { PARAMETERS_WITH_CONFIDENCE, PARAMETERS, mapParameters } from '../parameters';
 import { toReading } from '../readings';
-import { formatOffset, localTimestamp, twoDigits } from '../time';
+import { sampleAt, trackOf } from '../samples/track';
+import { formatOffset, offsetAt, twoDigits } from '../time';
+import { LINE_END, joinFigures, separatorOf, timeCells } from './csvStyle';
 
 // Every cell is a number, a time, a uuid or a fixed word. Nothing that a user typed goes in, so nothing needs quoting.
 
-const UUID_LENGTH = 36;
+/** With its header. */
+export const MOST_SHEET_ROWS = 1_048_576;
+
 const COLUMNS = [
   'time',
   'elapsed_s',
   ...PARAMETERS.map(({ column }) => column),
   ...PARAMETERS_WITH_CONFIDENCE.map(({ key }) => `${key}_confidence`),
   'signal_ok',
+  'local_time',
+  'local_time_iso',
 ];
 const FIELDS = [
   'second',
@@ -18,37 +24,53 @@ const FIELDS = [
   ...PARAMETERS_WITH_CONFIDENCE.map(({ confidence }) => confidence.sample),
   'signalOk',
 ];
+const SECONDS = Array.from({ length: 60 }, (_, second) => twoDigits(second));
 
-export const csvHeader = ({ withSession }) =>
-  `${withSession ? 'session_id,session_type,' : ''}${COLUMNS.join(',')}\r\n`;
-
-export function csvRows(session, samples, { withSession }) {
-  const lead = withSession ? `${session.id},${session.type},` : '';
-  const zone = formatOffset(session.utcOffset);
-  const startSecond = Math.floor(session.startedAt / 1000);
-  const endings = Array.from({ length: 60 }, (_, second) => twoDigits(second) + zone);
-  const cells = [];
-  let minute = null;
-  let upToMinute = '';
-
-  const rows = samples.map((sample) => {
-    const at = startSecond + sample.second;
-    if (Math.floor(at / 60) !== minute) {
-      minute = Math.floor(at / 60);
-      upToMinute = localTimestamp(at * 1000, session.utcOffset).slice(0, -2);
-    }
-    cells[0] = lead + upToMinute + endings[at - minute * 60];
-    for (let i = 0; i < FIELDS.length; i++) cells[i + 1] = sample[FIELDS[i]];
-    // A null joins as an empty cell.
-    return cells.join();
-  });
-  return [...rows, ''].join('\r\n');
+/** What the times of one minute have in common. Wording a time is slow, and a clock changes on a whole minute. */
+function minuteOf(session, at) {
+  const offset = offsetAt(session, at);
+  const { local, localIso } = timeCells(at, offset);
+  return { local: local.slice(0, -2), iso: localIso.slice(0, -2), zone: formatOffset(offset) };
 }
 
-/** About how large the file will be: `rows` rows like one at `usualSecond` that holds the averages of `summary`. */
-export function samplesCsvBytes({ rows, usualSecond, summary }, options) {
-  const averages = Object.fromEntries(PARAMETERS.map(({ key }) => [key, summary[key]?.avg]));
-  const sample = { ...toReading({ ...averages, pviConf: 'high', signalOk: true }), second: Math.round(usualSecond) };
-  const session = { id: '-'.repeat(UUID_LENGTH), type: 'spot', startedAt: 0, utcOffset: 0 };
-  return csvHeader(options).length + rows * csvRows(session, [sample], options).length;
+/**
+ * The `header` of a CSV with one row for each sample, and a function that gives the `rows` of a session's track, or of
+ * a part of it. `options` has `withSession`, for a file of several, and `decimalComma`.
+ */
+export function samplesCsv(options) {
+  const separator = separatorOf(options);
+  const leadOf = (id, type) => (options.withSession ? id + separator + type + separator : '');
+
+  function rows(session, track, from = 0, to = track.seconds) {
+    const lead = leadOf(session.id, session.type);
+    const startSecond = Math.floor(session.startedAt / 1000);
+    const [lines, cells] = [[], []];
+    let minute = null;
+    for (let second = from; second < Math.min(to, track.seconds); second++) {
+      const at = startSecond + second;
+      if (minute === null || at % 60 === 0) minute = minuteOf(session, at * 1000);
+      const sample = sampleAt(track, second);
+      if (!sample) continue;
+      for (let i = 0; i < FIELDS.length; i++) cells[i] = sample[FIELDS[i]];
+      const ending = SECONDS[at % 60];
+      const iso = minute.iso + ending;
+      const figures = joinFigures(cells, options);
+      lines.push(lead + iso + minute.zone + separator + figures + separator + minute.local + ending + separator + iso);
+    }
+    return [...lines, ''].join(LINE_END);
+  }
+
+  return { header: leadOf('session_id', 'session_type') + COLUMNS.join(separator) + LINE_END, rows };
+}
+
+export const sampleCountOf = (sessions) => sessions.reduce((total, { sampleCount }) => total + sampleCount, 0);
+
+/** About how large the file will be, if each row were like the longest session's averages. */
+export function samplesCsvBytes(sessions, options) {
+  const { header, rows } = samplesCsv(options);
+  const longest = sessions.reduce((most, one) => (one.sampleCount > most.sampleCount ? one : most));
+  const averages = mapParameters(({ key }) => longest.summary[key]?.avg);
+  const second = Math.floor(longest.seconds / 2);
+  const track = trackOf([{ ...toReading({ ...averages, pviConf: 'high', signalOk: true }), second }]);
+  return header.length + sampleCountOf(sessions) * rows(longest, track, second).length;
 }

@@ -1,28 +1,34 @@
 import { PARAMETERS, roundTo } from '../parameters';
-import { formatOffset, localTimestamp } from '../time';
+import { offsetAt } from '../time';
+import { nightMeasures } from '../timeBelow';
+import { LINE_END, joinFigures, separatorOf, textCell, timeCells } from './csvStyle';
 
-// A spreadsheet runs a cell that begins as a formula does, and turns one with no letters into a number or a date.
-const NOT_TAKEN_AS_TEXT = /^\s*[=+\-@＝＋－＠]|^\P{L}+$/u;
 // Without it, Excel reads UTF-8 as some other encoding.
 const BYTE_ORDER_MARK = '\ufeff';
+// A spreadsheet in the wrong language would take 95.121 for a whole number, and not say so.
+const DECIMALS = 2;
+const SESSIONS_TO_JUDGE_SIZE_BY = 30;
 
-const asText = (text) => (text ? `"${NOT_TAKEN_AS_TEXT.test(text) ? "'" : ''}${text.replaceAll('"', '""')}"` : '');
+// A column is its name, and a function that gives a session's cell.
 
-const moment = (at, offset) => localTimestamp(at, offset) + formatOffset(offset);
+const timeColumn = (name, end, spelling) => [
+  name,
+  (session) => timeCells(session[end], offsetAt(session, session[end]))[spelling],
+];
 
 const FIGURE_COLUMNS = [
   ['session_id', ({ id }) => id],
   ['session_type', ({ type }) => type],
   ['long', ({ isLong }) => isLong],
   ['date', ({ localDate }) => localDate],
-  ['start', ({ startedAt, utcOffset }) => moment(startedAt, utcOffset)],
-  ['end', ({ endedAt, utcOffset }) => moment(endedAt, utcOffset)],
+  timeColumn('start', 'startedAt', 'exact'),
+  timeColumn('end', 'endedAt', 'exact'),
   ['duration_s', ({ seconds }) => seconds],
   ['samples', ({ sampleCount }) => sampleCount],
   ...PARAMETERS.flatMap(({ key }) =>
     ['min', 'avg', 'max', 'count'].map((figure) => [
       `${key}_${figure}`,
-      ({ summary }) => summary[key] && roundTo(summary[key][figure], 3),
+      ({ summary }) => summary[key] && roundTo(summary[key][figure], DECIMALS),
     ]),
   ),
 ];
@@ -31,26 +37,54 @@ const RECOVERY_COLUMNS = [
   ['recovery_pr60', ({ recovery }) => recovery?.pr60],
   ['recovery_drop', ({ recovery }) => recovery?.drop],
 ];
-const TAGS_COLUMN = ['tags', ({ tags }) => asText(tags.join(', '))];
-const NOTE_COLUMN = ['note', ({ note }) => asText(note)];
+const TAGS_COLUMN = ['tags', ({ tags }) => tags.join(', ')];
+const NOTE_COLUMN = ['note', ({ note }) => note];
 
-/** The `header` of a CSV with one row for each session, and a function that gives the `rows` of some. */
-export function sessionsCsv({ withRecovery, withTags, withNote }) {
-  const columns = [
-    ...FIGURE_COLUMNS,
-    ...(withRecovery ? RECOVERY_COLUMNS : []),
-    withTags && TAGS_COLUMN,
-    withNote && NOTE_COLUMN,
-  ].filter(Boolean);
+function laterColumns(limits, regionFeaturesDisabled) {
+  const ofNight = (cellOf) => (session) => (session.kind === 'night' ? cellOf(nightMeasures(session, limits)) : null);
+  const byLimit = [
+    ['night_spo2_limit', ofNight(() => limits.spo2?.low)],
+    ['night_time_below_s', ofNight(({ timeBelow }) => timeBelow)],
+    ['night_times_below', ofNight(({ timesBelow }) => timesBelow)],
+  ];
+  return [
+    ['kind', ({ kind }) => kind],
+    ['trimmed', ({ isTrimmed }) => isTrimmed],
+    timeColumn('local_start', 'startedAt', 'local'),
+    timeColumn('local_end', 'endedAt', 'local'),
+    timeColumn('local_start_iso', 'startedAt', 'localIso'),
+    timeColumn('local_end_iso', 'endedAt', 'localIso'),
+    ['night_lowest_spo2', ofNight(({ lowest }) => lowest)],
+    ...(regionFeaturesDisabled ? [] : byLimit),
+  ];
+}
+
+/**
+ * The `header` of a CSV with one row for each session, and a function that gives the `rows` of some. `options` has the
+ * `limits` in force, `regionFeaturesDisabled`, `withTags`, `withNote` and `decimalComma`.
+ */
+export function sessionsCsv(options) {
+  const { limits, regionFeaturesDisabled, withTags, withNote } = options;
+  const first = [...FIGURE_COLUMNS, ...(regionFeaturesDisabled ? [] : RECOVERY_COLUMNS)];
+  const typed = [withTags && TAGS_COLUMN, withNote && NOTE_COLUMN].filter(Boolean);
+  const later = laterColumns(limits, regionFeaturesDisabled);
+  const line = (cells) => cells.join(separatorOf(options)) + LINE_END;
+
+  function row(session) {
+    const cellsOf = (columns) => columns.map(([, cellOf]) => cellOf(session));
+    const [before, after] = [first, later].map((columns) => joinFigures(cellsOf(columns), options));
+    return line([before, ...cellsOf(typed).map(textCell), after]);
+  }
+
   return {
-    header: `${withTags || withNote ? BYTE_ORDER_MARK : ''}${columns.map(([name]) => name)}\r\n`,
-    // A null joins as an empty cell.
-    rows: (sessions) => sessions.map((session) => `${columns.map(([, cellOf]) => cellOf(session))}\r\n`).join(''),
+    header: (typed.length > 0 ? BYTE_ORDER_MARK : '') + line([...first, ...typed, ...later].map(([name]) => name)),
+    rows: (sessions) => sessions.map(row).join(''),
   };
 }
 
-/** About how large the file of `count` sessions will be, judged by `some` of them. */
-export function sessionsCsvBytes({ count, some }, options) {
+/** About how large the file will be, judged by the newest sessions. */
+export function sessionsCsvBytes(sessions, options) {
   const { header, rows } = sessionsCsv(options);
-  return header.length + (count * new TextEncoder().encode(rows(some)).length) / some.length;
+  const some = sessions.slice(-SESSIONS_TO_JUDGE_SIZE_BY);
+  return header.length + (sessions.length * new TextEncoder().encode(rows(some)).length) / some.length;
 }
