@@ -3,6 +3,10 @@ import { asRead, cleanName, isBlank, lengthProblem } from './typedInput';
 export const STANDARD_TAGS = ['Morning', 'After exercise', 'Poor sleep', 'Stress', 'Caffeine', 'Alcohol', 'Unwell'];
 
 const TAG_LIMIT = 24;
+export const OWN_TAG_COUNT = 100;
+
+// With two short chips after them, these fill two lines of a small phone.
+const FEW = { tags: 4, characters: 32 };
 
 export const cleanTag = (text) => cleanName(text).replace(/\s+/g, ' ').normalize('NFC');
 
@@ -25,3 +29,9 @@ const rank = (name) => (isStandardTag(name) ? STANDARD_TAGS.indexOf(name) : STAN
 export const compareTags = (a, b) => rank(a) - rank(b) || a.localeCompare(b);
 
 export const sortTags = (names) => [...names].sort(compareTags);
+
+/** As many of the first of `names` as a result has room for. */
+export function firstFewTags(names) {
+  let room = FEW.characters;
+  return names.slice(0, FEW.tags).filter((name, place) => (room -= name.length) >= 0 || place === 0);
+}

@@ -1,5 +1,5 @@
 import { refuseIf } from '../../rules/errors';
-import { STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/tags';
+import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/tags';
 import { wipeOldTags } from './erasing';
 import { findSession, touchSession, touchSessions } from './sessionRows';
 
@@ -29,10 +29,19 @@ export async function attachTags(db, sessionKey, profileId, names) {
   }
 }
 
+/** For what the user does, who can be told why not. */
+async function attachWithinLimit(db, sessionKey, profileId, names) {
+  const tags = await listTags(db, profileId);
+  const added = names.filter((name) => !findTag(tags, name)).length;
+  const isFull = added > 0 && tags.length - STANDARD_TAGS.length + added > OWN_TAG_COUNT;
+  refuseIf(isFull && `A profile can have ${OWN_TAG_COUNT} tags of its own. Remove one to make room.`);
+  await attachTags(db, sessionKey, profileId, names);
+}
+
 /** For a session that goes to another profile. An own tag that only it had leaves its old owner's list. */
 export async function moveTags(db, { key, profileId: oldOwner, tags }, profileId) {
   await db.runAsync('DELETE FROM session_tags WHERE session = ?', [key]);
-  await attachTags(db, key, profileId, tags);
+  await attachWithinLimit(db, key, profileId, tags);
   for (const name of tags) {
     await db.runAsync(
       `DELETE FROM tags WHERE profile_id = ? AND name = ?
@@ -85,7 +94,7 @@ export function tagTable(connection, { erase }) {
     listByUse: (session) => connection.enqueue((db) => listByUse(db, session)),
 
     attach: (sessionId, names) =>
-      changeSession(sessionId, (db, { key, profileId }) => attachTags(db, key, profileId, names)),
+      changeSession(sessionId, (db, { key, profileId }) => attachWithinLimit(db, key, profileId, names)),
 
     detach: (sessionId, name) =>
       changeSession(sessionId, (db, { key }) =>

@@ -1,4 +1,4 @@
-import { STANDARD_TAGS } from '../../rules/tags';
+import { STANDARD_TAGS, firstFewTags } from '../../rules/tags';
 import { createPhone } from '../support/phone';
 
 let phone;
@@ -79,4 +79,21 @@ test('the tags that a person uses most come first, and a session’s own do not 
   await tags.attach(id, 'Unwell');
   const byUse = await tags.readByUse(await phone.stores.sessions.readSession(id));
   expect([byUse.slice(0, 3), byUse.at(-1)]).toEqual([['Run', 'Alcohol', 'Morning'], 'Unwell']);
+});
+
+test('a result offers as many tags as it has room for, and always one', () => {
+  const long = '👨‍👩‍👧'.repeat(24);
+  expect([STANDARD_TAGS, ['a', 'b', 'c', 'd', 'e'], [long, 'Run']].map(firstFewTags)).toEqual([
+    ['Morning', 'After exercise', 'Poor sleep'],
+    ['a', 'b', 'c', 'd'],
+    [long],
+  ]);
+});
+
+test('a profile has up to 100 tags of its own, and can still use those', async () => {
+  for (let count = 0; count < 100; count++) await tags.attach(id, `Tag ${count}`);
+  await expect(tags.attach(id, 'One more')).rejects.toThrow('A profile can have 100 tags of its own.');
+  const other = await phone.record(6);
+  for (const name of ['tag 7', 'Stress']) await tags.attach(other, name);
+  expect([await tagsOn(other), (await ownTags()).length]).toEqual([['Stress', 'Tag 7'], 100]);
 });
