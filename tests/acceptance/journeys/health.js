@@ -49,7 +49,7 @@ export default {
     await app.press('Switch to Alex');
     await app.tab('Settings');
     await app.press(/^Sync status/);
-    await app.shows('health-settings', /^Sync for AlexOffLast syncNeverBlood/);
+    await app.shows('health-settings', /^Sync for AlexOff$/);
     await app.press('Back');
     await app.tab('Profiles');
     await app.press('Switch to Sam');

@@ -1,0 +1,39 @@
+import { listLabels, storedAverages } from '../../rules/healthSync';
+
+const TRIES_AGAIN = 'The app tries again each time you open it.';
+
+export const describeQuota = (storeName) =>
+  `${storeName} takes only so many readings at a time. The rest goes by itself while the app is open.`;
+
+/** For each of `standingOf`'s answers: its look, its words, and the title of the button that sends. */
+export const STANDINGS = {
+  synced: { icon: 'checkmark-circle', tone: 'connected', text: (store) => `Synced to ${store}`, send: 'Send again' },
+  restored: { icon: 'archive-outline', text: (store) => `Sent to ${store} before the backup`, send: 'Send again' },
+  outdated: { icon: 'contrast', text: (store) => `${store} holds the earlier averages`, send: 'Send again' },
+  partly: { icon: 'contrast', text: (store) => `Partly synced to ${store}`, send: 'Send the rest' },
+  pending: { icon: 'time-outline', text: (store) => `Waiting for ${store}`, send: 'Retry' },
+  failed: { icon: 'alert-circle', tone: 'alarm', text: (store) => `Sync to ${store} failed`, send: 'Retry' },
+  removing: { icon: 'time-outline', text: (store) => `Waiting to be removed from ${store}`, send: 'Send' },
+  off: { icon: 'remove-circle-outline', text: (store) => `Not sent to ${store}`, send: 'Send' },
+};
+
+function describeLeftOut(session) {
+  const { held, leftOut } = storedAverages(session) ?? {};
+  return leftOut?.length > 0 && `Sent: ${listLabels(held, 'and')}. Left out: ${listLabels(leftOut, 'and')}.`;
+}
+
+/** What there is to add to a standing's own words, or an empty text. */
+export function remarkOn(standing, session) {
+  const remarks = {
+    synced: [!session.syncedParameters && 'If any of it is missing there, send it again. Nothing is doubled.'],
+    restored: [describeLeftOut(session), 'This phone may not have it.'],
+    partly: [describeLeftOut(session)],
+    failed: ['The session is safe here.', TRIES_AGAIN],
+    removing: [TRIES_AGAIN],
+    off: [
+      session.syncCaveat === 'outdated' && 'It holds the earlier averages.',
+      session.syncedParameters?.length > 0 && 'What was sent earlier is still there.',
+    ],
+  };
+  return (remarks[standing] ?? []).filter(Boolean).join(' ');
+}
