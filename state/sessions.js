@@ -10,6 +10,7 @@ export const createSessions = ({ database }) => ({
 
   readNeighbours: database.sessions.neighboursOf,
   setKind: database.sessions.setKind,
+  trim: database.sessions.trim,
   move: database.sessions.move,
 
   remove: (id, { fromHealthStore } = {}) =>

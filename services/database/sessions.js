@@ -1,8 +1,11 @@
+import { isSameView, wholeView } from '../../rules/charts/view';
 import { refuseIf } from '../../rules/errors';
 import { CHOOSABLE_KINDS } from '../../rules/sessionKinds';
+import { keepablePart, partOf, trimProblem } from '../../rules/trim';
+import { readTrack } from './samples';
 import { SELECT_SESSIONS, findSession, toSession, touchSession } from './sessionRows';
-import { addSession } from './sessionWrites';
-import { removeRecords } from './syncChanges';
+import { addSession, keepPart } from './sessionWrites';
+import { followTrim, removeRecords } from './syncChanges';
 import { moveTags } from './tags';
 
 /** Saved sessions. */
@@ -40,6 +43,20 @@ export const sessionTable = (connection) => ({
       refuseIf((type === 'recovery' || !CHOOSABLE_KINDS.includes(kind)) && 'This session’s kind cannot be changed.');
       await db.runAsync('UPDATE sessions SET kind = ?, is_kind_chosen = 1 WHERE key = ?', [kind, key]);
       await touchSession(db, key, connection.clock.now());
+    }),
+
+  /** Keeps the seconds `wanted` of the whole recording, as `{ from, to }`. With null it keeps them all again. */
+  trim: (id, wanted) =>
+    connection.transaction(async (db) => {
+      const session = await findSession(db, id);
+      refuseIf(session.type === 'recovery' && 'A recovery test cannot be trimmed.');
+      const track = await readTrack(db, session, { whole: true });
+      const part = keepablePart(track, wanted ?? wholeView(track));
+      refuseIf(trimProblem(track, part));
+      if (isSameView(part, partOf(session))) return;
+      await keepPart(db, session, track, part);
+      await touchSession(db, session.key, connection.clock.now());
+      await followTrim(db, id);
     }),
 
   /** A build with the region flag shows recovery tests as workouts. They keep their type and their result. */

@@ -1,0 +1,38 @@
+import { MIN_VALID_SAMPLES } from './readings';
+import { isValidAt } from './samples/track';
+import { LONG_SECONDS } from './sessionKinds';
+
+// A *part* is the seconds of a recording from `from` to just before `to`. A trim keeps one, and hides the rest.
+
+/** A test's seconds are its result, and five valid samples leave nothing to cut. */
+export const canTrim = ({ type, isTrimmed, validCount }) =>
+  type !== 'recovery' && (isTrimmed || validCount > MIN_VALID_SAMPLES);
+
+export function partOf({ startedAt, recordedAt, seconds }) {
+  const from = (startedAt - recordedAt) / 1000;
+  return { from, to: from + seconds };
+}
+
+/** The session with the times that it had before any trim. */
+export const recordingOf = (session) => ({
+  ...session,
+  startedAt: session.recordedAt,
+  utcOffset: session.recordedOffset,
+  seconds: session.recordedSeconds,
+  isLong: session.isLong || session.recordedSeconds >= LONG_SECONDS,
+});
+
+/** The part that is kept for the one that was asked for. Where it is cut, it begins or ends with a valid sample. */
+export function keepablePart(track, wanted) {
+  let [from, to] = [Math.max(0, wanted.from), Math.min(track.seconds, wanted.to)];
+  if (from > 0) while (from < to && !isValidAt(track, from)) from++;
+  if (to < track.seconds) while (to > from && !isValidAt(track, to - 1)) to--;
+  return { from, to };
+}
+
+/** Why a part cannot be a session, or null. */
+export function trimProblem(track, { from, to }) {
+  let valid = 0;
+  for (let second = from; second < to && valid < MIN_VALID_SAMPLES; second++) if (isValidAt(track, second)) valid++;
+  return valid < MIN_VALID_SAMPLES ? `Keep at least ${MIN_VALID_SAMPLES} seconds with a good signal.` : null;
+}
