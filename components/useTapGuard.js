@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useLayoutEffect, useRef } from 'react';
+import { useCallback, useContext, useLayoutEffect, useRef } from 'react';
 import { createTapJudge } from './doubleTap';
 
 const judge = createTapJudge();
@@ -34,5 +34,6 @@ export function useGestureGuard() {
     return false;
   }
 
-  return { viewProps: { ref: view, collapsable: false, onStartShouldSetResponder }, isStray: () => stray.current };
+  const isStray = useCallback(() => stray.current, []);
+  return { viewProps: { ref: view, collapsable: false, onStartShouldSetResponder }, isStray };
 }

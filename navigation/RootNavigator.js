@@ -14,6 +14,7 @@ import SensorScreen from '../screens/SensorScreen';
 import SessionDetailScreen from '../screens/SessionDetailScreen';
 import ShareScreen from '../screens/ShareScreen';
 import ThresholdsScreen from '../screens/ThresholdsScreen';
+import TrimScreen from '../screens/TrimScreen';
 import { useStores } from '../state/storesContext';
 import { useColors } from '../theme/useColors';
 import NotificationTap from './NotificationTap';
@@ -24,7 +25,7 @@ const Stack = createNativeStackNavigator();
 
 const DOCUMENT_TITLE = { formatter: () => 'Pulse Oximeter Companion' };
 // iOS 26 goes back on a swipe from anywhere, which would take every drag on a chart. From the edge it still does.
-const SESSION_OPTIONS = { title: 'Session', fullScreenGestureEnabled: false };
+const WITH_CHARTS = { fullScreenGestureEnabled: false };
 
 /** Android may build the screens again in the middle of a recovery test, which must then be back on top. */
 function firstScreens({ activeId }, { session }) {
@@ -55,7 +56,12 @@ export default function RootNavigator() {
           <Stack.Screen name="Pairing" component={PairingScreen} options={{ title: 'Device Pairing' }} />
           <Stack.Screen name="Sensor" component={SensorScreen} options={{ title: 'Sensor' }} />
           <Stack.Screen name="Health" component={HealthScreen} options={{ title: 'Sync Status' }} />
-          <Stack.Screen name="SessionDetail" component={SessionDetailScreen} options={SESSION_OPTIONS} />
+          <Stack.Screen
+            name="SessionDetail"
+            component={SessionDetailScreen}
+            options={{ title: 'Session', ...WITH_CHARTS }}
+          />
+          <Stack.Screen name="Trim" component={TrimScreen} options={{ title: 'Trim', ...WITH_CHARTS }} />
           <Stack.Screen name="Share" component={ShareScreen} options={{ title: 'Share' }} />
           <Stack.Screen name="Backup" component={BackupScreen} options={{ title: 'Backup' }} />
           <Stack.Screen name="ParameterInfo" component={ParameterInfoScreen} options={{ title: 'Parameter Info' }} />

@@ -1,3 +1,4 @@
+import { formatMoment } from './charts/ticks';
 import { formatDate, formatDayAndMonth, formatDuration, formatTime, localDate, offsetAt } from './time';
 
 /** A session's `dates` and `times`, as the phone's clock read at each end, and with the time that passed. */
@@ -26,4 +27,12 @@ export function describeCaveats({ isTrimmed, recordedSeconds, source, validCount
 export function formatShare(part, whole) {
   const percent = (part * 100) / whole;
   return `${percent > 0 && percent < 1 ? 'under 1' : Math.floor(percent)}%`;
+}
+
+export const describePart = (session, { from, to }) => `${formatMoment(session, from)} – ${formatMoment(session, to)}`;
+
+/** Names the parts of a session's track that are damaged. Empty if there are none. */
+export function describeDamage(session, { damaged }) {
+  const parts = damaged.map((part) => describePart(session, part)).join(' and ');
+  return parts && `The samples of ${parts} are damaged, and are left as a gap.`;
 }

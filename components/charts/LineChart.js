@@ -6,20 +6,22 @@ import ChartDrawing from './ChartDrawing';
 
 const DOT = 10;
 
-/** A chart on a screen. Its children lie over it. */
-export default function LineChart({ layout, children, ...props }) {
+/** A chart on a screen, or the part of it that `shapesOf` gives. Its children lie over it. */
+export default function LineChart({ layout, shapesOf, children, ...props }) {
   return (
     <View accessible collapsable={false} style={styles.chart} {...props}>
-      <Picture layout={layout} />
+      <Picture layout={layout} shapesOf={shapesOf} />
       {children}
     </View>
   );
 }
 
-const Picture = memo(function Picture({ layout }) {
+/** What lies from the chart's pixel `left` to `right`. */
+export const Picture = memo(function Picture({ layout, shapesOf, left = 0, right = layout.width }) {
+  const [width, height] = [right - left, layout.height];
   return (
-    <Svg width={layout.width} height={layout.height} style={styles.untouched}>
-      <ChartDrawing layout={layout} colors={useColors()} />
+    <Svg width={width} height={height} viewBox={`${left} 0 ${width} ${height}`} style={[styles.picture, { left }]}>
+      <ChartDrawing layout={layout} shapesOf={shapesOf} colors={useColors()} />
     </Svg>
   );
 });
@@ -52,7 +54,7 @@ export function ChartCursor({ layout, x, value, tone = 'accent' }) {
 const styles = StyleSheet.create({
   // Time runs to the right in every language, and the cursor must lie where the picture has it.
   chart: Platform.select({ native: { direction: 'ltr' }, default: {} }),
-  untouched: { pointerEvents: 'none' },
+  picture: { position: 'relative', pointerEvents: 'none' },
   cursor: { position: 'absolute', left: -0.5, width: 1, pointerEvents: 'none' },
   dot: { left: (1 - DOT) / 2, top: -DOT / 2, width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 1.5 },
 });

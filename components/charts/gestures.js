@@ -13,6 +13,9 @@ export const tapGesture = (onTap) =>
     .maxDuration(10_000)
     .onEnd(({ x }, finished) => finished && onTap(x));
 
-/** One finger that moves sideways. One that moves up or down is left to the page. */
-export const dragGesture = () =>
-  Gesture.Pan().runOnJS(true).maxPointers(1).activeOffsetX([-SIDEWAYS, SIDEWAYS]).failOffsetY([-UPRIGHT, UPRIGHT]);
+/** One finger that moves sideways. One that moves up or down is left to the page. Its callbacks are worklets. */
+export const sidewaysGesture = () =>
+  Gesture.Pan().maxPointers(1).activeOffsetX([-SIDEWAYS, SIDEWAYS]).failOffsetY([-UPRIGHT, UPRIGHT]);
+
+/** The same, with callbacks that run in JavaScript. */
+export const dragGesture = () => sidewaysGesture().runOnJS(true);

@@ -3,9 +3,12 @@
 const EM_WIDTHS = [
   [/[\u200e\u200f\u061c\u2068\u2069]/, 0],
   [/[\s.,:]/, 0.3],
-  [/[mwMW]/, 0.98],
+  [/[mwMW@%]/, 1],
   [/[\da-z/-]/, 0.64],
-  [/[\u0000-\u06ff]/, 0.76],
+  [/[\u0000-\u007f]/, 0.76],
+  [/\p{Extended_Pictographic}/u, 1.3],
+  [/\p{Lu}/u, 1],
+  [/[\u0080-\u06ff]/, 0.76],
 ];
 const WIDEST = 1.05;
 
@@ -32,15 +35,22 @@ export function placeLabels(labels, { left, right, fontSize }) {
   return placed;
 }
 
-/** The fullest of `tickSets` whose labels fit. */
-export function fitTicks(tickSets, toX, room) {
+/** Those of `ticks` that can be read only once the chart is moved: they lie wholly outside `room`. */
+function ticksOutOfSight(ticks, { left, right, fontSize }) {
+  const isOutside = ({ at, label }) => Math.max(left - at, at - right) > (textWidth(label, fontSize) + fontSize) / 2;
+  return ticks.filter(isOutside).map((tick) => ({ ...tick, middle: tick.at }));
+}
+
+/** The fullest of a chart's `tickSets` whose labels fit. */
+export function fitTicks({ tickSets, first, last }, toX, room) {
   let sparsest = [];
   for (const tickSet of tickSets) {
-    const ticks = tickSet().map(({ x, label }) => ({ at: toX(x), label }));
-    if (ticks.length === 0) continue;
-    const placed = placeLabels(ticks, room);
-    if (placed) return placed;
-    sparsest = ticks;
+    const ticks = tickSet().map(({ x, label }) => ({ x, at: toX(x), label }));
+    const shown = ticks.filter(({ x }) => x >= first && x <= last);
+    if (shown.length === 0) continue;
+    const placed = placeLabels(shown, room);
+    if (placed) return [...placed, ...ticksOutOfSight(ticks, room)];
+    sparsest = shown;
   }
   return placeLabels(sparsest.slice(-1), room) ?? [];
 }

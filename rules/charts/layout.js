@@ -33,11 +33,13 @@ export function layOutChart({ chart, measure, limit, band, width, height, fontSi
   const spans = chart.spans ?? [];
   const top = Math.round(fontSize * (spans.length > 0 ? 1.6 : 0.7));
   const bottom = Math.round(height - fontSize * 2);
-  const scale = valueScale({ lines: chart.lines, measure, limit, band, top, bottom, fontSize });
+  const scale = valueScale({ chart, measure, limit, band, top, bottom, fontSize });
   const { toY, ticks = [], limits = [], breaks = [] } = scale ?? {};
 
+  const reach = chart.reach ? { left: toX(chart.reach.from), right: toX(chart.reach.to - 1) } : { left, right };
+
   function edgesOf({ from, to }) {
-    const [start, end] = [Math.max(left, toX(from - 0.5)), Math.min(right, toX(to - 0.5))];
+    const [start, end] = [Math.max(reach.left, toX(from - 0.5)), Math.min(reach.right, toX(to - 0.5))];
     const extra = Math.max(0, MIN_GAP_WIDTH - (end - start)) / 2;
     return [start - extra, end + extra];
   }
@@ -45,10 +47,10 @@ export function layOutChart({ chart, measure, limit, band, width, height, fontSi
   const across = (rows) => rows.map(({ y }) => `M${left} ${y}H${right}`).join('');
 
   const room = { left: 0, right: width, fontSize };
-  const xLabels = fitTicks(chart.tickSets, toX, room);
+  const xLabels = fitTicks(chart, toX, room);
   const spanLabels = spans.map(({ from, to, label }) => ({ at: toX((from + to - 1) / 2), label }));
   const lines = Object.entries(chart.lines)
-    .filter(([, runs]) => runs.length > 0)
+    .filter(([, runs]) => scale && runs.length > 0)
     .map(([tone, runs]) => drawLine(tone, strokesOf(runs, toX, toY), chart.dotted && tone === 'good'));
   const good = lines.find(({ tone }) => tone === 'good')?.strokes ?? [];
 
@@ -57,6 +59,7 @@ export function layOutChart({ chart, measure, limit, band, width, height, fontSi
     width,
     height,
     plot: { left, right, top, bottom },
+    reach,
     toX,
     xAt,
     toY,

@@ -1,17 +1,10 @@
-import { mapParameters } from '../parameters';
-import { forEachValue, sliceTrack } from '../samples/track';
+import { forEachValue } from '../samples/track';
 import { countSamples } from '../summariser';
 
-// A line is thinned to columns. The array holds each column's lowest value, highest value and number of values in
-// turn, so that a short dip and a short gap both show. An empty column holds nothing or null.
-//
-// An *excerpt* is a session's samples from second `from` to just before `to`, thinned:
-// `{ from, to, columnSeconds, validCount, series }`. For each parameter, `series` has the columns of the values that
-// count (`good`) and of the low-confidence ones (`low`). Columns begin at multiples of `columnSeconds`, so they keep
-// their shape while a chart is moved. The *overview* is the excerpt of a whole session.
+// A line is thinned to columns. A column is `{ from, to, x, lowest, highest, count }`, so that a short dip and a short
+// gap both show. Columns begin at multiples of their width, so they keep their shape while a chart is moved.
 
 export const MAX_COLUMNS = 320;
-export const COLUMN_SIZE = 3;
 
 export function columnWidthFor(span) {
   let width = 1;
@@ -19,27 +12,66 @@ export function columnWidthFor(span) {
   return width;
 }
 
-export function widenColumn(columns, index, lowest, highest, count) {
-  const at = index * COLUMN_SIZE;
-  if (columns[at] == null || lowest < columns[at]) columns[at] = lowest;
-  if (columns[at + 1] == null || highest > columns[at + 1]) columns[at + 1] = highest;
-  columns[at + 2] = (columns[at + 2] ?? 0) + count;
+/** The columns of a parameter's values whose quality is `grade`, from second `from` to just before `to`. */
+export function columnsOf(track, parameter, grade, { from, to }, width) {
+  const columns = [];
+  let column = { to: from };
+
+  function add(second, value) {
+    if (second >= column.to) {
+      const multiple = second - (second % width);
+      const start = Math.max(from, multiple);
+      const end = Math.min(to, multiple + width);
+      column = { from: start, to: end, x: (start + end - 1) / 2, lowest: value, highest: value, count: 0 };
+      columns.push(column);
+    }
+    if (value < column.lowest) column.lowest = value;
+    else if (value > column.highest) column.highest = value;
+    column.count += 1;
+  }
+
+  if (grade === 'good' || parameter.confidence) forEachValue(track, parameter, grade, add, from, to);
+  return columns;
 }
 
-export function excerptOf(track, { from, to }) {
-  const columnSeconds = columnWidthFor(to - from);
-  const first = Math.floor(from / columnSeconds);
-  const lineOf = (parameter, grade) => {
-    const columns = [];
-    const add = (second, value) => widenColumn(columns, Math.floor(second / columnSeconds) - first, value, value, 1);
-    if (grade === 'good' || parameter.confidence) forEachValue(track, parameter, grade, add, from, to);
-    return columns;
-  };
-  const series = mapParameters((parameter) => ({ good: lineOf(parameter, 'good'), low: lineOf(parameter, 'low') }));
-  return { from, to, columnSeconds, validCount: countSamples(sliceTrack(track, from, to)).validCount, series };
+/** The unbroken runs of `columns`. One that lacks a value ends its run. */
+export function runsOf(columns) {
+  const runs = [];
+  let previous = null;
+  for (const column of columns) {
+    if (previous?.to === column.from && previous.count === previous.to - previous.from) runs.at(-1).push(column);
+    else runs.push([column]);
+    previous = column;
+  }
+  return runs;
 }
 
-export const hasLowConfidence = ({ series }, { key }) => series[key].low.length > 0;
+/** The parts of a range that `columns`, of any grades and in any order, do not fill. Each is `{ from, to }`. */
+export function gapsOf(columns, range) {
+  const counts = new Map();
+  const full = [];
+  for (const column of columns) {
+    const count = (counts.get(column.from) ?? 0) + column.count;
+    counts.set(column.from, count);
+    if (count === column.to - column.from) full.push(column);
+  }
+  full.sort((a, b) => a.from - b.from);
 
-export const hasLine = (excerpt, parameter) =>
-  excerpt.series[parameter.key].good.length > 0 || hasLowConfidence(excerpt, parameter);
+  const gaps = [];
+  let filled = range.from;
+  for (const { from, to } of [...full, { from: range.to }]) {
+    if (from > filled) gaps.push({ from: filled, to: from });
+    filled = to;
+  }
+  return gaps;
+}
+
+const hasAny = (track, parameter, grade) =>
+  columnsOf(track, parameter, grade, { from: 0, to: track.seconds }, track.seconds).length > 0;
+
+export const hasLowConfidence = (track, parameter) => hasAny(track, parameter, 'low');
+
+export const hasLine = (track, parameter) => hasAny(track, parameter, 'good') || hasLowConfidence(track, parameter);
+
+// For state/shareSubjects.js, until it hands the track on by itself.
+export const excerptOf = (track) => ({ ...track, ...countSamples(track) });

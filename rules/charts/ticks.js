@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { roundTo } from '../parameters';
-import { formatDayAndMonth, formatElapsed, formatMonthAndYear, formatTime, formatter } from '../time';
+import { formatDayAndMonth, formatElapsed, formatMonthAndYear, formatTime, formatter, offsetAt } from '../time';
 
 // `tickSets` are the ways to label an x axis, fullest first. Each is a function that gives a list of `{ x, label }`.
 
@@ -19,31 +19,50 @@ export function multiples(step, from, to) {
   return Array.from({ length }, (_, i) => roundTo((first + i) * step, 6) + 0);
 }
 
-const startOfSecond = ({ startedAt }, second) => (Math.floor(startedAt / 1000) + second) * 1000;
+/** `[at, offset]` of a second of a session. */
+function momentOf(session, second) {
+  const at = (Math.floor(session.startedAt / 1000) + second) * 1000;
+  return [at, offsetAt(session, at)];
+}
 
 /** A second of a session: by the clock in a long one, and from the start in a short one. */
 export const formatMoment = (session, second) =>
-  session.isLong ? formatTimeToSecond(startOfSecond(session, second), session.utcOffset) : formatElapsed(second);
+  session.isLong ? formatTimeToSecond(...momentOf(session, second)) : formatElapsed(second);
 
 function clockLabel(session, second, step) {
   if (step < 60) return formatMoment(session, second);
-  const moment = [startOfSecond(session, second), session.utcOffset];
+  const moment = momentOf(session, second);
   // "2 AM" is a time, but a bare "02" is not.
   const hour = step >= 3600 && formatHour(...moment);
   return hour && /\p{L}/u.test(hour) ? hour : formatTime(...moment);
 }
+
+/** The seconds at which the clock read a multiple of `step`, before a change of the clock and after it. */
+function clockTicks(session, step, { from, to }) {
+  const [start] = momentOf(session, 0);
+  const offsets = new Set([from, to - 1].map((second) => momentOf(session, second)[1]));
+  return [...offsets].flatMap((offset) => {
+    const zero = start / 1000 + offset * 60;
+    return multiples(step, zero + from, zero + to - 1)
+      .map((time) => time - zero)
+      .filter((x) => momentOf(session, x)[1] === offset)
+      .map((x) => ({ x, label: clockLabel(session, x, step) }));
+  });
+}
+
+const elapsedTicks = (session, step, { from, to }) =>
+  multiples(step, from, to - 1).map((x) => ({ x, label: formatElapsed(x) }));
 
 function once(make) {
   let made;
   return () => (made ??= make());
 }
 
-export function sessionTicks(session, first, last) {
-  const zero = session.isLong ? startOfSecond(session, 0) / 1000 + session.utcOffset * 60 : 0;
-  const tick = (x, step) => ({ x, label: session.isLong ? clockLabel(session, x, step) : formatElapsed(x) });
-  return TIME_STEPS.filter((step) => (last - first) / step < MAX_TICKS).map((step) =>
-    once(() => multiples(step, zero + first, zero + last).map((time) => tick(time - zero, step))),
-  );
+/** As far apart as suits `view`, over all of `reach`. */
+export function sessionTicks(session, view, reach) {
+  const ticksOf = session.isLong ? clockTicks : elapsedTicks;
+  const steps = TIME_STEPS.filter((step) => (view.to - 1 - view.from) / step < MAX_TICKS);
+  return steps.map((step) => once(() => ticksOf(session, step, reach)));
 }
 
 /** Each set ends on the last day. */

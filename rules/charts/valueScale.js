@@ -12,12 +12,14 @@ export const passableLimits = ({ range }, limit) =>
     .filter(Boolean)
     .map((side) => ({ side, value: limit[side] }));
 
-/** From the lowest to the highest of what is drawn, but at least `chartSpan`, and within the valid range. */
-function spanOf(lines, { range, chartSpan }, band) {
-  let [min, max] = [band?.low ?? Infinity, band?.high ?? -Infinity];
+/** From the lowest to the highest of what is shown, but at least `chartSpan`, and within the valid range. */
+function spanOf({ lines, first, last, takesIn }, { range, chartSpan }, band) {
+  let min = Math.min(band?.low ?? Infinity, takesIn?.low ?? Infinity);
+  let max = Math.max(band?.high ?? -Infinity, takesIn?.high ?? -Infinity);
   for (const runs of Object.values(lines)) {
     for (const run of runs) {
-      for (const { lowest, highest } of run) {
+      for (const { x, lowest, highest } of run) {
+        if (x < first || x > last) continue;
         if (lowest < min) min = lowest;
         if (highest > max) max = highest;
       }
@@ -44,8 +46,8 @@ function tickValues({ from, to }, least) {
  * one of the `breaks`. Ticks and limits are `{ y, label, labelY }`; a tick that a limit crowds has no label.
  * Null if there is nothing to draw.
  */
-export function valueScale({ lines, measure, limit, band, top, bottom, fontSize }) {
-  const span = spanOf(lines, measure, band);
+export function valueScale({ chart, measure, limit, band, top, bottom, fontSize }) {
+  const span = spanOf(chart, measure, band);
   if (!span) return null;
   const passable = passableLimits(measure, limit);
   const under = passable.filter(({ value }) => value < span.from);

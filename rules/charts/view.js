@@ -2,6 +2,7 @@
 
 const NARROWEST = 60;
 const AROUND_A_STRETCH = 3;
+const REACH = 3;
 
 export const spanOf = ({ from, to }) => to - from;
 
@@ -13,11 +14,39 @@ export const holds = ({ from, to }, second) => second >= from && second < to;
 
 export const canZoomIn = (view) => spanOf(view) > NARROWEST;
 
-/** The view of about `span` seconds that has `second` at `share` of its width, as far as the session allows. */
-export function viewAround({ seconds }, second, span, share = 0.5) {
-  const width = Math.min(seconds, Math.max(NARROWEST, Math.round(span)));
-  const from = Math.max(0, Math.min(seconds - width, Math.round(second - share * width)));
+/**
+ * The view of `span` seconds that has `second` at `share` of its width, as far as the session allows. It follows a
+ * finger, so its ends are not whole seconds.
+ */
+export function slideView(seconds, second, span, share) {
+  'worklet';
+  const width = Math.min(seconds, Math.max(NARROWEST, span));
+  const from = Math.max(0, Math.min(seconds - width, second - share * width));
   return { from, to: from + width };
+}
+
+export function roundView({ from, to }) {
+  'worklet';
+  return { from: Math.round(to) - Math.round(to - from), to: Math.round(to) };
+}
+
+export const viewAround = ({ seconds }, second, span) => roundView(slideView(seconds, second, Math.round(span), 0.5));
+
+/** What is drawn for a view, so that there is something to move into sight. */
+export const reachOf = (session, view) => viewAround(session, (view.from + view.to) / 2, spanOf(view) * REACH);
+
+export const covers = (outer, inner) => outer.from <= inner.from && outer.to >= inner.to;
+
+/**
+ * How a picture that was drawn for the view `drawn`, on a plot of `width`, shows the view `wanted`: by `scale` about
+ * its middle, and then a `shift`. It goes no further than its `reach`, so that no blank edge comes into sight.
+ */
+export function movePicture(drawn, reach, wanted, width) {
+  'worklet';
+  const span = Math.min(wanted.to - wanted.from, reach.to - reach.from);
+  const middle = Math.max(reach.from + span / 2, Math.min(reach.to - span / 2, (wanted.from + wanted.to) / 2));
+  const perSecond = width / (span - 1);
+  return { scale: (drawn.to - drawn.from - 1) / (span - 1), shift: ((drawn.from + drawn.to) / 2 - middle) * perSecond };
 }
 
 export const viewOfStretch = (session, stretch) =>

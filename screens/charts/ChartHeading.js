@@ -1,68 +1,84 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import Text, { useTypeStyle } from '../../components/Text';
-import { formatValue, withUnit } from '../../rules/parameters';
-import { quality, shownValue } from '../../rules/readings';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { formatAverage, formatValue } from '../../rules/parameters';
+import { RADIUS, TOUCH } from '../../theme/spacing';
+import { useColors } from '../../theme/useColors';
 import { useUnits } from '../hooks/selections';
 
-/** How far the cursor's value can be trusted, where that needs saying. */
-export function trustInWords(sample, parameter) {
-  const grade = quality(sample, parameter);
-  if (grade === 'missing') return sample && !sample.signalOk ? 'poor signal' : 'no reading';
-  return parameter.confidence ? `${grade === 'good' ? 'high' : 'low'} confidence` : '';
-}
-
-// Each of these is drawn again only when its own words change.
-
-function Value({ store, parameter }) {
-  const units = useUnits();
-  const counts = useStore(store, ({ cursor }) => quality(cursor?.sample, parameter) === 'good');
-  const text = useStore(store, ({ cursor }) => {
-    if (!cursor) return parameter.units[units];
-    const value = shownValue(cursor.sample, parameter);
-    const number = formatValue(parameter, value);
-    return value === null ? number : withUnit(number, parameter, units);
-  });
-  return (
-    <Text variant="bar" bold={counts} digits tone={counts ? 'value' : 'label'} style={styles.topRight}>
-      {text}
-    </Text>
-  );
-}
-
-function Caption({ store, wordsFor, style }) {
-  return (
-    <Text variant="barCaption" tone="label" digits style={style}>
-      {useStore(store, ({ cursor }) => wordsFor(cursor))}
-    </Text>
-  );
-}
-
-/** A chart's name, and what the cursor stands on. Its height is fixed, so nothing moves under the finger. */
-function ChartHeading({ store, parameter }) {
-  const height = useTypeStyle('bar').lineHeight + useTypeStyle('barCaption').lineHeight;
-  return (
-    <View accessible testID={`readout-${parameter.key}`} style={{ height }}>
-      <Text variant="bar" bold style={styles.topLeft}>
-        {parameter.label}
+function Figure({ name, value, parameter, isMain, onPress }) {
+  const { inset } = useColors();
+  const content = (
+    <>
+      <Text variant="barCaption" tone={onPress ? 'value' : 'label'} center>
+        {name}
       </Text>
-      <Value store={store} parameter={parameter} />
-      <Caption store={store} style={styles.bottomLeft} wordsFor={(cursor) => cursor?.time ?? parameter.name} />
-      <Caption
-        store={store}
-        style={styles.bottomRight}
-        wordsFor={(cursor) => (cursor ? trustInWords(cursor.sample, parameter) : '')}
-      />
-    </View>
+      <Text variant={isMain ? 'section' : 'bar'} center>
+        {value}
+      </Text>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible style={[styles.figure, isMain && styles.main]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={`${name} ${value}: show on the ${parameter.label} chart`}
+      style={[styles.figure, { backgroundColor: inset }]}
+      onPress={onPress}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+/** A parameter's name and `figures`. With `onExtreme`, its minimum and maximum lead to their moments. */
+function ChartHeading({ parameter, figures, onExtreme }) {
+  const extreme = (name, figure) => (
+    <Figure
+      name={name}
+      value={formatValue(parameter, figures[figure])}
+      parameter={parameter}
+      onPress={onExtreme && (() => onExtreme(figure))}
+    />
+  );
+  return (
+    <Row spread>
+      <View>
+        <Text bold heading={2}>
+          {parameter.label}
+        </Text>
+        <Text variant="barCaption" tone="label">
+          {parameter.units[useUnits()]}
+        </Text>
+      </View>
+      {figures && (
+        <Row style={styles.figures}>
+          {extreme('Min', 'min')}
+          <Figure name="Average" value={formatAverage(parameter, figures.avg)} isMain />
+          {extreme('Max', 'max')}
+        </Row>
+      )}
+    </Row>
   );
 }
 
 export default memo(ChartHeading);
 
 const styles = StyleSheet.create({
-  topLeft: { position: 'absolute', top: 0, left: 0 },
-  topRight: { position: 'absolute', top: 0, right: 0 },
-  bottomLeft: { position: 'absolute', bottom: 0, left: 0 },
-  bottomRight: { position: 'absolute', bottom: 0, right: 0 },
+  figures: { columnGap: 4 },
+  figure: {
+    minWidth: 50,
+    minHeight: TOUCH,
+    paddingHorizontal: 4,
+    justifyContent: 'center',
+    borderRadius: RADIUS.button,
+  },
+  main: { minWidth: 70 },
 });

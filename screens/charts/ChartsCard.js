@@ -1,102 +1,81 @@
-import { memo } from 'react';
+import { Fragment, memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
+import Card, { Divider } from '../../components/Card';
 import { TOUCH_ACTION } from '../../components/charts/gestures';
 import { FieldError } from '../../components/Field';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
+import { Pending } from '../../components/Message';
 import { hasLowConfidence } from '../../rules/charts/thinning';
-import { passableLimits } from '../../rules/charts/valueScale';
-import { canZoomIn, spanOf, wholeView } from '../../rules/charts/view';
-import { explain } from '../../rules/errors';
-import { formatDuration } from '../../rules/time';
+import { canZoomIn, wholeView } from '../../rules/charts/view';
+import { PARAMETERS } from '../../rules/parameters';
+import { describeDamage } from '../../rules/sessionWords';
 import { SPACE } from '../../theme/spacing';
-import SessionChart from './SessionChart';
-import StretchStepper from './StretchStepper';
-import { useChartGestures } from './useChartGestures';
+import TrimButton from '../trim/TrimButton';
+import ChartHeading from './ChartHeading';
+import ParameterChart from './ParameterChart';
+import { useChartMotion } from './useChartMotion';
 import ZoomBar from './ZoomBar';
 
-const NO_STRETCHES = [];
-
-function Span({ store }) {
-  return (
-    <Text testID="chart-span" variant="bar" tone="label" digits>
-      {formatDuration(useStore(store, ({ view }) => spanOf(view)))}
-    </Text>
+/** Those that the sensor gave. A recovery test's pulse has its own curve. */
+const chartedParameters = (session, track) =>
+  PARAMETERS.filter((one) => session.summary[one.key] || (track && hasLowConfidence(track, one))).filter(
+    ({ key }) => !(session.kind === 'recovery' && key === 'pr'),
   );
-}
 
-function ReadProblem({ store }) {
-  const error = useStore(store, (state) => state.error);
-  if (!error) return null;
-  return (
-    <>
-      <FieldError message={`Could not read this part. ${explain(error)}`} />
-      <Button kind="quiet" title="Try again" onPress={store.getState().retry} />
-    </>
+function Charts({ charts, places, below }) {
+  const { session, track } = charts;
+  const motion = useChartMotion(charts);
+  // The first frame has one chart. The rest follow, and give way to a touch.
+  const isComplete = useDeferredValue(true, false);
+  const parameters = useMemo(
+    () => (isComplete ? chartedParameters(session, track) : chartedParameters(session).slice(0, 1)),
+    [session, track, isComplete],
   );
-}
-
-function legend({ session, overview, parameters, limits }, zooms) {
-  return [
-    'Touch a chart to read it.',
-    zooms && 'Pinch to zoom, then drag the chart to move along it.',
-    parameters.some((one) => passableLimits(one, limits[one.key]).length > 0) && 'Dashed: your current limits.',
-    parameters.some((one) => hasLowConfidence(overview, one)) && 'Thin grey line: low confidence, not counted.',
-    overview.validCount < session.seconds && 'Grey bands: no reading.',
-  ].filter(Boolean);
-}
-
-/** A session's charts, one under the other and moving together. Until it `isComplete` it has only the first. */
-function ChartsCard(props) {
-  const { store, session, parameters, limits, stretches, places, isComplete } = props;
-  const gestures = useChartGestures(store, session);
   const zooms = session.type !== 'recovery' && canZoomIn(wholeView(session));
+  const trim = <TrimButton charts={charts} />;
   return (
-    <Card ref={places.refFor('charts')} testID="session-charts">
-      <Row spread style={styles.title}>
-        <Text variant="section" heading={2}>
-          Charts
-        </Text>
-        <Span store={store} />
-      </Row>
-      {isComplete && zooms && <ZoomBar store={store} session={session} />}
-      <ReadProblem store={store} />
-      <GestureDetector gesture={gestures.forAll} touchAction={TOUCH_ACTION}>
+    <Card testID="session-charts">
+      <FieldError message={describeDamage(session, track)} />
+      <GestureDetector gesture={motion.forAll} touchAction={TOUCH_ACTION}>
         <View collapsable={false} style={styles.charts}>
-          {(isComplete ? parameters : parameters.slice(0, 1)).map((parameter) => (
-            <View key={parameter.key} ref={places.refFor(parameter.key)} collapsable={false}>
-              <SessionChart
-                store={store}
-                session={session}
-                parameter={parameter}
-                limit={limits[parameter.key]}
-                gestures={gestures}
-                places={places}
-              />
-              <StretchStepper
-                store={store}
-                session={session}
-                parameter={parameter}
-                stretches={stretches?.[parameter.key] ?? NO_STRETCHES}
-              />
-            </View>
+          {parameters.map((parameter, place) => (
+            <Fragment key={parameter.key}>
+              {place > 0 && <Divider />}
+              <ParameterChart charts={charts} parameter={parameter} motion={motion} places={places} />
+              {place === 0 && zooms && <ZoomBar charts={charts}>{trim}</ZoomBar>}
+              {below?.(parameter)}
+            </Fragment>
           ))}
         </View>
       </GestureDetector>
-      <Text variant="caption" tone="label">
-        {isComplete && legend(props, zooms).join(' ')}
-      </Text>
+      {!zooms && isComplete && trim}
     </Card>
+  );
+}
+
+/**
+ * Each parameter's figures and chart, one under the other and moving together. `charts` is from `useSessionCharts`, and
+ * `below(parameter)` may give more to show under each. The figures do not need the samples, so a failed read leaves them.
+ */
+function ChartsCard(props) {
+  const { session, store, error, retry } = props.charts;
+  if (store) return <Charts {...props} />;
+  return (
+    <>
+      <Pending what="the charts" error={error} retry={retry} />
+      {error && (
+        <Card>
+          {chartedParameters(session).map((parameter) => (
+            <ChartHeading key={parameter.key} parameter={parameter} figures={session.summary[parameter.key]} />
+          ))}
+        </Card>
+      )}
+    </>
   );
 }
 
 export default memo(ChartsCard);
 
 const styles = StyleSheet.create({
-  title: { flexWrap: 'nowrap' },
   charts: { gap: SPACE.tight },
 });

@@ -4,38 +4,41 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { TOUCH_ACTION } from '../../components/charts/gestures';
 import LineChart, { ChartCursor } from '../../components/charts/LineChart';
+import MovingPlot from '../../components/charts/MovingPlot';
 import { steppingProps } from '../../components/charts/stepping';
 import { useChartSize } from '../../components/charts/useChartSize';
-import { excerptChart } from '../../rules/charts/chartData';
+import { useGestureGuard } from '../../components/useTapGuard';
+import { sessionChart } from '../../rules/charts/chartData';
 import { layOutChart } from '../../rules/charts/layout';
-import { holds } from '../../rules/charts/view';
-import { formatValue } from '../../rules/parameters';
+import { frameShapes } from '../../rules/charts/shapes';
+import { reachOf } from '../../rules/charts/view';
 import { quality, shownValue } from '../../rules/readings';
-import ChartHeading, { trustInWords } from './ChartHeading';
-import { usePacedStore } from './usePacedStore';
+import { cursorInWords, figuresInWords } from './chartWords';
+import Readout from './Readout';
 
-const CHART_HEIGHT = 120;
+const CHART_HEIGHT = 124;
 
-function cursorInWords(parameter, { time, sample }) {
-  const value = shownValue(sample, parameter);
-  const amount = value !== null && `${formatValue(parameter, value)} ${parameter.units.spoken}`;
-  return [time, amount, trustInWords(sample, parameter)].filter(Boolean).join(', ');
+function Cursor({ store, parameter, layout }) {
+  const cursor = useStore(store, (state) => state.cursor);
+  if (!cursor) return null;
+  return (
+    <ChartCursor
+      layout={layout}
+      x={cursor.second}
+      value={shownValue(cursor.sample, parameter)}
+      tone={quality(cursor.sample, parameter) === 'good' ? 'accent' : 'dim'}
+    />
+  );
 }
 
-function figuresInWords({ summary }, parameter) {
-  const figures = summary[parameter.key];
-  if (!figures) return 'low-confidence values only';
-  const [min, max] = [figures.min, figures.max].map((value) => formatValue(parameter, value));
-  return `from ${min} to ${max} ${parameter.units.spoken}`;
-}
-
-function Plot({ store, session, parameter, layout, view }) {
+/** The value axis, on the view that a screen reader steps through. */
+function Frame({ charts: { store, session, track }, parameter, layout, children }) {
   const cursor = useStore(store, (state) => state.cursor);
   const stepping = steppingProps({
     first: 0,
     last: session.seconds - 1,
     now: cursor?.second,
-    text: cursor ? cursorInWords(parameter, cursor) : figuresInWords(session, parameter),
+    text: cursor ? cursorInWords(track, parameter, cursor) : figuresInWords(session, parameter),
     onStep: store.getState().step,
   });
   return (
@@ -43,45 +46,55 @@ function Plot({ store, session, parameter, layout, view }) {
       testID={`chart-${parameter.key}`}
       aria-label={`Chart of ${parameter.name}`}
       layout={layout}
+      shapesOf={frameShapes}
       {...stepping}
     >
-      {holds(view, cursor?.second) && (
-        <ChartCursor
-          layout={layout}
-          x={cursor.second}
-          value={shownValue(cursor.sample, parameter)}
-          tone={quality(cursor.sample, parameter) === 'good' ? 'accent' : 'dim'}
-        />
-      )}
+      {children}
     </LineChart>
   );
 }
 
-function Drawn({ store, session, parameter, limit, adorn, height: wanted }) {
-  const view = useStore(store, (state) => state.view);
-  const excerpts = useStore(store, (state) => state.excerpts);
+function Drawn({ charts, parameter, live, adorn, over, height: wanted }) {
+  const { store, session, track, limits } = charts;
+  const drawn = useStore(store, (state) => state.drawn);
   const { width, height, fontSize } = useChartSize(wanted);
+  const limit = limits[parameter.key];
+  const reach = useMemo(() => reachOf(session, drawn), [session, drawn]);
   const layout = useMemo(() => {
-    const chart = excerptChart(session, parameter.key, view, excerpts);
-    return layOutChart({ chart: adorn?.(chart, view) ?? chart, measure: parameter, limit, width, height, fontSize });
-  }, [session, parameter, view, excerpts, adorn, limit, width, height, fontSize]);
-  return <Plot store={store} session={session} parameter={parameter} layout={layout} view={view} />;
+    const chart = sessionChart(session, track, parameter.key, drawn, reach);
+    return layOutChart({ chart: adorn?.(chart, drawn) ?? chart, measure: parameter, limit, width, height, fontSize });
+  }, [session, track, parameter, drawn, reach, adorn, limit, width, height, fontSize]);
+  return (
+    <Frame charts={charts} parameter={parameter} layout={layout}>
+      <MovingPlot
+        layout={layout}
+        drawn={drawn}
+        reach={reach}
+        live={live}
+        over={over?.(layout)}
+        marks={<Cursor store={store} parameter={parameter} layout={layout} />}
+      />
+    </Frame>
+  );
 }
 
-/** One parameter of the session that `store` shows. `adorn(chart, view)` may give a chart with more on it. */
-function SessionChart({ store: shared, places, gestures, height = CHART_HEIGHT, ...props }) {
-  const { parameter } = props;
-  const store = usePacedStore(shared, places, parameter.key);
-  const gesture = useMemo(() => gestures.forChart(parameter.key), [gestures, parameter]);
+/**
+ * One parameter of a session, under what its cursor stands on or else its `caption`. `motion` is from `useChartMotion`.
+ * `adorn(chart, view)` may give a chart with more on it, and `over(layout)` views to lay over its lines.
+ */
+function SessionChart({ motion, caption, height = CHART_HEIGHT, ...props }) {
+  const { charts, parameter } = props;
+  const { viewProps, isStray } = useGestureGuard();
+  const gesture = useMemo(() => motion.forChart(parameter, isStray), [motion, parameter, isStray]);
   return (
-    <>
-      <ChartHeading store={store} parameter={parameter} />
+    <View {...viewProps}>
+      <Readout charts={charts} parameter={parameter} caption={caption} />
       <GestureDetector gesture={gesture} touchAction={TOUCH_ACTION}>
         <View collapsable={false}>
-          <Drawn store={store} height={height} {...props} />
+          <Drawn live={motion.live} height={height} {...props} />
         </View>
       </GestureDetector>
-    </>
+    </View>
   );
 }
 

@@ -3,23 +3,26 @@ import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { useSpoken } from '../../components/useSpoken';
 import { useUnits } from '../hooks/selections';
-import { describeStretch } from './stretchWords';
+import { describeStretch } from './chartWords';
 import { ChartButton } from './ZoomBar';
 
-/** Under the chart of the stretch that was picked: goes through `stretches` with no way back to their list. */
-export default function StretchStepper({ store, session, parameter, stretches }) {
+/** Under the chart of the stretch that was picked: goes through its list with no way back to it. */
+export default function StretchStepper({ charts: { store, session }, parameter }) {
   const units = useUnits();
-  const stretch = useStore(store, ({ picked }) => (picked?.key === parameter.key ? picked.stretch : null));
-  const place = stretch ? stretches.indexOf(stretch) : -1;
-  const words = place >= 0 && describeStretch(session, parameter, stretch, units);
-  const title = words && `Stretch ${place + 1} of ${stretches.length}`;
-  useSpoken(words && `${title}: ${words.when}, ${words.what}`);
-  if (!words) return null;
+  const picked = useStore(store, ({ picked }) => (picked?.key === parameter.key ? picked : null));
+  const { stretches, place } = picked ?? {};
+  const words = picked && describeStretch(session, parameter, stretches[place], units);
+  const title = picked && `Stretch ${place + 1} of ${stretches.length}`;
+  useSpoken(picked && `${title}: ${words.when}, ${words.what}`);
+  if (!picked) return null;
 
-  const to = (other) => ({ disabled: !other, onPress: () => store.getState().showStretch(parameter.key, other) });
+  const to = (other) => ({
+    disabled: !stretches[other],
+    onPress: () => store.getState().showStretch({ ...picked, place: other }),
+  });
   return (
     <Row testID="stretch-stepper">
-      <ChartButton label="Previous stretch" icon="play-skip-back-outline" {...to(stretches[place - 1])} />
+      <ChartButton label="Previous stretch" icon="chevron-back" {...to(place - 1)} />
       <Fill>
         <Text variant="barCaption" bold center>
           {title}
@@ -28,7 +31,7 @@ export default function StretchStepper({ store, session, parameter, stretches })
           {words.what}
         </Text>
       </Fill>
-      <ChartButton label="Next stretch" icon="play-skip-forward-outline" {...to(stretches[place + 1])} />
+      <ChartButton label="Next stretch" icon="chevron-forward" {...to(place + 1)} />
     </Row>
   );
 }

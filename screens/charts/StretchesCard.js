@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -7,11 +7,12 @@ import Icon from '../../components/Icon';
 import { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { PARAMETER, PARAMETERS } from '../../rules/parameters';
+import { PARAMETERS } from '../../rules/parameters';
+import { worstFirst } from '../../rules/stretches';
 import { plural } from '../../rules/wording';
 import { useColors } from '../../theme/useColors';
 import { useUnits } from '../hooks/selections';
-import { describeStretch } from './stretchWords';
+import { describeStretch } from './chartWords';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 25;
@@ -20,14 +21,10 @@ const ORDERS = [
   { key: 'worst', label: 'Worst first' },
 ];
 
-const StretchRow = memo(function StretchRow({ session, parameter, stretch, onPick }) {
+function StretchRow({ session, parameter, stretch, onPress }) {
   const { when, what } = describeStretch(session, parameter, stretch, useUnits());
   return (
-    <Touchable
-      testID="stretch"
-      style={[styles.row, { borderColor: useColors().divider }]}
-      onPress={() => onPick(parameter.key, stretch)}
-    >
+    <Touchable testID="stretch" style={[styles.row, { borderColor: useColors().divider }]} onPress={onPress}>
       <Fill>
         <Text variant="label" bold>
           {what}
@@ -39,16 +36,33 @@ const StretchRow = memo(function StretchRow({ session, parameter, stretch, onPic
       <Icon name="search-outline" />
     </Touchable>
   );
-});
+}
 
-function StretchList({ stretches, ...row }) {
+function StretchList({ charts, parameter, order, places }) {
+  const { key } = parameter;
   const [count, setCount] = useState(FIRST_ROWS);
+  const stretches = useMemo(() => {
+    const inTime = charts.stretchesOf(parameter);
+    return order === 'worst' ? worstFirst(inTime, charts.limits[parameter.key]) : inTime;
+  }, [charts, parameter, order]);
   const left = stretches.length - count;
+
+  function pick(place) {
+    charts.store.getState().showStretch({ key, stretches, place });
+    places.reveal(key);
+  }
+
   return (
     <>
       <View>
-        {stretches.slice(0, count).map((stretch) => (
-          <StretchRow key={stretch.from} stretch={stretch} {...row} />
+        {stretches.slice(0, count).map((stretch, place) => (
+          <StretchRow
+            key={stretch.from}
+            session={charts.session}
+            parameter={parameter}
+            stretch={stretch}
+            onPress={() => pick(place)}
+          />
         ))}
       </View>
       {left > 0 && (
@@ -58,34 +72,33 @@ function StretchList({ stretches, ...row }) {
   );
 }
 
-/** `stretches` has each limited parameter's, in the chosen `order`. */
-function StretchesCard({ session, stretches, order, onOrder, onPick }) {
-  const options = PARAMETERS.filter(({ key }) => stretches[key]?.length > 0).map(({ key, label }) => ({
-    key,
-    label: `${label} (${stretches[key].length})`,
-  }));
+/** Lists each stretch outside a limit. With none it is not there. */
+function StretchesCard({ charts, places }) {
   const [chosen, choose] = useState(null);
-  const key = (options.find((option) => option.key === chosen) ?? options[0])?.key;
+  const [order, setOrder] = useState('time');
+  // The first chart does not wait for this.
+  const isDue = useDeferredValue(Boolean(charts.track), false) && charts.track;
+  const countOf = (one) => charts.stretchesOf(one).length;
+  const parameters = isDue ? PARAMETERS.filter((one) => countOf(one) > 0) : [];
+  const parameter = parameters.find(({ key }) => key === chosen) ?? parameters[0];
+  if (!parameter) return null;
+
+  const options = parameters.map((one) => ({ key: one.key, label: `${one.label} (${countOf(one)})` }));
   return (
     <Card testID="stretches" title="Outside your limits">
-      {!key && <Text tone="label">Nothing went outside your current limits.</Text>}
-      {key && (
-        <>
-          {options.length > 1 ? (
-            <Choices label="Parameter" options={options} value={key} onChange={choose} />
-          ) : (
-            <Text tone="label">{`${PARAMETER[key].label}, ${plural(stretches[key].length, 'time')}`}</Text>
-          )}
-          {stretches[key].length > 1 && <Choices label="Order" options={ORDERS} value={order} onChange={onOrder} />}
-          <StretchList
-            key={`${key} ${order}`}
-            session={session}
-            parameter={PARAMETER[key]}
-            stretches={stretches[key]}
-            onPick={onPick}
-          />
-        </>
+      {options.length > 1 ? (
+        <Choices label="Parameter" options={options} value={parameter.key} onChange={choose} />
+      ) : (
+        <Text tone="label">{`${parameter.label}, ${plural(countOf(parameter), 'time')}`}</Text>
       )}
+      {countOf(parameter) > 1 && <Choices label="Order" options={ORDERS} value={order} onChange={setOrder} />}
+      <StretchList
+        key={`${parameter.key} ${order}`}
+        charts={charts}
+        parameter={parameter}
+        order={order}
+        places={places}
+      />
     </Card>
   );
 }

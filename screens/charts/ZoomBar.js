@@ -1,50 +1,43 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button';
 import Row from '../../components/Row';
+import Text from '../../components/Text';
 import { canZoomIn, spanOf } from '../../rules/charts/view';
+import { formatDuration } from '../../rules/time';
 import { RADIUS } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
 
-export function ChartButton({ style, ...props }) {
-  return <IconButton tone="value" style={[styles.button, { backgroundColor: useColors().inset }, style]} {...props} />;
+export function ChartButton(props) {
+  return <IconButton tone="value" style={[styles.button, { backgroundColor: useColors().inset }]} {...props} />;
 }
 
-function ZoomBar({ store, session: { seconds } }) {
-  const { zoom, shift, showWhole } = store.getState();
-  const atStart = useStore(store, ({ view }) => view.from === 0);
-  const atEnd = useStore(store, ({ view }) => view.to === seconds);
-  const isWhole = useStore(store, ({ view }) => spanOf(view) === seconds);
+function Span({ store }) {
+  return (
+    <Text testID="chart-span" variant="barCaption" tone="label" digits center style={styles.span}>
+      {useStore(store, ({ view }) => formatDuration(spanOf(view)))}
+    </Text>
+  );
+}
+
+/** One row that zooms all of a session's charts. Its children come first in it. */
+export default function ZoomBar({ charts: { store, session }, children }) {
+  const { zoom, showWhole } = store.getState();
+  const isWhole = useStore(store, ({ view }) => spanOf(view) === session.seconds);
   const isNarrowest = useStore(store, ({ view }) => !canZoomIn(view));
-  const buttons = [
-    ['Earlier', 'chevron-back', atStart, () => shift(-1)],
-    ['Zoom out', 'remove', isWhole, () => zoom(-1)],
-    ['Whole session', 'scan-outline', isWhole, showWhole],
-    ['Zoom in', 'add', isNarrowest, () => zoom(1)],
-    ['Later', 'chevron-forward', atEnd, () => shift(1)],
-  ];
   return (
     <Row style={styles.bar}>
-      {buttons.map(([label, icon, disabled, act]) => (
-        // A press does not wait for the read, so that quick presses all count.
-        <ChartButton
-          key={label}
-          label={label}
-          icon={icon}
-          disabled={disabled}
-          onPress={() => void act()}
-          style={styles.wide}
-        />
-      ))}
+      {children}
+      <Span store={store} />
+      <ChartButton label="Whole session" icon="scan-outline" disabled={isWhole} onPress={showWhole} />
+      <ChartButton label="Zoom out" icon="remove" disabled={isWhole} onPress={() => zoom(-1)} />
+      <ChartButton label="Zoom in" icon="add" disabled={isNarrowest} onPress={() => zoom(1)} />
     </Row>
   );
 }
 
-export default memo(ZoomBar);
-
 const styles = StyleSheet.create({
-  bar: { columnGap: 6 },
+  bar: { columnGap: 4 },
   button: { borderRadius: RADIUS.button },
-  wide: { flex: 1 },
+  span: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { textWidth } from '../../rules/charts/labels';
 import { layOutChart } from '../../rules/charts/layout';
 import { PARAMETER, PARAMETERS } from '../../rules/parameters';
 import { toReading } from '../../rules/readings';
-import { summariseSamples } from '../../rules/summariser';
+import { trackOf } from '../../rules/samples/track';
 import { anyFrame, forAll } from './properties';
 
 const SIZE = { width: 248, height: 124, fontSize: 12 };
@@ -16,7 +16,7 @@ function chartOf(seconds, valueAt, key = 'spo2', session = {}) {
   for (let second = 0; second < seconds; second++) {
     if (valueAt(second)) samples.push({ ...toReading({ [key]: valueAt(second), signalOk: true }), second });
   }
-  return sessionChart(session, summariseSamples(samples).overview, key);
+  return sessionChart(session, trackOf(samples), key);
 }
 
 function layoutOf(key, values, [low, high] = PARAMETER[key].defaults) {
@@ -94,8 +94,8 @@ describe('the value axis', () => {
         .sort((a, b) => a - b)
         .map((share) => Number((least + ((most - least) * share) / 100).toFixed(measure.decimals)));
       fc.pre(low < high);
-      const { overview } = summariseSamples(frames.map((frame, second) => ({ ...toReading(frame), second })));
-      const chart = sessionChart({}, overview, measure.key);
+      const track = trackOf(frames.map((frame, second) => ({ ...toReading(frame), second })));
+      const chart = sessionChart({}, track, measure.key);
       const { plot, lines, yLabels } = layOutChart({ chart, measure, limit: { low, high }, ...SIZE });
 
       const heights = lines.flatMap(({ strokes }) => strokes.flatMap((points) => points.filter((_, at) => at % 2)));

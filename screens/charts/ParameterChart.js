@@ -1,0 +1,35 @@
+import { memo, useCallback } from 'react';
+import { View } from 'react-native';
+import Text from '../../components/Text';
+import ChartHeading from './ChartHeading';
+import { remarksOn } from './chartWords';
+import SessionChart from './SessionChart';
+import StretchStepper from './StretchStepper';
+
+/** A parameter's figures and chart, with what there is to say about them. `places` can bring it into sight. */
+function ParameterChart({ places, ...props }) {
+  const { charts, parameter } = props;
+  const { store, session } = charts;
+  const remarks = remarksOn(charts, parameter);
+  const showExtreme = useCallback(
+    (figure) => {
+      store.getState().showExtreme(parameter, figure);
+      places?.reveal(parameter.key);
+    },
+    [store, parameter, places],
+  );
+  return (
+    <View ref={places?.refFor(parameter.key)} collapsable={false} testID={`series-${parameter.key}`}>
+      <ChartHeading parameter={parameter} figures={session.summary[parameter.key]} onExtreme={showExtreme} />
+      <SessionChart {...props} />
+      <StretchStepper charts={charts} parameter={parameter} />
+      {remarks !== '' && (
+        <Text variant="caption" tone="label">
+          {remarks}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export default memo(ParameterChart);

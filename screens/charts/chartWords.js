@@ -1,0 +1,55 @@
+import { hasLowConfidence } from '../../rules/charts/thinning';
+import { holds, spanOf } from '../../rules/charts/view';
+import { formatValue, withUnit } from '../../rules/parameters';
+import { quality, shownValue } from '../../rules/readings';
+import { describePart, formatShare } from '../../rules/sessionWords';
+import { describeTimeOutside } from '../../rules/stretches';
+import { formatDuration } from '../../rules/time';
+
+const HOW_FAR = { low: 'down to', high: 'up to' };
+
+/** When, how long and how far. A stretch that came back inside in between gives both of its lengths. */
+export function describeStretch(session, parameter, stretch, units) {
+  const { side, seconds, extreme } = stretch;
+  const length =
+    formatDuration(seconds) + (seconds < spanOf(stretch) ? ` out of ${formatDuration(spanOf(stretch))}` : '');
+  return {
+    when: describePart(session, stretch),
+    what: `${length}, ${HOW_FAR[side]} ${withUnit(formatValue(parameter, extreme), parameter, units)}`,
+  };
+}
+
+/** Why the cursor has no value, or how far its value can be trusted, where that needs saying. */
+export function trustInWords(track, parameter, { second, sample }) {
+  const grade = quality(sample, parameter);
+  if (grade !== 'missing') return grade === 'low' ? 'low confidence' : '';
+  if (track.damaged.some((part) => holds(part, second))) return 'damaged';
+  return sample && !sample.signalOk ? 'poor signal' : 'no reading';
+}
+
+export function cursorInWords(track, parameter, cursor) {
+  const value = shownValue(cursor.sample, parameter);
+  const amount = value !== null && `${formatValue(parameter, value)} ${parameter.units.spoken}`;
+  return [cursor.time, amount, trustInWords(track, parameter, cursor)].filter(Boolean).join(', ');
+}
+
+export function figuresInWords({ summary }, parameter) {
+  const figures = summary[parameter.key];
+  if (!figures) return 'low-confidence values only';
+  const [min, max] = [figures.min, figures.max].map((value) => formatValue(parameter, value));
+  return `from ${min} to ${max} ${parameter.units.spoken}`;
+}
+
+function confidenceInWords({ summary, seconds }, track, parameter) {
+  const figures = summary[parameter.key];
+  if (!figures) return 'No average: every value had low confidence.';
+  if (!hasLowConfidence(track, parameter)) return null;
+  return `High confidence for ${formatShare(figures.count, seconds)} of the time. The grey line is not counted.`;
+}
+
+/** What there is to say under a parameter's chart, which is often nothing. */
+export function remarksOn({ session, track, limits, stretchesOf }, parameter) {
+  const stretches = stretchesOf(parameter);
+  const outside = stretches.length > 0 && `${describeTimeOutside(parameter, stretches, limits[parameter.key])}.`;
+  return [outside, confidenceInWords(session, track, parameter)].filter(Boolean).join(' ');
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import { canTrim, partOf } from '../../rules/trim';
+import { TOUCH } from '../../theme/spacing';
+
+/** Leads to the trim of a session that can have one. It opens at the charts' cursor, if they have one. */
+export default function TrimButton({ charts: { session, store } }) {
+  const navigation = useNavigation();
+  if (!canTrim(session)) return null;
+
+  function open() {
+    const { cursor } = store.getState();
+    navigation.navigate('Trim', { id: session.id, second: cursor && partOf(session).from + cursor.second });
+  }
+
+  return <Button kind="quiet" compact title="Trim" icon="cut-outline" style={styles.button} onPress={open} />;
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: TOUCH, paddingVertical: 0, paddingHorizontal: 6, gap: 2 },
+});
