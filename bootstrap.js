@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createClock } from './services/clock';
 import { openDatabase } from './services/database/database';
+import { phoneFiles } from './services/files/phoneFiles';
 import { hardware } from './services/hardware';
 import { createStandInWriter } from './services/health/standInWriter';
 import { follow24HourSwitch } from './services/phoneLocale';
@@ -31,6 +32,7 @@ export async function startApp(appConfig) {
     healthWriter,
     shareSheet,
     backupFiles,
+    phoneFiles,
     // The stand-in has no settings page, so its button does what the user would do there.
     system: demo ? { ...phoneSystem, openAppSettings: async () => radio.controls.play('steady') } : phoneSystem,
     newId: randomUUID,

@@ -33,7 +33,9 @@ const PHONE_ONLY = [
   'react-native-notify-kit',
   'react-native-share',
   '@kingstinct/react-native-healthkit',
+  'expo-document-picker',
   'expo-file-system',
+  'expo-file-system/legacy',
 ];
 const APP_FILES = [
   'App.js',

@@ -16,6 +16,7 @@ const onPhone = (os) => ({
     '^react-native-(reanimated|worklets)$': fake('reanimated'),
     '^expo-keep-awake$': fake('keepAwake'),
     '^expo-file-system$': fake('fileSystem'),
+    '^expo-document-picker$': fake('documentPicker'),
   },
 });
 

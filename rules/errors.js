@@ -14,12 +14,30 @@ export function refuseIf(message) {
 // Errors are told apart by their text, since the phones' libraries give no usable code.
 const causeOf = (error) => String(error?.message ?? error);
 
-export const isDamage = (error) => error instanceof Damage || /is malformed|malformed database/.test(causeOf(error));
+export const isDamage = (error) =>
+  error instanceof Damage || /is malformed|malformed database|file is not a database/.test(causeOf(error));
 
 /** What `reading` gives, or null if it meets damage. */
 export const unlessDamaged = (reading) => reading.catch((error) => (isDamage(error) ? null : Promise.reject(error)));
 
-export const isDiskFull = (error) => /disk is full|(no|out of|enough) space|ENOSPC|quota/i.test(causeOf(error));
+export const isDiskFull = (error) =>
+  /disk is full|(no|out of|enough) space|ENOSPC|QuotaExceeded|storage quota/i.test(`${error?.name} ${causeOf(error)}`);
+
+const KNOWN_CAUSES = [
+  [/NoModificationAllowed|Access Handle/, 'The app is open in another tab. Close that one first.'],
+  [/ENOENT|FileNotFound|doesn’t exist|does not exist/, 'The file or folder is no longer there.'],
+  [/EACCES|EROFS|Permission denied|don’t have permission/i, 'The phone does not let the app use that file or folder.'],
+  [/disk I\/O error|\bEIO\b/, 'The phone’s storage did not answer. Try again.'],
+];
+
+/** The libraries wrap a cause in the names of their functions, classes and source files. */
+const unwrapped = (text) =>
+  text
+    .split('Caused by: ')
+    .at(-1)
+    .replace(/\s*\(at \S+:\d+\)/g, '')
+    .replace(/^([\w.]*(Exception|Error): |Error code .{1,2}: )+/s, '')
+    .trim();
 
 /** One sentence for the user that names the cause. */
 export function explain(error) {
@@ -27,8 +45,7 @@ export function explain(error) {
   if (isDiskFull(error)) return 'The phone’s storage is full. Free some space.';
   if (isDamage(error)) return 'Some of the data stored on this phone is damaged and cannot be read.';
   const cause = causeOf(error);
-  if (/NoModificationAllowed|Access Handle/.test(cause)) return 'The app is open in another tab. Close that one first.';
-  return `The phone reported: ${cause.replace(/^.*Error code .{1,2}: /s, '')}`;
+  return KNOWN_CAUSES.find(([pattern]) => pattern.test(cause))?.[1] ?? `The phone reported: ${unwrapped(cause)}`;
 }
 
 export const explainUnsaved = (error) => `Not saved. ${explain(error)}`;

@@ -1,20 +1,24 @@
 import { createStore } from 'zustand/vanilla';
-import { explain, explainUnsaved } from '../rules/errors';
+import { explain } from '../rules/errors';
 import { refuseIfNoRoom } from '../rules/space';
 import { fileStamp } from '../rules/time';
 
 const REMIND_AFTER_MS = 30 * 86_400_000;
 
 /**
- * Makes a backup and hands it over. Its `step` is 'idle', with the `problem` of the last try; 'copying'; 'ready', with
- * its `bytes` and the sessions that were `leftOut`; or 'handing' while it is saved or shared.
+ * Makes a backup once the user has chosen where it goes, so that it is as of when it is handed over. Its `step` is
+ *
+ * - 'idle' or 'choosing', with the `problem` of the last try
+ * - 'copying', with a `percent`, and then 'handing' while it is saved or shared
+ * - 'asking' whether it was sent, where the phone cannot say
+ * - 'done', if it has `losses`: all that a restore of it would lack
  */
 export const createBackupStore = ({
   database,
   clock,
   config,
   backupFiles,
-  shareSheet,
+  phoneFiles,
   fileJobs,
   notices,
   preferences,
@@ -23,66 +27,86 @@ export const createBackupStore = ({
     let job = null;
     let made = null;
 
-    async function copy(own, file) {
+    const refuse = (error) => `No backup was made. ${explain(error)}`;
+
+    async function write(own, file) {
+      refuseIfNoRoom(await database.backups.expectedBytes(), await phoneFiles.freeBytes());
+      const onProgress = (share) => {
+        own.stopIfEnded();
+        set({ percent: Math.floor(share * 100) });
+      };
+      const losses = await database.backups.write(file, { demo: config.demo, onProgress });
       own.stopIfEnded();
-      const expectedBytes = await database.backups.expectedBytes();
-      refuseIfNoRoom(expectedBytes, await shareSheet.freeBytes());
-      const leftOut = await own.following(
-        database.backups.write(file, { demo: config.demo, onProgress: own.stopIfEnded }),
-        { readBytes: file.size, expectedBytes },
-        (share) => set({ percent: Math.floor(share * 100) }),
-      );
-      own.stopIfEnded();
-      set({ step: 'ready', bytes: file.size() || expectedBytes, leftOut });
+      set({ step: 'handing', losses });
     }
 
-    const handOver = (how) => async () => {
-      if (get().step !== 'ready') return;
-      const [own, lastBackup] = [job, made];
-      const stayReady = (problem) => job === own && set({ step: 'ready', problem });
-      set({ step: 'handing', problem: null });
-      try {
-        if (!(await own.work(backupFiles[how]))) return stayReady(null);
-      } catch (error) {
-        return stayReady(explainUnsaved(error));
-      }
-      // The app that it was shared with may read it later.
-      own.end({ keepFile: how === 'share' });
-      if (how === 'save') notices.getState().tell(backupFiles.canShare ? 'Backup saved' : 'Backup downloaded');
+    async function conclude(isSent) {
+      if (!isSent) return set({ step: isSent === null ? 'asking' : 'choosing' });
+      set({ step: get().losses ? 'done' : 'idle' });
       await preferences
         .getState()
-        .save('lastBackup', lastBackup)
+        .save('lastBackup', made)
         .catch((error) => notices.getState().report('Could not note the time of this backup', error));
-    };
+    }
+
+    /** `keepFile` is for a file that another app may read later. Gives whether it went. */
+    async function handOver(chooseWayOut, { keepFile }) {
+      if (get().step !== 'choosing') return false;
+      set({ step: 'copying', percent: 0, problem: null, losses: null });
+      let own = null;
+      try {
+        const send = await chooseWayOut();
+        if (get().step !== 'copying') return false;
+        if (!send) return await conclude(false);
+        fileJobs.refuseIfRecording('back up');
+        made = { at: clock.now(), offset: clock.utcOffset() };
+        own = job = fileJobs.begin(`oximeter-backup-${fileStamp(made.at, made.offset)}.db`, (problem) => {
+          job = null;
+          if (problem) set({ step: 'choosing', problem });
+        });
+        await own.work((file) => write(own, file));
+        const isSent = await own.work(send);
+        own.stopIfEnded();
+        own.end({ keepFile: keepFile && isSent !== false });
+        await conclude(isSent);
+        return isSent;
+      } catch (error) {
+        if (own) own.end({ why: refuse(error) });
+        else set({ step: 'choosing', problem: refuse(error) });
+        return false;
+      }
+    }
 
     return {
       step: 'idle',
       percent: 0,
       problem: null,
-      bytes: 0,
-      leftOut: [],
+      losses: null,
       canShare: backupFiles.canShare,
+      folderHint: backupFiles.folderHint,
 
-      save: handOver('save'),
-      share: handOver('share'),
-      cancel: () => job?.end(),
-      forgetProblem: () => set({ problem: null }),
-
-      async make() {
-        if (job) return;
-        made = { at: clock.now(), offset: clock.utcOffset() };
-        const own = fileJobs.begin(`oximeter-backup-${fileStamp(made.at, made.offset)}.db`, (problem) => {
-          job = null;
-          set({ step: 'idle', problem });
-        });
-        job = own;
+      begin() {
+        if (get().step !== 'idle') return;
         try {
           fileJobs.refuseIfRecording('back up');
-          set({ step: 'copying', percent: 0, problem: null });
-          await own.work((file) => copy(own, file));
+          set({ step: 'choosing', problem: null });
         } catch (error) {
-          own.end({ why: `No backup was made. ${explain(error)}` });
+          set({ problem: refuse(error) });
         }
+      },
+
+      async save() {
+        const isSaved = await handOver(backupFiles.toFolder, { keepFile: false });
+        if (isSaved) notices.getState().tell(backupFiles.canShare ? 'Backup saved' : 'Backup downloaded');
+      },
+
+      share: () => handOver(backupFiles.toShareSheet, { keepFile: true }),
+      answer: async (isSent) => get().step === 'asking' && conclude(isSent),
+      forgetProblem: () => set({ problem: null }),
+
+      close() {
+        job?.end();
+        set({ step: 'idle', problem: null });
       },
 
       /** Whether one of a profile's sessions has gone 30 days without a backup. */

@@ -41,6 +41,7 @@ function wire({
   healthWriter,
   shareSheet,
   backupFiles,
+  phoneFiles,
   demoControls,
 }) {
   const notices = createNoticeStore();
@@ -90,13 +91,14 @@ function wire({
     newId,
     config,
     shareSheet,
+    phoneFiles,
     preferences,
     sessions,
     thresholds,
     trends,
   });
-  const fileJobs = createFileJobs({ database, clock, backupFiles, newId, appState, recorder });
-  const forFiles = { database, clock, config, backupFiles, shareSheet, fileJobs, preferences };
+  const fileJobs = createFileJobs({ database, backupFiles, phoneFiles, recorder });
+  const forFiles = { database, clock, config, backupFiles, phoneFiles, fileJobs, preferences };
   const backup = createBackupStore({ ...forFiles, notices });
   const restore = createRestoreStore({ ...forFiles, profiles, thresholds, healthSync });
 

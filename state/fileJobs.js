@@ -1,15 +1,14 @@
 import { Cancelled, refuseIf } from '../rules/errors';
 import { createQueue } from '../rules/queue';
 
-const PROGRESS_MS = 200;
-
 /** Backups and restores take turns. Each has one file, which goes when it ends. */
-export function createFileJobs({ database, clock, backupFiles, newId, appState, recorder }) {
+export function createFileJobs({ database, backupFiles, phoneFiles, recorder }) {
   const inTurn = createQueue();
   let current = null;
 
   // What a killed app left behind.
   inTurn(backupFiles.clear);
+  inTurn(phoneFiles.clearPicked);
   // A copy may hold what was deleted.
   database.erasing.onErase(() => current?.end({ why: 'Something was deleted meanwhile. Please start again.' }));
 
@@ -32,21 +31,9 @@ export function createFileJobs({ database, clock, backupFiles, newId, appState, 
         work: (task) =>
           inTurn(async () => {
             job.stopIfEnded();
-            file ??= await backupFiles.reserve({ id: newId(), name });
+            file ??= await backupFiles.reserve({ name });
             return task(file);
           }),
-
-        /** Only its file tells how far a single long statement is. Tells `onShare` of that until `statement` ends. */
-        following(statement, { readBytes, expectedBytes }, onShare) {
-          let stop = null;
-          const look = () => {
-            if (current !== job) return;
-            if (appState.getState().inFront) onShare(Math.min(0.99, readBytes() / expectedBytes));
-            stop = clock.after(PROGRESS_MS, look);
-          };
-          look();
-          return statement.finally(() => stop?.());
-        },
 
         end({ why = null, keepFile = false } = {}) {
           if (current !== job) return;

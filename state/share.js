@@ -26,6 +26,7 @@ export const createShareStore = ({
   newId,
   config,
   shareSheet,
+  phoneFiles,
   preferences,
   sessions,
   thresholds,
@@ -88,7 +89,7 @@ export const createShareStore = ({
       const { subject, attachment, options } = request;
       const { ending, type, write } = ATTACHMENTS[attachment];
       const bytes = attachment === 'image' ? IMAGE_BYTES : csvBytes(subject, attachment, options);
-      refuseIfNoRoom(bytes, await shareSheet.freeBytes());
+      refuseIfNoRoom(bytes, await phoneFiles.freeBytes());
       const file = shareSheet.createFile({ id: newId(), name: baseName(subject) + ending, type });
       try {
         await write(file, request);

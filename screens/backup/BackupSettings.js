@@ -19,7 +19,7 @@ function useForgettingProblem(store) {
 }
 
 export default function BackupSettings() {
-  const { make } = useActions('backup');
+  const { begin } = useActions('backup');
   const isBackingUp = useSelect('backup', ({ step }) => step !== 'idle');
   const isRestoring = useSelect('restore', isUnderWay);
   const problem = useSelect('backup', (state) => state.problem);
@@ -35,7 +35,7 @@ export default function BackupSettings() {
         Your data is left out of this phone’s cloud backup. A backup is one file with every profile in it, and it is not
         encrypted. Restoring only adds: it never removes or changes a session.
       </Text>
-      <Button title="Back up now" icon="archive-outline" onPress={make} />
+      <Button title="Back up now" icon="archive-outline" onPress={begin} />
       <FieldError message={problem} />
       <RestoreButton />
     </Card>

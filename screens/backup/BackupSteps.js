@@ -4,41 +4,55 @@ import { FieldError } from '../../components/Field';
 import { Spinner } from '../../components/Message';
 import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
-import { Fact } from '../../components/Row';
-import { formatBytes } from '../../rules/space';
+import Text from '../../components/Text';
 import { useSelect } from '../../state/storesContext';
 import LeftOut from './LeftOut';
 import StepTitle from './StepTitle';
 
-/** A backup, from the copying until it is handed over. */
+const Choosing = ({ problem, canShare, folderHint, save, share, close }) => (
+  <>
+    <StepTitle title="Save your backup" />
+    <Notice text="The file is not encrypted: anyone who has it can read every profile’s names, notes and readings. Keep it somewhere private, away from this phone." />
+    <FieldError message={problem} />
+    <Button title={canShare ? 'Save to a folder' : 'Download backup'} icon="download-outline" onPress={save} />
+    {folderHint && (
+      <Text variant="label" tone="label">
+        {folderHint}
+      </Text>
+    )}
+    {canShare && <Button kind="quiet" title="Share backup" icon="share-outline" onPress={share} />}
+    <Button kind="quiet" title="Cancel" onPress={close} />
+  </>
+);
+
+const Asking = ({ answer }) => (
+  <>
+    <StepTitle title="Was the backup sent?" />
+    <Text>Android does not tell the app. It counts as your last backup only if it was.</Text>
+    <Button title="Yes, it was sent" onPress={() => answer(true)} />
+    <Button kind="quiet" title="No" onPress={() => answer(false)} />
+  </>
+);
+
+const Done = ({ losses, close }) => (
+  <>
+    <StepTitle title="The backup was made" />
+    <LeftOut sessions={losses} />
+    <Button title="Close" onPress={close} />
+  </>
+);
+
+const STEPS = {
+  choosing: Choosing,
+  copying: ({ percent, close }) => <Progress label="Making the backup" percent={percent} onCancel={close} />,
+  handing: () => <Spinner label="Saving the backup" />,
+  asking: Asking,
+  done: Done,
+};
+
+/** A backup, from the choice of where it goes until it is there. */
 export default function BackupSteps() {
-  const { step, percent, problem, bytes, leftOut, canShare, save, share, cancel } = useSelect(
-    'backup',
-    (state) => state,
-  );
-  if (step === 'copying') {
-    return (
-      <Card>
-        <Progress label="Making the backup" percent={percent} onCancel={cancel} />
-      </Card>
-    );
-  }
-  return (
-    <Card>
-      <StepTitle title="Save your backup" />
-      <Fact label="Size" value={formatBytes(bytes)} />
-      <LeftOut sessions={leftOut} />
-      <Notice text="The file is not encrypted: anyone who has it can read every profile’s names, notes and readings. Keep it somewhere private, away from this phone." />
-      <FieldError message={problem} />
-      {step === 'handing' ? (
-        <Spinner label="Saving the backup" />
-      ) : (
-        <>
-          <Button title={canShare ? 'Save to a folder' : 'Download backup'} icon="download-outline" onPress={save} />
-          {canShare && <Button kind="quiet" title="Share backup" icon="share-outline" onPress={share} />}
-          <Button kind="quiet" title="Cancel" onPress={cancel} />
-        </>
-      )}
-    </Card>
-  );
+  const backup = useSelect('backup', (state) => state);
+  const Step = STEPS[backup.step];
+  return <Card>{Step && <Step {...backup} />}</Card>;
 }

@@ -1,5 +1,6 @@
 import { applicationId } from './backup/fileFormat';
 import { openConnection } from './connection';
+import { wipeOldNotes, wipeOldTags } from './erasing';
 
 /** With a WAL, a second connection can read for as long as it takes while the first goes on writing. */
 async function beside(connection, task) {
@@ -17,13 +18,21 @@ export const backups = (connection) => ({
   expectedBytes: async () =>
     (await connection.first('SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size')).bytes,
 
-  /** Writes the database to `file`, and gives the sessions that were left out. */
+  /** Writes the database to `file`, and gives what a restore of it would lack, or null. */
   async write({ path, name, directory }, { demo }) {
     await beside(connection, (reader) => reader.unseen.run('VACUUM main INTO ?', path));
     const copy = await openConnection(name, { directory });
     try {
       await copy.unseen.run(`PRAGMA application_id = ${applicationId({ demo })}`);
-      return [];
+      // What is being erased, or was never saved, is never backed up.
+      await copy.enqueue((db) => db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON'));
+      await copy.transaction(async (db) => {
+        await db.runAsync('DELETE FROM recordings');
+        if ((await db.runAsync('DELETE FROM profiles WHERE is_being_deleted')).changes === 0) return;
+        await wipeOldNotes(db);
+        await wipeOldTags(db);
+      });
+      return null;
     } finally {
       await copy.close();
     }

@@ -24,13 +24,6 @@ async function using(opening, task) {
   }
 }
 
-const chooseFile = () =>
-  new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file' });
-    input.onchange = input.oncancel = () => resolve(input.files[0] ?? null);
-    input.click();
-  });
-
 /** In a browser a backup is downloaded, and comes back through a file input. SQLite's own storage holds it meanwhile. */
 export const backupFiles = {
   canShare: false,
@@ -39,29 +32,23 @@ export const backupFiles = {
   async reserve({ name }) {
     await clear();
     const path = `${defaultDatabaseDirectory}/${NAME}`;
-    return { name: NAME, downloadAs: name, path, size: () => 0, empty: clear, discard: clear };
+    return { name: NAME, downloadAs: name, path, discard: clear };
   },
 
-  async save({ downloadAs }) {
-    const file = shareSheet.createFile({ name: downloadAs, type: 'application/octet-stream' });
-    file.append(await using(open(), (db) => db.serializeAsync()));
-    return shareSheet.open({ file });
-  },
+  toFolder:
+    async () =>
+    async ({ downloadAs }) => {
+      const file = shareSheet.createFile({ name: downloadAs, type: 'application/octet-stream' });
+      file.append(await using(open(), (db) => db.serializeAsync()));
+      return shareSheet.open({ file });
+    },
 
-  async pick() {
-    const picked = await chooseFile();
-    if (!picked) return null;
-    return {
-      bytesToCopy: picked.size,
-      async takeIn(_, startBytes, check) {
-        const result = check(new Uint8Array(await picked.slice(0, startBytes).arrayBuffer()), picked.size);
-        const bytes = new Uint8Array(await picked.arrayBuffer()).fill(NO_WAL, ...JOURNAL_MODE_BYTES);
-        await using(deserializeDatabaseAsync(bytes), (sourceDatabase) =>
-          using(open(), (destDatabase) => backupDatabaseAsync({ sourceDatabase, destDatabase })),
-        );
-        return result;
-      },
-      release() {},
-    };
+  async takeIn(picked, _, startBytes) {
+    const bytes = await picked.peek(picked.size);
+    const start = bytes.slice(0, startBytes);
+    await using(deserializeDatabaseAsync(bytes.fill(NO_WAL, ...JOURNAL_MODE_BYTES)), (sourceDatabase) =>
+      using(open(), (destDatabase) => backupDatabaseAsync({ sourceDatabase, destDatabase })),
+    );
+    return { start, size: picked.size };
   },
 };

@@ -7,19 +7,19 @@ import { shareSheet } from './shareSheet.native';
 const TYPE = 'application/octet-stream';
 const CANCELLED = ['CANCELLED', 'ERR_PICKER_CANCELLED'];
 
-function describe({ file, discard }) {
-  const { name } = file;
-  const path = decodeURIComponent(file.uri.replace('file://', ''));
-  const directory = path.slice(0, -name.length);
-  return {
-    file,
-    name,
-    directory,
-    path,
-    discard,
-    size: () => file.size ?? 0,
-    empty: () => file.exists && file.delete(),
-  };
+const unlessCancelled = (asking) =>
+  asking.catch((error) => (CANCELLED.includes(error.code) ? null : Promise.reject(error)));
+
+/** A copy that fails leaves a cut-off file, which would pass for the backup. */
+async function copyInto(folder, file) {
+  const namesakes = () => folder.list().filter(({ name }) => name === file.name);
+  const wasThere = namesakes().length > 0;
+  try {
+    await file.copy(folder);
+  } catch (error) {
+    if (!wasThere) for (const cutOff of namesakes()) cutOff.delete();
+    throw error;
+  }
 }
 
 function readStart(file, length) {
@@ -32,46 +32,45 @@ function readStart(file, length) {
 }
 
 /**
- * Backups on their way out and in. Such a file has a `name`, `directory` and `path` for SQLite, `size()`, `empty()` and `discard()`. It lies among the
- * exports, and is cleared with them.
+ * Backups on their way out and in. Such a file has a `name`, `directory` and `path` for SQLite, and `discard()`. It
+ * lies among the exports, is cleared with them, and takes the place of the one before.
  */
 export const backupFiles = {
   canShare: true,
-  reserve: async (naming) => describe(reserveFile(naming)),
+  folderHint:
+    Platform.OS === 'android' &&
+    'Android does not allow Download itself or the top folder. Pick Documents, or make a folder inside Download.',
   clear: async () => {},
 
-  share: ({ file }) => shareSheet.open({ file: { url: file.uri, type: TYPE } }),
-
-  /** Gives false if the user picks no folder. */
-  async save({ file }) {
-    try {
-      if (Platform.OS === 'ios') await Share.open({ url: file.uri, saveToFiles: true });
-      else await file.copy(await Directory.pickDirectoryAsync());
-      return true;
-    } catch (error) {
-      if (CANCELLED.includes(error.code)) return false;
-      throw error;
-    }
+  async reserve({ name }) {
+    const { file, discard } = reserveFile({ id: 'backup', name });
+    const path = decodeURIComponent(file.uri.replace('file://', ''));
+    return { file, name, directory: path.slice(0, -name.length), path, discard };
   },
 
-  /**
-   * Null if the user picks none. `takeIn` puts the file at a place that was reserved, in `bytesToCopy` of space, and
-   * gives what `check` makes of its start and size.
-   */
-  async pick() {
-    const { result: picked } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-    if (!picked) return null;
-    // What iOS gives is already a copy, in a folder of the app's that nothing else would clear.
-    const isOwnCopy = Platform.OS === 'ios';
-    return {
-      bytesToCopy: isOwnCopy ? 0 : (picked.size ?? 0),
-      async takeIn({ file }, startBytes, check) {
-        await (isOwnCopy ? new File(picked.uri).move(file) : picked.copy(file));
-        return check(readStart(file, startBytes), file.size);
-      },
-      release() {
-        if (isOwnCopy && picked.exists) picked.delete();
-      },
-    };
+  // Each way out gives a function that hands a file over, or null if the user cancels. That function tells whether the
+  // file went, or gives null where the phone cannot say.
+
+  async toFolder() {
+    if (Platform.OS === 'ios') {
+      return async ({ file }) => Boolean(await unlessCancelled(Share.open({ url: file.uri, saveToFiles: true })));
+    }
+    const folder = await unlessCancelled(Directory.pickDirectoryAsync());
+    return folder && (({ file }) => copyInto(folder, file).then(() => true));
+  },
+
+  toShareSheet:
+    async () =>
+    async ({ file }) => {
+      const isSent = await shareSheet.open({ file: { url: file.uri, type: TYPE } });
+      // Android reports most real sends as dismissed.
+      return isSent || (Platform.OS === 'android' ? null : false);
+    },
+
+  /** Puts a picked file at a place that was reserved. Gives its first `startBytes` and its size. */
+  async takeIn(picked, { file }, startBytes) {
+    await picked.copyTo(file);
+    const copy = new File(file.uri);
+    return { start: readStart(copy, startBytes), size: copy.size };
   },
 };

@@ -8,11 +8,12 @@ function remove(folder) {
 }
 
 /**
- * A place for a file, which is not made yet. Each has a folder of its own, since a receiving app may read an
- * earlier one of the same name later.
+ * A place for a file, which is not made yet. Each `id` has a folder of its own, since a receiving app may read an
+ * earlier file of the same name later. What that folder held goes.
  */
 export function reserveFile({ id, name }) {
   const folder = new Directory(exportsFolder(), id);
+  remove(folder);
   folder.create({ intermediates: true });
   return { file: new File(folder, name), discard: () => remove(folder) };
 }

@@ -25,10 +25,5 @@ export const shareSheet = {
     return true;
   },
 
-  async freeBytes() {
-    const { quota, usage } = await navigator.storage.estimate();
-    return quota - usage;
-  },
-
   clearExports: async () => {},
 };

@@ -1,4 +1,4 @@
-import { FileMode, Paths } from 'expo-file-system';
+import { FileMode } from 'expo-file-system';
 import Share from 'react-native-share';
 import { clearExports, reserveFile } from './exportsFolder.native';
 
@@ -15,7 +15,6 @@ function append(file, piece) {
 export const shareSheet = {
   kind: 'sheet',
   clearExports,
-  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
 
   createFile({ id, name, type }) {
     const { file, discard } = reserveFile({ id, name });
@@ -23,7 +22,7 @@ export const shareSheet = {
     return { url: file.uri, type, append: (piece) => append(file, piece), discard };
   },
 
-  /** Gives false if the sheet was dismissed. True does not mean that anything was sent. */
+  /** True does not mean that anything was sent, and on Android false does not mean that nothing was. */
   async open({ subject, message, file }) {
     const attachment = file && { url: file.url, type: file.type };
     return (await Share.open({ subject, message, ...attachment, failOnCancel: false })).success;

@@ -5,23 +5,36 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 import { disk } from './disk';
 import { life } from './life';
+import { wrapped } from './wrappedErrors';
 
 const PROVIDER = 'content://documents';
 const onIos = () => Platform.OS === 'ios';
 
 /** A folder of the app's. They lie beside the databases. */
-function appFolder(name) {
+export function appFolder(name) {
   fs.mkdirSync(path.join(disk.folder, name), { recursive: true });
   return path.join(disk.folder, name);
 }
 
 export const fileSystem = {
-  /** The path that the user picks next, in any picker. With none, they cancel. */
+  /** The path that the user picks next, in any picker, or a list of them. With none, they cancel. */
   picks: null,
   dismissesSheet: false,
+  /** The provider of what is picked on Android sends it as a stream, as a cloud drive does. */
+  streams: false,
+  /** The room in a folder outside the app's. */
+  folderBytes: Infinity,
+  /** How much of the free space iOS would first have to purge. */
+  purgeableBytes: 0,
 
   reset() {
-    Object.assign(this, { picks: null, dismissesSheet: false });
+    Object.assign(this, {
+      picks: null,
+      dismissesSheet: false,
+      streams: false,
+      folderBytes: Infinity,
+      purgeableBytes: 0,
+    });
   },
 
   /** The path of each file in the app's cache and temporary folder. */
@@ -35,14 +48,23 @@ export const fileSystem = {
 export const pathOf = (uri) => disk.pathOf(fileURLToPath(uri.replace(PROVIDER, 'file://')));
 export const readFile = (uri) => fs.readFileSync(pathOf(uri));
 
-const uriOf = (file) => pathToFileURL(file).href;
-const providedUriOf = (file) => uriOf(file).replace('file://', PROVIDER);
-const hasRoomFor = (bytes) => bytes <= Paths.availableDiskSpace;
+export const uriOf = (file) => pathToFileURL(file).href;
+export const providedUriOf = (file) => uriOf(file).replace('file://', PROVIDER);
+const hasRoomFor = (bytes) => bytes <= Paths.freeAfterPurging;
 
 function needRoom(bytes) {
   if (hasRoomFor(bytes)) return;
   if (onIos()) throw new Error('You can’t save the file because the volume “Data” is out of space.');
   throw new Error('write failed: ENOSPC (No space left on device)');
+}
+
+/** A copy that runs out of room leaves what it has written. */
+export function copyWhatFits(from, to) {
+  const room = to.startsWith(disk.folder) ? Paths.freeAfterPurging : fileSystem.folderBytes;
+  fs.copyFileSync(from, to);
+  if (fs.statSync(to).size <= room) return;
+  fs.truncateSync(to, room);
+  needRoom(Infinity);
 }
 
 export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w', Append: 'wa', Truncate: 'wt' };
@@ -51,8 +73,11 @@ export const Paths = {
   get cache() {
     return new Directory(uriOf(appFolder('cache')));
   },
-  get availableDiskSpace() {
+  get freeAfterPurging() {
     return Math.min(disk.freeBytes(), 64e9);
+  },
+  get availableDiskSpace() {
+    return Math.max(0, this.freeAfterPurging - (onIos() ? fileSystem.purgeableBytes : 0));
   },
 };
 
@@ -88,6 +113,10 @@ export class Directory extends Entry {
     this.uri += '/';
   }
 
+  list() {
+    return fs.readdirSync(pathOf(this.uri)).map((name) => new File(this, name));
+  }
+
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error('Unable to create file or directory: it already exists');
@@ -97,18 +126,6 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
-  /** iOS gives a copy in the app's temporary folder, and Android a provider's URI. Any error is a cancel. */
-  static pickFileAsync = () =>
-    life
-      .answer('pick', () => {
-        fs.accessSync(fileSystem.picks);
-        if (!onIos()) return { canceled: false, result: new File(providedUriOf(fileSystem.picks)) };
-        const copy = path.join(appFolder('tmp'), path.basename(fileSystem.picks));
-        fs.copyFileSync(fileSystem.picks, copy);
-        return { canceled: false, result: new File(uriOf(copy)) };
-      })
-      .catch(() => ({ canceled: true, result: null }));
-
   get size() {
     return this.exists ? fs.statSync(pathOf(this.uri)).size : null;
   }
@@ -154,11 +171,14 @@ export class File extends Entry {
   }
 
   copy = (destination) =>
-    life.answer('copy', () => {
-      const target = this.#targetIn(destination);
-      needRoom(this.size);
-      fs.copyFileSync(pathOf(this.uri), pathOf(target.uri));
-    });
+    life
+      .answer('copy', () => {
+        const target = pathOf(this.#targetIn(destination).uri);
+        // A stream has no length, so nothing of it is copied.
+        if (fileSystem.streams && this.uri.startsWith(PROVIDER)) fs.writeFileSync(target, '');
+        else copyWhatFits(pathOf(this.uri), target);
+      })
+      .catch((error) => Promise.reject(wrapped('FileSystemFile.copy', error)));
 
   move = (destination) =>
     life.answer('move', () => {

@@ -1,6 +1,7 @@
 // react-native-share. What the user does in it is set on `fileSystem`.
 import fs from 'node:fs';
 import path from 'node:path';
+import { Platform } from 'react-native';
 import { fileSystem, pathOf } from './fileSystem';
 import { life } from './life';
 
@@ -13,7 +14,8 @@ const open = ({ url, saveToFiles, failOnCancel = true }) =>
       if (failOnCancel) throw new Error('User did not share');
       return { dismissedAction: true, success: false, message: '' };
     }
-    return { success: true, message: '' };
+    // Android hears of no result from most of the apps that take a file.
+    return { success: Platform.OS === 'ios', message: '' };
   });
 
 export default { open };

@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { Platform } from 'react-native';
 import { DATABASE_DIRECTORY, disk } from './disk';
 import { life } from './life';
+import { wrapped } from './wrappedErrors';
 
 export { disk };
 
@@ -30,7 +31,8 @@ const failure = (code, message) => Object.assign(new Error(message), { code: `SQ
 const call = (name, work) =>
   life.answer(name, work).catch(({ code, message }) => {
     const number = CODES[code?.split('_')[1]] ?? 1;
-    throw new Error(`Error code ${Platform.OS === 'android' ? String.fromCharCode(number) : number}: ${message}`);
+    const shown = Platform.OS === 'android' ? String.fromCharCode(number) : number;
+    throw wrapped('NativeStatement.runAsync', { message: `Error code ${shown}: ${message}` });
   });
 
 /** iOS binds every number as a real, and Android a whole one as an integer. */

@@ -1,28 +1,43 @@
 import fs from 'node:fs';
 import Database from 'better-sqlite3';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
-import { bluetooth } from '../fakes/blePlx';
 import { disk } from '../fakes/disk';
 import { fileSystem, readFile } from '../fakes/fileSystem';
 import { life } from '../fakes/life';
-import { backUpTo, restoreFrom } from '../support/backups';
-import { damagePage, damageSession, pagesOf } from '../support/damage';
-import { DAY_MS, addSession, phoneOf, sessionsOn, withCarriedFiles } from '../support/household';
-import { databaseFile } from '../support/storedSessions';
+import { backUpTo } from '../support/backups';
+import { DAY_MS, withCarriedFiles } from '../support/household';
+import { createPhone } from '../support/phone';
+import { storeSession } from '../support/storedSessions';
 
 const carried = withCarriedFiles();
-const HOUSEHOLD = [
-  {
-    name: 'Sam',
-    sessions: [{ id: 'first' }, { id: 'night', seconds: 2000, daysAgo: 2 }, { id: 'last', seconds: 900 }],
-  },
-  { name: 'Zelda', sessions: [{ id: 'hers', note: 'A private note' }] },
-];
+const onAndroid = Platform.OS === 'android';
 
 let phone;
+let zelda;
 const backup = () => phone.state('backup');
-const make = () => phone.until(backup().make());
 const lastBackup = () => phone.state('preferences').lastBackup;
+const saved = () => fs.readdirSync(carried(''));
+const sharedFile = () => readFile(Share.open.mock.calls.at(-1)[0].url);
+
+function read(file, sql) {
+  const copy = new Database(file, { readonly: true });
+  const values = copy.prepare(sql).pluck().all();
+  copy.close();
+  return values;
+}
+
+function startSaving() {
+  backup().begin();
+  fileSystem.picks = carried('');
+  return backup().save();
+}
+
+async function share() {
+  backup().begin();
+  await phone.until(backup().share());
+  await phone.advance(10);
+}
 
 /** Holds back the answer of the copy's one long statement. */
 function slowCopy(ms) {
@@ -31,143 +46,184 @@ function slowCopy(ms) {
   life.latency = () => (!slowed && (slowed = disk.statements.at(-1)?.sql.startsWith('VACUUM')) ? ms : 0);
 }
 
-async function connect() {
-  phone.sensor = bluetooth.add({ name: 'MightySat' });
-  await phone.pair(phone.sensor);
-}
-
-async function relaunchDamaged(damage) {
-  phone.kill();
-  damage(databaseFile());
-  await phone.launch();
-}
-
 beforeEach(async () => {
-  phone = await phoneOf(HOUSEHOLD);
+  phone = await createPhone().setUp();
+  zelda = await phone.state('profiles').add({ name: 'Zelda' });
+  await storeSession(phone, { id: 'night', seconds: 4000, startedAt: phone.time.wallBase - 2 * DAY_MS });
+  await storeSession(phone, { id: 'hers', seconds: 8, profileId: zelda, note: 'A private note' });
 });
 
 test('a backup is one sound file with no journal, and its time is kept', async () => {
-  expect(await backUpTo(phone, carried('backup'))).toEqual({ leftOut: [] });
-  const copy = new Database(carried('backup'), { readonly: true });
-  const pragmas = ['integrity_check', 'journal_mode', 'user_version'].map((name) =>
-    copy.pragma(name, { simple: true }),
-  );
-  expect([...pragmas, copy.prepare('SELECT count(*) FROM samples').pluck().get()]).toEqual(['ok', 'delete', 2, 2916]);
-  copy.close();
+  expect(await backUpTo(phone, carried('backup'))).toEqual({ losses: null });
+  const asked = ['PRAGMA integrity_check', 'PRAGMA journal_mode', 'PRAGMA user_version', 'SELECT count(*) FROM pieces'];
+  expect(asked.flatMap((sql) => read(carried('backup'), sql))).toEqual(['ok', 'delete', 3, 4]);
   await phone.advance(10);
   expect(fileSystem.cachedFiles()).toEqual([]);
   await phone.relaunch();
   expect(lastBackup()).toEqual({ at: expect.any(Number), offset: expect.any(Number) });
 });
 
-test('one that was not handed over does not count, and can still be', async () => {
-  await make();
-  fileSystem.dismissesSheet = true;
-  await phone.until(backup().share());
-  await phone.until(backup().save());
-  expect([backup().step, backup().problem, lastBackup()]).toEqual(['ready', null, null]);
+test('it is as of when it is handed over', async () => {
+  backup().begin();
+  await phone.advance(600);
+  await phone.state('recorder').start();
+  await phone.stream(6);
+  await phone.until(phone.state('recorder').discard());
+  const id = await phone.record(6);
+  await phone.until(startSaving());
+  expect(read(carried(saved()[0]), 'SELECT id FROM sessions ORDER BY key')).toEqual(['night', 'hers', id]);
+});
 
-  fileSystem.dismissesSheet = false;
-  await phone.until(backup().share());
+test('one that the user does not hand over does not count, and can still be', async () => {
+  backup().begin();
+  await phone.until(backup().save());
   await phone.advance(10);
-  const { url } = Share.open.mock.calls.at(-1)[0];
-  expect(url).toMatch(/\/cache\/.*\/oximeter-backup-2027-01-0\d-\d{6}\.db$/);
-  expect([backup().step, readFile(url).includes('A private note')]).toEqual(['idle', true]);
-  expect(lastBackup()).not.toBeNull();
+  expect([backup().step, backup().problem, lastBackup(), fileSystem.cachedFiles()]).toEqual([
+    'choosing',
+    null,
+    null,
+    [],
+  ]);
+  await phone.until(startSaving());
+  expect([backup().step, saved()]).toEqual(['idle', [expect.stringMatching(/^oximeter-backup-2027-01-06-\d{6}\.db$/)]]);
+});
+
+test('the cache holds the backup that was shared last, until the next launch', async () => {
+  for (let n = 0; n < 3; n++) {
+    await phone.advance(5000);
+    await share();
+    await backup().answer(true);
+  }
+  expect([fileSystem.cachedFiles().length, sharedFile().includes('A private note')]).toEqual([1, true]);
+  expect([backup().step, lastBackup()]).toEqual(['idle', expect.anything()]);
   await phone.relaunch();
   expect(fileSystem.cachedFiles()).toEqual([]);
 });
 
-test('a folder that cannot take it is reported, and the backup stays ready', async () => {
-  await make();
+if (onAndroid) {
+  test('Android cannot tell a send from a cancel, so the user is asked, and the file stays either way', async () => {
+    await share();
+    expect([backup().step, lastBackup()]).toEqual(['asking', null]);
+    await backup().answer(false);
+    backup().close();
+    await phone.advance(10);
+    expect([lastBackup(), sharedFile().includes('A private note')]).toEqual([null, true]);
+  });
+
+  test('a folder that fills up keeps no cut-off file, and another try works', async () => {
+    fileSystem.folderBytes = 10_000;
+    await phone.until(startSaving());
+    expect([backup().problem, saved()]).toEqual([
+      'No backup was made. The phone’s storage is full. Free some space.',
+      [],
+    ]);
+    fileSystem.folderBytes = Infinity;
+    await phone.until(startSaving());
+    expect(read(carried(saved()[0]), 'PRAGMA integrity_check')).toEqual(['ok']);
+  });
+
+  test('a file of the same name that the user saved is never touched', async () => {
+    await phone.until(startSaving());
+    await phone.until(startSaving());
+    expect([backup().problem, saved().length]).toEqual([expect.stringMatching(/reported: Destination already/), 1]);
+  });
+} else {
+  test('a dismissed sheet does not count', async () => {
+    fileSystem.dismissesSheet = true;
+    await share();
+    expect([backup().step, lastBackup(), fileSystem.cachedFiles()]).toEqual(['choosing', null, []]);
+  });
+
+  test('space that iOS would purge is space', async () => {
+    disk.fill(50e6);
+    fileSystem.purgeableBytes = 49e6;
+    expect(await backUpTo(phone, carried('backup'))).toEqual({ losses: null });
+  });
+}
+
+test('a folder that is gone is reported in plain words', async () => {
+  backup().begin();
   fileSystem.picks = carried('gone');
   await phone.until(backup().save());
-  expect([backup().step, backup().problem, lastBackup()]).toEqual(['ready', expect.stringMatching(/^Not saved/), null]);
+  expect(backup()).toMatchObject({
+    step: 'choosing',
+    problem: 'No backup was made. The file or folder is no longer there.',
+  });
+  expect(lastBackup()).toBeNull();
 });
 
 test('it checks for space first', async () => {
   disk.fill(1_000_000);
-  await make();
-  expect(backup()).toMatchObject({ step: 'idle', problem: expect.stringMatching(/not enough space.*Free \d MB/) });
+  await phone.until(startSaving());
+  expect(backup().problem).toMatch(/not enough space.*Free \d MB/);
   expect(fileSystem.cachedFiles()).toEqual([]);
 });
 
-test('it is refused while recording', async () => {
-  await connect();
+test('it is refused while recording, also one that began while the user was choosing', async () => {
+  backup().begin();
   await phone.state('recorder').start();
-  await make();
+  await phone.until(startSaving());
+  expect([backup().problem, saved()]).toEqual([expect.stringMatching('Stop the recording'), []]);
+  backup().close();
+  backup().begin();
   expect(backup()).toMatchObject({ step: 'idle', problem: expect.stringMatching('Stop the recording') });
 });
 
-test('a recording that starts meanwhile is written as it comes, and progress follows the file', async () => {
-  await connect();
+test('a recording that starts meanwhile is written as it comes', async () => {
   slowCopy(60_000);
-  const making = backup().make();
+  const saving = startSaving();
   await phone.advance(100);
   const id = await phone.record(6);
-  expect([backup().step, backup().percent > 50, (await phone.samplesOf(id)).length]).toEqual(['copying', true, 6]);
-  await phone.until(making);
-  expect(backup().step).toBe('ready');
+  expect([backup().step, (await phone.samplesOf(id)).length]).toEqual(['copying', 6]);
+  await phone.until(saving);
+  expect(saved()).toHaveLength(1);
+});
+
+test('what was never saved is not in the file', async () => {
+  const { backups } = phone.database;
+  await phone.state('recorder').start();
+  await phone.stream(6);
+  await backups.write({ name: 'backup', directory: carried(''), path: carried('backup') }, { onProgress() {} });
+  expect(fs.readFileSync(carried('backup')).includes(phone.state('recorder').session.id)).toBe(false);
 });
 
 test('Cancel answers at once, and the copy is dropped when its statement ends', async () => {
   slowCopy(5000);
-  const making = backup().make();
+  const saving = startSaving();
   await phone.advance(100);
-  backup().cancel();
+  backup().close();
   expect(backup()).toMatchObject({ step: 'idle', problem: null });
-  await phone.until(making);
+  await phone.until(saving);
   await phone.advance(10);
-  expect([backup().step, backup().problem, fileSystem.cachedFiles()]).toEqual(['idle', null, []]);
+  expect([backup().step, backup().problem, fileSystem.cachedFiles(), saved()]).toEqual(['idle', null, [], []]);
 });
 
 test('what is being erased is never backed up', async () => {
-  await phone.commands.deleteProfile(phone.state('profiles').profiles[1].id);
+  disk.open('oximeter.db').exec("UPDATE profiles SET is_being_deleted = 1 WHERE name = 'Zelda'");
   await backUpTo(phone, carried('backup'));
   expect(fs.readFileSync(carried('backup'), 'latin1')).not.toMatch(/Zelda|A private note/);
 });
 
-test.each(['copying', 'ready'])('a delete drops a backup that is %s', async (step) => {
+test('a delete drops a backup that is being made', async () => {
   slowCopy(5000);
-  const making = backup().make();
-  await phone.advance(step === 'ready' ? 6000 : 100);
-  expect(backup().step).toBe(step);
+  const saving = startSaving();
+  await phone.advance(100);
   await phone.until(phone.commands.deleteSession('hers'));
-  await phone.until(making);
+  await phone.until(saving);
   await phone.advance(10);
-  expect(backup()).toMatchObject({ step: 'idle', problem: expect.stringMatching('deleted') });
-  expect(fileSystem.cachedFiles()).toEqual([]);
-});
-
-test('it goes on without a damaged session, and names it', async () => {
-  const { night, ...others } = sessionsOn(phone);
-  await relaunchDamaged((file) => damageSession(file, 'night'));
-  const named = { name: 'Sam', startedAt: night.started_at, utcOffset: 60 };
-  expect(await backUpTo(phone, carried('backup'))).toEqual({ leftOut: [named] });
-
-  phone = await phoneOf([]);
-  const { outcome } = await restoreFrom(phone, carried('backup'));
-  expect([sessionsOn(phone), outcome.unreadable]).toEqual([others, [expect.objectContaining(named)]]);
-});
-
-test('a damaged index costs no session', async () => {
-  const before = sessionsOn(phone);
-  await relaunchDamaged((file) => damagePage(file, pagesOf(file, 'sessions_by_date')[0].page));
-  expect(await backUpTo(phone, carried('backup'))).toEqual({ leftOut: [] });
-  phone = await phoneOf([]);
-  await restoreFrom(phone, carried('backup'));
-  expect(sessionsOn(phone)).toEqual(before);
+  expect(backup()).toMatchObject({ step: 'choosing', problem: expect.stringMatching('deleted') });
+  expect([fileSystem.cachedFiles(), saved()]).toEqual([[], []]);
 });
 
 describe('the reminder', () => {
-  const isOverdue = (place = 0) => backup().isOverdue(phone.state('profiles').profiles[place].id);
+  const isOverdue = (profileId = phone.profileId) => backup().isOverdue(profileId);
   const daysLater = (days) => (phone.time.wallBase += days * DAY_MS);
 
   test('comes once a session of the profile has gone 30 days without a backup', async () => {
     daysLater(27.9);
     expect(await isOverdue()).toBe(false);
     daysLater(0.2);
-    expect([await isOverdue(0), await isOverdue(1)]).toEqual([true, false]);
+    expect([await isOverdue(), await isOverdue(zelda)]).toEqual([true, false]);
   });
 
   test.each([
@@ -179,15 +235,7 @@ describe('the reminder', () => {
     daysLater(40);
     await phone.relaunch();
     expect(await isOverdue()).toBe(false);
-    await addSession(phone, phone.state('profiles').activeId, { daysAgo: -45 });
+    await storeSession(phone, { seconds: 8, startedAt: phone.time.wallBase - 35 * DAY_MS });
     expect(await isOverdue()).toBe(true);
-  });
-
-  test('does not come for what was restored to an empty phone', async () => {
-    await backUpTo(phone, carried('backup'));
-    phone = await phoneOf([]);
-    daysLater(90);
-    await restoreFrom(phone, carried('backup'));
-    expect(await isOverdue()).toBe(false);
   });
 });

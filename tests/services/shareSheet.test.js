@@ -1,4 +1,5 @@
 import { explain } from '../../rules/errors';
+import { phoneFiles } from '../../services/files/phoneFiles';
 import { shareSheet } from '../../services/sharing/shareSheet';
 import { disk } from '../fakes/disk';
 import { fileSystem, readFile } from '../fakes/fileSystem';
@@ -20,7 +21,7 @@ test('a disk that fills up gives an error, and the app lives', async () => {
   disk.fill(6);
   file.append('four');
   const error = await (async () => file.append('more'))().catch((thrown) => thrown);
-  expect([life.alive, await shareSheet.freeBytes()]).toEqual([true, 2]);
+  expect([life.alive, await phoneFiles.freeBytes()]).toEqual([true, 2]);
   expect(explain(error)).toMatch('storage is full');
 });
 

@@ -3,16 +3,16 @@ import path from 'node:path';
 import { withScratchFolder } from '../../tools/node/scratch';
 import { fileSystem } from '../fakes/fileSystem';
 
-/** The user makes a backup and keeps it at `file`. Gives the sessions that were `leftOut`, or the `problem`. */
+/** The user makes a backup and keeps it at `file`. Gives its `losses`, or the `problem`. */
 export const backUpTo = (phone, file) =>
   withScratchFolder(async (folder) => {
-    await phone.until(phone.state('backup').make());
+    phone.state('backup').begin();
     fileSystem.picks = folder;
     await phone.until(phone.state('backup').save());
-    const { problem, leftOut, cancel } = phone.state('backup');
-    cancel();
+    const { problem, losses, close } = phone.state('backup');
+    close();
     for (const saved of fs.readdirSync(folder)) fs.copyFileSync(path.join(folder, saved), file);
-    return problem ? { problem } : { leftOut };
+    return problem ? { problem } : { losses };
   });
 
 /** The user picks `file`. Gives what they are shown of it, or null if it is refused. */

@@ -10,6 +10,7 @@ jest.mock('react-native-share', () => ({ open: jest.fn(require('../fakes/share')
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn(async () => {}) } }));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => [{ uses24hourClock: false }]) }));
 jest.mock('expo-crypto', () => require('../fakes/crypto'));
+jest.mock('expo-file-system/legacy', () => require('../fakes/fileSystemLegacy'));
 
 // There is no layout pass here, so the list is told its size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -4,6 +4,7 @@ import { samplesOf } from '../../rules/samples/track';
 import { createClock } from '../../services/clock';
 import { openDatabase } from '../../services/database/database';
 import { createEmitter } from '../../services/emitter';
+import { phoneFiles } from '../../services/files/phoneFiles.native';
 import { createPhoneWriter as createAndroidWriter } from '../../services/health/phoneWriter.android';
 import { createPhoneWriter as createIosWriter } from '../../services/health/phoneWriter.ios';
 import { createBleRadio } from '../../services/sensor/bleRadio.native';
@@ -73,6 +74,7 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
       healthWriter: Platform.OS === 'ios' ? createIosWriter() : createAndroidWriter(),
       shareSheet,
       backupFiles,
+      phoneFiles,
       newId: randomUUID,
       keepAwake: createKeepAwake(),
       foregroundService: (Platform.OS === 'ios' ? createIosService : createAndroidService)({ clock }),

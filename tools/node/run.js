@@ -12,6 +12,8 @@ const REPLACED = {
   '@kingstinct/react-native-healthkit': 'tests/fakes/healthKit.js',
   'react-native-share': 'tests/fakes/share.js',
   'expo-crypto': 'tests/fakes/crypto.js',
+  'expo-document-picker': 'tests/fakes/documentPicker.js',
+  'expo-file-system/legacy': 'tests/fakes/fileSystemLegacy.js',
   'expo-file-system': 'tests/fakes/fileSystem.js',
   'react-native-notify-kit': 'tests/fakes/notifyKit.js',
   'expo-keep-awake': 'tests/fakes/keepAwake.js',

@@ -1,0 +1,97 @@
+import { toByteArray } from 'base64-js';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync, getFreeDiskStorageAsync, readAsStringAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+
+const pickedFolder = () => new Directory(Paths.cache, 'picked');
+
+function newCopy() {
+  pickedFolder().create({ idempotent: true });
+  return new File(pickedFolder(), randomUUID());
+}
+
+function remove(entry) {
+  if (entry.exists) entry.delete();
+}
+
+function reader(file, onClose) {
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    size: file.size,
+    read: async (length) => handle.readBytes(length),
+    close() {
+      handle.close();
+      onClose?.();
+    },
+  };
+}
+
+/** What iOS gives is already a copy, in a folder of the app's that nothing else would clear. */
+async function ownCopy({ uri }) {
+  const copy = new File(uri);
+  await copy.move(newCopy());
+  return {
+    bytesToCopy: 0,
+    async peek(length) {
+      const { read, close } = reader(copy);
+      return read(length).finally(close);
+    },
+    open: async () => reader(copy),
+    copyTo: (file) => new File(copy.uri).move(file),
+    release: () => remove(copy),
+  };
+}
+
+/** Android gives a provider's address. Only the legacy module copies from a provider that streams. */
+function provided({ uri, size }) {
+  async function copyTo(file) {
+    try {
+      await copyAsync({ from: uri, to: file.uri });
+    } catch (error) {
+      remove(file);
+      throw error;
+    }
+  }
+
+  return {
+    bytesToCopy: size ?? 0,
+    // Only the phone's own storage can be read in place.
+    peek: (length) => readAsStringAsync(uri, { encoding: 'base64', position: 0, length }).then(toByteArray, () => null),
+    async open() {
+      const copy = newCopy();
+      await copyTo(copy);
+      return reader(copy, () => remove(copy));
+    },
+    copyTo,
+    release() {},
+  };
+}
+
+/** The phone's storage beyond the app's own database. */
+export const phoneFiles = {
+  /** It counts what iOS would purge to make room, which is often most of it. */
+  freeBytes: getFreeDiskStorageAsync,
+
+  /**
+   * The files that the user picks; none if they cancel. Each has its `name`, its `mimeType` and `size` where those are
+   * known, and the `bytesToCopy` that reading it needs free.
+   *
+   * - `peek(length)` gives its first bytes, or null where that would take a copy.
+   * - `open()` gives `{ size, read(length), close() }`. Each read goes on from the last, and is empty at the end.
+   * - `release()` is due once it is no longer needed.
+   */
+  async pickFiles({ multiple = false } = {}) {
+    const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: false });
+    const picked = [];
+    for (const asset of assets ?? []) {
+      const { name, size = null, mimeType } = asset;
+      picked.push({ name, size, mimeType, ...(Platform.OS === 'ios' ? await ownCopy(asset) : provided(asset)) });
+    }
+    return picked;
+  },
+
+  /** What a killed app left behind. */
+  clearPicked: async () => remove(pickedFolder()),
+};
