@@ -34,6 +34,13 @@ export const FORMAT_3 = `
     PRIMARY KEY (profile_id, name)
   ) WITHOUT ROWID;
 
+  -- How each profile last left Trends.
+  CREATE TABLE trend_choices (
+    profile_id TEXT PRIMARY KEY REFERENCES profiles (id) ON DELETE CASCADE,
+    json TEXT NOT NULL DEFAULT '{}',
+    tag TEXT
+  ) WITHOUT ROWID;
+
   CREATE TABLE devices (
     id TEXT PRIMARY KEY,
     model TEXT NOT NULL,
@@ -92,6 +99,7 @@ export const FORMAT_3 = `
   CREATE INDEX sessions_by_start ON sessions (profile_id, started_at);
   CREATE INDEX sessions_by_kind ON sessions (profile_id, kind, started_at);
   CREATE INDEX sessions_by_date ON sessions (profile_id, local_date);
+  CREATE INDEX sessions_by_kind_and_date ON sessions (profile_id, kind, local_date, started_at);
   CREATE INDEX sessions_tests ON sessions (kind) WHERE type = 'recovery';
   CREATE INDEX sessions_waiting ON sessions (sync_attempts) WHERE sync_state IN ('pending', 'failed');
   CREATE INDEX sessions_unsent ON sessions (profile_id, started_at, sync_state)
