@@ -13,6 +13,9 @@ export const CHOOSABLE_KINDS = ['reading', 'night', 'workout'];
 
 export const kindLabel = ({ kind }) => KINDS[kind].label;
 
+/** For the middle of a sentence. */
+export const nounOfKind = (kind) => KINDS[kind].label.toLowerCase();
+
 /** A session is long once it spans this, up to its last valid sample. */
 export const LONG_SECONDS = 30 * 60;
 export const FAST_PULSE = 120;

@@ -1,1 +1,7 @@
 export const plural = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** As "A, B or C". */
+export const listed = (items, last = 'and') =>
+  items.length > 1 ? `${items.slice(0, -1).join(', ')} ${last} ${items.at(-1)}` : items[0];
