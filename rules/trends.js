@@ -1,59 +1,107 @@
-import { PARAMETER, PARAMETERS } from './parameters';
-import { localDate } from './time';
+import { dayOfDate } from './dateRanges';
+import { findingsOf } from './findings';
+import { measuresOf } from './measures';
+import { clearDifference, comparer, mean } from './statistics';
 
-const DAY_MS = 86_400_000;
+/** A range of more days than this is told by its seven-day average. */
+const MOST_PLAIN_DAYS = 30;
+const WEEK = 7;
 
-export const RANGES = [
-  { key: '7', label: '7 days', days: 7 },
-  { key: '30', label: '30 days', days: 30 },
-  { key: '90', label: '90 days', days: 90 },
-  { key: 'all', label: 'All' },
-];
-
-const RECOVERY_DROP = {
-  key: 'drop',
-  label: 'Recovery drop',
-  name: 'Recovery drop',
-  units: PARAMETER.pr.units,
-  range: [-Infinity, Infinity],
-  decimals: 0,
-  chartSpan: 10,
+const JOIN = {
+  mean: (day, value, weight) => day.value + ((value - day.value) * weight) / day.weight,
+  min: (day, value) => Math.min(day.value, value),
+  sum: (day, value) => day.value + value,
 };
 
-export const MEASURES = [...PARAMETERS, RECOVERY_DROP];
-
-/** What Trends can show. */
-export const trendMeasures = ({ regionFeaturesDisabled }) => (regionFeaturesDisabled ? PARAMETERS : MEASURES);
-
-/** Days are counted from 1970. */
-const dayOfDate = (date) => Date.parse(date) / DAY_MS;
-
-export const dateOfDay = (day) => localDate(day * DAY_MS, 0);
-
-const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
-
-/** The local dates that a range takes in. They run to tomorrow, since after flying west a session can be dated then. */
-export function rangeDates(rangeKey, today) {
-  const { days } = RANGES.find(({ key }) => key === rangeKey);
-  if (!days) return { ...ALL_DATES, today };
-  return { from: dateOfDay(dayOfDate(today) - days + 1), to: dateOfDay(dayOfDate(today) + 1), today };
-}
-
-/** Puts daily values, each `{ day, value }`, on a range's calendar. */
-export function buildTrend(days, dates) {
-  const today = dayOfDate(dates.today);
-  const firstDay = dates.from === ALL_DATES.from ? Math.min(days[0]?.day ?? today, today - 6) : dayOfDate(dates.from);
-  const lastDay = Math.max(today, days.at(-1)?.day ?? today);
-  return { days, firstDay, dayCount: lastDay - firstDay + 1, figures: days.length > 0 ? figuresOf(days) : null };
-}
-
-/** Each day has the same weight, so that one night does not outweigh a month of mornings. */
-function figuresOf(days) {
-  let [min, max, total] = [Infinity, -Infinity, 0];
-  for (const { value } of days) {
-    if (value < min) min = value;
-    if (value > max) max = value;
-    total += value;
+/** `{ day, value }` for each date that has one. The sessions come in the order of their `day`. */
+function dailyValues(sessions, measure, limits) {
+  const days = [];
+  let latest = null;
+  for (const session of sessions) {
+    const value = measure.valueIn(session, limits);
+    if (value === null) continue;
+    const weight = measure.weightOf?.(session) ?? 1;
+    if (latest?.day === session.day) {
+      latest.weight += weight;
+      latest.value = JOIN[measure.ofDay](latest, value, weight);
+    } else days.push((latest = { day: session.day, value, weight }));
   }
-  return { min, avg: total / days.length, max };
+  return days;
+}
+
+const valuesOf = (days) => days.map(({ value }) => value);
+
+/** For each of the days, the average of those within the week that it ends. */
+function weeklyValues(days) {
+  let [first, total] = [0, 0];
+  return days.map(({ day, value }, last) => {
+    total += value;
+    while (days[first].day <= day - WEEK) total -= days[first++].value;
+    return { day, value: total / (last - first + 1) };
+  });
+}
+
+/** Each day has the same weight, however much was recorded on it. */
+function figuresOf(days) {
+  if (days.length === 0) return null;
+  const values = valuesOf(days);
+  return { min: Math.min(...values), avg: mean(values), max: Math.max(...values) };
+}
+
+/** The last `count` of the days, set against those before them as one of so many `tries`. */
+function changeOf(days, count, measure, tries) {
+  const places = Array.from({ length: count }, (_, n) => days.length - count + n);
+  const comparison = comparer(valuesOf(days), measure.wobble)(places);
+  return { hasEnough: Boolean(comparison), clear: comparison && clearDifference(comparison, tries) };
+}
+
+/**
+ * A measure over `dates`, from the sessions of those dates and of as many before them:
+ *   days, weekly        `{ day, value }` for each day with data, and its seven-day average in a long range
+ *   firstDay, dayCount  the calendar that they lie on
+ *   figures             `{ min, avg, max }` over the days, or null
+ *   change              against the range before, `{ days, hasEnough, clear }`; null if either range is empty
+ */
+function trendOf(sessions, measure, { dates, limits, tries }) {
+  const both = dailyValues(sessions, measure, limits);
+  const to = dayOfDate(dates.to);
+  // All begins with the first session, and is at least a week long.
+  const firstDay = dates.from ? dayOfDate(dates.from) : Math.min(sessions[0]?.day ?? to, to - WEEK + 1);
+  const isInRange = ({ day }) => day >= firstDay;
+  const days = both.filter(isInRange);
+  const length = to - firstDay + 1;
+  const hasBoth = days.length > 0 && days.length < both.length;
+  return {
+    days,
+    weekly: length > MOST_PLAIN_DAYS ? weeklyValues(both).filter(isInRange) : null,
+    firstDay,
+    dayCount: Math.max(to, days.at(-1)?.day ?? to) - firstDay + 1,
+    figures: figuresOf(days),
+    change: hasBoth ? { days: length, ...changeOf(both, days.length, measure, tries) } : null,
+  };
+}
+
+/**
+ * All that is concluded about one kind of session over `dates`, perhaps only those with a `tag`. `sessions` are all of
+ * that kind, in time order, from the start of the range before. It has a trend for each measure of the kind, and
+ * `measures` lists those that have a value in the range.
+ */
+export function sumUpRange(sessions, { kind, dates, tag, limits }) {
+  const firstDay = dates.from ? dayOfDate(dates.from) : -Infinity;
+  const inRange = (some) => some.filter(({ day }) => day >= firstDay);
+  const chosen = tag ? sessions.filter(({ tags }) => tags.includes(tag)) : sessions;
+  const shown = inRange(chosen);
+  const ofKind = measuresOf(kind, limits);
+  const measures = ofKind.filter((measure) => shown.some((session) => measure.valueIn(session, limits) !== null));
+  const trendFor = (measure) => trendOf(chosen, measure, { dates, limits, tries: measures.length });
+  return {
+    kind,
+    dates,
+    tag,
+    limits,
+    count: shown.length,
+    measures,
+    trends: Object.fromEntries(ofKind.map((measure) => [measure.key, trendFor(measure)])),
+    findings: findingsOf(inRange(sessions), ofKind, limits, tag),
+  };
 }

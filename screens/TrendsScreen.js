@@ -1,67 +1,54 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
-import Choices from '../components/Choices';
-import { Pending } from '../components/Message';
+import Message, { Pending } from '../components/Message';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
-import { RANGES, trendMeasures } from '../rules/trends';
-import { useStores } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';
 import { useActiveProfile } from './hooks/selections';
-import { useQuery } from './hooks/useQuery';
-import FilterBar from './tags/FilterBar';
-import { useTags, withKnownTag } from './tags/useTags';
-import TrendView from './trends/TrendView';
+import RecoveryTestList from './recovery/RecoveryTestList';
+import Findings from './trends/Findings';
+import TrendCard from './trends/TrendCard';
+import TrendPickers from './trends/TrendPickers';
+import { useTrendView } from './trends/useTrendView';
 
-const KINDS = ['reading', 'night'];
+function Trends({ profileId, navigation }) {
+  const { view, isEmpty, isBusy, choose, chooseTag, ...query } = useTrendView(profileId);
+  if (isEmpty) {
+    const text = 'Record a session on Live, and see here how your readings go from day to day.';
+    return <Message icon="analytics-outline" title="No trends yet" text={text} />;
+  }
+  if (!view) return <Pending what="your trends" {...query} />;
+
+  const { kind, dates, reach, tag, measure, count } = view;
+  const openDay = (date) => navigation.navigate('History', { filter: { kind, tag, from: date, to: date } });
+  const share = () => navigation.navigate('Share', { ...dates, kind, measureKey: measure.key, tag });
+  return (
+    <View testID="trend-view" aria-busy={isBusy} style={styles.view}>
+      <View style={styles.top}>
+        <TrendPickers profileId={profileId} view={view} onChoose={choose} onChooseTag={chooseTag} />
+        <TrendCard view={view} onChooseRange={(range) => choose({ range })} onOpenDay={openDay} />
+      </View>
+      <Findings view={view} />
+      {kind === 'recovery' && <RecoveryTestList profileId={profileId} dates={reach} tag={tag} />}
+      {count > 0 && <Button kind="quiet" title="Share this range" icon="share-outline" onPress={share} />}
+    </View>
+  );
+}
 
 export default function TrendsScreen({ navigation }) {
-  const { id: profileId, name } = useActiveProfile();
-  const measures = trendMeasures(useStores().config);
-  const known = useTags(profileId);
-  const { readView } = useStores().trends;
-  const [measureKey, setMeasureKey] = useState('spo2');
-  const [rangeKey, setRangeKey] = useState('7');
-  const [chosen, setChosen] = useState({ kind: null, tag: null });
-
-  const ofTests = measureKey === 'drop';
-  const filter = withKnownTag(ofTests ? { ...chosen, kind: null } : chosen, known);
-  const query = useQuery(JSON.stringify([profileId, measureKey, rangeKey, filter]), async () => ({
-    ...(await readView(profileId, measureKey, rangeKey, filter)),
-    profileId,
-    filter,
-    measure: measures.find(({ key }) => key === measureKey),
-  }));
-  // The last view stays until the next is read, so that the page does not jump. It names what it shows.
-  const [last, setLast] = useState(null);
-  if (query.data && query.data !== last) setLast(query.data);
-  const view = !query.error && last?.profileId === profileId && last;
-
+  const { id, name } = useActiveProfile();
   return (
     <Page belowStatusBar aboveTabs>
-      <View style={styles.pickers}>
-        <PageTitle title="Trends" subtitle={name}>
-          <DemoButton />
-        </PageTitle>
-        <Choices strip label="Parameter" options={measures} value={measureKey} onChange={setMeasureKey} />
-        <Choices strip label="Range" options={RANGES} value={rangeKey} onChange={setRangeKey} />
-        <FilterBar kinds={ofTests ? [] : KINDS} tags={known.tags} filter={filter} onChange={setChosen} />
-      </View>
-      <View testID="trend-view" aria-busy={!query.data && !query.error} style={styles.view}>
-        {view ? <TrendView view={view} /> : <Pending what="your trends" {...query} />}
-      </View>
-      <Button
-        title="Share this range"
-        icon="share-outline"
-        onPress={() => navigation.navigate('Share', { rangeKey, measureKey, filter })}
-      />
+      <PageTitle title="Trends" subtitle={name}>
+        <DemoButton />
+      </PageTitle>
+      <Trends key={id} profileId={id} navigation={navigation} />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  pickers: { gap: 6, marginBottom: -10 },
   view: { gap: SPACE.gap },
+  top: { gap: 6, marginTop: -SPACE.tight },
 });

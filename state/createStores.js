@@ -54,7 +54,7 @@ function wire({
   const tags = createTags({ database });
   const charts = createCharts({ database });
   const history = createHistoryStore({ database });
-  const trends = createTrends({ database, clock, config });
+  const trends = createTrends({ database, clock, thresholds });
   const recoveries = createRecoveries({ database });
   const profiles = createProfileStore({ database, clock, newId, system, notices });
   const eventLog = createEventLog({ database, clock, sensorSource });

@@ -2,7 +2,6 @@ import { excerptOf } from '../rules/charts/thinning';
 import { samplesCsvBytes } from '../rules/sharing/samplesCsv';
 import { sessionsCsvBytes } from '../rules/sharing/sessionsCsv';
 import { limitsOfSession, stretchesOf } from '../rules/stretches';
-import { trendMeasures } from '../rules/trends';
 
 const SESSIONS_TO_JUDGE_SIZE_BY = 30;
 
@@ -28,12 +27,12 @@ export const subjectReaders = ({ database, config, sessions, thresholds, trends 
     return { profileId, totals, summary, session, overview, limits, stretches };
   },
 
-  async readRangeSubject(profileId, { rangeKey, measureKey, filter = {} }) {
-    const { datesOf, readRange } = trends;
-    const dates = datesOf(rangeKey);
-    const [totals, byMeasure] = await Promise.all([
+  async readRangeSubject(profileId, { from, to, kind, measureKey, tag }) {
+    const filter = { kind, tag };
+    const dates = trends.reach({ from, to });
+    const [totals, { measures, trends: byMeasure }] = await Promise.all([
       database.exports.totals({ profileId, ...dates, ...filter }),
-      readRange(profileId, dates, filter),
+      trends.readRange(profileId, { from, to, ...filter }),
     ]);
     const selection = { profileId, ...dates, ...filter, lastKey: totals.lastKey };
     const ofTests = { ...selection, kind: 'recovery' };
@@ -47,11 +46,11 @@ export const subjectReaders = ({ database, config, sessions, thresholds, trends 
       profileId,
       totals,
       summary: Object.fromEntries(Object.entries(byMeasure).map(([key, { figures }]) => [key, figures])),
-      rangeKey,
+      rangeKey: from ? 'dates' : 'all',
       selection,
       filter,
       some,
-      measures: trendMeasures(config),
+      measures,
       chosenKey: measureKey,
       trends: byMeasure,
       tests: withTests && { first, latest },

@@ -1,62 +1,46 @@
-import { mapParameters } from '../rules/parameters';
-import { compareByTag } from '../rules/tagComparison';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { addDays, datesBefore, reachOf } from '../rules/dateRanges';
 import { localDate } from '../rules/time';
-import { MEASURES, buildTrend, rangeDates } from '../rules/trends';
-import { usualRange } from '../rules/usualRange';
+import { sumUpRange } from '../rules/trends';
+import { USUAL, besideUsual, describeNoRange } from '../rules/usualRange';
 
-// Nobody takes a test each day, so the days between two are not missing.
-const trendOf = (measureKey, days, dates) => ({ ...buildTrend(days, dates), isOccasional: measureKey === 'drop' });
+/** Reads over many sessions, always of one kind and by today's limits. */
+export function createTrends({ database, clock, thresholds }) {
+  const { between, earlier, opening, saveChoice, saveTag } = database.trends;
+  const limitsFor = (profileId) => thresholds.getState().limitsFor(profileId);
+  const today = () => localDate(clock.now(), clock.utcOffset());
+  const endOf = (date) => Date.parse(addDays(date, 1)) - clock.utcOffset() * millisecondsInMinute;
 
-/** Reads over many sessions. A `filter` can have a `kind` and a `tag`. */
-export function createTrends({ database, clock, config }) {
-  const datesOf = (rangeKey) => rangeDates(rangeKey, localDate(clock.now(), clock.utcOffset()));
-
-  async function usualAt(at, session) {
-    if (session.type !== 'spot') return null;
-    const averages = await database.trends.earlierAverages(session.profileId, session.kind, at);
-    return mapParameters(({ key }) => usualRange(averages[key]));
-  }
+  /** The sessions that make the usual range as it stood at the end of a date, or stands now. */
+  const readRecent = (profileId, kind, date = today()) =>
+    earlier(profileId, kind, date < today() ? endOf(date) : clock.now() + 1);
 
   return {
-    datesOf,
+    today,
+    reach: (dates) => reachOf(dates, today()),
+    readOpening: opening,
+    readRecent,
+    saveChoice,
+    saveTag,
 
-    /** What Trends draws: a `trend`, the `kinds` of session in it, and today's `usual` range if that is one kind. */
-    async readView(profileId, measureKey, rangeKey, filter = {}) {
-      const dates = datesOf(rangeKey);
-      const read = await database.trends.overview(profileId, measureKey, { ...filter, ...dates }, clock.now());
-      const { days, hasShort, hasLong } = read.daily;
-      const view = { dates, trend: trendOf(measureKey, days, dates) };
-      if (measureKey === 'drop') return { ...view, kinds: ['recovery'], usual: null };
+    /** Returns a function that cancels. */
+    atMidnight: (run) => clock.after(endOf(today()) - clock.now(), run),
 
-      const kinds = [hasShort && 'reading', hasLong && 'night'].filter(Boolean);
-      return {
-        ...view,
-        kinds,
-        usual: kinds.length === 1 ? usualRange(read[kinds[0]]) : null,
-        hasReadings: Boolean(read.hasReadings),
-        leavesOutTests: Boolean(read.hasTests) && !config.regionFeaturesDisabled,
-      };
+    /** See `sumUpRange`. `from` is null for All. */
+    async readRange(profileId, { kind, from, to, tag = null }) {
+      const dates = { from, to };
+      const sessions = await between(profileId, kind, reachOf({ from: datesBefore(dates)?.from, to }, today()));
+      return sumUpRange(sessions, { kind, dates, tag, limits: limitsFor(profileId) });
     },
 
-    /** The trend of each measure, by its key. */
-    async readRange(profileId, dates, filter) {
-      const read = async ({ key }) => {
-        const days = await database.trends.dailyValues(profileId, key, { ...filter, ...dates });
-        return [key, trendOf(key, days, dates)];
-      };
-      return Object.fromEntries(await Promise.all(MEASURES.map(read)));
+    /** A session's measures beside the `usual`, with a `note` if it has no usual range. */
+    async readUsual(session) {
+      const { profileId, kind, startedAt } = session;
+      if (kind === 'recovery') return { usual: {}, note: null };
+      const before = await earlier(profileId, kind, startedAt);
+      const usual = besideUsual(session, before, limitsFor(profileId));
+      if (before.length >= USUAL.needs) return { usual, note: null };
+      return { usual, note: describeNoRange(kind, before.length, (await readRecent(profileId, kind)).length) };
     },
-
-    /** For the sessions of one kind, since a night and a spot reading differ more than a tag can explain. */
-    async readTagComparisons(profileId, measureKey, dates, kind) {
-      const { everything, tagged } = await database.trends.totalsByTag(profileId, measureKey, { ...dates, kind });
-      return { kind, hasTags: tagged.length > 0, lines: compareByTag(everything, tagged) };
-    },
-
-    /** For each parameter. Null for a recovery test, which has none. */
-    readUsualFor: (session) => usualAt(session.startedAt, session),
-
-    /** The same for a session of its kind that began now. */
-    readUsualToday: (session) => usualAt(clock.now(), session),
   };
 }

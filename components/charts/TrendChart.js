@@ -1,49 +1,65 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { trendChart } from '../../rules/charts/chartData';
 import { layOutChart } from '../../rules/charts/layout';
-import { formatAverage } from '../../rules/parameters';
-import { formatDate } from '../../rules/time';
+import { onAxis, trendChart } from '../../rules/charts/trendChart';
+import { dateOfDay } from '../../rules/dateRanges';
+import { dateInWords } from '../../rules/dateWords';
+import { formatMeasure } from '../../rules/measures';
 import { plural } from '../../rules/wording';
 import { TOUCH_ACTION, dragGesture, tapGesture } from './gestures';
 import LineChart, { ChartCursor } from './LineChart';
 import { steppingProps } from './stepping';
 import { useChartSize } from './useChartSize';
 
-const nearest = (days, to) =>
-  days.reduce((best, one) => (Math.abs(one.day - to) < Math.abs(best.day - to) ? one : best));
+const HEIGHT = 220;
+/** Where days lie closer than this many pixels, a finger cannot mean one of them and not the next. */
+const AIM = 3;
 
-/** Daily averages. A touch calls `onSelect` with the nearest day that has one, and the cursor stands on `selected`. */
-export default function TrendChart({ trend, measure, limit, band, selected, onSelect, height: wanted = 170 }) {
+/** The day under a finger, with data or without. Only a day with data that is as good as under it is preferred. */
+function dayAt(pixel, days, { xAt, toX }) {
+  const under = xAt(pixel);
+  const distance = (day) => Math.abs(toX(day) - toX(under));
+  const { day } = days.reduce((best, one) => (distance(one.day) < distance(best.day) ? one : best));
+  return distance(day) < AIM ? day : under;
+}
+
+/** A trend that has data. A touch calls `onSelect` with a day, and the cursor stands on the one that is `selected`. */
+export default function TrendChart({ trend, measure, limit, band, selected, onSelect }) {
   const { days, dayCount, figures } = trend;
-  const { width, height, fontSize } = useChartSize(wanted);
-  const chart = useMemo(() => trendChart(trend), [trend]);
-  const layout = useMemo(
-    () => layOutChart({ chart, measure, limit, band, width, height, fontSize }),
-    [chart, measure, limit, band, width, height, fontSize],
-  );
-  const place = days.findIndex(({ day }) => day === selected);
-  const point = days[place];
+  const { width, height, fontSize } = useChartSize(HEIGHT);
+  const chart = useMemo(() => trendChart(trend, measure), [trend, measure]);
+  const layout = useMemo(() => {
+    const onScale = band && { low: onAxis(measure, band.low), high: onAxis(measure, band.high) };
+    return layOutChart({ chart, measure, limit, band: onScale, width, height, fontSize });
+  }, [chart, measure, limit, band, width, height, fontSize]);
+  const point = days.find(({ day }) => day === selected);
 
-  const pick = (pixel) => onSelect?.(nearest(days, layout.xAt(pixel)).day);
+  const pick = (pixel) => onSelect(dayAt(pixel, days, layout));
   const drag = dragGesture().onUpdate(({ x }) => pick(x));
-  const onStep = (direction) => onSelect?.((point ? (days[place + direction] ?? point) : days.at(-1)).day);
 
-  const say = (value) => `${formatAverage(measure, value)} ${measure.units.spoken}`;
-  const coverage = `${days.length} of ${plural(dayCount, 'day')} with readings`;
-  const text = point
-    ? `${formatDate(point.day * millisecondsInDay)}: ${say(point.value)}`
-    : `from ${formatAverage(measure, figures.min)} to ${say(figures.max)}`;
+  /** A screen reader goes from one day with data to the next. */
+  function onStep(direction) {
+    if (selected === null) return onSelect(days.at(-1).day);
+    const next = direction > 0 ? days.find(({ day }) => day > selected) : days.findLast(({ day }) => day < selected);
+    onSelect(next?.day ?? selected);
+  }
+
+  const say = (value) => formatMeasure(measure, value, 'spoken');
+  const text =
+    selected === null
+      ? `from ${measure.format(figures.min)} to ${say(figures.max)}`
+      : `${dateInWords(dateOfDay(selected))}: ${point ? say(point.value) : 'no data'}`;
   return (
     <GestureDetector gesture={Gesture.Race(drag, tapGesture(pick))} touchAction={TOUCH_ACTION}>
       <LineChart
         testID="trend-chart"
         layout={layout}
-        aria-label={`Chart of daily averages of ${measure.name}, ${coverage}`}
-        {...steppingProps({ ...chart, now: point?.day, text, onStep })}
+        aria-label={`Chart of ${measure.name}, with data on ${days.length} of ${plural(dayCount, 'day')}`}
+        {...steppingProps({ ...chart, now: selected, text, onStep })}
       >
-        {point && <ChartCursor layout={layout} x={point.day} value={point.value} />}
+        {selected !== null && (
+          <ChartCursor layout={layout} x={selected} value={point && onAxis(measure, point.value)} />
+        )}
       </LineChart>
     </GestureDetector>
   );

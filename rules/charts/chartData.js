@@ -1,6 +1,6 @@
 import { PARAMETER } from '../parameters';
 import { columnWidthFor, columnsOf, gapsOf, runsOf } from './thinning';
-import { dayTicks, sessionTicks } from './ticks';
+import { sessionTicks } from './ticks';
 import { spanOf, wholeView } from './view';
 
 // What a chart shows, with no size yet: `{ first, last, lines, gaps, tickSets }`. Along x it runs from `first` to
@@ -11,7 +11,6 @@ import { spanOf, wholeView } from './view';
 // - `takesIn`, `{ low, high }`: values that the y axis holds whatever the data.
 // - `reach`, `{ from, to }`: how far the lines, gaps and ticks go on beyond what is shown, for a chart that can be moved.
 
-const MAX_DOTTED_DAYS = 31;
 // So that nights look alike.
 const NIGHT_SPO2 = { low: 85, high: 100 };
 
@@ -41,27 +40,4 @@ export function sessionChart(session, track, key, view = wholeView(track), reach
     tickSets: sharedTicks(session, view, reach),
     takesIn: session.kind === 'night' && key === 'spo2' ? NIGHT_SPO2 : null,
   };
-}
-
-export const shadesMissingDays = ({ days, dayCount }) =>
-  dayCount > MAX_DOTTED_DAYS && days.at(-1).day - days[0].day >= days.length;
-
-/** `days` are `{ day, value }` in order, with `day` counted from 1970. */
-export function trendChart({ days, firstDay, dayCount, isOccasional }) {
-  const [first, last] = [firstDay, firstDay + dayCount - 1];
-  const dotted = isOccasional || dayCount <= MAX_DOTTED_DAYS;
-  const chart = { first, last, lines: { good: [] }, gaps: [], tickSets: dayTicks(first, last), dotted };
-  if (days.length === 0) return chart;
-
-  const columns = days.map(({ day, value }) => ({
-    from: day,
-    to: day + 1,
-    x: day,
-    lowest: value,
-    highest: value,
-    count: 1,
-  }));
-  // Between dots, a missing day is plain to see.
-  const gaps = dotted ? [] : gapsOf(columns, { from: days[0].day, to: days.at(-1).day + 1 });
-  return { ...chart, lines: { good: runsOf(columns) }, gaps };
 }

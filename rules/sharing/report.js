@@ -1,6 +1,7 @@
-import { sessionChart, trendChart } from '../charts/chartData';
+import { sessionChart } from '../charts/chartData';
 import { hasLine, hasLowConfidence } from '../charts/thinning';
 import { formatMoment } from '../charts/ticks';
+import { trendChart } from '../charts/trendChart';
 import { passableLimits } from '../charts/valueScale';
 import { PARAMETER, PARAMETERS, formatAverage, formatValue, withUnit } from '../parameters';
 import { filterWords } from '../sessionFilter';
@@ -106,7 +107,7 @@ function rangeParts({ totals, filter, measures, chosenKey, trends, tests, limits
       measure,
       figures: `${average(measure, figures.avg, units)}${days.length > 1 ? `, ${ends}` : ''}`,
       remarks: key === 'drop' ? testRemarks(tests, units) : [],
-      chart: () => trendChart(trends[key]),
+      chart: () => trendChart(trends[key], measure),
       limit: limits[key],
       legend: present([`Daily averages, on ${plural(days.length, 'day')}.`, limitLegend(measure, limits[key])]),
     };

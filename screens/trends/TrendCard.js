@@ -1,72 +1,96 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import TrendChart from '../../components/charts/TrendChart';
-import Chip from '../../components/Chip';
-import Figures from '../../components/Figures';
-import Row from '../../components/Row';
+import Choices from '../../components/Choices';
+import Icon from '../../components/Icon';
 import Text from '../../components/Text';
-import { dateInWords } from '../../rules/dateWords';
-import { formatAverage, withUnit } from '../../rules/parameters';
-import { dateOfDay } from '../../rules/trends';
-import { TOUCH } from '../../theme/spacing';
-import { useTextScale } from '../../theme/useTextScale';
-import { useUnits } from '../hooks/selections';
-import { describeTrend } from './trendWords';
+import { RANGES } from '../../rules/dateRanges';
+import { limitOf } from '../../rules/measures';
+import { nounOfKind } from '../../rules/sessionKinds';
+import { isolate } from '../../rules/textDirection';
+import { usualRange } from '../../rules/usualRange';
+import { SPACE } from '../../theme/spacing';
+import NightFigures from './NightFigures';
+import RangeStepper from './RangeStepper';
+import TrendHeadline from './TrendHeadline';
 
-const CHART_HEIGHT = 220;
+/** The title and text for a range with no value, naming the reason. */
+function describeEmpty({ kind, tag, count, measure }) {
+  const sessions = `${nounOfKind(kind)}s`;
+  if (count > 0) {
+    const lacking = measure.confidence ? `${measure.label} with high confidence` : measure.label;
+    return [`No ${measure.label} in this range`, `None of these ${sessions} has ${lacking}.`];
+  }
+  const text = tag
+    ? `None is tagged ${isolate(tag)}. Pick another tag or range.`
+    : 'Step back, or pick a longer range.';
+  return [`No ${sessions} in this range`, text];
+}
 
-/** It keeps its room while no day is chosen, so that a touch moves nothing. */
-function ChosenDay({ point, measure, onOpen }) {
-  const units = useUnits();
-  const besideChip = { flexGrow: 1, flexBasis: 120 * useTextScale() };
-  const date = point && dateOfDay(point.day);
+function Empty({ view }) {
+  const [title, text] = describeEmpty(view);
   return (
-    <Row spread testID="trend-day" style={styles.day}>
-      <Text variant="label" bold={Boolean(point)} tone={point ? 'value' : 'label'} style={besideChip}>
-        {point
-          ? `${dateInWords(date)}: ${withUnit(formatAverage(measure, point.value), measure, units)}`
-          : 'Touch the chart to see one day.'}
+    <View style={styles.empty}>
+      <Icon name="analytics-outline" size={48} />
+      <Text variant="section" heading={2} center>
+        {title}
       </Text>
-      {point && <Chip text="Sessions" endIcon="chevron-forward" onPress={() => onOpen(date)} />}
-    </Row>
+      <Text tone="label" center>
+        {text}
+      </Text>
+    </View>
   );
 }
 
-export default function TrendCard({ view, measure, limit, onOpenDay }) {
-  const { trend, usual } = view;
-  const { min, avg, max } = trend.figures;
-  const [selected, setSelected] = useState(null);
-  const format = (value) => formatAverage(measure, value);
+function Plot({ view, trend, onOpenDay }) {
+  const { measure, limits, recent, kind } = view;
+  const [day, setDay] = useState(null);
+  const usual = useMemo(
+    () => (kind === 'recovery' ? null : usualRange(recent, measure, limits)),
+    [kind, recent, measure, limits],
+  );
+  const limit = limitOf(measure, limits);
+  return (
+    <>
+      <TrendHeadline view={view} usual={usual} day={day} onOpenDay={onOpenDay} onCloseDay={() => setDay(null)} />
+      <TrendChart trend={trend} measure={measure} limit={limit} band={usual?.band} selected={day} onSelect={setDay} />
+      {kind === 'night' && <NightFigures view={view} day={day} />}
+    </>
+  );
+}
+
+/** The range, and the measure in view over it. */
+export default function TrendCard({ view, onChooseRange, onOpenDay }) {
+  const { kind, dates, tag, range, measure, trends } = view;
+  const trend = trends[measure.key];
   return (
     <Card style={styles.card}>
-      <Row spread>
-        <Text variant="section" heading={2}>
-          {measure.name}
-        </Text>
-        <Text variant="label" tone="label">
-          {measure.units[useUnits()]}
-        </Text>
-      </Row>
-      <TrendChart
-        trend={trend}
-        measure={measure}
-        limit={limit}
-        band={usual?.missing === 0 ? usual : null}
-        height={CHART_HEIGHT}
-        selected={selected}
-        onSelect={setSelected}
-      />
-      <ChosenDay point={trend.days.find(({ day }) => day === selected)} measure={measure} onOpen={onOpenDay} />
-      <Figures items={{ 'Lowest day': format(min), Average: format(avg), 'Highest day': format(max) }} />
-      <Text variant="label" tone="label">
-        {describeTrend(view, measure, limit)}
-      </Text>
+      <View>
+        <Choices
+          strip
+          label="Range"
+          options={RANGES}
+          value={range.days}
+          onChange={(days) => onChooseRange({ days, lastDate: null })}
+        />
+        <RangeStepper view={view} onChoose={onChooseRange} />
+      </View>
+      {trend.figures ? (
+        <Plot
+          key={JSON.stringify([kind, dates, tag, trend.firstDay])}
+          view={view}
+          trend={trend}
+          onOpenDay={onOpenDay}
+        />
+      ) : (
+        <Empty view={view} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
-  day: { minHeight: TOUCH, alignContent: 'center' },
+  card: { gap: 4 },
+  empty: { minHeight: 300, alignItems: 'center', justifyContent: 'center', gap: SPACE.tight },
 });

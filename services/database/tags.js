@@ -2,6 +2,7 @@ import { refuseIf } from '../../rules/errors';
 import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/tags';
 import { wipeOldTags } from './erasing';
 import { findSession, touchSession, touchSessions } from './sessionRows';
+import { replaceTrendTag } from './trends';
 
 const RECENT_SESSIONS = 100;
 const OF_PROFILE = 'EXISTS (SELECT 1 FROM sessions WHERE key = session AND profile_id = ?)';
@@ -43,11 +44,12 @@ export async function moveTags(db, { key, profileId: oldOwner, tags }, profileId
   await db.runAsync('DELETE FROM session_tags WHERE session = ?', [key]);
   await attachWithinLimit(db, key, profileId, tags);
   for (const name of tags) {
-    await db.runAsync(
+    const { changes } = await db.runAsync(
       `DELETE FROM tags WHERE profile_id = ? AND name = ?
        AND NOT EXISTS (SELECT 1 FROM session_tags WHERE tag = ? AND ${OF_PROFILE})`,
       [oldOwner, name, name, oldOwner],
     );
+    if (changes > 0) await replaceTrendTag(db, oldOwner, name);
   }
 }
 
@@ -86,6 +88,7 @@ export function tagTable(connection, { erase }) {
       await db.runAsync('INSERT INTO tags (profile_id, name) VALUES (?, ?)', [profileId, newName]);
       await db.runAsync(`UPDATE session_tags SET tag = ? WHERE tag = ? AND ${OF_PROFILE}`, [newName, name, profileId]);
     } else await db.runAsync(`DELETE FROM session_tags WHERE tag = ? AND ${OF_PROFILE}`, [name, profileId]);
+    await replaceTrendTag(db, profileId, name, newName);
     await wipeOldTags(db);
   }
 

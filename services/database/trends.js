@@ -1,93 +1,89 @@
-import { mapParameters } from '../../rules/parameters';
+import { PARAMETERS } from '../../rules/parameters';
 import { USUAL } from '../../rules/usualRange';
-import { sessionsMatching } from './sessionFilter';
 
-// Each query here is `{ sql, values }` and gives one JSON value, which crosses from the native side faster than rows.
+const AVERAGES = PARAMETERS.flatMap(({ key }) => [`${key}_avg`, `${key}_count`]);
 
-/** Where a measure's value for each matching session is, and what that session weighs within its day. */
-function sourceOf(profileId, measureKey, filter) {
-  const { where, values } = sessionsMatching(profileId, filter);
-  if (measureKey === 'drop') {
-    return { value: 'pr_drop', weight: '1.0', tables: 'sessions', where: `${where} AND kind = 'recovery'`, values };
+const columnsFor = (kind) => [
+  'unixepoch(local_date) / 86400',
+  'json((SELECT json_group_array(tag) FROM session_tags WHERE session = key))',
+  'pr_drop',
+  'spo2_min',
+  kind === 'night' ? 'json(spo2_below)' : 'NULL',
+  ...AVERAGES,
+];
+
+/** As much of a session as its measures need, and its date as a `day`. */
+function toOutline(row) {
+  const [day, tags, drop, lowest, spo2Below] = row;
+  const summary = {};
+  let at = row.length - AVERAGES.length;
+  for (const { key } of PARAMETERS) {
+    summary[key] = row[at + 1] > 0 ? { avg: row[at], count: row[at + 1] } : null;
+    at += 2;
   }
-  const weight = `${measureKey}_count`;
-  return {
-    value: `${measureKey}_avg`,
-    weight,
-    tables: 'sessions',
-    where: `${where} AND type = 'spot' AND ${weight}`,
-    values,
-  };
+  if (summary.spo2) summary.spo2.min = lowest;
+  return { day, tags, summary, spo2Below, recovery: drop === null ? null : { drop } };
 }
 
-const dailyValues = ({ value, weight, tables, where, values }) => ({
-  sql: `SELECT json_object('days', json_group_array(json_object('day', day, 'value', value)),
-          'hasShort', total(NOT allLong) > 0, 'hasLong', total(anyLong) > 0)
-        FROM (SELECT unixepoch(local_date) / 86400 AS day, sum(${value} * ${weight}) / sum(${weight}) AS value,
-                min(is_long) AS allLong, max(is_long) AS anyLong
-              FROM ${tables} WHERE ${where} GROUP BY local_date ORDER BY local_date)`,
-  values,
-});
+/** Trends' filter follows a tag that is renamed, and goes when the tag does. */
+export const replaceTrendTag = (db, profileId, name, newName = null) =>
+  db.runAsync('UPDATE trend_choices SET tag = ? WHERE profile_id = ? AND tag = ?', [newName, profileId, name]);
 
-function anySession(profileId, type, filter) {
-  const { where, values } = sessionsMatching(profileId, filter);
-  return { sql: `SELECT EXISTS (SELECT 1 FROM sessions WHERE ${where} AND type = ?)`, values: [...values, type] };
-}
-
-/** Of the sessions that make the usual range for one of this kind that starts `at` that time. */
-function earlierAverages(profileId, parameterKey, kind, at) {
-  const { where, values } = sessionsMatching(profileId, { kind });
-  return {
-    sql: `SELECT json_group_array(avg) FILTER (WHERE avg IS NOT NULL) FROM (
-            SELECT ${parameterKey}_avg AS avg FROM sessions WHERE ${where} AND started_at >= ? AND started_at < ?
-            ORDER BY started_at DESC, key DESC LIMIT ${USUAL.sessions})`,
-    values: [...values, at - USUAL.withinMs, at],
-  };
-}
-
-/** Figures over many sessions, from the stored summaries alone. */
+/** Reads many sessions' stored figures, and never a sample. */
 export function trendQueries(connection) {
-  /** Gives each query's result under its name. They go as one statement, since each costs several crossings. */
-  async function readTogether(queries) {
-    const named = Object.entries(queries);
-    const columns = named.map(([name, { sql }]) => `(${sql}) AS ${name}`);
-    const row = await connection.first(`SELECT ${columns.join(', ')}`, ...named.flatMap(([, { values }]) => values));
-    return Object.fromEntries(named.map(([name]) => [name, JSON.parse(row[name])]));
+  /** They come as one JSON value, which crosses from the native side much faster than rows. */
+  async function outlines(profileId, kind, rest, ...values) {
+    const { rows } = await connection.first(
+      `SELECT json_group_array(json_array(${columnsFor(kind)})) AS rows
+       FROM (SELECT * FROM sessions WHERE profile_id = ? AND kind = ? AND ${rest})`,
+      profileId,
+      kind,
+      ...values,
+    );
+    return JSON.parse(rows).map(toOutline);
   }
 
   return {
-    /** `{ day, value }` for each date that has one, in order. */
-    async dailyValues(profileId, measureKey, filter) {
-      return (await readTogether({ daily: dailyValues(sourceOf(profileId, measureKey, filter)) })).daily.days;
+    /** In time order. */
+    between: (profileId, kind, { from, to }) =>
+      outlines(profileId, kind, 'local_date BETWEEN ? AND ? ORDER BY local_date, started_at', from, to),
+
+    /** The sessions that make what is usual for one of this kind that starts `at` that time. */
+    earlier: (profileId, kind, at) =>
+      outlines(
+        profileId,
+        kind,
+        `started_at >= ? AND started_at < ? ORDER BY started_at DESC, key DESC LIMIT ${USUAL.sessions}`,
+        at - USUAL.withinMs,
+        at,
+      ),
+
+    /** The `kinds` that a profile has, commonest first, and its `choice` as it last left Trends, or null. */
+    async opening(profileId) {
+      const { kinds, choice } = await connection.first(
+        `SELECT
+           (SELECT json_group_array(kind) FROM (
+              SELECT kind FROM sessions WHERE profile_id = ?1 GROUP BY kind ORDER BY count(*) DESC, max(started_at) DESC)
+           ) AS kinds,
+           (SELECT json_set(json, '$.tag', tag) FROM trend_choices WHERE profile_id = ?1) AS choice`,
+        profileId,
+      );
+      return { kinds: JSON.parse(kinds), choice: JSON.parse(choice) };
     },
 
-    /**
-     * The `daily` values with the kinds of session behind them, whether the filter takes in any reading or test, and
-     * the averages for the usual range of a `short` and of a `long` session that would start `now`.
-     */
-    overview: (profileId, measureKey, filter, now) =>
-      readTogether({
-        daily: dailyValues(sourceOf(profileId, measureKey, filter)),
-        hasReadings: anySession(profileId, 'spot', filter),
-        hasTests: anySession(profileId, 'recovery', filter),
-        reading: earlierAverages(profileId, measureKey === 'drop' ? 'pr' : measureKey, 'reading', now),
-        night: earlierAverages(profileId, measureKey === 'drop' ? 'pr' : measureKey, 'night', now),
-      }),
+    /** No screen needs to hear of this: Trends is showing it already. */
+    saveChoice: (profileId, { kind, measureKey, range }) =>
+      connection.unseen.run(
+        'INSERT INTO trend_choices (profile_id, json) VALUES (?, ?) ON CONFLICT DO UPDATE SET json = excluded.json',
+        profileId,
+        JSON.stringify({ kind, measureKey, range }),
+      ),
 
-    /** For each parameter. */
-    earlierAverages: (profileId, kind, at) =>
-      readTogether(mapParameters(({ key }) => earlierAverages(profileId, key, kind, at))),
-
-    /** The `count` of the matching sessions and the `total` of their values: for `everything`, and for each tag. */
-    totalsByTag(profileId, measureKey, filter) {
-      const { value, tables, where, values } = sourceOf(profileId, measureKey, filter);
-      const totals = `'count', count(*), 'total', total(${value})`;
-      const byTag = `SELECT json_object('tag', tag, ${totals}) AS one
-        FROM ${tables} CROSS JOIN session_tags ON session_tags.session = key WHERE ${where} GROUP BY tag`;
-      return readTogether({
-        everything: { sql: `SELECT json_object(${totals}) FROM ${tables} WHERE ${where}`, values },
-        tagged: { sql: `SELECT json_group_array(json(one)) FROM (${byTag})`, values },
-      });
-    },
+    saveTag: (profileId, tag) =>
+      connection.run(
+        'INSERT INTO trend_choices (profile_id, tag) VALUES (?, ?) ON CONFLICT DO UPDATE SET tag = excluded.tag',
+        profileId,
+        tag,
+      ),
   };
 }

@@ -73,3 +73,9 @@ export async function addDays(app, daysAgo) {
   });
   await app.demo('addSessions', sessions);
 }
+
+/** Opens the chip for Trends' Kind, Measure or Tag, and takes one of its options. */
+export async function pick(app, title, option) {
+  await app.press(new RegExp(`^${title}: `));
+  await app.press(option);
+}

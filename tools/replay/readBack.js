@@ -1,26 +1,48 @@
 import { mapParameters } from '../../rules/parameters';
-import { limitsOfSession } from '../../rules/stretches';
+import { limitsOfSession, stretchesOf } from '../../rules/stretches';
 
 const samplesOf = async (phone, { id }) =>
   (await phone.samplesOf(id)).map(({ second, ...values }) => ({ t: second * 1000, ...values }));
 
-async function stretchesOf(phone, session) {
+async function readStretches(phone, session) {
   const limits = limitsOfSession(session, phone.state('thresholds').limitsFor(session.profileId));
-  return phone.stores.charts.readStretches(session, limits);
+  return stretchesOf(await phone.stores.charts.readTrack(session.id), limits);
 }
 
 /** The active profile's newest session. */
 export async function readNewestSession(phone) {
   const [session = null] = await phone.database.history.page(phone.state('profiles').activeId, 1);
-  const stretches = session ? await stretchesOf(phone, session) : {};
+  const stretches = session ? await readStretches(phone, session) : {};
   const inMilliseconds = (stretch) => ({ ...stretch, from: stretch.from * 1000, to: stretch.to * 1000 });
   return {
-    session: session && { type: session.type, seconds: session.seconds },
+    session: session && { type: session.type, kind: session.kind, seconds: session.seconds },
     samples: session ? await samplesOf(phone, session) : [],
     summary: session?.summary ?? mapParameters(() => null),
     recovery: session?.recovery ?? null,
     stretches: mapParameters(({ key }) => (stretches[key] ?? []).map(inMilliseconds)),
   };
+}
+
+/** What the session's own screen concludes. */
+async function conclusionsOf(phone, session) {
+  const { usual } = await phone.stores.trends.readUsual(session);
+  const remarks = Object.entries(usual).flatMap(([key, { remark }]) => (remark ? [[key, remark]] : []));
+  return {
+    remarks: Object.fromEntries(remarks),
+    timeBelow: usual.timeBelow?.value,
+    timesBelow: usual.timesBelow?.value,
+  };
+}
+
+/** What Trends finds in the range All, for each kind. */
+async function findingsOf(phone, profileId) {
+  const { readOpening, readRange, today } = phone.stores.trends;
+  const findings = [];
+  for (const kind of (await readOpening(profileId)).kinds) {
+    const { found } = (await readRange(profileId, { kind, from: null, to: today() })).findings;
+    findings.push(...found.map(({ measure, ...finding }) => ({ kind, measure: measure.key, ...finding })));
+  }
+  return findings;
 }
 
 /** Every profile, with its sessions from the oldest on. */
@@ -29,11 +51,12 @@ export async function readProfiles(phone) {
   for (const profile of phone.state('profiles').profiles) {
     const sessions = [];
     for (const session of (await phone.database.history.page(profile.id, Number.MAX_SAFE_INTEGER)).reverse()) {
-      const { id, type, startedAt, utcOffset, localDate, note, tags, syncState, recovery, summary } = session;
+      const { id, type, kind, startedAt, utcOffset, localDate, note, tags, syncState, recovery, summary } = session;
       const samples = await samplesOf(phone, session);
-      sessions.push({ id, type, startedAt, utcOffset, localDate, note, tags, syncState, recovery, summary, samples });
+      const stored = { id, type, kind, startedAt, utcOffset, localDate, note, tags, syncState, recovery, summary };
+      sessions.push({ ...stored, samples, ...(await conclusionsOf(phone, session)) });
     }
-    profiles.push({ name: profile.name, sessions });
+    profiles.push({ name: profile.name, sessions, findings: await findingsOf(phone, profile.id) });
   }
   return profiles;
 }

@@ -1,0 +1,50 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { localDate } from './time';
+
+// A date is a local one, as 2027-01-06, and a day is a date counted from 1970. `dates` are `{ from, to }`, both taken in,
+// with `from` null for All. A range is what the user picks: `{ days, lastDate }`, with `days` null for All and
+// `lastDate` null for one that ends today, whenever that is.
+
+export const RANGES = [
+  { key: 7, label: '7 days' },
+  { key: 30, label: '30 days' },
+  { key: 90, label: '90 days' },
+  { key: null, label: 'All' },
+];
+
+export const dayOfDate = (date) => Date.parse(date) / millisecondsInDay;
+
+export const dateOfDay = (day) => localDate(day * millisecondsInDay, 0);
+
+export const addDays = (date, days) => dateOfDay(dayOfDate(date) + days);
+
+const countDays = ({ from, to }) => dayOfDate(to) - dayOfDate(from) + 1;
+
+export function datesOf({ days, lastDate }, today) {
+  const to = lastDate ?? today;
+  return { from: days && addDays(to, 1 - days), to };
+}
+
+const endingOn = (days, date, today) => ({ days, lastDate: date < today ? date : null });
+
+/** The range between two dates, in either order. It ends no later than today. */
+export function rangeBetween(dates, today) {
+  const [from, to] = dates.map((date) => (date < today ? date : today)).sort();
+  return endingOn(countDays({ from, to }), to, today);
+}
+
+/** The range before (-1) or after (1), or null where there is none. */
+export function stepRange({ days, lastDate }, direction, today) {
+  if (!days || (direction > 0 && !lastDate)) return null;
+  return endingOn(days, addDays(lastDate ?? today, direction * days), today);
+}
+
+/** The dates to select sessions by. After flying west a session can be dated tomorrow, and today's range takes it in. */
+export const reachOf = ({ from, to }, today) => ({
+  from: from ?? '0000-01-01',
+  to: to < today ? to : addDays(today, 1),
+});
+
+/** As many dates again, just before these. Null for All. */
+export const datesBefore = (dates) =>
+  dates.from && { from: addDays(dates.from, -countDays(dates)), to: addDays(dates.from, -1) };

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import Card, { Divider } from '../../components/Card';
+import Icon from '../../components/Icon';
+import Row, { Fill } from '../../components/Row';
+import Text from '../../components/Text';
+import { nounOfKind } from '../../rules/sessionKinds';
+import { NEEDED_ON_EACH_SIDE } from '../../rules/statistics';
+import { describeCounts, describeFinding, describeUnclear } from '../../rules/trendWords';
+
+/** What goes with each tag, across all the measures of the kind in view. With no tags it is not there. */
+export default function Findings({ view: { findings, kind, limits } }) {
+  const { found, unclear, tries } = findings;
+  if (found.length + unclear.length === 0) return null;
+  const needed = `A tag is compared once the range has ${NEEDED_ON_EACH_SIDE} ${nounOfKind(kind)}s with it and ${NEEDED_ON_EACH_SIDE} without.`;
+  return (
+    <Card title="Findings" testID="findings">
+      {found.map((finding) => (
+        <Row key={`${finding.measure.key} ${finding.tag}`} accessible testID="finding" style={styles.finding}>
+          <Icon name={finding.difference > 0 ? 'arrow-up-circle-outline' : 'arrow-down-circle-outline'} size={24} />
+          <Fill>
+            <Text>{describeFinding(finding, limits)}</Text>
+            <Text variant="caption" tone="label">
+              {describeCounts(finding, kind)}
+            </Text>
+          </Fill>
+        </Row>
+      ))}
+      {found.length > 0 && unclear.length > 0 && <Divider />}
+      {unclear.length > 0 && (
+        <Text variant="label" tone="label">
+          {tries > 0 ? describeUnclear(unclear) : `${describeUnclear(unclear)} ${needed}`}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  finding: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { passableLimits } from '../../rules/charts/valueScale';
+import { formatMeasure, limitOf } from '../../rules/measures';
+import { formatValue } from '../../rules/parameters';
+import { describeNeeds, formatBand } from '../../rules/usualRange';
+import { listed, plural } from '../../rules/wording';
+import { SPACE } from '../../theme/spacing';
+import { useColors } from '../../theme/useColors';
+import { useUnits } from '../hooks/selections';
+
+const OF_DAY = { mean: 'Each day’s average', min: 'Each day’s lowest', sum: 'Each day’s total' };
+
+function Key({ text, tone = 'accent', d = 'M2 10H26', ...pen }) {
+  return (
+    <Row>
+      <Svg width={28} height={20} aria-hidden>
+        <Path d={d} stroke={useColors()[tone]} {...pen} />
+      </Svg>
+      <Text variant="label">{text}</Text>
+    </Row>
+  );
+}
+
+/** Names what the chart draws, and only that. */
+export default function Legend({ view: { kind, measure, limits, trends }, usual }) {
+  const units = useUnits();
+  const { days, weekly, dayCount, figures } = trends[measure.key];
+  const drawnLimits = passableLimits(measure, limitOf(measure, limits)).map(({ value }) => formatValue(measure, value));
+  const daily = OF_DAY[measure.ofDay] + (measure.axis ? `, in ${measure.axis.name}` : '');
+  const [least, most] = [figures.min, figures.max].map((value) => formatMeasure(measure, value, units));
+  const notes = [
+    `There is data on ${days.length} of ${plural(dayCount, 'day')}${least === most ? '' : `, from ${least} to ${most}`}.`,
+    'Touch the chart to see one day.',
+    measure.confidence && 'Only values with high confidence count.',
+    usual?.needs > 0 && `${describeNeeds(kind, usual.needs)}.`,
+  ];
+  return (
+    <View testID="legend" style={styles.legend}>
+      {weekly ? (
+        <>
+          <Key text="The average of the last seven days" strokeWidth={2.5} />
+          <Key text={daily} strokeOpacity={0.4} />
+        </>
+      ) : (
+        <Key text={daily} d="M14 10h0.01" strokeWidth={7} strokeLinecap="round" />
+      )}
+      {usual?.band && (
+        <Key text={`Your usual range, ${formatBand(measure, usual.band)}`} strokeWidth={16} strokeOpacity={0.15} />
+      )}
+      {drawnLimits.length > 0 && (
+        <Key
+          text={`Your ${drawnLimits.length > 1 ? 'limits' : 'limit'}, ${listed(drawnLimits)}`}
+          tone="alarm"
+          strokeDasharray="5 4"
+        />
+      )}
+      <Text variant="label" tone="label">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { gap: SPACE.tight },
+});
