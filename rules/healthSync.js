@@ -1,4 +1,5 @@
 import { PARAMETER, inRange, roundTo } from './parameters';
+import { listed } from './wording';
 
 /** PI and PVI have no type in either health store. */
 export const SYNCED_PARAMETERS = [PARAMETER.spo2, PARAMETER.pr, PARAMETER.rrp];
@@ -85,10 +86,10 @@ export const mayStillLand = (calledAt, now) => Boolean(calledAt) && Math.abs(now
 export const isWritable = ({ key, value, at }) => inRange(PARAMETER[key], value) && Number.isFinite(at) && at > 0;
 
 export const listLabels = (parameters, word) =>
-  parameters
-    .map(({ label }) => label)
-    .join(', ')
-    .replace(/, (?=[^,]*$)/, ` ${word} `);
+  listed(
+    parameters.map(({ label }) => label),
+    word,
+  );
 
 /** What stands between the user and a full sync, as `{ message, actions }`, or null. */
 export function accessProblem(access, storeName) {

@@ -1,31 +1,38 @@
-import { useDeferredValue } from 'react';
-import Button from '../components/Button';
-import Card from '../components/Card';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button, { IconButton } from '../components/Button';
+import Card, { Divider } from '../components/Card';
 import { Pending } from '../components/Message';
 import Page from '../components/Page';
-import { Fact } from '../components/Row';
-import { unlessDamaged } from '../rules/errors';
+import Row, { Fact, Fill } from '../components/Row';
+import Text from '../components/Text';
+import { describeCaveats } from '../rules/sessionWords';
 import { useStores } from '../state/storesContext';
 import SyncStatus from './health/SyncStatus';
 import { useQuery } from './hooks/useQuery';
-import SessionOwner from './session/SessionOwner';
-import SessionResults from './session/SessionResults';
+import TestHeadline from './recovery/TestHeadline';
+import Headline from './session/Headline';
+import SessionBody from './session/SessionBody';
+import SessionChips from './session/SessionChips';
+import SessionStepper from './session/SessionStepper';
 import { useDeleteSession } from './session/useDeleteSession';
 import { usePlaces } from './session/usePlaces';
 
 export default function SessionDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const { readSession } = useStores().sessions;
-  const { readOverview } = useStores().charts;
   const deleteSession = useDeleteSession();
   const places = usePlaces();
   const query = useQuery(id, () => readSession(id));
-  const overviewQuery = useQuery(id, () => unlessDamaged(readOverview(id)), { fixed: true });
-  // A later read that fails must not take a half-typed note off the screen.
-  const session = query.data ?? query.lastData;
-  const isRead = Boolean(session) && (overviewQuery.data !== undefined || Boolean(overviewQuery.error));
-  // The first frame has the figures and one chart. The rest follows, and gives way to a touch.
-  const isComplete = useDeferredValue(isRead);
+  // A session stays until its neighbour is read, so that the arrows stay under the finger. A later read that fails must
+  // not take a half-typed note off the screen.
+  const [session, setSession] = useState(null);
+  if (query.data && query.data !== session) setSession(query.data);
+  const pending = (query.error || !session) && <Pending what="this session" {...query} />;
+  if (!session || (query.error && session.id !== id)) return <Page {...places.pageProps}>{pending}</Page>;
+
+  const caveats = describeCaveats(session);
+  const share = () => navigation.navigate('Share', { sessionId: session.id });
 
   async function remove() {
     if (await deleteSession(session)) navigation.goBack();
@@ -33,27 +40,34 @@ export default function SessionDetailScreen({ navigation, route }) {
 
   return (
     <Page {...places.pageProps}>
-      {!(query.data && isRead) && <Pending what="this session" {...query} />}
-      {isRead && (
-        <SessionResults
-          key={id}
-          session={session}
-          overviewQuery={overviewQuery}
-          places={places}
-          isComplete={isComplete}
-          onShare={() => navigation.navigate('Share', { sessionId: id })}
-        />
-      )}
-      {isRead && isComplete && (
-        <>
-          <Card testID="session-facts">
-            <SessionOwner session={session} />
-            <Fact label="Samples" value={String(session.sampleCount)} />
-          </Card>
-          <SyncStatus session={session} />
-          <Button kind="quietDanger" title="Delete" icon="trash-outline" onPress={remove} />
-        </>
-      )}
+      {pending}
+      <Card testID="session-top" style={styles.top}>
+        <SessionStepper session={session} onOpen={(other) => navigation.setParams({ id: other })} />
+        <Divider />
+        <Row>
+          <Fill>
+            <SessionChips session={session} />
+          </Fill>
+          <IconButton icon="share-outline" label="Share" size={24} style={styles.share} onPress={share} />
+        </Row>
+        {session.recovery ? <TestHeadline session={session} /> : <Headline session={session} />}
+        {Boolean(caveats) && (
+          <Text testID="session-caveats" variant="caption" tone="label">
+            {caveats}
+          </Text>
+        )}
+      </Card>
+      <SessionBody key={session.id} session={session} places={places} />
+      <Card testID="session-facts">
+        <Fact label="Samples" value={String(session.sampleCount)} />
+        <SyncStatus session={session} />
+      </Card>
+      <Button kind="quietDanger" title="Delete" icon="trash-outline" onPress={remove} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { paddingTop: 8, gap: 6 },
+  share: { marginRight: -10 },
+});

@@ -10,7 +10,9 @@ export const createRecoveries = ({ database }) => ({
       database.recoveries.before(session, RECENT_TESTS),
       database.recoveries.bestBefore(session),
     ]);
-    return recent.length > 0 ? { previous: recent[0], best, average: averageOfTests(recent) } : null;
+    if (recent.length === 0) return null;
+    const isNewBest = session.recovery.drop > Math.max(0, best.drop);
+    return { previous: recent[0], best, average: averageOfTests(recent), isNewBest };
   },
 
   /** `filter` has the local dates `from` and `to`, and may have a `tag`. */

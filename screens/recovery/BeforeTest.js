@@ -28,8 +28,13 @@ const StartButton = (props) => (
   </Touchable>
 );
 
-function noticeBeforeTest({ session, outcome }) {
-  if (session) return 'Save or discard the open recording first.';
+function whyNotYet({ occupied, connected, hasPulse }) {
+  if (occupied) return 'Save or discard the open recording first.';
+  if (!connected) return 'Connect the sensor to start.';
+  return hasPulse ? null : 'Start needs a pulse. Put a finger in and keep still.';
+}
+
+function noticeBeforeTest({ outcome }) {
   const wasCutShort = outcome?.type === 'recovery' && ['discarded', 'killed'].includes(outcome.kind);
   return wasCutShort ? describeOutcome(outcome) : null;
 }
@@ -43,9 +48,20 @@ export default function BeforeTest() {
   const occupied = useSelect('recorder', ({ session }) => session !== null);
   const notice = useSelect('recorder', noticeBeforeTest);
   const begin = () => attempt('Could not start', () => start('recovery'));
+  const obstacle = whyNotYet({ occupied, connected, hasPulse });
+  const buttons = (
+    <>
+      {obstacle && (
+        <Text variant="bar" center style={styles.obstacle}>
+          {obstacle}
+        </Text>
+      )}
+      <StartButton disabled={Boolean(obstacle)} onPress={begin} />
+    </>
+  );
 
   return (
-    <RecoveryFrame title="Before you start" buttons={<StartButton disabled={!hasPulse || occupied} onPress={begin} />}>
+    <RecoveryFrame title="Before you start" buttons={buttons}>
       {notice && <Notice text={notice} />}
       <SensorNotice />
       {!connected && <ConnectionBar />}
@@ -60,6 +76,7 @@ export default function BeforeTest() {
 }
 
 const styles = StyleSheet.create({
+  obstacle: { paddingBottom: SPACE.tight },
   start: {
     minHeight: 88,
     flexDirection: 'row',

@@ -4,9 +4,24 @@ import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import Message, { Pending } from '../../components/Message';
 import { useActions, useStores } from '../../state/storesContext';
+import RecoveryCurve from '../charts/RecoveryCurve';
+import { useSessionCharts } from '../charts/useSessionCharts';
 import { useQuery } from '../hooks/useQuery';
-import RecoveryComparison from './RecoveryComparison';
+import SessionChips from '../session/SessionChips';
+import EarlierTests from './EarlierTests';
 import RecoveryFrame from './RecoveryFrame';
+import TestHeadline from './TestHeadline';
+
+function Result({ session }) {
+  return (
+    <Card>
+      <SessionChips session={session} />
+      <TestHeadline session={session} />
+      <RecoveryCurve charts={useSessionCharts(session)} />
+      <EarlierTests session={session} />
+    </Card>
+  );
+}
 
 function Saved({ sessionId, onAgain }) {
   const navigation = useNavigation();
@@ -22,13 +37,7 @@ function Saved({ sessionId, onAgain }) {
   );
   return (
     <RecoveryFrame title="Saved to History" alarmsOnly buttons={buttons}>
-      {query.data ? (
-        <Card>
-          <RecoveryComparison session={query.data} />
-        </Card>
-      ) : (
-        <Pending what="the result" {...query} />
-      )}
+      {query.data ? <Result session={query.data} /> : <Pending what="the result" {...query} />}
     </RecoveryFrame>
   );
 }

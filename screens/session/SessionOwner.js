@@ -1,15 +1,11 @@
-import { StyleSheet } from 'react-native';
-import Button from '../../components/Button';
+import Chip from '../../components/Chip';
 import { useChoose, useConfirm } from '../../components/Dialog';
-import Icon from '../../components/Icon';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
 import { mayBeInStore } from '../../rules/healthSync';
 import { findProfile } from '../../state/profiles';
 import { useActions, useCommands, useSelect } from '../../state/storesContext';
-import { SPACE, TOUCH } from '../../theme/spacing';
 import { useAttempt } from '../hooks/useAttempt';
 import { profileOptions } from '../profiles/ProfileRow';
+import FixedChip from './FixedChip';
 
 /** What a move to `target` does in the health store, or null if nothing. */
 function healthEffect(session, { name, healthSync }, storeName) {
@@ -43,28 +39,15 @@ export default function SessionOwner({ session }) {
     if (await attempt('Could not move', () => moveSession(session.id, id))) tell(`Moved to ${target.name}`);
   }
 
+  if (profiles.length === 1) return <FixedChip testID="session-owner" icon="person-outline" text={owner?.name} />;
   return (
-    <Row spread testID="session-owner" style={styles.row}>
-      <Row style={styles.owner}>
-        <Icon name="person-circle-outline" />
-        <Text bold>{owner?.name}</Text>
-      </Row>
-      {profiles.length > 1 && (
-        <Button
-          kind="quiet"
-          compact
-          title="Move"
-          aria-label="Move to another profile"
-          style={styles.move}
-          onPress={move}
-        />
-      )}
-    </Row>
+    <Chip
+      testID="session-owner"
+      icon="person-outline"
+      text={owner?.name}
+      endIcon="chevron-down"
+      aria-label={`${owner?.name}, move to another profile`}
+      onPress={move}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { rowGap: SPACE.tight },
-  owner: { flexShrink: 1 },
-  move: { minHeight: TOUCH, paddingHorizontal: 16, paddingVertical: 0 },
-});

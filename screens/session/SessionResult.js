@@ -1,19 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
+import Chip from '../../components/Chip';
 import { Pending } from '../../components/Message';
 import { useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 import TagPicker from '../tags/TagPicker';
-import UsualAverages from '../usual/UsualAverages';
+import Headline from './Headline';
 import NoteEditor from './NoteEditor';
+import SessionChips from './SessionChips';
 
 /** What a session that was just saved came to. None of it needs an answer. */
 export default function SessionResult({ sessionId, onDone }) {
   const navigation = useNavigation();
   const { readSession } = useStores().sessions;
   const query = useQuery(sessionId, () => readSession(sessionId));
-  if (!query.data) return <Pending what="this session" {...query} />;
+  const [isNoting, setNoting] = useState(false);
+  const session = query.data ?? query.lastData;
+  if (!session) return <Pending what="this session" {...query} />;
 
   function view() {
     onDone();
@@ -21,14 +27,21 @@ export default function SessionResult({ sessionId, onDone }) {
   }
 
   return (
-    <Card testID="session-result">
-      <UsualAverages session={query.data} />
-      <TagPicker session={query.data} />
-      <NoteEditor session={query.data} compact />
-      <ButtonRow>
+    <Card testID="session-result" style={styles.card}>
+      <SessionChips session={session} />
+      <Headline session={session} />
+      <TagPicker session={session}>
+        {!isNoting && <Chip icon="create-outline" text="Note" onPress={() => setNoting(true)} />}
+      </TagPicker>
+      {isNoting && <NoteEditor session={session} autoFocus />}
+      <ButtonRow minWidth={70}>
         <Button kind="quiet" title="View" onPress={view} />
         <Button title="Done" onPress={onDone} />
       </ButtonRow>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 8, gap: 6 },
+});

@@ -2,32 +2,44 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import { FieldError } from '../../components/Field';
-import { isStandardTag } from '../../rules/tags';
+import { firstFewTags, isStandardTag } from '../../rules/tags';
 import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
+import { useQuery } from '../hooks/useQuery';
 import OwnTags from './OwnTags';
 import TagField from './TagField';
-import { useTags } from './useTags';
 
-/** A session's tags, each saved as it is tapped. It goes inside a card. */
-export default function TagPicker({ session: { id, profileId, tags: chosen } }) {
+/**
+ * A session's tags, each saved as it is tapped. At first it offers those that the profile uses most, and the rest after
+ * a tap. Its children are more chips. It goes inside a card.
+ */
+export default function TagPicker({ session, children }) {
+  const { id, profileId, tags: chosen } = session;
   const attempt = useAttempt();
-  const { attach, detach } = useStores().tags;
-  const { tags, error } = useTags(profileId);
+  const { attach, detach, readByUse } = useStores().tags;
+  // The session's own tags are not counted, so that no chip moves when one is tapped.
+  const { data, lastData, error } = useQuery(`${id} ${profileId}`, () => readByUse(session));
+  const [chosenAtFirst] = useState(chosen);
+  const [isOpen, setOpen] = useState(false);
   const [adding, setAdding] = useState(false);
   const [editing, setEditing] = useState(false);
+  const tags = data ?? lastData ?? [];
+  const few = [...firstFewTags(tags), ...chosenAtFirst, ...chosen];
   const own = tags.filter((tag) => !isStandardTag(tag));
+
+  function chipFor(tag) {
+    const on = chosen.includes(tag);
+    const toggle = () => attempt('Could not save the tag', () => (on ? detach : attach)(id, tag));
+    return <Chip key={tag} role="switch" aria-checked={on} on={on} text={tag} onPress={toggle} />;
+  }
 
   return (
     <View testID="tag-picker">
       <Chips role="group" aria-label="Tags">
-        {tags.map((tag) => {
-          const on = chosen.includes(tag);
-          const toggle = () => attempt('Could not save the tag', () => (on ? detach : attach)(id, tag));
-          return <Chip key={tag} role="switch" aria-checked={on} on={on} text={tag} onPress={toggle} />;
-        })}
-        <Chip icon="add" text="New tag" onPress={() => setAdding(true)} />
-        {own.length > 0 && (
+        {tags.filter((tag) => isOpen || few.includes(tag)).map(chipFor)}
+        {!isOpen && <Chip icon="pricetag-outline" text="More" aria-label="More tags" onPress={() => setOpen(true)} />}
+        {isOpen && <Chip icon="add" text="New tag" onPress={() => setAdding(true)} />}
+        {isOpen && own.length > 0 && (
           <Chip
             icon={editing ? 'chevron-up' : 'pencil-outline'}
             text="Edit tags"
@@ -35,8 +47,9 @@ export default function TagPicker({ session: { id, profileId, tags: chosen } }) 
             onPress={() => setEditing(!editing)}
           />
         )}
+        {children}
       </Chips>
-      <FieldError message={error && `Could not read your own tags. ${error}`} />
+      <FieldError message={error && `Could not read your tags. ${error}`} />
       {adding && <TagField label="New tag" onSave={(text) => attach(id, text)} onClose={() => setAdding(false)} />}
       {editing && <OwnTags profileId={profileId} names={own} />}
     </View>

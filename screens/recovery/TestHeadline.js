@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import Pill from '../../components/Pill';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { PARAMETER } from '../../rules/parameters';
+import { useUnits } from '../hooks/selections';
+import Figure, { FigureRow } from '../session/Figure';
+import { useComparison } from './useComparison';
+
+/** A saved test's drop, and the two pulses that it comes from. */
+export default function TestHeadline({ session }) {
+  const { drop, peakPr, pr60 } = session.recovery;
+  const unit = PARAMETER.pr.units[useUnits()];
+  const isNewBest = useComparison(session).data?.isNewBest;
+  return (
+    <FigureRow style={styles.row}>
+      <View accessible style={styles.drop}>
+        <Text variant="label" tone="label">
+          {drop < 0 ? 'In one minute your pulse rose' : 'Drop in one minute'}
+        </Text>
+        <Row style={styles.number}>
+          <Text testID="recovery-drop" variant="hero">
+            {String(Math.abs(drop))}
+          </Text>
+          <Text tone="label">{unit}</Text>
+        </Row>
+      </View>
+      <View style={styles.beside}>
+        {isNewBest && <Pill text="New best" />}
+        <FigureRow>
+          <Figure label="Peak" value={String(peakPr)} variant="section" />
+          <Figure label="At 60 s" value={String(pr60)} variant="section" />
+        </FigureRow>
+      </View>
+    </FigureRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  drop: { maxWidth: '100%' },
+  number: { alignItems: 'baseline', columnGap: 4 },
+  beside: { alignItems: 'flex-end', gap: 4, paddingBottom: 6 },
+});

@@ -1,0 +1,38 @@
+import Chip from '../../components/Chip';
+import { useChoose } from '../../components/Dialog';
+import { CHOOSABLE_KINDS, KINDS } from '../../rules/sessionKinds';
+import { useStores } from '../../state/storesContext';
+import { useAttempt } from '../hooks/useAttempt';
+import FixedChip from './FixedChip';
+
+const OPTIONS = CHOOSABLE_KINDS.map((key) => ({ key, ...KINDS[key] }));
+
+/** Names a session's kind, and unless it is a test, offers to change it. */
+export default function SessionKind({ session: { id, type, kind } }) {
+  const choose = useChoose();
+  const attempt = useAttempt();
+  const { setKind } = useStores().sessions;
+  const { label, icon } = KINDS[kind];
+  if (type === 'recovery') return <FixedChip testID="session-kind" icon={icon} text={label} />;
+
+  async function change() {
+    const chosen = await choose({
+      title: 'What kind of session is this?',
+      text: 'It is compared only with others of its kind.',
+      options: OPTIONS,
+      chosen: kind,
+    });
+    if (chosen) await attempt('Could not change the kind', () => setKind(id, chosen));
+  }
+
+  return (
+    <Chip
+      testID="session-kind"
+      icon={icon}
+      text={label}
+      endIcon="chevron-down"
+      aria-label={`${label}, change kind`}
+      onPress={change}
+    />
+  );
+}
