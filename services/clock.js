@@ -36,13 +36,22 @@ export function createClock(time = phoneTime) {
     return () => time.clearTimeout(timer);
   }
 
-  /** For deadlines that a reading could still meet: if the phone was busy or asleep, those held up with it come first. */
+  /**
+   * For deadlines that a reading could still meet: if the phone was busy or asleep, those held up with it come first.
+   * It also looks a little before the deadline, because a phone that wakes just then would seem to be on time.
+   */
   function afterBacklog(ms, run) {
-    const due = steady() + ms;
-    let cancel = after(ms, () => {
-      if (steady() - due > OVERDUE_MS) cancel = afterBacklog(BACKLOG_MS, run);
-      else run();
-    });
+    let cancel = null;
+    function wait(part, left) {
+      const due = steady() + part;
+      cancel = after(part, () => {
+        if (steady() - due > OVERDUE_MS) wait(BACKLOG_MS, 0);
+        else if (left > 0) wait(due + left - steady(), 0);
+        else run();
+      });
+    }
+    if (ms > BACKLOG_MS) wait(ms - BACKLOG_MS, BACKLOG_MS);
+    else wait(ms, 0);
     return () => cancel();
   }
 

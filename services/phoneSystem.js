@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Vibration } from 'react-native';
+
+const SHORT_VIBRATION_MS = 200;
 
 /** The small things that the app asks of the phone. */
 export const phoneSystem = {
@@ -8,6 +10,8 @@ export const phoneSystem = {
   onAppStateChange: (listener) => AppState.addEventListener('change', listener),
 
   openAppSettings: () => Linking.openSettings(),
+
+  vibrate: () => Vibration.vibrate(SHORT_VIBRATION_MS),
 
   readActiveProfileId: () => AsyncStorage.getItem('activeProfileId'),
 

@@ -2,10 +2,10 @@ import { createStore } from 'zustand/vanilla';
 import { explain, refuseIf } from '../rules/errors';
 import { PARAMETER } from '../rules/parameters';
 import { counts, hasValues, toReading } from '../rules/readings';
-import { sensorOfModel } from '../rules/sensors/catalogue';
 import { canBeSaved } from '../rules/sessionEnd';
 import { onReturn } from './appState';
 import { isProfileChosen } from './profiles';
+import { causeOfInterruption } from './recording/interruption';
 import { recoverKilledSessions, removeUnusable } from './recording/killedSession';
 import { startSession } from './recording/runningSession';
 import { createSaveHold } from './recording/saveHold';
@@ -15,23 +15,28 @@ const SAVE_RETRY_MS = 5000;
 // Start and Stop share a button, so the second half of a double press lands on the other.
 const DOUBLE_PRESS_MS = 500;
 
+const isLinked = ({ link }) => link === 'connected';
+
 export const isRunning = ({ phase }) => phase === 'recording' || phase === 'interrupted';
 
 /**
- * Records spot sessions and recovery tests. Its `phase` is
+ * Makes recordings, one-minute readings and recovery tests. Its `phase` is
  *
  * - 'idle', with the `outcome` of the last session: 'saved', 'invalid', 'discarded' or (a test) 'killed'
- * - 'recording', or 'interrupted' with Save on offer, `because` the sensor is 'disconnected', 'turnedOff' or 'silent'
+ * - 'recording', or 'interrupted' with Save on offer, `because` the sensor is 'disconnected', 'turnedOff' or 'silent',
+ *   or of 'bluetoothOff' or 'bluetoothDenied'
  * - 'ended' and waiting, `because` of 'break', 'killed', 'unsaved', 'undiscarded' or 'asked' (whether to discard)
  * - 'closing' while it saves or discards
  *
- * `problem` is the cause of a write that failed and is being tried again.
+ * `problem` is the cause of a write that failed and is being tried again. The outcome of a recording that ended by
+ * itself has `atLimit`; that of a one-minute reading may have `cutShort` or `gaveUp`.
  */
 export const createRecorderStore = ({
   database,
   clock,
   newId,
   sensorSource,
+  system,
   keepAwake,
   foregroundService,
   config,
@@ -45,7 +50,7 @@ export const createRecorderStore = ({
     let leftovers = [];
     let unsaved = null;
     let cancelRetry = null;
-    let linked = false;
+    let status = sensorSource.getStatus();
     let pressedAt = -Infinity;
 
     const stayAwakeFor = createWakefulness({
@@ -56,12 +61,17 @@ export const createRecorderStore = ({
       onScreenMustStayOn: (screenMustStayOn) => set({ screenMustStayOn }),
     });
 
+    function stayAwake() {
+      // The phone must not freeze the app in the middle of a save.
+      if (get().phase === 'closing') return;
+      stayAwakeFor(isRunning(get()) ? get().session : null, unsaved?.queue.isEmpty() ?? true);
+    }
+
     function enter(phase, change) {
       cancelRetry?.();
       saveHold.onRelease(null);
       set({ phase, ...change });
-      // The phone must not freeze the app in the middle of a save.
-      if (phase !== 'closing') stayAwakeFor(isRunning(get()) ? get().session : null);
+      stayAwake();
     }
 
     const isRepeatedPress = () => clock.steady() - pressedAt < DOUBLE_PRESS_MS;
@@ -73,50 +83,59 @@ export const createRecorderStore = ({
     }
 
     function conclude(outcome) {
-      const { id, type } = get().session;
-      enter('idle', { session: null, because: null, problem: null, outcome: { ...outcome, sessionId: id, type } });
+      const { id: sessionId, type, isMinute } = get().session;
+      unsaved = null;
+      enter('idle', {
+        session: null,
+        because: null,
+        problem: null,
+        outcome: { ...outcome, sessionId, type, isMinute },
+      });
       offerNextLeftover();
     }
 
     /** Writes that are under way come first in the queue; later ones would undo the save or the discard. */
     function close() {
-      unsaved.release();
-      unsaved.stop();
+      unsaved.queue.pause();
+      const finished = unsaved.finish();
       enter('closing');
+      return finished;
     }
 
-    async function save({ atLimit = false } = {}) {
+    /** `ending` goes into the outcome. */
+    async function save(ending) {
       const { session } = get();
-      close();
+      const { track, startedAt, validCount, recovery } = close();
+      if (!canBeSaved({ validCount, recovery })) {
+        await removeUnusable(database, session);
+        return conclude({ ...ending, kind: 'invalid', validCount, problem: recovery?.problem });
+      }
       try {
-        const finished = await unsaved.finish();
-        const { results, recovery } = finished;
-        if (!canBeSaved(finished)) {
-          await removeUnusable(database, session);
-          return conclude({ kind: 'invalid', validCount: results.validCount, problem: recovery?.problem });
-        }
-        await finished.save();
-        conclude({ kind: 'saved', seconds: results.seconds, recovery, atLimit });
+        await database.recordings.save({ ...session, startedAt }, track);
       } catch (error) {
         enter('ended', { because: 'unsaved', problem: explain(error) });
-        unsaved.resume();
-        cancelRetry = clock.after(SAVE_RETRY_MS, () => saveUnlessHeld({ atLimit }));
+        unsaved.queue.resume();
+        cancelRetry = clock.after(SAVE_RETRY_MS, () => saveUnlessHeld(ending));
         return;
       }
+      conclude({ ...ending, kind: 'saved', seconds: track.seconds, recovery });
       healthSync.getState().sessionSaved(session);
     }
 
     /** For every save that the user has not just asked for. */
-    function saveUnlessHeld(options) {
-      if (!saveHold.isHeld()) return save(options);
+    function saveUnlessHeld(ending) {
+      if (!saveHold.isHeld()) return save(ending);
       if (isRunning(get())) enter('ended', { because: 'asked' });
-      saveHold.onRelease(() => save(options));
+      saveHold.onRelease(() => save(ending));
     }
 
-    function endedByItself({ breakSeconds, results }) {
-      if (!breakSeconds) saveUnlessHeld({ atLimit: true });
-      else if (!canBeSaved({ results })) saveUnlessHeld();
-      else enter('ended', { because: 'break', session: { ...get().session, breakSeconds } });
+    function endedByItself({ breakSeconds }) {
+      const { session } = get();
+      const finished = unsaved.finish();
+      if (session.isMinute || session.type === 'recovery') system.vibrate();
+      if (session.isMinute) saveUnlessHeld({ cutShort: Boolean(breakSeconds), gaveUp: finished.validCount === 0 });
+      else if (!breakSeconds || !canBeSaved(finished)) saveUnlessHeld({ atLimit: !breakSeconds });
+      else enter('ended', { because: 'break', session: { ...session, breakSeconds } });
     }
 
     sensorSource.onFrame((frame) => {
@@ -124,17 +143,18 @@ export const createRecorderStore = ({
       if (get().phase === 'recording' && hasValues(frame)) unsaved.add(toReading(frame));
     });
 
-    sensorSource.onStatus(({ link, silent, sensor }) => {
-      if (linked === (link === 'connected')) return;
-      linked = !linked;
-      if (isRunning(get())) unsaved.setLinked(linked);
+    sensorSource.onStatus((now) => {
+      const before = status;
+      status = now;
+      if (isRunning(get()) && isLinked(now) !== isLinked(before)) unsaved.setLinked(isLinked(now));
       if (!isRunning(get()) || get().session.type !== 'spot') return;
-      const lostBecause = sensorOfModel(sensor.model).turnsItselfOff ? 'turnedOff' : 'disconnected';
-      if (silent) enter('interrupted', { because: 'silent' });
-      else if (!linked) enter('interrupted', { because: lostBecause });
+      const because = causeOfInterruption(now, before);
+      if (because && because !== get().because) enter('interrupted', { because });
     });
 
-    onReturn(appState, () => isRunning(get()) && unsaved.wake());
+    const wake = () => isRunning(get()) && unsaved.wake();
+    onReturn(appState, wake);
+    foregroundService.onWake(wake);
 
     // What became of one person's session is not for the next to see.
     profiles.subscribe(({ activeId }, before) => {
@@ -144,7 +164,7 @@ export const createRecorderStore = ({
     function startProblem(type) {
       if (get().phase !== 'idle') return 'Save or discard the open recording first.';
       if (!isProfileChosen(profiles.getState())) return 'Choose a profile first.';
-      if (!linked) return 'Connect your sensor first.';
+      if (!isLinked(status)) return 'Connect your sensor first.';
       if (type === 'spot') return null;
       if (config.regionFeaturesDisabled) return 'The recovery test is not available in this region.';
       return counts(live.getState().reading, PARAMETER.pr) ? null : 'Wait until your pulse shows.';
@@ -153,6 +173,7 @@ export const createRecorderStore = ({
     function onWrite(error) {
       const problem = error && explain(error);
       if (problem !== get().problem && get().because !== 'unsaved') set({ problem });
+      if (get().phase === 'ended') stayAwake();
     }
 
     return {
@@ -164,6 +185,8 @@ export const createRecorderStore = ({
       screenMustStayOn: false,
       isRunning: () => isRunning(get()),
       elapsedMs: () => unsaved?.elapsed() ?? 0,
+      /** Null until a one-minute reading has its first valid sample. */
+      minuteLeftMs: () => (get().session?.isMinute ? unsaved.minuteLeftMs() : null),
       dismissOutcome: () => set({ outcome: null }),
       holdSave: saveHold.take,
       onNotificationTap: foregroundService.onOpen,
@@ -175,19 +198,24 @@ export const createRecorderStore = ({
         offerNextLeftover();
       },
 
-      async start(type = 'spot') {
+      /** `what` is 'spot', 'minute' or 'recovery'. A one-minute reading is a spot session that `isMinute`. */
+      async start(what = 'spot') {
+        const isMinute = what === 'minute';
+        const type = isMinute ? 'spot' : what;
         if ((isRunning(get()) && get().session.type === type) || isRepeatedPress()) return;
         refuseIf(startProblem(type));
         pressedAt = clock.steady();
         const session = {
           id: newId(),
           profileId: profiles.getState().activeId,
-          deviceId: sensorSource.getStatus().sensor.id,
+          deviceId: status.sensor.id,
           type,
+          isMinute,
           startedAt: clock.now(),
           utcOffset: clock.utcOffset(),
         };
-        unsaved = startSession({ session, database, clock, onWrite, onEnd: endedByItself });
+        const { wakeAfter } = foregroundService;
+        unsaved = startSession({ session, database, clock, wakeAfter, onWrite, onEnd: endedByItself });
         sensorSource.stopScan();
         enter('recording', { session, outcome: null });
       },
@@ -208,7 +236,7 @@ export const createRecorderStore = ({
           // A test is never offered again, and the next launch removes it.
           if (get().session.type === 'spot') {
             enter('ended', { because: 'undiscarded', problem: null });
-            unsaved.resume();
+            unsaved.queue.resume();
             throw error;
           }
         }

@@ -1,5 +1,3 @@
-import { breakSecondsAfter } from '../sessionEnd';
-import { fileAfter } from './filing';
 import { JITTER_MS, SECOND_MS, createPace } from './pace';
 
 // Readings that come sooner than this share of the sensor's period are catching up.
@@ -11,8 +9,21 @@ const SLOWEST_MS = 1250;
 const DRIFT = 0.025;
 // How many later readings a run waits for: a few, and more for each second that is empty before it.
 const PATIENCE = { least: 8, perEmptySecond: 25, most: 600 };
+// How far a sample's second may lie after, or before, the time at which it was measured.
+const MAX_LEAD_MS = 800;
+const MAX_TRAIL_MS = 1250;
 
-const toSample = ({ reading, second }) => ({ ...reading, second });
+/**
+ * Gives a reading that was measured at `time` its second. Where no reading was missed that is the next one, so that
+ * jitter makes no holes. A fast sensor's surplus gets none of its own, and loses its `reading`.
+ */
+function placeAfter(before, reading, time) {
+  const next = before.second + 1;
+  const follows = time - before.time <= SECOND_MS + JITTER_MS && time - next * SECOND_MS <= MAX_TRAIL_MS;
+  const second = follows ? next : Math.max(next, Math.floor(time / SECOND_MS));
+  const isSurplus = second * SECOND_MS - time > MAX_LEAD_MS;
+  return isSurplus ? { reading: null, time, second: before.second } : { reading, time, second };
+}
 
 /**
  * Works out when each reading was measured, and gives it a second. Times are milliseconds from the session's start.
@@ -21,42 +32,19 @@ const toSample = ({ reading, second }) => ({ ...reading, second });
  * those before it were late, and joins them in a *run*. A run that is later than jitter explains is a backlog. It is
  * *settled*, spread over the time that it missed, once later readings have come on time for long enough.
  *
- * Until then every reading still has a second, so that it can be stored: that of its arrival, or in a backlog the next
- * free one. This moves a reading only a few times, however long the backlog. `onSettled` gets each sample once, in order.
+ * `onSettled(reading, second)` gets each sample once, in order. `breakMs()` is the gap that would end the session.
  */
-export function createSampler({ lastSecond, onSettled }) {
+export function createSampler({ onSettled, breakMs }) {
   const pace = createPace();
-  let settled = { number: -1, time: -SECOND_MS / 2, second: -1, lastValid: -1 };
+  let settled = { time: -SECOND_MS / 2, second: -1, isLinkStart: true };
+  // The readings that are not settled, as `{ reading, arrival }`.
   const pending = [];
-  // The pending entries in order, as `{ count, arrival, lateBy }`, with the arrival of a run's last reading.
+  // The same in runs, as `{ count, arrival, lateBy }`, with the arrival of a run's last reading.
   const runs = [];
-  // The numbers of the pending entries that still stand where they arrived.
-  let unmoved = [];
-  let changedFrom = Infinity;
 
-  const newest = () => pending.at(-1) ?? settled;
-  const indexOf = (number) => number - settled.number - 1;
   const isBacklog = (run) => run.lateBy > JITTER_MS;
   /** How much later a reading came than one that arrived `count` readings after it allows. */
   const overlapOf = (arrival, laterArrival, count) => arrival - (laterArrival - count * pace.period() * CATCHING_UP);
-  // A sensor that seems only a little fast may not be, and must then lose nothing.
-  const nextInLine = (before, { arrival }) =>
-    Math.min(arrival, before.time + (pace.period() < PLAINLY_FAST_MS ? pace.period() : SECOND_MS));
-
-  function file(entry, before) {
-    const { second, isKept } = entry;
-    fileAfter(before, entry, lastSecond);
-    const hasChanged = entry.isKept !== isKept || (isKept && entry.second !== second);
-    if (hasChanged) changedFrom = Math.min(changedFrom, before.second + 1, isKept ? second : Infinity);
-  }
-
-  function fileFrom(index, timeOf = (_, entry) => entry.time) {
-    for (let at = index; at < pending.length; at++) {
-      const before = pending[at - 1] ?? settled;
-      pending[at].time = timeOf(before, pending[at]);
-      file(pending[at], before);
-    }
-  }
 
   function joinRuns(arrival) {
     const run = { count: 1, arrival, lateBy: 0 };
@@ -70,58 +58,45 @@ export function createSampler({ lastSecond, onSettled }) {
       run.lateBy = Math.max(run.lateBy, lateBy);
     }
     runs.push(run);
-    return run;
   }
 
-  /** Whether the newest reading shows that it, or one in its run that has not moved yet, belongs to a backlog. */
-  function showsBacklog(run) {
-    const { number, arrival } = newest();
-    const oldest = unmoved[unmoved.findLastIndex((one) => one <= number - run.count) + 1];
-    const earlier = Math.min(oldest, number - 1);
-    return overlapOf(pending[indexOf(earlier)].arrival, arrival, number - earlier) > JITTER_MS;
-  }
-
-  /** To move readings again it reaches twice as far back, so that a backlog that is found out bit by bit costs little. */
-  function closeUp(run) {
-    const end = newest().number + 1;
-    const before = unmoved.length;
-    let from = end;
-    while (unmoved.at(-1) >= end - run.count) from = unmoved.pop();
-    const reach = end - from > before - unmoved.length ? from - (end - from) : from;
-    while (unmoved.at(-1) >= reach) from = unmoved.pop();
-    fileFrom(indexOf(from), nextInLine);
-  }
-
-  /** The first of the readings that end the oldest run on time. */
-  function endOfBacklog({ count, arrival }) {
-    let at = count - 1;
-    while (at > 0 && overlapOf(pending[at - 1].arrival, arrival, count - at) <= JITTER_MS) at -= 1;
-    return pending[at];
-  }
-
-  /** A backlog that lost readings ends where it arrived, unless it `isCutShort`: then the lost ones were its last. */
-  function timingOf(run, isCutShort) {
-    if (!isBacklog(run)) return (_, { arrival }) => arrival;
-    const end = endOfBacklog(run);
-    const count = end.number - settled.number;
-    const span = end.arrival - settled.time;
+  /**
+   * Gives a function for when a backlog's readings were measured. One that lost readings ends where it arrived, unless
+   * nothing follows it: then the lost ones were its last.
+   */
+  function timingOf(backlog, start, isLast) {
+    // It ends with the first of the readings that came on time.
+    let last = backlog.length - 1;
+    while (last > 0 && overlapOf(backlog[last - 1].arrival, backlog.at(-1).arrival, backlog.length - last) <= JITTER_MS)
+      last -= 1;
+    const [count, end] = [last + 1, backlog[last].arrival];
+    const span = end - start;
     const empty = span - count * SECOND_MS;
-    const mayGoOn = isCutShort && count === run.count && empty < breakSecondsAfter(settled.lastValid) * SECOND_MS;
-    if (mayGoOn && empty > Math.max(SECOND_MS, span * DRIFT)) return nextInLine;
+
+    if (isLast && count === backlog.length && empty > Math.max(SECOND_MS, span * DRIFT) && empty < breakMs()) {
+      // A sensor that seems only a little fast may not be, and must then lose nothing.
+      const period = pace.period() < PLAINLY_FAST_MS ? pace.period() : SECOND_MS;
+      return (_, before) => before.time + period;
+    }
     const spacing = span <= JITTER_MS + count * SLOWEST_MS ? span / count : SECOND_MS;
-    return (_, { arrival, number }) =>
-      number > end.number ? arrival : Math.min(arrival, end.arrival - (end.number - number) * spacing);
+    return (index) => (index > last ? Infinity : end - (last - index) * spacing);
   }
 
-  function settleOldestRun(isCutShort = false) {
-    const run = runs.shift();
-    const timeOf = timingOf(run, isCutShort);
-    for (const entry of pending.splice(0, run.count)) {
-      entry.time = timeOf(settled, entry);
-      file(entry, settled);
-      if (settled.reading) pace.learn(entry.time - settled.time);
-      settled = entry;
-      if (entry.isKept) onSettled(toSample(entry));
+  /** The places of the run that begins at `from` among the pending readings, and follows the place `before`. */
+  function placeRun(run, from, before, isLast) {
+    const readings = pending.slice(from, from + run.count);
+    const timeOf = isBacklog(run) ? timingOf(readings, before.time, isLast) : () => Infinity;
+    return readings.map(
+      ({ reading, arrival }, index) => (before = placeAfter(before, reading, Math.min(arrival, timeOf(index, before)))),
+    );
+  }
+
+  function settle(places) {
+    pending.splice(0, places.length);
+    for (const place of places) {
+      if (!settled.isLinkStart) pace.learn(place.time - settled.time);
+      settled = place;
+      if (place.reading) onSettled(place.reading, place.second);
     }
   }
 
@@ -132,55 +107,31 @@ export function createSampler({ lastSecond, onSettled }) {
     return later >= Math.min(PATIENCE.most, PATIENCE.least + emptySeconds * PATIENCE.perEmptySecond);
   }
 
-  function settleRipeRuns() {
-    const before = settled;
-    while (runs.length > 0 && isRipe(runs[0])) settleOldestRun();
-    if (settled === before) return;
-    unmoved = unmoved.filter((number) => number > settled.number);
-    fileFrom(0);
-  }
-
-  function settleAll() {
-    while (runs.length > 0) settleOldestRun(runs.length === 1);
-    unmoved = [];
+  function placeRest() {
+    const places = [];
+    for (const run of runs) {
+      for (const place of placeRun(run, places.length, places.at(-1) ?? settled, run === runs.at(-1)))
+        places.push(place);
+    }
+    return places;
   }
 
   return {
     add(reading, arrival) {
-      const entry = { reading, arrival, time: arrival, number: newest().number + 1, isKept: false };
-      pending.push(entry);
-      unmoved.push(entry.number);
-      const run = joinRuns(arrival);
-      if (isBacklog(run) && showsBacklog(run)) closeUp(run);
-      else fileFrom(pending.length - 1);
-      settleRipeRuns();
+      pending.push({ reading, arrival });
+      joinRuns(arrival);
+      while (runs.length > 0 && isRipe(runs[0])) settle(placeRun(runs.shift(), 0, settled, false));
     },
 
-    settleAll,
-
-    /** Nothing that a new link brings was measured before it was made. */
-    startLink(at) {
-      settleAll();
-      settled = { ...settled, reading: null, time: Math.max(settled.time, at - SECOND_MS / 2) };
+    /** No backlog outlives its link, and nothing that a new link brings was measured before it was made. */
+    changeLink(at) {
+      settle(placeRest());
+      runs.length = 0;
+      settled = { time: Math.max(settled.time, at - SECOND_MS / 2), second: settled.second, isLinkStart: true };
     },
 
-    /** The first second whose sample has come, gone or changed since the last call, or Infinity. */
-    takeChangedFrom() {
-      const from = changedFrom;
-      changedFrom = Infinity;
-      return from;
-    },
-
-    /** The samples from a second on that are not settled yet, where they stand now. */
-    pendingFrom: (second) =>
-      pending
-        .slice(pending.findLastIndex((entry) => entry.second < second) + 1)
-        .filter(({ isKept }) => isKept)
-        .map(toSample),
-
-    lastValidSecond: () => newest().lastValid,
-    newestSecond: () => newest().second,
-    settledSecond: () => settled.second,
+    /** The `{ reading, second }` of those that are not settled, if no more were to come. Asking changes nothing. */
+    rest: () => placeRest().filter(({ reading }) => reading),
 
     /** How much of the time up to `at` no reading accounts for. A backlog may yet come for it. */
     unaccountedFor: (at) => at - settled.time - pending.length * pace.period(),

@@ -1,4 +1,5 @@
 import { MIN_VALID_SAMPLES } from '../../rules/readings';
+import { MINUTE_BREAK_SECONDS } from '../../rules/sessionEnd';
 import { formatDateAndTime, formatDuration } from '../../rules/time';
 
 export const KEEP_SCREEN_ON = 'Keep the screen on and this app open, or the recording may pause.';
@@ -7,6 +8,12 @@ const INTERRUPTIONS = {
   disconnected: 'The sensor disconnected.',
   turnedOff: 'The sensor disconnected, as it does when the finger is out.',
   silent: 'The sensor stopped sending.',
+};
+
+// Waiting does not help with these.
+const RADIO_PROBLEMS = {
+  bluetoothOff: 'Bluetooth is off. Turn it on',
+  bluetoothDenied: 'This app may not use Bluetooth. Allow it',
 };
 
 const OFFERS = {
@@ -25,18 +32,35 @@ const OFFERS = {
 export function describeRecorder({ phase, because, problem, session }, name) {
   if (problem)
     return `Not stored yet. ${problem} Your readings are kept while the app stays open, and it keeps trying.`;
+  if (phase === 'interrupted' && RADIO_PROBLEMS[because])
+    return `${RADIO_PROBLEMS[because]} to go on recording, or save for ${name} now.`;
   if (phase === 'interrupted')
     return `${INTERRUPTIONS[because]} Save for ${name} now, or wait: recording goes on if it comes back.`;
   if (phase !== 'ended' || !OFFERS[because]) return null;
   return `${OFFERS[because](session)} Save it for ${name}?`;
 }
 
+/** The open session's state in a few words. */
+export function headlineOf({ phase, because, problem, session }) {
+  if (session?.type === 'recovery') return phase === 'recording' ? 'Recovery test running' : 'Recovery test';
+  if (problem) return 'Recording not stored yet';
+  if (phase === 'interrupted')
+    return RADIO_PROBLEMS[because] ? 'Recording needs Bluetooth' : 'Sensor disconnected: save or wait';
+  if (phase === 'ended') return 'A recording is waiting to be saved';
+  return session?.isMinute ? 'One-minute reading' : 'Recording';
+}
+
 const OUTCOMES = {
   spot: {
-    saved: ({ atLimit, seconds }) =>
-      atLimit ? 'Stopped and saved at the 24-hour limit.' : `Saved: ${formatDuration(seconds)}.`,
-    invalid: ({ validCount }) =>
-      `Not saved: a recording needs ${MIN_VALID_SAMPLES} valid readings, and this one had ${validCount}.`,
+    saved({ atLimit, cutShort, seconds }) {
+      if (atLimit) return 'Stopped and saved at the 24-hour limit.';
+      if (!cutShort) return `Saved: ${formatDuration(seconds)}.`;
+      return `Saved, but cut short at ${formatDuration(seconds)}: the signal was lost for over ${MINUTE_BREAK_SECONDS} seconds.`;
+    },
+    invalid: ({ gaveUp, validCount }) =>
+      gaveUp
+        ? 'Not saved: no valid reading came for a minute. Put your finger in, keep still and try again.'
+        : `Not saved: a recording needs ${MIN_VALID_SAMPLES} valid readings, and this one had ${validCount}.`,
     discarded: () => 'Recording discarded.',
   },
   recovery: {

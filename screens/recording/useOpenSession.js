@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { findProfile } from '../../state/profiles';
 import { useSelect } from '../../state/storesContext';
-import { describeRecorder } from './recorderWords';
+import { describeRecorder, headlineOf } from './recorderWords';
 
 /** The name of the profile that the open session belongs to. */
 export function useSessionOwnerName() {
@@ -15,14 +15,8 @@ export function useRecorderMessage() {
   return useSelect('recorder', (recorder) => describeRecorder(recorder, name));
 }
 
-/** The open session's state in a few words, for a place away from its own screen. */
-export const useRecorderHeadline = () =>
-  useSelect('recorder', ({ phase, problem, session }) => {
-    if (session?.type === 'recovery') return phase === 'recording' ? 'Recovery test running' : 'Recovery test';
-    if (problem) return 'Recording not stored yet';
-    if (phase === 'interrupted') return 'Sensor disconnected: save or wait';
-    return phase === 'ended' ? 'A recording is waiting to be saved' : 'Recording';
-  });
+/** For a place away from the open session's own screen. */
+export const useRecorderHeadline = () => useSelect('recorder', headlineOf);
 
 /** Gives a function that goes back to the screen of a session of this `type`. */
 export function useReturnToSession(type) {

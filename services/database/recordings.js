@@ -1,50 +1,109 @@
-import { trackOf } from '../../rules/samples/track';
+import { ARRIVAL_COLUMNS, arrivalRows } from '../../rules/samples/arrivalRows';
 import { findClockChange } from '../../rules/time';
+import { withRoom } from './reserve';
 import { addSession } from './sessionWrites';
 
-const KEY = '(SELECT key FROM recordings WHERE id = ?)';
+// Under a minute's worth, which is the most that a loss of power may cost.
+const FLUSH_EVERY_ROWS = 50;
 
-async function samplesOf(db, id) {
-  const rows = await db.getAllAsync(`SELECT json FROM readings WHERE recording = ${KEY} ORDER BY second`, [id]);
-  return rows.map(({ json }) => JSON.parse(json));
-}
+// A reading that arrives this far into a second cannot be taken for a late one of the second before.
+const WELL_INTO_SECOND_MS = 300;
 
-async function replaceFrom(db, { id, profileId, deviceId, type, startedAt, utcOffset }, from, samples) {
+const ADD_ROWS = `
+  REPLACE INTO readings (recording, ${ARRIVAL_COLUMNS})
+  SELECT ?, ${ARRIVAL_COLUMNS.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
+
+/** Gives the recording's key. */
+async function ensureRecording(db, { id, profileId, deviceId, type, isMinute = false, startedAt, utcOffset }) {
   await db.runAsync(
-    `INSERT INTO recordings (id, profile_id, device_id, type, started_at, utc_offset)
-     VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
-    [id, profileId, deviceId, type, startedAt, utcOffset],
+    `INSERT INTO recordings (id, profile_id, device_id, type, is_minute, started_at, utc_offset)
+     VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
+    [id, profileId, deviceId, type, isMinute, startedAt, utcOffset],
   );
-  await db.runAsync(`DELETE FROM readings WHERE recording = ${KEY} AND second >= ?`, [id, Math.min(from, 1e6)]);
-  await db.runAsync(`REPLACE INTO readings SELECT ${KEY}, value ->> 'second', value FROM json_each(?)`, [
-    id,
-    JSON.stringify(samples),
-  ]);
+  return (await db.getFirstAsync('SELECT key FROM recordings WHERE id = ?', [id])).key;
 }
 
-/** Sessions while they are being made. Every write can be repeated without harm. */
+const addRows = (db, key, rows) => db.runAsync(ADD_ROWS, [key, JSON.stringify(rows)]);
+
+/**
+ * On iOS only a checkpoint makes the drive itself write what it holds. It also lets the journal start over, so that a
+ * night needs little room. If it fails, the rows are still in the journal.
+ */
+const flush = (db) => db.getFirstAsync('PRAGMA main.wal_checkpoint(PASSIVE)').catch(() => {});
+
+/** Stores a killed recording whose samples have their seconds already, so that it is offered with just those. */
+export async function addRecording(db, session, samples) {
+  const { toRow } = arrivalRows(session.id);
+  const rows = samples.map((reading, number) =>
+    toRow({ at: reading.second * 1000 + WELL_INTO_SECOND_MS, reading }, number),
+  );
+  await addRows(db, await ensureRecording(db, session), rows);
+}
+
+/** Sessions that are not saved yet, with what has arrived for each. They may use up the reserve. */
 export const recordingTable = (connection) => ({
-  writerFor: (session) => ({
-    replaceFrom: (from, samples) => connection.unseen.transaction((db) => replaceFrom(db, session, from, samples)),
+  /**
+   * Gives a function that appends arrivals. After a failure, call it with the same ones again. The recording's own row
+   * is made with the first of them, so a recording can begin on a full disk.
+   */
+  appenderFor(session) {
+    const { toRow } = arrivalRows(session.id);
+    let key = null;
+    let stored = 0;
+    let flushed = 0;
 
-    /** Samples, figures and the wish to sync are stored together or not at all. */
-    save: ({ from = Infinity, samples, results: { seconds }, sync = true }) =>
+    async function write(db, rows) {
+      const known = key ?? (await ensureRecording(db, session));
+      // A failure may mean that a repair has lost that row.
+      key = null;
+      await addRows(db, known, rows);
+      key = known;
+    }
+
+    // The second try is within the same turn, or it could come after a Discard and bring the recording back.
+    return (arrivals) =>
+      connection.enqueue(async (db) => {
+        const rows = arrivals.map((arrival, index) => toRow(arrival, stored + index));
+        await withRoom(() => write(db, rows));
+        stored += rows.length;
+        if (stored - flushed < FLUSH_EVERY_ROWS) return;
+        flushed = stored;
+        await flush(db);
+      });
+  },
+
+  /** The session, its samples and the wish to sync take the recording's place together or not at all. */
+  async save(session, track) {
+    const clockChange = findClockChange({ ...session, seconds: track.seconds }, connection.clock.utcOffset);
+    await withRoom(() =>
       connection.transaction(async (db) => {
-        await replaceFrom(db, session, from, samples);
-        const track = trackOf((await samplesOf(db, session.id)).filter(({ second }) => second < seconds));
-        const profile = await db.getFirstAsync('SELECT health_sync FROM profiles WHERE id = ?', [session.profileId]);
-        const clockChange = findClockChange({ ...session, seconds }, connection.clock.utcOffset);
-        const syncState = sync && profile.health_sync ? 'pending' : 'off';
+        const syncs = await db.getFirstAsync('SELECT 1 FROM profiles WHERE id = ? AND health_sync', [
+          session.profileId,
+        ]);
         await db.runAsync('DELETE FROM recordings WHERE id = ?', [session.id]);
-        await addSession(db, { ...session, clockChange, syncState }, track);
+        await addSession(db, { ...session, clockChange, syncState: syncs ? 'pending' : 'off' }, track);
       }),
-  }),
-
-  samplesOf: (id) => connection.enqueue((db) => samplesOf(db, id)),
+    );
+    await connection.enqueue(flush);
+  },
 
   /** What a killed app left behind, oldest first. */
-  unfinished: () =>
-    connection.all(`
-      SELECT id, profile_id AS profileId, device_id AS deviceId, type, started_at AS startedAt, utc_offset AS utcOffset
-      FROM recordings ORDER BY key`),
+  async unfinished() {
+    const rows = await connection.all(`
+      SELECT id, profile_id AS profileId, device_id AS deviceId, type, is_minute AS isMinute, started_at AS startedAt,
+        utc_offset AS utcOffset
+      FROM recordings ORDER BY key`);
+    return rows.map((row) => ({ ...row, isMinute: row.isMinute === 1 }));
+  },
+
+  /** A recording's sound `arrivals` in order, and whether it `isDamaged`: others failed their check or are missing. */
+  async read(id) {
+    // The plus makes it a scan of every row. A search would end at the first one whose key is damaged.
+    const rows = await connection.all(
+      `SELECT ${ARRIVAL_COLUMNS} FROM readings WHERE +recording = (SELECT key FROM recordings WHERE id = ?)`,
+      id,
+    );
+    const arrivals = rows.map(arrivalRows(id).fromRow).filter(Boolean);
+    return { arrivals, isDamaged: arrivals.length !== Math.max(rows.length, (rows.at(-1)?.number ?? -1) + 1) };
+  },
 });

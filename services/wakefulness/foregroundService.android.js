@@ -1,10 +1,30 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import notifee, { AndroidImportance, AndroidVisibility, AuthorizationStatus, EventType } from 'react-native-notify-kit';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidVisibility,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from 'react-native-notify-kit';
+import { createQueue } from '../../rules/queue';
 import { createEmitter } from '../emitter';
 
 const CHANNEL = { id: 'recording', name: 'Recording', importance: AndroidImportance.LOW, vibration: false };
 // A service that cannot start may say nothing: its runner just never comes.
 const RUNNER_WAIT_MS = 5000;
+// Where timers do run, they come first.
+const WAKE_MARGIN_MS = 10_000;
+
+const SHARED = {
+  channelId: CHANNEL.id,
+  smallIcon: 'notification_icon',
+  visibility: AndroidVisibility.PUBLIC,
+  pressAction: { id: 'default', launchActivity: 'default' },
+};
+
+/** The library's only alarm is a notification. The app takes it away as it wakes, so it stays only after a kill. */
+const WAKE_UP = { id: 'wake-up', title: 'Recording ended', body: 'Tap to open', android: SHARED };
 
 /** The system counts the elapsed time itself. A lock screen is public, so there is no name or value here. */
 const notificationOf = ({ title, startedAt }) => ({
@@ -12,16 +32,13 @@ const notificationOf = ({ title, startedAt }) => ({
   title,
   body: 'Tap to open',
   android: {
-    channelId: CHANNEL.id,
+    ...SHARED,
     asForegroundService: true,
-    smallIcon: 'notification_icon',
-    visibility: AndroidVisibility.PUBLIC,
     timestamp: startedAt,
     showTimestamp: true,
     showChronometer: true,
     onlyAlertOnce: true,
     autoCancel: false,
-    pressAction: { id: 'default', launchActivity: 'default' },
   },
 });
 
@@ -29,9 +46,11 @@ const notificationOf = ({ title, startedAt }) => ({
 const hasBluetoothPermission = async () =>
   Platform.Version < 34 || PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
 
-/** Android's foreground service. It keeps the process from being frozen, and timers run while its runner is pending. */
+/** Android's foreground service. It keeps the process from being frozen, and on most phones keeps timers going. */
 export function createForegroundService({ clock }) {
   const opens = createEmitter();
+  const wakes = createEmitter();
+  const inTurn = createQueue();
   let wanted = null;
   let onRunning = null;
   let finishRunner = null;
@@ -48,7 +67,10 @@ export function createForegroundService({ clock }) {
     await notifee.stopForegroundService().catch(() => {});
   });
 
-  const onEvent = async ({ type }) => type === EventType.PRESS && opens.emit();
+  async function onEvent({ type, detail }) {
+    if (type === EventType.PRESS) opens.emit();
+    if (type === EventType.DELIVERED && detail.notification?.id === WAKE_UP.id) wakes.emit();
+  }
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);
 
@@ -65,8 +87,26 @@ export function createForegroundService({ clock }) {
       await show();
   }
 
+  /** An alarm that need not be exact takes no permission. Without one, the session ends when the app is next opened. */
+  function wakeAfter(ms) {
+    const timestamp = Math.round(clock.now() + ms + WAKE_MARGIN_MS);
+    const trigger = {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    };
+    inTurn(() =>
+      ms === null ? notifee.cancelNotification(WAKE_UP.id) : notifee.createTriggerNotification(WAKE_UP, trigger),
+    ).catch(() => {});
+  }
+
+  // An alarm outlives a kill.
+  wakeAfter(null);
+
   return {
     onOpen: opens.on,
+    onWake: wakes.on,
+    wakeAfter,
 
     async start(notice) {
       wanted = notice;

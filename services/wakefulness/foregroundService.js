@@ -3,5 +3,14 @@
  *
  * `start({ title, startedAt, mayAsk })` never rejects, and gives whether the screen may go off. It can be called again
  * after a failure. `onOpen(listener)` tells of a tap on the service's notification.
+ *
+ * `wakeAfter(ms)` asks for `onWake`'s listener to be called once that time has passed, even where no timer runs. It
+ * takes the place of an earlier request, and null only withdraws that.
  */
-export const createForegroundService = () => ({ start: async () => true, stop() {}, onOpen() {} });
+export const createForegroundService = () => ({
+  start: async () => true,
+  stop() {},
+  onOpen() {},
+  wakeAfter() {},
+  onWake() {},
+});

@@ -1,32 +1,21 @@
-import { unlessDamaged } from '../../rules/errors';
-import { LAST_SECOND, canBeSaved, createTrimmingSummariser } from '../../rules/sessionEnd';
+import { createFiling } from '../../rules/sampling/filing';
+import { canBeSaved } from '../../rules/sessionEnd';
 
-async function summarise(database, { id }) {
-  const summariser = createTrimmingSummariser();
-  for (const sample of await database.recordings.samplesOf(id))
-    if (sample.second <= LAST_SECOND.spot) summariser.add(sample);
-  return summariser.result();
-}
+const NOTHING_TO_WRITE = { isEmpty: () => true, pause() {}, resume() {} };
 
-/**
- * A recording that a killed app left in the database, up to its last valid sample. Where some of it is damaged,
- * its `results` are null, and saving it keeps what can still be read.
- */
-async function reopenSession(database, session) {
-  const known = await unlessDamaged(summarise(database, session));
+/** A recording that a killed app left in the database, up to its last valid sample. */
+async function reopenSession(database, stored) {
+  const session = { ...stored, type: 'spot' };
+  const { arrivals, isDamaged } = await database.recordings.read(session.id);
+  const filing = createFiling(session);
+  arrivals.forEach(filing.add);
+  const finished = filing.finish({ keepsTail: false });
   return {
-    session: { ...session, seconds: known?.seconds, isDamaged: !known },
-    results: known,
+    session: { ...session, seconds: finished.track.seconds, isDamaged },
+    queue: NOTHING_TO_WRITE,
     elapsed: () => 0,
-    stop() {},
-    release() {},
-    resume() {},
-
-    async finish() {
-      const results = known ?? (await summarise(database, session));
-      const save = () => database.recordings.writerFor(session).save({ samples: [], results });
-      return { results, recovery: null, save };
-    },
+    minuteLeftMs: () => null,
+    finish: () => finished,
   };
 }
 
@@ -38,15 +27,14 @@ export async function recoverKilledSessions(database) {
   const leftovers = [];
   let outcome = null;
   for (const session of await database.recordings.unfinished()) {
-    const { type } = session;
-    const leftover = type === 'spot' && (await reopenSession(database, session));
-    if (leftover && (!leftover.results || canBeSaved(leftover))) {
+    const leftover = session.type !== 'recovery' && (await reopenSession(database, session));
+    if (leftover && canBeSaved(leftover.finish())) {
       leftovers.push(leftover);
     } else {
       await removeUnusable(database, session);
       outcome = leftover
-        ? { type, kind: 'invalid', validCount: leftover.results.validCount }
-        : { type, kind: 'killed' };
+        ? { type: 'spot', kind: 'invalid', validCount: leftover.finish().validCount }
+        : { type: 'recovery', kind: 'killed' };
     }
   }
   return { leftovers, outcome };

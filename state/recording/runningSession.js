@@ -1,115 +1,104 @@
-import { recoveryResult } from '../../rules/recovery';
+import { isValidSample } from '../../rules/readings';
 import { BACKLOG_WAIT_MS, createBacklogWatch } from '../../rules/sampling/backlogWatch';
-import { createSampler } from '../../rules/sampling/sampler';
-import { LAST_SECOND, breakSecondsAfter, createTrimmingSummariser } from '../../rules/sessionEnd';
-import { createSampleQueue } from './sampleQueue';
+import { createFiling } from '../../rules/sampling/filing';
+import { MINUTE_SECONDS } from '../../rules/sessionEnd';
+import { createArrivalQueue } from './arrivalQueue';
 
 // The reading for a session's last second can come this long after that second began.
 const LAST_READING_MS = 2000;
+// A phone that has just woken needs this long to hand over the first of its backlog.
+const WAKING_MS = 2000;
 
 /**
  * A session that is being recorded. It calls `onEnd` once when it has ended by itself: with `{}` at its last second, or
- * `{ breakSeconds, results }` after a break. A backlog could change either, so both are judged only when none can come.
+ * `{ breakSeconds }` after a break. A backlog could change either, so both are judged only when none can come.
+ *
+ * With no link, nothing but time can end it. `wakeAfter` is told how much, or null.
  */
-export function startSession({ session, database, clock, onWrite, onEnd }) {
+export function startSession({ session, database, clock, wakeAfter, onWrite, onEnd }) {
   const origin = clock.steady();
-  const lastSecond = LAST_SECOND[session.type];
-  const writer = database.recordings.writerFor(session);
-  const summariser = createTrimmingSummariser();
+  const filing = createFiling(session);
+  const queue = createArrivalQueue({ append: database.recordings.appenderFor(session), clock, onWrite });
   const isUpToDate = createBacklogWatch();
-  const testSamples = [];
+  // It is worked out again only when it could matter, since that goes through all readings that are not settled.
+  let outlook = filing.outlook();
   let linked = true;
   let lastHeard = 0;
-  let stopped = false;
+  let finished = null;
   let cancelTimer = null;
 
-  const sampler = createSampler({
-    lastSecond,
-    onSettled(sample) {
-      summariser.add(sample);
-      queue.hold(sample);
-      if (session.type === 'recovery') testSamples.push(sample);
-    },
-  });
-  const queue = createSampleQueue({ writer, clock, pendingFrom: sampler.pendingFrom, onWrite });
-
   const elapsed = () => clock.steady() - origin;
-  const store = () => queue.changedFrom(sampler.takeChangedFrom());
-  const breakSeconds = () => breakSecondsAfter(sampler.lastValidSecond());
-  const breakAt = () => (sampler.lastValidSecond() + 1 + breakSeconds()) * 1000;
-  const limitAt = () => lastSecond * 1000 + (sampler.newestSecond() >= lastSecond ? 0 : LAST_READING_MS);
-  const endsAt = () => Math.min(breakAt(), limitAt());
-  const endsInBreak = () => breakAt() < limitAt() && breakAt() <= elapsed();
+  const breakAt = () => (outlook.lastValid + 1 + outlook.breakSeconds) * 1000;
+  const lastSecondAt = () => outlook.lastSecond * 1000;
+  const endsAt = () => Math.min(breakAt(), lastSecondAt() + (outlook.isOver ? 0 : LAST_READING_MS));
+  const isBroken = () => breakAt() <= Math.min(lastSecondAt(), elapsed());
 
-  function settle() {
-    sampler.settleAll();
-    store();
+  function arrive(reading) {
+    lastHeard = Math.round(elapsed());
+    const arrival = { at: lastHeard, reading };
+    filing.add(arrival);
+    queue.add(arrival);
   }
 
-  function stop() {
-    if (stopped) return;
-    stopped = true;
+  function finish() {
+    if (finished) return finished;
     cancelTimer?.();
-    settle();
-    if (!endsInBreak()) summariser.keepTail();
+    outlook = filing.outlook();
+    return (finished = filing.finish({ keepsTail: !isBroken() }));
   }
 
   function endIfDue() {
-    if (stopped || elapsed() < endsAt()) return;
-    settle();
-    if (elapsed() < endsAt()) return;
-    stop();
-    onEnd(endsInBreak() ? { breakSeconds: breakSeconds(), results: summariser.result() } : {});
+    outlook = filing.outlook();
+    if (finished || elapsed() < endsAt()) return;
+    finish();
+    onEnd(isBroken() ? { breakSeconds: outlook.breakSeconds } : {});
   }
 
   /** For when no reading comes. Timers count only the time that the phone is awake, so waking sets this again. */
   function watch() {
     cancelTimer?.();
-    if (stopped) return;
+    if (finished) return;
     const dueAt = () => Math.max(endsAt(), linked ? lastHeard + BACKLOG_WAIT_MS : 0);
-    const after = linked ? clock.afterBacklog : clock.after;
-    cancelTimer = after(dueAt() - elapsed(), () => {
+    function onTimer() {
       if (elapsed() >= dueAt()) endIfDue();
       watch();
-    });
-  }
-
-  function wake() {
-    if (!linked) endIfDue();
-    watch();
+    }
+    const left = dueAt() - elapsed();
+    cancelTimer = linked ? clock.afterBacklog(Math.max(left, WAKING_MS), onTimer) : clock.after(left, onTimer);
   }
 
   watch();
 
   return {
+    queue,
     elapsed,
-    wake,
-    stop,
-    release: queue.release,
-    resume: queue.resume,
+    finish,
+
+    minuteLeftMs: () =>
+      outlook.firstValid < 0 ? null : Math.max(0, Math.min(MINUTE_SECONDS * 1000, lastSecondAt() + 1000 - elapsed())),
 
     add(reading) {
-      lastHeard = elapsed();
-      sampler.add(reading, lastHeard);
-      store();
-      const isPastEnd = sampler.settledSecond() * 1000 >= endsAt();
-      if (isUpToDate(lastHeard, sampler.unaccountedFor(lastHeard)) || isPastEnd) endIfDue();
+      arrive(reading);
+      // The first valid sample can bring the end forward. Later ones only put it off.
+      if (outlook.firstValid < 0 && isValidSample(reading)) {
+        outlook = filing.outlook();
+        watch();
+      }
+      const noBacklog = isUpToDate(lastHeard, filing.unaccountedFor(lastHeard));
+      if (filing.isOver() || (noBacklog && lastHeard >= Math.min(breakAt(), lastSecondAt()))) endIfDue();
     },
 
-    /** No backlog outlives its link. */
     setLinked(value) {
       linked = value;
-      lastHeard = elapsed();
-      sampler.startLink(lastHeard);
-      store();
+      arrive(null);
       endIfDue();
       watch();
+      if (!finished) wakeAfter(linked ? null : endsAt() - elapsed());
     },
 
-    async finish() {
-      const results = summariser.result();
-      const recovery = session.type === 'recovery' ? recoveryResult(testSamples) : null;
-      return { results, recovery, save: () => writer.save({ ...queue.unwritten(), results, recovery }) };
+    wake() {
+      if (!linked) endIfDue();
+      watch();
     },
   };
 }

@@ -1,4 +1,8 @@
-const TITLES = { spot: 'Recording', recovery: 'Recovery test' };
+/** A prompt for notifications would cover a countdown. */
+function noticeOf({ type, isMinute, startedAt }) {
+  if (type === 'recovery') return { title: 'Recovery test', startedAt, mayAsk: false };
+  return { title: isMinute ? 'One-minute reading' : 'Recording', startedAt, mayAsk: !isMinute };
+}
 
 /**
  * Keeps the screen, the process and the search for the sensor going for as long as a session runs.
@@ -10,23 +14,22 @@ export function createWakefulness({ keepAwake, foregroundService, sensorSource, 
   async function renew() {
     const session = running;
     keepAwake(true);
-    // A prompt for notifications would cover a test's countdown.
-    const notice = { title: TITLES[session.type], startedAt: session.startedAt, mayAsk: session.type === 'spot' };
-    const started = await foregroundService.start(notice);
+    const started = await foregroundService.start(noticeOf(session));
     if (session === running) onScreenMustStayOn(!started);
   }
 
   // Android loses keep-awake with its Activity, and starts a service only for an app that is in front.
   appState.subscribe(({ inFront }, before) => running && inFront && !before.inFront && renew());
 
-  /** Takes the session that is running, or null. */
-  return function follow(session) {
+  /** Takes the session that is running, or null. The process is kept beyond its end until all of it `isStored`. */
+  return function follow(session, isStored) {
+    if (!session && isStored) foregroundService.stop();
     if (session === running) return;
     running = session;
     sensorSource.setNeeded(session !== null);
     if (session) return void renew();
     keepAwake(false);
-    foregroundService.stop();
+    foregroundService.wakeAfter(null);
     onScreenMustStayOn(false);
   };
 }

@@ -6,15 +6,23 @@ import { life } from './life';
 export const AndroidImportance = { LOW: 2 };
 export const AndroidVisibility = { PUBLIC: 1 };
 export const AuthorizationStatus = { DENIED: 0, AUTHORIZED: 1 };
-export const EventType = { DISMISSED: 0, PRESS: 1 };
+export const EventType = { DISMISSED: 0, PRESS: 1, DELIVERED: 3 };
+export const TriggerType = { TIMESTAMP: 0 };
+export const AlarmType = { SET_AND_ALLOW_WHILE_IDLE: 1 };
 
 const RUNNER_START_MS = 40;
+// An alarm that is not exact comes late on a phone that dozes.
+const ALARM_DELAY_MS = 9 * 60_000;
 
 /** The system's side of the service. `misuse` lists what would crash the app, or leave a task running for ever. */
 export const foregroundHost = {
-  reset({ inBackground = () => false } = {}) {
+  reset({ inBackground = () => false, now = Date.now } = {}) {
     Object.assign(this, {
       inBackground,
+      now,
+      /** By id: the function that cancels each alarm, and the ordinary notifications in view. Both outlive the app. */
+      alarms: new Map(),
+      shown: new Set(),
       manifestHasType: true,
       notificationsAllowed: Platform.Version < 33,
       answersPromptWith: true,
@@ -31,10 +39,10 @@ export const foregroundHost = {
     Object.assign(this, { onBackgroundEvent: null, onForegroundEvent: null });
   },
 
-  emit(type) {
+  emit(type, notification = this.notification) {
     const listener = this.inBackground() ? this.onBackgroundEvent : this.onForegroundEvent;
     if (!listener) this.misuse.push('An event found no handler.');
-    return listener?.({ type, detail: { notification: this.notification } });
+    return listener?.({ type, detail: { notification } });
   },
 };
 
@@ -84,6 +92,30 @@ export default {
       command(() => begin(notification));
     });
   },
+
+  createTriggerNotification(notification, { timestamp, alarmManager }) {
+    if (!(timestamp > host.now())) throw new Error("notifee.createTriggerNotification(*) 'timestamp' is in the past.");
+    if (alarmManager?.type !== AlarmType.SET_AND_ALLOW_WHILE_IDLE) host.misuse.push('This alarm would not come.');
+    const { id } = notification;
+    function deliver() {
+      host.alarms.delete(id);
+      // Without the permission the library shows nothing, and tells nobody.
+      if (!host.notificationsAllowed) return;
+      host.shown.add(id);
+      if (life.alive) host.emit(EventType.DELIVERED, notification);
+    }
+    return life.answer('notifications', () => {
+      host.alarms.get(id)?.();
+      host.alarms.set(id, life.after(timestamp - host.now() + ALARM_DELAY_MS, deliver));
+    });
+  },
+
+  cancelNotification: (id) =>
+    life.answer('notifications', () => {
+      host.alarms.get(id)?.();
+      host.alarms.delete(id);
+      host.shown.delete(id);
+    }),
 
   stopForegroundService: () =>
     life.answer('notifications', () =>

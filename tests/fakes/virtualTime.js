@@ -3,6 +3,19 @@ const { setImmediate: nextTurn } = require('node:timers');
 /** Lets every promise that can settle do so. */
 export const settle = () => new Promise((resolve) => nextTurn(resolve));
 
+const zoneFormats = new Map();
+
+/** A zone's minutes ahead of UTC at a moment. Throws a RangeError for a zone that does not exist. */
+export function offsetIn(timeZone, at) {
+  if (!zoneFormats.has(timeZone))
+    zoneFormats.set(timeZone, new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' }));
+  const [, sign = '+', hours = 0, minutes = 0] = zoneFormats
+    .get(timeZone)
+    .format(at)
+    .match(/GMT(?:([+-])(\d+):(\d+))?/);
+  return Number(`${sign}1`) * (hours * 60 + Number(minutes));
+}
+
 /** A phone's clocks and timers, moved by the test. */
 export function createVirtualTime(start = Date.UTC(2027, 0, 6, 12)) {
   let timers = [];
@@ -33,6 +46,8 @@ export function createVirtualTime(start = Date.UTC(2027, 0, 6, 12)) {
     /** Added to `awake` to give the wall clock. Sleep and setting the clock both change it. */
     wallBase: start,
     utcOffset: 0,
+    /** The name of a time zone, such as 'Europe/Berlin'. It takes the place of `utcOffset`. */
+    zone: null,
     /** A busy phone runs none of the app's timers. */
     appTimersStopped: false,
     systemRunsAppTimers: () => true,
@@ -42,7 +57,7 @@ export function createVirtualTime(start = Date.UTC(2027, 0, 6, 12)) {
     forApp: {
       wall: () => time.wallBase + time.awake,
       monotonic: () => time.awake,
-      utcOffset: () => time.utcOffset,
+      utcOffset: (at = time.forApp.wall()) => (time.zone ? offsetIn(time.zone, at) : time.utcOffset),
       setTimeout: (run, ms) => add(ms, run, true),
       clearTimeout: remove,
     },

@@ -90,22 +90,31 @@ test.each([
   expect(await secondsStored()).toEqual(upTo(60));
 });
 
-test('a recording is long from its 1,800th second, and then waits an hour', async () => {
-  await phone.stream(1800);
+test('a recording that spans ten minutes waits an hour', async () => {
+  await phone.stream(600);
   await awayFor(59 * MINUTE);
   await phone.stream(10);
   expect(recorder().phase).toBe('recording');
   await awayFor(HOUR);
   expect(describeRecorder(recorder(), 'Sam')).toMatch(/60 minutes/);
-  expect(await stopAndList()).toHaveLength(1810);
+  expect(await stopAndList()).toHaveLength(610);
 });
 
-test('flagged samples do not make it long', async () => {
-  await phone.stream(1799);
+test('flagged samples do not count towards those ten minutes', async () => {
+  await phone.stream(599);
   await phone.stream(302, NO_FINGER);
   expect(recorder().because).toBe('break');
   await stopAndList();
-  expect(await saved()).toMatchObject({ seconds: 1799, isLong: false });
+  expect(await saved()).toMatchObject({ seconds: 599 });
+});
+
+test.each([
+  [60, 70],
+  [61, 10],
+])('Stop after %d flagged seconds saves %d in all', async (flagged, seconds) => {
+  await phone.stream(10);
+  await phone.stream(flagged, NO_FINGER);
+  expect(await stopAndList()).toEqual(upTo(seconds));
 });
 
 test('a break with too little before it is not offered, and says why', async () => {
@@ -156,7 +165,7 @@ describe('a phone that wakes after twenty minutes', () => {
 describe('at 24 hours', () => {
   /** Makes it long, and then keeps it going with a reading every 50 minutes. */
   async function runUntil(second) {
-    await phone.stream(1800);
+    await phone.stream(600);
     for (let left; (left = second * 1000 - recorder().elapsedMs()) > 0;) {
       phone.sensor.send(RESTING);
       await sleep(Math.min(left, 50 * MINUTE));

@@ -6,7 +6,7 @@ import { RESTING, createPhone } from '../support/phone';
 import { recorderOf, upTo } from '../support/recording';
 
 let phone;
-const { recorder, start, saved, secondsStored } = recorderOf(() => phone);
+const { recorder, start, saved, secondsStored, sleep } = recorderOf(() => phone);
 
 const falling = (second) => ({ pr: 170 - second });
 
@@ -27,6 +27,7 @@ test('it ends with the reading of its last second', async () => {
   phone.sensor.send({ ...RESTING, ...falling(62) });
   await phone.advance(0);
   expect(recorder().outcome).toMatchObject({ kind: 'saved', recovery: { peakPr: 170, pr60: 110, drop: 60 } });
+  expect(phone.vibrations).toBe(1);
 });
 
 test('it runs on through a disconnect, and needs only its two windows', async () => {
@@ -60,6 +61,20 @@ test.each([
   expect(await saved()).toMatchObject({ recovery: { drop: 60 } });
   expect(await secondsStored()).toEqual(upTo(63));
 });
+
+test.each([61_900, 62_300, 63_900, 64_000, 64_200, 64_500, 64_600])(
+  'a phone that wakes %d ms after Start takes its backlog in first',
+  async (wakeAt) => {
+    await start('recovery');
+    await phone.stream(20, falling);
+    await sleep(wakeAt - 20_000);
+    await phone.advance(400);
+    for (let second = 20; second * 1000 <= wakeAt + 400; second++)
+      phone.sensor.send({ ...RESTING, ...falling(second) });
+    await phone.stream(20, { pr: 108 });
+    expect(recorder().outcome).toMatchObject({ kind: 'saved', recovery: { peakPr: 170, pr60: 110 } });
+  },
+);
 
 describe('while Cancel is being asked', () => {
   let release;

@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 import { recordNightInBackground } from '../../tools/soak/backgroundNight';
 import { bluetooth } from '../fakes/blePlx';
+import { disk } from '../fakes/disk';
 import { display } from '../fakes/keepAwake';
 import { EventType, foregroundHost } from '../fakes/notifyKit';
 import { createPhone } from '../support/phone';
-import { recorderOf, upTo } from '../support/recording';
+import { HOUR, MINUTE, recorderOf, upTo } from '../support/recording';
 
 let phone;
 const { recorder, start, stopAndList } = recorderOf(() => phone);
@@ -66,6 +67,54 @@ onAndroid('the foreground service', () => {
     await end();
     await phone.advance(100);
     expect([...service(), phone.time.appTimersRun()]).toEqual([false, 0, false]);
+  });
+
+  test('runs on after a break until the readings are stored', async () => {
+    await start();
+    await phone.stream(6);
+    disk.full = true;
+    await phone.stream(302, { signalOk: false });
+    expect([recorder().because, display.keptOn, ...service()]).toEqual(['break', false, true, 1]);
+    disk.full = false;
+    await phone.advance(2000);
+    expect(service()).toEqual([false, 0]);
+  });
+
+  describe('on a phone that runs no timer with the screen off', () => {
+    beforeEach(async () => {
+      await start();
+      await phone.stream(600);
+      phone.setForeground(false);
+      phone.time.appTimersStopped = true;
+      bluetooth.leave(phone.sensor);
+      await phone.advance(50 * MINUTE);
+    });
+
+    const leftBehind = () => [...foregroundHost.alarms.keys(), ...foregroundHost.shown];
+
+    test('ends by an alarm when the sensor is gone for good', async () => {
+      expect(service()).toEqual([true, 1]);
+      await phone.advance(20 * MINUTE);
+      expect([recorder().because, ...service(), bluetooth.held().links]).toEqual(['break', false, 0, 0]);
+      expect(leftBehind()).toEqual([]);
+    });
+
+    test.each([
+      ['the sensor comes back', () => bluetooth.comeBack(phone.sensor)],
+      ['the app is killed and opened again', () => phone.relaunch()],
+    ])('leaves no alarm when %s', async (_, happen) => {
+      await happen();
+      await phone.advance(2000);
+      expect(leftBehind()).toEqual([]);
+    });
+
+    test('ends when the app is opened, if notifications are refused', async () => {
+      foregroundHost.notificationsAllowed = false;
+      await phone.advance(3 * HOUR);
+      phone.setForeground(true);
+      await phone.advance(100);
+      expect([recorder().because, ...service()]).toEqual(['break', false, 0]);
+    });
   });
 
   test('stops when the recording is discarded before its runner has begun', async () => {

@@ -35,7 +35,7 @@ export function createWorld({ folder, apiLevel = 34, start } = {}) {
   bluetooth.reset({ os: Platform.OS, apiLevel, now: () => time.awake });
   healthStore.reset({ now: time.forApp.wall });
   Object.defineProperty(Platform, 'Version', { value: apiLevel, configurable: true });
-  foregroundHost.reset();
+  foregroundHost.reset({ now: time.forApp.wall });
   display.reset();
   return time;
 }
@@ -57,6 +57,7 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
   const system = {
     appState: () => phone.appState,
     onAppStateChange: (listener) => appStates.on(listener),
+    vibrate: () => (phone.vibrations += 1),
     readActiveProfileId: async () => phone.storedActiveId,
     writeProfileFlags: (storedActiveId) => life.answer('flags', () => Object.assign(phone, { storedActiveId })),
   };
@@ -88,6 +89,7 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
     /** In the background, timers also stall whenever no link keeps the phone awake. */
     dozes: false,
     storedActiveId: 'unknown',
+    vibrations: 0,
     stores: null,
     advance: time.advance,
 

@@ -32,7 +32,10 @@ export async function storeSession(
   }));
   const startedAt = phone.time.forApp.wall() - seconds * 1000;
   const session = { id: randomUUID(), profileId, deviceId: 'sensor', type: 'spot', startedAt, utcOffset: 0 };
-  if (unfinished) await phone.database.recordings.writerFor(session).replaceFrom(0, samples);
+  if (unfinished)
+    await phone.database.recordings.appenderFor(session)(
+      samples.map((reading) => ({ at: reading.second * 1000 + 300, reading })),
+    );
   else await phone.database.sessions.add([{ facts: { ...session, ...facts }, track: trackOf(samples) }]);
   return session.id;
 }

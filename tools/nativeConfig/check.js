@@ -42,7 +42,7 @@ const CHECKS = {
   'iOS is entitled to HealthKit alone': () =>
     assert.deepEqual(ios.entitlements, { 'com.apple.developer.healthkit': true }),
 
-  'Android, with its libraries, asks for Bluetooth, the foreground service and three health writes': () =>
+  'Android, with its libraries, asks for Bluetooth, the foreground service, vibration and three health writes': () =>
     assert.deepEqual([...permissions.keys()].sort(), [
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
@@ -55,6 +55,7 @@ const CHECKS = {
       // A development build loads its JavaScript over the network.
       'INTERNET',
       'POST_NOTIFICATIONS',
+      'VIBRATE',
       'health.WRITE_HEART_RATE',
       'health.WRITE_OXYGEN_SATURATION',
       'health.WRITE_RESPIRATORY_RATE',

@@ -22,7 +22,7 @@ const ACTIONS = {
 
   press(phone, button) {
     if (button === 'stop') return phone.state('recorder').stop();
-    return phone.state('recorder').start(button === 'record' ? 'spot' : 'recovery');
+    return phone.state('recorder').start(button === 'record' ? 'spot' : button);
   },
 
   async backup(phone, name) {
@@ -46,6 +46,7 @@ const ACTIONS = {
 /** Plays a trace's events through the app, on a database in `folder`, and reads back what they left. */
 export async function playTrace([first, ...events], folder) {
   const phone = createPhone({ folder, regionFeaturesDisabled: first.regionFlag });
+  phone.time.zone = first.zone;
   bluetooth.failsFast = true;
   await phone.setUp({ name: first.sensor });
   if (phone.pairing !== 'connected') throw traceError(first.line, `"${first.sensor}" is not a supported sensor.`);
@@ -65,7 +66,8 @@ export async function playTrace([first, ...events], folder) {
     }
     await settle();
   }
-  while (phone.state('recorder').session?.type === 'recovery') await phone.advance(1000);
+  const savesItself = ({ session }) => session?.type === 'recovery' || session?.isMinute;
+  while (savesItself(phone.state('recorder'))) await phone.advance(1000);
 
   const answer = { ...(await readNewestSession(phone)), alarmsRaised, restores };
   if (restores.length > 0) answer.profiles = await readProfiles(phone);

@@ -1,4 +1,5 @@
 import { PARAMETER } from '../../rules/parameters';
+import { offsetIn } from '../../tests/fakes/virtualTime';
 
 export const traceError = (line, cause) => Object.assign(new Error(`Line ${line}: ${cause}`), { forUser: true });
 
@@ -19,12 +20,20 @@ const KINDS = {
     test: (threshold) => Object.hasOwn(PARAMETER, threshold?.parameter) && typeof threshold.enabled === 'boolean',
     wanted: `{ parameter, low, high, enabled } for one of ${Object.keys(PARAMETER).join(', ')}`,
   },
-  press: oneOf('record', 'stop', 'recovery'),
+  press: oneOf('record', 'minute', 'recovery', 'stop'),
   link: oneOf('lost', 'back'),
   backup: PATH,
   restore: PATH,
   app: oneOf('killed'),
 };
+
+function isZone(zone) {
+  try {
+    return typeof zone === 'string' && Number.isFinite(offsetIn(zone, 0));
+  } catch {
+    return false;
+  }
+}
 
 function problemOf(event, kinds, previous) {
   const [kind] = kinds;
@@ -34,6 +43,7 @@ function problemOf(event, kinds, previous) {
   if ((kind === 'sensor') !== !previous) return 'the first line, and no other, names the "sensor".';
   if (previous?.app) return 'nothing can follow "killed".';
   if (![undefined, true, false].includes(event.regionFlag)) return '"regionFlag" must be true or false.';
+  if (event.zone !== undefined && !isZone(event.zone)) return '"zone" must be a time zone, such as "Europe/Berlin".';
   return KINDS[kind].test(event[kind]) ? null : `"${kind}" must be ${KINDS[kind].wanted}.`;
 }
 

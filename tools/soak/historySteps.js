@@ -5,6 +5,7 @@ import { disk } from '../../tests/fakes/sqliteNative';
 export const WEIGHTS = {
   waits: 26,
   starts: 14,
+  minutes: 3,
   stops: 6,
   discards: 1,
   recoveryTests: 1,
@@ -51,6 +52,11 @@ export function createSteps({ phone, sensor, ledger, random, wait, press, stop, 
     discards: () => press(discard),
     drops: () => awayFor(0, 20_000),
     longDrops: () => awayFor(280_000, 330_000),
+
+    async minutes() {
+      await press(() => recorder().start('minute'));
+      await wait(0, 50_000);
+    },
 
     async recoveryTests() {
       await press(() => recorder().start('recovery'));

@@ -57,7 +57,9 @@ export function createLedger(phone, sensor, trueTime) {
     if (isRunning() && !mustRun) open.mayHaveEnded = true;
     if (isRunning() && !mustRun && !(isOverdue && time.awake - open.overdueSince > JUDGING_MS)) return;
     assert.equal(display.keptOn, mustRun, 'the screen is kept on exactly while recording');
-    if (Platform.OS === 'android' && !phone.state('recorder').screenMustStayOn)
+    const { screenMustStayOn, problem } = phone.state('recorder');
+    // The service also stays for readings that could not be stored yet.
+    if (Platform.OS === 'android' && !screenMustStayOn && (mustRun || !problem))
       assert.equal(foregroundHost.running, mustRun, 'the service runs exactly while recording');
   }
 
@@ -89,7 +91,15 @@ export function createLedger(phone, sensor, trueTime) {
         if (!session || sessions.has(session.id)) return;
         check(!isSureToRun(), 'a session began during another');
         close();
-        open = { type: session.type, profileId: phone.state('profiles').activeId, origin: trueTime(), readings: [] };
+        const { type, isMinute, startedAt } = session;
+        open = {
+          type,
+          isMinute,
+          startedAt,
+          profileId: phone.state('profiles').activeId,
+          origin: trueTime(),
+          readings: [],
+        };
         sessions.set(session.id, open);
         changedAt = time.awake;
       });
@@ -132,13 +142,10 @@ export function createLedger(phone, sensor, trueTime) {
     },
 
     async checkStored(counts) {
-      const profiles = phone.query('SELECT id FROM profiles WHERE NOT is_erased').map(({ id }) => id);
+      const profiles = phone.query('SELECT id FROM profiles WHERE NOT is_being_deleted').map(({ id }) => id);
       const rows = new Map(phone.query('SELECT * FROM sessions').map((row) => [row.id, row]));
-      assert.deepEqual(
-        phone.query('SELECT 1 FROM samples WHERE session NOT IN (SELECT key FROM sessions)'),
-        [],
-        'samples were left behind',
-      );
+      for (const rest of ['recordings', 'readings', 'pieces WHERE session NOT IN (SELECT key FROM sessions)'])
+        assert.deepEqual(phone.query(`SELECT 1 FROM ${rest}`), [], 'samples were left behind');
       for (const id of rows.keys()) assert.ok(sessions.has(id), 'a session that nobody started');
 
       for (const [id, account] of sessions) {
@@ -148,8 +155,8 @@ export function createLedger(phone, sensor, trueTime) {
           continue;
         }
         const samples = await phone.samplesOf(id);
-        assert.deepEqual([row.state, row.profile_id, row.sample_count], ['saved', account.profileId, samples.length]);
-        checkSession(account, samples);
+        assert.deepEqual([row.profile_id, row.sample_count], [account.profileId, samples.length]);
+        checkSession(account, samples, row.started_at - Math.round(account.startedAt));
         const { summary } = await phone.until(phone.database.sessions.get(id));
         assert.equal(summary.spo2.count, samples.filter(({ signalOk }) => signalOk).length);
         counts.sessionsSaved += 1;

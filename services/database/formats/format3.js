@@ -129,14 +129,17 @@ export const FORMAT_3 = `
     profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
     device_id TEXT NOT NULL,
     type TEXT NOT NULL,
+    is_minute INTEGER NOT NULL DEFAULT 0,
     started_at INTEGER NOT NULL,
     utc_offset INTEGER NOT NULL
   );
+  -- What arrived for it, as rules/samples/arrivalRows.js describes.
   CREATE TABLE readings (
     recording INTEGER NOT NULL REFERENCES recordings ON DELETE CASCADE,
-    second INTEGER NOT NULL,
-    json TEXT NOT NULL,
-    PRIMARY KEY (recording, second)
+    number INTEGER NOT NULL,
+    at INTEGER, flags INTEGER, spo2 INTEGER, pr INTEGER, pi INTEGER, rrp INTEGER, pvi INTEGER,
+    checksum INTEGER,
+    PRIMARY KEY (recording, number)
   ) WITHOUT ROWID;
 
   -- Records that wait to be taken out of the health store. A row outlives its session and its profile.
