@@ -1,30 +1,39 @@
-const fake = (name) => `<rootDir>/tests/fakes/${name}.js`;
+const fs = require('node:fs');
+const path = require('node:path');
+const { FAKES, FAKES_WITHOUT_SCREENS } = require('./tests/fakes/replacements');
 
-/** Everything that touches a native library runs once as iOS and once as Android. */
-const onPhone = (os) => ({
+const mapped = (fakes) => Object.fromEntries(Object.entries(fakes).map(([name, file]) => [`^${name}$`, file]));
+
+/** A file runs as the folder's usual platform. It runs as the other too if it asks which it is on, or says so. */
+function filesFor(os, folder, usual) {
+  const files = fs.readdirSync(path.join(__dirname, folder)).filter((name) => name.endsWith('.test.js'));
+  const differs = (name) => /\bPlatform\b|On both platforms/.test(fs.readFileSync(path.join(__dirname, folder, name)));
+  return files.filter((name) => os === usual || differs(name)).map((name) => `<rootDir>/${folder}/${name}`);
+}
+
+const services = (os) => ({
+  displayName: os,
+  testMatch: filesFor(os, 'tests/services', 'android'),
+  globals: { PHONE_OS: os },
+  haste: { defaultPlatform: os, platforms: [os, 'native'] },
+  transformIgnorePatterns: ['node_modules/(?!expo-sqlite)'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.js'],
+  moduleNameMapper: mapped(FAKES_WITHOUT_SCREENS),
+});
+
+const screens = (os) => ({
   displayName: os,
   preset: `jest-expo/${os}`,
-  testMatch: ['<rootDir>/tests/{services,acceptance}/**/*.test.js'],
+  testMatch: filesFor(os, 'tests/acceptance', 'ios'),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.js'],
-  moduleNameMapper: {
-    '^\\./ExpoSQLite$': fake('sqliteNative'),
-    '^react-native-ble-plx$': fake('blePlx'),
-    '^react-native-health-connect$': fake('healthConnect'),
-    '^@kingstinct/react-native-healthkit$': fake('healthKit'),
-    '^react-native-notify-kit$': fake('notifyKit'),
-    '^react-native-(reanimated|worklets)$': fake('reanimated'),
-    '^expo-keep-awake$': fake('keepAwake'),
-    '^expo-file-system$': fake('fileSystem'),
-    '^expo-document-picker$': fake('documentPicker'),
-  },
+  setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.js', '<rootDir>/tests/support/screenModules.js'],
+  moduleNameMapper: mapped(FAKES),
 });
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
     { displayName: 'node', testMatch: ['<rootDir>/tests/{unit,tools}/**/*.test.js'] },
-    onPhone('ios'),
-    onPhone('android'),
+    ...['ios', 'android'].flatMap((os) => [services(os), screens(os)]),
   ],
 };

@@ -1,3 +1,4 @@
+// On both platforms.
 // Pairing and the sensor report, with the real adapter behind the screens.
 import { AccessibilityInfo } from 'react-native';
 import Share from 'react-native-share';

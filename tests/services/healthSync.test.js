@@ -238,6 +238,7 @@ test('the cause of each failure goes into the sensor report, as a code', async (
 });
 
 test('each obstacle has its own message, and its button leads to the right place', async () => {
+  jest.spyOn(Linking, 'openURL');
   const problem = async () => accessProblem(await sync().readAccess(), 'X');
   expect(await problem()).toBeNull();
   healthStore.grant('pr');

@@ -1,3 +1,4 @@
+// On both platforms.
 import { grantedKeys } from '../../rules/healthSync';
 import { createPhoneWriter as createAndroidWriter } from '../../services/health/phoneWriter.android';
 import { createPhoneWriter as createIosWriter } from '../../services/health/phoneWriter.ios';

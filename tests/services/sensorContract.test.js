@@ -1,3 +1,4 @@
+// On both platforms.
 // What every SensorSource does, the real one and the stand-in alike.
 import { createClock } from '../../services/clock';
 import { createBleRadio } from '../../services/sensor/bleRadio';

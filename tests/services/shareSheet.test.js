@@ -1,3 +1,4 @@
+// On both platforms.
 import { explain } from '../../rules/errors';
 import { phoneFiles } from '../../services/files/phoneFiles';
 import { shareSheet } from '../../services/sharing/shareSheet';

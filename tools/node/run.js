@@ -3,32 +3,14 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { build } = require('esbuild');
+const { FAKES_WITHOUT_SCREENS: FAKES } = require('../../tests/fakes/replacements');
 
 const root = path.join(__dirname, '..', '..');
-const REPLACED = {
-  'react-native': 'tools/node/reactNative.js',
-  'react-native-ble-plx': 'tests/fakes/blePlx.js',
-  'react-native-health-connect': 'tests/fakes/healthConnect.js',
-  '@kingstinct/react-native-healthkit': 'tests/fakes/healthKit.js',
-  'react-native-share': 'tests/fakes/share.js',
-  'expo-crypto': 'tests/fakes/crypto.js',
-  'expo-document-picker': 'tests/fakes/documentPicker.js',
-  'expo-file-system/legacy': 'tests/fakes/fileSystemLegacy.js',
-  'expo-file-system': 'tests/fakes/fileSystem.js',
-  'react-native-notify-kit': 'tests/fakes/notifyKit.js',
-  'expo-keep-awake': 'tests/fakes/keepAwake.js',
-  'expo-sqlite': 'node_modules/expo-sqlite/build/SQLiteDatabase.js',
-  './ExpoSQLite': 'tests/fakes/sqliteNative.js',
-  './SQLiteDevToolsClient': 'tools/node/noDevTools.js',
-};
 
 const fakes = {
   name: 'fakes',
   setup: (bundler) =>
-    bundler.onResolve(
-      { filter: /native|expo|SQLite/ },
-      ({ path: name }) => REPLACED[name] && { path: path.join(root, REPLACED[name]) },
-    ),
+    bundler.onResolve({ filter: /native|expo|SQLite/ }, ({ path: name }) => FAKES[name] && { path: FAKES[name] }),
 };
 
 async function run(script) {
