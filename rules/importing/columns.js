@@ -1,0 +1,109 @@
+import { PARAMETERS, PARAMETERS_WITH_CONFIDENCE } from '../parameters';
+
+/** A name without its letter case, spaces, punctuation and what it has in brackets. */
+const plain = (name) =>
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
+    .replace(/[^\p{L}\d]/gu, '');
+
+const MAKERS_NAMES = {
+  spo2: ['SpO2', 'Oxygen Level', 'O2 Saturation', 'Oxygen Saturation', 'Уровень кислорода'],
+  pr: ['PR', 'Pulse', 'Pulse Rate', 'Beats / min', 'Heart Rate', 'Частота пульса'],
+  pi: ['PI', 'Perfusion Index'],
+  rrp: ['RRp', 'Breaths / min'],
+  pvi: ['PVI', 'Pleth Variability'],
+};
+
+/** Each column that is read, and the names that files give it. */
+const COLUMNS = {
+  time: ['Time', 'Date Time', 'Время'],
+  date: ['Date'],
+  timestamp: ['Timestamp'],
+  session: ['Session', 'session_id'],
+  type: ['session_type'],
+  signalOk: ['signal_ok'],
+  ...Object.fromEntries(
+    PARAMETERS.map(({ key, column }) => [key, [column, ...MAKERS_NAMES[key], `${key} percent`, `${key} bpm`]]),
+  ),
+  ...Object.fromEntries(
+    PARAMETERS_WITH_CONFIDENCE.map(({ key, confidence }) => [confidence.frame, [`${key}_confidence`]]),
+  ),
+};
+const COLUMN_BY_NAME = new Map(
+  Object.entries(COLUMNS).flatMap(([column, names]) => names.map((name) => [plain(name), column])),
+);
+
+export const THIS_APP = 'this app’s CSV';
+const VIHEALTH = 'ViHealth';
+
+/** Where a file came from: the first of these whose names it has. */
+const SOURCES = [
+  [THIS_APP, ['spo2_percent', 'pr_per_min']],
+  ['Masimo’s app', ['O2 Saturation', 'Beats / min']],
+  ['O2 Insight', ['SpO2 Reminder']],
+  [VIHEALTH, ['Oxygen Level']],
+  ['Contec’s app', ['Date', 'SpO2', 'Pulse']],
+  ['EMAY’s app', ['Date', 'SpO2', 'PR']],
+];
+
+const NEEDED = {
+  'the time': ['time', 'timestamp', 'date'],
+  SpO2: ['spo2'],
+  'the pulse': ['pr'],
+};
+
+// ViHealth translates its header, so there the columns are known by their places, and by what the rows hold.
+const VIHEALTH_PLACES = { time: 0, spo2: 1, pr: 2 };
+const VIHEALTH_WIDTHS = [4, 6];
+const VIHEALTH_TIME = /^\s*\d\d?:\d\d:\d\d.*\d{4}/;
+const VIHEALTH_VALUE = /^\s*(\d+(\.0+)?|--)?\s*$/;
+const USUAL_SPO2 = [80, 100];
+const NO_SPO2 = 255;
+
+function holdsViHealthRows(rows) {
+  const timed = rows.filter(([time]) => VIHEALTH_TIME.test(time));
+  const spo2 = timed.map((row) => Number(row[1])).filter((value) => value > 0 && value !== NO_SPO2);
+  return (
+    timed.length > 0 &&
+    timed.every((row) => row.slice(1).every((cell) => VIHEALTH_VALUE.test(cell))) &&
+    spo2.every((value) => value <= USUAL_SPO2[1]) &&
+    spo2.filter((value) => value >= USUAL_SPO2[0]).length >= spo2.length / 2
+  );
+}
+
+const hasViHealthShape = (names, places, rowsBelow) =>
+  VIHEALTH_WIDTHS.includes(names.length) &&
+  names.every((name) => !/^\d|^$/.test(name.trim())) &&
+  Object.entries(places).every(([column, place]) => VIHEALTH_PLACES[column] === place) &&
+  holdsViHealthRows(rowsBelow());
+
+/**
+ * Reads a row as a header, into a *layout*: `{ places, width, source, grades, names, lacking, doubled }`. `places` has each
+ * column's index. It is a header of readings only if nothing is `lacking`. `doubled` is a name that two columns share.
+ */
+export function layoutOf(cells, rowsBelow = () => []) {
+  const named = cells.slice(0, cells.findLastIndex((cell) => cell.trim() !== '') + 1);
+  const names = named.map(plain);
+  const places = {};
+  let doubled = null;
+  names.forEach((name, place) => {
+    const column = COLUMN_BY_NAME.get(name);
+    if (column in places) doubled = named[place].trim();
+    else if (column) places[column] = place;
+  });
+
+  const isViHealth = hasViHealthShape(named, places, rowsBelow);
+  if (isViHealth) Object.assign(places, VIHEALTH_PLACES);
+  const [source] = SOURCES.find(([, marks]) => marks.every((mark) => names.includes(plain(mark)))) ?? [];
+  const lacking = Object.keys(NEEDED).filter((what) => !NEEDED[what].some((column) => column in places));
+  const grades = PARAMETERS_WITH_CONFIDENCE.filter(({ confidence }) => confidence.frame in places).map(
+    ({ key }) => key,
+  );
+  const fallback = isViHealth ? VIHEALTH : 'a CSV file';
+  return { places, width: cells.length, source: source ?? fallback, grades, names, lacking, doubled };
+}
+
+/** The app's other CSV, which has figures and no samples. */
+export const isListOfSessions = ({ names }) => names.includes(plain('spo2_avg'));

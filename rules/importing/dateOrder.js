@@ -1,0 +1,67 @@
+import { refuseIf } from '../errors';
+import { DAY_SECONDS, dayOf } from './stamps';
+
+// An order is 'dmy' or 'mdy'.
+const ORDERS = ['dmy', 'mdy'];
+const AROUND_MIDNIGHT_SECONDS = 3600;
+const EARLIEST_DAY = dayOf(2000, 1, 1);
+
+const daysOf = ({ date }) => ORDERS.map((order) => date[order]).filter((day) => day !== null);
+const areNear = (a, b) => daysOf(a).some((day) => daysOf(b).some((other) => Math.abs(day - other) <= 1));
+
+/** Drops rows from a clock that was never set, and a lone row whose date is far from those around it. */
+export function withoutStrayDates(runs) {
+  const dated = runs.filter((run) => daysOf(run)[0] >= EARLIEST_DAY);
+  refuseIf(dated.length === 0 && 'Its dates are before 2000, so the oximeter’s clock was not set.');
+  return dated.filter((run, place) => {
+    const around = [dated[place - 1], dated[place + 1]].filter(Boolean);
+    return run.clocks.length > 1 || around.length === 0 || around.some((other) => areNear(run, other));
+  });
+}
+
+function isTurnOfDay(before, after) {
+  const elapsed = after.clocks[0] + DAY_SECONDS - before.clocks.at(-1);
+  return !after.followsHeading && elapsed <= AROUND_MIDNIGHT_SECONDS;
+}
+
+/** The day in a name that ends as ViHealth's do, in yyyyMMddHHmmss or in Unix milliseconds. */
+function dayInName(name) {
+  const digits = /(?:^|\D)(\d{13,14})(?: ?\(\d+\))?(?:\.[a-z]+)*$/i.exec(name)?.[1];
+  if (!digits) return null;
+  if (digits.length === 13) return Math.floor(digits / 1000 / DAY_SECONDS);
+  return dayOf(...[digits.slice(0, 4), digits.slice(4, 6), digits.slice(6, 8)].map(Number));
+}
+
+/** The order that the file itself settles: by a day over 12, by a midnight, or by its name. Null if nothing does. */
+export function settleOrder(runs, name) {
+  if (runs.every(({ date }) => date.dmy === date.mdy)) return ORDERS[0];
+  const [onlyMonthFirst, onlyDayFirst] = ORDERS.map((order) => runs.find(({ date }) => date[order] === null));
+  refuseIf(
+    onlyMonthFirst &&
+      onlyDayFirst &&
+      `Row ${onlyDayFirst.number} has the day before the month, and row ${onlyMonthFirst.number} has it after.`,
+  );
+  if (onlyMonthFirst || onlyDayFirst) return onlyDayFirst ? 'dmy' : 'mdy';
+
+  const namedDay = dayInName(name);
+  const signs = [
+    (order) =>
+      runs.some((run, place) => {
+        const before = runs[place - 1];
+        return before && run.date[order] - before.date[order] === 1 && isTurnOfDay(before, run);
+      }),
+    (order) => namedDay !== null && Math.abs(runs[0].date[order] - namedDay) <= 1,
+  ];
+  return signs.map((sign) => ORDERS.filter(sign)).find((orders) => orders.length === 1)?.[0] ?? null;
+}
+
+/**
+ * What to ask of a file whose order is open: a date's `text`, and what it is in each order, as 2026-08-02. Files with the
+ * same `likeness` have one header and spell their dates alike, so one answer does for them all.
+ */
+export function questionOf(runs, layout) {
+  const { text, dmy, mdy } = runs.find(({ date }) => date.dmy !== date.mdy).date;
+  const spell = (day) => new Date(day * DAY_SECONDS * 1000).toISOString().slice(0, 10);
+  const likeness = [...layout.names, text.replace(/\d{4}/, 'y').replace(/\d+/g, 'n')].join();
+  return { text, dmy: spell(dmy), mdy: spell(mdy), likeness };
+}

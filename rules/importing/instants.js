@@ -1,0 +1,26 @@
+import { DAY_SECONDS } from './stamps';
+
+// Far less than any clock change.
+const CLOSE_SECONDS = 300;
+
+/**
+ * Gives a function from what a file's clock showed, row by row, to Unix seconds in the phone's zone. Some files follow
+ * a clock change and some count on through it, so a row close to the one before it keeps that row's offset, and any
+ * other takes the first offset by which time goes on.
+ */
+export function createInstantFinder(zoneOffsetAt) {
+  const offsetAt = (unix) => zoneOffsetAt(unix * 1000) * 60;
+  let [lastShown, offset] = [-Infinity, 0];
+
+  return (shown) => {
+    if (Math.abs(shown - lastShown) > CLOSE_SECONDS) {
+      const around = [offsetAt(shown - DAY_SECONDS), offsetAt(shown + DAY_SECONDS)];
+      // Both are true in an hour that comes twice, and neither in one that is skipped.
+      const truths = around.filter((one) => offsetAt(shown - one) === one);
+      const goesOn = (one) => shown - one > lastShown - offset;
+      offset = [...truths, around[0]].find(goesOn) ?? truths[0] ?? around[0];
+    }
+    lastShown = shown;
+    return shown - offset;
+  };
+}

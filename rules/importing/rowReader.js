@@ -1,0 +1,47 @@
+import { refuseIf } from '../errors';
+import { createStampReader, createUnixReader, unixSecondsOf, whyNoStamp } from './stamps';
+import { createValueReader } from './values';
+
+export const isBlank = (cell) => cell.trim() === '';
+
+/** Reads the rows below one header. What begins with `why` gives the end of a sentence that begins with the row. */
+export function createRowReader({ places, width, doubled }, zoneOffsetAt) {
+  refuseIf(doubled && `It has more than one column for “${doubled}”.`);
+  const readStamp = createStampReader();
+  const readUnix = createUnixReader(zoneOffsetAt);
+  const { timestamp, date, time = timestamp ?? date, session, type } = places;
+  const cellAt = (row, place) => (place === undefined ? '' : (row[place] ?? ''));
+  let firstWidth = null;
+
+  /** A Unix time wins, so one that is spoiled is not made up for by the clock beside it. */
+  const hasUnixTime = (row) => timestamp !== undefined && /^[^:]*\d\s*$/.test(cellAt(row, timestamp).slice(0, 40));
+
+  /** Whether it has a figure for SpO2 or the pulse, as a title or a row of units does not. */
+  const hasFigures = (row) => [places.spo2, places.pr].some((place) => /^\s*[\d.,]/.test(cellAt(row, place)));
+
+  return {
+    hasFigures,
+    readValues: createValueReader(places),
+    sessionOf: (row) => (session === undefined ? null : cellAt(row, session).trim()),
+    isRecovery: (row) => cellAt(row, type).trim().toLowerCase() === 'recovery',
+
+    readTime(row) {
+      if (!hasUnixTime(row)) return readStamp(cellAt(row, time), cellAt(row, date));
+      const unix = unixSecondsOf(row[timestamp]);
+      return unix === null ? null : readUnix(unix, cellAt(row, time), cellAt(row, date));
+    },
+
+    whyNoTime: (row) =>
+      hasUnixTime(row) ? whyNoStamp(row[timestamp], '') : whyNoStamp(cellAt(row, time), cellAt(row, date)),
+
+    /** A cell too many or too few moves values into the wrong columns. Null for a row that is as it should be. */
+    whyMisshapen(row) {
+      if (row.length === firstWidth && firstWidth <= width) return null;
+      if (!row.slice(width).every(isBlank)) return 'has more cells than the header has names.';
+      const wanted = Math.min(width, firstWidth ?? Math.max(...Object.values(places)) + 1);
+      if (row.length < wanted) return hasFigures(row) ? 'has too few cells.' : null;
+      firstWidth ??= row.length;
+      return null;
+    },
+  };
+}

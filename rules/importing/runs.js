@@ -1,0 +1,84 @@
+import { refuseIf } from '../errors';
+import { THIS_APP, layoutOf } from './columns';
+import { createRowReader, isBlank } from './rowReader';
+import { LOST_SECONDS } from './stamps';
+
+// A file's day order and step are known only at its end, so its rows are first gathered in *runs*. A run is rows
+// of one chunk that follow one another and share a `date`, an `offset` and a `session` cell, with their `clocks` and
+// `readings`. One that `followsHeading` stands below a header or title in the middle of the file.
+
+const LONGEST_STEP = 5;
+// A total, or a row that was cut short, can end a file. Anywhere else, a row that cannot be read puts all in doubt.
+const MOST_UNREAD_AT_END = 2;
+
+/** How many seconds a row stands for. `distances` counts how often each distance from one row to the next came. */
+function stepOf(distances, source) {
+  const tally = [...distances].sort((a, b) => b[1] - a[1] || a[0] - b[0]);
+  const [commonest] = tally[0] ?? [];
+  const [step] = tally.find(([distance]) => distance > 0) ?? [];
+  refuseIf(commonest < 0 && 'Its rows run backwards in time. Sort them with the oldest first.');
+  refuseIf(commonest === 0 && !(step <= LONGEST_STEP) && LOST_SECONDS);
+  if (source === THIS_APP) return 1;
+  refuseIf(step > LONGEST_STEP && `Its rows are ${step} seconds apart. They can be ${LONGEST_STEP} at most.`);
+  return step ?? 1;
+}
+
+/** Takes what a splitter gives, chunk by chunk. `finish` gives `{ runs, step, layout, unreadRows }`. */
+export function createRunGatherer(zoneOffsetAt) {
+  const runs = [];
+  const distances = new Map();
+  const faults = [];
+  let [layout, reader, run, lastClock] = [null, null, null, null];
+  let followsHeading = false;
+
+  function noteFault(number, fault) {
+    faults.push(`Row ${number} ${fault}`);
+    refuseIf(faults.length > MOST_UNREAD_AT_END && faults[0]);
+  }
+
+  /** Files that were joined by hand repeat their header, and need not have the same one. */
+  function addUntimed(row, number) {
+    if (row.every(isBlank)) return;
+    if (reader.hasFigures(row)) return noteFault(number, reader.whyNoTime(row));
+    const next = layoutOf(row);
+    if (next.lacking.length === 0) reader = createRowReader(next, zoneOffsetAt);
+    [followsHeading, run, lastClock] = [true, null, null];
+  }
+
+  function addRow(row, number) {
+    const stamp = reader.readTime(row);
+    if (!stamp) return addUntimed(row, number);
+    const reading = reader.readValues(row);
+    const fault = reader.whyMisshapen(row) ?? reading?.fault;
+    if (fault) return noteFault(number, fault);
+    if (faults.length > 0) refuseIf(faults[0]);
+
+    const { date, offset, clock } = stamp;
+    const session = reader.sessionOf(row);
+    const isSameDate = run && run.date.dmy === date.dmy && run.date.mdy === date.mdy;
+    if (!isSameDate || run.offset !== offset || run.session !== session) {
+      const isRecovery = reader.isRecovery(row);
+      run = { date, offset, session, isRecovery, followsHeading, number, clocks: [], readings: [] };
+      runs.push(run);
+      followsHeading = false;
+    }
+    run.clocks.push(clock);
+    run.readings.push(reading);
+    if (lastClock !== null) distances.set(clock - lastClock, (distances.get(clock - lastClock) ?? 0) + 1);
+    lastClock = clock;
+  }
+
+  return {
+    add(chunk) {
+      layout ??= chunk.layout;
+      reader ??= createRowReader(layout, zoneOffsetAt);
+      run = null;
+      for (let i = 0; i < chunk.rows.length; i++) addRow(chunk.rows[i], chunk.number + i);
+    },
+
+    finish() {
+      refuseIf(runs.length === 0 && (faults[0] ?? 'It has no rows of readings.'));
+      return { runs, step: stepOf(distances, layout.source), layout, unreadRows: faults.length };
+    },
+  };
+}
