@@ -7,6 +7,7 @@ import { createStandInWriter } from './services/health/standInWriter';
 import { follow24HourSwitch } from './services/phoneLocale';
 import { phoneSystem } from './services/phoneSystem';
 import { createSensorSource } from './services/sensor/sensorSource';
+import { generateExport } from './services/sensor/standInExport';
 import { generateHistory } from './services/sensor/standInHistory';
 import { createStandInRadio } from './services/sensor/standInRadio';
 import { backupFiles } from './services/sharing/backupFiles';
@@ -39,7 +40,7 @@ export async function startApp(appConfig) {
     keepAwake: createKeepAwake(),
     foregroundService: createForegroundService({ clock }),
     sensorSource: createSensorSource({ radio, clock }),
-    demoControls: demo && { radio: radio.controls, health: healthWriter.controls, generateHistory },
+    demoControls: demo && { radio: radio.controls, health: healthWriter.controls, generateHistory, generateExport },
   });
   // Lets tests and the browser's console do what the Demo panel does, and send exact frames.
   if (demo) globalThis.oximeterDemo = stores.demo.getState();

@@ -5,6 +5,7 @@ import { useReducedMotion } from '../components/useReducedMotion';
 import BackupScreen from '../screens/BackupScreen';
 import DemoScreen from '../screens/DemoScreen';
 import HealthScreen from '../screens/HealthScreen';
+import ImportScreen from '../screens/ImportScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import PairingScreen from '../screens/PairingScreen';
 import ParameterInfoScreen from '../screens/ParameterInfoScreen';
@@ -64,6 +65,7 @@ export default function RootNavigator() {
           <Stack.Screen name="Trim" component={TrimScreen} options={{ title: 'Trim', ...WITH_CHARTS }} />
           <Stack.Screen name="Share" component={ShareScreen} options={{ title: 'Share' }} />
           <Stack.Screen name="Backup" component={BackupScreen} options={{ title: 'Backup' }} />
+          <Stack.Screen name="Import" component={ImportScreen} options={{ title: 'Import Readings' }} />
           <Stack.Screen name="ParameterInfo" component={ParameterInfoScreen} options={{ title: 'Parameter Info' }} />
           <Stack.Screen
             name="ProfileEdit"

@@ -64,6 +64,7 @@ export default function SettingsScreen({ navigation }) {
             value={lastBackup ? formatDate(lastBackup.at, lastBackup.offset) : 'No backup'}
             onPress={open('Backup')}
           />
+          <ListRow icon="download-outline" title="Import readings" onPress={open('Import')} />
         </ListCard>
       </Section>
       <About />

@@ -11,6 +11,7 @@ import { createEventLog } from './eventLog';
 import { createFileJobs } from './fileJobs';
 import { createHealthSyncStore } from './healthSync';
 import { createHistoryStore } from './history';
+import { createImportStore } from './importing';
 import { createLiveStore } from './live';
 import { createNoteStore } from './notes';
 import { createNoticeStore } from './notices';
@@ -107,8 +108,9 @@ function wire({
     ...createSessionCommands({ sessions, notes, recorder, healthSync }),
     ...createSensorCommands({ sensor, recorder }),
   };
-  const demo =
-    demoControls && createDemoStore({ database, clock, newId, config, demoControls, profiles, healthSync, commands });
+  const forAdding = { database, clock, newId, profiles, commands };
+  const importing = createImportStore({ ...forAdding, phoneFiles, fileJobs, notices });
+  const demo = demoControls && createDemoStore({ ...forAdding, config, demoControls, shareSheet, healthSync });
 
   return {
     config,
@@ -136,6 +138,7 @@ function wire({
     share,
     backup,
     restore,
+    importing,
     demo,
   };
 }

@@ -14,18 +14,7 @@ const problemOf = (error) => (error instanceof Cancelled ? null : explain(error)
  * Imports CSV files into the active profile. Its `step` is 'idle'; 'picking' files and 'reading' them, which may stop for
  * 'asking' a `question`; 'preview'; 'adding'; and 'done' with an `outcome`, from which 'undoing' leads back.
  */
-export const createImportStore = ({
-  database,
-  clock,
-  newId,
-  pickFiles,
-  freeBytes,
-  fileJobs,
-  unfinished,
-  notices,
-  profiles,
-  commands,
-}) =>
+export const createImportStore = ({ database, clock, newId, phoneFiles, fileJobs, notices, profiles, commands }) =>
   createStore((set, get) => {
     let job = null;
     let picked = [];
@@ -102,7 +91,7 @@ export const createImportStore = ({
         const own = begin('picking');
         try {
           fileJobs.refuseIfRecording('import');
-          const files = await pickFiles({ multiple: true });
+          const files = await phoneFiles.pickFiles({ multiple: true });
           if (job !== own) return files.forEach((file) => file.release());
           await (files.length > 0 ? read(files) : reset());
         } catch (error) {
@@ -128,10 +117,10 @@ export const createImportStore = ({
         try {
           fileJobs.refuseIfRecording('import');
           const { files, sessions, bytes } = await plan();
-          refuseIfNoRoom(bytes, await freeBytes());
+          refuseIfNoRoom(bytes, await phoneFiles.freeBytes());
           outcome.planned = sessions.length;
           const needs = { database, clock, newId, job: own, profileId: get().profileId };
-          await unfinished.during('import', () => addFiles(files, outcome, needs));
+          await addFiles(files, outcome, needs);
         } catch (error) {
           problem = problemOf(error);
         }

@@ -56,9 +56,9 @@ const NEEDED = {
 
 // ViHealth translates its header, so there the columns are known by their places, and by what the rows hold.
 const VIHEALTH_PLACES = { time: 0, spo2: 1, pr: 2 };
-const VIHEALTH_WIDTHS = [4, 6];
+const VIHEALTH_WIDTH = 4;
 const VIHEALTH_TIME = /^\s*\d\d?:\d\d:\d\d.*\d{4}/;
-const VIHEALTH_VALUE = /^\s*(\d+(\.0+)?|--)?\s*$/;
+const VIHEALTH_VALUE = /^\s*\d+([.,]0+)?\s*$|^\D*$/;
 const USUAL_SPO2 = [80, 100];
 const NO_SPO2 = 255;
 
@@ -67,20 +67,20 @@ function holdsViHealthRows(rows) {
   const spo2 = timed.map((row) => Number(row[1])).filter((value) => value > 0 && value !== NO_SPO2);
   return (
     timed.length > 0 &&
-    timed.every((row) => row.slice(1).every((cell) => VIHEALTH_VALUE.test(cell))) &&
+    timed.every((row) => row.slice(1, VIHEALTH_WIDTH).every((cell) => VIHEALTH_VALUE.test(cell))) &&
     spo2.every((value) => value <= USUAL_SPO2[1]) &&
     spo2.filter((value) => value >= USUAL_SPO2[0]).length >= spo2.length / 2
   );
 }
 
 const hasViHealthShape = (names, places, rowsBelow) =>
-  VIHEALTH_WIDTHS.includes(names.length) &&
+  names.length >= VIHEALTH_WIDTH &&
   names.every((name) => !/^\d|^$/.test(name.trim())) &&
   Object.entries(places).every(([column, place]) => VIHEALTH_PLACES[column] === place) &&
   holdsViHealthRows(rowsBelow());
 
 /**
- * Reads a row as a header, into a *layout*: `{ places, width, source, grades, names, lacking, doubled }`. `places` has each
+ * Reads a row as a header, into a *layout*: `{ places, width, source, names, lacking, doubled }`. `places` has each
  * column's index. It is a header of readings only if nothing is `lacking`. `doubled` is a name that two columns share.
  */
 export function layoutOf(cells, rowsBelow = () => []) {
@@ -98,11 +98,8 @@ export function layoutOf(cells, rowsBelow = () => []) {
   if (isViHealth) Object.assign(places, VIHEALTH_PLACES);
   const [source] = SOURCES.find(([, marks]) => marks.every((mark) => names.includes(plain(mark)))) ?? [];
   const lacking = Object.keys(NEEDED).filter((what) => !NEEDED[what].some((column) => column in places));
-  const grades = PARAMETERS_WITH_CONFIDENCE.filter(({ confidence }) => confidence.frame in places).map(
-    ({ key }) => key,
-  );
   const fallback = isViHealth ? VIHEALTH : 'a CSV file';
-  return { places, width: cells.length, source: source ?? fallback, grades, names, lacking, doubled };
+  return { places, width: cells.length, source: source ?? fallback, names, lacking, doubled };
 }
 
 /** The app's other CSV, which has figures and no samples. */

@@ -15,12 +15,12 @@ export function withoutStrayDates(runs) {
   refuseIf(dated.length === 0 && 'Its dates are before 2000, so the oximeter’s clock was not set.');
   return dated.filter((run, place) => {
     const around = [dated[place - 1], dated[place + 1]].filter(Boolean);
-    return run.clocks.length > 1 || around.length === 0 || around.some((other) => areNear(run, other));
+    return run.to - run.from > 1 || around.length === 0 || around.some((other) => areNear(run, other));
   });
 }
 
 function isTurnOfDay(before, after) {
-  const elapsed = after.clocks[0] + DAY_SECONDS - before.clocks.at(-1);
+  const elapsed = after.table.clocks[after.from] + DAY_SECONDS - before.table.clocks[before.to - 1];
   return !after.followsHeading && elapsed <= AROUND_MIDNIGHT_SECONDS;
 }
 

@@ -15,8 +15,7 @@ export function planImport(surveyed, stored) {
     .map((file) => ({ ...file, sessions: file.sessions.filter((session) => kept.has(session)) }))
     .filter(({ sessions }) => sessions.length > 0);
   const total = (what) => surveyed.reduce((sum, { leftOut }) => sum + leftOut[what], 0);
-  const isUngraded = ({ key }) =>
-    files.some(({ grades, sessions }) => !grades.includes(key) && sessions.some(({ has }) => has[key]));
+  const isUngraded = ({ key }) => files.some(({ ungraded }) => ungraded.includes(key));
 
   return {
     files,

@@ -9,7 +9,7 @@ const LARGEST_BYTES = 100e6;
 const CHUNK_BYTES = 32 * 1024;
 
 const refuseIfTooLarge = (size) => refuseIf(size > LARGEST_BYTES && 'It is over 100 MB. Export a shorter period.');
-const rowsIn = (runs) => runs.reduce((count, run) => count + run.clocks.length, 0);
+const rowsIn = (runs) => runs.reduce((count, run) => count + run.to - run.from, 0);
 
 async function gatherRuns(file, zoneOffsetAt, between) {
   refuseIfTooLarge(file.size);
@@ -33,14 +33,14 @@ async function gatherRuns(file, zoneOffsetAt, between) {
 
 /**
  * Reads one picked file, or refuses it with the cause. Each session goes to `onSession` as the cutter gives it. The
- * result is `{ source, order, grades, leftOut: { backwardRows, unreadRows, shortSessions } }`, where `grades` names the
- * parameters whose confidence the file gives.
+ * result is `{ source, order, ungraded, leftOut: { backwardRows, unreadRows, shortSessions } }`, where `ungraded` has the
+ * keys of the parameters that came without their confidence.
  *
  * `askOrder(question)` is for a file that does not settle its day and month. `between(share)` is awaited between small
  * steps, with the share of the file that has been read.
  */
 export async function readFile(file, { zoneOffsetAt, askOrder, between, trackFor = () => null, onSession }) {
-  const { runs: allRuns, step, layout, unreadRows } = await gatherRuns(file, zoneOffsetAt, between);
+  const { runs: allRuns, step, layout, ungraded, unreadRows } = await gatherRuns(file, zoneOffsetAt, between);
   const runs = withoutStrayDates(allRuns);
   const order = settleOrder(runs, file.name) ?? (await askOrder(questionOf(runs, layout)));
 
@@ -64,7 +64,7 @@ export async function readFile(file, { zoneOffsetAt, askOrder, between, trackFor
   return {
     source: layout.source,
     order,
-    grades: layout.grades,
+    ungraded,
     leftOut: { backwardRows: backwardRows + strayRows, unreadRows, shortSessions },
   };
 }

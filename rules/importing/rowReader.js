@@ -5,7 +5,7 @@ import { createValueReader } from './values';
 export const isBlank = (cell) => cell.trim() === '';
 
 /** Reads the rows below one header. What begins with `why` gives the end of a sentence that begins with the row. */
-export function createRowReader({ places, width, doubled }, zoneOffsetAt) {
+export function createRowReader({ places, width, doubled }, { zoneOffsetAt, onUngraded }) {
   refuseIf(doubled && `It has more than one column for “${doubled}”.`);
   const readStamp = createStampReader();
   const readUnix = createUnixReader(zoneOffsetAt);
@@ -14,14 +14,14 @@ export function createRowReader({ places, width, doubled }, zoneOffsetAt) {
   let firstWidth = null;
 
   /** A Unix time wins, so one that is spoiled is not made up for by the clock beside it. */
-  const hasUnixTime = (row) => timestamp !== undefined && /^[^:]*\d\s*$/.test(cellAt(row, timestamp).slice(0, 40));
+  const hasUnixTime = (row) => timestamp !== undefined && Boolean(row[timestamp]) && !row[timestamp].includes(':');
 
   /** Whether it has a figure for SpO2 or the pulse, as a title or a row of units does not. */
   const hasFigures = (row) => [places.spo2, places.pr].some((place) => /^\s*[\d.,]/.test(cellAt(row, place)));
 
   return {
     hasFigures,
-    readValues: createValueReader(places),
+    readValues: createValueReader(places, onUngraded),
     sessionOf: (row) => (session === undefined ? null : cellAt(row, session).trim()),
     isRecovery: (row) => cellAt(row, type).trim().toLowerCase() === 'recovery',
 

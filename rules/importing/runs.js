@@ -1,11 +1,13 @@
 import { refuseIf } from '../errors';
+import { createTrack } from '../samples/track';
 import { THIS_APP, layoutOf } from './columns';
 import { createRowReader, isBlank } from './rowReader';
 import { LOST_SECONDS } from './stamps';
 
 // A file's day order and step are known only at its end, so its rows are first gathered in *runs*. A run is rows
-// of one chunk that follow one another and share a `date`, an `offset` and a `session` cell, with their `clocks` and
-// `readings`. One that `followsHeading` stands below a header or title in the middle of the file.
+// of one chunk that follow one another and share a `date`, an `offset` and a `session` cell, and lies `from` one index `to`
+// another of that chunk's `table`: `{ clocks, track, isValid }`, by row. One that `followsHeading` stands below a
+// header or title in the middle of the file.
 
 const LONGEST_STEP = 5;
 // A total, or a row that was cut short, can end a file. Anywhere else, a row that cannot be read puts all in doubt.
@@ -23,11 +25,13 @@ function stepOf(distances, source) {
   return step ?? 1;
 }
 
-/** Takes what a splitter gives, chunk by chunk. `finish` gives `{ runs, step, layout, unreadRows }`. */
+/** Takes what a splitter gives, chunk by chunk. `finish` gives `{ runs, step, layout, ungraded, unreadRows }`. */
 export function createRunGatherer(zoneOffsetAt) {
   const runs = [];
   const distances = new Map();
   const faults = [];
+  const ungraded = new Set();
+  const forReader = { zoneOffsetAt, onUngraded: (key) => ungraded.add(key) };
   let [layout, reader, run, lastClock] = [null, null, null, null];
   let followsHeading = false;
 
@@ -41,15 +45,14 @@ export function createRunGatherer(zoneOffsetAt) {
     if (row.every(isBlank)) return;
     if (reader.hasFigures(row)) return noteFault(number, reader.whyNoTime(row));
     const next = layoutOf(row);
-    if (next.lacking.length === 0) reader = createRowReader(next, zoneOffsetAt);
+    if (next.lacking.length === 0) reader = createRowReader(next, forReader);
     [followsHeading, run, lastClock] = [true, null, null];
   }
 
-  function addRow(row, number) {
+  function addRow(row, number, table, index) {
     const stamp = reader.readTime(row);
     if (!stamp) return addUntimed(row, number);
-    const reading = reader.readValues(row);
-    const fault = reader.whyMisshapen(row) ?? reading?.fault;
+    const fault = reader.whyMisshapen(row) ?? reader.readValues(row, table, index);
     if (fault) return noteFault(number, fault);
     if (faults.length > 0) refuseIf(faults[0]);
 
@@ -58,12 +61,12 @@ export function createRunGatherer(zoneOffsetAt) {
     const isSameDate = run && run.date.dmy === date.dmy && run.date.mdy === date.mdy;
     if (!isSameDate || run.offset !== offset || run.session !== session) {
       const isRecovery = reader.isRecovery(row);
-      run = { date, offset, session, isRecovery, followsHeading, number, clocks: [], readings: [] };
+      run = { date, offset, session, isRecovery, followsHeading, number, table, from: index, to: index };
       runs.push(run);
       followsHeading = false;
     }
-    run.clocks.push(clock);
-    run.readings.push(reading);
+    table.clocks[index] = clock;
+    run.to += 1;
     if (lastClock !== null) distances.set(clock - lastClock, (distances.get(clock - lastClock) ?? 0) + 1);
     lastClock = clock;
   }
@@ -71,14 +74,26 @@ export function createRunGatherer(zoneOffsetAt) {
   return {
     add(chunk) {
       layout ??= chunk.layout;
-      reader ??= createRowReader(layout, zoneOffsetAt);
+      reader ??= createRowReader(layout, forReader);
       run = null;
-      for (let i = 0; i < chunk.rows.length; i++) addRow(chunk.rows[i], chunk.number + i);
+      const { rows, number } = chunk;
+      const { length } = rows;
+      const table = { clocks: new Int32Array(length), track: createTrack(length), isValid: new Uint8Array(length) };
+      for (let i = 0, index = 0; i < length; i++) {
+        addRow(rows[i], number + i, table, index);
+        index = run?.to ?? index;
+      }
     },
 
     finish() {
       refuseIf(runs.length === 0 && (faults[0] ?? 'It has no rows of readings.'));
-      return { runs, step: stepOf(distances, layout.source), layout, unreadRows: faults.length };
+      return {
+        runs,
+        step: stepOf(distances, layout.source),
+        layout,
+        ungraded: [...ungraded],
+        unreadRows: faults.length,
+      };
     },
   };
 }

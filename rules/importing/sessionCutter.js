@@ -1,102 +1,107 @@
 import { MIN_VALID_SAMPLES } from '../readings';
-import { setSample } from '../samples/track';
+import { COLUMNS, hasSampleAt } from '../samples/track';
 import { LAST_SECOND, breakSecondsAfter } from '../sessionEnd';
 import { findClockChange } from '../time';
 import { createInstantFinder } from './instants';
 import { DAY_SECONDS } from './stamps';
 
+const joinsRecording = (second, lastValid) =>
+  second <= Math.min(LAST_SECOND.spot, lastValid + breakSecondsAfter(lastValid));
+const columnsOf = (track) => COLUMNS.map((name) => track[name]);
+
 /**
  * Cuts a file's runs into sessions, by the rules that end a recording. Each goes to `onSession` as `{ place, startedAt,
- * seconds, utcOffset, clockChange, isRecovery, has, track }`, where `place` counts the file's sessions.
- * `trackFor(place)` gives the track to fill, or nothing if only the outline is wanted.
+ * seconds, utcOffset, clockChange, isRecovery, track }`, where `place` counts the file's sessions. `trackFor(place)` gives
+ * the track to fill, or nothing if only the outline is wanted.
  */
 export function createSessionCutter({ step, order, zoneOffsetAt, trackFor, onSession }) {
   const instantOf = createInstantFinder(zoneOffsetAt);
   const leftOut = { backwardRows: 0, shortSessions: 0 };
-  let [open, place] = [null, 0];
-  // A row waits for the next, which says how long it stands.
-  let [heldAt, heldReading, heldRun] = [-Infinity, null, null];
-  let sessionCell = null;
+  // A row waits for the next, which says how long it stands. Times are Unix seconds.
+  const held = { at: -Infinity, run: null, index: 0, columns: null };
+  let [open, nextPlace] = [null, 0];
 
   function close() {
-    if (!open) return;
-    const { start, lastValid, validCount, fileOffset, fileChange, ...facts } = open;
-    open = null;
-    if (validCount < MIN_VALID_SAMPLES) {
+    if (open?.validCount >= MIN_VALID_SAMPLES) {
+      const { place, track, start, lastValid, run, clockChange } = open;
+      const startedAt = start * 1000;
+      const span = { startedAt, seconds: lastValid + 1, utcOffset: run.offset ?? zoneOffsetAt(startedAt) };
+      const facts = { place, track, isRecovery: run.isRecovery };
+      const isChangedInFile = clockChange?.at <= startedAt + lastValid * 1000;
+      onSession({
+        ...facts,
+        ...span,
+        clockChange: isChangedInFile ? clockChange : findClockChange(span, zoneOffsetAt),
+      });
+    } else if (open) {
       leftOut.shortSessions += 1;
-      return;
     }
-    const startedAt = start * 1000;
-    const span = { startedAt, seconds: lastValid + 1, utcOffset: fileOffset ?? zoneOffsetAt(startedAt) };
-    onSession({ ...facts, ...span, clockChange: fileChange ?? findClockChange(span, zoneOffsetAt) });
+    open = null;
   }
 
-  function begin(start, { offset, isRecovery }) {
+  function begin(start) {
     close();
-    const session = { place, track: trackFor(place), isRecovery, has: { rrp: false, pvi: false } };
-    open = { ...session, start, lastValid: 0, validCount: 0, fileOffset: offset, fileChange: null };
-    place += 1;
+    const [place, track] = [nextPlace, trackFor(nextPlace)];
+    const columns = track && columnsOf(track);
+    open = { place, track, columns, start, run: held.run, lastValid: 0, validCount: 0, clockChange: null };
+    nextPlace += 1;
   }
 
-  function fill(from, to, reading, run) {
-    if (reading.isValid) {
-      const lastJoining = open && Math.min(LAST_SECOND.spot, open.lastValid + breakSecondsAfter(open.lastValid));
-      if (!open || from - open.start > lastJoining) begin(from, run);
-      const cut = open.start + LAST_SECOND.spot + 1;
-      if (to > cut) {
-        fill(from, cut, reading, run);
-        return fill(cut, to, reading, run);
+  /** The track ends at the last valid sample, so flagged ones after that fall outside it. */
+  function copyHeld(from, to) {
+    const end = Math.min(to, open.track.seconds);
+    for (let i = 0; i < COLUMNS.length; i++) {
+      const column = open.columns[i];
+      const value = held.columns[i][held.index];
+      for (let second = from; second < end; second++) column[second] = value;
+    }
+  }
+
+  function fill(from, to) {
+    const { table, offset } = held.run;
+    if (table.isValid[held.index]) {
+      if (!open || !joinsRecording(from - open.start, open.lastValid)) begin(from);
+      // A session's 24 hours can end within a row.
+      if (to - from > 1 && !joinsRecording(to - 1 - open.start, from - open.start)) {
+        fill(from, to - 1);
+        return fill(to - 1, to);
       }
       open.lastValid = to - 1 - open.start;
       open.validCount += to - from;
-      open.has.rrp ||= reading.rrp !== null;
-      open.has.pvi ||= reading.pvi !== null;
     }
     if (!open) return;
-    if (run.offset !== open.fileOffset && run.offset !== null)
-      open.fileChange ??= { at: from * 1000, offset: run.offset };
-    const { track, start } = open;
-    // The track ends at the last valid sample, and flagged ones after that are dropped.
-    if (track)
-      for (let second = from - start; second < to - start && second < track.seconds; second++)
-        setSample(track, second, reading);
-  }
-
-  function release(nextAt) {
-    if (heldReading) fill(heldAt, Math.min(nextAt, heldAt + step), heldReading, heldRun);
-    heldReading = null;
+    if (offset !== open.run.offset && offset !== null) open.clockChange ??= { at: from * 1000, offset };
+    if (open.track && hasSampleAt(table.track, held.index)) copyHeld(from - open.start, to - open.start);
   }
 
   return {
     add(run) {
-      const { date, offset, clocks, readings } = run;
+      const { date, offset, table } = run;
       const midnight = date[order] * DAY_SECONDS;
-      // Sessions, and files that were joined, can come in any order.
-      let isAnother = run.session !== sessionCell;
-      let mayGoBack = run.followsHeading;
-      sessionCell = run.session;
+      const columns = columnsOf(table.track);
 
-      for (let i = 0; i < clocks.length; i++) {
-        const at = offset === null ? instantOf(midnight + clocks[i]) : midnight + clocks[i] - offset * 60;
-        if (at > heldAt) release(at);
-        else if (isAnother || (mayGoBack && at < heldAt)) {
-          release(Infinity);
-          isAnother = true;
-        } else {
+      for (let index = run.from; index < run.to; index++) {
+        const shown = midnight + table.clocks[index];
+        const at = offset === null ? instantOf(shown) : shown - offset * 60;
+        // Sessions, and files that were joined, can come in any order.
+        const isAnother =
+          index === run.from && held.run && (run.session !== held.run.session || (run.followsHeading && at < held.at));
+        if (at <= held.at && !isAnother) {
           leftOut.backwardRows += 1;
           continue;
         }
+        if (held.run) fill(held.at, at > held.at && at < held.at + step ? at : held.at + step);
         if (isAnother) close();
-        isAnother = mayGoBack = false;
-        heldAt = at;
-        heldReading = readings[i];
-        heldRun = run;
+        held.at = at;
+        held.run = run;
+        held.index = index;
+        held.columns = columns;
       }
     },
 
     /** Gives what was left out: `{ backwardRows, shortSessions }`. */
     finish() {
-      release(Infinity);
+      fill(held.at, held.at + step);
       close();
       return leftOut;
     },

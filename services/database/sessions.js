@@ -31,6 +31,13 @@ export const sessionTable = (connection) => ({
   /** The step that a delete takes first, if the session's records are to leave the health store too. */
   removalOf: (id) => (db) => removeRecords(db, id),
 
+  /** When each of a profile's sessions was recorded, before any trim: `{ startedAt, seconds }`. */
+  spansOf: (profileId) =>
+    connection.all(
+      'SELECT recorded_at AS startedAt, recorded_seconds AS seconds FROM sessions WHERE profile_id = ?',
+      profileId,
+    ),
+
   /** Each is `{ facts, track }`. They share one transaction, since a browser takes long over each commit. */
   add: (sessions) =>
     connection.transaction(async (db) => {

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import Text from '../../components/Text';
+import { plural } from '../../rules/wording';
+import ShortList from './ShortList';
+
+export default function FileProblems({ problems }) {
+  return (
+    <ShortList title={`${plural(problems.length, 'file')} could not be read`} items={problems}>
+      {({ name, cause }, place) => (
+        <View key={place} accessible>
+          <Text bold>{name}</Text>
+          <Text variant="label">{cause}</Text>
+        </View>
+      )}
+    </ShortList>
+  );
+}

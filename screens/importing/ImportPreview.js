@@ -1,0 +1,54 @@
+import Button, { ButtonRow } from '../../components/Button';
+import Card from '../../components/Card';
+import { FieldError } from '../../components/Field';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { isolate } from '../../rules/textDirection';
+import { formatDateAndTime, formatDuration } from '../../rules/time';
+import { plural } from '../../rules/wording';
+import StepTitle from '../backup/StepTitle';
+import FileProblems from './FileProblems';
+import { datesOf, leftOutLines, ungradedLine } from './importWords';
+import ShortList from './ShortList';
+
+export default function ImportPreview({ preview, name, problem, confirm, cancel }) {
+  const { sessions, leftOut, ungraded, problems } = preview;
+  const hasNew = sessions.length > 0;
+  const lines = leftOutLines(leftOut);
+  if (hasNew && problems.length > 0) lines.unshift(`${plural(problems.length, 'file')} that could not be read`);
+  return (
+    <>
+      <Card>
+        <StepTitle
+          title={
+            hasNew
+              ? `Add ${plural(sessions.length, 'session')} to ${isolate(name)}?`
+              : `Nothing to add to ${isolate(name)}`
+          }
+        />
+        {hasNew && <Text>{datesOf(sessions)}</Text>}
+        {lines.length > 0 && <Notice text={['Left out:', ...lines].join('\n')} />}
+        {ungraded.length > 0 && (
+          <Text variant="label" tone="label">
+            {ungraded.map(ungradedLine).join(' ')}
+          </Text>
+        )}
+        <FieldError message={problem} />
+        <ButtonRow>
+          <Button kind="quiet" title={hasNew ? 'Cancel' : 'Close'} onPress={cancel} />
+          {hasNew && <Button title="Import" onPress={confirm} />}
+        </ButtonRow>
+      </Card>
+      <FileProblems problems={problems} />
+      <ShortList title="Sessions" items={sessions}>
+        {({ startedAt, utcOffset, seconds }, place) => (
+          <Row key={place} spread accessible>
+            <Text>{formatDateAndTime(startedAt, utcOffset)}</Text>
+            <Text tone="label">{formatDuration(seconds)}</Text>
+          </Row>
+        )}
+      </ShortList>
+    </>
+  );
+}

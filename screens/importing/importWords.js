@@ -1,0 +1,26 @@
+import { formatDate } from '../../rules/time';
+import { plural } from '../../rules/wording';
+
+const LEFT_OUT = {
+  coveredSessions: (count) => `${plural(count, 'session')} already here, or twice in these files`,
+  shortSessions: (count) => `${plural(count, 'session')} of under 5 seconds`,
+  backwardRows: (count) => `${plural(count, 'row')} with a repeated or misplaced time`,
+  unreadRows: (count) => `${plural(count, 'row')} that could not be read, at the end of a file`,
+};
+
+export const leftOutLines = (counts) =>
+  Object.keys(LEFT_OUT)
+    .filter((what) => counts[what] > 0)
+    .map((what) => LEFT_OUT[what](counts[what]));
+
+/** From the first date to the last. */
+export function datesOf(sessions) {
+  const inOrder = [...sessions].sort((a, b) => a.startedAt - b.startedAt);
+  const ends = [inOrder[0], inOrder.at(-1)].map(({ startedAt, utcOffset }) => formatDate(startedAt, utcOffset));
+  return [...new Set(ends)].join(' – ');
+}
+
+export const ungradedLine = ({ label, confidence }) =>
+  confidence.whenAbsent === 'high'
+    ? `${label} comes without a confidence, and is taken as high.`
+    : `${label} comes without a confidence, so it is shown dim and not averaged.`;
