@@ -3,18 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
 import Message, { Pending, ReadFailure } from '../components/Message';
 import { Backdrop } from '../components/Page';
-import PageTitle from '../components/PageTitle';
 import Text from '../components/Text';
 import { monthInWords } from '../rules/dateWords';
 import { plural } from '../rules/wording';
 import { SPACE } from '../theme/spacing';
 import BackupReminder from './backup/BackupReminder';
-import DemoButton from './demo/DemoButton';
 import HistoryFilters from './history/HistoryFilters';
+import HistoryTitle from './history/HistoryTitle';
 import SessionRow from './history/SessionRow';
 import ShrinkableList from './history/ShrinkableList';
 import { useHistory } from './history/useHistory';
-import { useActiveProfile, useUnits } from './hooks/selections';
+import { useActiveProfile, useLimits, useUnits } from './hooks/selections';
 import { useDeleteSession } from './session/useDeleteSession';
 
 const idOf = (item) => item.id;
@@ -30,12 +29,18 @@ const withMonthHeadings = (sessions) =>
       : [{ id: `before ${session.id}`, heading: monthInWords(session.localDate) }, session],
   );
 
+const countInWords = (count, total) => `${count === total ? '' : `${count} of `}${plural(total, 'session')}`;
+
 export default function HistoryScreen({ navigation }) {
   const { id: profileId, name } = useActiveProfile();
-  const { sessions, count, error, retry, loadMore, tags, filter, setFilter } = useHistory(profileId);
+  const history = useHistory(profileId);
+  const { sessions, count, total, terms, error, retry, search, setSearch, filter, setFilter } = history;
+  const limits = useLimits(profileId);
   const units = useUnits();
   const onDelete = useDeleteSession();
   const items = useMemo(() => withMonthHeadings(sessions ?? []), [sessions]);
+
+  const isEmpty = Boolean(sessions) && total === 0;
 
   const onOpen = useCallback(({ id }) => navigation.navigate('SessionDetail', { id }), [navigation]);
 
@@ -45,45 +50,64 @@ export default function HistoryScreen({ navigation }) {
         {item.heading}
       </Text>
     ) : (
-      <SessionRow session={item} units={units} onOpen={onOpen} onDelete={onDelete} />
+      <SessionRow session={item} units={units} limits={limits} terms={terms} onOpen={onOpen} onDelete={onDelete} />
     );
 
+  function showAll() {
+    setFilter({});
+    setSearch(null);
+  }
+
   function footer() {
-    if (!sessions) return <Pending what="your history" error={error} retry={retry} />;
     if (sessions.length > 0 || error) return null;
-    if (count === 0)
-      return <Message icon="document-text-outline" text="No readings yet — put on your sensor and tap Record." />;
+    if (total === 0) {
+      return (
+        <Message icon="document-text-outline" text="No readings yet — put on your sensor and tap Record.">
+          <Button kind="quiet" title="Import readings" onPress={() => navigation.navigate('Import')} />
+        </Message>
+      );
+    }
     return (
-      <Message icon="funnel-outline" text="No sessions match this filter.">
-        <Button kind="quiet" title="Show all sessions" onPress={() => setFilter({})} />
+      <Message icon="search-outline" text="No sessions match.">
+        <Button kind="quiet" title="Show all sessions" onPress={showAll} />
       </Message>
     );
   }
 
   return (
     <Backdrop belowStatusBar>
-      <ShrinkableList
-        data={items}
-        keyExtractor={idOf}
-        getItemType={typeOf}
-        renderItem={renderItem}
-        onEndReached={loadMore}
-        onEndReachedThreshold={0.5}
-        maintainVisibleContentPosition={STAY_AT_TOP}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <PageTitle title="History" subtitle={sessions ? `${name}, ${plural(count, 'session')}` : name}>
-              <DemoButton />
-            </PageTitle>
-            {!Object.values(filter).some(Boolean) && <BackupReminder />}
-            {!(sessions && count === 0) && <HistoryFilters tags={tags} filter={filter} onChange={setFilter} />}
-          </View>
-        }
-        ListFooterComponent={footer()}
-      />
+      <View style={styles.controls}>
+        <HistoryTitle search={search} onSearch={setSearch} canSearch={!isEmpty} />
+        {!isEmpty && <HistoryFilters tags={history.tags} filter={filter} onChange={setFilter} />}
+      </View>
+      {sessions ? (
+        <ShrinkableList
+          key={history.key}
+          data={items}
+          keyExtractor={idOf}
+          getItemType={typeOf}
+          renderItem={renderItem}
+          onEndReached={history.loadMore}
+          onEndReachedThreshold={0.5}
+          maintainVisibleContentPosition={STAY_AT_TOP}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <Text tone="onPage">{`${name}, ${countInWords(count, total)}`}</Text>
+              {!history.isNarrowed && <BackupReminder />}
+            </View>
+          }
+          ListFooterComponent={footer()}
+        />
+      ) : (
+        <View style={styles.message}>
+          <Pending what="your history" error={error} retry={retry} />
+        </View>
+      )}
       {sessions && error && (
-        <View style={styles.failure}>
+        <View style={styles.message}>
           <ReadFailure what="your history" error={error} onRetry={retry} />
         </View>
       )}
@@ -93,7 +117,8 @@ export default function HistoryScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tight },
-  header: { paddingTop: SPACE.gap, paddingBottom: 4, gap: 4 },
+  controls: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gap, gap: 4 },
+  header: { paddingTop: 4, paddingBottom: SPACE.tight },
   month: { paddingVertical: 4 },
-  failure: { padding: SPACE.gutter },
+  message: { padding: SPACE.gutter },
 });

@@ -1,59 +1,75 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
+import { searchTerms } from '../rules/search';
 
 const PAGE_SIZE = 12;
 const MORE_SIZE = 50;
-const UNREAD = { sessions: null, hasMore: false, count: 0, error: null };
+const UNREAD = { key: null, sessions: null, hasMore: false, count: 0, total: 0, terms: [], error: null };
 
 export const listKey = (profileId, filter) => JSON.stringify([profileId, filter]);
 
 /**
- * The History list, read a page at a time. `sessions` is null until the first page of the list that `key` names is
- * there. `count` is of all the profile's sessions, whatever the filter.
+ * The History list of one profile, read a page at a time. `key` names the list whose `sessions` these are: they stay
+ * while another filter's are read, so that the screen does not blink for each letter of a search. `count` is of the
+ * sessions that pass the filter, and `total` of all.
  */
-export const createHistoryStore = ({ database }) =>
+export const createHistoryStore = ({ database: { history } }) =>
   createStore((set, get) => {
     let latest = 0;
     let reading = false;
-    let readPage = null;
+    // The filter of the list that is shown, with its search worked out.
+    let shown = {};
 
-    async function read(query) {
+    async function readPage(profileId, filter, size, after) {
+      const rows = await history.page(profileId, size + 1, after, filter);
+      return { sessions: rows.slice(0, size), hasMore: rows.length > size };
+    }
+
+    async function read(query, onFailure) {
       const ticket = ++latest;
       reading = true;
-      const change = await query().catch((error) => ({ error: explain(error) }));
+      const { filter = shown, ...change } = await query().catch((error) => ({ ...onFailure, error: explain(error) }));
       if (ticket !== latest) return;
       reading = false;
+      shown = filter;
       set({ error: null, ...change });
     }
 
     return {
-      key: null,
+      profileId: null,
       ...UNREAD,
 
-      /** Reads as many rows as are shown, so that the list keeps its place. */
-      refresh(profileId, filter = {}) {
-        const key = listKey(profileId, filter);
-        if (key !== get().key) set({ key, ...UNREAD });
-        readPage = async (size, after) => {
-          const rows = await database.history.page(profileId, size + 1, after, filter);
-          return { sessions: rows.slice(0, size), hasMore: rows.length > size };
-        };
-        return read(async () => {
-          const [page, activity] = await Promise.all([
-            readPage(Math.max(PAGE_SIZE, get().sessions?.length ?? 0)),
-            database.profiles.activity(),
+      /** Reads as many rows as are shown, so that the list keeps its place. `wanted.text` is a search. */
+      refresh(profileId, wanted = {}) {
+        if (profileId !== get().profileId) set({ profileId, ...UNREAD });
+        const key = listKey(profileId, wanted);
+        const isSameList = key === get().key;
+        const size = Math.max(PAGE_SIZE, isSameList ? get().sessions.length : 0);
+
+        async function readList() {
+          const terms = searchTerms(wanted.text);
+          const filter = { ...wanted, matches: await history.search(profileId, terms) };
+          const isNarrowed = Object.values(wanted).some(Boolean);
+          const [page, total, count = total] = await Promise.all([
+            readPage(profileId, filter, size),
+            history.count(profileId),
+            isNarrowed ? history.count(profileId, filter) : undefined,
           ]);
-          return { ...page, count: activity[profileId].sessionCount };
-        });
+          return { ...page, key, filter, terms, count, total };
+        }
+        return read(readList, !isSameList && UNREAD);
       },
 
       async loadMore() {
-        const { sessions: shown, hasMore } = get();
+        const { profileId, sessions, hasMore } = get();
         if (reading || !hasMore) return;
         await read(async () => {
-          const page = await readPage(MORE_SIZE, shown.at(-1));
-          return { ...page, sessions: [...shown, ...page.sessions] };
+          const page = await readPage(profileId, shown, MORE_SIZE, sessions.at(-1));
+          return { ...page, sessions: [...sessions, ...page.sessions] };
         });
       },
+
+      /** The months that the list could start at. */
+      readMonths: () => history.months(get().profileId, { ...shown, month: null }),
     };
   });

@@ -1,51 +1,64 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { sessionDates } from '../../rules/dateWords';
-import { PARAMETER, formatAverage, withUnit } from '../../rules/parameters';
-import { kindLabel } from '../../rules/sessionKinds';
+import { PARAMETER, formatAverage, formatValue, withUnit } from '../../rules/parameters';
+import { noteExcerpt } from '../../rules/search';
+import { KINDS } from '../../rules/sessionKinds';
 import { sortTags } from '../../rules/tags';
 import { isolate } from '../../rules/textDirection';
 import { formatDuration, formatTime } from '../../rules/time';
+import { nightMeasures } from '../../rules/timeBelow';
+import { useTextScale } from '../../theme/useTextScale';
+
+const { spo2, pr } = PARAMETER;
 
 function Average({ parameter, figures, units }) {
   const text = formatAverage(parameter, figures?.avg);
   return (
     <Text variant="caption" tone="label">
       {`${parameter.label} `}
-      <Text variant="label" bold>
+      <Text variant="label" bold digits>
         {figures ? withUnit(text, parameter, units) : text}
       </Text>
     </Text>
   );
 }
 
-function dropInWords({ drop }, units) {
-  return `${drop < 0 ? 'Rose' : 'Drop'} ${withUnit(String(Math.abs(drop)), PARAMETER.pr, units)}`;
+/** What a test or a night is told by beside its averages, or null. */
+function ownMeasures(session, limits, units) {
+  if (session.recovery) {
+    const { drop } = session.recovery;
+    return `${drop < 0 ? 'Rose' : 'Drop'} ${withUnit(String(Math.abs(drop)), pr, units)}`;
+  }
+  if (session.kind !== 'night' || !session.summary.spo2) return null;
+  const { lowest, timeBelow } = nightMeasures(session, limits);
+  const below = timeBelow === null ? '' : ` · ${formatDuration(timeBelow)} below ${formatValue(spo2, limits.spo2.low)}`;
+  return `Lowest ${withUnit(formatValue(spo2, lowest), spo2, units)}${below}`;
 }
 
-/** What a row of History says, in two lines, and a third for tags and the note. */
-export default function SessionFacts({ session, units }) {
-  const { startedAt, utcOffset, seconds, summary, recovery, tags, note, syncState } = session;
-  const dates = sessionDates(session);
+/** What a row of History says. `terms` are those of the search that found it. */
+export default function SessionFacts({ session, units, limits, terms }) {
+  const { kind, startedAt, utcOffset, seconds, summary, tags, note, syncState } = session;
+  const measures = ownMeasures(session, limits, units);
   return (
     <>
       <Row spread>
-        <Text variant="label" bold>
-          {recovery ? `${dropInWords(recovery, units)} · ${dates}` : dates}
-        </Text>
-        <Text variant="caption" tone="label">
-          {kindLabel(session)}
-        </Text>
+        <View style={[styles.when, { flexBasis: 110 * useTextScale() }]}>
+          <Text variant="label" bold>
+            {sessionDates(session)}
+          </Text>
+          <Text variant="caption" tone="label" style={styles.time}>
+            {`${KINDS[kind].label} · ${formatTime(startedAt, utcOffset)} · ${formatDuration(seconds)}`}
+          </Text>
+        </View>
+        <View style={styles.averages}>
+          <Average parameter={spo2} figures={summary.spo2} units={units} />
+          <Average parameter={pr} figures={summary.pr} units={units} />
+        </View>
       </Row>
-      <Row spread style={styles.line}>
-        <Text variant="caption" tone="label">{`${formatTime(startedAt, utcOffset)} · ${formatDuration(seconds)}`}</Text>
-        <Row spread style={styles.averages}>
-          <Average parameter={PARAMETER.spo2} figures={summary.spo2} units={units} />
-          <Average parameter={PARAMETER.pr} figures={summary.pr} units={units} />
-        </Row>
-      </Row>
+      {measures && <Text variant="label">{measures}</Text>}
       {(tags.length > 0 || note !== null) && (
         <Row style={styles.wraps}>
           {tags.length > 0 && (
@@ -55,7 +68,7 @@ export default function SessionFacts({ session, units }) {
           )}
           {note !== null && (
             <Text testID="excerpt" variant="caption" numberOfLines={1} style={styles.note}>
-              {note.split(/[\r\n]/, 1)[0]}
+              {noteExcerpt(note, terms)}
             </Text>
           )}
         </Row>
@@ -73,8 +86,9 @@ export default function SessionFacts({ session, units }) {
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'baseline' },
-  averages: { flexShrink: 1 },
+  when: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
+  time: { paddingTop: 2 },
+  averages: { flexShrink: 1, alignSelf: 'flex-start', alignItems: 'flex-end' },
   wraps: { flexWrap: 'wrap' },
   note: { flexGrow: 1, flexBasis: 100 },
 });

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { useCardStyle } from '../../components/Card';
 import Icon from '../../components/Icon';
+import { Fill } from '../../components/Row';
 import Touchable from '../../components/Touchable';
+import { KINDS } from '../../rules/sessionKinds';
 import { RADIUS, SPACE } from '../../theme/spacing';
 import SessionFacts from './SessionFacts';
 
@@ -19,7 +21,7 @@ function DeleteMark() {
 }
 
 /** A swipe to the left calls `onDelete`, which asks first. */
-function SessionRow({ session, units, onOpen, onDelete }) {
+function SessionRow({ session, onOpen, onDelete, ...facts }) {
   const swipeable = useRef(null);
   const swipedAt = useRef(-Infinity);
   const cardStyle = useCardStyle();
@@ -47,13 +49,19 @@ function SessionRow({ session, units, onOpen, onDelete }) {
     >
       <Touchable
         testID="session-row"
+        meaning={session.id}
         style={[cardStyle, styles.card]}
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={() => onDelete(session)}
         // With a mouse, the end of a swipe is also a press.
         onPress={() => performance.now() - swipedAt.current > SWIPE_END_MS && onOpen(session)}
       >
-        <SessionFacts session={session} units={units} />
+        <View style={styles.icon}>
+          <Icon name={KINDS[session.kind].icon} size={22} />
+        </View>
+        <Fill style={styles.facts}>
+          <SessionFacts session={session} {...facts} />
+        </Fill>
       </Touchable>
     </Swipeable>
   );
@@ -62,7 +70,9 @@ function SessionRow({ session, units, onOpen, onDelete }) {
 export default memo(SessionRow);
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 7, paddingHorizontal: 12, gap: 3 },
+  card: { flexDirection: 'row', paddingVertical: 9, paddingLeft: 10, paddingRight: 12, gap: SPACE.tight },
+  icon: { paddingTop: 7 },
+  facts: { gap: 2 },
   swipe: { marginBottom: 6, borderRadius: RADIUS.card },
   deleteMark: { width: 80, marginLeft: SPACE.tight, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,39 +1,46 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { listKey } from '../../state/history';
 import { useSelect } from '../../state/storesContext';
 import { useEffectInView } from '../hooks/useEffectInView';
 import { useTags, withKnownTag } from '../tags/useTags';
 
-/** The filter is a parameter of the route, so that other screens can link to a part of History. */
+/**
+ * The filter is a parameter of the route, so that other screens can link to a part of History. `search` is the text in
+ * the search field, or null while that is closed.
+ */
 function useFilter(known) {
   const navigation = useNavigation();
   const { key, params } = useRoute();
+  const [search, setSearch] = useState(null);
 
-  // It lasts while a session is open, but not on another tab: it would hide the next recording.
+  // Both last while a session is open, but not on another tab: they would hide the next recording.
   useEffect(
     () =>
       navigation.addListener('blur', () => {
         const { routes, index } = navigation.getState();
-        if (routes[index].key !== key) navigation.setParams({ filter: {} });
+        if (routes[index].key === key) return;
+        navigation.setParams({ filter: {} });
+        setSearch(null);
       }),
     [navigation, key],
   );
 
-  return [withKnownTag(params?.filter ?? {}, known), (filter) => navigation.setParams({ filter })];
+  const setFilter = (filter) => navigation.setParams({ filter });
+  return { filter: withKnownTag(params?.filter ?? {}, known), setFilter, search, setSearch };
 }
 
-/** A profile's sessions under the screen's filter, kept up to date while the screen is in view. */
+/** A profile's sessions under the screen's filter and search, kept up to date while the screen is in view. */
 export function useHistory(profileId) {
   const known = useTags(profileId);
-  const [filter, setFilter] = useFilter(known);
+  const choices = useFilter(known);
   const history = useSelect('history', (state) => state);
   const revision = useSelect('revision', (state) => state.count);
-  const key = listKey(profileId, filter);
-  const retry = () => history.refresh(profileId, filter);
+  const wanted = { ...choices.filter, text: choices.search?.trim() || undefined };
+  const retry = () => history.refresh(profileId, wanted);
 
-  useEffectInView(() => void retry(), `${key} ${revision}`);
+  useEffectInView(() => void retry(), `${listKey(profileId, wanted)} ${revision}`);
 
-  const { sessions, count, error } = history.key === key ? history : {};
-  return { sessions, count, error, retry, loadMore: history.loadMore, tags: known.tags, filter, setFilter };
+  const list = history.profileId === profileId ? history : {};
+  return { ...list, ...choices, isNarrowed: Object.values(wanted).some(Boolean), retry, tags: known.tags };
 }

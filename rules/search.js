@@ -1,0 +1,20 @@
+import { asRead } from './typedInput';
+
+// The accents of Latin, Greek and Cyrillic letters, which people leave out when they search.
+const ACCENTS = /[\u0300-\u036f]/g;
+const WORDS_BEFORE_MATCH = 2;
+
+/** A text in the form in which it is searched, and searched for. */
+export const searchable = (text) => asRead(text).replace(ACCENTS, '');
+
+/** A session is found if each of these is somewhere in its note or its tags. */
+export const searchTerms = (text = '') => [...new Set(searchable(text).split(' '))].filter(Boolean);
+
+/** A note on one line: its first, or the part that leads up to the first of `terms` in it. */
+export function noteExcerpt(note, terms) {
+  const words = terms.length > 0 ? note.split(/\s+/) : [];
+  const found = words.findIndex((word) => terms.some((term) => searchable(word).includes(term)));
+  if (found < 0) return note.split(/[\r\n]/, 1)[0];
+  const from = Math.max(0, found - WORDS_BEFORE_MATCH);
+  return `${from > 0 ? '…' : ''}${words.slice(from).join(' ')}`;
+}
