@@ -2,21 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '../theme/useColors';
 
-const SIZE = 180;
 const STROKE = 8;
-const RADIUS = (SIZE - STROKE) / 2;
-const LENGTH = 2 * Math.PI * RADIUS;
-const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
 
 /** `share` of the ring is drawn, clockwise from the top. */
-export default function CountdownRing({ share, label, children }) {
+export default function CountdownRing({ share, label, size = 180, children }) {
   const colors = useColors();
+  const ring = { cx: size / 2, cy: size / 2, r: (size - STROKE) / 2, strokeWidth: STROKE, fill: 'none' };
+  const length = 2 * Math.PI * ring.r;
   return (
-    <View accessible role="timer" aria-label={label} style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
-        <Circle {...RING} stroke={colors.divider} />
+    <View accessible role="timer" aria-label={label} style={[styles.ring, { width: size, height: size }]}>
+      <Svg width={size} height={size} style={styles.drawing}>
+        <Circle {...ring} stroke={colors.divider} />
         {share > 0 && (
-          <Circle {...RING} stroke={colors.accent} strokeLinecap="round" strokeDasharray={[LENGTH * share, LENGTH]} />
+          <Circle {...ring} stroke={colors.accent} strokeLinecap="round" strokeDasharray={[length * share, length]} />
         )}
       </Svg>
       {children}
@@ -25,6 +23,6 @@ export default function CountdownRing({ share, label, children }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -1,21 +1,26 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { isRunning } from '../../state/recorder';
 import { useSelect } from '../../state/storesContext';
 import { DIMMED } from '../../theme/palettes';
 import { APP_WIDTH, SPACE } from '../../theme/spacing';
 import { PaletteContext } from '../../theme/ThemeProvider';
 import Elapsed from '../recording/Elapsed';
+import { describeOutcome } from '../recording/recorderWords';
 import { useRecorderHeadline } from '../recording/useOpenSession';
 import BannerSlot from './BannerSlot';
 import ValuePair from './ValuePair';
 
-/** Live for a night: near black over the whole screen, with faint values and any alarm. A tap ends it. */
+/** Live for a night: near black over the whole screen, with faint values and any alarm. Only a tap ends it. */
 export default function DimmedScreen({ onEnd }) {
   const { top, bottom } = useSafeAreaInsets();
   const headline = useRecorderHeadline();
+  const running = useSelect('recorder', isRunning);
+  const outcome = useSelect('recorder', (state) => state.outcome);
   const failing = useSelect('recorder', ({ problem }) => problem !== null);
   return (
     <PaletteContext value={DIMMED}>
@@ -27,15 +32,16 @@ export default function DimmedScreen({ onEnd }) {
         onRequestClose={onEnd}
       >
         <StatusBar hidden />
+        <NavigationBar hidden />
         <View testID="dimmed" style={styles.night}>
           <View style={[styles.column, { paddingTop: top, paddingBottom: bottom + SPACE.gutter }]}>
-            <BannerSlot />
+            <BannerSlot alarmsOnly={!running} />
             <View style={styles.middle}>
               <ValuePair />
               <Text variant="bar" center bold={failing} tone={failing ? 'alarm' : 'label'}>
-                {headline}
+                {outcome ? describeOutcome(outcome) : headline}
               </Text>
-              <Elapsed variant="bar" tone="label" center />
+              {running && <Elapsed variant="bar" tone="label" center />}
             </View>
             <Text variant="bar" tone="label" center aria-hidden>
               Tap anywhere to brighten

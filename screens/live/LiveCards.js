@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import PlethStrip from '../../components/PlethStrip';
+import Row from '../../components/Row';
 import { useCardWidth } from '../../components/useCardWidth';
 import { PARAMETERS_WITH_CONFIDENCE, PARAMETER } from '../../rules/parameters';
 import { counts } from '../../rules/readings';
@@ -13,6 +14,8 @@ import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
 import { useInView } from '../hooks/useInView';
 import LiveValue from './LiveValue';
+import MinuteRing, { RING_SIZE } from './MinuteRing';
+import { useIsMinute } from './recordingState';
 import { useLiveSizes } from './useLiveSizes';
 import ValuePair from './ValuePair';
 
@@ -28,15 +31,20 @@ function useOpenInfo() {
   );
 }
 
-/** While a recording runs, it has a frame. */
+/** While a recording runs, it has a frame. A one-minute reading counts down beside the pleth. */
 export function HeroCard() {
   const { accent } = useColors();
   const { heroZoom, plethHeight } = useLiveSizes();
   const recording = useSelect('recorder', isRunning);
+  const isMinute = useIsMinute();
+  const plethWidth = useCardWidth() - (isMinute ? RING_SIZE + SPACE.gap : 0);
   return (
     <Card style={[styles.hero, recording && [styles.framed, { borderColor: accent }]]}>
       <ValuePair zoom={heroZoom} onPress={useOpenInfo()} />
-      <PlethStrip feed={useActions('live').pleth} running={useInView()} width={useCardWidth()} height={plethHeight} />
+      <Row style={styles.footer}>
+        <PlethStrip feed={useActions('live').pleth} running={useInView()} width={plethWidth} height={plethHeight} />
+        {isMinute && <MinuteRing />}
+      </Row>
     </Card>
   );
 }
@@ -67,6 +75,7 @@ export function Tiles() {
 const styles = StyleSheet.create({
   hero: { borderRadius: RADIUS.hero, padding: SPACE.tight, gap: 4 },
   framed: { borderWidth: 4, padding: SPACE.tight - 3 },
+  footer: { justifyContent: 'center', columnGap: SPACE.gap },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: { flexGrow: 1, flexShrink: 1, padding: 2 },
 });

@@ -1,30 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import Button, { IconButton } from '../../components/Button';
 import Dock from '../../components/Dock';
 import Icon from '../../components/Icon';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { isRunning } from '../../state/recorder';
-import { useActions, useSelect } from '../../state/storesContext';
+import { useSelect } from '../../state/storesContext';
 import { TOUCH } from '../../theme/spacing';
-import { LARGE_TEXT } from '../../theme/type';
 import { useColors } from '../../theme/useColors';
-import { useTextScale } from '../../theme/useTextScale';
-import { useIsConnected } from '../hooks/selections';
-import { useAttempt } from '../hooks/useAttempt';
 import ProfileSwitcher from '../profiles/ProfileSwitcher';
 import Elapsed from '../recording/Elapsed';
-import { useDiscard } from '../recording/useDiscard';
-import { useReturnToSession, useSessionOwnerName } from '../recording/useOpenSession';
+import { useSessionOwnerName } from '../recording/useOpenSession';
+import DockButtons from './DockButtons';
 import DockMessage from './DockMessage';
-
-const useIsRoomy = () => useTextScale() < LARGE_TEXT;
+import { useIsMinute } from './recordingState';
+import { useIsRoomy } from './useLiveSizes';
 
 /** Whose session is open. While it runs, its time and the way to dim the screen are beside the name. */
 function OpenSession({ running, onDim }) {
   const roomy = useIsRoomy();
+  const isMinute = useIsMinute();
   const name = useSessionOwnerName();
   const tone = running ? 'onButton' : 'value';
   return (
@@ -37,7 +32,7 @@ function OpenSession({ running, onDim }) {
           {running && roomy ? `Recording for ${name}` : name}
         </Text>
       </Fill>
-      {running && <Elapsed variant={roomy ? 'section' : 'bar'} tone={tone} />}
+      {running && !isMinute && <Elapsed variant={roomy ? 'section' : 'bar'} tone={tone} />}
       {running && (
         <Touchable aria-label="Dim the screen" onPress={onDim} style={styles.dim}>
           <Icon name="moon" size={16} tone={tone} />
@@ -46,40 +41,6 @@ function OpenSession({ running, onDim }) {
           </Text>
         </Touchable>
       )}
-    </Row>
-  );
-}
-
-function Buttons({ running }) {
-  const navigation = useNavigation();
-  const attempt = useAttempt();
-  const discard = useDiscard();
-  const returnToTest = useReturnToSession('recovery');
-  const { start, stop } = useActions('recorder');
-  const phase = useSelect('recorder', (state) => state.phase);
-  const type = useSelect('recorder', ({ session }) => session?.type);
-  const connected = useIsConnected();
-  const roomy = useIsRoomy();
-
-  function mainAction() {
-    if (type === 'recovery') return { title: 'Back to the test', icon: 'stopwatch-outline', onPress: returnToTest };
-    if (phase === 'recording') return { title: roomy ? 'Stop Recording' : 'Stop', icon: 'stop', onPress: stop };
-    if (phase === 'closing') return { title: 'Finishing…', disabled: true };
-    if (phase !== 'idle') return { title: 'Save', icon: 'checkmark', onPress: stop };
-    if (!connected) return { title: 'Connect', icon: 'bluetooth', onPress: () => navigation.navigate('Pairing') };
-    const record = () => attempt('Could not start', () => start('spot'));
-    return { title: roomy ? 'Start Recording' : 'Record', icon: 'radio-button-on', onPress: record };
-  }
-
-  return (
-    <Row style={styles.buttons}>
-      {type === 'spot' &&
-        (roomy ? (
-          <Button kind="quietDanger" title="Discard" onPress={discard} />
-        ) : (
-          <IconButton icon="trash" label="Discard" tone={running ? 'onButton' : 'alarm'} size={28} onPress={discard} />
-        ))}
-      <Button kind={running ? 'quiet' : 'primary'} style={styles.main} {...mainAction()} />
     </Row>
   );
 }
@@ -93,7 +54,7 @@ export default function RecordDock({ onDim }) {
     <Dock style={[styles.dock, running && { backgroundColor: colors.recording }]}>
       <DockMessage />
       {isOpen ? <OpenSession running={running} onDim={onDim} /> : <ProfileSwitcher />}
-      <Buttons running={running} />
+      <DockButtons running={running} />
     </Dock>
   );
 }
@@ -102,6 +63,4 @@ const styles = StyleSheet.create({
   dock: { flexShrink: 1 },
   session: { minHeight: TOUCH },
   dim: { alignItems: 'center', justifyContent: 'center' },
-  buttons: { paddingTop: 6 },
-  main: { flex: 1 },
 });

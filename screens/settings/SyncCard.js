@@ -3,6 +3,7 @@ import ListRow, { ListCard } from '../../components/ListRow';
 import Toggle from '../../components/Toggle';
 import { useActions, useCommands } from '../../state/storesContext';
 import HealthAccessHint, { useHealthAccess } from '../health/HealthAccessHint';
+import { useSyncSummary } from '../health/useSyncSummary';
 import { useActiveProfile } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
 import { useSyncQuestion } from '../profiles/useSyncQuestion';
@@ -15,6 +16,7 @@ export default function SyncCard() {
   const { updateProfile } = useCommands();
   const { requestAccess } = useActions('healthSync');
   const access = useHealthAccess();
+  const summary = useSyncSummary();
   const profile = useActiveProfile();
 
   async function setSync(healthSync) {
@@ -27,7 +29,12 @@ export default function SyncCard() {
     <>
       <ListCard>
         <Toggle icon="heart-outline" label={`Sync for ${profile.name}`} value={profile.healthSync} onChange={setSync} />
-        <ListRow icon="sync-outline" title="Sync status" onPress={() => navigation.navigate('Health')} />
+        <ListRow
+          icon="sync-outline"
+          title="Sync status"
+          value={summary}
+          onPress={() => navigation.navigate('Health')}
+        />
       </ListCard>
       {profile.healthSync && <HealthAccessHint access={access} />}
     </>

@@ -1,6 +1,9 @@
 import { LONG_NAME, getLive, record, send, stream } from '../acceptance/flows';
 import { expect, test } from './fixtures';
 import { layoutFaults } from './layoutFaults';
+import { NOTCH, SMALL, TALL, setPhone } from './phones';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 const FIVE_ALARMS = { spo2: 88, pr: 130, pi: 0.25, rrp: 30, pvi: 100 };
 
@@ -27,17 +30,13 @@ test('five alarms on 360 × 640 leave the values and Stop in view, and move noth
   for (const locator of [list, ...fixed]) await expect(locator).toBeInViewport({ ratio: 0.99 });
 });
 
-for (const [width, height, percent] of [
-  [320, 568, 100],
-  [320, 568, 200],
-  [390, 844, 100],
+for (const [viewport, textPercent] of [
+  [SMALL, 100],
+  [SMALL, 200],
+  [TALL, 100],
 ]) {
-  test.describe(`${width} × ${height} with text at ${percent}%`, () => {
-    test.use({ viewport: { width, height } });
-    test.beforeEach(async ({ page, context }) => {
-      const browser = await context.newCDPSession(page);
-      await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
-    });
+  test.describe(`${viewport.width} × ${viewport.height} with text at ${textPercent}%`, () => {
+    setPhone({ viewport, textPercent });
 
     test('any number of alarms stays inside the banner', async ({ app, page }) => {
       await getLive(app);
@@ -58,25 +57,47 @@ for (const [width, height, percent] of [
       expect(await page.evaluate(layoutFaults)).toEqual([]);
     });
 
-    test('the card after Stop and an offer leave the values and the main button in view', async ({ app, page }) => {
-      const inView = async (button) => {
-        const wanted = [page.getByTestId('value-spo2'), page.getByRole('button', { name: button })];
-        for (const locator of wanted) await expect(locator).toBeInViewport({ ratio: 0.99 });
-      };
+    test('an offer leaves the values, its cause and Save in view', async ({ app, page }) => {
       await getLive(app, { name: LONG_NAME });
-      await record(app, [5]);
-      await app.has('after-stop', 1);
-      await inView(/^(Start Recording|Record)$/);
-
-      await app.wait(600);
       await app.press(/^(Start Recording|Record)$/);
       await stream(app, 5);
-      await app.demo('play', 'emptyScan');
-      await inView(/^Save$/);
-      await expect(page.getByText(/^The sensor disconnected/).first()).toBeInViewport({ ratio: 0.5 });
+      await app.demo('play', 'bluetoothOff');
+      const wanted = [page.getByTestId('value-spo2'), button(page, 'Turn on Bluetooth'), button(page, 'Save')];
+      for (const locator of wanted) await expect(locator).toBeInViewport({ ratio: 0.99 });
+      await expect(page.getByText(/^Bluetooth is off/).first()).toBeInViewport({ ratio: 0.4 });
     });
   });
 }
+
+test.describe('with a notch', () => {
+  setPhone({ viewport: TALL, notch: true });
+
+  test('all of Live fits 390 × 844, and a pushed screen keeps its title', async ({ app, page }) => {
+    await getLive(app, { name: LONG_NAME });
+    await send(app);
+    const entries = page.getByTestId('entry-points');
+    await expect(entries).toBeInViewport({ ratio: 0.99 });
+    expect((await entries.boundingBox()).height).toBeLessThan(2 * 44);
+    await app.press('Thresholds');
+    expect((await page.getByRole('heading', { name: 'Thresholds' }).boundingBox()).y).toBeGreaterThan(NOTCH.top + 8);
+  });
+});
+
+test('the result fits 360 × 640, and a problem’s toast hides no live value and no button', async ({ app, page }) => {
+  await getLive(app, { health: true });
+  await app.demo('setHealthMode', 'refuse');
+  await record(app, [5]);
+  await expect(page.getByTestId('session-result')).toBeInViewport({ ratio: 0.99 });
+  await app.notifies('Demo Health declined it.');
+  await button(page, 'Done').dispatchEvent('click');
+  await send(app);
+  const toast = await page.getByTestId('toast').boundingBox();
+  const [value, start] = await Promise.all(
+    [page.getByTestId('value-pvi'), button(page, 'Start Recording')].map((part) => part.boundingBox()),
+  );
+  expect(toast.y).toBeGreaterThan(value.y + value.height);
+  expect(toast.y + toast.height).toBeLessThan(start.y);
+});
 
 test('a screen reader hears an alarm once, when it comes on', async ({ app, page }) => {
   await getLive(app);

@@ -4,7 +4,7 @@ export const SMALL = { width: 320, height: 568 };
 export const MEDIUM = { width: 360, height: 640 };
 export const TALL = { width: 390, height: 844 };
 
-const NOTCH = { top: 47, bottom: 34 };
+export const NOTCH = { top: 47, bottom: 34 };
 
 /** Makes the browser of the tests around it look like a phone. */
 export function setPhone({ viewport, colorScheme = 'light', notch = false, textPercent = 100 }) {

@@ -72,7 +72,7 @@ export default {
     await app.sees(/^Saved: /);
   },
 
-  async 'the dimming outlasts a disconnect, and ends with the recording'(app) {
+  async 'the dimming outlasts a disconnect and the end of the recording'(app) {
     await getLive(app);
     await app.press('Start Recording');
     await stream(app, 5);
@@ -81,16 +81,58 @@ export default {
     await app.sees(/^Sensor disconnected/);
     await app.has('dimmed', 1);
     await app.wait(6 * 60_000);
-    await app.has('dimmed', 0);
+    await app.sees('A recording is waiting to be saved');
+    await app.has('dimmed', 1);
+    await app.has('elapsed', 0);
+    await app.press('Brighten the screen');
     await app.offers('Save');
   },
 
-  async 'the card after Stop needs no answer'(app) {
+  async 'the result takes the place of the live values, shows an alarm, and needs no answer'(app) {
     await getLive(app);
     await record(app, [5]);
-    await app.has('after-stop', 1);
+    await app.has('session-result', 1);
+    await app.has('card-spo2', 0);
+    await send(app, { spo2: 85 });
+    await app.has('alarm-banner', 1);
     await record(app, [6, { spo2: 93 }]);
-    await app.shows('after-stop', /93\.0%/);
+    await app.shows('session-result', /93\.0/);
+    await app.press('Done');
+    await app.has('card-spo2', 1);
+  },
+
+  async 'a one-minute reading takes one tap, waits for a finger, counts down and shows its result'(app) {
+    await getLive(app);
+    await app.press('1-minute reading');
+    await stream(app, 2, { signalOk: false });
+    await app.shows('minute-left', /^Waiting/);
+    await stream(app, 20);
+    await app.shows('minute-left', /^(3\d|4[01])$/);
+    await stream(app, 44);
+    await app.sees(/^Saved: 1 min/);
+    await app.shows('session-result', /Sam.*Reading.*97\.0.*64\.0/);
+  },
+
+  async 'a one-minute reading that ends behind another tab says so there'(app) {
+    await getLive(app);
+    await app.press('1-minute reading');
+    await app.tab('Profiles');
+    await stream(app, 7);
+    await app.wait(25_000);
+    await app.notifies(/^Saved, but cut short/);
+    await app.tab('Live');
+    await app.has('session-result', 1);
+  },
+
+  async 'with Bluetooth off in a recording, the dock names it and leads to turning it on'(app) {
+    await getLive(app);
+    await app.press('Start Recording');
+    await stream(app, 5);
+    await app.demo('play', 'bluetoothOff');
+    await app.sees(/^Bluetooth is off/);
+    await app.has('connection', 1);
+    await app.press('Turn on Bluetooth');
+    await app.sees('Device Pairing');
   },
 
   async 'an offer names the profile that recorded it'(app) {

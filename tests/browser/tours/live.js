@@ -1,14 +1,14 @@
-import { LONG_NAME, getLive, record, send } from '../../acceptance/flows';
+import { LONG_NAME, getLive, record, send, stream } from '../../acceptance/flows';
 
 const FIVE_ALARMS = { spo2: 88, pr: 230, pi: 0.25, rrp: 30, pvi: 100 };
 
 export default async function tour(app, inspect) {
   await getLive(app, { name: LONG_NAME });
   await record(app, [4], [3, { spo2: 86, pviConf: 'low' }]);
-  await app.has('after-stop', 1);
+  await app.has('session-result', 1);
   await send(app);
   await inspect('Live after Stop');
-  await app.press('Dismiss');
+  await app.press('Done');
   await send(app, { pviConf: 'low', pr: 110, spo2: 100 });
   await inspect('Live');
   await send(app, { signalOk: false });
@@ -19,6 +19,13 @@ export default async function tour(app, inspect) {
     await app.press('Back');
   }
   await app.wait(600);
+  await app.press(/^1.min/);
+  await inspect('One minute, waiting');
+  await stream(app, 7);
+  await inspect('One minute');
+  await app.wait(30_000);
+  await app.has('session-result', 1);
+  await inspect('One minute, cut short');
   await app.press(/^(Start Recording|Record)$/);
   await send(app);
   await inspect('Live while recording');
@@ -40,4 +47,7 @@ export default async function tour(app, inspect) {
   await app.demo('play', 'emptyScan');
   await app.press(/Sensor disconnected/);
   await inspect('Live with an offer');
+  await app.demo('play', 'bluetoothOff');
+  await app.offers('Turn on Bluetooth');
+  await inspect('Live with Bluetooth off');
 }

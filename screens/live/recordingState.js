@@ -1,0 +1,10 @@
+import { isRunning } from '../../state/recorder';
+import { useSelect } from '../../state/storesContext';
+
+export const useIsMinute = () => useSelect('recorder', (state) => isRunning(state) && state.session.isMinute);
+
+/** Whether a recording waits for the sensor to come back. */
+export const useIsInterrupted = () => useSelect('recorder', ({ phase }) => phase === 'interrupted');
+
+/** The outcome of a recording that has just been saved, or null. A recovery test's result has its own screen. */
+export const savedOutcome = ({ outcome }) => (outcome?.kind === 'saved' && outcome.type === 'spot' ? outcome : null);
