@@ -1,4 +1,4 @@
-import { Cancelled, explain, refuseIf } from '../../rules/errors';
+import { Cancelled, explain, isDiskFull, refuseIf } from '../../rules/errors';
 import { readFile } from '../../rules/importing/readFile';
 import { createTrack } from '../../rules/samples/track';
 
@@ -73,7 +73,7 @@ export async function addFiles(files, outcome, { database, clock, newId, job, pr
     try {
       await addFile(surveyed, place);
     } catch (error) {
-      if (error instanceof Cancelled || error === failure) throw error;
+      if (error instanceof Cancelled || error === failure || isDiskFull(error)) throw error;
       outcome.problems.push({ name: surveyed.file.name, cause: explain(error) });
     }
   }

@@ -24,6 +24,10 @@ const KINDS = {
   link: oneOf('lost', 'back'),
   backup: PATH,
   restore: PATH,
+  import: {
+    test: (files) => Array.isArray(files) && files.length > 0 && files.every(PATH.test),
+    wanted: 'a list of the paths of files',
+  },
   app: oneOf('killed'),
 };
 
@@ -44,6 +48,7 @@ function problemOf(event, kinds, previous) {
   if (previous?.app) return 'nothing can follow "killed".';
   if (![undefined, true, false].includes(event.regionFlag)) return '"regionFlag" must be true or false.';
   if (event.zone !== undefined && !isZone(event.zone)) return '"zone" must be a time zone, such as "Europe/Berlin".';
+  if (![undefined, 'dmy', 'mdy'].includes(event.dateOrder)) return '"dateOrder" must be "dmy" or "mdy".';
   return KINDS[kind].test(event[kind]) ? null : `"${kind}" must be ${KINDS[kind].wanted}.`;
 }
 
