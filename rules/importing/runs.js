@@ -1,12 +1,12 @@
 import { refuseIf } from '../errors';
-import { createTrack } from '../samples/track';
 import { THIS_APP, layoutOf } from './columns';
 import { createRowReader, isBlank } from './rowReader';
 import { LOST_SECONDS } from './stamps';
+import { createTable } from './values';
 
 // A file's day order and step are known only at its end, so its rows are first gathered in *runs*. A run is rows
 // of one chunk that follow one another and share a `date`, an `offset` and a `session` cell, and lies `from` one index `to`
-// another of that chunk's `table`: `{ clocks, track, isValid }`, by row. One that `followsHeading` stands below a
+// another of that chunk's `table` of clocks and values. One that `followsHeading` stands below a
 // header or title in the middle of the file.
 
 const LONGEST_STEP = 5;
@@ -34,10 +34,19 @@ export function createRunGatherer(zoneOffsetAt) {
   const forReader = { zoneOffsetAt, onUngraded: (key) => ungraded.add(key) };
   let [layout, reader, run, lastClock] = [null, null, null, null];
   let followsHeading = false;
+  // The chunk in hand, with the rows that were `taken` from it, of which the first `valued` have their values read.
+  let chunk = null;
 
   function noteFault(number, fault) {
     faults.push(`Row ${number} ${fault}`);
     refuseIf(faults.length > MOST_UNREAD_AT_END && faults[0]);
+  }
+
+  /** Column by column, which is much faster than row by row. */
+  function readValues() {
+    const found = reader.readValues(chunk.taken, chunk.valued, chunk.table);
+    refuseIf(found && `Row ${chunk.number + chunk.rows.indexOf(found.row)} ${found.fault}`);
+    chunk.valued = chunk.taken.length;
   }
 
   /** Files that were joined by hand repeat their header, and need not have the same one. */
@@ -45,44 +54,44 @@ export function createRunGatherer(zoneOffsetAt) {
     if (row.every(isBlank)) return;
     if (reader.hasFigures(row)) return noteFault(number, reader.whyNoTime(row));
     const next = layoutOf(row);
-    if (next.lacking.length === 0) reader = createRowReader(next, forReader);
+    if (next.lacking.length === 0) {
+      readValues();
+      reader = createRowReader(next, forReader);
+    }
     [followsHeading, run, lastClock] = [true, null, null];
   }
 
-  function addRow(row, number, table, index) {
+  function addRow(row, number) {
     const stamp = reader.readTime(row);
     if (!stamp) return addUntimed(row, number);
-    const fault = reader.whyMisshapen(row) ?? reader.readValues(row, table, index);
+    const fault = reader.whyMisshapen(row);
     if (fault) return noteFault(number, fault);
     if (faults.length > 0) refuseIf(faults[0]);
 
     const { date, offset, clock } = stamp;
+    const { table, taken } = chunk;
     const session = reader.sessionOf(row);
     const isSameDate = run && run.date.dmy === date.dmy && run.date.mdy === date.mdy;
     if (!isSameDate || run.offset !== offset || run.session !== session) {
       const isRecovery = reader.isRecovery(row);
-      run = { date, offset, session, isRecovery, followsHeading, number, table, from: index, to: index };
+      run = { date, offset, session, isRecovery, followsHeading, number, table, from: taken.length, to: 0 };
       runs.push(run);
       followsHeading = false;
     }
-    table.clocks[index] = clock;
-    run.to += 1;
+    table.clocks[taken.length] = clock;
+    run.to = taken.push(row);
     if (lastClock !== null) distances.set(clock - lastClock, (distances.get(clock - lastClock) ?? 0) + 1);
     lastClock = clock;
   }
 
   return {
-    add(chunk) {
-      layout ??= chunk.layout;
+    add({ layout: first, rows, number }) {
+      layout ??= first;
       reader ??= createRowReader(layout, forReader);
+      chunk = { rows, number, table: createTable(rows.length), taken: [], valued: 0 };
       run = null;
-      const { rows, number } = chunk;
-      const { length } = rows;
-      const table = { clocks: new Int32Array(length), track: createTrack(length), isValid: new Uint8Array(length) };
-      for (let i = 0, index = 0; i < length; i++) {
-        addRow(rows[i], number + i, table, index);
-        index = run?.to ?? index;
-      }
+      for (let i = 0; i < rows.length; i++) addRow(rows[i], number + i);
+      readValues();
     },
 
     finish() {

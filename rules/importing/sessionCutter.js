@@ -5,8 +5,10 @@ import { findClockChange } from '../time';
 import { createInstantFinder } from './instants';
 import { DAY_SECONDS } from './stamps';
 
+/** Whether a valid sample still belongs to a session. Both are seconds from its start. */
 const joinsRecording = (second, lastValid) =>
   second <= Math.min(LAST_SECOND.spot, lastValid + breakSecondsAfter(lastValid));
+
 const columnsOf = (track) => COLUMNS.map((name) => track[name]);
 
 /**

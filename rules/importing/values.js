@@ -31,6 +31,9 @@ function stored(frame) {
   return { reading, track, flags: track.flags[0], isVital: isValidSample({ ...reading, signalOk: true }) };
 }
 
+const GAP = 0;
+const GOOD_SIGNAL = stored({ signalOk: true }).flags;
+
 function readValue({ key, label, confidence }, cell, gradeCell) {
   const [number, grade] = [numberOf(cell), tidy(gradeCell)];
   if (Number.isNaN(number)) return fault(cell, `${label}, which is not a number`);
@@ -45,52 +48,73 @@ function readValue({ key, label, confidence }, cell, gradeCell) {
 function readSignal(cell) {
   const signalOk = TRUE.includes(tidy(cell));
   if (!signalOk && !FALSE.includes(tidy(cell))) return fault(cell, 'signal_ok, which is not true or false');
-  return { signalOk, flags: stored({ signalOk }).flags };
+  return { code: signalOk, flags: stored({ signalOk }).flags, isVital: false };
 }
 
-function remember(known, text, meaning) {
-  if (known.size < MOST_REMEMBERED) known.set(text, meaning);
-  return meaning;
-}
+/** A column has few different cells, so each is read only once. `gradePlace` is where its confidence is, if anywhere. */
+function createColumnReader(place, gradePlace, read) {
+  let [grade, known] = ['', new Map()];
+  const byGrade = new Map([[grade, known]]);
 
-/**
- * Gives a function that writes a row's values at an index of `{ track, isValid }`, or leaves a gap there. If it cannot, it
- * gives the end of a sentence that begins with the row. A column has few different cells, and each is read only once.
- * `onUngraded` hears of each parameter that has a value without a confidence.
- */
-export function createValueReader(places, onUngraded) {
-  const columns = PARAMETERS.filter(({ key }) => key in places).map((parameter) => ({
-    parameter,
-    place: places[parameter.key],
-    gradePlace: places[parameter.confidence?.frame] ?? null,
-    known: new Map(),
-  }));
-  const signals = new Map();
-
-  return (row, { track, isValid }, index) => {
-    const word = places.signalOk === undefined ? 'true' : (row[places.signalOk] ?? '');
-    const signal = signals.get(word) ?? remember(signals, word, readSignal(word));
-    if (signal.fault) return signal.fault;
-    let { flags } = signal;
-    let isVital = false;
-
-    for (let i = 0; i < columns.length; i++) {
-      const { parameter, place, gradePlace, known } = columns[i];
-      const cell = row[place] ?? '';
-      const grade = gradePlace === null ? '' : (row[gradePlace] ?? '');
-      const text = grade === '' ? cell : `${cell}\n${grade}`;
-      let value = known.get(text);
-      if (value === undefined) {
-        value = remember(known, text, readValue(parameter, cell, grade));
-        if (value.isUngraded) onUngraded(parameter.key);
+  return (rows, from, codes, flags, isVital) => {
+    for (let index = from; index < rows.length; index++) {
+      const row = rows[index];
+      if (gradePlace !== undefined && row[gradePlace] !== grade) {
+        grade = row[gradePlace];
+        if (!byGrade.has(grade)) byGrade.set(grade, new Map());
+        known = byGrade.get(grade);
       }
-      if (value.fault) return value.fault;
-      track[parameter.key][index] = value.code;
-      flags |= value.flags;
-      isVital ||= value.isVital;
+      let value = known.get(row[place]);
+      if (value === undefined) {
+        value = read(row[place] ?? '', grade ?? '');
+        if (value.fault) return { row, fault: value.fault };
+        if (known.size < MOST_REMEMBERED) known.set(row[place], value);
+      }
+      codes[index] = value.code;
+      flags[index] |= value.flags;
+      if (value.isVital) isVital[index] = true;
     }
-    track.flags[index] = isVital || !signal.signalOk ? flags : 0;
-    isValid[index] = isVital && signal.signalOk;
     return null;
   };
 }
+
+/**
+ * Gives a function that writes the values of `rows`, from an index on, at the same indexes of a table. At a cell
+ * that it cannot read it gives `{ row, fault }`, with the end of a sentence that begins with that row. `onUngraded` hears of
+ * each parameter that has a value without a confidence.
+ */
+export function createValueReader(places, onUngraded) {
+  const readSignals = 'signalOk' in places && createColumnReader(places.signalOk, undefined, readSignal);
+  const columns = PARAMETERS.filter(({ key }) => key in places).map((parameter) => ({
+    key: parameter.key,
+    read: createColumnReader(places[parameter.key], places[parameter.confidence?.frame], (cell, gradeCell) => {
+      const value = readValue(parameter, cell, gradeCell);
+      if (value.isUngraded) onUngraded(parameter.key);
+      return value;
+    }),
+  }));
+
+  return (rows, from, { track, signalOk, isValid }) => {
+    const { flags } = track;
+    if (!readSignals) {
+      signalOk.fill(true, from, rows.length);
+      flags.fill(GOOD_SIGNAL, from, rows.length);
+    }
+    let fault = readSignals && readSignals(rows, from, signalOk, flags, isValid);
+    for (const { key, read } of columns) fault ||= read(rows, from, track[key], flags, isValid);
+
+    for (let index = from; index < rows.length; index++) {
+      if (!signalOk[index]) isValid[index] = false;
+      else if (!isValid[index]) flags[index] = GAP;
+    }
+    return fault;
+  };
+}
+
+/** Room for the values of so many rows, and for their `clocks`. */
+export const createTable = (length) => ({
+  track: createTrack(length),
+  signalOk: new Uint8Array(length),
+  isValid: new Uint8Array(length),
+  clocks: new Int32Array(length),
+});

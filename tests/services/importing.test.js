@@ -1,4 +1,3 @@
-// On both platforms.
 import fs from 'node:fs';
 import { generateExport } from '../../services/sensor/standInExport';
 import { disk } from '../fakes/disk';
@@ -171,7 +170,7 @@ test('it does not start during a recording', async () => {
 
 test('a recording that starts meanwhile is written at once, and both finish', async () => {
   await pickToImport(phone, manyFiles());
-  life.latency = (call) => (call === 'copy' ? 400 : 5);
+  life.latency = (call) => (call === 'copyAsync' ? 400 : 5);
   const adding = importing().confirm();
   await phone.advance(1000);
   await phone.until(phone.state('recorder').start());
