@@ -1,0 +1,3 @@
+export const selectBlob = (column) => column;
+
+export const blobOf = (selected) => selected;
