@@ -1,7 +1,7 @@
 import { PARAMETER } from '../parameters';
 import { columnWidthFor, columnsOf, gapsOf, runsOf } from './thinning';
 import { sessionTicks } from './ticks';
-import { spanOf, wholeView } from './view';
+import { isSameView, spanOf, wholeView } from './view';
 
 // What a chart shows, with no size yet: `{ first, last, lines, gaps, tickSets }`. Along x it runs from `first` to
 // `last`, in seconds or days. `lines` maps a tone to its runs, a run is an unbroken list of columns, and a column is
@@ -18,9 +18,11 @@ const NIGHT_SPO2 = { low: 85, high: 100 };
 const ticksByView = new WeakMap();
 
 function sharedTicks(session, view, reach) {
-  if (ticksByView.get(view)?.session !== session)
-    ticksByView.set(view, { session, tickSets: sessionTicks(session, view, reach) });
-  return ticksByView.get(view).tickSets;
+  const known = ticksByView.get(view);
+  if (known?.session === session && isSameView(known.reach, reach)) return known.tickSets;
+  const tickSets = sessionTicks(session, view, reach);
+  ticksByView.set(view, { session, reach, tickSets });
+  return tickSets;
 }
 
 /** One parameter of a session, over the seconds of `view`. */

@@ -17,7 +17,7 @@ export async function openStored(app, ...sessions) {
     sessions.map((session) => ({ type: 'spot', ...BEDTIME, ...session })),
   );
   await app.tab('History');
-  await app.press(new RegExp(sessions.at(-1).type === 'recovery' ? 'Drop.*Jan 5' : 'Long recording'));
+  await app.press(sessions.at(-1).type === 'recovery' ? /Recovery test · / : /Night · /);
   await app.has('chart-spo2', 1);
 }
 

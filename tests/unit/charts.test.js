@@ -2,9 +2,12 @@ import * as fc from 'fast-check';
 import { sessionChart } from '../../rules/charts/chartData';
 import { textWidth } from '../../rules/charts/labels';
 import { layOutChart } from '../../rules/charts/layout';
+import { chartShapes } from '../../rules/charts/shapes';
+import { chartSvg } from '../../rules/charts/svg';
 import { PARAMETER, PARAMETERS } from '../../rules/parameters';
 import { toReading } from '../../rules/readings';
 import { trackOf } from '../../rules/samples/track';
+import { DAY } from '../../theme/palettes';
 import { anyFrame, forAll } from './properties';
 
 const SIZE = { width: 248, height: 124, fontSize: 12 };
@@ -69,6 +72,17 @@ describe('the value axis', () => {
     expect(layoutOf('spo2', [96, 90, 96]).pastLimits).toBe('');
   });
 
+  test('takes in 85 to 100 for a night’s SpO2, and more where the night goes further', () => {
+    const heightsOf = (kind, lowest) => {
+      const chart = chartOf(9, (second) => (second === 4 ? lowest : 96), 'spo2', { kind });
+      const { toY, plot } = layOutChart({ chart, measure: PARAMETER.spo2, ...SIZE });
+      return [70, 85, 100].map((value) => toY(value) >= plot.top && toY(value) <= plot.bottom);
+    };
+    expect(heightsOf('night', 95)).toEqual([false, true, true]);
+    expect(heightsOf('night', 70)).toEqual([true, true, true]);
+    expect(heightsOf('reading', 95)).toEqual([false, false, false]);
+  });
+
   test('has two ticks where only one round value lies in its span', () => {
     const { yLabels } = layoutOf('rrp', [11, 19]);
     expect(yLabels.filter(({ side }) => !side).length).toBeGreaterThan(1);
@@ -114,3 +128,38 @@ test('a long session’s axis has round times of the clock where it was recorded
   expect(xLabels.map(({ label }) => label.replace(/\s/, ' '))).toEqual(['12 AM', '2 AM', '4 AM', '6 AM']);
   expect(xLabels[0].at).toBe(toX(72 * 60 + 47));
 });
+<<<<<<< ours
+=======
+
+test('as SVG text a chart has each of its shapes, and a label stays text', () => {
+  const chart = {
+    ...chartOf(9, (second) => second !== 2 && 93 - second),
+    spans: [{ from: 3, to: 6, label: '</svg>&' }],
+  };
+  const layout = layOutChart({ chart, measure: PARAMETER.spo2, limit: { low: 90 }, ...SIZE });
+  const svg = chartSvg(layout, DAY);
+  expect(svg.match(/<(path|text) /g)).toHaveLength(chartShapes(layout, DAY).length);
+  expect(svg).toContain(`<path d="${layout.limitLines}" stroke="${DAY.alarm}" stroke-dasharray="5 4"/>`);
+  expect(svg).toContain('>&#60;/svg&#62;&#38;</text>');
+});
+
+describe('a trend', () => {
+  const TODAY = Date.UTC(2027, 0, 6) / 86_400_000;
+  const trendOf = (dayCount, has) => {
+    const firstDay = TODAY - dayCount + 1;
+    const days = Array.from({ length: dayCount }, (_, n) => ({ day: firstDay + n, value: 96 }));
+    return trendChart({ days: days.filter((_, n) => has(n)), firstDay, dayCount });
+  };
+
+  test('has a lone day as a run of its own, and ends today', () => {
+    const chart = trendOf(7, (n) => [2, 5, 6].includes(n));
+    expect(chart.lines.good.map((run) => run.map(({ x }) => TODAY - x))).toEqual([[4], [1, 0]]);
+    expect(layOutChart({ chart, measure: PARAMETER.spo2, ...SIZE }).xLabels.at(-1).label).toBe('Jan 6');
+  });
+
+  test('shows one missing day among 2,500', () => {
+    const { lines, gaps } = trendOf(2500, (n) => n !== 1234);
+    expect([lines.good.length, gaps.length]).toEqual([2, 1]);
+  });
+});
+>>>>>>> theirs
