@@ -58,10 +58,13 @@ class NativeDatabase {
     if (disk.capacity < Infinity && disk.freeBytes() < WAL_INDEX_BYTES && !fs.existsSync(`${this.file}-shm`)) {
       throw failure('IOERR', 'disk I/O error');
     }
-    this.db.exec(`
-      PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -2000;
-      PRAGMA synchronous = ${disk.syncs ? 'FULL' : 'OFF'}`);
     this.begun = true;
+    this.db.exec('PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY');
+    try {
+      this.db.exec(`PRAGMA cache_size = -2000; PRAGMA synchronous = ${disk.syncs ? 'FULL' : 'OFF'}`);
+    } catch {
+      // These two read the list of tables. On a phone, damage in that is met by the app's own statement.
+    }
   }
 
   prepare(sql) {
@@ -115,7 +118,9 @@ class NativeStatement {
       const { sql } = this;
       const statement = connection.prepare(sql);
       disk.statements?.push({ sql, values: Object.values(parameters) });
-      const values = Object.values(parameters).map(NAMES_A_FILE.test(sql) ? disk.pathOf : bound);
+      const listed = Object.values(parameters).map(NAMES_A_FILE.test(sql) ? disk.pathOf : bound);
+      // better-sqlite3 takes ?1 for a name.
+      const values = /\?\d/.test(sql) ? Object.fromEntries(listed.map((value, at) => [at + 1, value])) : listed;
       return connection.perform(sql, !statement.readonly && !NEEDS_NO_ROOM.test(sql), () => {
         if (!statement.reader) {
           const { changes, lastInsertRowid } = statement.run(values);
@@ -147,5 +152,6 @@ export default {
   NativeDatabase,
   NativeStatement,
   defaultDatabaseDirectory: DATABASE_DIRECTORY,
+  deleteDatabaseAsync: (file) => call('delete', () => fs.rmSync(disk.pathOf(file))),
   ensureDatabasePathExistsAsync: async () => {},
 };
