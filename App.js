@@ -1,12 +1,13 @@
 import { reloadAppAsync } from 'expo';
 import { loadAsync } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
+import { useStore } from 'zustand';
 import { startApp } from './bootstrap';
 import Button from './components/Button';
 import { DialogProvider } from './components/Dialog';
@@ -14,9 +15,11 @@ import ErrorBoundary from './components/ErrorBoundary';
 import { ICON_FONT } from './components/Icon';
 import Message from './components/Message';
 import Page, { Backdrop } from './components/Page';
+import Progress from './components/Progress';
 import Announcements from './navigation/Announcements';
 import RootNavigator from './navigation/RootNavigator';
 import { explain } from './rules/errors';
+import { createLaunchStore } from './state/launch';
 import { StoresContext } from './state/storesContext';
 import { APP_WIDTH } from './theme/spacing';
 import ThemeProvider from './theme/ThemeProvider';
@@ -27,11 +30,12 @@ SplashScreen.preventAutoHideAsync();
 // In a browser too, so that a tab that is not shown is out of the keyboard's reach.
 if (Platform.OS === 'web') enableScreens();
 
-function Failure({ title, text, onRetry }) {
+function Failure({ title, text, onRetry, children }) {
   return (
     <Page belowStatusBar>
       <Message icon="alert-circle-outline" title={title} text={text}>
         <Button title="Try again" onPress={onRetry} />
+        {children}
       </Message>
     </Page>
   );
@@ -46,24 +50,34 @@ const screenFailure = (error, retry) => (
   />
 );
 
-function Launch({ launching }) {
-  const [{ value: stores, reason: error }, setResult] = useState({});
+const TakingOver = ({ isUpgrade, percent }) => (
+  <Page belowStatusBar>
+    <Message
+      icon={isUpgrade ? 'arrow-up-circle-outline' : 'construct-outline'}
+      title={isUpgrade ? 'Updating your data' : 'Repairing your data'}
+      text={`${isUpgrade ? 'This happens once.' : 'Some of it is damaged.'} If the app is closed meanwhile, nothing is lost.`}
+    >
+      <Progress label="Copying sessions" percent={percent} />
+    </Message>
+  </Page>
+);
 
-  useEffect(() => {
-    launching.then(([started]) => {
-      setResult(started);
-      SplashScreen.hide();
-    });
-  }, [launching]);
-
-  if (error)
+function Launch({ launch }) {
+  const { stores, error, takeover, repair } = useStore(launch);
+  if (error) {
     return (
       <Failure
         title="Could not open your data"
-        text={`${explain(error)} Nothing was changed.`}
+        text={`${explain(error)} Nothing was lost.`}
         onRetry={() => reloadAppAsync()}
-      />
+      >
+        {error.mayBeDamage && (
+          <Button kind="quiet" title="This is the newest version: repair my data" onPress={repair} />
+        )}
+      </Failure>
     );
+  }
+  if (!stores && takeover) return <TakingOver {...takeover} />;
   if (!stores) return <Backdrop belowStatusBar />;
   return (
     <StoresContext value={stores}>
@@ -93,13 +107,19 @@ function Frame({ children }) {
  */
 export function createApp(config) {
   // Without its own fonts the app is still usable.
-  const launching = Promise.allSettled([startApp(config), loadAsync({ ...FONT_FILES, ...ICON_FONT })]);
+  const fonts = loadAsync({ ...FONT_FILES, ...ICON_FONT }).catch(() => {});
+  const launch = createLaunchStore({ start: (opening) => startApp(config, opening), fonts });
+  const stopWatching = launch.subscribe(() => {
+    stopWatching();
+    SplashScreen.hide();
+  });
   return function App() {
     return (
       <ThemeProvider>
         <Frame>
           <StatusBar style="auto" />
-          <Launch launching={launching} />
+          <NavigationBar hidden={false} />
+          <Launch launch={launch} />
         </Frame>
       </ThemeProvider>
     );

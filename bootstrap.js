@@ -16,13 +16,13 @@ import { createForegroundService } from './services/wakefulness/foregroundServic
 import { createKeepAwake } from './services/wakefulness/keepAwake';
 import { createStores } from './state/createStores';
 
-/** Picks real or stand-in services, and wires them to the stores. */
-export async function startApp(appConfig) {
+/** Picks real or stand-in services, and wires them to the stores. `opening` is for an upgrade or a repair of the database. */
+export async function startApp(appConfig, opening) {
   const demo = appConfig.demo || !hardware;
   const clock = createClock();
   follow24HourSwitch();
   // Demo data has a file of its own, so a real build installed over a demo one never syncs or shows it.
-  const database = await openDatabase(demo ? 'demo.db' : 'oximeter.db', { clock });
+  const database = await openDatabase(demo ? 'demo.db' : 'oximeter.db', { clock, ...opening });
   const radio = demo ? createStandInRadio({ clock }) : hardware.createRadio({ clock });
   const healthWriter = demo ? createStandInWriter() : hardware.createHealthWriter();
 

@@ -6,7 +6,7 @@ import Row from './Row';
 import Text from './Text';
 import { useSpoken } from './useSpoken';
 
-/** Work that is under way, and can be cancelled. */
+/** Work that is under way. */
 export default function Progress({ label, percent, onCancel }) {
   const colors = useColors();
   useSpoken(label);
@@ -21,7 +21,7 @@ export default function Progress({ label, percent, onCancel }) {
           <View style={[styles.bar, { backgroundColor: colors.accent, width: `${percent}%` }]} />
         </View>
       </View>
-      <Button kind="quiet" title="Cancel" onPress={onCancel} />
+      {onCancel && <Button kind="quiet" title="Cancel" onPress={onCancel} />}
     </>
   );
 }

@@ -20,6 +20,7 @@ import { useStores } from '../state/storesContext';
 import { useColors } from '../theme/useColors';
 import NotificationTap from './NotificationTap';
 import { pushedLayout, pushedOptions } from './pushedScreens';
+import StorageNews from './StorageNews';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -82,6 +83,7 @@ export default function RootNavigator() {
         </Stack.Group>
       </Stack.Navigator>
       <NotificationTap />
+      <StorageNews />
     </NavigationContainer>
   );
 }

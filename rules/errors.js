@@ -1,6 +1,14 @@
 /** An action that the app's rules do not allow. Its message is written for the user. */
 export class Refusal extends Error {}
 
+/** The app's own file says that it is of a later format. It `mayBeDamage` if its tables are those of a known one. */
+export class NewerData extends Refusal {
+  constructor({ mayBeDamage }) {
+    super('Your data was saved by a newer version of this app. Update the app to open it.');
+    this.mayBeDamage = mayBeDamage;
+  }
+}
+
 /** Stored data that is known to be lost to damage. */
 export class Damage extends Error {}
 
@@ -14,8 +22,10 @@ export function refuseIf(message) {
 // Errors are told apart by their text, since the phones' libraries give no usable code.
 const causeOf = (error) => String(error?.message ?? error);
 
-export const isDamage = (error) =>
-  error instanceof Damage || /is malformed|malformed database|file is not a database/.test(causeOf(error));
+// The last three come of a damaged header. Nothing else makes one of the app's files read-only.
+const DAMAGE = /is malformed|malformed (database|JSON)|is not a database|unsupported file format|readonly database/;
+
+export const isDamage = (error) => error instanceof Damage || DAMAGE.test(causeOf(error));
 
 /** What `reading` gives, or null if it meets damage. */
 export const unlessDamaged = (reading) => reading.catch((error) => (isDamage(error) ? null : Promise.reject(error)));

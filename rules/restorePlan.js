@@ -1,39 +1,167 @@
 import { freeName, sameName } from './profileNames';
+import { OWN_TAG_COUNT, STANDARD_TAGS, findTag } from './tags';
 
-/**
- * Where each of a backup's profiles goes, given those `onPhone`, each of which says whether it `isEmpty`.
- * One that `isNew` gets a `name` that is free, or `replaces` an empty profile of the same name and takes its sync setting.
- */
-export function planProfiles(inBackup, onPhone) {
-  const arrives = ({ id }) => !onPhone.some((own) => own.id === id);
-  const givingWay = onPhone.filter((own) => own.isEmpty && !inBackup.some(({ id }) => id === own.id));
-  const taken = onPhone.map(({ name }) => name);
+/** The name of a profile whose own was lost to damage. */
+export const NAMELESS = 'Restored profile';
 
-  // Those whose names are free keep them, so a number given to another must not take one.
-  const settled = inBackup.map((profile) => {
-    if (!arrives(profile)) return { ...profile, ...onPhone.find(({ id }) => id === profile.id), isNew: false };
-    const place = givingWay.findIndex(({ name }) => sameName(name, profile.name));
-    if (place >= 0) {
-      const [{ id, healthSync }] = givingWay.splice(place, 1);
-      return { ...profile, isNew: true, replaces: id, healthSync };
-    }
-    if (taken.some((name) => sameName(name, profile.name))) return null;
-    taken.push(profile.name);
-    return { ...profile, isNew: true, healthSync: false };
-  });
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    if (!groups.has(keyOf(item))) groups.set(keyOf(item), []);
+    groups.get(keyOf(item)).push(item);
+  }
+  return groups;
+}
 
-  return inBackup.map((profile, place) => {
-    if (settled[place]) return settled[place];
-    taken.push(freeName(profile.name, taken));
-    return { ...profile, isNew: true, isNumbered: true, name: taken.at(-1), healthSync: false };
+/** For each profile of a backup, the one here that is its `home`, and a `namesake` that the user is asked about. */
+function findHomes(inBackup, onPhone, strangers) {
+  const known = inBackup.map(
+    ({ id, joinedIds }) =>
+      onPhone.find((own) => own.id === id) ??
+      onPhone.find((own) => own.joinedIds.includes(id) || joinedIds.includes(own.id)),
+  );
+  const free = new Set(onPhone.filter((own) => !known.includes(own)));
+  return inBackup.map(({ id, name }, place) => {
+    if (known[place]) return { home: known[place] };
+    const namesake = [...free].find((own) => sameName(own.name, name));
+    free.delete(namesake);
+    return { namesake, home: strangers.includes(id) ? undefined : namesake };
   });
 }
 
-/** What the user is shown: the profiles that gain something from `sessions`, and what they gain. */
-export const describeAdditions = (plan, sessions) =>
-  plan
-    .map(({ id, name, isNew, isNumbered, replaces, healthSync }) => {
-      const own = sessions.filter(({ profileId }) => profileId === id).sort((a, b) => a.startedAt - b.startedAt);
-      return { id, name, isNew, isNumbered, replaces, healthSync, count: own.length, first: own[0], last: own.at(-1) };
-    })
-    .filter(({ isNew, count }) => isNew || count > 0);
+const limitsText = (thresholds) =>
+  thresholds
+    .map(({ parameter, low, high, enabled }) => [parameter, low, high, enabled].join())
+    .sort()
+    .join();
+
+/** The later limits win. A profile that is joined keeps those set on it here, and takes only the others. */
+function limitsAfter(home, theirs, isJoining) {
+  const limitsChangedAt = Math.max(home.limitsChangedAt, theirs.limitsChangedAt);
+  const isSetHere = ({ parameter }) => home.thresholds.some((own) => own.parameter === parameter);
+  const joined = [...home.thresholds, ...theirs.thresholds.filter((threshold) => !isSetHere(threshold))];
+  const later = theirs.limitsChangedAt > home.limitsChangedAt ? theirs.thresholds : null;
+  const thresholds = isJoining ? joined : later;
+  const hasNewLimits = thresholds !== null && limitsText(thresholds) !== limitsText(home.thresholds);
+  return { thresholds, limitsChangedAt, hasNewLimits };
+}
+
+/** Each of the backup's profiles as it is to be written here, with the id that it has `inBackup`. */
+function planProfiles(inBackup, onPhone, strangers) {
+  const homes = findHomes(inBackup, onPhone, strangers);
+  const taken = onPhone.map(({ name }) => name);
+  const claim = (name) => !taken.some((other) => sameName(other, name)) && taken.push(name) > 0;
+  const wantsName = ({ name }, home) => !home || (home.name.startsWith(NAMELESS) && !name.startsWith(NAMELESS));
+  // Those whose names are free keep them, so a number given to another must not take one.
+  const keepsName = inBackup.map((profile, place) => wantsName(profile, homes[place].home) && claim(profile.name));
+
+  return inBackup.map((profile, place) => {
+    const { home, namesake } = homes[place];
+    const common = { ...profile, inBackup: profile.id, namesake, lastSync: null, tagsHere: home?.tags ?? [] };
+    if (!home) {
+      const name = keepsName[place] ? profile.name : freeName(profile.name, taken);
+      taken.push(name);
+      return { ...common, name, isNew: true, isNumbered: !keepsName[place], healthSync: false };
+    }
+    const isJoining = home === namesake;
+    return {
+      ...common,
+      ...limitsAfter(home, profile, isJoining),
+      id: home.id,
+      name: keepsName[place] ? profile.name : home.name,
+      birthYear: home.birthYear ?? (isJoining || keepsName[place] ? profile.birthYear : null),
+      healthSync: Boolean(home.healthSync),
+      isJoining,
+      isRenamed: keepsName[place],
+      tags: isJoining ? profile.tags : [],
+      joinedIds: [profile.id, ...profile.joinedIds].filter((id) => id !== home.id),
+    };
+  });
+}
+
+/** Gives a profile's spelling of a tag, which it gains if it has room for it. Null for one that is left out. */
+function createSpeller(tagsHere) {
+  const own = [...tagsHere];
+  const spellings = new Map();
+  function spell(name) {
+    if (!spellings.has(name)) {
+      const known = findTag([...STANDARD_TAGS, ...own], name);
+      const hasRoom = own.length < OWN_TAG_COUNT;
+      if (!known && hasRoom) own.push(name);
+      spellings.set(name, known ?? (hasRoom ? name : null));
+    }
+    return spellings.get(name);
+  }
+  return { spell, own, countLeftOut: () => [...spellings.values()].filter((name) => !name).length };
+}
+
+const differs = (theirs, ours) =>
+  theirs.profileId !== ours.profileId ||
+  (theirs.note ?? ours.note) !== ours.note ||
+  [...theirs.tags].sort().join('\n') !== [...ours.tags].sort().join('\n') ||
+  theirs.chosenKind !== (ours.isKindChosen && ours.type === 'spot' ? ours.kind : null) ||
+  theirs.kept.from !== ours.kept.from ||
+  theirs.kept.to !== ours.kept.to;
+
+/**
+ * What a restore writes: every one of the backup's `profiles`, and each of its `sessions` that `isNew`, `isMended` or
+ * `isLater` than the copy `onPhone`. `strangers` are the ids of the profiles that are not their namesakes here.
+ */
+export function planRestore(backup, onPhone, strangers = []) {
+  const profiles = planProfiles(backup.profiles, onPhone.profiles, strangers);
+  const homeIds = new Map(profiles.map(({ inBackup, id }) => [inBackup, id]));
+  const spellers = new Map(profiles.map(({ id, tagsHere }) => [id, createSpeller(tagsHere)]));
+  const copies = new Map(onPhone.sessions.map((session) => [session.id, session]));
+
+  const sessions = backup.sessions.flatMap((session) => {
+    const ours = copies.get(session.id);
+    const isLater = session.changedAt > ours?.changedAt;
+    const isMended = Boolean(ours) && backup.mends.has(session.id);
+    if (ours && !isLater) return isMended ? { ...session, profileId: ours.profileId, isMended } : [];
+    const profileId = homeIds.get(session.profileId);
+    const tags = [...new Set(session.tags.map(spellers.get(profileId).spell).filter(Boolean))];
+    const theirs = { ...session, profileId, tags };
+    return { ...theirs, isNew: !ours, isLater, isMended, isUpdated: isLater && differs(theirs, ours) };
+  });
+  // After the tags that are in use, which have the first claim to the room.
+  for (const { id, tags } of profiles) tags.forEach(spellers.get(id).spell);
+
+  const isHere = ({ id }) => copies.has(id);
+  return {
+    profiles: profiles.map((profile) => ({ ...profile, tags: spellers.get(profile.id).own })),
+    sessions,
+    alreadyHere: backup.sessions.filter(isHere).length,
+    lostSessions: backup.loss.sessions.filter((session) => !isHere(session)),
+    beyondLimits: [...spellers.values()].reduce((sum, one) => sum + one.countLeftOut(), backup.loss.beyondLimits),
+  };
+}
+
+function spanOf(sessions) {
+  const inOrder = [...sessions].sort((a, b) => a.startedAt - b.startedAt);
+  return { count: inOrder.length, first: inOrder[0], last: inOrder.at(-1) };
+}
+
+/** What the user is shown of a plan, or of the `sessions` that were done before it stopped. */
+export function describeRestore(backup, plan, sessions = plan.sessions) {
+  const added = sessions.filter(({ isNew }) => isNew);
+  const addedTo = groupBy(added, ({ profileId }) => profileId);
+  const ownedBy = groupBy(backup.sessions, ({ profileId }) => profileId);
+  const nameOf = (id) => plan.profiles.find(({ inBackup }) => inBackup === id)?.name;
+  const profiles = plan.profiles.map((profile) => ({
+    ...profile,
+    added: spanOf(addedTo.get(profile.id) ?? []),
+    owned: spanOf(ownedBy.get(profile.inBackup) ?? []),
+  }));
+  const updatedCount = sessions.filter(({ isUpdated, isMended }) => isUpdated || isMended).length;
+  return {
+    profiles: profiles.filter(
+      (one) => one.isNew || one.namesake || one.isRenamed || one.hasNewLimits || one.added.count,
+    ),
+    sessionCount: added.length,
+    updatedCount,
+    unchangedCount: plan.alreadyHere - updatedCount,
+    unreadable: plan.lostSessions.map((session) => ({ ...session, name: nameOf(session.profileId) })),
+    lostParts: [...backup.loss.parts],
+    beyondLimits: plan.beyondLimits,
+  };
+}

@@ -6,6 +6,7 @@ import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
 import { plural } from '../rules/wording';
 import { useActions, useCommands, useSelect, useStores } from '../state/storesContext';
+import { useDeleteDamagedFiles } from './backup/useDeleteDamagedFiles';
 import DemoButton from './demo/DemoButton';
 import { useAttempt } from './hooks/useAttempt';
 import { useQuery } from './hooks/useQuery';
@@ -20,6 +21,7 @@ export default function ProfilesScreen({ navigation }) {
   const { storeName } = useActions('healthSync');
   const { profiles, activeId, beingDeleted, readActivity } = useSelect('profiles', (state) => state);
   const { switchProfile, deleteProfile, profileSwitchProblem, profileDeletionProblem } = useCommands();
+  const askAboutDamagedFiles = useDeleteDamagedFiles();
   const switchProblem = useSelect('recorder', profileSwitchProblem);
   const activity = useQuery('activity', readActivity);
 
@@ -34,7 +36,7 @@ export default function ProfilesScreen({ navigation }) {
       yes: 'Delete',
       staleWhen: { store: recorder, why: () => profileDeletionProblem(id) },
     });
-    if (agreed) await attempt('Could not delete', () => deleteProfile(id));
+    if (agreed && (await attempt('Could not delete', () => deleteProfile(id)))) await askAboutDamagedFiles('profile');
   }
 
   return (

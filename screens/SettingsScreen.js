@@ -38,6 +38,7 @@ export default function SettingsScreen({ navigation }) {
   const { name } = useActiveProfile();
   const sensor = useSelect('sensor', (status) => (status.device ? linkInBrief(status) : 'Not paired'));
   const lastBackup = useSelect('preferences', (state) => state.lastBackup);
+  const hasDamagedFile = useSelect('damage', ({ kept }) => kept.length > 0);
   const open = (route) => () => navigation.navigate(route);
   return (
     <Page belowStatusBar aboveTabs>
@@ -64,6 +65,7 @@ export default function SettingsScreen({ navigation }) {
             value={lastBackup ? formatDate(lastBackup.at, lastBackup.offset) : 'No backup'}
             onPress={open('Backup')}
           />
+          {hasDamagedFile && <ListRow icon="warning-outline" title="Damaged file" onPress={open('Backup')} />}
           <ListRow icon="download-outline" title="Import readings" onPress={open('Import')} />
         </ListCard>
       </Section>

@@ -3,8 +3,10 @@ import { createAppStateStore } from './appState';
 import { createBackupStore } from './backup';
 import { createCharts } from './charts';
 import { createProfileCommands } from './commands/profileCommands';
+import { createReloadCommands } from './commands/reloadCommands';
 import { createSensorCommands } from './commands/sensorCommands';
 import { createSessionCommands } from './commands/sessionCommands';
+import { createDamageStore } from './damage';
 import { createDemoStore } from './demo';
 import { keepErasing } from './erasing';
 import { createEventLog } from './eventLog';
@@ -28,6 +30,7 @@ import { createShareStore } from './share';
 import { createTags } from './tags';
 import { createThresholdStore } from './thresholds';
 import { createTrends } from './trends';
+import { createUnfinished } from './unfinished';
 
 /** Each store is handed what it needs, so it can know only those above it here. What spans stores is a command. */
 function wire({
@@ -49,6 +52,7 @@ function wire({
   const appState = createAppStateStore({ system });
   const revision = createRevisionStore({ database });
   const preferences = createPreferenceStore({ database });
+  const unfinished = createUnfinished({ preferences });
   const thresholds = createThresholdStore({ database, config });
   const sessions = createSessions({ database });
   const notes = createNoteStore({ database });
@@ -98,13 +102,15 @@ function wire({
     thresholds,
     trends,
   });
+  const { reloadStored } = createReloadCommands({ database, config, profiles, thresholds, notes });
   const fileJobs = createFileJobs({ database, backupFiles, phoneFiles, recorder });
   const forFiles = { database, clock, config, backupFiles, phoneFiles, fileJobs, preferences };
   const backup = createBackupStore({ ...forFiles, notices });
-  const restore = createRestoreStore({ ...forFiles, profiles, thresholds, healthSync });
+  const restore = createRestoreStore({ ...forFiles, unfinished, healthSync, reloadStored });
+  const damage = createDamageStore({ ...forFiles, reloadStored });
 
   const commands = {
-    ...createProfileCommands({ profiles, recorder, healthSync }),
+    ...createProfileCommands({ profiles, recorder, healthSync, reloadStored }),
     ...createSessionCommands({ sessions, notes, recorder, healthSync }),
     ...createSensorCommands({ sensor, recorder }),
   };
@@ -119,6 +125,7 @@ function wire({
     appState,
     revision,
     preferences,
+    unfinished,
     thresholds,
     sessions,
     notes,
@@ -138,6 +145,7 @@ function wire({
     share,
     backup,
     restore,
+    damage,
     importing,
     demo,
   };
@@ -146,10 +154,10 @@ function wire({
 /** Makes the stores and loads what the first screen needs. The sensor link and the health sync start behind it. */
 export async function createStores(services) {
   const stores = wire(services);
-  const { preferences, profiles, thresholds, sensor, recorder, healthSync, appState } = stores;
+  const { preferences, profiles, thresholds, sensor, recorder, damage, healthSync, appState } = stores;
   const { config, database, shareSheet } = services;
   await Promise.all([database.sessions.showTestsFor(config), preferences.getState().load()]);
-  await Promise.all([profiles, thresholds, sensor, recorder].map((store) => store.getState().load()));
+  await Promise.all([profiles, thresholds, sensor, recorder, damage].map((store) => store.getState().load()));
 
   keepErasing({ database, shareSheet, appState });
   sensor.getState().followRemembered();

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import { refuseIf } from '../rules/errors';
-import { sameName } from '../rules/profileNames';
 import { localDate } from '../rules/time';
 import { birthYearProblem, cleanName, nameProblem } from '../rules/typedInput';
 
@@ -36,22 +35,6 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
       });
     }
 
-    async function whileGoing(id, task) {
-      set({ beingDeleted: [...get().beingDeleted, id] });
-      try {
-        return await task();
-      } finally {
-        set({ beingDeleted: get().beingDeleted.filter((other) => other !== id) });
-      }
-    }
-
-    async function reload() {
-      const profiles = await database.profiles.list();
-      const active = findProfile(get(), chosenId());
-      const replaced = active && !findProfile({ profiles }, active.id);
-      adopt(profiles, replaced ? profiles.find(({ name }) => sameName(name, active.name))?.id : chosenId());
-    }
-
     function checked({ name, birthYear = null, healthSync = false }) {
       refuseIf(nameProblem(name) ?? birthYearProblem(birthYear, thisYear()));
       return { name: cleanName(name), birthYear, healthSync };
@@ -70,15 +53,7 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
         adopt(await database.profiles.list(), await storedId);
       },
 
-      /** For a restore, in which a profile may take the place of the active one. Nothing can be recorded meanwhile. */
-      reloadAfter: (change) =>
-        whileGoing(get().activeId, async () => {
-          try {
-            return await change();
-          } finally {
-            await reload();
-          }
-        }),
+      reload: async () => adopt(await database.profiles.list()),
 
       async add(fields) {
         const id = newId();
@@ -90,10 +65,14 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
 
       activate: (id) => adopt(get().profiles, id),
 
-      remove: (id) =>
-        whileGoing(id, async () => {
+      async remove(id) {
+        set({ beingDeleted: [...get().beingDeleted, id] });
+        try {
           await database.erasing.removeProfile(id);
           adopt(get().profiles.filter((profile) => profile.id !== id));
-        }),
+        } finally {
+          set({ beingDeleted: get().beingDeleted.filter((other) => other !== id) });
+        }
+      },
     };
   });

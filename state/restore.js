@@ -1,143 +1,155 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
-import { describeAdditions } from '../rules/restorePlan';
+import { describeRestore } from '../rules/restorePlan';
 import { refuseIfNoRoom } from '../rules/space';
 
-// How much of the progress bar goes to copying the samples, where they go first.
-const PRELOAD_SHARE = 0.9;
+const BYTES_A_SECOND = 8;
+const BYTES_A_SESSION = 1500;
 
 export const isUnderWay = ({ step }) => step !== 'idle' && step !== 'picking';
 
 /**
- * Restores a backup. Its `step` is 'idle', with the `problem` of the last try; 'picking' a file, and 'checking' it; 'preview';
- * 'adding', and 'stopping' that; or 'done', with an `outcome` that is shaped as the preview is, and the `problem` if it stopped early.
+ * Restores a backup. Its `step` is
+ *
+ * - 'idle', with the `problem` of the last try, and the picked file as `readings` if it is one for Import
+ * - 'picking' a file, and 'checking' it
+ * - 'preview', in which `strangers` are the backup's profiles that are not their namesakes here
+ * - 'adding', and 'stopping' that
+ * - 'done', with an `outcome` that is shaped as the preview is, and the `problem` if it stopped early
  */
 export const createRestoreStore = ({
   database,
   clock,
   config,
   backupFiles,
-  shareSheet,
+  phoneFiles,
   fileJobs,
   preferences,
-  profiles,
-  thresholds,
+  unfinished,
   healthSync,
+  reloadStored,
 }) =>
   createStore((set, get) => {
     const { restores } = database;
     let job = null;
     let found = null;
 
-    const progressOf =
-      (own, from = 0, to = 1) =>
-      (share) => {
-        own.stopIfEnded();
-        const percent = Math.floor((from + share * (to - from)) * 100);
-        if (percent !== get().percent) set({ percent });
-      };
-
-    /** Damage in the backup is dealt with where it is read. What is left is the phone's own, which can be repaired. */
-    const onSoundDatabase = (task) => task();
-
-    function describe(backup, plan, sessions) {
-      const { alreadyHere, unreadable, lostThresholds, lostTags } = backup;
-      const nameOf = (id) => plan.find((profile) => profile.id === id)?.name;
-      return {
-        profiles: describeAdditions(plan, sessions),
-        sessionCount: sessions.length,
-        unreadable: unreadable.map((session) => ({ ...session, name: nameOf(session.profileId) })),
-        lostThresholds: lostThresholds && !config.regionFeaturesDisabled,
-        lostTags,
-        alreadyHere,
-      };
-    }
+    const progressOf = (own) => (share) => {
+      own.stopIfEnded();
+      const percent = Math.floor(share * 100);
+      if (percent !== get().percent) set({ percent });
+    };
 
     function begin() {
       job = fileJobs.begin('picked.db', (problem) => {
         job = found = null;
         // Adding says for itself how far it got.
-        if (get().step !== 'adding') set({ step: 'idle', problem });
-        else set({ step: 'stopping', problem });
+        set({ step: get().step === 'adding' ? 'stopping' : 'idle', problem });
       });
       return job;
     }
 
-    async function check(own, picked, file) {
-      refuseIfNoRoom(picked.bytesToCopy, await shareSheet.freeBytes());
-      const header = await picked.takeIn(file, restores.headerBytes, restores.readHeader);
+    /** A file is judged by its first bytes before it is copied, where the phone can give those. */
+    async function check(own, picked) {
+      const start = await picked.peek(restores.headerBytes);
+      if (restores.mayBeReadings(picked, start)) set({ readings: picked });
+      restores.checkPicked(picked, start);
+      refuseIfNoRoom(picked.bytesToCopy, await phoneFiles.freeBytes());
       const options = { demo: config.demo, onProgress: progressOf(own) };
-      const backup = await onSoundDatabase(() => restores.survey(file, header, options));
+      const backup = await own.work((file) =>
+        restores.survey(file, backupFiles.takeIn(picked, file, restores.headerBytes), options),
+      );
       own.stopIfEnded();
       found = backup;
-      set({ step: 'preview' });
+      set({ step: 'preview', readings: null });
     }
 
-    async function addProfiles(backup) {
-      refuseIfNoRoom(backup.bytesToAdd, await shareSheet.freeBytes());
+    function describe(backup, plan, sessions) {
+      const { lostParts, profiles, ...rest } = describeRestore(backup, plan, sessions);
+      if (!config.regionFeaturesDisabled) return { ...rest, lostParts, profiles };
+      return {
+        ...rest,
+        lostParts: lostParts.filter((part) => part !== 'limits'),
+        profiles: profiles.map((profile) => ({ ...profile, hasNewLimits: false })),
+      };
+    }
+
+    async function refuseUnlessReady(backup) {
+      const { sessions } = await restores.plan(backup, get().strangers);
+      const bytes = (session) => (session.isNew ? session.recordedSeconds * BYTES_A_SECOND + BYTES_A_SESSION : 0);
+      const needed = sessions.reduce((sum, session) => sum + bytes(session), 0);
+      refuseIfNoRoom(needed, await phoneFiles.freeBytes());
+      fileJobs.refuseIfRecording('restore');
+    }
+
+    /** Fills in `done` as it goes, so that what was added is known however it ends. */
+    async function add(own, backup, file, done) {
       // All that is on this phone will be in the backup that it came from.
       if (!(await database.backups.hasSessions())) await preferences.getState().save('backupReminderFrom', clock.now());
-      return healthSync.getState().holdDuring(() => {
-        fileJobs.refuseIfRecording('restore');
-        return profiles.getState().reloadAfter(async () => {
-          const plan = await restores.addProfiles(backup);
-          await thresholds.getState().load();
-          return plan;
-        });
-      });
+      own.stopIfEnded();
+      done.plan = await restores.addProfiles(backup, get().strangers);
+      // A recording may start meanwhile, and its alarms go by the limits that are stored.
+      await reloadStored();
+      const onDone = (batch) => done.sessions.push(...batch);
+      await restores
+        .addSessions(file, backup, done.plan, { onProgress: progressOf(own), onDone })
+        .finally(reloadStored);
     }
 
-    /** Fills in `done` as it goes, so that what was added is known however it ends, and it can be taken up again. */
-    async function add(own, backup, file, done) {
-      own.stopIfEnded();
-      done.plan ??= await addProfiles(backup);
-      const sessions = backup.sessions.slice(done.sessions.length);
-      const preloaded =
-        backup.canPreload &&
-        (await own.following(
-          restores.preloadSamples(file, backup, own.stopIfEnded),
-          { readBytes: restores.preloadedBytes, expectedBytes: backup.bytesToAdd },
-          progressOf(own, 0, PRELOAD_SHARE),
-        ));
-      const onProgress = progressOf(own, preloaded ? PRELOAD_SHARE : 0);
-      const onAdded = (batch) => done.sessions.push(...batch);
-      await restores.addSessions(file, { ...backup, sessions, preloaded }, { onProgress, onAdded });
+    function forgetProblem() {
+      get().readings?.release();
+      set({ problem: null, readings: null });
     }
 
     return {
       step: 'idle',
       percent: 0,
       problem: null,
+      readings: null,
+      strangers: [],
       outcome: null,
 
       cancel: () => job?.end(),
-      forgetProblem: () => get().step !== 'done' && set({ problem: null }),
+      forgetProblem: () => get().step !== 'done' && forgetProblem(),
       dismiss: () => get().step === 'done' && set({ step: 'idle', outcome: null, problem: null }),
+
+      /** Hands on the file that is no backup. Whoever takes it releases it. */
+      takeReadings() {
+        const { readings } = get();
+        set({ problem: null, readings: null });
+        return readings;
+      },
 
       /** Asks for a file, and finds out what it would add. */
       async pick() {
         if (!['idle', 'done'].includes(get().step)) return;
+        forgetProblem();
         const own = begin();
         let picked = null;
         try {
           fileJobs.refuseIfRecording('restore');
-          set({ step: 'picking', problem: null, outcome: null });
-          picked = await backupFiles.pick();
+          set({ step: 'picking', outcome: null, strangers: [] });
+          [picked] = await phoneFiles.pickFiles();
           if (!picked) return own.end();
           own.stopIfEnded();
           set({ step: 'checking', percent: 0 });
-          await own.work((file) => check(own, picked, file));
+          await check(own, picked);
         } catch (error) {
           own.end({ why: `Nothing was restored. ${explain(error)}` });
         } finally {
-          picked?.release();
+          if (picked !== get().readings) picked?.release();
         }
       },
 
-      /** What the picked file would add to the phone as it now stands. */
+      setSamePerson(id, isSame) {
+        const others = get().strangers.filter((other) => other !== id);
+        set({ strangers: isSame ? others : [...others, id] });
+      },
+
+      /** What the picked file would change on the phone as it now stands. */
       async readPreview() {
         const backup = found;
-        return backup && describe(backup, await restores.plan(backup), backup.sessions);
+        return backup && describe(backup, await restores.plan(backup, get().strangers));
       },
 
       async confirm() {
@@ -146,7 +158,11 @@ export const createRestoreStore = ({
         const done = { plan: null, sessions: [] };
         set({ step: 'adding', percent: 0, problem: null });
         try {
-          await own.work((file) => onSoundDatabase(() => add(own, backup, file, done)));
+          await own.work(async (file) => {
+            await refuseUnlessReady(backup);
+            const adding = () => healthSync.getState().holdDuring(() => add(own, backup, file, done));
+            await unfinished.during('restore', adding);
+          });
           own.end();
         } catch (error) {
           // Before the first change the preview still holds, and the user can try again from it.
@@ -154,7 +170,7 @@ export const createRestoreStore = ({
           own.end({ why: explain(error) });
         }
         if (!done.plan) return set({ step: 'idle' });
-        const remaining = backup.sessions.length - done.sessions.length;
+        const remaining = done.plan.sessions.length - done.sessions.length;
         set({ step: 'done', outcome: { ...describe(backup, done.plan, done.sessions), remaining } });
       },
     };

@@ -16,11 +16,15 @@ export const createThresholdStore = ({ database, config }) =>
     return {
       byProfile: {},
 
-      async load() {
-        for (const { profileId, parameter, ...threshold } of await database.thresholds.list()) {
-          hold(profileId, parameter, threshold);
-        }
-      },
+      /** What is not stored is not held either. */
+      load: () =>
+        inTurn(async () => {
+          const byProfile = {};
+          for (const { profileId, parameter, ...threshold } of await database.thresholds.list()) {
+            byProfile[profileId] = { ...thresholdsOf({ byProfile }, profileId), [parameter]: threshold };
+          }
+          set({ byProfile });
+        }),
 
       limitsFor: (profileId) => limitsInForce(thresholdsOf(get(), profileId), config),
 

@@ -7,7 +7,7 @@ import { VITAL_PARAMETERS, quality } from '../readings';
 
 const SIGNAL_OK = 1;
 const LOW_CONFIDENCE = { rrp: 2, pvi: 4 };
-const HAS_SAMPLE = 8;
+export const HAS_SAMPLE = 8;
 const ALL_FLAGS = 16;
 
 const FIELD = mapParameters(({ key, decimals, range, confidence }) => {

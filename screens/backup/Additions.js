@@ -1,39 +1,84 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../../components/Card';
-import Notice from '../../components/Notice';
+import Choices from '../../components/Choices';
 import Text from '../../components/Text';
+import { isolate } from '../../rules/textDirection';
 import { plural } from '../../rules/wording';
-import { describePlace, describeSessions } from './backupWords';
+import { useActions } from '../../state/storesContext';
+import { describeProfileChange, describeSessions } from './backupWords';
 import LeftOut from './LeftOut';
 
-/** What a restore adds to each profile, and what it leaves out. */
-export default function Additions({ profiles, alreadyHere, unreadable, lostThresholds, lostTags, isPreview }) {
+const ANSWERS = [
+  { key: 'same', label: 'Same person' },
+  { key: 'other', label: 'Someone else' },
+];
+
+const Hint = ({ text }) =>
+  text ? (
+    <Text variant="label" tone="label">
+      {text}
+    </Text>
+  ) : null;
+
+function Namesake({ inBackup, name, namesake, owned, isJoining }) {
+  const { setSamePerson } = useActions('restore');
+  const question = `Is this ${isolate(namesake.name)} the same person?`;
   return (
     <>
-      {profiles.map((profile) => (
-        <Fragment key={profile.id}>
+      <View accessible>
+        <Text bold>{question}</Text>
+        <Text variant="label">{`On this phone: ${describeSessions(namesake)}`}</Text>
+        <Text variant="label">{`In the backup: ${describeSessions(owned)}`}</Text>
+      </View>
+      <Choices
+        label={question}
+        options={ANSWERS}
+        value={isJoining ? 'same' : 'other'}
+        onChange={(answer) => setSamePerson(inBackup, answer === 'same')}
+      />
+      <Hint
+        text={
+          isJoining
+            ? 'They become one profile, which keeps what you set on it here.'
+            : `The backup’s profile is added as ${isolate(name)}.`
+        }
+      />
+    </>
+  );
+}
+
+const Gains = ({ profile, isPreview }) => (
+  <View accessible>
+    <Text bold>{profile.name}</Text>
+    {(profile.isNew || profile.added.count > 0) && <Text variant="label">{describeSessions(profile.added)}</Text>}
+    {isPreview && <Hint text={describeProfileChange(profile)} />}
+  </View>
+);
+
+/** What a restore brings to each profile, and what it leaves out. */
+export default function Additions({ profiles, updatedCount, unchangedCount, isPreview, ...loss }) {
+  const shown = profiles.filter((profile) => isPreview || profile.isNew || profile.added.count > 0);
+  return (
+    <>
+      {shown.map((profile) => (
+        <Fragment key={profile.inBackup}>
           <Divider />
-          <View accessible>
-            <Text bold>{profile.name}</Text>
-            <Text variant="label">{describeSessions(profile)}</Text>
-            {isPreview && (
-              <Text variant="label" tone="label">
-                {describePlace(profile)}
-              </Text>
-            )}
-          </View>
+          {isPreview && profile.namesake ? (
+            <Namesake {...profile} />
+          ) : (
+            <Gains profile={profile} isPreview={isPreview} />
+          )}
         </Fragment>
       ))}
-      {profiles.length > 0 && <Divider />}
-      {isPreview && alreadyHere > 0 && (
-        <Text variant="label" tone="label">
-          {`${plural(alreadyHere, 'session')} in this backup ${alreadyHere === 1 ? 'is' : 'are'} already on this phone.`}
-        </Text>
+      {shown.length > 0 && <Divider />}
+      {isPreview && updatedCount > 0 && (
+        <Hint text={`The backup has a later or more complete copy of ${plural(updatedCount, 'session')}.`} />
       )}
-      <LeftOut sessions={unreadable} />
-      {lostThresholds && <Notice text="The thresholds in this backup are damaged, so new profiles get the defaults." />}
-      {lostTags && <Notice text="Some tags in this backup are damaged and cannot be read." />}
+      {isPreview && unchangedCount > 0 && (
+        <Hint text={`It also holds ${plural(unchangedCount, 'session')} that this phone has already.`} />
+      )}
+      <LeftOut sessions={loss.unreadable} parts={loss.lostParts} beyondLimits={loss.beyondLimits} />
     </>
   );
 }

@@ -37,7 +37,7 @@ const Asking = ({ answer }) => (
 const Done = ({ losses, close }) => (
   <>
     <StepTitle title="The backup was made" />
-    <LeftOut sessions={losses} />
+    <LeftOut {...losses} />
     <Button title="Close" onPress={close} />
   </>
 );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import { FieldError } from '../../components/Field';
@@ -8,27 +9,31 @@ import { plural } from '../../rules/wording';
 import { useActions, useSelect } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 import Additions from './Additions';
-import { countAdditions, listNames } from './backupWords';
+import { describeChanges, listNames } from './backupWords';
 import StepTitle from './StepTitle';
 
 function Preview({ problem }) {
   const { readPreview, confirm, cancel } = useActions('restore');
-  const { data: preview, error, retry } = useQuery('preview', readPreview);
-  const additions = preview && countAdditions(preview);
+  const strangers = useSelect('restore', (state) => state.strangers);
+  const { data, error, retry } = useQuery(`preview ${strangers}`, readPreview);
+  // The one before stays while an answer is worked in.
+  const [preview, setPreview] = useState(null);
+  if (data && data !== preview) setPreview(data);
+  const changes = preview && describeChanges(preview, ['add', 'update']);
   return (
     <>
       {error && <ReadFailure what="your profiles" error={error} onRetry={retry} />}
       {!error && !preview && <Spinner label="Checking the backup" />}
       {preview && (
         <>
-          <StepTitle title={additions ? `Add ${additions}?` : 'Nothing to add'} />
+          <StepTitle title={changes ? `${changes}?` : 'Nothing to add'} />
           <Additions {...preview} isPreview />
         </>
       )}
       <FieldError message={problem} />
       <ButtonRow>
-        <Button kind="quiet" title={additions ? 'Cancel' : 'Close'} onPress={cancel} />
-        {additions ? <Button title="Restore" onPress={confirm} /> : null}
+        <Button kind="quiet" title={changes ? 'Cancel' : 'Close'} onPress={cancel} />
+        {changes ? <Button title="Restore" onPress={confirm} /> : null}
       </ButtonRow>
     </>
   );
@@ -38,7 +43,7 @@ function Outcome({ outcome, problem, onDone }) {
   const { dismiss } = useActions('restore');
   const { storeName } = useActions('healthSync');
   const { remaining, profiles } = outcome;
-  const notSyncing = profiles.filter(({ healthSync }) => !healthSync);
+  const notSyncing = profiles.filter(({ isNew }) => isNew);
 
   function done() {
     dismiss();
@@ -47,7 +52,7 @@ function Outcome({ outcome, problem, onDone }) {
 
   return (
     <>
-      <StepTitle title={`Added ${countAdditions(outcome) || 'nothing'}`} isDone={remaining === 0} />
+      <StepTitle title={describeChanges(outcome, ['added', 'updated']) || 'Added nothing'} isDone={remaining === 0} />
       <FieldError message={problem} />
       {remaining > 0 && (
         <Text>{`The restore stopped with ${plural(remaining, 'session')} to go. Restore the same file again to add the rest.`}</Text>
@@ -55,7 +60,7 @@ function Outcome({ outcome, problem, onDone }) {
       <Additions {...outcome} />
       <Text variant="label" tone="label">
         {`Nothing was sent to ${storeName}.`}
-        {notSyncing.length > 0 && ` Sync is off for ${listNames(notSyncing)}. You can turn it on in Profiles.`}
+        {notSyncing.length > 0 && ` Sync is off for ${listNames(notSyncing)}. You can turn it on in Settings.`}
       </Text>
       <Button title={onDone ? 'Continue' : 'Done'} onPress={done} />
     </>

@@ -2,10 +2,23 @@ import { isolate } from '../../rules/textDirection';
 import { formatDate, formatDateAndTime } from '../../rules/time';
 import { plural } from '../../rules/wording';
 
+const PART_NAMES = {
+  profiles: 'a profile’s name',
+  limits: 'limits',
+  notes: 'notes',
+  tags: 'tags',
+  settings: 'settings',
+  recording: 'part of an unsaved recording',
+};
+
+const joinWithAnd = (parts) => [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+
+export const listParts = (parts) => joinWithAnd(parts.map((part) => PART_NAMES[part]));
+
 /** A damaged row may have lost its owner, its zone or its time. */
-export function nameSession({ name, startedAt, utcOffset }) {
+export function nameSession({ name, startedAt, utcOffset, isPartial }) {
   const when = startedAt === null ? 'Unknown date' : formatDateAndTime(startedAt, utcOffset ?? 0);
-  return name ? `${when}, ${isolate(name)}` : when;
+  return `${name ? `${when}, ${isolate(name)}` : when}: ${isPartial ? 'has a gap' : 'left out'}`;
 }
 
 export function describeSessions({ count, first, last }) {
@@ -14,19 +27,35 @@ export function describeSessions({ count, first, last }) {
   return `${plural(count, 'session')}, ${[...dates].join(' to ')}`;
 }
 
-export function describePlace({ isNew, isNumbered, replaces }) {
+/** Null where a profile that is here only gains sessions. */
+export function describeProfileChange({ isNew, isNumbered, isRenamed, hasNewLimits }) {
   if (isNumbered) return 'New profile, with a number because its name is taken';
-  if (replaces) return 'Takes the place of the empty profile of this name';
-  return isNew ? 'New profile' : 'Already on this phone';
+  if (isNew) return 'New profile';
+  if (isRenamed) return 'Gets its name back';
+  return hasNewLimits ? 'Gets the limits that were set in the backup' : null;
 }
 
-export function countAdditions({ profiles, sessionCount }) {
-  const newProfiles = profiles.filter(({ isNew }) => isNew).length;
-  const parts = [
-    newProfiles > 0 && plural(newProfiles, 'profile'),
-    sessionCount > 0 && plural(sessionCount, 'session'),
-  ];
-  return parts.filter(Boolean).join(' and ');
+/** As "Add 1 profile and 3 sessions, and update 2 sessions", in the words `add` and `update`. Empty if nothing changes. */
+export function describeChanges({ profiles, sessionCount, updatedCount }, [add, update]) {
+  const count = (test) => profiles.filter(test).length;
+  const phrase = (verb, profileCount, sessions) => {
+    const parts = [profileCount > 0 && plural(profileCount, 'profile'), sessions > 0 && plural(sessions, 'session')];
+    return parts.some(Boolean) && `${verb} ${joinWithAnd(parts.filter(Boolean))}`;
+  };
+  // A profile that gains sessions is spoken for by them.
+  const isOnlyUpdated = ({ isNew, isRenamed, hasNewLimits, added }) =>
+    !isNew && !added.count && (isRenamed || hasNewLimits);
+  const text = [
+    phrase(
+      add,
+      count(({ isNew }) => isNew),
+      sessionCount,
+    ),
+    phrase(update, count(isOnlyUpdated), updatedCount),
+  ]
+    .filter(Boolean)
+    .join(', and ');
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export const listNames = (profiles) => profiles.map(({ name }) => isolate(name)).join(', ');

@@ -3,6 +3,7 @@ import { useConfirm } from '../../components/Dialog';
 import { mayBeInStore } from '../../rules/healthSync';
 import { formatDateAndTime } from '../../rules/time';
 import { useActions, useCommands } from '../../state/storesContext';
+import { useDeleteDamagedFiles } from '../backup/useDeleteDamagedFiles';
 import { useAttempt } from '../hooks/useAttempt';
 
 /** Asks, deletes, and resolves to whether the session is gone. */
@@ -11,6 +12,7 @@ export function useDeleteSession() {
   const attempt = useAttempt();
   const { deleteSession } = useCommands();
   const { storeName } = useActions('healthSync');
+  const askAboutDamagedFiles = useDeleteDamagedFiles();
   return useCallback(
     async (session) => {
       const answer = await confirm({
@@ -22,8 +24,11 @@ export function useDeleteSession() {
         },
         yes: 'Delete',
       });
-      return answer && attempt('Could not delete', () => deleteSession(session.id, { fromHealthStore: answer.ticked }));
+      const remove = () => deleteSession(session.id, { fromHealthStore: answer.ticked });
+      const isGone = answer && (await attempt('Could not delete', remove));
+      if (isGone) askAboutDamagedFiles('session');
+      return isGone;
     },
-    [confirm, attempt, deleteSession, storeName],
+    [confirm, attempt, deleteSession, storeName, askAboutDamagedFiles],
   );
 }

@@ -1,24 +1,65 @@
-import { openConnection } from './connection';
+import { NewerData, unlessDamaged } from '../../rules/errors';
+import { connect, openFile } from './connection';
 import { keepOutOfBackup } from './keepOutOfBackup';
-import { formatOf, migrate } from './migrations';
 import { withRoom } from './reserve';
+import { FORMAT, configure, createFormat3, formatOf, isFormat3, readSchema } from './schema';
+import { formatOfTables, readAnySchema } from './takeover/otherFile';
+import { hasFileAside, setAside, takeOverFileAside } from './takeover/ownFile';
 
-async function openAndMigrate(name, clock) {
-  const connection = await openConnection(name, { clock });
+// They are small, and damage in them could go unnoticed: a profile that no longer finds its sessions, or its limits.
+const CHECKED_AT_LAUNCH = ['profiles', 'thresholds', 'config', 'devices'];
+
+/** 'empty', 'ready', or 'unusable' as it is. A newer release's file is refused before any write. */
+async function examine(db) {
+  const format = await formatOf(db);
+  if (format > FORMAT) {
+    const schema = await readAnySchema(db);
+    throw new NewerData({ mayBeDamage: isFormat3(schema) || [1, 2].includes(formatOfTables(schema)) });
+  }
+  const schema = await readSchema(db);
+  if (format === 0 && schema.length === 0) return 'empty';
+  if (format !== FORMAT || !isFormat3(schema)) return 'unusable';
+  for (const table of CHECKED_AT_LAUNCH) {
+    if ((await db.getFirstAsync(`PRAGMA integrity_check(${table})`)).integrity_check !== 'ok') return 'unusable';
+  }
+  return 'ready';
+}
+
+/** Null if the file is of an older format, or damaged. */
+async function openIfUsable(name) {
+  const db = await openFile({ name });
+  let isUsable = false;
   try {
+    const state = await examine(db);
     // The mark lasts, so only a first launch must not go on without it. A later one may be on a full disk.
-    await keepOutOfBackup().catch(async (error) => {
-      if ((await formatOf(connection)) === 0) throw error;
-    });
-    await migrate(connection);
-    return connection;
-  } catch (error) {
-    await connection.close().catch(() => {});
-    throw error;
+    await keepOutOfBackup().catch((error) => state === 'empty' && Promise.reject(error));
+    if (state === 'unusable') return null;
+    if (state === 'empty') await createFormat3(db);
+    await configure(db);
+    isUsable = true;
+    return db;
+  } finally {
+    if (!isUsable) await db.closeAsync();
   }
 }
 
-/** The connection to the app's own database, in today's format. */
-export async function openAppFile(name, clock) {
-  return withRoom(() => openAndMigrate(name, clock));
+/**
+ * The connection to the app's own database, in today's format. An older or damaged file is taken over first, which
+ * calls `onProgress({ isUpgrade, share })`. `isDamaged` is the user's word that a file which seems newer is not.
+ */
+export function openAppFile(name, { clock, onProgress = () => {}, isDamaged = false }) {
+  let isFirst = true;
+  async function open(options = { isDamaged: isFirst && isDamaged }) {
+    isFirst = false;
+    if (!(await hasFileAside(name))) {
+      const db = !options.isDamaged && (await unlessDamaged(withRoom(() => openIfUsable(name))));
+      if (db) return db;
+      await setAside(name);
+    }
+    await takeOverFileAside(name, { clock, onProgress });
+    const db = await openFile({ name });
+    await configure(db);
+    return db;
+  }
+  return connect({ name, clock, open });
 }

@@ -1,17 +1,33 @@
-import { applicationId } from './backup/fileFormat';
-import { openConnection } from './connection';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import { unlessDamaged } from '../../rules/errors';
+import { inTransaction, withFile } from './connection';
 import { wipeOldNotes, wipeOldTags } from './erasing';
+import { applicationId } from './takeover/fileFormat';
+import { lossesOf } from './takeover/restores';
 
 /** With a WAL, a second connection can read for as long as it takes while the first goes on writing. */
-async function beside(connection, task) {
+async function copyTo(connection, { path, name, directory }) {
   const { journal_mode: mode } = await connection.first('PRAGMA main.journal_mode');
-  if (mode !== 'wal') return task(connection);
-  const reader = await openConnection(connection.name);
-  try {
-    return await task(reader);
-  } finally {
-    await reader.close();
-  }
+  const copy = (db) => db.runAsync('VACUUM main INTO ?', [path]);
+  const copyBeside = () => withFile({ name: connection.name }, copy);
+  if (await (mode === 'wal' ? unlessDamaged(copyBeside()) : connection.enqueue((db) => unlessDamaged(copy(db)))))
+    return;
+  await connection.repair();
+  // The first try may not have got as far as making it.
+  await deleteDatabaseAsync(name, directory).catch(() => {});
+  await connection.enqueue(copy);
+}
+
+/** What is being erased, or was never saved, is never backed up. */
+async function finish(db, { demo }) {
+  await db.execAsync(`
+    PRAGMA application_id = ${applicationId({ demo })}; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON`);
+  await inTransaction(db, async () => {
+    await db.runAsync('DELETE FROM recordings');
+    if ((await db.runAsync('DELETE FROM profiles WHERE is_being_deleted')).changes === 0) return;
+    await wipeOldNotes(db);
+    await wipeOldTags(db);
+  });
 }
 
 export const backups = (connection) => ({
@@ -19,23 +35,10 @@ export const backups = (connection) => ({
     (await connection.first('SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size')).bytes,
 
   /** Writes the database to `file`, and gives what a restore of it would lack, or null. */
-  async write({ path, name, directory }, { demo }) {
-    await beside(connection, (reader) => reader.unseen.run('VACUUM main INTO ?', path));
-    const copy = await openConnection(name, { directory });
-    try {
-      await copy.unseen.run(`PRAGMA application_id = ${applicationId({ demo })}`);
-      // What is being erased, or was never saved, is never backed up.
-      await copy.enqueue((db) => db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON'));
-      await copy.transaction(async (db) => {
-        await db.runAsync('DELETE FROM recordings');
-        if ((await db.runAsync('DELETE FROM profiles WHERE is_being_deleted')).changes === 0) return;
-        await wipeOldNotes(db);
-        await wipeOldTags(db);
-      });
-      return null;
-    } finally {
-      await copy.close();
-    }
+  async write(file, { demo, onProgress }) {
+    await copyTo(connection, file);
+    await withFile(file, (db) => finish(db, { demo }));
+    return lossesOf(file, { clock: connection.clock, onProgress });
   },
 
   hasSessions: async () => Boolean(await connection.first('SELECT 1 FROM sessions LIMIT 1')),

@@ -16,40 +16,72 @@ function keepingCauses(db) {
   return db;
 }
 
+export const openFile = ({ name, directory }) =>
+  openDatabaseAsync(name, { useNewConnection: true }, directory).then(keepingCauses);
+
+/** For a file that only `task(db)` uses. */
+export async function withFile(file, task) {
+  const db = await openFile(file);
+  try {
+    return await task(db);
+  } finally {
+    await db.closeAsync();
+  }
+}
+
+export async function inTransaction(db, task) {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await task(db);
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and this second error would hide the cause.
+    await db.execAsync('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
 /**
- * One connection behind one queue. expo-sqlite lets any query join a transaction that is open, so nothing may
- * reach it except through `enqueue` or `transaction`. Their task gets the connection, and must not call either.
- *
+ * The app's one connection, behind one queue. expo-sqlite lets any query join a transaction that is open, so nothing
+ * may reach it except through `enqueue` or `transaction`. Their task gets the connection, and must not call either.
  * `run` and `transaction` announce each commit. Their twins in `unseen` are for writes that no screen reads back.
- * `onDamage` hears of each task that fails on a damaged page, with its query if that was `all` or `first`.
+ *
+ * A task that meets damage is run again after `open({ isDamaged: true })`, which repairs the file. The others wait.
  */
-export async function openConnection(name, { directory, clock } = {}) {
-  const open = () => openDatabaseAsync(name, { useNewConnection: true }, directory).then(keepingCauses);
+export async function connect({ name, clock, open }) {
   let db = await open();
+  let isBeyondRepair = false;
   const changes = createEmitter();
-  const damage = createEmitter();
+  const reopenings = createEmitter();
   const inTurn = createQueue();
 
-  const enqueue = (task, query) =>
-    inTurn(() => task(db)).catch((error) => {
-      if (isDamage(error)) damage.emit(query);
-      throw error;
-    });
+  /** If this fails there is no connection, and the next task tries again. */
+  async function reopen(options) {
+    await db?.closeAsync();
+    db = null;
+    db = await open(options);
+    reopenings.emit();
+    changes.emit();
+  }
 
-  const transaction = (task) =>
-    enqueue(async () => {
-      await db.execAsync('BEGIN IMMEDIATE');
+  const enqueue = (task) =>
+    inTurn(async () => {
+      if (!db) await reopen();
       try {
-        const result = await task(db);
-        await db.execAsync('COMMIT');
-        return result;
+        return await task(db);
       } catch (error) {
-        // On a full disk SQLite has rolled back already, and this second error would hide the cause.
-        await db.execAsync('ROLLBACK').catch(() => {});
-        throw error;
+        if (isBeyondRepair || !isDamage(error)) throw error;
       }
+      await reopen({ isDamaged: true });
+      return task(db).catch((error) => {
+        // Another repair would only meet it again.
+        isBeyondRepair = isDamage(error);
+        throw error;
+      });
     });
 
+  const transaction = (task) => enqueue(() => inTransaction(db, task));
   const run = (sql, ...values) => enqueue(() => db.runAsync(sql, values));
 
   const announcing =
@@ -63,25 +95,17 @@ export async function openConnection(name, { directory, clock } = {}) {
   return {
     name,
     clock,
-    path: db.databasePath,
     enqueue,
     onChange: changes.on,
     announce: changes.emit,
-    onDamage: damage.on,
     transaction: announcing(transaction),
     run: announcing(run),
     unseen: { transaction, run },
-    all: (sql, ...values) => enqueue(() => db.getAllAsync(sql, values), sql),
-    first: (sql, ...values) => enqueue(() => db.getFirstAsync(sql, values), sql),
-    close: () => enqueue(() => db.closeAsync()),
+    all: (sql, ...values) => enqueue(() => db.getAllAsync(sql, values)),
+    first: (sql, ...values) => enqueue(() => db.getFirstAsync(sql, values)),
 
-    /** Only for a task in the queue. Gives the new connection; if `replace` fails, there is none until a relaunch. */
-    async reopenAfter(replace) {
-      await db.closeAsync();
-      await replace();
-      db = await open();
-      changes.emit();
-      return db;
-    },
+    /** For damage that was met outside the queue. */
+    repair: () => inTurn(() => reopen({ isDamaged: true })),
+    onRepair: reopenings.on,
   };
 }

@@ -1,5 +1,6 @@
 import { openAppFile } from './appFile';
 import { backups } from './backups';
+import { damagedFiles } from './damagedFiles';
 import { erasing } from './erasing';
 import { exportQueries } from './exports';
 import { healthRemovals } from './healthRemovals';
@@ -14,15 +15,18 @@ import { sessionTable } from './sessions';
 import { settingTables } from './settings';
 import { syncQueue } from './syncQueue';
 import { tagTable } from './tags';
+import { restores } from './takeover/restores';
 import { trendQueries } from './trends';
 
-export async function openDatabase(name, { clock }) {
-  const connection = await openAppFile(name, clock);
+export async function openDatabase(name, options) {
+  const connection = await openAppFile(name, options);
   const eraser = erasing(connection);
   return {
     onChange: connection.onChange,
+    onRepair: connection.onRepair,
     ...settingTables(connection),
     backups: backups(connection),
+    damagedFiles: damagedFiles(connection),
     erasing: eraser,
     exports: exportQueries(connection),
     healthRemovals: healthRemovals(connection),
@@ -32,6 +36,7 @@ export async function openDatabase(name, { clock }) {
     profiles: profileTable(connection),
     recordings: recordingTable(connection),
     recoveries: recoveryQueries(connection),
+    restores: restores(connection),
     samples: sampleReader(connection),
     sessions: sessionTable(connection),
     syncQueue: syncQueue(connection),

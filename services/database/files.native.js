@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
 const RESERVE = 'reserve';
@@ -12,25 +12,36 @@ function remove(name) {
   if (file.exists) file.delete();
 }
 
+/** The database itself goes first, since without its journal it would be an earlier one. */
 function removeDatabase(name) {
-  for (const suffix of ['-wal', '-shm', '-journal', '']) remove(name + suffix);
+  for (const suffix of ['', '-wal', '-shm', '-journal']) remove(name + suffix);
 }
 
 /** What is done to the databases' folder from outside SQLite. */
 export const files = {
+  movesByCopying: false,
+  mostDamagedFiles: Infinity,
   freeBytes: () => Paths.availableDiskSpace ?? Infinity,
-  sizeOf: (name) => fileNamed(name).size ?? 0,
+  sizeOf: async (name) => fileNamed(name).size ?? 0,
+  remove: async (name) => removeDatabase(name),
+  copy: (name, { file }) => fileNamed(name).copy(file),
 
-  /** No call replaces a file in one step, so the app can be killed between these two. */
-  async replaceWithDraft(name, draftName) {
+  /** Closing a database empties its journal into it, so that is nearly always one file, which moves in one step. */
+  async move(name, newName) {
+    removeDatabase(newName);
+    for (const suffix of ['', '-wal', '-journal']) {
+      if (fileNamed(name + suffix).exists) await fileNamed(name + suffix).move(fileNamed(newName + suffix));
+    }
     removeDatabase(name);
-    await this.settleDraft(name, draftName);
   },
 
-  /** A draft beside its database is unfinished, and goes. One that is alone was about to take the database's place. */
-  async settleDraft(name, draftName) {
-    if (fileNamed(name).exists) removeDatabase(draftName);
-    else if (fileNamed(draftName).exists) await fileNamed(draftName).move(fileNamed(name));
+  overwriteStart(name, bytes) {
+    const handle = fileNamed(name).open(FileMode.ReadWrite);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
 
   /** Sets a little space aside, since even deleting has to write. */

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { unlessDamaged } from '../../rules/errors';
-import { packPiece, pieceBytes, pieceCount } from '../../rules/samples/pieces';
+import { PIECE_SECONDS, packPiece, pieceBytes, pieceCount } from '../../rules/samples/pieces';
 
 /** It covers the piece's session and position too, so that a sound piece in the wrong place does not pass. */
 async function checksumOf(sessionId, position, bytes) {
@@ -13,22 +13,23 @@ async function checksumOf(sessionId, position, bytes) {
 
 const positionsOf = (seconds) => Array.from({ length: pieceCount(seconds) }, (_, position) => position);
 
+/** A piece that the track has lost is not written, so that it stays known as lost. */
 export async function writePieces(db, { key, id }, track) {
   const rowOf = async (position) => {
     const bytes = packPiece(track, position);
     return [key, position, await checksumOf(id, position, bytes), bytes];
   };
-  const rows = await Promise.all(positionsOf(track.seconds).map(rowOf));
+  const isLost = (second) => track.damaged?.some(({ from, to }) => from <= second && second < to);
+  const kept = positionsOf(track.seconds).filter((position) => !isLost(position * PIECE_SECONDS));
+  if (kept.length === 0) return;
+  const rows = await Promise.all(kept.map(rowOf));
   const places = rows.map(() => '(?, ?, ?, ?)');
   await db.runAsync(`REPLACE INTO pieces (session, position, checksum, bytes) VALUES ${places}`, rows.flat());
 }
 
-/**
- * The bytes of each of a session's pieces in turn, with null for one that is missing or damaged. `schema` can name an
- * attached file.
- */
-export async function readPieces(db, { key, id, recordedSeconds }, schema = 'main') {
-  const select = `SELECT position, checksum, bytes FROM ${schema}.pieces WHERE session = ?`;
+/** The bytes of each of a session's pieces in turn, with null for one that is missing or damaged. */
+export async function readPieces(db, { key, id, recordedSeconds }) {
+  const select = 'SELECT position, checksum, bytes FROM pieces WHERE session = ?';
   // A damaged page stops a query, so each piece is then asked for by itself.
   const rows = await unlessDamaged(db.getAllAsync(select, [key]));
   const rowAt = (position) =>

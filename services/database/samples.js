@@ -7,15 +7,20 @@ import { findSession } from './sessionRows';
 
 const isBetween = (low, value, high) => Number.isInteger(value) && low <= value && value <= high;
 
-/** The seconds of the recording that a session keeps. Times that do not fit together would misplace every sample. */
-export function keptPart({ startedAt, seconds, recordedAt, recordedSeconds }) {
+/** The seconds of the recording that a session keeps. Null for times that do not fit, and would misplace every sample. */
+export function findKeptPart({ startedAt, seconds, recordedAt, recordedSeconds }) {
   const from = (startedAt - recordedAt) / 1000;
   const fits =
     isBetween(1, recordedSeconds, LAST_SECOND.spot + 1) &&
     isBetween(0, from, recordedSeconds) &&
     isBetween(1, seconds, recordedSeconds - from);
-  if (!fits) throw new Damage();
-  return { from, to: from + seconds };
+  return fits ? { from, to: from + seconds } : null;
+}
+
+export function keptPart(session) {
+  const part = findKeptPart(session);
+  if (!part) throw new Damage();
+  return part;
 }
 
 /** The track of the part that a session keeps, or of the `whole` recording. What is `damaged` in it is a gap. */

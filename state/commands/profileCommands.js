@@ -1,7 +1,7 @@
 import { refuseIf } from '../../rules/errors';
 import { findProfile } from '../profiles';
 
-export function createProfileCommands({ profiles, recorder, healthSync }) {
+export function createProfileCommands({ profiles, recorder, healthSync, reloadStored }) {
   const { holdDuring } = healthSync.getState();
 
   /** A recording that a killed app left behind brings its profile with it, so Live shows one person. */
@@ -45,6 +45,7 @@ export function createProfileCommands({ profiles, recorder, healthSync }) {
       if (beingDeleted.includes(id)) return;
       refuseIf(profileDeletionProblem(id));
       await holdDuring(() => remove(id));
+      await reloadStored();
     },
   };
 }

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { toReading } from '../../rules/readings';
 import { summariseSamples } from '../../rules/summariser';
-import { MIGRATIONS } from '../../services/database/migrations';
+import { MIGRATIONS } from '../../services/database/schema';
 import { bluetooth } from '../fakes/blePlx';
 import { healthStore } from '../fakes/healthStore';
 import { disk } from '../fakes/sqliteNative';

@@ -1,0 +1,32 @@
+// A file that a repair could not take over whole is kept beside the database, until the user deletes it.
+import { files } from './files';
+
+const nameOf = (database, number) => `${database}.damaged-${number}`;
+
+async function listKept(database) {
+  const kept = [];
+  for (;;) {
+    const name = nameOf(database, kept.length + 1);
+    const bytes = await files.sizeOf(name);
+    if (bytes === 0) return kept;
+    kept.push({ name, bytes });
+  }
+}
+
+/** Where there is no place for one more, it replaces the latest. */
+export async function keepDamagedFile(database, name) {
+  const number = Math.min((await listKept(database)).length + 1, files.mostDamagedFiles);
+  await files.move(name, nameOf(database, number));
+}
+
+export const damagedFiles = ({ name: database }) => ({
+  list: () => listKept(database),
+
+  /** `place` is one that was reserved for a backup. */
+  copy: ({ name }, place) => files.copy(name, place),
+
+  /** The last first, so that a kill leaves none out of the list. */
+  async removeAll() {
+    for (const { name } of (await listKept(database)).reverse()) await files.remove(name);
+  },
+});

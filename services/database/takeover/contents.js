@@ -1,0 +1,78 @@
+import { PARAMETER } from '../../../rules/parameters';
+import { NAMELESS, groupBy } from '../../../rules/restorePlan';
+import { isStandardTag, tagProblem } from '../../../rules/tags';
+import { thresholdProblem } from '../../../rules/thresholds';
+import { cleanName, nameProblem } from '../../../rules/typedInput';
+import { MOST_TAGS_READ, readSessions } from './readSessions';
+import { ifReadable, readRows } from './roundDamage';
+import { isMoment, isText, parseJson } from './sessionFacts';
+
+const isThreshold = ({ parameter, low, high }) =>
+  Object.hasOwn(PARAMETER, parameter) && !thresholdProblem(PARAMETER[parameter], { low, high });
+
+/** The profile's own tags that the app would accept, those on its `sessions` too. The others are taken off these. */
+async function readTags({ db, format }, id, sessions, loss) {
+  if (format === 1) return [];
+  const owned = "FROM tags WHERE profile_id = ? AND typeof(name) = 'text'";
+  const rows = await ifReadable(
+    db.getAllAsync(`SELECT name, (SELECT count(*) ${owned}) AS count ${owned} LIMIT ${MOST_TAGS_READ}`, [id, id]),
+  );
+  if (!rows) loss.parts.add('tags');
+  const names = new Set(rows?.map(({ name }) => name));
+  for (const { tags } of sessions) for (const name of tags) if (!isStandardTag(name)) names.add(name);
+  const taken = new Set([...names].slice(0, MOST_TAGS_READ).filter((name) => !tagProblem(name)));
+  for (const session of sessions) session.tags = session.tags.filter((name) => taken.has(name) || isStandardTag(name));
+  loss.beyondLimits += Math.max(names.size, rows?.[0]?.count ?? 0) - taken.size;
+  return [...taken];
+}
+
+async function readProfile(source, row, { sessions, stamp, loss }) {
+  const { db, format } = source;
+  const read = (sql) => ifReadable(db.getAllAsync(`${sql} WHERE profile_id = ?`, [row.id]));
+  const stored = await read('SELECT parameter, low, high, enabled != 0 AS enabled FROM thresholds');
+  const thresholds = stored?.filter(isThreshold) ?? [];
+  const hasLostLimits = thresholds.length !== stored?.length;
+  const hasName = isText(row.name) && !nameProblem(row.name);
+  const joins = format === 3 ? await read('SELECT other_id FROM profile_joins') : null;
+  const limitsChangedAt = format < 3 ? stamp : row.limits_changed_at;
+  if (hasLostLimits) loss.parts.add('limits');
+  if (!hasName) loss.parts.add('profiles');
+  return {
+    id: row.id,
+    name: hasName ? cleanName(row.name) : NAMELESS,
+    birthYear: Number.isInteger(row.birth_year) ? row.birth_year : null,
+    createdAt: isMoment(row.created_at) ? row.created_at : 0,
+    healthSync: row.health_sync === 1,
+    lastSync: isMoment(parseJson(row.last_sync)?.at) ? row.last_sync : null,
+    thresholds,
+    limitsChangedAt: isMoment(limitsChangedAt) && !hasLostLimits ? limitsChangedAt : 0,
+    tags: await readTags(source, row.id, sessions, loss),
+    joinedIds: joins?.map((join) => join.other_id).filter(isText) ?? [],
+  };
+}
+
+/**
+ * All that another file holds but its samples, in one shape for every format, and only what the app could have stored:
+ * `profiles`, `sessions` and `unsaved`. `loss` has the `sessions` that cannot be taken, the other `parts` that are
+ * damaged, and a count of the notes and tags that are `beyondLimits`.
+ */
+export async function readContents(source, options) {
+  const loss = { sessions: [], parts: new Set(), beyondLimits: 0 };
+  const { rows, isWhole } = await readRows(source.db, 'profiles');
+  if (!isWhole) loss.parts.add('profiles');
+  const isDeleted = (row) => (row.is_being_deleted ?? row.is_erased) === 1;
+  const deletedProfiles = new Set(rows.filter(isDeleted).map(({ id }) => id));
+  const { sessions, unsaved, stamp } = await readSessions(source, loss, { ...options, deletedProfiles });
+
+  // A profile whose own row is lost still gets its sessions, under a name that the user can change.
+  const owners = new Map(rows.filter((row) => isText(row.id) && !isDeleted(row)).map((row) => [row.id, row]));
+  for (const { profileId: id, startedAt } of [...sessions, ...unsaved]) {
+    if (!owners.has(id)) owners.set(id, { id, created_at: startedAt });
+  }
+  const sessionsOf = groupBy(sessions, ({ profileId }) => profileId);
+  const profiles = [];
+  for (const row of owners.values()) {
+    profiles.push(await readProfile(source, row, { sessions: sessionsOf.get(row.id) ?? [], stamp, loss }));
+  }
+  return { profiles, sessions, unsaved, loss };
+}

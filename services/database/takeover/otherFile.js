@@ -1,0 +1,84 @@
+import { withFile } from '../connection';
+import { FORMAT_1 } from '../formats/format1';
+import { FORMAT_2 } from '../formats/format2';
+import { readTrack } from '../samples';
+import { createFormat3, readSchema } from '../schema';
+import { readOldTrack } from './oldSamples';
+import { ifReadable, readRowRanges, rowRange } from './roundDamage';
+
+const CREATE = {
+  1: (db) => db.execAsync(FORMAT_1),
+  2: (db) => db.execAsync(`${FORMAT_1}; ${FORMAT_2}`),
+  3: createFormat3,
+};
+
+/** The tables tell the format, even where the header's number is damaged. Null if they are not the app's. */
+export function formatOfTables(schema) {
+  const has = (table) => schema.some(({ name, type, rootpage }) => name === table && type === 'table' && rootpage > 0);
+  if (!has('profiles') || !has('sessions')) return null;
+  if (has('samples')) return has('session_tags') ? 2 : 1;
+  return has('pieces') ? 3 : null;
+}
+
+/** The file's list of tables, read even where some of it makes no sense. Empty if there is none to read. */
+export async function readAnySchema(db) {
+  return (await ifReadable(db.execAsync('PRAGMA writable_schema = ON').then(() => readSchema(db)))) ?? [];
+}
+
+/**
+ * A file is read by the app's own definitions, so damaged ones cost nothing, and no view of the file's ever runs.
+ * Each file of format 3 is made alike, so a table that has lost its entry is where it would be in a new one.
+ */
+async function lendSchema(db, format, schema) {
+  const withoutTriggers = (entries) => entries.filter(({ type }) => type !== 'trigger');
+  const ours = await withFile({ name: ':memory:' }, (empty) => CREATE[format](empty).then(() => readSchema(empty)));
+  const theirs = new Map(withoutTriggers(schema).map((entry) => [entry.name, entry]));
+  const wanted = withoutTriggers(ours).filter(({ name }) => theirs.has(name) || format === 3);
+  const isSame = ({ name, table, sql }) => theirs.get(name)?.sql === sql && theirs.get(name).table === table;
+  if (wanted.length === theirs.size && wanted.every(isSame)) return;
+
+  const rows = wanted.map(({ type, name, table, rootpage, sql }) => {
+    return [type, name, table, theirs.get(name)?.rootpage ?? rootpage, sql];
+  });
+  await db.execAsync('BEGIN; DELETE FROM sqlite_schema');
+  await db.runAsync(
+    'INSERT INTO sqlite_schema SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)',
+    [JSON.stringify(rows)],
+  );
+  await db.execAsync('COMMIT; PRAGMA writable_schema = RESET; PRAGMA writable_schema = ON');
+}
+
+/** Puts a view in front of `pieces` that finds each piece without the file's index, which may be what is damaged. */
+async function findPieces(db) {
+  await db.execAsync(`
+    PRAGMA temp_store = MEMORY;
+    CREATE TEMP TABLE places (session, position, at, PRIMARY KEY (session, position, at)) WITHOUT ROWID`);
+  await readRowRanges((from, to) =>
+    db.runAsync(`INSERT OR IGNORE INTO places SELECT session, position, rowid FROM ${rowRange('pieces', from, to)}`),
+  );
+  await db.execAsync(`
+    CREATE TEMP VIEW pieces AS SELECT places.session, places.position, checksum, bytes
+    FROM places CROSS JOIN main.pieces AS stored ON stored.rowid = at`);
+}
+
+/**
+ * Opens a backup, or the app's own file once that is set aside, for `task({ db, format, readTrack })`. No row of it is
+ * written. `chooseFormat` gets what its tables say, and may throw.
+ */
+export const withOtherFile = (file, chooseFormat, task) =>
+  withFile(file, async (db) => {
+    const schema = await readAnySchema(db);
+    const format = chooseFormat(formatOfTables(schema));
+    await ifReadable(lendSchema(db, format, schema));
+    if (format === 3) await ifReadable(findPieces(db));
+    return task({
+      db,
+      format,
+      /** All that was recorded. It `isWhole` unless damage has cost some of it. */
+      async readTrack(session) {
+        if (format < 3) return readOldTrack(db, session);
+        const track = await readTrack(db, session, { whole: true });
+        return { ...track, isWhole: track.damaged.length === 0 };
+      },
+    });
+  });

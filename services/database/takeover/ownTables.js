@@ -1,0 +1,69 @@
+// What belongs to this phone alone. The upgrade and a repair take it over, and a restore does not.
+import { samplesOf } from '../../../rules/samples/track';
+import { LAST_SECOND } from '../../../rules/sessionEnd';
+import { WAITING } from '../healthRemovals';
+import { addRecording } from '../recordings';
+import { PROFILE_SYNCS } from '../syncQueue';
+import { ifReadable, readRoundDamage, readRows } from './roundDamage';
+import { isText, parameterList, parseJson } from './sessionFacts';
+import { insertRows } from './writes';
+
+// Far more readings than a day brings.
+const BEYOND_LAST_READING = 2 ** 22;
+
+const SETTINGS = {
+  config: { since: 1, isSound: ({ name, json }) => isText(name) && parseJson(json) !== undefined },
+  devices: { since: 1, isSound: ({ id, model, name }) => [id, model, name].every(isText) },
+  trend_choices: { since: 3, isSound: (row, ids) => ids.includes(row.profile_id) && parseJson(row.json) },
+  health_removals: { since: 2, isSound: (row) => isText(row.session_id) && parameterList(row.tried_parameters) },
+};
+
+const withTodaysNames = ({ reports_graded: reports, ...row }) =>
+  reports === undefined ? row : { ...row, reports_rrp_or_pvi: reports };
+
+// Format 1 has one time of the last sync for all profiles. It is kept where only one of them can have made it.
+const MOVE_LAST_SYNC = `
+  UPDATE profiles SET last_sync = (SELECT json FROM config WHERE name = 'lastSync')
+  WHERE id = (SELECT iif(count(DISTINCT profile_id) = 1, min(profile_id), NULL) FROM sessions WHERE sync_state = 'synced');
+  DELETE FROM config WHERE name = 'lastSync'`;
+
+/** Gives whether all of its readings could be read. */
+async function takeRecording(source, db, recording) {
+  if (source.format < 3) {
+    const track = await source.readTrack({ ...recording, recordedSeconds: LAST_SECOND.spot + 1 });
+    await addRecording(db, recording, samplesOf(track));
+    return track.isWhole;
+  }
+  if ((await insertRows(db, 'recordings', [recording.row])).changes === 0) return false;
+  const { parts, isWhole } = await readRoundDamage(0, BEYOND_LAST_READING, (from, to) =>
+    source.db.getAllAsync('SELECT * FROM readings WHERE recording = ? AND number >= ? AND number < ?', [
+      recording.key,
+      from,
+      to,
+    ]),
+  );
+  const readings = parts.flat().filter((row) => row.recording === recording.key);
+  await insertRows(db, 'readings', readings);
+  return isWhole;
+}
+
+export async function takeOwnTables(source, db, { profiles, unsaved, loss }) {
+  const ids = profiles.map(({ id }) => id);
+  for (const [table, { since, isSound }] of Object.entries(SETTINGS)) {
+    if (source.format < since) continue;
+    const rows = await ifReadable(source.db.getAllAsync(`SELECT * FROM ${table}`));
+    const { changes } = await insertRows(
+      db,
+      table,
+      rows?.filter((row) => isSound(row, ids)).map(withTodaysNames) ?? [],
+    );
+    if (changes !== rows?.length) loss.parts.add('settings');
+  }
+  // The user need not be told of a gap in the sensor report.
+  await insertRows(db, 'link_events', (await readRows(source.db, 'link_events')).rows);
+  for (const recording of unsaved) if (!(await takeRecording(source, db, recording))) loss.parts.add('recording');
+
+  if (source.format === 1) await db.execAsync(MOVE_LAST_SYNC);
+  // A profile that has lost its own row no longer syncs.
+  await db.runAsync(`UPDATE sessions SET sync_state = 'off' WHERE ${WAITING} AND NOT ${PROFILE_SYNCS}`);
+}

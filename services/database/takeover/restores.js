@@ -1,0 +1,139 @@
+import { refuseIf, unlessDamaged } from '../../../rules/errors';
+import { planRestore } from '../../../rules/restorePlan';
+import { mendTrack } from '../../../rules/samples/mending';
+import { countSamples } from '../../../rules/summariser';
+import { keptPart, readTrack } from '../samples';
+import { SELECT_SESSIONS, toSession } from '../sessionRows';
+import { noteRestored } from '../syncChanges';
+import { forEachBatch } from './batches';
+import { readContents } from './contents';
+import {
+  FROM_DEMO,
+  HEADER_BYTES,
+  TOO_DAMAGED,
+  checkPicked,
+  formatOfBackup,
+  mayBeReadings,
+  readHeader,
+} from './fileFormat';
+import { withOtherFile } from './otherFile';
+import { addOtherSession, mendSession, updateFromCopy, writeProfile } from './writes';
+
+async function readCopiesHere(db, sessions) {
+  const ids = JSON.stringify(sessions.map(({ id }) => id));
+  const rows = await db.getAllAsync(`${SELECT_SESSIONS} WHERE id IN (SELECT value FROM json_each(?))`, [ids]);
+  return rows.map(toSession).map((session) => ({ ...session, kept: keptPart(session) }));
+}
+
+async function readProfilesHere(db) {
+  const edge = (order) => `(
+    SELECT json_object('startedAt', started_at, 'utcOffset', utc_offset) FROM sessions WHERE profile_id = profiles.id
+    ORDER BY started_at ${order} LIMIT 1)`;
+  const list = (value, table) => `(SELECT json_group_array(${value}) FROM ${table} WHERE profile_id = profiles.id)`;
+  const rows = await db.getAllAsync(`
+    SELECT json_object(
+      'id', id, 'name', name, 'birthYear', birth_year, 'healthSync', health_sync, 'limitsChangedAt', limits_changed_at,
+      'count', (SELECT count(*) FROM sessions WHERE profile_id = profiles.id),
+      'first', json(${edge('ASC')}), 'last', json(${edge('DESC')}),
+      'tags', json(${list('name', 'tags')}), 'joinedIds', json(${list('other_id', 'profile_joins')}),
+      'thresholds', json(${list("json_object('parameter', parameter, 'low', low, 'high', high, 'enabled', enabled)", 'thresholds')})
+    ) AS json FROM profiles WHERE NOT is_being_deleted ORDER BY key`);
+  return rows.map(({ json }) => JSON.parse(json));
+}
+
+const planFor = async (db, backup, strangers) =>
+  planRestore(
+    backup,
+    { profiles: await readProfilesHere(db), sessions: await readCopiesHere(db, backup.sessions) },
+    strangers,
+  );
+
+/** Reads every sample, so that what the user is promised can be kept. `onTrack(session, track)` may look further. */
+async function examine(source, { clock, onProgress = () => {}, onContents = () => {}, onTrack = () => {} }) {
+  const contents = await readContents(source, { clock });
+  await onContents(contents);
+  const lost = new Set();
+  await forEachBatch(source, contents.sessions, onProgress, async (batch) => {
+    for (const [session, track] of batch) {
+      if (!track.isWhole) {
+        const { id, profileId, startedAt, utcOffset, row } = session;
+        const isPartial = Boolean(row) || countSamples(track).validCount > 0;
+        contents.loss.sessions.push({ id, profileId, startedAt, utcOffset, isPartial });
+        if (!isPartial) lost.add(session);
+      }
+      await onTrack(session, track);
+    }
+  });
+  return { ...contents, sessions: contents.sessions.filter((session) => !lost.has(session)) };
+}
+
+/** All that a restore of a backup would lack, or null. Each of its `sessions` has its owner's `name`. */
+export const lossesOf = (file, options) =>
+  withOtherFile(file, formatOfBackup({ isMarked: true }), async (source) => {
+    const { profiles, loss } = await examine(source, options);
+    const { sessions, parts, beyondLimits } = loss;
+    const named = sessions.map((lost) => ({ ...lost, name: profiles.find(({ id }) => id === lost.profileId)?.name }));
+    return named.length + parts.size + beyondLimits > 0 ? { sessions: named, parts: [...parts], beyondLimits } : null;
+  });
+
+/** A restore, in its steps. `file` is the app's own copy of the one that was picked. */
+export const restores = (connection) => ({
+  headerBytes: HEADER_BYTES,
+  checkPicked,
+  mayBeReadings,
+
+  /** Gives the backup's contents, with the ids of the sessions here that it `mends`. Nothing changes.
+   * `takingIn` gives the `start` and `size` of `file` once it is there.
+   */
+  async survey(file, takingIn, { demo, onProgress }) {
+    const copy = await unlessDamaged(takingIn);
+    refuseIf(!copy && TOO_DAMAGED);
+    const header = readHeader(copy.start, copy.size);
+    return withOtherFile(file, formatOfBackup(header), async (source) => {
+      const here = new Map();
+      const mends = new Set();
+      const contents = await examine(source, {
+        clock: connection.clock,
+        onProgress,
+        async onContents({ sessions }) {
+          refuseIf(!demo && (header.isDemo || sessions.some(({ deviceId }) => /^demo-/.test(deviceId))) && FROM_DEMO);
+          for (const ours of await connection.enqueue((db) => readCopiesHere(db, sessions))) here.set(ours.id, ours);
+        },
+        async onTrack({ id }, track) {
+          const ours = here.has(id) && (await connection.enqueue((db) => readTrack(db, here.get(id), { whole: true })));
+          if (ours && mendTrack(ours, track)) mends.add(id);
+        },
+      });
+      return { ...contents, format: source.format, mends };
+    });
+  },
+
+  /** What the backup would change as the phone now stands. `strangers` are the namesakes who are other people. */
+  plan: (backup, strangers) => connection.enqueue((db) => planFor(db, backup, strangers)),
+
+  /** Writes the profiles, their limits and tags, and gives the plan that it followed. */
+  addProfiles: (backup, strangers) =>
+    connection.transaction(async (db) => {
+      const plan = await planFor(db, backup, strangers);
+      for (const profile of plan.profiles) await writeProfile(db, profile);
+      return plan;
+    }),
+
+  /** `onDone` gets each batch of the plan's sessions once it is stored. Screens are told once, however it ends. */
+  addSessions: (file, { format }, plan, { onProgress, onDone }) =>
+    withOtherFile(
+      file,
+      () => format,
+      (source) =>
+        forEachBatch(source, plan.sessions, onProgress, async (batch) => {
+          await connection.unseen.transaction(async (db) => {
+            for (const [session, track] of batch) {
+              if (session.isNew && (await addOtherSession(db, session, track))) await noteRestored(db, session.id);
+              if (session.isMended) await mendSession(db, session, track);
+              if (session.isLater) await updateFromCopy(db, session);
+            }
+          });
+          onDone(batch.map(([session]) => session));
+        }),
+    ).finally(connection.announce),
+});

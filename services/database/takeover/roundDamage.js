@@ -1,0 +1,63 @@
+import { isDamage } from '../../../rules/errors';
+
+// How else SQLite fails on a file that has lost a table, or the length of a value.
+const UNREADABLE = /no such table|too big/;
+// After this many lost keys in a row, only the end of the damage is looked for.
+const PATIENCE = 256;
+const BEYOND_LAST_ROW = 2 ** 32;
+
+/** What `reading` gives, or null if the file cannot give it. A full disk or an I/O error is thrown. */
+export const ifReadable = (reading) =>
+  reading.catch((error) => (isDamage(error) || UNREADABLE.test(error.message) ? null : Promise.reject(error)));
+
+/**
+ * Does `read(from, to)`, and where that meets damage, each half of the range in turn. Gives the `parts` that could be
+ * read, in order, and whether that `isWhole`.
+ */
+export async function readRoundDamage(first, end, read) {
+  const parts = [];
+  let isWhole = true;
+  let misses = 0;
+
+  async function visit(from, to) {
+    const part = await ifReadable(read(from, to));
+    if (part) {
+      parts.push(part);
+      misses = 0;
+    } else if (to - from > 1 && (misses < PATIENCE || (await ifReadable(read(to - 1, to))))) {
+      const middle = Math.floor((from + to) / 2);
+      await visit(from, middle);
+      await visit(middle, to);
+    } else {
+      isWhole = false;
+      misses += 1;
+    }
+  }
+
+  await visit(first, end);
+  return { parts, isWhole };
+}
+
+/** Picks a range of a table's rows, with no index. The limit keeps SQLite from looking at the page after the last. */
+export const rowRange = (table, from, to) =>
+  `${table} NOT INDEXED WHERE rowid >= ${from} AND rowid < ${to} ORDER BY rowid LIMIT ${to - from}`;
+
+export const readRowRanges = (read) => readRoundDamage(0, BEYOND_LAST_ROW, read);
+
+/** The `rows` of a table that can be read, and whether that `isWhole`. */
+export async function readRows(db, table, columns = '*') {
+  const { parts, isWhole } = await readRowRanges((from, to) =>
+    db.getAllAsync(`SELECT ${columns} FROM ${rowRange(table, from, to)}`),
+  );
+  return { rows: parts.flat(), isWhole };
+}
+
+/** A map from each of `keys` to what the subquery `select` gives for `owner.value`. One that is lost has no entry. */
+export async function readForEach(db, keys, select) {
+  const { parts } = await readRoundDamage(0, keys.length, (from, to) =>
+    db.getAllAsync(`SELECT owner.value AS owner, (${select}) AS found FROM json_each(?) AS owner`, [
+      JSON.stringify(keys.slice(from, to)),
+    ]),
+  );
+  return new Map(parts.flat().map(({ owner, found }) => [owner, found]));
+}

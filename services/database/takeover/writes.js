@@ -1,0 +1,124 @@
+// Each of these is a step within a transaction on the app's file.
+import { mendTrack } from '../../../rules/samples/mending';
+import { countSamples } from '../../../rules/summariser';
+import { writePieces } from '../pieces';
+import { keptPart, readTrack } from '../samples';
+import { findSession } from '../sessionRows';
+import { addSession, keepPart } from '../sessionWrites';
+import { markOutdated } from '../syncChanges';
+
+const assignments = (row) => Object.keys(row).map((name) => `${name} = ?`);
+
+const updateSession = (db, key, row) =>
+  db.runAsync(`UPDATE sessions SET ${assignments(row)} WHERE key = ?`, [...Object.values(row), key]);
+
+/** A row that is there already, or that breaks one of the table's rules, is left out. */
+export async function insertRows(db, table, rows) {
+  if (rows.length === 0) return { changes: 0 };
+  const names = Object.keys(rows[0]);
+  return db.runAsync(
+    `INSERT OR IGNORE INTO ${table} (${names}) SELECT ${names.map((_, at) => `value ->> ${at}`)} FROM json_each(?)`,
+    [JSON.stringify(rows.map(Object.values))],
+  );
+}
+
+/** Makes the profile, or brings it up to date. With `thresholds` of null, it keeps those that it has. */
+export async function writeProfile(db, profile) {
+  const { id, name, birthYear, healthSync, createdAt, lastSync, thresholds, limitsChangedAt, tags } = profile;
+  await db.runAsync(
+    `INSERT INTO profiles (id, name, birth_year, health_sync, created_at, last_sync) VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name, birth_year = excluded.birth_year`,
+    [id, name, birthYear, healthSync, createdAt, lastSync],
+  );
+  if (thresholds) {
+    await db.runAsync('DELETE FROM thresholds WHERE profile_id = ?', [id]);
+    await insertRows(
+      db,
+      'thresholds',
+      thresholds.map((threshold) => ({ profile_id: id, ...threshold })),
+    );
+    await db.runAsync('UPDATE profiles SET limits_changed_at = ? WHERE id = ?', [limitsChangedAt, id]);
+  }
+  await insertRows(
+    db,
+    'tags',
+    tags.map((tag) => ({ profile_id: id, name: tag })),
+  );
+  await insertRows(
+    db,
+    'profile_joins',
+    profile.joinedIds.map((other) => ({ other_id: other, profile_id: id })),
+  );
+}
+
+async function writeNoteAndTags(db, key, { note, tags }) {
+  if (note) await db.runAsync('REPLACE INTO notes VALUES (?, ?)', [key, note]);
+  await insertRows(
+    db,
+    'session_tags',
+    tags.map((tag) => ({ session: key, tag })),
+  );
+}
+
+async function addWithItsFigures(db, { row: { key, ...row }, id, profileId, changedAt, health }, track) {
+  const changed = { ...row, ...health, profile_id: profileId, changed_at: changedAt };
+  const names = Object.keys(changed);
+  // Bound, since a figure could lose its last digit on the way through JSON.
+  const sql = `INSERT OR IGNORE INTO sessions (${names}) VALUES (${names.map(() => '?')})`;
+  const { changes, lastInsertRowId } = await db.runAsync(sql, Object.values(changed));
+  if (changes === 0) return null;
+  await writePieces(db, { key: lastInsertRowId, id }, track);
+  return lastInsertRowId;
+}
+
+async function addFromSamples(db, session, track) {
+  if (!track.isWhole && countSamples(track).validCount === 0) return null;
+  const { id, recordedAt, recordedOffset, kept, health } = session;
+  const facts = { ...session, startedAt: recordedAt, utcOffset: recordedOffset, note: null, tags: [] };
+  const key = await addSession(db, facts, track);
+  await updateSession(db, key, health);
+  if (kept.to - kept.from < track.seconds) await keepPart(db, await findSession(db, id), track, kept);
+  return key;
+}
+
+/** Adds a session of another file. Gives false if it has neither figures nor samples left. */
+export async function addOtherSession(db, session, track) {
+  const key =
+    (session.row && (await addWithItsFigures(db, session, track))) ?? (await addFromSamples(db, session, track));
+  if (key) await writeNoteAndTags(db, key, session);
+  return key !== null;
+}
+
+/** Fills what a session here has lost from the `track` of another copy. */
+export async function mendSession(db, { id }, track) {
+  const ours = await findSession(db, id);
+  const mended = mendTrack(await readTrack(db, ours, { whole: true }), track);
+  if (!mended) return;
+  await writePieces(db, ours, mended);
+  if (mended.damaged.length === 0) await keepPart(db, ours, mended, keptPart(ours));
+}
+
+/** Takes the owner, note, tags, kind and trim of a later copy. Nothing is sent to the health store, or taken from it. */
+export async function updateFromCopy(db, theirs) {
+  const ours = await findSession(db, theirs.id);
+  if (theirs.changedAt <= ours.changedAt) return;
+  const { profileId, changedAt, chosenKind } = theirs;
+  const before = keptPart(ours);
+  const kept = theirs.recordedSeconds === ours.recordedSeconds ? theirs.kept : before;
+  const isTrimChanged = kept.from !== before.from || kept.to !== before.to;
+  const isKindChosen = chosenKind !== null;
+
+  await updateSession(db, ours.key, {
+    profile_id: profileId,
+    changed_at: changedAt,
+    kind: chosenKind ?? ours.kind,
+    is_kind_chosen: isKindChosen,
+  });
+  if (isTrimChanged || profileId !== ours.profileId) await markOutdated(db, ours.id);
+  if (isTrimChanged || (ours.isKindChosen && !isKindChosen)) {
+    const track = await readTrack(db, ours, { whole: true });
+    await keepPart(db, { ...ours, kind: chosenKind, isKindChosen }, track, kept);
+  }
+  await db.runAsync('DELETE FROM session_tags WHERE session = ?', [ours.key]);
+  await writeNoteAndTags(db, ours.key, theirs);
+}
