@@ -1,0 +1,34 @@
+import { getLive } from '../acceptance/flows';
+import { test } from './fixtures';
+import { chooseFiles } from './importFiles';
+
+test('the Demo panel’s sample file is imported, undone, and imported once', async ({ app }) => {
+  await getLive(app);
+  await app.press('Demo');
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.press('Make a sample file to import')]);
+  const file = await download.path();
+  await app.press('Back');
+
+  async function importSample() {
+    await chooseFiles(app, file);
+    await app.sees('Add 2 sessions to Sam?');
+    await app.press('Import');
+    await app.sees('Added 2 sessions to Sam');
+  }
+  await app.tab('History');
+  await app.press('Import readings');
+  await importSample();
+  await app.press('Undo');
+  await app.notifies('Import undone');
+  await importSample();
+  await app.press('Done');
+  await app.press(/Night/);
+  await app.sees(/Imported from ViHealth/);
+  await app.press('Back');
+
+  await app.tab('Settings');
+  await app.press('Import readings');
+  await chooseFiles(app, file);
+  await app.sees('Nothing to add to Sam');
+  await app.sees(/2 sessions already here/);
+});
