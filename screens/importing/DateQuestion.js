@@ -11,7 +11,7 @@ export default function DateQuestion({ question, answer, cancel }) {
     <Card>
       <StepTitle title={`Which date is ${isolate(question.text)}?`} />
       <Text tone="label">
-        {`${isolate(question.name)} does not show whether the day or the month comes first. Your answer also goes for other files like it.`}
+        {`“${isolate(question.name)}” does not show whether the day or the month comes first. Your answer also goes for other files like it.`}
       </Text>
       {['dmy', 'mdy'].map((order) => (
         <Button key={order} kind="quiet" title={dateInWords(question[order])} onPress={() => answer(order)} />

@@ -16,7 +16,6 @@ export default function ImportPreview({ preview, name, problem, confirm, cancel 
   const { sessions, leftOut, ungraded, problems } = preview;
   const hasNew = sessions.length > 0;
   const lines = leftOutLines(leftOut);
-  if (hasNew && problems.length > 0) lines.unshift(`${plural(problems.length, 'file')} that could not be read`);
   return (
     <>
       <Card>

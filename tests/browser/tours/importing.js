@@ -10,7 +10,7 @@ const FILES = {
   }),
   'masimo.csv': makersCsv('masimo', { start: '2026-09-14T07:00:00Z', rows: 430, values }),
   'weight.csv': 'Date,Weight\n2026-02-26 07:00:00,82\n',
-  'EMAY_SpO2_20260915_saved_again_in_a_spreadsheet.csv': 'Date,Time,SpO2(%),PR(bpm)\n9/15/2026,10:15 PM,96,61\n',
+  'EMAY SpO2, saved again in Excel.csv': 'Date,Time,SpO2(%),PR(bpm)\n9/15/2026,10:15 PM,96,61\n',
 };
 
 export default async function tour(app, inspect) {
