@@ -2,20 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
+import { Chips } from '../../components/Chip';
 import Message, { Pending } from '../../components/Message';
 import { useActions, useStores } from '../../state/storesContext';
+import { SPACE } from '../../theme/spacing';
 import RecoveryCurve from '../charts/RecoveryCurve';
 import { useSessionCharts } from '../charts/useSessionCharts';
 import { useQuery } from '../hooks/useQuery';
-import SessionChips from '../session/SessionChips';
+import SessionOwner from '../session/SessionOwner';
 import EarlierTests from './EarlierTests';
 import RecoveryFrame from './RecoveryFrame';
 import TestHeadline from './TestHeadline';
 
 function Result({ session }) {
   return (
-    <Card>
-      <SessionChips session={session} />
+    <Card style={{ paddingTop: SPACE.tight, gap: 6 }}>
+      <Chips>
+        <SessionOwner session={session} />
+      </Chips>
       <TestHeadline session={session} />
       <RecoveryCurve charts={useSessionCharts(session)} />
       <EarlierTests session={session} />
@@ -27,7 +31,7 @@ function Saved({ sessionId, onAgain }) {
   const navigation = useNavigation();
   const { readSession } = useStores().sessions;
   const query = useQuery(sessionId, () => readSession(sessionId));
-  // The session can be deleted or moved from its own screen, so this result is not there to come back to.
+  // The session can be deleted from its own screen, so this result is not there to come back to.
   const view = () => navigation.replace('SessionDetail', { id: sessionId });
   const buttons = (
     <ButtonRow minWidth={60}>

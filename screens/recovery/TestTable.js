@@ -16,7 +16,14 @@ function Cells({ name, figures, leads, variant, tone }) {
     <>
       <View style={stacked ? styles.line : styles.name}>{name}</View>
       {figures.map((figure, column) => (
-        <Text key={column} variant={variant} tone={tone} bold={column === 2} digits style={styles.figure}>
+        <Text
+          key={column}
+          variant={variant}
+          tone={tone}
+          bold={column === 2}
+          digits
+          style={[styles.figure, column === 2 && styles.drop]}
+        >
           {figure}
         </Text>
       ))}
@@ -73,5 +80,6 @@ const styles = StyleSheet.create({
   name: { flex: 2 },
   line: { width: '100%' },
   figure: { flex: 1, minWidth: '15%', textAlign: 'right' },
+  drop: { flex: 1.3 },
   chevron: { width: CHEVRON + 4, alignItems: 'flex-end' },
 });

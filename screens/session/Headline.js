@@ -7,8 +7,8 @@ import { nightMeasures } from '../../rules/timeBelow';
 import { describeRemark } from '../../rules/usualRange';
 import { useTextScale } from '../../theme/useTextScale';
 import { useLimits, useUnits } from '../hooks/selections';
-import UsualBand from '../usual/UsualBand';
 import { useUsual } from '../usual/useUsual';
+import UsualBand from '../usual/UsualBand';
 import Figure, { FigureRow } from './Figure';
 
 const LEADING = { spo2: 'SpO2', pr: 'Pulse' };
