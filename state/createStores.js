@@ -115,7 +115,7 @@ function wire({
     ...createSensorCommands({ sensor, recorder }),
   };
   const forAdding = { database, clock, newId, profiles, commands };
-  const importing = createImportStore({ ...forAdding, phoneFiles, fileJobs, notices });
+  const importing = createImportStore({ ...forAdding, phoneFiles, fileJobs, unfinished, notices });
   const demo = demoControls && createDemoStore({ ...forAdding, config, demoControls, shareSheet, healthSync });
 
   return {

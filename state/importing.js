@@ -14,7 +14,17 @@ const problemOf = (error) => (error instanceof Cancelled ? null : explain(error)
  * Imports CSV files into the active profile. Its `step` is 'idle'; 'picking' files and 'reading' them, which may stop for
  * 'asking' a `question`; 'preview'; 'adding'; and 'done' with an `outcome`, from which 'undoing' leads back.
  */
-export const createImportStore = ({ database, clock, newId, phoneFiles, fileJobs, notices, profiles, commands }) =>
+export const createImportStore = ({
+  database,
+  clock,
+  newId,
+  phoneFiles,
+  fileJobs,
+  unfinished,
+  notices,
+  profiles,
+  commands,
+}) =>
   createStore((set, get) => {
     let job = null;
     let picked = [];
@@ -120,7 +130,7 @@ export const createImportStore = ({ database, clock, newId, phoneFiles, fileJobs
           refuseIfNoRoom(bytes, await phoneFiles.freeBytes());
           outcome.planned = sessions.length;
           const needs = { database, clock, newId, job: own, profileId: get().profileId };
-          await addFiles(files, outcome, needs);
+          await unfinished.during('import', () => addFiles(files, outcome, needs));
         } catch (error) {
           problem = problemOf(error);
         }

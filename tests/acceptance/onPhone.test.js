@@ -1,15 +1,20 @@
 // What only the phone's build has: the real adapters behind the screens, and failures of the disk.
+import fs from 'node:fs';
 import { AccessibilityInfo } from 'react-native';
 import { bluetooth } from '../fakes/blePlx';
+import { fileSystem } from '../fakes/fileSystem';
 import { healthStore } from '../fakes/healthStore';
 import { display } from '../fakes/keepAwake';
 import { disk } from '../fakes/sqliteNative';
+import { makersCsv } from '../support/csvFiles';
+import { withCarriedFiles } from '../support/household';
 import { EMPTY_HISTORY, FRAME, getLive, onboard, record, send, stream } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
 
 withPhoneApp();
 
 const app = createPhoneApp();
+const carried = withCarriedFiles();
 
 test('a new user pairs a real sensor, records, and finds the session in History and the health store', async () => {
   await app.launch({ demo: false });
@@ -76,6 +81,37 @@ test('thresholds come back untouched when the region flag goes', async () => {
   await app.relaunch({ regionFeaturesDisabled: false });
   await app.press('Thresholds');
   app.holds('PR high limit', '77');
+});
+
+test('the Demo panel offers no recovery under the region flag', async () => {
+  await getLive(app);
+  await app.press('Demo');
+  app.sees('Recovery after effort');
+  await app.relaunch({ regionFeaturesDisabled: true });
+  await app.press('Demo');
+  app.sees('Desaturation');
+  app.doesNotSee(/recovery/i);
+});
+
+test('files are imported from Settings, after a question about their dates, and Undo takes them away', async () => {
+  await getLive(app);
+  const files = { 'emay.csv': makersCsv('emay', { start: '2026-08-02T10:00:00Z' }), 'empty.csv': '' };
+  for (const [name, text] of Object.entries(files)) fs.writeFileSync(carried(name), text);
+  fileSystem.picks = Object.keys(files).map(carried);
+  await app.tab('Settings');
+  await app.press('Import readings');
+  await app.press('Choose files');
+  await app.press('Sun, Aug 2, 2026');
+  app.sees('Add 1 session to Sam?');
+  app.sees('The file is empty.');
+  await app.press('Import');
+  app.sees('Added 1 session to Sam');
+  await app.wait(1000);
+  await app.press('Undo');
+  await app.notifies('Import undone');
+  await app.press('Back');
+  await app.tab('History');
+  app.sees(EMPTY_HISTORY);
 });
 
 test('a recording goes on when the screens are built again', async () => {

@@ -127,6 +127,19 @@ test('a cancel keeps whole sessions, and another try adds the rest', async () =>
   expect(stored()).toEqual(Array(30).fill({ seconds: 20 }));
 });
 
+test('after a kill the next launch says that the import did not finish, and another try completes it', async () => {
+  const files = manyFiles();
+  await pickToImport(phone, files);
+  afterFirstCommit(phone.kill);
+  await phone.until(importing().confirm());
+  await phone.launch();
+  expect(phone.stores.unfinished.leftOver()).toBe('import');
+
+  await importFrom(phone, files);
+  await phone.relaunch();
+  expect([stored().length, phone.stores.unfinished.leftOver()]).toEqual([30, null]);
+});
+
 test('leaving the screen while files are read drops them', async () => {
   life.latency = () => 30;
   const leave = importing().show();

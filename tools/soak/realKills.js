@@ -10,6 +10,7 @@ import { phoneWith, upkeepDone } from '../../tests/support/storedSessions';
 import { withScratchFolder } from '../node/scratch';
 import { backingUp } from './kills/backingUp';
 import { erasing } from './kills/erasing';
+import { importing } from './kills/importing';
 import { installing } from './kills/installing';
 import { migrating } from './kills/migrating';
 import { moving } from './kills/moving';
@@ -22,7 +23,7 @@ import { makeStartingData } from './kills/startingData';
  * A child process takes the file that a job `startsFrom`, does its `prepare`, and is killed in its `work`. The app is
  * then launched on what is left, for the job's `check`: nothing is lost or doubled, and another try completes.
  */
-const JOBS = { recording, saving, erasing, moving, backingUp, restoring, migrating, installing };
+const JOBS = { recording, saving, erasing, moving, backingUp, restoring, importing, migrating, installing };
 // Longer than any job. A kill that comes too late shows how long its job takes, and the next is aimed within that.
 const FIRST_GUESS_MS = 1000;
 
