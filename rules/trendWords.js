@@ -24,19 +24,26 @@ function directionInWords({ difference }, measure) {
 
 const likely = (from, to) => (from === to ? `(likely ${from})` : `(likely ${from} to ${to})`);
 
-/** As "With Poor sleep, pulse is about 6 higher (likely 4 to 8)". */
-export function describeFinding(finding, limits) {
+/** The three parts of "With Poor sleep, pulse is about 6 higher (likely 4 to 8)". */
+export function findingInParts(finding, limits) {
   const { tag, measure } = finding;
   const [size, from, to] = sizesInWords(finding, measure);
-  const how = `about ${size} ${directionInWords(finding, measure)} ${likely(from, to)}`;
-  return `With ${isolate(tag)}, ${nounOf(measure, limits)} is ${how}`;
+  const subject = `With ${isolate(tag)}, ${nounOf(measure, limits)} is`;
+  return [subject, `about ${size} ${directionInWords(finding, measure)}`, likely(from, to)];
 }
+
+export const describeFinding = (finding, limits) => findingInParts(finding, limits).join(' ');
 
 export const describeCounts = ({ withCount, withoutCount }, kind) =>
   `${plural(withCount, nounOfKind(kind))} with it, ${withoutCount} without`;
 
 export const describeUnclear = (tags) =>
   tags.length > 0 ? `No clear difference yet with ${listed(tags.map(isolate), 'or')}.` : null;
+
+const OF_DAY = { mean: 'Each day’s average', min: 'Each day’s lowest', sum: 'Each day’s total' };
+
+/** What a point of a trend's chart stands for. */
+export const describeDaily = ({ ofDay, axis }) => OF_DAY[ofDay] + (axis ? `, in ${axis.name}` : '');
 
 /** A trend beside the range before it. Null if there is nothing to set it beside. */
 export function describeChange({ change }, measure, units) {

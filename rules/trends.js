@@ -31,8 +31,9 @@ function dailyValues(sessions, measure, limits) {
 
 const valuesOf = (days) => days.map(({ value }) => value);
 
-/** For each of the days, the average of those within the week that it ends. */
+/** For each of the days, the average of those within the week that it ends. Null if no week has two. */
 function weeklyValues(days) {
+  if (!days.some(({ day }, place) => day - days[place - 1]?.day < WEEK)) return null;
   let [first, total] = [0, 0];
   return days.map(({ day, value }, last) => {
     total += value;
@@ -48,11 +49,12 @@ function figuresOf(days) {
   return { min: Math.min(...values), avg: mean(values), max: Math.max(...values) };
 }
 
-/** The last `count` of the days, set against those before them as one of so many `tries`. */
+/** The last `count` of the days, set against those `before` them as one of so many `tries`. */
 function changeOf(days, count, measure, tries) {
   const places = Array.from({ length: count }, (_, n) => days.length - count + n);
   const comparison = comparer(valuesOf(days), measure.wobble)(places);
-  return { hasEnough: Boolean(comparison), clear: comparison && clearDifference(comparison, tries) };
+  const before = figuresOf(days.slice(0, -count));
+  return { before, hasEnough: Boolean(comparison), clear: comparison && clearDifference(comparison, tries) };
 }
 
 /**
@@ -60,7 +62,7 @@ function changeOf(days, count, measure, tries) {
  *   days, weekly        `{ day, value }` for each day with data, and its seven-day average in a long range
  *   firstDay, dayCount  the calendar that they lie on
  *   figures             `{ min, avg, max }` over the days, or null
- *   change              against the range before, `{ days, hasEnough, clear }`; null if either range is empty
+ *   change              against the range before, `{ days, before, hasEnough, clear }`; null if either range is empty
  */
 function trendOf(sessions, measure, { dates, limits, tries }) {
   const both = dailyValues(sessions, measure, limits);
@@ -73,7 +75,7 @@ function trendOf(sessions, measure, { dates, limits, tries }) {
   const hasBoth = days.length > 0 && days.length < both.length;
   return {
     days,
-    weekly: length > MOST_PLAIN_DAYS ? weeklyValues(both).filter(isInRange) : null,
+    weekly: (length > MOST_PLAIN_DAYS && weeklyValues(both)?.filter(isInRange)) || null,
     firstDay,
     dayCount: Math.max(to, days.at(-1)?.day ?? to) - firstDay + 1,
     figures: figuresOf(days),

@@ -1,6 +1,8 @@
 import { runsOf } from './thinning';
 import { dayTicks } from './ticks';
 
+const FROM_ZERO = { low: 0, high: 0 };
+
 /** A value as the chart's axis has it. */
 export const onAxis = (measure, value) => value / (measure.axis?.per ?? 1);
 
@@ -18,5 +20,6 @@ export function trendChart({ days, weekly, firstDay, dayCount }, measure) {
   const [first, last] = [firstDay, firstDay + dayCount - 1];
   const daily = lineOf(days, measure);
   const lines = weekly ? { faint: daily, bold: lineOf(weekly, measure) } : { good: daily };
-  return { first, last, lines, gaps: [], tickSets: dayTicks(first, last), dotted: !weekly };
+  const takesIn = measure.ofDay === 'sum' ? FROM_ZERO : null;
+  return { first, last, lines, gaps: [], tickSets: dayTicks(first, last), dotted: !weekly, takesIn };
 }

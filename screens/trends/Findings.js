@@ -5,7 +5,26 @@ import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { nounOfKind } from '../../rules/sessionKinds';
 import { NEEDED_ON_EACH_SIDE } from '../../rules/statistics';
-import { describeCounts, describeFinding, describeUnclear } from '../../rules/trendWords';
+import { describeCounts, describeUnclear, findingInParts } from '../../rules/trendWords';
+
+function Finding({ finding, kind, limits }) {
+  const [subject, difference, likely] = findingInParts(finding, limits);
+  return (
+    <Row accessible testID="finding" style={styles.finding}>
+      <Icon name={finding.difference > 0 ? 'arrow-up-circle-outline' : 'arrow-down-circle-outline'} size={24} />
+      <Fill>
+        <Text>
+          {`${subject} `}
+          <Text bold>{difference}</Text>
+          <Text tone="label">{` ${likely}`}</Text>
+        </Text>
+        <Text variant="caption" tone="label">
+          {describeCounts(finding, kind)}
+        </Text>
+      </Fill>
+    </Row>
+  );
+}
 
 /** What goes with each tag, across all the measures of the kind in view. With no tags it is not there. */
 export default function Findings({ view: { findings, kind, limits } }) {
@@ -15,15 +34,7 @@ export default function Findings({ view: { findings, kind, limits } }) {
   return (
     <Card title="Findings" testID="findings">
       {found.map((finding) => (
-        <Row key={`${finding.measure.key} ${finding.tag}`} accessible testID="finding" style={styles.finding}>
-          <Icon name={finding.difference > 0 ? 'arrow-up-circle-outline' : 'arrow-down-circle-outline'} size={24} />
-          <Fill>
-            <Text>{describeFinding(finding, limits)}</Text>
-            <Text variant="caption" tone="label">
-              {describeCounts(finding, kind)}
-            </Text>
-          </Fill>
-        </Row>
+        <Finding key={`${finding.measure.key} ${finding.tag}`} finding={finding} kind={kind} limits={limits} />
       ))}
       {found.length > 0 && unclear.length > 0 && <Divider />}
       {unclear.length > 0 && (

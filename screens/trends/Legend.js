@@ -5,13 +5,12 @@ import Text from '../../components/Text';
 import { passableLimits } from '../../rules/charts/valueScale';
 import { formatMeasure, limitOf } from '../../rules/measures';
 import { formatValue } from '../../rules/parameters';
+import { describeDaily } from '../../rules/trendWords';
 import { describeNeeds, formatBand } from '../../rules/usualRange';
 import { listed, plural } from '../../rules/wording';
 import { SPACE } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
 import { useUnits } from '../hooks/selections';
-
-const OF_DAY = { mean: 'Each day’s average', min: 'Each day’s lowest', sum: 'Each day’s total' };
 
 function Key({ text, tone = 'accent', d = 'M2 10H26', ...pen }) {
   return (
@@ -29,11 +28,12 @@ export default function Legend({ view: { kind, measure, limits, trends }, usual 
   const units = useUnits();
   const { days, weekly, dayCount, figures } = trends[measure.key];
   const drawnLimits = passableLimits(measure, limitOf(measure, limits)).map(({ value }) => formatValue(measure, value));
-  const daily = OF_DAY[measure.ofDay] + (measure.axis ? `, in ${measure.axis.name}` : '');
-  const [least, most] = [figures.min, figures.max].map((value) => formatMeasure(measure, value, units));
+  const daily = describeDaily(measure);
+  const [least, most] = [measure.format(figures.min), formatMeasure(measure, figures.max, units)];
   const notes = [
-    `There is data on ${days.length} of ${plural(dayCount, 'day')}${least === most ? '' : `, from ${least} to ${most}`}.`,
+    `There is data on ${days.length} of ${plural(dayCount, 'day')}${figures.min === figures.max ? '' : `, from ${least} to ${most}`}.`,
     'Touch the chart to see one day.',
+    figures.min < 0 && 'Below 0, your pulse rose.',
     measure.confidence && 'Only values with high confidence count.',
     usual?.needs > 0 && `${describeNeeds(kind, usual.needs)}.`,
   ];
@@ -41,7 +41,7 @@ export default function Legend({ view: { kind, measure, limits, trends }, usual 
     <View testID="legend" style={styles.legend}>
       {weekly ? (
         <>
-          <Key text="The average of the last seven days" strokeWidth={2.5} />
+          <Key text="The seven-day average" strokeWidth={2.5} />
           <Key text={daily} strokeOpacity={0.4} />
         </>
       ) : (

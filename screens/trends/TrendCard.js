@@ -54,6 +54,11 @@ function Plot({ view, trend, onOpenDay }) {
   return (
     <>
       <TrendHeadline view={view} usual={usual} day={day} onOpenDay={onOpenDay} onCloseDay={() => setDay(null)} />
+      {measure.axis && (
+        <Text variant="caption" tone="label" aria-hidden>
+          {measure.axis.name}
+        </Text>
+      )}
       <TrendChart trend={trend} measure={measure} limit={limit} band={usual?.band} selected={day} onSelect={setDay} />
       {kind === 'night' && <NightFigures view={view} day={day} />}
     </>
@@ -91,6 +96,6 @@ export default function TrendCard({ view, onChooseRange, onOpenDay }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4 },
+  card: { gap: 6 },
   empty: { minHeight: 300, alignItems: 'center', justifyContent: 'center', gap: SPACE.tight },
 });

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { useChoose } from '../../components/Dialog';
 import Icon from '../../components/Icon';
-import Row, { Fill } from '../../components/Row';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
 import { dateOfDay } from '../../rules/dateRanges';
 import { dateInWords } from '../../rules/dateWords';
 import { nameOf } from '../../rules/measures';
 import { describeChange } from '../../rules/trendWords';
+import { TOUCH } from '../../theme/spacing';
 import { useUnits } from '../hooks/selections';
 import Legend from './Legend';
 
@@ -26,47 +28,77 @@ function Change({ trend, measure }) {
   );
 }
 
-/** The range's average, or the value of the `day` that was touched. The plot stays where it is between the two. */
+function Value({ measure, value }) {
+  const unit = measure.units[useUnits()];
+  return (
+    <Text variant="tile" digits>
+      {measure.format(value)}
+      {unit !== '' && <Text tone="label">{` ${unit}`}</Text>}
+    </Text>
+  );
+}
+
+/** The day that was touched. One with data leads to its sessions. */
+function Day({ day, trend, measure, onOpen }) {
+  const date = dateOfDay(day);
+  const point = trend.days.find((one) => one.day === day);
+  if (!point) {
+    return (
+      <View accessible testID="trend-day" style={styles.day}>
+        <Text variant="label" tone="label">
+          {dateInWords(date)}
+        </Text>
+        <Text variant="tile" tone="dim">
+          No data
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      testID="trend-day"
+      accessibilityHint="Lists its sessions"
+      style={styles.day}
+      onPress={() => onOpen(date)}
+    >
+      <Text variant="label" bold tone="accent">{`${dateInWords(date)} ›`}</Text>
+      <Value measure={measure} value={point.value} />
+    </Touchable>
+  );
+}
+
+/** The range's average and its change. A `day` lies over them, so that touching the plot does not move it. */
 export default function TrendHeadline({ view, usual, day, onOpenDay, onCloseDay }) {
   const { measure, limits, trends } = view;
   const show = useChoose();
-  const unit = measure.units[useUnits()];
   const trend = trends[measure.key];
-  const date = day === null ? null : dateOfDay(day);
-  const value = date ? trend.days.find((one) => one.day === day)?.value : trend.figures.avg;
-  const hasValue = value !== undefined;
+  const hasDay = day !== null;
   const explain = () =>
     show({ title: 'About this chart', no: 'Close', body: () => <Legend view={view} usual={usual} /> });
 
   return (
     <View>
-      <Row style={styles.top}>
-        <Fill accessible testID="trend-figure">
-          <Text variant="label" tone="label">
-            {date ? dateInWords(date) : `${nameOf(measure, limits)}, average`}
-          </Text>
-          <Text variant="tile" digits tone={hasValue ? 'value' : 'dim'}>
-            {hasValue ? measure.format(value) : 'No data'}
-            {hasValue && unit !== '' && <Text tone="label">{` ${unit}`}</Text>}
-          </Text>
-        </Fill>
-        {date && hasValue && (
-          <IconButton icon="list-outline" label="This day’s sessions" onPress={() => onOpenDay(date)} />
-        )}
-        {date ? (
-          <IconButton icon="close-circle-outline" label="Show the whole range" onPress={onCloseDay} />
-        ) : (
-          <IconButton icon="information-circle-outline" label="About this chart" onPress={explain} />
-        )}
-      </Row>
-      <View aria-hidden={Boolean(date)} style={date && styles.unseen}>
+      <View aria-hidden={hasDay} style={hasDay && styles.unseen}>
+        <View accessible testID="trend-figure" style={styles.figure}>
+          <Text variant="label" tone="label">{`${nameOf(measure, limits)}, average`}</Text>
+          <Value measure={measure} value={trend.figures.avg} />
+        </View>
         <Change trend={trend} measure={measure} />
       </View>
+      {hasDay && <Day day={day} trend={trend} measure={measure} onOpen={onOpenDay} />}
+      <IconButton
+        icon={hasDay ? 'close-circle-outline' : 'information-circle-outline'}
+        label={hasDay ? 'Show the whole range' : 'About this chart'}
+        style={styles.corner}
+        onPress={hasDay ? onCloseDay : explain}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { columnGap: 0 },
+  figure: { marginEnd: TOUCH },
+  day: { position: 'absolute', top: 0, start: 0, end: TOUCH },
+  corner: { position: 'absolute', top: 0, end: 0 },
   unseen: { opacity: 0 },
 });

@@ -63,9 +63,10 @@ export function trendQueries(connection) {
       const { kinds, choice } = await connection.first(
         `SELECT
            (SELECT json_group_array(kind) FROM (
-              SELECT kind FROM sessions WHERE profile_id = ?1 GROUP BY kind ORDER BY count(*) DESC, max(started_at) DESC)
+              SELECT kind FROM sessions WHERE profile_id = ? GROUP BY kind ORDER BY count(*) DESC, max(started_at) DESC)
            ) AS kinds,
-           (SELECT json_set(json, '$.tag', tag) FROM trend_choices WHERE profile_id = ?1) AS choice`,
+           (SELECT json_set(json, '$.tag', tag) FROM trend_choices WHERE profile_id = ?) AS choice`,
+        profileId,
         profileId,
       );
       return { kinds: JSON.parse(kinds), choice: JSON.parse(choice) };
