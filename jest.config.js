@@ -27,7 +27,7 @@ const screens = (os) => ({
   testMatch: filesFor(os, 'tests/acceptance', 'ios'),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.js', '<rootDir>/tests/support/screenModules.js'],
-  moduleNameMapper: mapped(FAKES),
+  moduleNameMapper: { ...mapped(FAKES), '/specs/NativeModule\\w+Picker$': '<rootDir>/tests/fakes/datePicker.js' },
 });
 
 module.exports = {

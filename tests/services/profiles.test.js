@@ -107,7 +107,8 @@ describe('on a phone', () => {
       await phone.state('history').refresh(profileId);
       const { sessions, count } = phone.state('history');
       const trends = phone.stores.trends;
-      const { days } = (await trends.readView(profileId, 'pr', 'all')).trend;
+      const { days } = (await trends.readRange(profileId, { kind: 'reading', from: null, to: trends.today() })).trends
+        .pr;
       return {
         count,
         sessions: sessions.map(({ id, note, tags }) => [id, note, [...tags].sort()]),

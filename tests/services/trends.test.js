@@ -1,10 +1,10 @@
-import { PARAMETER } from '../../rules/parameters';
-import { toReading } from '../../rules/readings';
-import { summariseSamples } from '../../rules/summariser';
-import { rangeDates } from '../../rules/trends';
-import { placeInRange } from '../../rules/usualRange';
+import { randomUUID } from 'node:crypto';
+import { dateOfDay, datesOf } from '../../rules/dateRanges';
+import { trackOf } from '../../rules/samples/track';
+import { generateHistory } from '../../services/sensor/standInHistory';
 import { disk } from '../fakes/sqliteNative';
-import { RESTING, createPhone } from '../support/phone';
+import { createPhone } from '../support/phone';
+import { filesHolding, storeSession } from '../support/storedSessions';
 
 let phone;
 
@@ -19,16 +19,20 @@ function travelTo(moment) {
   phone.time.wallBase = Date.parse(moment) - phone.time.awake;
 }
 
-async function recordAt(moment, pr, seconds = 10) {
+function recordAt(moment, pr, seconds = 10) {
   travelTo(moment);
-  await phone.record(seconds, { pr });
+  const { utcOffset } = phone.time;
+  return storeSession(phone, { seconds, startedAt: Date.parse(moment), utcOffset, frameAt: () => ({ pr }) });
 }
 
-async function trend(key = 'pr', range = '7') {
-  const { days } = (await phone.stores.trends.readView(phone.profileId, key, range)).trend;
-  return Object.fromEntries(
-    days.map(({ day, value }) => [new Date(day * 86_400_000).toISOString().slice(5, 10), value]),
-  );
+function readRange(kind, days = 7) {
+  const { readRange: read, today } = phone.stores.trends;
+  return read(phone.profileId, { kind, ...datesOf({ days }, today()) });
+}
+
+async function trend(key = 'pr', kind = 'reading', days = 7) {
+  const { trends } = await readRange(kind, days);
+  return Object.fromEntries(trends[key].days.map(({ day, value }) => [dateOfDay(day).slice(5), value]));
 }
 
 test('a session across midnight belongs to the date on which it began', async () => {
@@ -50,93 +54,103 @@ test('sessions keep their dates after a move from UTC−8 to UTC+13, and back', 
   await recordAt('2027-02-03T09:00:00+13:00', 70);
   expect(await trend()).toEqual({ '02-01': 60, '02-03': 70 });
   travelTo('2027-02-02T23:00:00-08:00');
-  for (const range of ['7', 'all']) expect(await trend('pr', range)).toEqual({ '02-01': 60, '02-03': 70 });
+  for (const days of [7, null]) expect(await trend('pr', 'reading', days)).toEqual({ '02-01': 60, '02-03': 70 });
 });
 
 test('a day weights its sessions by usable samples, and leaves out recovery tests and low confidence', async () => {
   await recordAt('2027-02-01T08:00:00+00:00', 60, 30);
-  await phone.record(20, (second) => ({ pr: 80, signalOk: second < 10, pvi: 90, pviConf: 'low' }));
-  await phone.stream(1);
-  await phone.state('recorder').start('recovery');
-  await phone.stream(65, (second) => ({ pr: second < 5 ? 160 : 125 }));
+  const doubtful = (second) => ({ pr: 80, signalOk: second < 10, pvi: 90, pviConf: 'low' });
+  await storeSession(phone, { seconds: 20, frameAt: doubtful });
+  await storeSession(phone, { seconds: 63, type: 'recovery', frameAt: (second) => ({ pr: second < 5 ? 160 : 125 }) });
 
-  expect([await trend(), await trend('pvi'), await trend('drop')]).toEqual([
+  expect([await trend(), await trend('pvi'), await trend('drop', 'recovery')]).toEqual([
     { '02-01': 65 },
     { '02-01': 12 },
     { '02-01': 35 },
   ]);
 });
 
-/** Five samples, and five more that make it `minutes` long. */
-async function storeAt(moment, minutes, spo2) {
-  const seconds = [0, 1, 2, 3, 4].flatMap((second) => [second, minutes * 60 - 1 - second]).sort((a, b) => a - b);
-  const samples = seconds.map((second) => ({ ...toReading({ ...RESTING, spo2 }), second }));
-  const session = { id: moment, profileId: phone.profileId, deviceId: 'sensor', type: 'spot', utcOffset: 0 };
-  await phone.database.recordings
-    .writerFor({ ...session, startedAt: Date.parse(moment) })
-    .save({ samples, results: summariseSamples(samples) });
-}
+/** Two hours, with SpO2 at `level` but for a `dip` of ten seconds. */
+const storeNight = (moment, level, dip = level) =>
+  storeSession(phone, {
+    seconds: 7200,
+    startedAt: Date.parse(moment),
+    frameAt: (second) => ({ spo2: second >= 100 && second < 110 ? dip : level }),
+  });
 
 test('nights begun at 00:30 and at 23:30 on one date are two days', async () => {
-  await storeAt('2027-02-01T00:30:00Z', 420, 94);
-  await storeAt('2027-02-01T23:30:00Z', 420, 96);
+  await storeNight('2027-02-01T00:30:00Z', 94);
+  await storeNight('2027-02-01T23:30:00Z', 96);
   travelTo('2027-02-02T12:00:00+00:00');
-  expect(await trend('spo2')).toEqual({ '02-01': 94, '02-02': 96 });
+  expect(await trend('spo2', 'night')).toEqual({ '02-01': 94, '02-02': 96 });
 });
 
 test('a range’s average gives each day the same weight', async () => {
   await recordAt('2027-02-01T08:00:00+00:00', 90, 200);
   await recordAt('2027-02-02T08:00:00+00:00', 95, 10);
-  const { figures } = (await phone.stores.trends.readView(phone.profileId, 'pr', '7')).trend;
+  const { figures } = (await readRange('reading')).trends.pr;
   expect(figures).toEqual({ min: 90, avg: 92.5, max: 95 });
 });
 
-test('a range counts dates, across a leap day and a clock change', () => {
-  expect(rangeDates('7', '2028-03-03')).toMatchObject({ from: '2028-02-26', to: '2028-03-04' });
-  expect(rangeDates('30', '2027-03-30').from).toBe('2027-03-01');
+test('a day’s time and times below are sums, and follow the limit at once', async () => {
+  await storeNight('2027-02-01T00:30:00Z', 96, 85);
+  await storeNight('2027-02-01T04:00:00Z', 96, 89);
+  travelTo('2027-02-02T12:00:00+00:00');
+  const figures = () =>
+    Promise.all(['lowest', 'timeBelow', 'timesBelow'].map(async (key) => (await trend(key, 'night'))['02-01']));
+  expect(await figures()).toEqual([85, 20, 2]);
+  await phone.state('thresholds').save(phone.profileId, 'spo2', { low: 89 });
+  expect(await figures()).toEqual([85, 10, 1]);
+  await phone.state('thresholds').save(phone.profileId, 'spo2', { enabled: false });
+  expect(Object.keys((await readRange('night')).trends)).not.toContain('timeBelow');
 });
 
-test('within, above and below are decided on the numbers as shown', () => {
-  const place = (value) => placeInRange(PARAMETER.pr, value, { low: 58.04, high: 66.06 });
-  expect([57.94, 57.96, 66.14, 66.16].map(place)).toEqual(['below', 'within', 'within', 'above']);
-});
-
-test('Trends, the usual range and History read no samples, and scan no table', async () => {
-  await recordAt('2027-02-01T08:00:00+00:00', 60);
-  const trends = phone.stores.trends;
-  const dates = trends.datesOf('30');
+test('Trends and the usual range read no samples, and neither scan nor sort the sessions', async () => {
+  const session = await phone.stores.sessions.readSession(await phone.record(10));
   disk.statements = [];
-  for (const filter of [{}, { kind: 'short' }, { tag: 'Stress' }]) {
-    for (const key of ['pr', 'drop']) await trends.readView(phone.profileId, key, '30', filter);
-    await phone.state('history').refresh(phone.profileId, filter);
-  }
-  await trends.readTagComparisons(phone.profileId, 'pr', dates, 'short');
-
+  await Promise.all([readRange('reading'), readRange('night', null), phone.stores.trends.readUsual(session)]);
   const steps = disk.statements.flatMap(({ sql, values }) =>
     phone.query(`EXPLAIN QUERY PLAN ${sql}`, ...values).map(({ detail }) => detail),
   );
-  expect(steps.length).toBeGreaterThan(20);
-  expect(steps.filter((step) => /samples|SCAN (sessions|summaries|session_tags)/.test(step))).toEqual([]);
+  expect(steps.filter((step) => step.startsWith('SEARCH sessions'))).toHaveLength(4);
+  expect(steps.filter((step) => /pieces|SCAN session|TEMP B-TREE/.test(step))).toEqual([]);
 });
 
-test('History pages through a common tag and a rare one alike', async () => {
-  const samples = [{ ...toReading(RESTING), second: 0 }];
-  const sessions = Array.from({ length: 130 }, (_, n) => ({
-    id: String(n),
-    profileId: phone.profileId,
-    deviceId: 'sensor',
-    type: 'spot',
-    startedAt: (n * 37) % 130,
-    utcOffset: 0,
-    samples,
-    results: summariseSamples(samples),
-    tags: [n % 9 > 0 ? 'Morning' : 'Unwell'],
-  }));
-  await phone.database.demoSessions.add(sessions);
-  for (const tag of ['Morning', 'Unwell']) {
-    await phone.state('history').refresh(phone.profileId, { tag });
-    while (phone.state('history').hasMore) await phone.state('history').loadMore();
-    const expected = sessions.filter(({ tags }) => tags.includes(tag)).sort((a, b) => b.startedAt - a.startedAt);
-    expect(phone.state('history').sessions.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
-  }
+test('the tag filter follows a rename, and leaves no trace once its tag has gone', async () => {
+  const { trends, tags } = phone.stores;
+  const filter = async () => (await trends.readOpening(phone.profileId)).choice.tag;
+  const id = await storeSession(phone, { seconds: 10, tags: ['Sauna'] });
+  await trends.saveTag(phone.profileId, 'Sauna');
+  await phone.until(tags.rename(phone.profileId, 'Sauna', 'Steam bath'));
+  expect([await filter(), filesHolding('Sauna')]).toEqual(['Steam bath', []]);
+  await phone.until(tags.remove(phone.profileId, 'Steam bath'));
+  expect([await filter(), filesHolding('Steam bath')]).toEqual([null, []]);
+
+  await tags.attach(id, 'Altitude');
+  await trends.saveTag(phone.profileId, 'Altitude');
+  await phone.until(phone.commands.moveSession(id, await phone.state('profiles').add({ name: 'Bo' })));
+  expect(await filter()).toBeNull();
+});
+
+test('the demo has each kind, one tag that moves the mornings, and nights that change', async () => {
+  const history = generateHistory({ now: Date.parse('2027-02-01T12:00Z'), utcOffset: 0, withRecovery: true });
+  travelTo('2027-02-01T12:00:00+00:00');
+  await phone.database.sessions.add(
+    Array.from(history, ({ samples, ...facts }) => ({
+      facts: { ...facts, id: randomUUID(), profileId: phone.profileId, deviceId: 'demo' },
+      track: trackOf(samples),
+    })),
+  );
+  const [mornings, nights] = await Promise.all(
+    ['reading', 'night'].map(async (kind) => (await readRange(kind, null)).findings),
+  );
+  const told = ({ found }) => found.map(({ tag, measure }) => `${tag} ${measure.key}`).sort();
+  expect((await phone.stores.trends.readOpening(phone.profileId)).kinds).toEqual([
+    'reading',
+    'workout',
+    'night',
+    'recovery',
+  ]);
+  expect([told(mornings), mornings.unclear]).toEqual([['Poor sleep pr'], ['Stress', 'Caffeine', 'Meditation']]);
+  expect(told(nights)).toEqual(['New pillow lowest', 'New pillow timeBelow', 'New pillow timesBelow']);
 });

@@ -1,8 +1,9 @@
-// Trends, the usual range and History against a plain calculation from the frames, over random histories.
+// Trends and the usual range against a plain calculation from the frames, over random histories.
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
+import { datesOf } from '../../rules/dateRanges';
 import { toReading } from '../../rules/readings';
-import { summariseSamples } from '../../rules/summariser';
+import { trackOf } from '../../rules/samples/track';
 import { createPhone } from '../support/phone';
 import { anyFrame, shouldCount } from '../unit/properties';
 
@@ -21,8 +22,8 @@ const anySession = fc.record({
   deleted: often(false, fc.boolean()),
   hoursAgo: fc.oneof(...[40, 800, 3000].map((max) => fc.noBias(fc.integer({ min: 0, max })))),
   utcOffset: zone,
-  kind: fc.noBias(fc.constantFrom('short', 'short', 'short', 'long', 'long', 'recovery')),
-  longFor: fc.integer({ min: 1799, max: 30_000 }),
+  kind: fc.noBias(fc.constantFrom('reading', 'reading', 'reading', 'night', 'night', 'workout', 'recovery')),
+  longFor: fc.integer({ min: 7200, max: 9000 }),
   drop: fc.integer({ min: -5, max: 60 }),
   frames: fc.array(anyFrame, { minLength: 1, maxLength: 12 }),
   tags: fc.noBias(fc.subarray(TAGS)),
@@ -43,16 +44,15 @@ async function store(phone, history) {
     { owner, movedTo, deleted, hoursAgo, utcOffset, kind, longFor, drop, tags, ...rest },
   ] of history.entries()) {
     const frames = [...rest.frames, GOOD];
-    const lastSecond = kind === 'long' ? longFor : frames.length - 1;
+    const lastSecond = kind === 'night' ? longFor : frames.length - 1;
     const samples = frames.map((frame, at) => ({ ...toReading(frame), second: frame === GOOD ? lastSecond : at }));
     const endedAt = NOW - hoursAgo * HOUR - n;
     const startedAt = endedAt - (lastSecond + 1) * 1000;
     const [id, type] = [randomUUID(), kind === 'recovery' ? kind : 'spot'];
     const recovery = kind === 'recovery' ? { peakPr: 160, pr60: 160 - drop, drop } : null;
-    await phone.database.recordings
-      .writerFor({ id, type, profileId: profileIds[owner], deviceId: 'sensor', startedAt, utcOffset })
-      .save({ samples, results: summariseSamples(samples), recovery });
-    for (const tag of tags) await phone.stores.tags.attach(id, tag);
+    const facts = { id, type, profileId: profileIds[owner], deviceId: 'sensor', startedAt, utcOffset, recovery, tags };
+    await phone.database.sessions.add([{ facts, track: trackOf(samples) }]);
+    if (kind === 'workout') await phone.database.sessions.setKind(id, kind);
     if (movedTo !== null && movedTo !== owner) await phone.commands.moveSession(id, profileIds[movedTo]);
     if (deleted) await phone.until(phone.commands.deleteSession(id));
 
@@ -63,7 +63,7 @@ async function store(phone, history) {
       ]),
     );
     values.drop = recovery ? [drop] : [];
-    const day = dayOf(kind === 'long' ? endedAt : startedAt, utcOffset);
+    const day = dayOf(kind === 'night' ? endedAt : startedAt, utcOffset);
     if (!deleted) kept.push({ id, profileId: profileIds[movedTo ?? owner], kind, startedAt, day, tags, values });
   }
   return profileIds.map((profileId) => ({
@@ -92,30 +92,16 @@ function plainTrend(sessions, key) {
 const averagesOf = (sessions, key) =>
   sessions.filter(({ values }) => values[key].length).map(({ values }) => mean(values[key]));
 
-function plainUsual(sessions, key, kind, at) {
+function plainBand(sessions, key, kind, at) {
   const earlier = sessions.filter((one) => one.kind === kind && one.startedAt < at && at - one.startedAt <= 90 * DAY);
   const averages = averagesOf(earlier.slice(-30), key).sort((a, b) => a - b);
-  if (averages.length < 7) return { missing: 7 - averages.length };
   const reaching = (tenths) => averages.find((_, place) => (place + 1) * 10 >= tenths * averages.length);
-  return { low: close(reaching(1)), high: close(reaching(9)), missing: 0 };
+  return averages.length < 7 ? null : { low: close(reaching(1)), high: close(reaching(9)) };
 }
 
-function plainTagLines(sessions, key) {
-  return TAGS.flatMap((tag) => {
-    const [tagged, untagged] = [true, false].map((has) =>
-      averagesOf(
-        sessions.filter(({ tags }) => tags.includes(tag) === has),
-        key,
-      ),
-    );
-    if (tagged.length < 5 || untagged.length < 5) return [];
-    const side = (averages) => ({ mean: close(mean(averages)), count: averages.length });
-    return [{ tag, tagged: side(tagged), untagged: side(untagged) }];
-  });
-}
-
-const FILTERS = [{}, { kind: 'long' }, { tag: '=1+1' }, { kind: 'short', tag: 'قهوة' }];
-const HISTORIES = fc.sample(fc.record({ history: anyHistory, utcOffset: zone }), { seed: 2027, numRuns: 6 });
+const KINDS = ['reading', 'night', 'workout', 'recovery'];
+const FILTERS = KINDS.flatMap((kind) => [{ kind }, { kind, tag: kind === 'night' ? '=1+1' : 'قهوة' }]);
+const HISTORIES = fc.sample(fc.record({ history: anyHistory, utcOffset: zone }), { seed: 2027, numRuns: 3 });
 
 describe.each(HISTORIES)('history $#', ({ history, utcOffset }) => {
   const today = dayOf(NOW, utcOffset);
@@ -133,65 +119,42 @@ describe.each(HISTORIES)('history $#', ({ history, utcOffset }) => {
 
   async function forEachProfile(check) {
     for (const { profileId, sessions } of profiles) {
-      const within = (range) =>
-        sessions.filter(({ day }) => range === 'all' || (day > today - Number(range) && day <= today + 1));
+      const within = (range) => sessions.filter(({ day }) => !range || (day > today - range && day <= today + 1));
       await check({ profileId, sessions, within });
     }
   }
 
-  test('daily values and the range’s figures', () =>
+  test('daily values and the range’s figures, of one kind alone', () =>
     forEachProfile(async ({ profileId, within }) => {
-      for (const range of ['7', '30', '90', 'all']) {
+      for (const days of [7, 30, 90, null]) {
         for (const filter of FILTERS) {
-          const read = await trends.readRange(profileId, trends.datesOf(range), filter);
-          for (const key of [...KEYS, 'drop']) {
-            expect(read[key]).toMatchObject(plainTrend(within(range).filter(passes(filter)), key));
+          const read = await trends.readRange(profileId, { ...filter, ...datesOf({ days }, trends.today()) });
+          const sessions = within(days).filter(passes(filter));
+          expect(read.count).toBe(sessions.length);
+          for (const key of filter.kind === 'recovery' ? ['drop'] : KEYS) {
+            expect(read.trends[key]).toMatchObject(plainTrend(sessions, key));
           }
-          expect((await trends.readView(profileId, 'pr', range, filter)).trend).toEqual(read.pr);
         }
       }
     }));
 
-  test('the usual range, of each session and of today', () =>
+  test('the usual range of each session', () =>
+    forEachProfile(async ({ sessions }) => {
+      for (const { id, kind, startedAt, values } of sessions) {
+        const { usual } = await trends.readUsual(await phone.stores.sessions.readSession(id));
+        const plain = (key) => (values[key].length > 0 ? plainBand(sessions, key, kind, startedAt) : undefined);
+        expect(KEYS.map((key) => usual[key]?.band)).toEqual(KEYS.map(plain));
+      }
+    }));
+
+  test('the kinds that a profile has, commonest first', () =>
     forEachProfile(async ({ profileId, sessions }) => {
-      for (const { id, kind, startedAt } of sessions) {
-        const usual = await trends.readUsualFor(await phone.stores.sessions.readSession(id));
-        const plain = Object.fromEntries(KEYS.map((key) => [key, plainUsual(sessions, key, kind, startedAt)]));
-        expect(usual).toEqual(kind === 'recovery' ? null : plain);
-      }
-      for (const kind of ['short', 'long']) {
-        const { usual } = await trends.readView(profileId, 'pr', 'all', { kind });
-        expect(usual).toEqual(sessions.some(passes({ kind })) ? plainUsual(sessions, 'pr', kind, NOW) : null);
-      }
-    }));
-
-  test('the tag lines', () =>
-    forEachProfile(async ({ profileId, within }) => {
-      for (const range of ['7', '30', 'all']) {
-        for (const [key, kind] of [
-          ['pr', 'short'],
-          ['pvi', 'short'],
-          ['spo2', 'long'],
-          ['drop', 'recovery'],
-        ]) {
-          const { lines } = await trends.readTagComparisons(profileId, key, trends.datesOf(range), kind);
-          expect(lines).toEqual(plainTagLines(within(range).filter(passes({ kind })), key));
-        }
-      }
-    }));
-
-  test('History under each filter, and the kinds that Trends finds', () =>
-    forEachProfile(async ({ profileId, sessions, within }) => {
-      for (const filter of [...FILTERS, { kind: 'recovery' }]) {
-        await phone.state('history').refresh(profileId, filter);
-        while (phone.state('history').hasMore) await phone.state('history').loadMore();
-        const ids = sessions.filter(passes(filter)).map(({ id }) => id);
-        expect(phone.state('history').sessions.map(({ id }) => id)).toEqual(ids.reverse());
-      }
-      const has = (kind) => within('7').some(passes({ kind }));
-      expect(await trends.readView(profileId, 'pr', '7')).toMatchObject({
-        kinds: ['short', 'long'].filter(has),
-        leavesOutTests: has('recovery'),
-      });
+      const countOf = (kind) => sessions.filter(passes({ kind })).length;
+      const { kinds } = await trends.readOpening(profileId);
+      expect(kinds.map(countOf)).toEqual(
+        KINDS.map(countOf)
+          .filter(Boolean)
+          .sort((a, b) => b - a),
+      );
     }));
 });

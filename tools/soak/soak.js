@@ -2,6 +2,7 @@
 import { parseArgs } from 'node:util';
 import { Platform } from 'react-native';
 import { recordNightInBackground } from './backgroundNight';
+import { measureConclusions } from './conclusions';
 import { historyCounts, runHistory } from './histories';
 import { runLongRecording } from './longRecording';
 import { runRealKills } from './realKills';
@@ -52,5 +53,6 @@ export async function main(args) {
   report(`Nights in the background: ${size.nights}`, nights);
   report(`Real kills: ${size.kills}`, await runRealKills(size.kills, firstSeed));
   report('Long recording', await runLongRecording(size.hours, firstSeed));
+  if (!values.short) report('Conclusions about generated people', measureConclusions(30, firstSeed));
   console.log('No fault was found.');
 }

@@ -38,7 +38,7 @@ export default {
     await app.tab('History');
     await app.sees(EMPTY_HISTORY);
     await app.tab('Trends');
-    await app.sees(/^No .* in this range/);
+    await app.sees('No trends yet');
     await app.relaunch();
     await app.sees(/The app closed during a recording/);
     await app.press('Save');
