@@ -60,7 +60,7 @@ function MovingPlot({ layout, drawn, reach, live, over, marks }) {
         {over}
       </Sheet>
       <Sheet key={`times ${key}`} clip={all} hasText {...sheet}>
-        <Picture layout={layout} shapesOf={timeShapes} {...edges} />
+        <View aria-hidden><Picture layout={layout} shapesOf={timeShapes} {...edges} /></View>
         {marks}
       </Sheet>
     </>

@@ -6,7 +6,6 @@ import Touchable from '../../components/Touchable';
 import { formatAverage, formatValue } from '../../rules/parameters';
 import { RADIUS, TOUCH } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
-import { useUnits } from '../hooks/selections';
 
 function Figure({ name, value, parameter, isMain, onPress }) {
   const { inset } = useColors();
@@ -50,14 +49,9 @@ function ChartHeading({ parameter, figures, onExtreme }) {
   );
   return (
     <Row spread>
-      <View>
-        <Text bold heading={2}>
-          {parameter.label}
-        </Text>
-        <Text variant="barCaption" tone="label">
-          {parameter.units[useUnits()]}
-        </Text>
-      </View>
+      <Text variant="section" heading={2}>
+        {parameter.label}
+      </Text>
       {figures && (
         <Row style={styles.figures}>
           {extreme('Min', 'min')}

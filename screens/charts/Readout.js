@@ -9,7 +9,8 @@ import { trustInWords } from './chartWords';
 
 // Each of these is drawn again only when its own words change.
 
-function Moment({ store, caption }) {
+function Moment({ store, parameter }) {
+  const caption = `${parameter.name}, ${parameter.units[useUnits()]}`;
   return (
     <Text variant="barCaption" tone="label" digits numberOfLines={1} style={styles.left}>
       {useStore(store, ({ cursor }) => cursor?.time ?? caption)}
@@ -39,11 +40,11 @@ function Value({ store, track, parameter }) {
   );
 }
 
-/** What the cursor stands on, or else the `caption`. Its height is fixed, so nothing moves under the finger. */
-function Readout({ charts: { store, track }, parameter, caption = parameter.name }) {
+/** What the cursor stands on, or else what the chart shows. Its height is fixed, so nothing moves under the finger. */
+function Readout({ charts: { store, track }, parameter }) {
   return (
     <View accessible testID={`readout-${parameter.key}`} style={{ height: useTypeStyle('bar').lineHeight }}>
-      <Moment store={store} caption={caption} />
+      <Moment store={store} parameter={parameter} />
       <Value store={store} track={track} parameter={parameter} />
     </View>
   );

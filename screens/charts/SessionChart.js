@@ -79,16 +79,16 @@ function Drawn({ charts, parameter, live, adorn, over, height: wanted }) {
 }
 
 /**
- * One parameter of a session, under what its cursor stands on or else its `caption`. `motion` is from `useChartMotion`.
+ * One parameter of a session, under what its cursor stands on. `motion` is from `useChartMotion`.
  * `adorn(chart, view)` may give a chart with more on it, and `over(layout)` views to lay over its lines.
  */
-function SessionChart({ motion, caption, height = CHART_HEIGHT, ...props }) {
+function SessionChart({ motion, height = CHART_HEIGHT, ...props }) {
   const { charts, parameter } = props;
   const { viewProps, isStray } = useGestureGuard();
   const gesture = useMemo(() => motion.forChart(parameter, isStray), [motion, parameter, isStray]);
   return (
     <View {...viewProps}>
-      <Readout charts={charts} parameter={parameter} caption={caption} />
+      <Readout charts={charts} parameter={parameter} />
       <GestureDetector gesture={gesture} touchAction={TOUCH_ACTION}>
         <View collapsable={false}>
           <Drawn live={motion.live} height={height} {...props} />

@@ -3,10 +3,15 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
 import { canZoomIn, spanOf } from '../../rules/charts/view';
 import { formatDuration } from '../../rules/time';
 import { RADIUS } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
+import { useTextScale } from '../../theme/useTextScale';
+
+// Room for "23 h 59 min", so that the buttons beside it stay where they are.
+const SPAN_WIDTH = 76;
 
 export function ChartButton(props) {
   return <IconButton tone="value" style={[styles.button, { backgroundColor: useColors().inset }]} {...props} />;
@@ -14,30 +19,34 @@ export function ChartButton(props) {
 
 function Span({ store }) {
   return (
-    <Text testID="chart-span" variant="barCaption" tone="label" digits center style={styles.span}>
+    <Text testID="chart-span" variant="barCaption" digits center>
       {useStore(store, ({ view }) => formatDuration(spanOf(view)))}
     </Text>
   );
 }
 
-/** One row that zooms all of a session's charts. Its children come first in it. */
+/** One row that zooms all of a session's charts. A press on the span in its middle shows the whole session again. */
 export default function ZoomBar({ charts: { store, session }, children }) {
   const { zoom, showWhole } = store.getState();
   const isWhole = useStore(store, ({ view }) => spanOf(view) === session.seconds);
   const isNarrowest = useStore(store, ({ view }) => !canZoomIn(view));
+  const middle = { width: SPAN_WIDTH * Math.min(useTextScale(), 1.5), backgroundColor: useColors().inset };
   return (
-    <Row style={styles.bar}>
+    <Row spread style={styles.bar}>
       {children}
-      <Span store={store} />
-      <ChartButton label="Whole session" icon="scan-outline" disabled={isWhole} onPress={showWhole} />
-      <ChartButton label="Zoom out" icon="remove" disabled={isWhole} onPress={() => zoom(-1)} />
-      <ChartButton label="Zoom in" icon="add" disabled={isNarrowest} onPress={() => zoom(1)} />
+      <Row style={styles.zoom}>
+        <ChartButton label="Zoom out" icon="remove" disabled={isWhole} onPress={() => zoom(-1)} />
+        <Touchable aria-label="Whole session" disabled={isWhole} style={[styles.button, middle]} onPress={showWhole}>
+          <Span store={store} />
+        </Touchable>
+        <ChartButton label="Zoom in" icon="add" disabled={isNarrowest} onPress={() => zoom(1)} />
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { columnGap: 4 },
-  button: { borderRadius: RADIUS.button },
-  span: { flex: 1 },
+  bar: { columnGap: 4, rowGap: 4 },
+  zoom: { columnGap: 3, marginStart: 'auto' },
+  button: { borderRadius: RADIUS.button, justifyContent: 'center' },
 });

@@ -49,7 +49,9 @@ function confidenceInWords({ summary, seconds }, track, parameter) {
 
 /** What there is to say under a parameter's chart, which is often nothing. */
 export function remarksOn({ session, track, limits, stretchesOf }, parameter) {
-  const stretches = stretchesOf(parameter);
+  // A night's headline has its time below the SpO2 limit.
+  const isInHeadline = ({ side }) => session.kind === 'night' && parameter.key === 'spo2' && side === 'low';
+  const stretches = stretchesOf(parameter).filter((stretch) => !isInHeadline(stretch));
   const outside = stretches.length > 0 && `${describeTimeOutside(parameter, stretches, limits[parameter.key])}.`;
   return [outside, confidenceInWords(session, track, parameter)].filter(Boolean).join(' ');
 }

@@ -8,8 +8,8 @@ export default function CutParts({ trim, layout: { plot, reach, toX } }) {
   const { inset, accent } = useColors();
   const within = (x) => Math.max(reach.left, Math.min(reach.right, toX(x)));
   const veils = [
-    ['start', reach.left, within(start - 0.5), { borderRightWidth: 2 }],
-    ['end', within(end + 0.5), reach.right, { borderLeftWidth: 2 }],
+    ['start', reach.left, within(start), { borderRightWidth: 1 }],
+    ['end', within(end), reach.right, { borderLeftWidth: 1 }],
   ];
   const box = { top: plot.top - 2, height: plot.bottom - plot.top + 4, backgroundColor: inset, borderColor: accent };
   return veils
@@ -20,5 +20,5 @@ export default function CutParts({ trim, layout: { plot, reach, toX } }) {
 }
 
 const styles = StyleSheet.create({
-  veil: { position: 'absolute', opacity: 0.8 },
+  veil: { position: 'absolute', opacity: 0.75 },
 });

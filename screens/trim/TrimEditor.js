@@ -50,11 +50,11 @@ export default function TrimEditor({ session, charts, second, problem, onKeep })
         <Row>
           <RepeatButton label="A second earlier" icon="chevron-back" onStep={() => nudge(-1)} />
           <Fill>
-            <Text testID="trim-moment" variant="label" bold digits center>
-              {`${side === 'start' ? 'Starts' : 'Ends'} at ${formatMoment(charts.session, ends[side])}`}
+            <Text testID="trim-moment" variant="bar" bold digits center>
+              {formatMoment(charts.session, ends[side])}
             </Text>
             <Text variant="barCaption" tone="label" center>
-              Touch a chart to move it
+              {`Touch a chart to set the ${side}`}
             </Text>
           </Fill>
           <RepeatButton label="A second later" icon="chevron-forward" onStep={() => nudge(1)} />

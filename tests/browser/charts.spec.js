@@ -22,7 +22,8 @@ async function openNight(app, samples) {
   await getLive(app);
   await openStored(app, { samples });
   await app.has('chart-pvi', 1);
-  await app.press('Charts');
+  await app.page.getByTestId('session-charts').evaluate((card) => card.scrollIntoView());
+  await app.page.waitForTimeout(DOUBLE_TAP.ms);
   await expect(app.page.getByTestId('chart-spo2')).toBeInViewport({ ratio: 1 });
 }
 
@@ -40,11 +41,11 @@ test.describe('by touch', () => {
   }));
   const pulse = async (page) => Number((await page.getByTestId('readout-pr').textContent()).match(/(\d+) bpm/)?.[1]);
 
-  test('a tap and a drag move one cursor on every chart', async ({ app, page }) => {
+  test('a tap beside a dip finds it, and a drag moves one cursor on every chart', async ({ app, page }) => {
     await openNight(app, samples);
     const y = await middleOf(page, 'chart-spo2');
-    await touch(page, [214.5, y]);
-    await app.shows('readout-spo2', /80%11:50:00.PM/);
+    await touch(page, [218, y]);
+    await app.shows('readout-spo2', /11:50:00.PM80%/);
     await app.has('cursor', 5);
     await touch(page, [100, y, 351, y + 8]);
     await expect.poll(() => pulse(page)).toBe(169);
@@ -56,6 +57,7 @@ test.describe('by touch', () => {
     const axisOf = (key) => page.getByTestId(`chart-${key}`).getByText(/PM|AM/).allTextContents();
     await touch(page, [194, y + 40, 84, y], [234, below - 50, 344, below]);
     await app.shows('chart-span', /^\d\d min/);
+    await page.waitForTimeout(200);
     expect(await axisOf('pvi')).toEqual(await axisOf('spo2'));
     const span = await page.getByTestId('chart-span').textContent();
 
@@ -97,6 +99,41 @@ test.describe('by touch', () => {
     await expect(page.getByTestId('stretch-stepper')).toBeInViewport({ ratio: 1 });
   });
 
+  test('the second tap of a double tap on a stretch does not land on the chart that scrolls in', async ({ app, page }) => {
+    await openNight(app, samples);
+    await page.getByTestId('stretch').evaluate((row) => row.scrollIntoView());
+    await page.waitForTimeout(DOUBLE_TAP.ms);
+    const browser = await page.context().newCDPSession(page);
+    const [begun, y] = [Date.now(), await middleOf(page, 'stretch')];
+    async function tap(ms) {
+      const timestamp = (begun + ms) / 1000;
+      await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 110, y }], timestamp });
+      await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+      await page.waitForTimeout(200);
+    }
+    await tap(0);
+    await app.has('stretch-stepper', 1);
+    await page.getByTestId('chart-spo2').evaluate((chart, at) => {
+      const { top, height } = chart.getBoundingClientRect();
+      chart.closest('[tabindex="0"]:not([role])').scrollBy(0, top + height / 2 - at);
+    }, y);
+    const at = await page.evaluate((at) => document.elementFromPoint(110, at).closest('[role=slider]')?.ariaLabel, y);
+    expect(at).toMatch(/^Chart of/);
+    await tap(200);
+    await app.shows('readout-spo2', /80%/);
+    await tap(1000);
+    await app.shows('readout-spo2', /97%/);
+  });
+
+  test('a drag in the trim moves its end', async ({ app, page }) => {
+    await openNight(app, samples);
+    await app.press('Trim');
+    await app.sees(/^Keeps all 2 h/);
+    const { y, height } = await page.getByTestId('chart-spo2').last().boundingBox();
+    await touch(page, [348, y + height / 2, 214, y + height / 2]);
+    await app.shows('trim-outcome', /^Cuts 2 min (29|30) s/);
+  });
+
   test('the arrow keys step through the values', async ({ app, page }) => {
     await openNight(app, samples);
     const chart = page.getByRole('slider', { name: 'Chart of Pulse rate' });
@@ -109,11 +146,13 @@ test.describe('by touch', () => {
 
 /** Runs in the page. Lists the charts' labels that leave their chart or touch another. */
 function labelFaults() {
-  return [...document.querySelectorAll('[role=slider] svg')]
-    .filter((svg) => svg.checkVisibility())
-    .flatMap((svg) => {
-      const frame = svg.getBoundingClientRect();
-      const labels = [...svg.querySelectorAll('text')].map((text) => [text.textContent, text.getBoundingClientRect()]);
+  return [...document.querySelectorAll('[role=slider]')]
+    .filter((chart) => chart.checkVisibility())
+    .flatMap((chart) => {
+      const frame = chart.getBoundingClientRect();
+      const labels = [...chart.querySelectorAll('text')]
+        .map((text) => [text.textContent, text.getBoundingClientRect()])
+        .filter(([, box]) => box.right > frame.left && box.left < frame.right);
       const touches = (a, b) =>
         a.left < b.right + 2 && b.left < a.right + 2 && Math.abs(a.top - b.top) < a.height * 0.75;
       return labels
@@ -146,6 +185,7 @@ for (const locale of ['pt-BR', 'de-DE', 'ar-EG', 'ja-JP', 'ko-KR', 'ta-IN']) {
         const span = await page.getByTestId('chart-span').textContent();
         await app.press('Zoom in');
         await expect(page.getByTestId('chart-span')).not.toHaveText(span);
+        await app.wait(200);
       }
       expect(await page.evaluate(labelFaults)).toEqual([]);
 
