@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { unlessDamaged } from '../../rules/errors';
 import { PIECE_SECONDS, packPiece, pieceBytes, pieceCount } from '../../rules/samples/pieces';
+import { blobOf, selectBlob } from './blobs';
 
 /** It covers the piece's session and position too, so that a sound piece in the wrong place does not pass. */
 async function checksumOf(sessionId, position, bytes) {
@@ -29,7 +30,7 @@ export async function writePieces(db, { key, id }, track) {
 
 /** The bytes of each of a session's pieces in turn, with null for one that is missing or damaged. */
 export async function readPieces(db, { key, id, recordedSeconds }) {
-  const select = 'SELECT position, checksum, bytes FROM pieces WHERE session = ?';
+  const select = `SELECT position, ${['checksum', 'bytes'].map(selectBlob)} FROM pieces WHERE session = ?`;
   // A damaged page stops a query, so each piece is then asked for by itself.
   const rows = await unlessDamaged(db.getAllAsync(select, [key]));
   const rowAt = (position) =>
@@ -38,7 +39,7 @@ export async function readPieces(db, { key, id, recordedSeconds }) {
       : unlessDamaged(db.getFirstAsync(`${select} AND position = ?`, [key, position]));
 
   async function soundBytes(row, position) {
-    const { bytes, checksum } = row ?? {};
+    const [bytes, checksum] = row ? [row.bytes, row.checksum].map((selected) => blobOf(selected)) : [];
     if (!(bytes instanceof Uint8Array) || bytes.length !== pieceBytes(position, recordedSeconds)) return null;
     const expected = await checksumOf(id, position, bytes);
     return expected.every((byte, at) => byte === checksum?.[at]) ? bytes : null;
