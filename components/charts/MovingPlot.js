@@ -60,7 +60,9 @@ function MovingPlot({ layout, drawn, reach, live, over, marks }) {
         {over}
       </Sheet>
       <Sheet key={`times ${key}`} clip={all} hasText {...sheet}>
-        <View aria-hidden><Picture layout={layout} shapesOf={timeShapes} {...edges} /></View>
+        <View aria-hidden>
+          <Picture layout={layout} shapesOf={timeShapes} {...edges} />
+        </View>
         {marks}
       </Sheet>
     </>

@@ -16,7 +16,8 @@ const NIGHT = { samples: samplesOf(7200, (second) => ({ pr: 50 + Math.floor(seco
 
 const fire = (id, name, event) => app.perform(() => onUiRuntime(getByGestureTestId(id).handlers[name])(event));
 const fingers = (...xs) => ({ allTouches: xs.map((x) => ({ x, y: 0 })) });
-const motion = () => Object.assign({}, ...StyleSheet.flatten(screen.getAllByTestId('moving-lines')[1].props.style).transform);
+const motion = () =>
+  Object.assign({}, ...StyleSheet.flatten(screen.getAllByTestId('moving-lines')[1].props.style).transform);
 const pulseLine = () => screen.getAllByTestId('line-good')[1].props.d;
 
 test('a pinch and a pan move the picture on the UI thread, and a pause draws it again', async () => {
@@ -59,7 +60,13 @@ test('a damaged half hour is named and is a gap, and the rest of the night is th
   await app.press(/Night · /);
   app.sees(/^The samples of 11:20:00.PM – 11:50:00.PM are damaged/);
   app.shows('series-pr', /Min50Average109\.5Max169/);
-  expect(pulseLine().match(/M/g)).toHaveLength(2);
+  expect(
+    app
+      .pathOf('gaps')
+      .match(/[\d.]+/g)
+      .filter((_, at) => at === 0 || at === 2)
+      .map(Math.round),
+  ).toEqual([102, 164]);
   app.has('gaps', 5);
   await app.perform(() => getByGestureTestId('tap-pr').handlers.onEnd({ x: 130 }, true));
   app.shows('readout-pr', /damaged$/);

@@ -17,7 +17,7 @@ export async function openStored(app, ...sessions) {
     sessions.map((session) => ({ type: 'spot', ...BEDTIME, ...session })),
   );
   await app.tab('History');
-  await app.press(sessions.at(-1).type === 'recovery' ? /Recovery test · / : /Night · /);
+  await app.press(sessions.at(-1).type === 'recovery' ? /Jan 5/ : /Night · /);
   await app.has('chart-spo2', 1);
 }
 

@@ -99,7 +99,10 @@ test.describe('by touch', () => {
     await expect(page.getByTestId('stretch-stepper')).toBeInViewport({ ratio: 1 });
   });
 
-  test('the second tap of a double tap on a stretch does not land on the chart that scrolls in', async ({ app, page }) => {
+  test('the second tap of a double tap on a stretch does not land on the chart that scrolls in', async ({
+    app,
+    page,
+  }) => {
     await openNight(app, samples);
     await page.getByTestId('stretch').evaluate((row) => row.scrollIntoView());
     await page.waitForTimeout(DOUBLE_TAP.ms);
