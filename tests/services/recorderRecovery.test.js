@@ -62,19 +62,22 @@ test.each([
   expect(await secondsStored()).toEqual(upTo(63));
 });
 
-test.each([61_900, 62_300, 63_900, 64_000, 64_200, 64_500, 64_600])(
-  'a phone that wakes %d ms after Start takes its backlog in first',
-  async (wakeAt) => {
-    await start('recovery');
-    await phone.stream(20, falling);
-    await sleep(wakeAt - 20_000);
-    await phone.advance(400);
-    for (let second = 20; second * 1000 <= wakeAt + 400; second++)
-      phone.sensor.send({ ...RESTING, ...falling(second) });
-    await phone.stream(20, { pr: 108 });
-    expect(recorder().outcome).toMatchObject({ kind: 'saved', recovery: { peakPr: 170, pr60: 110 } });
-  },
-);
+test.each(
+  [61_900, 62_300, 63_900, 64_000, 64_200, 64_500, 64_600].flatMap((ms) => [
+    [ms, true],
+    [ms, false],
+  ]),
+)('a phone that wakes %d ms after Start takes its backlog in first (stayed in front: %s)', async (wakeAt, inFront) => {
+  await start('recovery');
+  await phone.stream(20, falling);
+  phone.setForeground(inFront);
+  await sleep(wakeAt - 20_000);
+  phone.setForeground(true);
+  await phone.advance(400);
+  for (let second = 20; second * 1000 <= wakeAt + 400; second++) phone.sensor.send({ ...RESTING, ...falling(second) });
+  await phone.stream(20, { pr: 108 });
+  expect(recorder().outcome).toMatchObject({ kind: 'saved', recovery: { peakPr: 170, pr60: 110 } });
+});
 
 describe('while Cancel is being asked', () => {
   let release;
