@@ -6,7 +6,7 @@ const TITLE_LINES = 40;
 const LINES_FOR_SHAPE = 200;
 const LONGEST_HEADER = 2000;
 const LONGEST_ROW = 100_000;
-const NOT_A_CSV = 'This is not a CSV file of oximeter readings. Export a CSV from the oximeter’s app, and pick that.';
+const ADVICE = 'Export a CSV from the oximeter’s app, and choose that.';
 
 const withPlainLineEnds = (text) => text.replace(/\r\n?/g, '\n');
 const split = (text, delimiter) => Papa.parse(text, { delimiter, newline: '\n' });
@@ -14,11 +14,12 @@ const split = (text, delimiter) => Papa.parse(text, { delimiter, newline: '\n' }
 function whyNoHeader(text, layouts) {
   if (text.trim() === '') return 'The file is empty.';
   if (/^\ufffd{2}[^\0]\0/.test(text)) return 'It is saved as Unicode text (UTF-16). Save it as CSV UTF-8.';
-  if (text.includes('\0')) return NOT_A_CSV;
+  if (text.includes('\0')) return `It is not a CSV file. ${ADVICE}`;
   if (layouts.some(isListOfSessions))
     return 'It has one row for each session. Only the CSV of samples can be imported.';
   const { lacking } = layouts.reduce((best, layout) => (layout.lacking.length < best.lacking.length ? layout : best));
-  return lacking.length > 2 ? NOT_A_CSV : `It has no column for ${lacking.join(' or ')}.`;
+  if (lacking.length > 2) return `It has no header that names the time, SpO2 and pulse. ${ADVICE}`;
+  return `It has no column for ${lacking.join(' or ')}.`;
 }
 
 /**

@@ -4,14 +4,14 @@ import { createValueReader } from './values';
 
 export const isBlank = (cell) => cell.trim() === '';
 
-/** Reads the rows below one header. What begins with `why` gives the end of a sentence that begins with the row. */
+/** Reads the rows below a header. What begins with `why` gives the end of a sentence that begins with the row. */
 export function createRowReader({ places, width, doubled }, { zoneOffsetAt, onUngraded }) {
   refuseIf(doubled && `It has more than one column for “${doubled}”.`);
   const readStamp = createStampReader();
   const readUnix = createUnixReader(zoneOffsetAt);
   const { timestamp, date, time = timestamp ?? date, session, type } = places;
   const cellAt = (row, place) => (place === undefined ? '' : (row[place] ?? ''));
-  let firstWidth = null;
+  let [firstWidth, sessionCell, sessionName] = [null, null, null];
 
   /** A Unix time wins, so one that is spoiled is not made up for by the clock beside it. */
   const hasUnixTime = (row) => timestamp !== undefined && Boolean(row[timestamp]) && !row[timestamp].includes(':');
@@ -22,7 +22,15 @@ export function createRowReader({ places, width, doubled }, { zoneOffsetAt, onUn
   return {
     hasFigures,
     readValues: createValueReader(places, onUngraded),
-    sessionOf: (row) => (session === undefined ? null : cellAt(row, session).trim()),
+
+    sessionOf(row) {
+      if (session !== undefined && row[session] !== sessionCell) {
+        sessionCell = row[session];
+        sessionName = cellAt(row, session).normalize('NFKC').trim();
+      }
+      return sessionName;
+    },
+
     isRecovery: (row) => cellAt(row, type).trim().toLowerCase() === 'recovery',
 
     readTime(row) {

@@ -4,10 +4,9 @@ import { createRowReader, isBlank } from './rowReader';
 import { LOST_SECONDS } from './stamps';
 import { createTable } from './values';
 
-// A file's day order and step are known only at its end, so its rows are first gathered in *runs*. A run is rows
-// of one chunk that follow one another and share a `date`, an `offset` and a `session` cell, and lies `from` one index `to`
-// another of that chunk's `table` of clocks and values. One that `followsHeading` stands below a
-// header or title in the middle of the file.
+// A file's step and the order of its dates are known only at its end, so its rows are first gathered in *runs*. A run's
+// rows follow one another and share a `date`, an `offset` and a `session`. They lie `from` one index `to` another in
+// their chunk's `table`. A run that `followsHeading` stands below a header or title in the middle of the file.
 
 const LONGEST_STEP = 5;
 // A total, or a row that was cut short, can end a file. Anywhere else, a row that cannot be read puts all in doubt.
@@ -31,37 +30,25 @@ export function createRunGatherer(zoneOffsetAt) {
   const distances = new Map();
   const faults = [];
   const ungraded = new Set();
-  const forReader = { zoneOffsetAt, onUngraded: (key) => ungraded.add(key) };
   let [layout, reader, run, lastClock] = [null, null, null, null];
   let followsHeading = false;
-  // The chunk in hand, with the rows that were `taken` from it, of which the first `valued` have their values read.
-  let chunk = null;
 
   function noteFault(number, fault) {
     faults.push(`Row ${number} ${fault}`);
     refuseIf(faults.length > MOST_UNREAD_AT_END && faults[0]);
   }
 
-  /** Column by column, which is much faster than row by row. */
-  function readValues() {
-    const found = reader.readValues(chunk.taken, chunk.valued, chunk.table);
-    refuseIf(found && `Row ${chunk.number + chunk.rows.indexOf(found.row)} ${found.fault}`);
-    chunk.valued = chunk.taken.length;
-  }
-
-  /** Files that were joined by hand repeat their header, and need not have the same one. */
+  /** Files that were joined by hand repeat their header. Another app's could have another step, or order of its dates. */
   function addUntimed(row, number) {
     if (row.every(isBlank)) return;
     if (reader.hasFigures(row)) return noteFault(number, reader.whyNoTime(row));
-    const next = layoutOf(row);
-    if (next.lacking.length === 0) {
-      readValues();
-      reader = createRowReader(next, forReader);
-    }
+    const { lacking, places } = layoutOf(row);
+    const isOtherHeader = lacking.length === 0 && JSON.stringify(places) !== JSON.stringify(layout.places);
+    refuseIf(isOtherHeader && `Row ${number} begins a file with other columns. Import the two apart.`);
     [followsHeading, run, lastClock] = [true, null, null];
   }
 
-  function addRow(row, number) {
+  function addRow(row, number, table, taken) {
     const stamp = reader.readTime(row);
     if (!stamp) return addUntimed(row, number);
     const fault = reader.whyMisshapen(row);
@@ -69,7 +56,6 @@ export function createRunGatherer(zoneOffsetAt) {
     if (faults.length > 0) refuseIf(faults[0]);
 
     const { date, offset, clock } = stamp;
-    const { table, taken } = chunk;
     const session = reader.sessionOf(row);
     const isSameDate = run && run.date.dmy === date.dmy && run.date.mdy === date.mdy;
     if (!isSameDate || run.offset !== offset || run.session !== session) {
@@ -87,11 +73,12 @@ export function createRunGatherer(zoneOffsetAt) {
   return {
     add({ layout: first, rows, number }) {
       layout ??= first;
-      reader ??= createRowReader(layout, forReader);
-      chunk = { rows, number, table: createTable(rows.length), taken: [], valued: 0 };
+      reader ??= createRowReader(layout, { zoneOffsetAt, onUngraded: (key) => ungraded.add(key) });
+      const [table, taken] = [createTable(rows.length), []];
       run = null;
-      for (let i = 0; i < rows.length; i++) addRow(rows[i], number + i);
-      readValues();
+      for (let i = 0; i < rows.length; i++) addRow(rows[i], number + i, table, taken);
+      const found = reader.readValues(taken, table);
+      refuseIf(found && `Row ${number + rows.indexOf(found.row)} ${found.fault}`);
     },
 
     finish() {

@@ -3,7 +3,7 @@ import { isValidSample, toReading } from '../readings';
 import { createTrack, setSample } from '../samples/track';
 
 const MOST_REMEMBERED = 5000;
-const NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?(?=\s*(%|bpm|br\/min|\/min)?$)/;
+const NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?(?=\s*(%|bpm|[a-z ]*\/? ?min)?$)/;
 // O2 Insight's mark for no pulse, once a spreadsheet has grouped its digits. It would pass for a pulse of 65.5.
 const NO_PULSE = /^65\D535$/;
 const SPREADSHEET_ERROR = /^#/;
@@ -56,8 +56,8 @@ function createColumnReader(place, gradePlace, read) {
   let [grade, known] = ['', new Map()];
   const byGrade = new Map([[grade, known]]);
 
-  return (rows, from, codes, flags, isVital) => {
-    for (let index = from; index < rows.length; index++) {
+  return (rows, codes, flags, isVital) => {
+    for (let index = 0; index < rows.length; index++) {
       const row = rows[index];
       if (gradePlace !== undefined && row[gradePlace] !== grade) {
         grade = row[gradePlace];
@@ -79,9 +79,9 @@ function createColumnReader(place, gradePlace, read) {
 }
 
 /**
- * Gives a function that writes the values of `rows`, from an index on, at the same indexes of a table. At a cell
- * that it cannot read it gives `{ row, fault }`, with the end of a sentence that begins with that row. `onUngraded` hears of
- * each parameter that has a value without a confidence.
+ * Gives a function that writes the values of `rows` into a table, column by column, which is much faster than row by row.
+ * At a cell that it cannot read it gives `{ row, fault }`, with the end of a sentence that begins with that row.
+ * `onUngraded` hears of each parameter that has a value without a confidence.
  */
 export function createValueReader(places, onUngraded) {
   const readSignals = 'signalOk' in places && createColumnReader(places.signalOk, undefined, readSignal);
@@ -94,16 +94,16 @@ export function createValueReader(places, onUngraded) {
     }),
   }));
 
-  return (rows, from, { track, signalOk, isValid }) => {
+  return (rows, { track, signalOk, isValid }) => {
     const { flags } = track;
     if (!readSignals) {
-      signalOk.fill(true, from, rows.length);
-      flags.fill(GOOD_SIGNAL, from, rows.length);
+      signalOk.fill(true);
+      flags.fill(GOOD_SIGNAL);
     }
-    let fault = readSignals && readSignals(rows, from, signalOk, flags, isValid);
-    for (const { key, read } of columns) fault ||= read(rows, from, track[key], flags, isValid);
+    let fault = readSignals && readSignals(rows, signalOk, flags, isValid);
+    for (const { key, read } of columns) fault ||= read(rows, track[key], flags, isValid);
 
-    for (let index = from; index < rows.length; index++) {
+    for (let index = 0; index < rows.length; index++) {
       if (!signalOk[index]) isValid[index] = false;
       else if (!isValid[index]) flags[index] = GAP;
     }

@@ -69,7 +69,7 @@ describe('columns', () => {
     [Buffer.from([0x50, 0x4b, 3, 4, 0, 0, 200]), 'Export a CSV'],
     [Buffer.from(`\ufeff${contec()}`, 'utf16le'), 'UTF-16'],
     [sixRows('Date,Weight,Fat', '2026-01-15 07:00:##,82,24'), 'It has no column for SpO2 or the pulse.'],
-    [sixRows('Zeit,Puls,Sauerstoff,Bewegung', '07:00:## Jan 15 2026,61,96,0'), 'not a CSV file of oximeter'],
+    [sixRows('Zeit,Puls,Sauerstoff,Bewegung', '07:00:## Jan 15 2026,61,96,0'), 'no header that names'],
     [sixRows('Time,SpO2,SpO2,Pulse', '2026-01-15 07:00:##,96,90,61'), 'more than one column for “SpO2”'],
     ['session_id,date,start,spo2_avg,pr_avg\n', 'one row for each session'],
     [sixRows('Time,SpO2,Pulse,PI', '2026-01-15 07:00:##,96,61,2,5'), 'Row 2 has more cells'],
@@ -82,6 +82,7 @@ describe('columns', () => {
     [contec().replace(/:\d\d,/g, ','), 'lost their seconds'],
     [contec({ rows: 200 }).replace(/:\d\d,/g, ':00,'), 'lost their seconds'],
     [contec().replaceAll('2026-01-15', '46037'), 'a plain number for its date'],
+    [contec() + makersCsv('viHealth', { start: START }), 'Row 22 begins a file with other columns.'],
     [contec({ step: 6 }), 'Its rows are 6 seconds apart'],
     [contec({ rows: 4 }), 'no session with 5 seconds'],
     [contec({ start: '1970-01-01T00:00:00Z' }), 'clock was not set'],
@@ -276,7 +277,7 @@ describe('sessions', () => {
   });
 
   test('files that were joined with their headers can come in any order', async () => {
-    const text = contec({ start: later(7200) }) + makersCsv('emay', { start: START });
+    const text = contec({ start: later(7200) }) + contec();
     expect(spans(await readCsv(text))).toEqual([
       [later(7200), 20],
       [START, 20],
