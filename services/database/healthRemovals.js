@@ -5,17 +5,20 @@ const DUE = `health_removals WHERE NOT EXISTS (SELECT 1 FROM sessions WHERE id =
 // Those that may still have records there.
 const OUTSTANDING = `${DUE} AND NOT cleared AND tried_parameters != '[]'`;
 
-/** Adds the records for `keys` to the session's removal. They were last written at `lastWriteAt`. */
-export async function queueRemoval(db, id, keys, lastWriteAt) {
+/**
+ * Adds the records for `keys` to the session's removal. They were last written at `lastWriteAt`. One that `isWhole`
+ * also takes any other record of the session, such as one that was written after the backup that it came from.
+ */
+export async function queueRemoval(db, id, { keys, lastWriteAt, isWhole }) {
   const row = await db.getFirstAsync('SELECT tried_parameters AS tried FROM health_removals WHERE session_id = ?', [
     id,
   ]);
   const tried = new Set([...JSON.parse(row?.tried ?? '[]'), ...keys]);
   await db.runAsync(
-    `INSERT INTO health_removals (session_id, tried_parameters, last_write_at) VALUES (?, ?, ?)
+    `INSERT INTO health_removals (session_id, tried_parameters, last_write_at, is_whole) VALUES (?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET tried_parameters = excluded.tried_parameters, cleared = 0,
-       last_write_at = max(last_write_at, excluded.last_write_at)`,
-    [id, JSON.stringify([...tried]), lastWriteAt],
+       is_whole = is_whole OR excluded.is_whole, last_write_at = max(last_write_at, excluded.last_write_at)`,
+    [id, JSON.stringify([...tried]), lastWriteAt, isWhole],
   );
 }
 
@@ -39,12 +42,11 @@ export const healthRemovals = (connection) => ({
   calledAt: async (id) =>
     (await connection.first('SELECT called_at FROM health_removals WHERE session_id = ?', id))?.called_at,
 
-  /** Notes a call before it is made. Gives the removal as it stood, with the keys that its session has `kept`. */
+  /** Notes a call before it is made. Gives the removal as it stood. */
   begin: (id, now) =>
     connection.unseen.transaction(async (db) => {
       const row = await db.getFirstAsync(
-        `SELECT tried_parameters AS tried, last_write_at AS lastWriteAt, called_at AS calledAt,
-           (SELECT tried_parameters FROM sessions WHERE id = session_id) AS kept
+        `SELECT tried_parameters AS tried, last_write_at AS lastWriteAt, called_at AS calledAt, is_whole AS isWhole
          FROM ${DUE} AND session_id = ?`,
         [id],
       );
@@ -53,7 +55,7 @@ export const healthRemovals = (connection) => ({
         now,
         id,
       ]);
-      return { ...row, tried: JSON.parse(row.tried), kept: JSON.parse(row.kept ?? '[]') };
+      return { ...row, tried: JSON.parse(row.tried) };
     }),
 
   /** The removal stays in the queue, whether or not it `isCleared`. */

@@ -7,7 +7,7 @@ import { PROFILE_SYNCS } from './syncQueue';
 export async function removeRecords(db, id) {
   const row = await db.getFirstAsync('SELECT tried_parameters, sync_version FROM sessions WHERE id = ?', [id]);
   if (!row) return;
-  await queueRemoval(db, id, JSON.parse(row.tried_parameters), row.sync_version);
+  await queueRemoval(db, id, { keys: JSON.parse(row.tried_parameters), lastWriteAt: row.sync_version, isWhole: true });
   await db.runAsync(
     `UPDATE sessions SET sync_state = 'off', sync_caveat = NULL, synced_parameters = '[]', tried_parameters = '[]'
      WHERE id = ?`,
@@ -33,7 +33,10 @@ export const markOutdated = (db, id) => outdate(db, id, `iif(${WAITING}, 'off', 
 
 /** A restore has added the session, with its sync columns as the backup had them. This phone's store may lack it. */
 export async function noteRestored(db, id) {
-  if (await db.getFirstAsync('SELECT 1 FROM health_removals WHERE session_id = ?', [id])) return removeRecords(db, id);
+  const isBeingRemoved = await db.getFirstAsync('SELECT 1 FROM health_removals WHERE session_id = ? AND is_whole', [
+    id,
+  ]);
+  if (isBeingRemoved) return removeRecords(db, id);
   await db.runAsync(
     `UPDATE sessions SET sync_state = iif(sync_state = 'synced', 'synced', 'off'),
        sync_caveat = iif(sync_state = 'synced', coalesce(sync_caveat, 'restored'), nullif(sync_caveat, 'restored')),

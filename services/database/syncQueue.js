@@ -56,7 +56,7 @@ export const syncQueue = (connection) => ({
       if (!row) return null;
       const mayBeHeld = [...JSON.parse(row.tried), ...(await dropRemoval(db, id)), ...keys];
       const stale = mayBeHeld.filter((key) => !present.includes(key));
-      if (stale.length > 0) await queueRemoval(db, id, stale, row.version);
+      if (stale.length > 0) await queueRemoval(db, id, { keys: stale, lastWriteAt: row.version, isWhole: false });
       const version = Math.max(Math.floor(now), row.version + 1);
       await db.runAsync(
         'UPDATE sessions SET sync_attempts = sync_attempts + 1, sync_version = ?, tried_parameters = ? WHERE id = ?',

@@ -90,16 +90,13 @@ export function createHealthJobs({
       return { state: 'synced', outcome };
     },
 
-    /**
-     * Takes out every type that it may, but for those that the session still answers for. It waits for permission only
-     * for the types that a write was tried for.
-     */
+    /** Takes out the types that it may, and waits for permission only for those that a write was tried for. */
     async remove({ id }, access, attempt) {
       const now = clock.now();
       const removal = await database.healthRemovals.begin(id, now);
       if (!removal) return undefined;
-      const { tried, kept, lastWriteAt, calledAt } = removal;
-      const keys = grantedKeys(access).filter((key) => !kept.includes(key));
+      const { tried, isWhole, lastWriteAt, calledAt } = removal;
+      const keys = grantedKeys(access).filter((key) => isWhole || tried.includes(key));
       const isWriteOpen = [...unansweredWrites].some(({ sessionId }) => sessionId === id);
       const outcome = await call('remove', { sessionId: id, keys }, attempt);
 

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { toReading } from '../../rules/readings';
-import { recoveryResult } from '../../rules/recovery';
-import { summariseSamples } from '../../rules/summariser';
+import { trackOf } from '../../rules/samples/track';
 import { localDate } from '../../rules/time';
 import { RESTING, createPhone } from '../support/phone';
 
@@ -36,10 +35,8 @@ async function store(sessions) {
       ...toReading({ ...RESTING, pr: second < 5 ? session.peakPr : session.pr60 }),
       second,
     }));
-    const recovery = session.type === 'recovery' ? recoveryResult(samples) : null;
-    const writer = phone.database.recordings.writerFor(session);
-    await phone.until(writer.save({ samples, results: summariseSamples(samples), recovery, sync: false }));
-    if (session.tagged) await phone.until(phone.database.tags.attach(session.id, ['Morning']));
+    const facts = { ...session, tags: session.tagged ? ['Morning'] : [] };
+    await phone.until(phone.database.sessions.add([{ facts, track: trackOf(samples) }]));
   }
   const newestFirst = stored.reverse().sort((a, b) => b.startedAt - a.startedAt);
   const testsOf = ({ id }) => newestFirst.filter(({ type, profileId }) => type === 'recovery' && profileId === id);
@@ -66,7 +63,7 @@ const figures = ({ id, startedAt, utcOffset, peakPr, pr60, drop }) => ({
 
 test('a test stands beside its own profile’s previous test, best and last five', () =>
   forAllHistories(async (phone, { tests }) => {
-    for (const [place, { id }] of tests.entries()) {
+    for (const [place, { id, drop }] of tests.entries()) {
       const session = await phone.until(phone.stores.sessions.readSession(id));
       const earlier = tests.slice(place + 1).map(figures);
       const five = earlier.slice(0, 5);
@@ -78,10 +75,22 @@ test('a test stands beside its own profile’s previous test, best and last five
           ? null
           : {
               previous: earlier[0],
-              best: earlier.find(({ drop }) => earlier.every((other) => other.drop <= drop)),
+              best: earlier.find((one) => earlier.every((other) => other.drop <= one.drop)),
+              isNewBest: drop > 0 && earlier.every((other) => other.drop < drop),
               average: expect.objectContaining({ peakPr: mean('peakPr'), drop: mean('drop'), count: five.length }),
             },
       );
+    }
+  }));
+
+test('a session’s neighbours are those of its own profile and kind, also where they began at one moment', () =>
+  forAllHistories(async (phone, { tests }) => {
+    const { readSession, readNeighbours } = phone.stores.sessions;
+    for (const [place, { id }] of tests.entries()) {
+      expect(await phone.until(readSession(id).then(readNeighbours))).toEqual({
+        previous: tests[place + 1]?.id ?? null,
+        next: tests[place - 1]?.id ?? null,
+      });
     }
   }));
 

@@ -147,6 +147,7 @@ export const FORMAT_3 = `
     session_id TEXT PRIMARY KEY,
     tried_parameters TEXT NOT NULL,
     last_write_at INTEGER NOT NULL,
+    is_whole INTEGER NOT NULL DEFAULT 1,
     called_at INTEGER,
     attempts INTEGER NOT NULL DEFAULT 0,
     cleared INTEGER NOT NULL DEFAULT 0
