@@ -11,7 +11,7 @@ const FOCUSED = { stay: true };
 
 async function openSession() {
   await app.tab('History');
-  await app.press(/Spot reading/);
+  await app.press(/^Reading · /);
 }
 
 describe('a note', () => {
@@ -54,6 +54,22 @@ describe('a note', () => {
     await app.setAppState('active');
     app.shows('session-row', /^(?!.*[AP]M).*\d\d:\d\d/);
   });
+});
+
+test('a tag that is still being typed is saved on leaving the screen, or the user is told', async () => {
+  const leaveWhileTyping = async (text) => {
+    await app.press('New tag');
+    await app.type('New tag', text, FOCUSED);
+    await app.tab('History');
+  };
+  await getLive(app);
+  await record(app, [6]);
+  await app.press('More tags');
+  await leaveWhileTyping('Sauna');
+  app.shows('session-row', /Sauna/);
+  await app.tab('Live');
+  await leaveWhileTyping('x'.repeat(25));
+  app.notifies('Your tag is not saved');
 });
 
 test('a limit is saved on going to the background', async () => {

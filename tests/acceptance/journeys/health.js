@@ -26,6 +26,30 @@ export default {
     await app.sees('Synced to Demo Health');
   },
 
+  async 'a synced session that is moved while permission is denied is not sent, here and in Settings'(app) {
+    await getLive(app, { health: true });
+    await app.tab('Profiles');
+    await app.press('Add profile');
+    await app.type('Name', 'Alex');
+    await app.toggle('Sync to Demo Health');
+    await app.press('Turn on');
+    await app.press('Save');
+    await app.tab('Live');
+    await record(app, [5]);
+    await app.press('View');
+    await app.sees('Synced to Demo Health');
+    await app.demo('setHealthMode', 'deny');
+    await app.press('Sam, move to another profile');
+    await app.press('Alex');
+    await app.press('Move');
+    await app.shows('sync-status', /Not sent to Demo HealthWhat was sent earlier is still there/);
+    await app.press('Back');
+    await app.tab('Profiles');
+    await app.press('Switch to Alex');
+    await app.tab('Settings');
+    await app.offers('Sync status, 1 not sent');
+  },
+
   async 'Settings counts the unsent sessions, leads to them, and sends them all'(app) {
     await getLive(app, { health: true });
     await record(app, [5]);

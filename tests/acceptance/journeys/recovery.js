@@ -72,9 +72,26 @@ export default {
     await stream(app, 60, { pr: 104 });
     await app.shows('recovery-drop', /^4$/);
     await app.sees(/your pulse rose/);
+    await app.doesNotSee('New best');
     await app.shows('test-table', /Previous.*15013020Earlier best.*17012050Averageof the last 216012535$/);
     await app.press('Back');
     await app.doesNotSee(/^Recovery test saved/);
+  },
+
+  async 'Start says why it must wait, and a second test is a new best beside one row, with its curve'(app) {
+    await getLive(app);
+    await addTests(app, [[150, 130]]);
+    await app.press('Recovery Test');
+    await send(app, { pr: null });
+    await app.sees(/^Start needs a pulse/);
+    await send(app, { pr: 160 });
+    await app.doesNotSee(/^Start needs a pulse/);
+    await app.press('Start');
+    await stream(app, 5, { pr: 160 });
+    await stream(app, 60, { pr: 120 });
+    await app.sees('New best');
+    await app.has('chart-pr', 1);
+    await app.shows('test-table', /DropPrevious, the best until now.*Jan 5, 2027\W?15013020$/);
   },
 
   async 'Trends lists tests ten at a time, and each leads to its session'(app) {
@@ -84,7 +101,6 @@ export default {
       Array.from({ length: 12 }, (_, place) => [150 + place, 120]),
     );
     await app.tab('Trends');
-    await app.choose('Recovery drop');
     await app.choose('All');
     await app.shows('test-table', /16112041.*15212032\W*$/);
     await app.press('Older');

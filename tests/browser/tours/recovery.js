@@ -18,7 +18,7 @@ export default async function tour(app, inspect) {
   await send(app, { pr: 150, spo2: 82 });
   await inspect('Recovery Test with an alarm');
   await stream(app, 60, { pr: 120 });
-  await app.sees('Previous');
+  await app.has('line-earlier', 1);
   await inspect('Recovery result');
 
   await app.press('New test');

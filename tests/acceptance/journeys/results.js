@@ -1,0 +1,115 @@
+import { addProfile, getLive, record } from '../flows';
+import { addStored, mornings, night, openOfKind } from '../resultFlows';
+
+export default {
+  async 'a result stands on the usual bands once there are enough readings, with words only for a remark'(app) {
+    await getLive(app);
+    await addStored(app, mornings(6));
+    await record(app, [6, { pr: 62 }]);
+    await app.sees(/^Your usual range needs 1 more reading/);
+    await app.has('band-pr', 0);
+    await app.press('Done');
+
+    await record(app, [6, { pr: 65 }]);
+    await app.shows('usual-pr', /^Pulse65\.0 bpmUsual 60.*64/);
+    await app.doesNotSee(/well (above|below)/);
+    await app.press('Done');
+    await record(app, [6, { pr: 90 }]);
+    await app.sees('Pulse is well above your usual.');
+    await app.press('View');
+    await app.shows('session-headline', /Pulse is well above your usual/);
+  },
+
+  async 'a result is given to someone else right there, and then offers their tags'(app) {
+    await getLive(app);
+    await addProfile(app, 'Alex');
+    await app.press('Switch to Alex');
+    await addStored(app, [{ daysAgo: 1, tags: ['Sauna'] }]);
+    await app.press('Switch to Sam');
+    await app.tab('Live');
+    await record(app, [6]);
+    await app.doesNotSee('Sauna');
+    await app.press('Sam, move to another profile');
+    await app.press('Alex');
+    await app.shows('session-owner', /Alex/);
+    await app.toggle('Sauna');
+    await app.offersSwitch('Sauna', true);
+    await app.shows('recording-for', /^Sam$/);
+  },
+
+  async 'tags and a note given to a result are kept, and a tag can be renamed and removed'(app) {
+    await getLive(app);
+    await record(app, [6]);
+    await app.toggle('Morning');
+    await app.doesNotSee('Caffeine');
+    await app.press('More tags');
+    await app.toggle('Caffeine');
+    await app.press('New tag');
+    await app.type('New tag', '<b>');
+    await app.press('Note');
+    await app.type('Note', 'First line\nSecond line');
+    await app.tab('History');
+    await app.shows('session-row', /Morning.*Caffeine.*<b>.*First line/);
+
+    await app.press(/First line/);
+    await app.holds('Note', 'First line\nSecond line');
+    await app.offersSwitch('<b>', true);
+    await app.press('More tags');
+    await app.press('Edit tags');
+    await app.press('Rename <b>');
+    await app.type('Tag name', '=1+1');
+    await app.offersSwitch('=1+1', true);
+    await app.press('Remove =1+1');
+    await app.press('Remove');
+    await app.press('Back');
+    await app.doesNotSee(/=1\+1|<b>/);
+  },
+
+  async 'a night leads with its time below beside what is usual, and its arrows pass over other kinds'(app) {
+    await getLive(app);
+    await addStored(app, [night(4, 2, 88), night(3, 4, 86), night(2, 3, 87), night(1, 9, 82), ...mornings(4)]);
+    await openOfKind(app, 'Night');
+    await app.shows('usual-timeBelow', /^Below 90%40 s$/);
+    for (const date of [/Jan 3/, /Jan 4/, /Jan 5/]) {
+      await app.press('Next night');
+      await app.shows('session-summary', date);
+    }
+    await app.shows('usual-timeBelow', /^Below 90%3 minUsually 1 min$/);
+    await app.shows('usual-timesBelow', /^Times9Usually 3$/);
+    await app.shows('usual-lowest', /^Lowest82%Usually 87%$/);
+    await app.press('Previous night');
+    await app.shows('usual-lowest', /^Lowest87%/);
+  },
+
+  async 'under the region flag a night leads with its lowest value alone'(app) {
+    await getLive(app, { region: true });
+    await addStored(app, [night(1, 2, 88)]);
+    await openOfKind(app, 'Night');
+    await app.shows('session-headline', /^Lowest88%SpO2/);
+    await app.doesNotSee(/below|limit/i);
+  },
+
+  async 'a guessed Workout shows its pulse limit, and one that the user has called so does not'(app) {
+    await getLive(app);
+    await addStored(app, [{ daysAgo: 1, hour: 12, seconds: 300, changeAt: () => ({ pr: 150 }) }]);
+    await openOfKind(app, 'Workout');
+    await app.sees(/5 min above 120/);
+    await app.press('Workout, change kind');
+    await app.press('Workout');
+    await app.doesNotSee(/above 120/);
+    await app.press('Workout, change kind');
+    await app.press('Reading');
+    await app.shows('session-kind', /Reading/);
+    await app.sees(/5 min above 120/);
+  },
+
+  async 'a session says where it came from, and has one share of good signal'(app) {
+    await getLive(app);
+    const changeAt = (second) => (second >= 10 && second < 20 ? null : {});
+    await addStored(app, [{ daysAgo: 1, seconds: 30, changeAt, source: 'ViHealth' }]);
+    await openOfKind(app, 'Reading');
+    await app.sees('Imported from ViHealth. Good signal for 66% of the time.');
+    await app.has('chart-pvi', 1);
+    await app.doesNotSee(/for 100%/);
+  },
+};

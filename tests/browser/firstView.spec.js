@@ -1,0 +1,39 @@
+import { addProfile, getLive, record } from '../acceptance/flows';
+import { addStored, mornings, night, openOfKind } from '../acceptance/resultFlows';
+import { expect, test } from './fixtures';
+import { MEDIUM, TALL, setPhone } from './phones';
+
+const isWhollyInView = (page, id) => expect(page.getByTestId(id).last()).toBeInViewport({ ratio: 1 });
+
+test.describe('at 360 × 640', () => {
+  setPhone({ viewport: MEDIUM });
+
+  test('a result with its bands and a remark needs no scrolling', async ({ app, page }) => {
+    await getLive(app);
+    await addProfile(app, 'Alex');
+    await addStored(app, mornings(8));
+    await app.tab('Live');
+    await record(app, [6, { pr: 90 }]);
+    await app.sees('Pulse is well above your usual.');
+    await isWhollyInView(page, 'session-result');
+  });
+});
+
+test.describe('at 390 × 844 with a notch', () => {
+  setPhone({ viewport: TALL, notch: true });
+
+  test('the first view has a reading’s figures, tags and note, and a night’s headline and SpO2 chart', async ({
+    app,
+    page,
+  }) => {
+    await getLive(app);
+    await addStored(app, [...mornings(8), night(2, 5, 86), night(1, 9, 82)]);
+    await openOfKind(app, 'Reading', 7);
+    await app.has('band-pr', 1);
+    for (const id of ['session-headline', 'session-words']) await isWhollyInView(page, id);
+    await app.press('Back');
+    await openOfKind(app, 'Night', 1);
+    await app.sees(/^Usually/);
+    for (const id of ['session-headline', 'chart-spo2']) await isWhollyInView(page, id);
+  });
+});
