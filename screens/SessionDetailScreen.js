@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button, { IconButton } from '../components/Button';
@@ -17,20 +18,12 @@ import SessionChips from './session/SessionChips';
 import SessionStepper from './session/SessionStepper';
 import { useDeleteSession } from './session/useDeleteSession';
 import { usePlaces } from './session/usePlaces';
+import { useUsual } from './usual/useUsual';
 
-export default function SessionDetailScreen({ navigation, route }) {
-  const { id } = route.params;
-  const { readSession } = useStores().sessions;
+function Detail({ session, places }) {
+  const navigation = useNavigation();
   const deleteSession = useDeleteSession();
-  const places = usePlaces();
-  const query = useQuery(id, () => readSession(id));
-  // A session stays until its neighbour is read, so that the arrows stay under the finger. A later read that fails must
-  // not take a half-typed note off the screen.
-  const [session, setSession] = useState(null);
-  if (query.data && query.data !== session) setSession(query.data);
-  const pending = (query.error || !session) && <Pending what="this session" {...query} />;
-  if (!session || (query.error && session.id !== id)) return <Page {...places.pageProps}>{pending}</Page>;
-
+  const comparison = useUsual(session);
   const caveats = describeCaveats(session);
   const share = () => navigation.navigate('Share', { sessionId: session.id });
 
@@ -39,10 +32,9 @@ export default function SessionDetailScreen({ navigation, route }) {
   }
 
   return (
-    <Page {...places.pageProps}>
-      {pending}
-      <Card testID="session-top" style={styles.top}>
-        <SessionStepper session={session} onOpen={(other) => navigation.setParams({ id: other })} />
+    <>
+      <Card style={styles.top}>
+        <SessionStepper session={session} onOpen={(id) => navigation.setParams({ id })} />
         <Divider />
         <Row>
           <Fill>
@@ -50,19 +42,42 @@ export default function SessionDetailScreen({ navigation, route }) {
           </Fill>
           <IconButton icon="share-outline" label="Share" size={24} style={styles.share} onPress={share} />
         </Row>
-        {session.recovery ? <TestHeadline session={session} /> : <Headline session={session} />}
+        {session.recovery ? (
+          <TestHeadline session={session} />
+        ) : (
+          <Headline session={session} comparison={comparison} overCharts />
+        )}
         {Boolean(caveats) && (
-          <Text testID="session-caveats" variant="caption" tone="label">
+          <Text variant="caption" tone="label">
             {caveats}
           </Text>
         )}
       </Card>
-      <SessionBody key={session.id} session={session} places={places} />
+      <SessionBody key={session.id} session={session} usual={comparison.usual} places={places} />
       <Card testID="session-facts">
         <Fact label="Samples" value={String(session.sampleCount)} />
         <SyncStatus session={session} />
       </Card>
       <Button kind="quietDanger" title="Delete" icon="trash-outline" onPress={remove} />
+    </>
+  );
+}
+
+export default function SessionDetailScreen({ route }) {
+  const { id } = route.params;
+  const { readSession } = useStores().sessions;
+  const places = usePlaces();
+  const query = useQuery(id, () => readSession(id));
+  // A session stays until its neighbour is read, so that the arrows stay under the finger. A later read of it that fails
+  // must not take a half-typed note off the screen.
+  const [session, setSession] = useState(null);
+  if (query.data && query.data !== session) setSession(query.data);
+  const isShown = session !== null && (session.id === id || !query.error);
+
+  return (
+    <Page {...places.pageProps}>
+      {(query.error || !isShown) && <Pending what="this session" {...query} />}
+      {isShown && <Detail session={session} places={places} />}
     </Page>
   );
 }

@@ -7,7 +7,7 @@ import SessionChart from './SessionChart';
 import StretchStepper from './StretchStepper';
 
 /** A parameter's figures and chart, with what there is to say about them. `places` can bring it into sight. */
-function ParameterChart({ places, ...props }) {
+function ParameterChart({ places, withFigures = true, ...props }) {
   const { charts, parameter } = props;
   const { store, session } = charts;
   const remarks = remarksOn(charts, parameter);
@@ -20,7 +20,9 @@ function ParameterChart({ places, ...props }) {
   );
   return (
     <View ref={places?.refFor(parameter.key)} collapsable={false} testID={`series-${parameter.key}`}>
-      <ChartHeading parameter={parameter} figures={session.summary[parameter.key]} onExtreme={showExtreme} />
+      {withFigures && (
+        <ChartHeading parameter={parameter} figures={session.summary[parameter.key]} onExtreme={showExtreme} />
+      )}
       <SessionChart {...props} />
       <StretchStepper charts={charts} parameter={parameter} />
       {remarks !== '' && (

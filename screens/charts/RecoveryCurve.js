@@ -17,7 +17,7 @@ const SPANS = [
   { ...TEST_WINDOWS.end, label: 'At 60 s' },
 ];
 
-function Curve({ charts, places }) {
+function Curve({ charts, places, withFigures }) {
   const { session, profileId } = charts;
   const { readPreviousTest } = useStores().recoveries;
   const { readTrack } = useStores().charts;
@@ -45,6 +45,7 @@ function Curve({ charts, places }) {
         parameter={PARAMETER.pr}
         motion={useChartMotion(charts)}
         places={places}
+        withFigures={withFigures}
         adorn={adorn}
         height={160}
       />

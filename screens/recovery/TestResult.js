@@ -21,7 +21,7 @@ function Result({ session }) {
         <SessionOwner session={session} />
       </Chips>
       <TestHeadline session={session} />
-      <RecoveryCurve charts={useSessionCharts(session)} />
+      <RecoveryCurve charts={useSessionCharts(session)} withFigures={false} />
       <EarlierTests session={session} />
     </Card>
   );

@@ -7,11 +7,10 @@ import { nightMeasures } from '../../rules/timeBelow';
 import { describeRemark } from '../../rules/usualRange';
 import { useTextScale } from '../../theme/useTextScale';
 import { useLimits, useUnits } from '../hooks/selections';
-import { useUsual } from '../usual/useUsual';
-import UsualBand from '../usual/UsualBand';
 import Figure, { FigureRow } from './Figure';
+import Usual from './Usual';
 
-const LEADING = { spo2: 'SpO2', pr: 'Pulse' };
+export const LEADING = { spo2: 'SpO2', pr: 'Pulse' };
 
 /** SpO2 and pulse, each on the band of what is usual. */
 function LeadingAverages({ session: { summary }, usual }) {
@@ -27,29 +26,32 @@ function LeadingAverages({ session: { summary }, usual }) {
           value={summary[key] ? formatMeasure(MEASURE[key], summary[key].avg, units) : '--'}
           style={share}
         >
-          {usual[key] && <UsualBand measure={MEASURE[key]} {...usual[key]} />}
+          <Usual measureKey={key} usual={usual} />
         </Figure>
       ))}
     </FigureRow>
   );
 }
 
-/** Time below, times below and the lowest value, each over its median of the earlier nights. */
+/** Time below, times below and the lowest value, each beside what is usual. */
 function NightFigures({ session, usual }) {
   const units = useUnits();
   const limits = useLimits(session.profileId);
   const values = nightMeasures(session, limits);
   const labels = { timeBelow: `Below ${limits.spo2?.low}%`, timesBelow: 'Times', lowest: 'Lowest' };
-  const inWords = (key, value) => formatMeasure(MEASURE[key], value, units);
   return (
     <FigureRow>
       {Object.keys(labels)
         .filter((key) => values[key] !== null)
         .map((key) => (
-          <Figure key={key} testID={`usual-${key}`} label={labels[key]} value={inWords(key, values[key])}>
-            {Number.isFinite(usual[key]?.median) && (
-              <Text variant="caption" tone="label">{`Usually ${inWords(key, usual[key].median)}`}</Text>
-            )}
+          <Figure
+            key={key}
+            testID={`usual-${key}`}
+            label={labels[key]}
+            value={formatMeasure(MEASURE[key], values[key], units)}
+            style={styles.share}
+          >
+            <Usual measureKey={key} usual={usual} isNight />
           </Figure>
         ))}
     </FigureRow>
@@ -72,11 +74,14 @@ function SmallAverages({ session: { summary }, parameters }) {
   );
 }
 
-/** What a session that is not a test came to, beside what is usual for its profile and kind. */
-export default function Headline({ session }) {
-  const { usual, note, error } = useUsual(session);
+/**
+ * What a session that is not a test came to. `comparison` is what `useUsual` gives for it. A night that stands
+ * `overCharts` leaves its averages to them.
+ */
+export default function Headline({ session, comparison: { usual, note, error }, overCharts }) {
   const isNight = session.kind === 'night' && Boolean(session.summary.spo2);
-  const small = PARAMETERS.filter(({ key }) => session.summary[key] && (isNight || !LEADING[key]));
+  const isSmall = ({ key }) => (isNight ? !overCharts : !LEADING[key]);
+  const small = PARAMETERS.filter((parameter) => session.summary[parameter.key] && isSmall(parameter));
   const remarks = Object.entries(usual)
     .filter(([, { remark }]) => remark)
     .map(([key, { remark }]) => `${describeRemark(MEASURE[key], remark)}.`);
@@ -84,15 +89,15 @@ export default function Headline({ session }) {
   return (
     <View testID="session-headline" style={styles.column}>
       {isNight ? <NightFigures session={session} usual={usual} /> : <LeadingAverages session={session} usual={usual} />}
-      {small.length > 0 && <SmallAverages session={session} parameters={small} />}
       {remarks.length > 0 && (
         <Text variant="label" bold>
           {remarks.join(' ')}
         </Text>
       )}
-      {note && (
+      {small.length > 0 && <SmallAverages session={session} parameters={small} />}
+      {note && !isNight && (
         <Text variant="caption" tone="label">
-          {note}
+          {`${note}.`}
         </Text>
       )}
       <FieldError message={error} />
@@ -101,6 +106,7 @@ export default function Headline({ session }) {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: 6 },
+  column: { gap: 8 },
+  share: { flexGrow: 1 },
   small: { justifyContent: 'flex-start', columnGap: 12, rowGap: 2 },
 });

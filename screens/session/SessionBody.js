@@ -5,11 +5,16 @@ import StretchesCard from '../charts/StretchesCard';
 import { useSessionCharts } from '../charts/useSessionCharts';
 import EarlierTests from '../recovery/EarlierTests';
 import TagPicker from '../tags/TagPicker';
+import { LEADING } from './Headline';
 import NoteEditor from './NoteEditor';
+import Usual from './Usual';
 
 /** What follows a session's headline. A night's charts come before its tags and note; any other's come after. */
-export default function SessionBody({ session, places }) {
+export default function SessionBody({ session, usual, places }) {
   const charts = useSessionCharts(session);
+  const isNight = session.kind === 'night';
+  // Other kinds have the bands of SpO2 and pulse in their headline.
+  const below = ({ key }) => (isNight || !LEADING[key]) && <Usual measureKey={key} usual={usual} isNight={isNight} />;
   const words = (
     <Card key="words" testID="session-words">
       <TagPicker session={session} />
@@ -17,7 +22,7 @@ export default function SessionBody({ session, places }) {
     </Card>
   );
   const pictures = [
-    <ChartsCard key="charts" charts={charts} places={places} />,
+    <ChartsCard key="charts" charts={charts} places={places} below={below} />,
     <StretchesCard key="stretches" charts={charts} places={places} />,
   ];
 
@@ -29,7 +34,7 @@ export default function SessionBody({ session, places }) {
           <EarlierTests session={session} />
         </Card>
       )}
-      {session.kind === 'night' ? [...pictures, words] : [words, ...pictures]}
+      {isNight ? [...pictures, words] : [words, ...pictures]}
     </>
   );
 }

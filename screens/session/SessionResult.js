@@ -8,9 +8,12 @@ import { Pending } from '../../components/Message';
 import { useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 import TagPicker from '../tags/TagPicker';
+import { useUsual } from '../usual/useUsual';
 import Headline from './Headline';
 import NoteEditor from './NoteEditor';
 import SessionChips from './SessionChips';
+
+const ResultHeadline = ({ session }) => <Headline session={session} comparison={useUsual(session)} />;
 
 /** What a session that was just saved came to. None of it needs an answer. */
 export default function SessionResult({ sessionId, onDone }) {
@@ -29,7 +32,7 @@ export default function SessionResult({ sessionId, onDone }) {
   return (
     <Card testID="session-result" style={styles.card}>
       <SessionChips session={session} />
-      <Headline session={session} />
+      <ResultHeadline session={session} />
       <TagPicker session={session}>
         {!isNoting && <Chip icon="create-outline" text="Note" onPress={() => setNoting(true)} />}
       </TagPicker>

@@ -1,6 +1,7 @@
 // Usage: npm run soak -- [--short] [--seed N] [--histories N]
 import { parseArgs } from 'node:util';
 import { Platform } from 'react-native';
+import { playHealthHistories } from '../../tests/support/healthHistory';
 import { recordNightInBackground } from './backgroundNight';
 import { measureConclusions } from './conclusions';
 import { historyCounts, runHistory } from './histories';
@@ -10,6 +11,8 @@ import { runRealKills } from './realKills';
 export { beChild } from './realKills';
 
 const OPTIONS = { short: { type: 'boolean' }, seed: { type: 'string', default: '1' }, histories: { type: 'string' } };
+
+const HEALTH_HISTORIES = 1000;
 
 const report = (title, counts) =>
   console.log(
@@ -53,6 +56,13 @@ export async function main(args) {
   report(`Nights in the background: ${size.nights}`, nights);
   report(`Real kills: ${size.kills}`, await runRealKills(size.kills, firstSeed));
   report('Long recording', await runLongRecording(size.hours, firstSeed));
+  for (const os of values.short ? [] : ['ios', 'android']) {
+    Platform.OS = os;
+    report(
+      `Health store histories as ${os}: ${HEALTH_HISTORIES}`,
+      await playHealthHistories(firstSeed, HEALTH_HISTORIES),
+    );
+  }
   if (!values.short) report('Conclusions about generated people', measureConclusions(30, firstSeed));
   console.log('No fault was found.');
 }

@@ -6,7 +6,7 @@ export default {
     await getLive(app);
     await addStored(app, mornings(6));
     await record(app, [6, { pr: 62 }]);
-    await app.sees(/^Your usual range needs 1 more reading/);
+    await app.sees('Your usual range begins after this reading.');
     await app.has('band-pr', 0);
     await app.press('Done');
 
@@ -77,6 +77,7 @@ export default {
     await app.shows('usual-timeBelow', /^Below 90%3 minUsually 1 min$/);
     await app.shows('usual-timesBelow', /^Times9Usually 3$/);
     await app.shows('usual-lowest', /^Lowest82%Usually 87%$/);
+    await app.sees('Usually 64.0 bpm');
     await app.press('Previous night');
     await app.shows('usual-lowest', /^Lowest87%/);
   },
@@ -85,7 +86,7 @@ export default {
     await getLive(app, { region: true });
     await addStored(app, [night(1, 2, 88)]);
     await openOfKind(app, 'Night');
-    await app.shows('session-headline', /^Lowest88%SpO2/);
+    await app.shows('session-headline', /^Lowest88%$/);
     await app.doesNotSee(/below|limit/i);
   },
 

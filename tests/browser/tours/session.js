@@ -1,5 +1,6 @@
 import { generateNight } from '../../../services/sensor/standInNight';
 import { LONG_NAME, addProfile, getLive, record } from '../../acceptance/flows';
+import { addTests } from '../../acceptance/recoveryFlows';
 import { addStored, mornings, night, openOfKind } from '../../acceptance/resultFlows';
 import { createRandom } from '../../support/random';
 
@@ -7,7 +8,8 @@ export default async function tour(app, inspect) {
   await getLive(app, { name: LONG_NAME });
   await addProfile(app, 'Alex');
   const samples = generateNight({ seconds: 10_000, restless: 0.9, random: createRandom(1).next });
-  await addStored(app, [...mornings(8), night(2, 5, 86), { daysAgo: 1, hour: -1, samples, source: 'ViHealth' }]);
+  const nights = [2, 3, 4, 5, 6, 7, 8].map((daysAgo) => night(daysAgo, daysAgo, 82 + (daysAgo % 5)));
+  await addStored(app, [...mornings(8), ...nights, { daysAgo: 1, hour: -1, samples, source: 'ViHealth' }]);
   await app.tab('Live');
   await record(app, [6, { pr: 84 }]);
   await app.has('band-pr', 1);
@@ -28,8 +30,21 @@ export default async function tour(app, inspect) {
   await app.press('Cancel');
   await app.press('Back');
 
-  await openOfKind(app, 'Night', 1);
+  await openOfKind(app, 'Night', nights.length);
   await app.sees(/^Usually/);
   await app.has('chart-spo2', 1);
   await inspect('Night');
+  await app.press('Night, change kind');
+  await app.press('Workout');
+  await app.has('usual-pr', 1);
+  await inspect('Workout');
+  await app.press('Back');
+
+  await addTests(app, [
+    [150, 130],
+    [165, 120],
+  ]);
+  await openOfKind(app, 'Recovery test', 1);
+  await app.has('line-earlier', 1);
+  await inspect('Recovery session');
 }
