@@ -1,6 +1,6 @@
 const RETRY_MS = 1000;
 // So that a try costs no more after hours of a full disk than after minutes.
-const MOST_IN_ONE_WRITE = 300;
+const MOST_IN_ONE_WRITE = 100;
 
 /**
  * Holds each arrival until it is stored, and tries a write that fails again. `onWrite` gets the error of each write,

@@ -1,7 +1,7 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { bluetooth } from '../fakes/blePlx';
 import { EventType, foregroundHost } from '../fakes/notifyKit';
-import { EMPTY_HISTORY, getLive, stream } from './flows';
+import { EMPTY_HISTORY, FRAME, getLive, onboard, stream } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
 import { startTest } from './recoveryFlows';
 
@@ -42,4 +42,25 @@ onAndroid('Live says to keep the screen on when the service cannot start', async
   app.sees(/^Keep the screen on/);
   await app.press('Stop Recording');
   app.doesNotSee(/^Keep the screen on/);
+});
+
+test('on Android, the offer after a kill leads to the battery setting', async () => {
+  await app.launch({ demo: false });
+  const sensor = bluetooth.add({ name: 'OxySmart 1234' });
+  await onboard(app);
+  await app.wait(1000);
+  await app.press(/^OxySmart 1234/);
+  await app.wait(500);
+  await app.press('Start Recording');
+  for (let second = 0; second < 6; second++) {
+    await app.perform(() => sensor.send(FRAME));
+    await app.wait(1000);
+  }
+  await app.relaunch();
+  app.sees(/The app closed during a recording/);
+  if (Platform.OS !== 'android') return app.doesNotSee(/Restricted/);
+  app.sees(/battery use is not set to Restricted/);
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await app.press('Open app settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });

@@ -42,6 +42,7 @@ test('replay plays a trace as Windows saves it', async () => {
 test.each([
   ['', 'Line 1: the trace is empty.'],
   ['{"at":0,"sensor":"Toaster"}', 'Line 1: "Toaster" is not a supported sensor.'],
+  ['{"at":0,"sensor":"MightySat","zone":"Mars/Olympus"}', 'Line 1: "zone" must be a time zone'],
   [`${FIRST}\n{"at":5,`, 'Line 2: not JSON.'],
   [`${FIRST}\n\n{"at":5,"hex":"abc"}`, 'Line 3: "hex" must be pairs of hexadecimal digits.'],
   [`${FIRST}\n{"at":9,"link":"lost"}\n{"at":5,"link":"back"}`, 'Line 3: "at" goes back in time'],
