@@ -12,9 +12,7 @@ export default function BatteryHint() {
   if (!wasKilled || Platform.OS !== 'android') return null;
   return (
     <>
-      <Text variant="label">
-        If you did not close it, check that its battery use is not set to Restricted, under Battery in its settings.
-      </Text>
+      <Text variant="label">If you did not close the app, check that its battery use is not set to Restricted.</Text>
       <Button kind="quiet" title="Open app settings" onPress={() => attempt('Could not open', openSettings)} />
     </>
   );
