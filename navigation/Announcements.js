@@ -12,12 +12,13 @@ import { useRecorderMessage } from '../screens/recording/useOpenSession';
 import { useSelect, useStores } from '../state/storesContext';
 import { HEADER_HEIGHT, SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
+import { navigationRef } from './navigationRef';
 
 function ToastCard({ title, detail, isProblem }) {
   const colors = useColors();
   const paint = { backgroundColor: colors.solidCard, borderColor: isProblem ? colors.alarm : colors.accent };
   return (
-    <Card aria-hidden style={[styles.toast, paint]}>
+    <Card testID="toast" aria-hidden style={[styles.toast, paint]}>
       <Text bold>{title}</Text>
       {detail && <Text variant="label">{detail}</Text>}
     </Card>
@@ -61,9 +62,10 @@ export default function Announcements() {
 
   useEachNew(notice, show);
   useEachNew(useRecorderMessage(), announce);
-  useEachNew(outcome, ({ atLimit, type }) => {
+  useEachNew(outcome, ({ type }) => {
     // A recording may stop by itself while another screen is open.
-    if (atLimit && type === 'spot') notices.getState().tell(describeOutcome(outcome));
+    if (type === 'spot' && navigationRef.getCurrentRoute()?.name !== 'Live')
+      notices.getState().tell(describeOutcome(outcome));
     else announce(describeOutcome(outcome));
   });
 

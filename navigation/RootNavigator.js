@@ -18,6 +18,7 @@ import ThresholdsScreen from '../screens/ThresholdsScreen';
 import TrimScreen from '../screens/TrimScreen';
 import { useStores } from '../state/storesContext';
 import { useColors } from '../theme/useColors';
+import { navigationRef } from './navigationRef';
 import NotificationTap from './NotificationTap';
 import { pushedLayout, pushedOptions } from './pushedScreens';
 import StorageNews from './StorageNews';
@@ -47,6 +48,7 @@ export default function RootNavigator() {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
       initialState={firstScreens(profiles.getState(), recorder.getState())}
