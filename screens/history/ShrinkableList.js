@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useKeptPlace } from './useKeptPlace';
 
 const LengthContext = createContext(null);
 
@@ -25,7 +26,7 @@ export default function ShrinkableList(props) {
   });
   return (
     <LengthContext value={length}>
-      <FlashList key={life.number} CellRendererComponent={Cell} {...props} />
+      <FlashList key={life.number} CellRendererComponent={Cell} {...useKeptPlace()} {...props} />
     </LengthContext>
   );
 }

@@ -16,9 +16,9 @@ test('History keeps its place after Back', async ({ app, page }) => {
   const before = await row.boundingBox();
 
   await app.tap(row);
-  await app.toggle('Caffeine');
+  await app.type('Note', 'Seen');
   await app.press('Back');
-  await expect(row).toContainText('Caffeine');
+  await expect(row).toContainText('Seen');
   await page.waitForTimeout(500);
   expect((await row.boundingBox()).y).toBeCloseTo(before.y, -1);
 });
