@@ -7,20 +7,26 @@ import { useLiveSizes } from './useLiveSizes';
 
 /**
  * The top of a screen that follows the sensor. Its height is fixed, and a banner takes the place of its children,
- * so nothing below it moves. With `alarmsOnly` it gives no advice on a missing signal.
+ * so nothing below it moves. With `alarmsOnly` it gives no advice on a missing signal. A `notice`
+ * shows while there is no alarm.
  */
-export default function BannerSlot({ alarmsOnly, children }) {
+export default function BannerSlot({ alarmsOnly, notice, children }) {
   const alarms = useAlarms();
   const hint = useSignalHint();
   const units = useUnits();
   const height = useLiveSizes().bannerHeight;
-  const advises = hint !== null && !alarmsOnly;
+  const advice = alarms.length === 0 && (notice || (!alarmsOnly && hint));
   return (
     <View style={[styles.slot, { height }]}>
-      <View style={(advises || alarms.length > 0) && styles.spokenOnly}>{children}</View>
-      {advises && (
-        <Banner icon="finger-print" variant="bar" tone="onNotice" fill="notice">
-          {hint}
+      <View style={(advice || alarms.length > 0) && styles.spokenOnly}>{children}</View>
+      {advice && (
+        <Banner
+          icon={notice ? 'information-circle-outline' : 'finger-print'}
+          variant="bar"
+          tone="onNotice"
+          fill="notice"
+        >
+          {advice}
         </Banner>
       )}
       {alarms.length > 0 && <AlarmBanner alarms={alarms} units={units} height={height} />}

@@ -43,7 +43,11 @@ export function HeroCard() {
       <ValuePair zoom={heroZoom} onPress={useOpenInfo()} />
       <Row style={styles.footer}>
         <PlethStrip feed={useActions('live').pleth} running={useInView()} width={plethWidth} height={plethHeight} />
-        {isMinute && <MinuteRing />}
+        {isMinute && (
+          <View style={styles.ring}>
+            <MinuteRing />
+          </View>
+        )}
       </Row>
     </Card>
   );
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
   hero: { borderRadius: RADIUS.hero, padding: SPACE.tight, gap: 4 },
   framed: { borderWidth: 4, padding: SPACE.tight - 3 },
   footer: { justifyContent: 'center', columnGap: SPACE.gap },
+  ring: { paddingBottom: 4 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: { flexGrow: 1, flexShrink: 1, padding: 2 },
 });

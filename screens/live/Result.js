@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import Text from '../../components/Text';
+import { formatDuration } from '../../rules/time';
 import { useActions } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import { describeOutcome } from '../recording/recorderWords';
@@ -9,11 +10,12 @@ import BannerSlot from './BannerSlot';
 /** Live after a recording. The result takes the place of the live values, and an alarm still shows above it. */
 export default function Result({ outcome }) {
   const { dismissOutcome } = useActions('recorder');
+  const endedOddly = outcome.cutShort || outcome.atLimit;
   return (
     <>
-      <BannerSlot alarmsOnly>
-        <Text variant="header" tone="onPage" heading={1}>
-          {describeOutcome(outcome)}
+      <BannerSlot alarmsOnly notice={endedOddly && describeOutcome(outcome)}>
+        <Text variant="title" tone="onPage" heading={1}>
+          {`Saved: ${formatDuration(outcome.seconds)}`}
         </Text>
       </BannerSlot>
       <ScrollView

@@ -13,7 +13,7 @@ import { describeBattery, describeLink } from './sensorWords';
 const LOOKS = {
   well: { fill: 'card', edge: 'border', tone: 'label', mark: 'connected' },
   silent: { fill: 'notice', edge: 'notice', tone: 'onNotice', mark: 'onNotice' },
-  down: { fill: 'disconnected', edge: 'disconnected', tone: 'onFill', mark: 'onFill' },
+  down: { fill: 'solidCard', edge: 'accent', tone: 'accent', mark: 'disconnected' },
 };
 
 const healthOf = ({ link, silent }) => (link !== 'connected' ? 'down' : silent ? 'silent' : 'well');
