@@ -6,7 +6,7 @@ import { createRunGatherer } from './runs';
 import { createSessionCutter } from './sessionCutter';
 
 const LARGEST_BYTES = 100e6;
-const CHUNK_BYTES = 32 * 1024;
+const CHUNK_BYTES = 16 * 1024;
 
 const refuseIfTooLarge = (size) => refuseIf(size > LARGEST_BYTES && 'It is over 100 MB. Export a shorter period.');
 const rowsIn = (runs) => runs.reduce((count, run) => count + run.to - run.from, 0);

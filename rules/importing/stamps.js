@@ -66,6 +66,14 @@ function readDate(text) {
   return dmy === null && mdy === null ? null : { dmy, mdy, text: text.trim() };
 }
 
+let last = { text: '', date: null };
+
+/** Thousands of rows in turn have the same date. */
+function dateOf(text) {
+  if (text !== last.text) last = { text, date: readDate(text) };
+  return last.date;
+}
+
 const tidy = (cell) => cell.slice(0, LONGEST_STAMP).normalize('NFKC').toLowerCase();
 
 function hourOf(hour, text) {
@@ -101,7 +109,7 @@ function readStamp(timeCell, dateCell, pattern) {
   if (!time) return null;
   // A spreadsheet may write a date with its midnight.
   const dateAlone = () => readClock(tidy(dateCell))?.dateText ?? tidy(dateCell);
-  const date = readDate(partsOf(time.dateText).length > 0 ? time.dateText : dateAlone());
+  const date = dateOf(/[\d\p{L}]/u.test(time.dateText) ? time.dateText : dateAlone());
   return date && { date, clock: time.clock, offset: time.offset };
 }
 
