@@ -99,6 +99,10 @@ test.describe('by touch', () => {
     await expect(page.getByTestId('stretch-stepper')).toBeInViewport({ ratio: 1 });
   });
 
+  test.describe('in real time', () => {
+// The taps carry their own times, so a slow machine does not part them.
+test.use({ realTime: true });
+
   test('the second tap of a double tap on a stretch does not land on the chart that scrolls in', async ({
     app,
     page,
@@ -127,6 +131,7 @@ test.describe('by touch', () => {
     await tap(1000);
     await app.shows('readout-spo2', /97%/);
   });
+});
 
   test('a drag in the trim moves its end', async ({ app, page }) => {
     await openNight(app, samples);
