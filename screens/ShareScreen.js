@@ -4,12 +4,6 @@ import { useActions, useSelect } from '../state/storesContext';
 import { useQuery } from './hooks/useQuery';
 import ShareForm from './share/ShareForm';
 
-function whyEmpty({ rangeKey, filter }) {
-  if (filter.kind || filter.tag) return 'No session in this range matches the filter. Go back and change it.';
-  if (rangeKey === 'all') return 'There are no sessions yet. Record one on Live.';
-  return 'This range has no sessions. Go back and pick a longer one.';
-}
-
 /** For the session `params.sessionId`, or for the range that Trends showed. */
 export default function ShareScreen({ route: { params } }) {
   const { readSessionSubject, readRangeSubject } = useActions('share');
@@ -21,10 +15,14 @@ export default function ShareScreen({ route: { params } }) {
   return (
     <Page>
       {!subject && <Pending what={params.sessionId ? 'this session' : 'this range'} {...query} />}
-      {subject?.totals.count === 0 && (
-        <Message icon="share-outline" title="Nothing to share" text={whyEmpty(subject)} />
+      {subject?.sessions.length === 0 && (
+        <Message
+          icon="share-outline"
+          title="Nothing to share"
+          text="These dates have no sessions. Go back and pick others."
+        />
       )}
-      {subject?.totals.count > 0 && <ShareForm subject={subject} />}
+      {subject?.sessions.length > 0 && <ShareForm subject={subject} />}
     </Page>
   );
 }

@@ -5,6 +5,8 @@ export const createPreferenceStore = ({ database }) =>
     units: 'named',
     sensorId: null,
     lastExportAt: null,
+    // Null follows the phone.
+    csvDecimalComma: null,
     lastBackup: null,
     backupReminderFrom: 0,
 

@@ -1,30 +1,25 @@
 import { toByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 import { Cancelled, Refusal } from '../rules/errors';
+import { ATTACHMENTS } from '../rules/sharing/attachments';
 import { samplesCsv } from '../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../rules/sharing/sessionsCsv';
 import { refuseIfNoRoom } from '../rules/space';
-import { fileStamp } from '../rules/time';
-import { csvBytes, subjectReaders } from './shareSubjects';
+import { readTrack, subjectReaders } from './shareSubjects';
 
 const CAPTURE_MS = 10_000;
-const IMAGE_BYTES = 2e6;
-
-/** A file's name holds no text of the user's. */
-function baseName({ session, rangeKey, selection }) {
-  if (!session) return `oximeter-${rangeKey === 'all' ? 'all' : `${rangeKey}-days`}-${selection.today}`;
-  return `oximeter-${fileStamp(session.startedAt, session.utcOffset)}`;
-}
+const PRINT_MS = 60_000;
+const SECONDS_PER_PIECE = 7200;
+const SESSIONS_PER_PIECE = 200;
 
 /**
- * Builds an export and hands it to the share sheet. `percent` is null except while that is under way, and `leftOut`
- * lists the damaged sessions that the last file went without.
+ * Makes a draft's file and hands it to the share sheet. `percent` is null except while that is under way, and `damaged`
+ * lists the sessions that have a damaged part, which the last CSV of samples went without.
  */
 export const createShareStore = ({
   database,
   clock,
   newId,
-  config,
   shareSheet,
   phoneFiles,
   preferences,
@@ -35,64 +30,61 @@ export const createShareStore = ({
   createStore((set, get) => {
     let cancelled = false;
 
+    /** Gives a function that counts work as done, and lets the screen draw. Only one piece is ever in memory. */
     function progressOver(total) {
       let done = 0;
-      return (more) => {
-        if (cancelled) throw new Cancelled();
+      return async (more) => {
         done += more;
         const percent = Math.floor((done * 100) / total);
         if (percent !== get().percent) set({ percent });
+        if (done < total) await new Promise((resume) => clock.after(0, resume));
+        if (cancelled) throw new Cancelled();
       };
     }
 
-    /** Each page is awaited from the database, so the screen draws between pieces and only one piece is in memory. */
-    async function writeSamples(file, { subject: { session, selection, totals } }) {
-      const { header, rows } = samplesCsv({ withSession: !session });
-      const advance = progressOver(totals.sampleCount);
-      const write = async (one) => {
-        const track = await database.samples.read(one.id);
-        advance(one.sampleCount);
-        file.append(rows(one, track));
-      };
+    const WRITERS = {
+      async samples(file, { sessions: all, csv }) {
+        const { header, rows } = samplesCsv(csv);
+        const advance = progressOver(all.reduce((total, { seconds }) => total + seconds, 0));
+        file.append(header);
+        for (const session of all) {
+          const track = await readTrack(database, session);
+          if (track.damaged.length > 0) set({ damaged: [...get().damaged, session] });
+          for (let from = 0; from < track.seconds; from += SECONDS_PER_PIECE) {
+            const to = Math.min(from + SECONDS_PER_PIECE, track.seconds);
+            file.append(rows(session, track, from, to));
+            await advance(to - from);
+          }
+        }
+      },
 
-      file.append(header);
-      if (session) return write(session);
-      await database.exports.readPages(selection, async (page) => {
-        for (const one of page) await write(one);
-      });
-    }
+      async sessions(file, { sessions: all, csv }) {
+        const { header, rows } = sessionsCsv(csv);
+        const advance = progressOver(all.length);
+        file.append(header);
+        for (let from = 0; from < all.length; from += SESSIONS_PER_PIECE) {
+          const some = all.slice(from, from + SESSIONS_PER_PIECE);
+          file.append(rows(some));
+          await advance(some.length);
+        }
+      },
 
-    async function writeSessions(file, { subject: { selection, totals, limits }, options }) {
-      const { header, rows } = sessionsCsv({ ...options, ...config, limits });
-      const advance = progressOver(totals.count);
-      file.append(header);
-      await database.exports.readPages(selection, (page) => {
-        advance(page.length);
-        file.append(rows(page));
-      });
-    }
-
-    async function writeImage(file, { captureImage }) {
-      const base64 = await clock.within(CAPTURE_MS, captureImage()).catch(() => null);
-      if (!base64) throw new Refusal('The image could not be made. Try again, or share the CSV.');
-      // iOS wraps the text in lines.
-      file.append(toByteArray(base64.replace(/\s/g, '')));
-    }
-
-    const ATTACHMENTS = {
-      samples: { ending: '.csv', type: 'text/csv', write: writeSamples },
-      sessions: { ending: '-sessions.csv', type: 'text/csv', write: writeSessions },
-      image: { ending: '.png', type: 'image/png', write: writeImage },
+      async image(file, { captureImage }) {
+        const base64 = await clock.within(CAPTURE_MS, captureImage()).catch(() => null);
+        if (!base64) throw new Refusal('The image could not be made. Try again, or share the PDF.');
+        // iOS wraps the text in lines.
+        file.append(toByteArray(base64.replace(/\s/g, '')));
+      },
     };
 
-    async function makeFile(request) {
-      const { subject, attachment, options } = request;
-      const { ending, type, write } = ATTACHMENTS[attachment];
-      const bytes = attachment === 'image' ? IMAGE_BYTES : csvBytes(subject, attachment, options);
+    async function makeFile(draft) {
+      const { attachment, fileName: name, bytes, html, paper } = draft;
       refuseIfNoRoom(bytes, await phoneFiles.freeBytes());
-      const file = shareSheet.createFile({ id: newId(), name: baseName(subject) + ending, type });
+      const file = await (attachment === 'pdf'
+        ? clock.within(PRINT_MS, shareSheet.createPdf({ id: newId(), name, html, paper }))
+        : shareSheet.createFile({ id: newId(), name, type: ATTACHMENTS[attachment].type }));
       try {
-        await write(file, request);
+        await WRITERS[attachment]?.(file, draft);
         if (cancelled) throw new Cancelled();
         return file;
       } catch (error) {
@@ -104,26 +96,26 @@ export const createShareStore = ({
     return {
       kind: shareSheet.kind,
       percent: null,
-      leftOut: [],
-      ...subjectReaders({ database, config, sessions, thresholds, trends }),
+      damaged: [],
+      ...subjectReaders({ database, sessions, thresholds, trends }),
 
       cancel() {
         cancelled = true;
-        set({ leftOut: [] });
+        set({ damaged: [] });
       },
 
       /**
-       * `request` is `{ subject, text, attachment, options, captureImage }`, with `attachment` 'samples', 'sessions',
-       * 'image' or null. Gives whether it was handed over, which does not mean that it was sent.
+       * Takes a draft (rules/sharing/draft.js), with the `html` of a report or a way to `captureImage`. Gives whether it
+       * was handed over, which does not mean that it was sent.
        */
-      async share(request) {
+      async share(draft) {
         if (get().percent !== null) return false;
         let file = null;
-        if (request.attachment) {
+        if (draft.attachment) {
           cancelled = false;
-          set({ percent: 0, leftOut: [] });
+          set({ percent: 0, damaged: [] });
           try {
-            file = await makeFile(request);
+            file = await makeFile(draft);
           } catch (error) {
             if (error instanceof Cancelled) return false;
             throw error;
@@ -131,7 +123,7 @@ export const createShareStore = ({
             set({ percent: null });
           }
         }
-        await shareSheet.open({ ...request.text, file });
+        await shareSheet.open({ ...draft.text, file });
         // Only a record of when; the export itself has gone through.
         preferences
           .getState()

@@ -1,67 +1,56 @@
-import { excerptOf } from '../rules/charts/thinning';
-import { samplesCsvBytes } from '../rules/sharing/samplesCsv';
-import { sessionsCsvBytes } from '../rules/sharing/sessionsCsv';
-import { limitsOfSession, stretchesOf } from '../rules/stretches';
+import { unlessDamaged } from '../rules/errors';
+import { createTrack } from '../rules/samples/track';
+import { sensorOfModel } from '../rules/sensors/catalogue';
+import { REPORT_KINDS, nightsToDraw } from '../rules/sharing/rangeDetails';
+import { limitsOfSession } from '../rules/stretches';
 
-const SESSIONS_TO_JUDGE_SIZE_BY = 30;
+/** A session that cannot be read at all is one long gap, so that it costs only itself. */
+export const readTrack = async (database, { id, seconds }) =>
+  (await unlessDamaged(database.samples.read(id))) ?? { ...createTrack(0), damaged: [{ from: 0, to: seconds }] };
 
 /**
- * A subject is all that a shared text or image says, read once when Share opens. The preview and what is sent both
- * come from it, so they agree though midnight passes or a recording is saved meanwhile.
+ * A subject is all that a text, an image or a report can say, read once when Share opens. The preview and what is sent
+ * both come from it, so they agree though midnight passes or a recording is saved meanwhile. Each has `sessions`, the
+ * `limits` that apply, and the `products` that the sensors are, by their ids.
  */
-export const subjectReaders = ({ database, config, sessions, thresholds, trends }) => ({
-  async readSessionSubject(id) {
-    const session = await sessions.readSession(id);
-    const limits = limitsOfSession(session, thresholds.getState().limitsFor(session.profileId));
-    const track = await database.samples.read(id);
-    const overview = excerptOf(track, { from: 0, to: track.seconds });
-    const stretches = stretchesOf(track, limits);
-    const { profileId, sampleCount, seconds, summary, tags, note } = session;
-    const totals = {
-      count: 1,
-      sampleCount,
-      usualSecond: seconds / 2,
-      hasTags: tags.length > 0,
-      hasNotes: Boolean(note),
-    };
-    return { profileId, totals, summary, session, overview, limits, stretches };
-  },
+export function subjectReaders({ database, sessions, thresholds, trends }) {
+  const limitsFor = (profileId) => thresholds.getState().limitsFor(profileId);
 
-  async readRangeSubject(profileId, { from, to, kind, measureKey, tag }) {
-    const filter = { kind, tag };
-    const dates = trends.reach({ from, to });
-    const [totals, { measures, trends: byMeasure }] = await Promise.all([
-      database.exports.totals({ profileId, ...dates, ...filter }),
-      trends.readRange(profileId, { from, to, ...filter }),
-    ]);
-    const selection = { profileId, ...dates, ...filter, lastKey: totals.lastKey };
-    const ofTests = { ...selection, kind: 'recovery' };
-    const withTests = totals.recoveryCount > 0 && !config.regionFeaturesDisabled;
-    const [some, [first], [latest]] = await Promise.all([
-      database.exports.newest(selection, SESSIONS_TO_JUDGE_SIZE_BY),
-      withTests ? database.exports.oldest(ofTests, 1) : [],
-      withTests ? database.exports.newest(ofTests, 1) : [],
-    ]);
-    return {
-      profileId,
-      totals,
-      summary: Object.fromEntries(Object.entries(byMeasure).map(([key, { figures }]) => [key, figures])),
-      rangeKey: from ? 'dates' : 'all',
-      selection,
-      filter,
-      some,
-      measures,
-      chosenKey: measureKey,
-      trends: byMeasure,
-      tests: withTests && { first, latest },
-      withRecovery: !config.regionFeaturesDisabled || totals.recoveryCount > 0,
-      limits: thresholds.getState().limitsFor(profileId),
-    };
-  },
-});
+  async function readProducts() {
+    const devices = await database.devices.list();
+    return Object.fromEntries(devices.map(({ id, model }) => [id, sensorOfModel(model)?.product]));
+  }
 
-/** About how many bytes a subject's CSV will have. `attachment` is 'samples' or 'sessions'. */
-export function csvBytes({ session, some, limits }, attachment, options) {
-  if (attachment === 'sessions') return sessionsCsvBytes(some, { ...options, limits });
-  return samplesCsvBytes(some ?? [session], { withSession: !session });
+  return {
+    async readSessionSubject(id) {
+      const session = await sessions.readSession(id);
+      const { profileId } = session;
+      const [track, { usual }, products] = await Promise.all([
+        readTrack(database, session),
+        trends.readUsual(session),
+        readProducts(),
+      ]);
+      const limits = limitsOfSession(session, limitsFor(profileId));
+      return { profileId, sessions: [session], limits, products, session, track, usual };
+    },
+
+    /** `from` is null for All. `kind` and `measureKey` are what Trends had in view. */
+    async readRangeSubject(profileId, { from, to, kind, measureKey, tag }) {
+      const limits = limitsFor(profileId);
+      const all = await database.exports.sessions(profileId, { ...trends.reach({ from, to }), tag });
+      const kinds = REPORT_KINDS.filter((one) => all.some((session) => session.kind === one));
+      const withTrack = async (night) => ({ ...night, track: await readTrack(database, night.session) });
+      const [ranges, nights, products] = await Promise.all([
+        Promise.all(kinds.map((one) => trends.readRange(profileId, { kind: one, from, to, tag }))),
+        Promise.all(nightsToDraw(all, limits).map(withTrack)),
+        readProducts(),
+      ]);
+      const dates = {
+        from: from ?? all.reduce((first, { localDate }) => (localDate < first ? localDate : first), to),
+        to,
+      };
+      const kindInView = kinds.includes(kind) ? kind : kinds[0];
+      return { profileId, sessions: all, limits, products, dates, tag, ranges, nights, kindInView, measureKey };
+    },
+  };
 }

@@ -74,3 +74,6 @@ export const DIMMED = {
   alarm: '#E5484D',
   onFill: '#000000',
 };
+
+/** For paper. Printed in black and white, a line past its limit is still darker than the rest. */
+export const PRINT = { ...DAY, value: '#14202B', label: '#4A5556', divider: '#D0D7DA', alarm: '#6E1207' };

@@ -1,6 +1,6 @@
 import { chartShapes } from './shapes';
 
-const escaped = (value) => String(value).replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
+export const escaped = (value) => String(value).replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 
 const attributes = (style) =>
   Object.entries(style)

@@ -7,25 +7,29 @@ import { plural } from '../../rules/wording';
 import { useActions, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 
-function LeftOut() {
-  const sessions = useSelect('share', (state) => state.leftOut);
+function Damaged() {
+  const sessions = useSelect('share', (state) => state.damaged);
   if (sessions.length === 0) return null;
   const dates = sessions.map(({ startedAt, utcOffset }) => formatDateAndTime(startedAt, utcOffset));
-  return (
-    <Notice spoken text={`The file leaves out ${plural(dates.length, 'damaged session')}: ${dates.join('; ')}.`} />
-  );
+  const which = `${plural(dates.length, 'session')}: ${dates.join('; ')}`;
+  return <Notice spoken text={`The file has gaps where samples are damaged, in ${which}.`} />;
 }
 
-/** A phone has one Share. A browser downloads the file, and copies the text. */
-export default function ShareButtons({ request }) {
+const IN_BROWSER = {
+  pdf: { title: 'Print or save as PDF', icon: 'print-outline' },
+  file: { title: 'Download file', icon: 'download-outline' },
+};
+
+/** A phone has one Share. A browser downloads or prints the file, and copies the text. */
+export default function ShareButtons({ draft }) {
   const attempt = useAttempt();
   const { tell } = useActions('notices');
   const { kind, share, cancel } = useActions('share');
   const percent = useSelect('share', (state) => state.percent);
-  const send = () => attempt('Could not share', () => share(request));
+  const send = () => attempt('Could not share', () => share(draft));
 
   async function copy() {
-    if (await attempt('Could not copy', () => share({ ...request, attachment: null }))) tell('Text copied');
+    if (await attempt('Could not copy', () => share({ ...draft, attachment: null }))) tell('Text copied');
   }
 
   if (percent !== null) {
@@ -37,10 +41,10 @@ export default function ShareButtons({ request }) {
   }
   return (
     <>
-      <LeftOut />
+      <Damaged />
       {kind === 'sheet' && <Button title="Share" icon="share-outline" onPress={send} />}
-      {kind !== 'sheet' && request.attachment && (
-        <Button title="Download file" icon="download-outline" onPress={send} />
+      {kind !== 'sheet' && draft.attachment && (
+        <Button {...(IN_BROWSER[draft.attachment] ?? IN_BROWSER.file)} onPress={send} />
       )}
       {kind !== 'sheet' && <Button kind="quiet" title="Copy text" icon="copy-outline" onPress={copy} />}
     </>

@@ -18,4 +18,5 @@ export function reserveFile({ id, name }) {
   return { file: new File(folder, name), discard: () => remove(folder) };
 }
 
-export const clearExports = async () => remove(exportsFolder());
+/** A report is printed into a folder of expo-print's, where a kill or a failure can leave it. */
+export const clearExports = async () => [exportsFolder(), new Directory(Paths.cache, 'Print')].forEach(remove);

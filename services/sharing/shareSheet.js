@@ -1,14 +1,17 @@
+import { clearPrinted, createPdf } from './pdf';
+
 const DOWNLOAD_START_MS = 60_000;
 
-function download(file) {
-  const href = file.toUrl();
-  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+function download(blob, name) {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 }
 
-/** A browser has no share sheet: the file downloads, and the text can be copied. */
+/** A browser has no share sheet: a file downloads, a report prints, and the text can be copied. */
 export const shareSheet = {
   kind: 'download',
+  createPdf,
 
   createFile({ name, type }) {
     // A blob is held outside the JavaScript heap, and one made from another does not copy it.
@@ -16,14 +19,14 @@ export const shareSheet = {
     const append = (piece) => {
       blob = new Blob([blob, piece], { type });
     };
-    return { name, toUrl: () => URL.createObjectURL(blob), append, discard() {} };
+    return { handOver: () => download(blob, name), append, discard() {} };
   },
 
   async open({ message, file }) {
-    if (file) download(file);
+    if (file) file.handOver();
     else await navigator.clipboard.writeText(message);
     return true;
   },
 
-  clearExports: async () => {},
+  clearExports: async () => clearPrinted(),
 };

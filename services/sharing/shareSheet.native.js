@@ -1,6 +1,7 @@
 import { FileMode } from 'expo-file-system';
 import Share from 'react-native-share';
 import { clearExports, reserveFile } from './exportsFolder.native';
+import { createPdf } from './pdf.native';
 
 /** Through a handle, because on a full iPhone `write` with `append` raises an exception that nothing can catch. */
 function append(file, piece) {
@@ -15,6 +16,7 @@ function append(file, piece) {
 export const shareSheet = {
   kind: 'sheet',
   clearExports,
+  createPdf,
 
   createFile({ id, name, type }) {
     const { file, discard } = reserveFile({ id, name });

@@ -1,77 +1,95 @@
-import fs from 'node:fs';
-import { getLive, record } from '../acceptance/flows';
+import { extractText, getDocumentProxy } from 'unpdf';
+import { getLive } from '../acceptance/flows';
 import { expect, test } from './fixtures';
+import { addEachDay, shareNewestSession, shareRange } from './sharingFlows';
 
-const AWKWARD = `=1+1 <b>&amp; "50%" #1 O'Neil سلام \u0001 ${'w'.repeat(80)}`;
+// An iPhone prints a CSS pixel as 0.8 of a point, and Chromium as 0.75.
+const AS_ON_AN_IPHONE = 0.8 / 0.75;
+const AWKWARD = '</svg><script>document.title="run"</script><img src="/outside.png"> سلام';
+const NIGHTS = { hour: 1, seconds: 1800, dips: [90, 0, 600, 30] };
 
-/** Downloads the image. Gives its size, how much of it is ink or see-through, and the preview's lines of text. */
-async function shareImage({ page, ...app }, name) {
-  await app.choose('With image');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.press('Download file')]);
-  if (process.env.SCREENSHOTS) await download.saveAs(`${process.env.SCREENSHOTS}/${name}.png`);
-  const png = fs.readFileSync(await download.path());
-  expect(png.length).toBeLessThan(1e6);
+/** Makes a PDF of the page that the app prints. Gives its paper's `size`, and the text of its `pages`. */
+async function print({ page, press }, name) {
+  const previewed = await page.getByTitle('The report').getAttribute('srcdoc');
+  await page.evaluate(() => document.getElementById('printed-report')?.remove());
+  await press('Print or save as PDF');
+  const html = await page.locator('#printed-report').getAttribute('srcdoc');
+  expect(html.replace(/@page .*?(?=<\/style>)/, '')).toBe(previewed);
 
-  return page.evaluate(async (base64) => {
-    const bitmap = await createImageBitmap(await (await fetch(`data:image/png;base64,${base64}`)).blob());
-    const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d');
-    context.drawImage(bitmap, 0, 0);
-    const pixels = new Uint32Array(context.getImageData(0, 0, bitmap.width, bitmap.height).data.buffer);
-    const frame = document.querySelector('[data-testid="report-image"] svg');
-    const { left, right } = frame.getBoundingClientRect();
-    const texts = [...frame.querySelectorAll('text')];
-    const isCut = (box) => box.left < left || box.right > right;
-    return {
-      width: bitmap.width,
-      seeThrough: pixels.filter((pixel) => pixel >>> 24 < 250).length,
-      ink: pixels.filter((pixel) => pixel !== 0xffffffff).length / pixels.length,
-      words: texts.map((text) => text.textContent).join(' '),
-      cut: texts.filter((text) => isCut(text.getBoundingClientRect())).length,
-      charts: frame.querySelectorAll('[data-testid="line-good"]').length,
-    };
-  }, png.toString('base64'));
+  const sheet = await page.context().newPage();
+  const requests = [];
+  sheet.on('request', (request) => requests.push(request.url()));
+  await sheet.setContent(html);
+  expect([requests, await sheet.locator('script, img, link').count()]).toEqual([[], 0]);
+  const path = process.env.SCREENSHOTS && `${process.env.SCREENSHOTS}/${name}.pdf`;
+  const bytes = await sheet.pdf({ preferCSSPageSize: true, scale: AS_ON_AN_IPHONE, path });
+  await sheet.close();
+
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  const pages = (await extractText(pdf)).text.map((text) => text.normalize('NFKC').replace(/\s+/g, ' '));
+  return { pages, size: (await pdf.getPage(1)).view.slice(2).map(Math.round) };
 }
 
-function expectWhole(image, charts) {
-  expect(image).toMatchObject({ seeThrough: 0, cut: 0, charts });
-  expect(image.width).toBeGreaterThanOrEqual(1080);
-  expect(image.ink).toBeGreaterThan(0.02);
-  expect(image.words).toMatch(/202[67].*Blood oxygen.*Average.*low limit 90.*not for diagnosis/);
-}
+test('a night is one page of Letter, with the app’s figures, and what was typed only if ticked', async ({ app }) => {
+  await getLive(app, { name: 'Ottoline' });
+  const note = `${AWKWARD} ${'Woke twice.\n'.repeat(35)}`;
+  await addEachDay(app, { ...NIGHTS, days: 1, tags: ['Alcohol'], note });
+  await shareNewestSession(app);
+  await app.choose('PDF');
 
-test('a session’s image stands alone, and what the user wrote stays text', async ({ app }) => {
-  await getLive(app, { name: '<b>Sam' });
-  await record(app, [4], [3, { spo2: 86 }]);
-  await app.tab('History');
-  await app.press(/Spot reading/);
-  await app.type('Note', AWKWARD);
-  await app.press('Share');
-  await app.toggle('Include name');
-  await app.toggle('Include note');
-  const image = await shareImage(app, 'Report of a spot reading');
-  expectWhole(image, 5);
-  expect(image.words).toContain('Name: <b>Sam');
-  expect(image.words).toContain('=1+1 <b>&amp; "50%" #1 O\'Neil');
+  const plain = await print(app, 'A night');
+  expect(plain.size).toEqual([612, 792]);
+  expect(plain.pages).toEqual([expect.not.stringMatching(/Ottoline|Alcohol|Woke/)]);
+  for (const words of [
+    'Night Jan 6, 2027, 1:00 AM – 1:30 AM, 30 min',
+    'Sensor Masimo MightySat Limits SpO2 at least 90%',
+    'Lowest SpO2 85% Time below 90% 1 min 30 s Times below 90% 1',
+    '95 to 100% 28 min 30 s 95% 90 to 94% 0 s 0% 85 to 89% 1 min 30 s 5%',
+    'Blood oxygen (SpO2) 95.5% 85 96 Pulse rate (PR) 58.0 bpm 58 58',
+    'For wellness use, not for diagnosis.',
+  ]) {
+    expect(plain.pages[0]).toContain(words);
+  }
+
+  for (const tick of ['name', 'tags', 'note']) await app.toggle(`Include ${tick}`);
+  const { pages } = await print(app, 'A night with all ticked');
+  expect(pages).toEqual([expect.stringMatching(/Name Ottoline.*Tags Alcohol.*Woke twice/)]);
+  expect(pages[0]).toContain(AWKWARD.slice(0, -5));
+  expect(pages[0]).toMatch(/\p{Script=Arabic}{4}/u);
 });
 
-test.describe('in Brazilian Portuguese, by night', () => {
-  test.use({ locale: 'pt-BR', colorScheme: 'dark' });
+for (const [locale, size] of [
+  ['en-GB', [595, 842]],
+  ['en-US', [612, 792]],
+]) {
+  test.describe(`in ${locale}`, () => {
+    test.use({ locale });
 
-  test('a night and a range each make one image', async ({ app }) => {
-    await getLive(app);
-    await app.demo('addHistory');
-    await app.tab('History');
-    await app.tap(app.page.getByTestId('session-row').filter({ hasText: 'Long recording' }).first());
-    await app.press('Share');
-    const night = await shareImage(app, 'Report of a night');
-    expectWhole(night, 5);
-    expect(night.words).toMatch(/Outside limits.*Worst/);
+    test('a month with every kind on every day is four pages, and the first stands alone', async ({ app }) => {
+      await getLive(app, { name: 'Ottoline' });
+      await addEachDay(app, { ...NIGHTS, days: 34, note: 'Woke twice' });
+      await addEachDay(app, { days: 34, hour: 8, seconds: 10, pr: 64, tags: ['Morning'] });
+      await addEachDay(app, { days: 30, hour: 9, seconds: 300, pr: 140 });
+      await addEachDay(app, { days: 30, hour: 10, seconds: 63, pr: 125, type: 'recovery' });
+      await shareRange(app, '30 days');
+      await app.toggle('Include tags');
+      const report = await print(app, `A month in ${locale}`);
+      const [first, ...later] = report.pages;
 
-    await app.press('Back');
-    await app.press('Back');
-    await app.tab('Trends');
-    await app.choose('90 days');
-    await app.press(/^Share/);
-    expectWhole(await shareImage(app, 'Report of a range'), 6);
+      expect([report.size, report.pages.length]).toEqual([size, 4]);
+      expect(first).toMatch(
+        /2026 – .*2027 Sensor .*Limits .*30 nights.*30 readings.*30 recovery tests.*30 workouts.*diagnosis/,
+      );
+      expect(first).toContain('Time below 90% 2 min 54 s 0 s 10 min 3 min');
+      expect(later.join(' ').match(/30 min 100% 92.3% 85% 10 min 1 58.0 bpm/g)).toHaveLength(7);
+      expect(later.join(' ').match(/160 bpm 125 bpm 35 bpm/g)).toHaveLength(30);
+      expect(later.join(' ')).toMatch(/The worst night.*A typical night.*Readings.*the last 8 of 30.*with Morning/);
+      expect(report.pages.join()).not.toMatch(/Ottoline|Woke/);
+
+      // The text has the same figures, and so has Trends.
+      await app.shows('share-text', /Time below 90%: average 2 min 54 s, lowest day 0 s, highest day 10 min/);
+      await app.press('Back');
+      await app.shows('trend-view', /2 min 54 s/);
+    });
   });
-});
+}

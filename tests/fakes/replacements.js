@@ -11,11 +11,13 @@ const FAKES = {
   'expo-file-system': fake('fileSystem'),
   'expo-file-system/legacy': fake('fileSystemLegacy'),
   'expo-keep-awake': fake('keepAwake'),
+  'expo-print': fake('print'),
   'react-native-ble-plx': fake('blePlx'),
   'react-native-health-connect': fake('healthConnect'),
   'react-native-notify-kit': fake('notifyKit'),
   'react-native-reanimated': fake('reanimated'),
   'react-native-share': fake('share'),
+  'react-native-webview': fake('webView'),
   'react-native-worklets': fake('reanimated'),
 };
 

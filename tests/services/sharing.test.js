@@ -1,158 +1,140 @@
-import { parse } from 'csv-parse/sync';
+// The files that go with a shared text.
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
-import { composeReport, reportText } from '../../rules/sharing/report';
-import { shareSheet } from '../../services/sharing/shareSheet';
-import { csvBytes } from '../../state/shareSubjects';
-import { fileSystem, readFile } from '../fakes/fileSystem';
+import { explain } from '../../rules/errors';
+import { disk } from '../fakes/disk';
+import { fileSystem } from '../fakes/fileSystem';
+import { life } from '../fakes/life';
 import { createPhone } from '../support/phone';
+import { draftFor, rowsOf, send, subjectFor } from '../support/sharing';
+import { storeSession } from '../support/storedSessions';
 
 const DAY_MS = 86_400_000;
-const text = { subject: 'Subject', message: 'Text' };
+const SAMPLES = { format: 'csv', rows: 'samples' };
+const SESSIONS = { format: 'csv', rows: 'sessions' };
 let phone, long, short;
 
-const range = (params) =>
-  phone.until(
-    phone.state('share').readRangeSubject(phone.profileId, { rangeKey: 'all', measureKey: 'spo2', ...params }),
-  );
-const sent = () => Share.open.mock.calls.at(-1)[0];
-const rowsSent = () => parse(readFile(sent().url), { columns: true, bom: true });
-const textOf = (subject, options) => reportText(composeReport(subject, { units: 'named', ...options })).message;
-
-const share = async (request) =>
-  phone.until(
-    phone.state('share').share({ subject: await range(), text, attachment: 'samples', options: {}, ...request }),
-  );
-
-async function recordTest(pr60) {
-  await phone.stream(1);
-  await phone.state('recorder').start('recovery');
-  await phone.stream(66, (second) => ({ pr: second < 5 ? 160 : pr60 }));
-}
+const draft = async (choices, settings) => draftFor(await subjectFor(phone), choices, settings);
+const attempt = (one) => phone.until(phone.state('share').share(one));
+const idsIn = (sent) => new Set(rowsOf(sent).map((row) => row.session_id));
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  phone = await createPhone({ shareSheet }).setUp();
-  long = await phone.record(2000, (second) => ({
-    spo2: second >= 100 && second < 130 ? 88 : second === 600 ? 82 : 96,
-  }));
-  short = await phone.record(5);
+  phone = await createPhone().setUp();
+  long = await storeSession(phone, { seconds: 8000 });
+  short = await storeSession(phone, { seconds: 5 });
 });
 
 test('a long CSV is written in pieces, with progress, and is cleared at the next launch', async () => {
   const progress = [];
   phone.stores.share.subscribe(({ percent }) => progress.push(percent));
-  expect(await share()).toBe(true);
+  const sent = await send(phone, await draft(SAMPLES));
 
-  expect(progress).toEqual([0, 49, 99, 100, null]);
-  expect(sent()).toMatchObject({
-    ...text,
+  expect(progress).toEqual([0, 89, 99, 100, null]);
+  expect(sent).toMatchObject({
     type: 'text/csv',
-    url: expect.stringMatching(/oximeter-all-2027-01-06\.csv$/),
+    url: expect.stringMatching(/oximeter-2027-01-06-to-2027-01-06\.csv$/),
   });
-  expect([rowsSent().length, new Set(rowsSent().map((row) => row.session_id)).size]).toEqual([2005, 2]);
+  expect([rowsOf(sent).length, idsIn(sent).size]).toEqual([8005, 2]);
   await phone.relaunch();
   expect([fileSystem.cachedFiles().length, phone.state('preferences').lastExportAt > 0]).toEqual([0, true]);
 });
 
-test.each(['samples', 'sessions'])(
-  'the size of a CSV of %s is known to a twentieth, and it needs that room',
-  async (attachment) => {
-    await share({ attachment });
-    const ratio = csvBytes(await range(), attachment, {}) / readFile(sent().url).length;
-    expect(Math.abs(ratio - 1)).toBeLessThan(0.05);
-    jest.spyOn(shareSheet, 'freeBytes').mockResolvedValueOnce(1000);
-    await expect(share({ attachment })).rejects.toThrow('not enough space');
+test.each([SAMPLES, SESSIONS])(
+  'the size of a CSV of $rows is known to a twentieth, and it needs that room',
+  async (choices) => {
+    const one = await draft(choices);
+    expect(Math.abs(one.bytes / (await send(phone, one)).file.length - 1)).toBeLessThan(0.05);
+    disk.fill(1000);
+    await expect(attempt(one)).rejects.toThrow('not enough space');
   },
 );
 
-test.each(['samples', 'sessions'])('a CSV of %s holds only the profile’s own sessions', async (attachment) => {
-  await phone.commands.switchProfile(await phone.state('profiles').add({ name: 'Alex' }));
-  await phone.record(5, { spo2: 70 });
-  await recordTest(100);
-  await share({ attachment });
-  expect(new Set(rowsSent().map((row) => row.session_id))).toEqual(new Set([long, short]));
-  expect(await range()).toMatchObject({ totals: { count: 2, sampleCount: 2005 }, tests: false });
-});
+test.each([SAMPLES, SESSIONS])(
+  'a CSV of $rows holds only the profile’s sessions, of the ticked kinds',
+  async (choices) => {
+    const profileId = await phone.state('profiles').add({ name: 'Alex' });
+    await storeSession(phone, { seconds: 5, profileId });
+    expect(idsIn(await send(phone, await draft(choices)))).toEqual(new Set([long, short]));
+    expect(idsIn(await send(phone, await draft({ ...choices, kinds: ['reading'] })))).toEqual(new Set([short]));
+  },
+);
 
 test('what goes is what was previewed, though midnight passes and another session is saved', async () => {
-  phone.time.wallBase += 6 * DAY_MS;
-  const subject = await range({ rangeKey: '7' });
+  const one = await draft(SESSIONS);
   phone.time.wallBase += DAY_MS;
-  await phone.record(5);
-  await share({ subject });
-  expect(new Set(rowsSent().map((row) => row.session_id))).toEqual(new Set([long, short]));
-  expect(textOf(subject)).toContain('1 spot reading, 1 long recording');
+  await storeSession(phone, { seconds: 5 });
+  const sent = await send(phone, one);
+  expect([idsIn(sent), sent.message]).toEqual([new Set([long, short]), one.text.message]);
 });
 
-test('a row for each session has its figures, and its tags and note only if ticked, as text', async () => {
-  await recordTest(163);
-  await phone.state('notes').type(long, '=1+1\n"سلام", <b>');
-  await phone.state('notes').type(short, '3/4');
-  phone.query("INSERT INTO session_tags SELECT key, '@home' FROM sessions WHERE id = ? RETURNING 1", short);
+test('a damaged part is a gap in every file, and is named', async () => {
+  phone.query('DELETE FROM pieces WHERE position = 1 RETURNING 1');
+  const named = /The samples of .*10:16:.* – .*10:46:.* are damaged/;
+  const alone = await send(phone, draftFor(await subjectFor(phone, long)));
+  expect([rowsOf(alone).length, alone.message]).toEqual([6200, expect.stringMatching(named)]);
+  expect((await draft()).html).toMatch(named);
 
-  await share({ attachment: 'sessions' });
-  expect(String(readFile(sent().url))).toMatch(/^[\w,.:+\r\n-]+$/);
-  await share({ attachment: 'sessions', options: { withTags: true, withNote: true } });
-  expect(rowsSent()).toMatchObject([
-    { long: 'true', duration_s: '2000', spo2_min: '82', spo2_avg: '95.873', note: '\'=1+1\n"سلام", <b>', tags: '' },
-    { long: 'false', samples: '5', note: "'3/4", tags: "'@home", recovery_drop: '' },
-    { session_type: 'recovery', recovery_peak_pr: '160', recovery_drop: '-3' },
-  ]);
+  expect(rowsOf(await send(phone, await draft(SAMPLES)))).toHaveLength(6205);
+  expect(phone.state('share').damaged).toMatchObject([{ id: long }]);
 });
 
-test('a session’s text gives the time outside its limits and the worst stretch', async () => {
-  expect(textOf(await phone.until(phone.state('share').readSessionSubject(long)))).toMatch(
-    /^Long recording[^]*min 82, max 96\n {2}Outside limits: 31 s below 90, in 2 stretches\.\n {2}Worst: 1 s below 90, down to 82, at 12:10:/,
-  );
+test('a session whose times are damaged costs only itself', async () => {
+  phone.query('UPDATE sessions SET recorded_seconds = -1 WHERE id = ? RETURNING 1', long);
+  expect(idsIn(await send(phone, await draft(SAMPLES)))).toEqual(new Set([short]));
+  expect(phone.state('share').damaged).toMatchObject([{ id: long }]);
 });
 
-test('a short session’s text does not give its worst moment as a time of day', async () => {
-  const id = await phone.record(80, (second) => ({ spo2: second === 75 ? 85 : 96 }));
-  const subject = await phone.until(phone.state('share').readSessionSubject(id));
-  expect(textOf(subject)).toContain('down to 85, 1 min 15 s after the start.');
+test.each([SAMPLES, { format: 'pdf' }])('Cancel shares no $format and leaves no file', async (choices) => {
+  const sharing = attempt(await draft(choices));
+  phone.state('share').cancel();
+  expect([await sharing, fileSystem.cachedFiles(), Share.open.mock.calls]).toEqual([false, [], []]);
 });
 
-test('a range’s text gives each day the same weight, and the first and the latest test', async () => {
-  await recordTest(130);
-  phone.time.wallBase += DAY_MS;
-  await phone.record(5, { pr: 84 });
-  await recordTest(163);
-  const message = textOf(await range());
-  expect(message).toContain('PR: average 74.0 bpm, lowest day 64.0, highest day 84.0');
-  expect(message).toMatch(/First, .*drop 30 bpm\.\n {2}Latest, .*rose 3 bpm\./);
-});
-
-test('a parameter with no data is said to have none, and a tag is named only if ticked', async () => {
-  await phone
-    .record(5, { pviConf: 'low' })
-    .then((id) =>
-      phone.query("INSERT INTO session_tags SELECT key, 'Alcohol' FROM sessions WHERE id = ? RETURNING 1", id),
-    );
-  const subject = await range({ measureKey: 'pvi', filter: { tag: 'Alcohol' } });
-  const [first] = composeReport(subject, { units: 'named' }).sections;
-  expect([first.measure.key, first.figures, first.chart]).toEqual(['pvi', 'none in this range', undefined]);
-  expect([false, true].map((withTags) => textOf(subject, { withTags }).includes('Alcohol'))).toEqual([false, true]);
-});
-
-test('Cancel shares nothing and leaves no file', async () => {
-  const stop = phone.stores.share.subscribe(({ percent, cancel }) => {
-    if (percent === 0) return;
-    stop();
-    cancel();
+describe('a report', () => {
+  test.each([
+    ['DE', 595, 842],
+    [null, 595, 842],
+    ['US', 612, 792],
+  ])('is printed on the paper of the region %s, with one set of margins', async (regionCode, width, height) => {
+    const sent = await send(phone, await draft({}, { regionCode }));
+    const { html, ...page } = JSON.parse(sent.file);
+    const own = Platform.OS === 'ios' ? { margins: { top: 40, right: 40, bottom: 40, left: 40 } } : { textZoom: 100 };
+    expect(page).toEqual({ width, height, ...own });
+    expect(html.includes(`@page { size: ${width}pt ${height}pt; margin: 40pt`)).toBe(Platform.OS === 'android');
+    expect(sent).toMatchObject({ type: 'application/pdf', url: expect.stringMatching(/\/oximeter-[\dto-]+\.pdf$/) });
+    expect(fileSystem.cachedFiles()).toHaveLength(1);
   });
-  expect([await share(), fileSystem.cachedFiles().length, Share.open.mock.calls]).toEqual([false, 0, []]);
+
+  test('that was printed just before a kill is cleared at the next launch', async () => {
+    const one = await draft();
+    life.onCall = (name, when) => name === 'print' && when === 'after' && phone.kill();
+    await attempt(one);
+    expect(fileSystem.cachedFiles()).toHaveLength(1);
+    await phone.launch();
+    expect(fileSystem.cachedFiles()).toEqual([]);
+  });
+
+  test('that the phone never finishes ends in a message', async () => {
+    const one = await draft();
+    life.latency = (name) => (name === 'print' ? DAY_MS : 0);
+    const sharing = phone.state('share').share(one).catch(explain);
+    await phone.advance(61_000);
+    expect([await sharing, phone.state('share').percent]).toEqual([expect.stringMatching('No answer came'), null]);
+  });
 });
 
 test('an image goes as a PNG, and one that never comes ends in a message', async () => {
-  await share({ attachment: 'image', captureImage: async () => 'iVBO\r\nRw==\n' });
-  expect([sent().type, readFile(sent().url).toString('latin1')]).toEqual(['image/png', '\x89PNG']);
+  const image = await draft({ format: 'image' });
+  const sent = await send(phone, { ...image, captureImage: async () => 'UE\r\n5H\n' });
+  expect([sent.type, sent.file]).toEqual(['image/png', 'PNG']);
   for (const captureImage of [() => new Promise(() => {}), async () => undefined]) {
-    await expect(share({ attachment: 'image', captureImage })).rejects.toThrow('image could not be made');
+    await expect(attempt({ ...image, captureImage })).rejects.toThrow('image could not be made');
   }
   expect(phone.state('share').percent).toBeNull();
 });
 
 test('text alone has no file', async () => {
-  await share({ attachment: null });
-  expect(sent()).toEqual({ ...text, failOnCancel: false });
+  const one = await draft({ format: 'text' });
+  expect(await send(phone, one)).toEqual({ ...one.text, failOnCancel: false, file: '' });
 });

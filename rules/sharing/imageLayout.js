@@ -1,17 +1,20 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
+import { legendOf } from './accountParts';
+import { linesOf, openingOf } from './text';
 
 /** The image is laid out this wide, and each of those units is `PIXELS_PER_UNIT` pixels. */
-export const REPORT_WIDTH = 400;
+export const IMAGE_WIDTH = 400;
 export const PIXELS_PER_UNIT = 3;
 
 const MARGIN = 18;
-const INNER_WIDTH = REPORT_WIDTH - 2 * MARGIN;
-const CHART = { width: INNER_WIDTH, height: 124, fontSize: 10.5 };
+const INNER_WIDTH = IMAGE_WIDTH - 2 * MARGIN;
+const CHART = { width: INNER_WIDTH, height: 112, fontSize: 10.5 };
 const STYLES = {
   title: { size: 16, bold: true, tone: 'value' },
   heading: { size: 14, bold: true, tone: 'accent' },
+  strong: { size: 12, bold: true, tone: 'value' },
   body: { size: 12, tone: 'value' },
   small: { size: 10.5, tone: 'label' },
 };
@@ -28,10 +31,9 @@ function wrap(text, size) {
   return lines.map((line) => line.trimEnd());
 }
 
-const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
-
-/** Places a report from top to bottom: its `texts`, its `charts`, the `rules` between its parts, and its `height`. */
-export function layOutReport({ title, facts, sections, footer }, units) {
+/** Places an account from top to bottom: its `texts`, its `charts`, the `rules` between its parts, and its `height`. */
+export function layOutImage(account) {
+  const { title, when, summaries, findings, footer } = account;
   const [texts, charts, rules] = [[], [], []];
   let y = MARGIN;
 
@@ -49,19 +51,22 @@ export function layOutReport({ title, facts, sections, footer }, units) {
     y += 2;
   }
 
+  // A date has a line of its own, so that it is never broken.
   say([title], 'title');
-  say(facts, 'body');
-  for (const { measure, figures, remarks, chart, limit, legend } of sections) {
-    const name = measure.name === measure.label ? measure.name : `${measure.name} (${measure.label})`;
+  say(when, 'strong');
+  say(openingOf(account), 'body');
+  for (const part of [...summaries, ...findings]) {
     rule();
-    say([`${name}, ${measure.units[units]}`], 'heading');
-    say([capitalised(figures), ...remarks], 'body');
-    if (!chart) continue;
-    const layout = layOutChart({ ...CHART, chart: chart(), measure, limit });
+    if (part.heading) say([part.heading], 'heading');
+    say(linesOf(part), 'body');
+  }
+  for (const chart of account.charts()) {
+    const layout = layOutChart({ ...chart, ...CHART });
+    rule();
+    say([chart.heading], 'heading');
     charts.push({ x: MARGIN, y: y + 8, layout });
     y += CHART.height + 2;
-    const keys = [...legend, ...(layout.gaps ? ['Shaded: no reading.'] : [])];
-    if (keys.length > 0) say([keys.join(' ')], 'small');
+    say([legendOf(chart, layout)].filter(Boolean), 'small');
   }
   rule();
   say([['Pulse Oximeter Companion.', ...footer].join(' ')], 'small');

@@ -1,0 +1,83 @@
+import { MEASURE, formatMeasure } from '../measures';
+import { KINDS, nounOfKind } from '../sessionKinds';
+import { isolate } from '../textDirection';
+import { datesInWords, describeChange, describeCounts, describeFinding, describeUnclear } from '../trendWords';
+import { listed, plural } from '../wording';
+import { chartOfTrend, measureRow } from './accountParts';
+import { rangeDetails } from './rangeDetails';
+
+function figureRow({ trends, limits }, measure, units) {
+  const { figures, days, change } = trends[measure.key];
+  const extremes = ['min', 'max'].map((end) => (days.length > 1 ? measure.format(figures[end]) : ''));
+  const before = change ? formatMeasure(measure, change.before.avg, units) : '';
+  return measureRow(measure, limits, [formatMeasure(measure, figures.avg, units), ...extremes, before]);
+}
+
+/** What has changed comes first. Measures of which the same is said share a line. */
+function changeLines({ measures, trends, limits }, units) {
+  const isClear = ({ key }) => Boolean(trends[key].change?.clear);
+  const labels = new Map();
+  for (const measure of [...measures].sort((a, b) => isClear(b) - isClear(a))) {
+    const words = describeChange(trends[measure.key], measure, units);
+    if (words) labels.set(words, [...(labels.get(words) ?? []), measureRow(measure, limits).label]);
+  }
+  return [...labels].map(([words, some]) =>
+    some.length === measures.length ? `${words}.` : `${listed(some)}: ${words}.`,
+  );
+}
+
+const summaryOf = (range, units) => ({
+  heading: plural(range.count, nounOfKind(range.kind)),
+  table: {
+    columns: ['average', 'lowest day', 'highest day', 'range before'],
+    rows: range.measures.map((measure) => figureRow(range, measure, units)),
+  },
+  lines: changeLines(range, units),
+});
+
+function findingsOf({ kind, limits, findings: { found, unclear } }) {
+  const lines = [
+    ...found.map((finding) => `${describeFinding(finding, limits)}: ${describeCounts(finding, kind)}.`),
+    describeUnclear(unclear),
+  ].filter(Boolean);
+  return lines.length > 0 ? { heading: `Findings for ${KINDS[kind].plural.toLowerCase()}`, lines } : [];
+}
+
+/** A tag that was filtered by is as private as any other, but the filter itself is never hidden. */
+function selectionInWords({ tag, ranges }, shown, withTags) {
+  const isEveryKind = shown.length === ranges.length;
+  if (isEveryKind && !tag) return null;
+  const kinds = isEveryKind ? 'sessions' : listed(shown.map(({ kind }) => KINDS[kind].plural.toLowerCase()));
+  const tagged = tag && (withTags ? `tagged ${isolate(tag)}` : 'that have a certain tag');
+  return `A selection: only ${[kinds, tagged].filter(Boolean).join(' ')}.`;
+}
+
+/** What was in view in Trends, and for nights what their average would hide. */
+function chartsInView(range, measureKey, units) {
+  const [first] = range.measures;
+  const wanted = [MEASURE[measureKey], first, MEASURE.lowest, MEASURE.timeBelow];
+  const measures = [...new Set(wanted)].filter((measure) => range.measures.includes(measure));
+  return measures.map((measure) => chartOfTrend(range, measure, units));
+}
+
+/** See account.js. The subject's `sessions` are those of the chosen kinds. */
+export function rangeAccount(subject, { units, withTags }) {
+  const { dates, sessions, measureKey } = subject;
+  const shown = subject.ranges.filter(({ kind }) => sessions.some((session) => session.kind === kind));
+  const trimmedCount = sessions.filter(({ isTrimmed }) => isTrimmed).length;
+  return {
+    title: 'Oximeter report',
+    when: [datesInWords(dates)],
+    facts: [],
+    caveats: [
+      selectionInWords(subject, shown, withTags),
+      trimmedCount > 0 && `${plural(trimmedCount, 'session')} ${trimmedCount === 1 ? 'is' : 'are'} trimmed.`,
+      'Each day counts equally in an average.',
+    ],
+    summaries: shown.map((range) => summaryOf(range, units)),
+    findings: withTags ? shown.flatMap(findingsOf) : [],
+    charts: () => shown.flatMap((range) => chartsInView(range, measureKey, units)),
+    details: () => rangeDetails(subject, shown, units),
+    measures: shown.flatMap(({ measures }) => measures.map(({ key }) => key)),
+  };
+}

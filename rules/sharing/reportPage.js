@@ -1,0 +1,91 @@
+import { layOutChart } from '../charts/layout';
+import { chartSvg, escaped } from '../charts/svg';
+import { capitalised } from '../wording';
+import { legendOf } from './accountParts';
+import { PAGE_WIDTH, PREVIEW_WIDTH, reportStyle } from './reportStyle';
+
+/** What the words of the first page mean, to someone who has never seen the app. */
+const MEANINGS = {
+  spo2: 'SpO2 is a fingertip estimate of how much of the blood’s haemoglobin carries oxygen.',
+  timeBelow:
+    'Time below is a night’s total under the SpO2 limit; dips within 10 seconds of each other count as one time.',
+  pi: 'PI is how strong the blood flow at the finger is.',
+  rrp: 'RRp is inferred from the pulse wave.',
+  pvi: 'PVI is how much PI varies over a breath.',
+  drop: 'The recovery drop is the pulse at the end of an effort, less the pulse a minute later.',
+};
+
+/** How many charts stand in each row, by how many there are. */
+const CHART_ROWS = { 1: [1], 2: [1, 1], 3: [3], 4: [1, 1, 2], 5: [1, 1, 3] };
+const CHART = { gap: 14, firstHeight: 112, height: 78, fontSize: 9 };
+
+// All text goes through `text`. `element` takes only what is already HTML.
+const element = (name, children, attributes = '') =>
+  `<${name}${attributes && ` ${attributes}`}>${[children].flat(2).filter(Boolean).join('')}</${name}>`;
+const text = (name, words, attributes) => element(name, escaped(words), attributes);
+
+function tableHtml({ corner = '', columns, rows }) {
+  const places = columns.flatMap((_, place) => (rows.some(({ cells }) => cells[place]) ? place : []));
+  const headings = [corner, ...places.map((place) => columns[place])].map((words) => words && capitalised(words));
+  const bar = (share) =>
+    element('td', element('div', '', `style="width: ${(share * 100).toFixed(1)}%"`), 'class="bar"');
+  const row = ({ label, name = label, cells, bar: share }) =>
+    element('tr', [text('th', name), places.map((place) => text('td', cells[place])), share >= 0 && bar(share)]);
+  const head = element('tr', [headings.map((words) => text('th', words)), rows[0]?.bar >= 0 && text('th', '')]);
+  return element('table', [element('thead', head), element('tbody', rows.map(row))]);
+}
+
+function chartsHtml(charts, colors) {
+  const waiting = [...charts];
+  return CHART_ROWS[charts.length]?.map((count, row) => {
+    const width = Math.floor((PAGE_WIDTH - (count - 1) * CHART.gap) / count);
+    const size = { width, height: row === 0 ? CHART.firstHeight : CHART.height, fontSize: CHART.fontSize };
+    const figures = waiting.splice(0, count).map((chart) => {
+      const layout = layOutChart({ ...chart, ...size });
+      const caption = [text('b', chart.heading), ' ', text('span', legendOf(chart, layout))];
+      return element('figure', [element('figcaption', caption), chartSvg(layout, colors)]);
+    });
+    return element('div', figures, 'class="row"');
+  });
+}
+
+function partHtml({ heading, subheading, table, aside, lines = [], charts = [] }, colors) {
+  const title = [heading && text('h2', heading), subheading && text('h3', subheading)];
+  const tables = table && (aside ? element('div', [table, aside].map(tableHtml), 'class="row"') : tableHtml(table));
+  const [words, pictures] = [lines.map((line) => text('p', line)), chartsHtml(charts, colors)];
+  // A table under charts may run on for pages. All else is kept in one piece.
+  if (table && pictures) return element('section', [title, pictures]) + tables;
+  return element('section', [title, tables, words, pictures]);
+}
+
+/** An account as one HTML document that needs nothing from outside itself, in the palette `colors`. */
+export function reportPage(account, colors) {
+  const { title, when, facts, caveats, summaries, findings, measures, isOnePage, footer } = account;
+  const parts = (some) => some.map((part) => partHtml(part, colors));
+  const meanings = Object.keys(MEANINGS).flatMap((key) => (measures.includes(key) ? MEANINGS[key] : []));
+  const details = parts([...account.details(), ...findings]);
+
+  const first = [
+    element('header', [text('h1', title), text('p', when.join(', '))]),
+    element(
+      'dl',
+      facts.map(([label, words]) => element('div', [text('dt', label), text('dd', words)])),
+    ),
+    text('p', caveats.join(' '), 'class="caveats"'),
+    parts(summaries),
+    isOnePage && details,
+    element('footer', [
+      text('p', meanings.join(' ')),
+      element('p', [text('b', footer.join(' ')), ' Made with Pulse Oximeter Companion.']),
+    ]),
+  ];
+  const head = [
+    '<meta charset="utf-8">',
+    `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
+    `<meta name="viewport" content="width=${PREVIEW_WIDTH}">`,
+    text('title', [title, when[0]].join(', ')),
+    element('style', reportStyle(colors)),
+  ];
+  const body = [...first, !isOnePage && element('div', details, 'class="later-pages"')];
+  return `<!DOCTYPE html>${element('html', [element('head', head), element('body', body)], 'lang="en"')}`;
+}

@@ -1,0 +1,41 @@
+import Notice from '../../components/Notice';
+import Text from '../../components/Text';
+import Toggle from '../../components/Toggle';
+import { MOST_SHEET_ROWS, sampleCountOf } from '../../rules/sharing/samplesCsv';
+import { formatBytes } from '../../rules/space';
+import { plural } from '../../rules/wording';
+import { useActions } from '../../state/storesContext';
+import { useAttempt } from '../hooks/useAttempt';
+
+const NoteText = (props) => <Text testID="share-file" variant="label" tone="label" {...props} />;
+
+function CsvNote({ attachment, sessions, bytes, csv: { decimalComma } }) {
+  const attempt = useAttempt();
+  const { save } = useActions('preferences');
+  const [rows, each] = attachment === 'samples' ? [sampleCountOf(sessions), 'sample'] : [sessions.length, 'session'];
+  return (
+    <>
+      <Toggle
+        label="Decimal commas"
+        hint={decimalComma ? 'As 95,1, with semicolons between cells.' : 'Off: 95.1, with commas between cells.'}
+        value={decimalComma}
+        onChange={(on) => attempt('Could not change this', () => save('csvDecimalComma', on))}
+      />
+      <NoteText>{`The text goes with a CSV file of ${plural(rows, 'row')}, one for each ${each}: about ${formatBytes(bytes)}.`}</NoteText>
+      {rows >= MOST_SHEET_ROWS && (
+        <Notice
+          spoken
+          text={`A spreadsheet holds ${MOST_SHEET_ROWS} rows, and would cut off the newest. Choose Each session, or fewer days.`}
+        />
+      )}
+    </>
+  );
+}
+
+/** Says which file goes with a draft's text. */
+export default function AttachmentNote({ draft }) {
+  if (draft.attachment === 'pdf')
+    return <NoteText>{`The text goes with a report to print on ${draft.paper.name}.`}</NoteText>;
+  if (draft.attachment === 'image') return <NoteText>The text goes with the image below.</NoteText>;
+  return <CsvNote {...draft} />;
+}

@@ -1,0 +1,17 @@
+import { WebView } from 'react-native-webview';
+
+/** It can be pinched. It runs no script, and keeps nothing. */
+export default function HtmlView({ html, label, width, height }) {
+  return (
+    <WebView
+      aria-label={label}
+      source={{ html }}
+      containerStyle={{ flex: 0, width, height }}
+      javaScriptEnabled={false}
+      incognito
+      dataDetectorTypes={['none']}
+      nestedScrollEnabled
+      textZoom={100}
+    />
+  );
+}

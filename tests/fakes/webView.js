@@ -1,0 +1,2 @@
+// react-native-webview. It draws nothing here, and a test reads its props.
+export const WebView = 'WebView';

@@ -1,0 +1,225 @@
+// What a shared text, image or report says, and what it keeps back.
+import { createPhone } from '../support/phone';
+import { draftFor, send, subjectFor, wordsOf } from '../support/sharing';
+import { storeSession } from '../support/storedSessions';
+
+const DAY_MS = 86_400_000;
+const TODAY = Date.UTC(2027, 0, 6);
+const WEEK = { from: '2026-12-31', to: '2027-01-06' };
+const OUTPUTS = [
+  { format: 'pdf' },
+  { format: 'image' },
+  { format: 'text' },
+  { format: 'csv', rows: 'samples' },
+  { format: 'csv', rows: 'sessions' },
+];
+let phone;
+
+const store = (daysAgo, hour, seconds, frameAt, facts) =>
+  storeSession(phone, { startedAt: TODAY - daysAgo * DAY_MS + hour * 3_600_000, seconds, frameAt, ...facts });
+
+/** Half an hour at 96, with a dip of `seconds` from its second minute. */
+const night = (daysAgo, { seconds, to }, facts) =>
+  store(daysAgo, 2, 1800, (second) => ({ spo2: second >= 60 && second < 60 + seconds ? to : 96, pr: 50 }), facts);
+const reading = (daysAgo, pr, facts) => store(daysAgo, 8, 10, () => ({ pr }), facts);
+const recoveryTest = (daysAgo, pr60) =>
+  store(daysAgo, 10, 63, (second) => ({ pr: second < 5 ? 160 : pr60 }), { type: 'recovery' });
+
+const textFor = async (what, choices) => draftFor(await subjectFor(phone, what), choices).text.message;
+const reportFor = async (what, choices) =>
+  wordsOf(draftFor(await subjectFor(phone, what), { format: 'pdf', ...choices }).html);
+
+async function start(options) {
+  phone = await createPhone(options).setUp();
+}
+
+describe('with a name, a tag and a note', () => {
+  const SECRETS = { withName: 'Ottoline', withTags: 'Nightcap', withNote: 'Quarrelled' };
+  const TICKS = Array.from({ length: 8 }, (_, bits) =>
+    Object.fromEntries(Object.keys(SECRETS).map((tick, place) => [tick, Boolean(bits & (1 << place))])),
+  );
+  let id;
+
+  beforeAll(async () => {
+    await start();
+    id = await night(0, { seconds: 30, to: 85 }, { tags: [SECRETS.withTags], note: SECRETS.withNote });
+    await reading(0, 60, { tags: [SECRETS.withTags] });
+    await night(1, { seconds: 0 });
+  });
+
+  test.each([
+    ['a session', () => id],
+    ['a range', () => ({ kind: 'night' })],
+    ['a range filtered by the tag', () => ({ kind: 'night', tag: SECRETS.withTags })],
+  ])('each output of %s holds just what is ticked', async (_, what) => {
+    const subject = await subjectFor(phone, what());
+    for (const output of subject.session ? OUTPUTS.slice(0, -1) : OUTPUTS) {
+      for (const ticks of TICKS) {
+        const sent = await send(phone, draftFor(subject, { ...output, ...ticks }, { name: SECRETS.withName }));
+        const found = (text) => Object.keys(SECRETS).filter((tick) => text.includes(SECRETS[tick]));
+        const ticked = (...some) => some.filter((tick) => ticks[tick]);
+        const inAccount = ticked('withName', 'withTags', subject.session && 'withNote');
+        const inCsv = output.rows === 'sessions' ? ticked('withTags', 'withNote') : [];
+        expect([output, ticks, found(sent.message), found(sent.file), found(`${sent.subject} ${sent.url}`)]).toEqual([
+          output,
+          ticks,
+          inAccount,
+          { pdf: inAccount, image: inAccount, csv: inCsv, text: [] }[output.format],
+          [],
+        ]);
+      }
+    }
+  });
+
+  test.each([
+    [{ tag: SECRETS.withTags }, { withTags: false }, /A selection: only .*that have a certain tag\./],
+    [{ tag: SECRETS.withTags }, { withTags: true }, /A selection: only .*tagged Nightcap\./],
+    [{}, { kinds: ['night'] }, /A selection: only nights\./],
+  ])('every output filtered by %j and %j says that it is a selection', async (filter, choices, words) => {
+    const subject = await subjectFor(phone, filter);
+    for (const output of OUTPUTS) {
+      const { message, file, url } = await send(phone, draftFor(subject, { ...output, ...choices }));
+      expect(message).toMatch(words);
+      if (['pdf', 'image'].includes(output.format)) expect(file.replaceAll('\n', ' ')).toMatch(words);
+      if (url) expect(url).toMatch('-selection');
+    }
+    expect(await textFor({})).not.toMatch('selection');
+  });
+});
+
+describe('a session', () => {
+  beforeEach(() => start());
+
+  test('that is a night leads with its own measures, and its report has the bands', async () => {
+    const id = await night(0, { seconds: 90, to: 84 }, { deviceId: phone.sensor.id });
+    expect((await textFor(id)).replaceAll('\u202f', ' ')).toMatch(
+      [
+        'Night, Jan 6, 2027, 2:00 AM – 2:30 AM, 30 min',
+        'Sensor: Masimo MightySat',
+        'Limits: SpO2 at least 90%, PR 40 to 120 bpm, PI at least 0.3%, RRp 8 to 25 br/min, PVI at most 30%',
+        '',
+        'Lowest SpO2: 84%',
+        'Time below 90%: 1 min 30 s',
+        'Times below 90%: 1',
+        '',
+        'SpO2: average 95.4%, min 84, max 96',
+      ].join('\n'),
+    );
+    expect(await textFor(id)).toMatch('Worst: 1 min 30 s below 90, down to 84, at 2:01:00');
+    expect(await reportFor(id)).toMatch(
+      '95 to 100% 28 min 30 s 95% 90 to 94% 0 s 0% 85 to 89% 0 s 0% 80 to 84% 1 min 30 s 5% Under 80% 0 s 0%',
+    );
+  });
+
+  test('that is short does not give its worst moment as a time of day', async () => {
+    const id = await store(0, 8, 80, (second) => ({ spo2: second === 75 ? 85 : 96, pviConf: 'low' }));
+    expect(await textFor(id)).toMatch('down to 85, 1 min 15 s after the start.');
+    expect(await textFor(id)).toMatch('PVI: low confidence throughout, so no average.');
+  });
+
+  test('across a clock change has the times that the clock read', async () => {
+    const startedAt = Date.parse('2027-03-14T06:59:30Z');
+    const id = await night(
+      0,
+      { seconds: 5, to: 85 },
+      { startedAt, utcOffset: -300, clockChange: { at: startedAt + 30_000, offset: -240 } },
+    );
+    for (const words of [await textFor(id), await reportFor(id)]) {
+      expect(words).toMatch(/1:59\sAM – 3:29\sAM, 30 min[^]*at 3:00:30\sAM/);
+    }
+  });
+
+  test('says that it was trimmed or imported, alone and in a range', async () => {
+    const id = await night(0, { seconds: 0 }, { source: 'ViHealth' });
+    await phone.until(phone.commands.trimSession(id, { from: 0, to: 1700 }));
+    expect(await textFor(id)).toMatch(/Sensor: imported from ViHealth[^]*Trimmed from 30 min\./);
+    await phone.until(phone.database.sessions.setKind(id, 'night'));
+    expect(await reportFor({})).toMatch(/imported from ViHealth.*1 session is trimmed\..*Jan 6, 2027 \(trimmed\)/);
+  });
+
+  test('keeps what the user typed as text', async () => {
+    const id = await reading(0, 60, { note: '</style></svg><script>$& "x"' });
+    const { html } = draftFor(await subjectFor(phone, id), { format: 'pdf', withNote: true });
+    expect(html).toContain('<dd>&#60;/style&#62;&#60;/svg&#62;&#60;script&#62;$&#38; &#34;x&#34;</dd>');
+  });
+});
+
+describe('a range', () => {
+  beforeAll(async () => {
+    await start();
+    for (let day = 0; day < 14; day++) {
+      await night(day, { seconds: [60, 0, 600, 120, 30, 10, 90][day % 7], to: day === 4 ? 70 : 88 });
+      await reading(day, (day < 7 ? 70 : 50) + (day % 2));
+    }
+    await reading(0, 80);
+    await recoveryTest(1, 130);
+    await recoveryTest(0, 163);
+    await store(2, 9, 300, () => ({ pr: 150 }));
+  });
+
+  test('gives each kind apart, each day with the same weight, beside the range before', async () => {
+    const [, nights, readings, tests, workouts] = (await textFor(WEEK)).split('\n\n');
+    expect(nights).toMatch(
+      /^7 nights\n.*\nLowest SpO2: average 86.6%, lowest day 70, highest day 96, range before 89.1%/,
+    );
+    expect(nights).toMatch('Time below 90%: average 2 min 10 s, lowest day 0 s, highest day 10 min');
+    expect(nights).toMatch(/PR: average 50.0 bpm[^]*\nNo clear change from the 7 days before\.$/);
+    expect(readings).toMatch(
+      /^8 readings\n[^]*PR: average 71.1 bpm, lowest day 70.0, highest day 75.0, range before 50.6/,
+    );
+    expect(readings).toMatch(
+      /\nPR: About 2\d bpm higher than the 7 days before .*\nSpO2, PI, RRp and PVI: No clear change/,
+    );
+    expect(tests).toBe('2 recovery tests\nRecovery drop: average 13.5 bpm, lowest day rose 3, highest day 30');
+    expect(workouts).toMatch(/^1 workout\n.*\nPR: average 150.0 bpm\n/);
+  });
+
+  test('has a row for each night and test, and reads the samples of only the two nights that it draws', async () => {
+    const read = jest.spyOn(phone.database.samples, 'read');
+    const report = await reportFor(WEEK);
+    expect(read).toHaveBeenCalledTimes(2);
+    expect(report).toMatch('Mon, Jan 4, 2027 2:00 AM 30 min 100% 93.3% 88% 10 min 1 50.0 bpm');
+    expect(report.match(/2:00 AM 30 min/g)).toHaveLength(7);
+    expect(report).toMatch(/The worst night, by time below Jan 4, 2027.*A typical night[^.]*? Jan 6, 2027/);
+    expect(report).toMatch(/160 bpm 130 bpm 30 bpm .* 160 bpm 163 bpm rose 3 bpm Workouts/);
+  });
+
+  test('has an image of the kind and measure in view, which for nights does not hide their dips', async () => {
+    const { account } = draftFor(await subjectFor(phone, { ...WEEK, kind: 'night', measureKey: 'pr' }), {
+      format: 'image',
+    });
+    expect(account.summaries.map(({ heading }) => heading)).toEqual(['7 nights']);
+    expect(account.charts().map(({ measure }) => measure.key)).toEqual(['pr', 'spo2', 'lowest', 'timeBelow']);
+  });
+});
+
+test('findings go only with the tags', async () => {
+  await start();
+  const stressed = [0, 3, 4, 8, 10, 13, 17, 18];
+  for (let day = 0; day < 20; day++) {
+    await reading(day, (stressed.includes(day) ? 75 : 60) + (day % 3), {
+      tags: stressed.includes(day) ? ['Stress'] : [],
+    });
+  }
+  const finding = /Findings for readings\sWith Stress, pulse is about 15 higher .*: 8 readings with it, 12 without\./;
+  expect(await textFor({}, { withTags: true })).toMatch(finding);
+  expect(await reportFor({}, { withTags: true })).toMatch(finding);
+  expect(await reportFor({})).not.toMatch(/Findings|Stress/);
+});
+
+test('under the region flag nothing has a limit or a recovery figure', async () => {
+  await start({ regionFeaturesDisabled: true });
+  const ids = [await night(0, { seconds: 90, to: 84 }), await night(1, { seconds: 0 }), await recoveryTest(0, 123)];
+  await phone.relaunch();
+  for (const what of [...ids, { kind: 'workout' }, { kind: 'night' }]) {
+    const subject = await subjectFor(phone, what);
+    for (const output of OUTPUTS) {
+      const { message, file } = await send(phone, draftFor(subject, output, { regionFeaturesDisabled: true }));
+      // A CSV keeps a session's type.
+      const all = `${message} ${wordsOf(file).replaceAll(',recovery,', '')}`;
+      expect(all).toMatch(/^(Night|Workout|Oximeter report)/);
+      expect(all).not.toMatch(/limit|below|recovery|drop|peak/i);
+    }
+  }
+  expect(await reportFor({})).toMatch(/Lowest SpO2 90% 84 96.*The worst night, by lowest SpO2 Jan 6/);
+});
