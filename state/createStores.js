@@ -94,7 +94,6 @@ function wire({
     database,
     clock,
     newId,
-    config,
     shareSheet,
     phoneFiles,
     preferences,

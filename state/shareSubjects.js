@@ -1,12 +1,15 @@
-import { unlessDamaged } from '../rules/errors';
+import { Refusal, isDamage } from '../rules/errors';
 import { createTrack } from '../rules/samples/track';
 import { sensorOfModel } from '../rules/sensors/catalogue';
 import { REPORT_KINDS, nightsToDraw } from '../rules/sharing/rangeDetails';
 import { limitsOfSession } from '../rules/stretches';
 
-/** A session that cannot be read at all is one long gap, so that it costs only itself. */
-export const readTrack = async (database, { id, seconds }) =>
-  (await unlessDamaged(database.samples.read(id))) ?? { ...createTrack(0), damaged: [{ from: 0, to: seconds }] };
+/** A session that cannot be read at all, or that a repair has just dropped, is one long gap and costs only itself. */
+export const readTrack = (database, { id, seconds }) =>
+  database.samples.read(id).catch((error) => {
+    if (!(isDamage(error) || error instanceof Refusal)) throw error;
+    return { ...createTrack(0), damaged: [{ from: 0, to: seconds }] };
+  });
 
 /**
  * A subject is all that a text, an image or a report can say, read once when Share opens. The preview and what is sent
@@ -26,7 +29,7 @@ export function subjectReaders({ database, sessions, thresholds, trends }) {
       const session = await sessions.readSession(id);
       const { profileId } = session;
       const [track, { usual }, products] = await Promise.all([
-        readTrack(database, session),
+        database.samples.read(id),
         trends.readUsual(session),
         readProducts(),
       ]);

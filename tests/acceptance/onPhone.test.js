@@ -1,6 +1,6 @@
 // What only the phone's build has: the real adapters behind the screens, and failures of the disk.
 import fs from 'node:fs';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { bluetooth } from '../fakes/blePlx';
 import { fileSystem } from '../fakes/fileSystem';
 import { healthStore } from '../fakes/healthStore';
@@ -179,4 +179,16 @@ test('a full disk shows on Live, on a threshold and on a note, and no text is lo
   await app.press('Back');
   await app.press('Stay');
   app.holds('Note', 'Slept badly');
+});
+
+test.each([2, 3])('a shared image fills its canvas, 1200 pixels wide, on a small screen of scale %d', async (scale) => {
+  const window = { width: 320, height: 568, scale, fontScale: 1 };
+  Dimensions.set({ window, screen: window });
+  await getLive(app);
+  await record(app, [5]);
+  await app.press('View');
+  await app.press('Share');
+  await app.choose('Image');
+  const { canvas, drawing } = JSON.parse((await app.share()).file);
+  expect([canvas[0], drawing]).toEqual([1200, canvas]);
 });
