@@ -3,10 +3,10 @@
 const EM_WIDTHS = [
   [/[\u200e\u200f\u061c\u2068\u2069]/, 0],
   [/[\s.,:]/, 0.3],
-  [/[mwMW@%]/, 1],
+  [/[mwMW@%]/, 1.02],
   [/[\da-z/-]/, 0.64],
   [/[\u0000-\u007f]/, 0.76],
-  [/\p{Extended_Pictographic}/u, 1.3],
+  [/\p{Extended_Pictographic}/u, 1.6],
   [/\p{Lu}/u, 1],
   [/[\u0080-\u06ff]/, 0.76],
 ];

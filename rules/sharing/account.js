@@ -14,7 +14,7 @@ import { sessionAccount } from './sessionAccount';
 //   charts()      the few charts that the image has room for
 //   details()     parts that only the printed report has room for
 //   isOnePage     whether those follow on the first page
-//   measures      the keys of those that it gives
+//   terms         the keys of the measures that it gives, and 'before' if it has a range before
 //   footer        sentences that close it
 // A *part* may have a `heading` or a `subheading`, a `table`, `lines`, `charts`, and a table to print as an `aside`.
 // A table is `{ corner, columns, rows }`, and a row is `{ label, name, cells }`, where `name` is the label in full.
@@ -46,7 +46,7 @@ export function accountOf(subject, choices) {
   const { name, units, demo } = choices;
   const sessions = chosenSessions(subject, choices);
   const own = subject.session ? sessionAccount(subject, choices) : rangeAccount({ ...subject, sessions }, choices);
-  const given = PARAMETERS.filter(({ key }) => own.measures.includes(key));
+  const given = PARAMETERS.filter(({ key }) => own.terms.includes(key));
   const facts = [
     ['Name', name && isolate(name)],
     ['Sensor', sensorsInWords(sessions, subject.products)],

@@ -1,10 +1,12 @@
 import { sessionChart } from '../charts/chartData';
-import { hasLowConfidence } from '../charts/thinning';
 import { trendChart } from '../charts/trendChart';
-import { limitOf, nameOf } from '../measures';
+import { MEASURE, formatMeasure, limitOf, nameOf } from '../measures';
+import { formatValue, withUnit } from '../parameters';
 import { describeDaily } from '../trendWords';
+import { capitalised } from '../wording';
 
-// What the accounts of a session and of a range have in common. A chart is `{ heading, legend, chart, measure, limit }`.
+// What the accounts of a session and of a range have in common. A chart is `{ heading, chart, measure, limit }`,
+// and a trend's also says what its `daily` value is.
 
 /** For a reader who has never seen the app: "Blood oxygen (SpO2)". */
 const fullName = (measure, limits) =>
@@ -16,28 +18,57 @@ export const measureRow = (measure, limits, cells) => ({
   cells,
 });
 
+// A column is its heading, and a function that gives a session's cell.
+
+const orMissing = (value, inWords) => (value == null ? formatValue(MEASURE.pr, null) : inWords(value));
+
+export const measureColumn = (measure, { limits, units }, heading = nameOf(measure, limits)) => [
+  heading,
+  (session) => orMissing(measure.valueIn(session, limits), (value) => formatMeasure(measure, value, units)),
+];
+
+export const pulseColumn = (heading, valueOf, units) => [
+  heading,
+  (session) => orMissing(valueOf(session), (pulse) => withUnit(String(pulse), MEASURE.pr, units)),
+];
+
+export const testColumns = (units) => [
+  pulseColumn('peak pulse', ({ recovery }) => recovery.peakPr, units),
+  pulseColumn('pulse at 60 s', ({ recovery }) => recovery.pr60, units),
+  measureColumn(MEASURE.drop, { units }),
+];
+
 const headingOf = (measure, limits, units) =>
   [fullName(measure, limits), measure.axisUnit(units)].filter(Boolean).join(', ');
 
 export const chartOfSession = ({ session, track, limits }, measure, units) => ({
   heading: headingOf(measure, limits, units),
-  legend: hasLowConfidence(track, measure) ? ['Thin grey line: low confidence, not counted.'] : [],
   chart: sessionChart(session, track, measure.key),
   measure,
   limit: limits[measure.key],
 });
 
-export function chartOfTrend({ trends, limits }, measure, units) {
-  const trend = trends[measure.key];
-  return {
-    heading: headingOf(measure, limits, units),
-    legend: [`${describeDaily(measure)}.`, ...(trend.weekly ? ['Bold: the average of seven days.'] : [])],
-    chart: trendChart(trend, measure),
-    measure,
-    limit: limitOf(measure, limits),
-  };
-}
+export const chartOfTrend = ({ trends, limits }, measure, units) => ({
+  heading: headingOf(measure, limits, units),
+  daily: describeDaily(measure),
+  chart: trendChart(trends[measure.key], measure),
+  measure,
+  limit: limitOf(measure, limits),
+});
 
-/** Names what a chart draws, once it has been laid out. */
-export const legendOf = ({ legend }, { limitLines, gaps }) =>
-  [...legend, limitLines && 'Dashed: limit.', gaps && 'Shaded: no reading.'].filter(Boolean).join(' ');
+const hasTone = (wanted) => (layout) => layout.lines.some(({ tone }) => tone === wanted);
+const KEYS = [
+  [hasTone('bold'), 'Bold line: the average of the last seven days.'],
+  [({ limitLines }) => limitLines, 'Dashed line: a limit.'],
+  [hasTone('low'), 'Thin grey line: low confidence, not counted.'],
+  [({ gaps }) => gaps, 'Shaded: no reading.'],
+];
+
+/** Names what some charts draw, once they have been laid out. */
+export const legendOf = (layouts) => KEYS.flatMap(([draws, words]) => (layouts.some(draws) ? words : [])).join(' ');
+
+/** A table's headings. A column that no row fills has none. */
+export const headingsOf = ({ corner = '', columns, rows }) =>
+  [corner, ...columns.map((words, place) => (rows.some(({ cells }) => cells[place]) ? words : ''))].map(
+    (words) => words && capitalised(words),
+  );

@@ -1,8 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
-import { legendOf } from './accountParts';
-import { linesOf, openingOf } from './text';
+import { headingsOf, legendOf } from './accountParts';
+import { openingOf } from './text';
 
 /** The image is laid out this wide, and each of those units is `PIXELS_PER_UNIT` pixels. */
 export const IMAGE_WIDTH = 400;
@@ -10,12 +10,14 @@ export const PIXELS_PER_UNIT = 3;
 
 const MARGIN = 18;
 const INNER_WIDTH = IMAGE_WIDTH - 2 * MARGIN;
-const CHART = { width: INNER_WIDTH, height: 112, fontSize: 10.5 };
+const CHART = { width: INNER_WIDTH, height: 104, fontSize: 10.5 };
+const COLUMN_WIDTH = 68;
 const STYLES = {
   title: { size: 16, bold: true, tone: 'value' },
   heading: { size: 14, bold: true, tone: 'accent' },
   strong: { size: 12, bold: true, tone: 'value' },
   body: { size: 12, tone: 'value' },
+  cell: { size: 10.5, tone: 'value' },
   small: { size: 10.5, tone: 'label' },
 };
 
@@ -45,6 +47,25 @@ export function layOutImage(account) {
     }
   }
 
+  /** The first cell is at the left, and each of the others ends its column. */
+  function row([label, ...cells], styleName) {
+    const style = STYLES[styleName];
+    y += style.size * 1.6;
+    texts.push({ ...style, text: label, x: MARGIN, y, width: INNER_WIDTH });
+    cells.forEach((text, place) => {
+      const x = MARGIN + INNER_WIDTH - (cells.length - 1 - place) * COLUMN_WIDTH;
+      texts.push({ ...style, text, x, y, width: COLUMN_WIDTH, anchor: 'end' });
+    });
+  }
+
+  function tabulate(table) {
+    const [corner, ...headings] = headingsOf(table);
+    const filled = (cells) => cells.filter((_, place) => table.rows.some((one) => one.cells[place]));
+    row([corner, ...filled(headings)], 'small');
+    for (const { label, cells } of table.rows) row([label, ...filled(cells)], 'cell');
+    y += 3;
+  }
+
   function rule() {
     y += 12;
     rules.push(`M${MARGIN} ${y}h${INNER_WIDTH}`);
@@ -55,20 +76,21 @@ export function layOutImage(account) {
   say([title], 'title');
   say(when, 'strong');
   say(openingOf(account), 'body');
-  for (const part of [...summaries, ...findings]) {
+  for (const { heading, table, lines = [] } of [...summaries, ...findings]) {
     rule();
-    if (part.heading) say([part.heading], 'heading');
-    say(linesOf(part), 'body');
+    if (heading) say([heading], 'heading');
+    if (table) tabulate(table);
+    say(lines, 'body');
   }
   for (const chart of account.charts()) {
-    const layout = layOutChart({ ...chart, ...CHART });
     rule();
     say([chart.heading], 'heading');
-    charts.push({ x: MARGIN, y: y + 8, layout });
+    if (chart.daily) say([chart.daily], 'small');
+    charts.push({ x: MARGIN, y: y + 8, layout: layOutChart({ ...chart, ...CHART }) });
     y += CHART.height + 2;
-    say([legendOf(chart, layout)].filter(Boolean), 'small');
   }
+  say([legendOf(charts.map(({ layout }) => layout))], 'small');
   rule();
   say([['Pulse Oximeter Companion.', ...footer].join(' ')], 'small');
-  return { texts, charts, rules: rules.join(''), height: Math.ceil(y + MARGIN) };
+  return { texts: texts.filter(({ text }) => text), charts, rules: rules.join(''), height: Math.ceil(y + MARGIN) };
 }

@@ -78,6 +78,8 @@ export function rangeAccount(subject, { units, withTags }) {
     findings: withTags ? shown.flatMap(findingsOf) : [],
     charts: () => shown.flatMap((range) => chartsInView(range, measureKey, units)),
     details: () => rangeDetails(subject, shown, units),
-    measures: shown.flatMap(({ measures }) => measures.map(({ key }) => key)),
+    terms: shown.flatMap(({ measures, trends }) =>
+      measures.flatMap(({ key }) => [key, trends[key].change && 'before']),
+    ),
   };
 }

@@ -1,17 +1,16 @@
 import { dateInWords } from '../dateWords';
-import { MEASURE, formatMeasure, measuresOf, nameOf } from '../measures';
-import { PARAMETER, formatValue, withUnit } from '../parameters';
+import { MEASURE, measuresOf } from '../measures';
+import { PARAMETER } from '../parameters';
 import { KINDS } from '../sessionKinds';
 import { describeDamage, describeWhen, formatShare } from '../sessionWords';
 import { formatDuration, formatTime } from '../time';
 import { nightMeasures } from '../timeBelow';
 import { capitalised } from '../wording';
-import { chartOfSession, chartOfTrend } from './accountParts';
+import { chartOfSession, chartOfTrend, measureColumn, pulseColumn, testColumns } from './accountParts';
 
 // The pages of a range's report that follow the first.
 
 const MOST_WORKOUTS = 8;
-const MISSING = formatValue(PARAMETER.spo2, null);
 
 /**
  * The worst of the nights and the middle one, by their time below the limit and then their lowest value. Each is
@@ -26,7 +25,6 @@ export function nightsToDraw(sessions, limits) {
   return Object.entries(roles).flatMap(([role, rank]) => (ranked[rank] ? { role, session: ranked[rank].session } : []));
 }
 
-/** A column is its heading, and a function that gives a session's cell. */
 const sessionTable = (sessions, columns) => ({
   corner: 'Date',
   columns: ['began', ...columns.map(([heading]) => heading)],
@@ -38,16 +36,6 @@ const sessionTable = (sessions, columns) => ({
 
 const LENGTH = ['length', ({ seconds }) => formatDuration(seconds)];
 const GOOD_SIGNAL = ['good signal', ({ validCount, seconds }) => formatShare(validCount, seconds)];
-
-function measureColumn(measure, { limits, units }, heading = nameOf(measure, limits)) {
-  const inWords = (value) => (value === null ? MISSING : formatMeasure(measure, value, units));
-  return [heading, (session) => inWords(measure.valueIn(session, limits))];
-}
-
-const pulseColumn = (heading, valueOf, { units }) => [
-  heading,
-  (session) => (valueOf(session) == null ? MISSING : withUnit(String(valueOf(session)), PARAMETER.pr, units)),
-];
 
 const averageSpo2 = (context) => measureColumn(MEASURE.spo2, context, 'average SpO2');
 const averagePulse = (context) => measureColumn(MEASURE.pr, context, 'average pulse');
@@ -68,7 +56,8 @@ function nightPart({ role, session, track }, context) {
   return {
     subheading: heading ?? 'The night',
     lines: [
-      `${dates}, ${times}${session.isTrimmed ? ', trimmed' : ''}. ${figures.join(' ')}`,
+      `${dates}, ${times}${session.isTrimmed ? ', trimmed' : ''}.`,
+      figures.join(' '),
       describeDamage(session, track),
     ].filter(Boolean),
     charts: charts.map((measure) => chartOfSession({ session, track, limits }, measure, units)),
@@ -91,17 +80,12 @@ const PARTS_OF_KIND = {
 
   reading: (sessions, context) => [{ charts: trendCharts(context) }],
 
-  recovery(sessions, context) {
-    const columns = [
-      pulseColumn('peak pulse', ({ recovery }) => recovery.peakPr, context),
-      pulseColumn('pulse at 60 s', ({ recovery }) => recovery.pr60, context),
-      measureColumn(MEASURE.drop, context),
-    ];
-    return [{ charts: trendCharts(context), table: sessionTable(sessions, columns) }];
-  },
+  recovery: (sessions, context) => [
+    { charts: trendCharts(context), table: sessionTable(sessions, testColumns(context.units)) },
+  ],
 
   workout(sessions, context) {
-    const highest = pulseColumn('highest pulse', ({ summary }) => summary.pr?.max, context);
+    const highest = pulseColumn('highest pulse', ({ summary }) => summary.pr?.max, context.units);
     const columns = [LENGTH, averagePulse(context), highest, averageSpo2(context)];
     const lines = sessions.length > MOST_WORKOUTS ? [`These are the last ${MOST_WORKOUTS} of ${sessions.length}.`] : [];
     return [{ table: sessionTable(sessions.slice(-MOST_WORKOUTS), columns), lines }];

@@ -1,7 +1,6 @@
 import { layOutChart } from '../charts/layout';
 import { chartSvg, escaped } from '../charts/svg';
-import { capitalised } from '../wording';
-import { legendOf } from './accountParts';
+import { headingsOf, legendOf } from './accountParts';
 import { PAGE_WIDTH, PREVIEW_WIDTH, reportStyle } from './reportStyle';
 
 /** What the words of the first page mean, to someone who has never seen the app. */
@@ -13,46 +12,53 @@ const MEANINGS = {
   rrp: 'RRp is inferred from the pulse wave.',
   pvi: 'PVI is how much PI varies over a breath.',
   drop: 'The recovery drop is the pulse at the end of an effort, less the pulse a minute later.',
+  before: 'The range before is the average of as many days just before these.',
 };
 
-/** How many charts stand in each row, by how many there are. */
-const CHART_ROWS = { 1: [1], 2: [1, 1], 3: [3], 4: [1, 1, 2], 5: [1, 1, 3] };
-const CHART = { gap: 14, firstHeight: 112, height: 78, fontSize: 9 };
+/** How many charts stand in each row, by how many there are. A session's line needs more width than a trend. */
+const SESSION_ROWS = { 1: [1], 2: [1, 1], 3: [1, 1, 1], 4: [1, 1, 2], 5: [1, 1, 3] };
+const TREND_ROWS = { 1: [1], 2: [2], 3: [3], 4: [2, 2], 5: [2, 3] };
+const CHART = { gap: 14, firstHeight: 112, height: 92, fontSize: 9 };
 
 // All text goes through `text`. `element` takes only what is already HTML.
 const element = (name, children, attributes = '') =>
   `<${name}${attributes && ` ${attributes}`}>${[children].flat(2).filter(Boolean).join('')}</${name}>`;
 const text = (name, words, attributes) => element(name, escaped(words), attributes);
 
-function tableHtml({ corner = '', columns, rows }) {
-  const places = columns.flatMap((_, place) => (rows.some(({ cells }) => cells[place]) ? place : []));
-  const headings = [corner, ...places.map((place) => columns[place])].map((words) => words && capitalised(words));
-  const bar = (share) =>
-    element('td', element('div', '', `style="width: ${(share * 100).toFixed(1)}%"`), 'class="bar"');
-  const row = ({ label, name = label, cells, bar: share }) =>
-    element('tr', [text('th', name), places.map((place) => text('td', cells[place])), share >= 0 && bar(share)]);
-  const head = element('tr', [headings.map((words) => text('th', words)), rows[0]?.bar >= 0 && text('th', '')]);
-  return element('table', [element('thead', head), element('tbody', rows.map(row))]);
+const barHtml = (share) =>
+  element('td', element('div', '', `style="width: ${(share * 100).toFixed(1)}%"`), 'class="bar"');
+
+const rowHtml = ({ label, name = label, cells, bar }) =>
+  element('tr', [text('th', name), cells.map((cell) => text('td', cell)), bar !== undefined && barHtml(bar)]);
+
+function tableHtml(table) {
+  const headings = [...headingsOf(table), ...(table.rows.some((row) => 'bar' in row) ? [''] : [])];
+  const head = element(
+    'tr',
+    headings.map((words) => text('th', words)),
+  );
+  return element('table', [element('thead', head), element('tbody', table.rows.map(rowHtml))]);
 }
 
 function chartsHtml(charts, colors) {
-  const waiting = [...charts];
-  return CHART_ROWS[charts.length]?.map((count, row) => {
+  const layouts = [];
+  const rows = (charts[0].daily ? TREND_ROWS : SESSION_ROWS)[charts.length].map((count, row) => {
     const width = Math.floor((PAGE_WIDTH - (count - 1) * CHART.gap) / count);
     const size = { width, height: row === 0 ? CHART.firstHeight : CHART.height, fontSize: CHART.fontSize };
-    const figures = waiting.splice(0, count).map((chart) => {
-      const layout = layOutChart({ ...chart, ...size });
-      const caption = [text('b', chart.heading), ' ', text('span', legendOf(chart, layout))];
-      return element('figure', [element('figcaption', caption), chartSvg(layout, colors)]);
+    const figures = charts.slice(layouts.length, layouts.length + count).map((chart) => {
+      layouts.push(layOutChart({ ...chart, ...size }));
+      const caption = [text('b', chart.heading), chart.daily && text('small', chart.daily)];
+      return element('figure', [element('figcaption', caption), chartSvg(layouts.at(-1), colors)]);
     });
     return element('div', figures, 'class="row"');
   });
+  return [...rows, text('small', legendOf(layouts))];
 }
 
 function partHtml({ heading, subheading, table, aside, lines = [], charts = [] }, colors) {
   const title = [heading && text('h2', heading), subheading && text('h3', subheading)];
   const tables = table && (aside ? element('div', [table, aside].map(tableHtml), 'class="row"') : tableHtml(table));
-  const [words, pictures] = [lines.map((line) => text('p', line)), chartsHtml(charts, colors)];
+  const [words, pictures] = [lines.map((line) => text('p', line)), charts.length > 0 && chartsHtml(charts, colors)];
   // A table under charts may run on for pages. All else is kept in one piece.
   if (table && pictures) return element('section', [title, pictures]) + tables;
   return element('section', [title, tables, words, pictures]);
@@ -60,9 +66,9 @@ function partHtml({ heading, subheading, table, aside, lines = [], charts = [] }
 
 /** An account as one HTML document that needs nothing from outside itself, in the palette `colors`. */
 export function reportPage(account, colors) {
-  const { title, when, facts, caveats, summaries, findings, measures, isOnePage, footer } = account;
+  const { title, when, facts, caveats, summaries, findings, terms, isOnePage, footer } = account;
   const parts = (some) => some.map((part) => partHtml(part, colors));
-  const meanings = Object.keys(MEANINGS).flatMap((key) => (measures.includes(key) ? MEANINGS[key] : []));
+  const meanings = Object.keys(MEANINGS).flatMap((key) => (terms.includes(key) ? MEANINGS[key] : []));
   const details = parts([...account.details(), ...findings]);
 
   const first = [
@@ -87,5 +93,5 @@ export function reportPage(account, colors) {
     element('style', reportStyle(colors)),
   ];
   const body = [...first, !isOnePage && element('div', details, 'class="later-pages"')];
-  return `<!DOCTYPE html>${element('html', [element('head', head), element('body', body)], 'lang="en"')}`;
+  return `<!DOCTYPE html>${element('html', [element('head', head), element('body', body, isOnePage ? '' : 'class="roomy"')], 'lang="en"')}`;
 }

@@ -25,7 +25,7 @@ export const reportStyle = (colors) => `
   section { margin-top: 11px; break-inside: avoid }
   section p { margin-top: 3px }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
-  section + table { margin-top: 4px; font-size: 10px; table-layout: auto }
+  section + table { margin-top: 4px; font-size: 10px; line-height: 1.2; table-layout: auto }
   tr { break-inside: avoid }
   th, td { padding: 1px 0 1px 6px; text-align: right; font-weight: normal; border-bottom: 1px solid ${colors.divider} }
   th:first-child { padding-left: 0; text-align: left }
@@ -33,16 +33,18 @@ export const reportStyle = (colors) => `
   thead th { font-size: 10px; color: ${colors.label}; vertical-align: bottom; border-color: ${colors.dim} }
   .row { display: flex; align-items: flex-start; gap: 14px; margin-top: 4px }
   .row > * { flex: 1; min-width: 0 }
-  .row table + table { margin-left: 14px }
+  .row table + table { margin-left: 24px }
   .row th:first-child { width: 38% }
   .bar div { border-top: 7px solid ${colors.accent} }
-  figure { align-self: stretch; display: flex; flex-direction: column; justify-content: space-between }
-  figcaption { font-size: 10px }
-  figcaption span, footer { font-size: 9px; color: ${colors.label} }
+  figcaption { font-size: 10px; line-height: 1.2 }
+  small { display: block }
+  small, footer { font-size: 9px; color: ${colors.label} }
   svg { display: block; width: 100%; height: auto }
   footer { margin-top: 10px; break-inside: avoid }
   footer b { font-size: 11px; color: ${colors.value} }
   footer p + p { margin-top: 3px }
+  body > section td:nth-child(2) { font-weight: bold }
+  .roomy > section { font-size: 12px }
   .later-pages { break-before: page }
   @media screen {
     body { padding: ${PREVIEW_MARGIN}px; background: ${colors.solidCard} }

@@ -1,7 +1,7 @@
 import { hasLine } from '../charts/thinning';
 import { formatMoment } from '../charts/ticks';
 import { MEASURE, formatMeasure } from '../measures';
-import { PARAMETER, PARAMETERS, formatValue, withUnit } from '../parameters';
+import { PARAMETER, PARAMETERS, formatValue } from '../parameters';
 import { kindLabel } from '../sessionKinds';
 import { describeCaveats, describeDamage, describeWhen, formatShare } from '../sessionWords';
 import { describeTimeOutside, stretchesOf, worstFirst } from '../stretches';
@@ -9,7 +9,8 @@ import { isolate } from '../textDirection';
 import { SIDE_WORD } from '../thresholds';
 import { formatDuration } from '../time';
 import { belowLimit, nightMeasures } from '../timeBelow';
-import { chartOfSession, measureRow } from './accountParts';
+import { capitalised } from '../wording';
+import { chartOfSession, measureRow, testColumns } from './accountParts';
 
 /** Each band of SpO2 runs from one of these up to the one before. */
 const BAND_FLOORS = [95, 90, 85, 80, 0];
@@ -25,13 +26,14 @@ function nightTable({ session, limits, usual }, units) {
     const inWords = (one) => (Number.isFinite(one) ? formatMeasure(MEASURE[key], one, units) : '');
     return value === null ? [] : measureRow(MEASURE[key], limits, [value, usual[key]?.median].map(inWords));
   });
-  return { columns: ['', 'usually'], rows };
+  return { corner: 'This night', columns: ['', 'usually'], rows };
 }
 
-function testInWords({ peakPr, pr60, drop }, units) {
-  const rate = (value) => withUnit(String(value), PARAMETER.pr, units);
-  return `peak ${rate(peakPr)}, at 60 s ${rate(pr60)}, ${drop < 0 ? `rose ${rate(-drop)}` : `drop ${rate(drop)}`}`;
-}
+const testTable = (session, units) => ({
+  corner: 'This test',
+  columns: [''],
+  rows: testColumns(units).map(([heading, cellOf]) => ({ label: capitalised(heading), cells: [cellOf(session)] })),
+});
 
 function outsideInWords(session, parameter, stretches, limit) {
   const [{ side, seconds, extreme, extremeAt }] = worstFirst(stretches, limit);
@@ -89,17 +91,20 @@ export function sessionAccount(subject, { units, withTags, withNote }) {
     title: kindLabel(session),
     when: [dates, times],
     facts: [
-      ['Pulse', recovery && testInWords(recovery, units)],
       ['Tags', withTags && tags.map(isolate).join(', ')],
       ['Note', withNote && note && isolate(note)],
     ],
     // An import is named as the sensor.
     caveats: [describeCaveats({ ...session, source: null }), describeDamage(session, track)],
-    summaries: isNight ? [{ table: nightTable(subject, units), aside: bandsTable(session) }, figures] : [figures],
+    summaries: [
+      isNight && { table: nightTable(subject, units), aside: bandsTable(session) },
+      recovery && { table: testTable(session, units) },
+      figures,
+    ].filter(Boolean),
     findings: [],
     charts,
     details: () => [{ charts: charts() }],
     isOnePage: true,
-    measures: [...counted.map(({ key }) => key), recovery && 'drop', isNight && subject.limits.spo2 && 'timeBelow'],
+    terms: [...counted.map(({ key }) => key), recovery && 'drop', isNight && subject.limits.spo2 && 'timeBelow'],
   };
 }

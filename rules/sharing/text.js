@@ -4,8 +4,7 @@ function rowInWords({ label, cells }, columns) {
   return `${label}: ${figures.join(', ')}`;
 }
 
-/** A part of an account, under its heading. */
-export const linesOf = ({ table, lines = [] }) => [
+const linesOf = ({ table, lines = [] }) => [
   ...(table?.rows ?? []).map((row) => rowInWords(row, table.columns)),
   ...lines,
 ];

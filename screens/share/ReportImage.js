@@ -13,9 +13,9 @@ const IN_BROWSER = Platform.OS === 'web';
 const NEEDS_SHAPING = /[^ -\u052f\u2010-\u205f]/;
 const BOLD = IN_BROWSER ? { fontFamily: `${FONT.bold}, sans-serif`, fontWeight: 'bold' } : { fontFamily: FONT.bold };
 
-function Line({ text, x, y, width, size, bold, tone }) {
+function Line({ text, x, y, width, size, bold, tone, anchor }) {
   return (
-    <Text x={x} y={y} fontSize={size} fontFamily={CHART_FONT} fill={DAY[tone]} {...(bold && BOLD)}>
+    <Text x={x} y={y} textAnchor={anchor} fontSize={size} fontFamily={CHART_FONT} fill={DAY[tone]} {...(bold && BOLD)}>
       {/* Only with an inline size do the phones lay text out themselves, and so join Arabic letters and emoji. */}
       {!IN_BROWSER && NEEDS_SHAPING.test(text) ? <TSpan inlineSize={width}>{text}</TSpan> : text}
     </Text>
@@ -60,7 +60,7 @@ export default function ReportImage({ account, ref }) {
           ))}
           <Path d={rules} stroke={DAY.divider} />
           {texts.map((line) => (
-            <Line key={line.y} {...line} />
+            <Line key={`${line.x} ${line.y}`} {...line} />
           ))}
           {charts.map(({ x, y, layout }) => (
             <ChartDrawing key={y} layout={layout} colors={DAY} transform={`translate(${x} ${y})`} />

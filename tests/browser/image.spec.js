@@ -38,7 +38,9 @@ function expectWhole(image, charts) {
   expect(image).toMatchObject({ seeThrough: 0, cut: 0, charts });
   expect(image.width).toBeGreaterThanOrEqual(1080);
   expect(image.ink).toBeGreaterThan(0.02);
-  expect(image.words).toMatch(/202[67].*SpO2 at least 90%.*SpO2: average.*Dashed: limit.*not for diagnosis/);
+  expect(image.words).toMatch(
+    /202[67].*SpO2 at least 90%.*Average.* SpO2 9\d.\d%.*Dashed line: a limit.*not for diagnosis/,
+  );
 }
 
 test('a session’s image stands alone, and what the user wrote stays text', async ({ app }) => {

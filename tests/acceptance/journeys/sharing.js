@@ -24,8 +24,9 @@ export default {
     await app.type('Note', '🇳🇿'.repeat(501));
     await app.sees('A note can have 500 characters. This one has 501.');
     const note = AWKWARD_NAMES.join("'); DROP TABLE sessions; --\n");
-    await app.type('Note', note);
-    await app.sees(/^Saved\. /);
+    await app.type('Note', note, { stay: true });
+    await app.wait(1000);
+    await app.sees(/^Saved\./);
 
     await app.relaunch();
     await app.tab('Profiles');
