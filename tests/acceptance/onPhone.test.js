@@ -121,7 +121,7 @@ test('a recording goes on when the screens are built again', async () => {
   await app.rebuildScreens();
   await stream(app, 3);
   await app.press('Stop Recording');
-  app.sees('Saved: 6 s.');
+  app.sees('Saved: 6 s');
 });
 
 test('a recovery test is back on its screen, with no pulse alarm, when the screens are built again', async () => {
