@@ -31,9 +31,8 @@ export const night = (daysAgo, dips, lowest) => ({
   changeAt: (second) => (second % 100 >= 80 && second < dips * 100 ? { spo2: lowest } : {}),
 });
 
-/** Opens the oldest session of a kind, and steps on from it. */
-export async function openOfKind(app, label, steps = 0) {
+/** Opens the last of a kind that History shows, of those whose row goes on as the pattern `rest` has it. */
+export async function openOfKind(app, label, rest = '') {
   await app.tab('History');
-  await app.press(new RegExp(`${label} · `));
-  for (let step = 0; step < steps; step++) await app.press(`Next ${label.toLowerCase()}`);
+  await app.press(new RegExp(`${label} · ${rest}`));
 }

@@ -27,12 +27,12 @@ test.describe('at 390 × 844 with a notch', () => {
     page,
   }) => {
     await getLive(app);
-    await addStored(app, [...mornings(8), night(2, 5, 86), night(1, 9, 82)]);
-    await openOfKind(app, 'Reading', 7);
+    await addStored(app, [...mornings(8), { daysAgo: 0, hour: 9 }, night(2, 5, 86), { ...night(1, 9, 82), hour: 2 }]);
+    await openOfKind(app, 'Reading', '9:00');
     await app.has('band-pr', 1);
     for (const id of ['session-headline', 'session-words']) await isWhollyInView(page, id);
     await app.press('Back');
-    await openOfKind(app, 'Night', 1);
+    await openOfKind(app, 'Night', '2:00');
     await app.sees(/^Usually/);
     for (const id of ['session-headline', 'chart-spo2']) await isWhollyInView(page, id);
   });

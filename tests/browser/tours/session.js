@@ -30,7 +30,7 @@ export default async function tour(app, inspect) {
   await app.press('Cancel');
   await app.press('Back');
 
-  await openOfKind(app, 'Night', nights.length);
+  await openOfKind(app, 'Night', '11:00');
   await app.sees(/^Usually/);
   await app.has('chart-spo2', 1);
   await inspect('Night');
@@ -44,7 +44,8 @@ export default async function tour(app, inspect) {
     [150, 130],
     [165, 120],
   ]);
-  await openOfKind(app, 'Recovery test', 1);
+  await openOfKind(app, 'Recovery test');
+  await app.press('Next recovery test');
   await app.has('line-earlier', 1);
   await inspect('Recovery session');
 }
