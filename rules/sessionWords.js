@@ -1,14 +1,15 @@
 import { formatMoment } from './charts/ticks';
 import { formatDate, formatDayAndMonth, formatDuration, formatTime, localDate, offsetAt } from './time';
 
-/** A session's `dates` and `times`, as the phone's clock read at each end, and with the time that passed. */
+/** A session's `dates` and `times`, as the phone's clock read at each end, and the `duration` that passed. */
 export function describeWhen(session) {
   const [start, end] = [session.startedAt, session.endedAt].map((at) => [at, offsetAt(session, at)]);
   const isOneDay = localDate(...start) === localDate(...end);
   const times = session.seconds <= 60 ? formatTime(...start) : `${formatTime(...start)} – ${formatTime(...end)}`;
   return {
     dates: isOneDay ? formatDate(...end) : `${formatDayAndMonth(...start)} – ${formatDate(...end)}`,
-    times: `${times}, ${formatDuration(session.seconds)}`,
+    times,
+    duration: formatDuration(session.seconds),
   };
 }
 

@@ -8,6 +8,7 @@ export const FONT = { regular: 'Inter_400Regular', bold: 'Inter_700Bold' };
 /** `maxScale` is how far each size follows the phone's text size. Sizes that are large already grow least. */
 export const TYPE = {
   hero: { size: 56, line: 62, bold: true, maxScale: 1 },
+  result: { size: 48, line: 54, bold: true, maxScale: 1 },
   tile: { size: 32, line: 38, bold: true, maxScale: 1.5 },
   title: { size: 28, line: 34, bold: true, maxScale: 1.25 },
   section: { size: 20, line: 26, bold: true, maxScale: 1.6 },

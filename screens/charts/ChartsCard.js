@@ -22,7 +22,7 @@ const chartedParameters = (session, track) =>
     ({ key }) => !(session.kind === 'recovery' && key === 'pr'),
   );
 
-function Charts({ charts, places, below }) {
+function Charts({ charts, places, underAverage }) {
   const { session, track } = charts;
   const motion = useChartMotion(charts);
   // The first frame has one chart. The rest follow, and give way to a touch.
@@ -41,9 +41,14 @@ function Charts({ charts, places, below }) {
           {parameters.map((parameter, place) => (
             <Fragment key={parameter.key}>
               {place > 0 && <Divider />}
-              <ParameterChart charts={charts} parameter={parameter} motion={motion} places={places} />
+              <ParameterChart
+                charts={charts}
+                parameter={parameter}
+                motion={motion}
+                places={places}
+                underAverage={underAverage}
+              />
               {place === 0 && zooms && <ZoomBar charts={charts}>{trim}</ZoomBar>}
-              {below?.(parameter)}
             </Fragment>
           ))}
         </View>
@@ -55,7 +60,7 @@ function Charts({ charts, places, below }) {
 
 /**
  * Each parameter's figures and chart, one under the other and moving together. `charts` is from `useSessionCharts`, and
- * `below(parameter)` may give more to show under each. The figures do not need the samples, so a failed read leaves them.
+ * `underAverage(parameter)` may give more to show there. The figures do not need the samples, so a failed read leaves them.
  */
 function ChartsCard(props) {
   const { session, store, error, retry } = props.charts;

@@ -7,7 +7,7 @@ import SessionChart from './SessionChart';
 import StretchStepper from './StretchStepper';
 
 /** A parameter's figures and chart, with what there is to say about them. `places` can bring it into sight. */
-function ParameterChart({ places, withFigures = true, ...props }) {
+function ParameterChart({ places, withFigures = true, underAverage, ...props }) {
   const { charts, parameter } = props;
   const { store, session } = charts;
   const remarks = remarksOn(charts, parameter);
@@ -23,6 +23,7 @@ function ParameterChart({ places, withFigures = true, ...props }) {
       {withFigures && (
         <ChartHeading parameter={parameter} figures={session.summary[parameter.key]} onExtreme={showExtreme} />
       )}
+      {underAverage?.(parameter)}
       <SessionChart {...props} />
       <StretchStepper charts={charts} parameter={parameter} />
       {remarks !== '' && (

@@ -21,6 +21,7 @@ export default function Result({ outcome }) {
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
+        style={styles.fill}
         contentContainerStyle={styles.column}
       >
         <SessionResult sessionId={outcome.sessionId} onDone={dismissOutcome} />
@@ -30,5 +31,6 @@ export default function Result({ outcome }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   column: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tight },
 });

@@ -1,30 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../components/Field';
 import Text from '../../components/Text';
+import { useCardWidth } from '../../components/useCardWidth';
 import { MEASURE, formatMeasure } from '../../rules/measures';
-import { PARAMETERS } from '../../rules/parameters';
+import { PARAMETERS, formatAverage, withUnit } from '../../rules/parameters';
 import { nightMeasures } from '../../rules/timeBelow';
 import { describeRemark } from '../../rules/usualRange';
-import { useTextScale } from '../../theme/useTextScale';
 import { useLimits, useUnits } from '../hooks/selections';
 import Figure, { FigureRow } from './Figure';
 import Usual from './Usual';
 
 export const LEADING = { spo2: 'SpO2', pr: 'Pulse' };
 
-/** SpO2 and pulse, each on the band of what is usual. */
+// What two large figures take: so much for each character of a number, and so much for their units and the gap.
+const LARGE = { character: 27, rest: 64 };
+
+/** SpO2 and pulse, each on the band of what is usual, and as large as there is room for. */
 function LeadingAverages({ session: { summary }, usual }) {
   const units = useUnits();
-  const share = { flexGrow: 1, flexBasis: 110 * useTextScale() };
+  const numbers = Object.keys(LEADING).map((key) => formatAverage(MEASURE[key], summary[key]?.avg));
+  const fitsLarge = numbers.join('').length * LARGE.character + LARGE.rest <= useCardWidth();
   return (
     <FigureRow>
-      {Object.entries(LEADING).map(([key, label]) => (
+      {Object.entries(LEADING).map(([key, label], place) => (
         <Figure
           key={key}
           testID={`usual-${key}`}
           label={label}
-          value={summary[key] ? formatMeasure(MEASURE[key], summary[key].avg, units) : '--'}
-          style={share}
+          value={summary[key] ? withUnit(numbers[place], MEASURE[key], units) : numbers[place]}
+          variant={fitsLarge ? 'result' : 'tile'}
+          style={styles.share}
         >
           <Usual measureKey={key} usual={usual} />
         </Figure>
@@ -78,7 +83,7 @@ function SmallAverages({ session: { summary }, parameters }) {
  * What a session that is not a test came to. `comparison` is what `useUsual` gives for it. A night that stands
  * `overCharts` leaves its averages to them.
  */
-export default function Headline({ session, comparison: { usual, note, error }, overCharts }) {
+export default function Headline({ session, comparison: { usual, note, error }, overCharts, style }) {
   const isNight = session.kind === 'night' && Boolean(session.summary.spo2);
   const isSmall = ({ key }) => (isNight ? !overCharts : !LEADING[key]);
   const small = PARAMETERS.filter((parameter) => session.summary[parameter.key] && isSmall(parameter));
@@ -87,7 +92,7 @@ export default function Headline({ session, comparison: { usual, note, error }, 
     .map(([key, { remark }]) => `${describeRemark(MEASURE[key], remark)}.`);
 
   return (
-    <View testID="session-headline" style={styles.column}>
+    <View testID="session-headline" style={[styles.column, style]}>
       {isNight ? <NightFigures session={session} usual={usual} /> : <LeadingAverages session={session} usual={usual} />}
       {remarks.length > 0 && (
         <Text variant="label" bold>

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import ChartsCard from '../charts/ChartsCard';
 import RecoveryCurve from '../charts/RecoveryCurve';
@@ -14,7 +15,12 @@ export default function SessionBody({ session, usual, places }) {
   const charts = useSessionCharts(session);
   const isNight = session.kind === 'night';
   // Other kinds have the bands of SpO2 and pulse in their headline.
-  const below = ({ key }) => (isNight || !LEADING[key]) && <Usual measureKey={key} usual={usual} isNight={isNight} />;
+  const underAverage = ({ key }) =>
+    (isNight || !LEADING[key]) && (
+      <View style={styles.usual}>
+        <Usual measureKey={key} usual={usual} isNight={isNight} />
+      </View>
+    );
   const words = (
     <Card key="words" testID="session-words">
       <TagPicker session={session} />
@@ -22,7 +28,7 @@ export default function SessionBody({ session, usual, places }) {
     </Card>
   );
   const pictures = [
-    <ChartsCard key="charts" charts={charts} places={places} below={below} />,
+    <ChartsCard key="charts" charts={charts} places={places} underAverage={underAverage} />,
     <StretchesCard key="stretches" charts={charts} places={places} />,
   ];
 
@@ -38,3 +44,8 @@ export default function SessionBody({ session, usual, places }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the three figures above it.
+  usual: { width: 178, alignSelf: 'flex-end', alignItems: 'center' },
+});

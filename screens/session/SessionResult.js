@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
@@ -13,7 +13,9 @@ import Headline from './Headline';
 import NoteEditor from './NoteEditor';
 import SessionChips from './SessionChips';
 
-const ResultHeadline = ({ session }) => <Headline session={session} comparison={useUsual(session)} />;
+const TALL_PHONE = 780;
+
+const ResultHeadline = (props) => <Headline comparison={useUsual(props.session)} {...props} />;
 
 /** What a session that was just saved came to. None of it needs an answer. */
 export default function SessionResult({ sessionId, onDone }) {
@@ -21,6 +23,7 @@ export default function SessionResult({ sessionId, onDone }) {
   const { readSession } = useStores().sessions;
   const query = useQuery(sessionId, () => readSession(sessionId));
   const [isNoting, setNoting] = useState(false);
+  const air = useWindowDimensions().height >= TALL_PHONE && styles.airy;
   const session = query.data ?? query.lastData;
   if (!session) return <Pending what="this session" {...query} />;
 
@@ -30,9 +33,9 @@ export default function SessionResult({ sessionId, onDone }) {
   }
 
   return (
-    <Card testID="session-result" style={styles.card}>
+    <Card testID="session-result" style={air || styles.tight}>
       <SessionChips session={session} />
-      <ResultHeadline session={session} />
+      <ResultHeadline session={session} style={air} />
       <TagPicker session={session}>
         {!isNoting && <Chip icon="create-outline" text="Note" onPress={() => setNoting(true)} />}
       </TagPicker>
@@ -46,5 +49,6 @@ export default function SessionResult({ sessionId, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 8, gap: 6 },
+  tight: { paddingTop: 8, gap: 6 },
+  airy: { gap: 16 },
 });

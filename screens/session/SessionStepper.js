@@ -13,7 +13,7 @@ export default function SessionStepper({ session, onOpen }) {
   const { readNeighbours } = useStores().sessions;
   const { id, profileId, kind, startedAt } = session;
   const { data, error } = useQuery(`${id} ${profileId} ${kind} ${startedAt}`, () => readNeighbours(session));
-  const { dates, times } = describeWhen(session);
+  const { dates, times, duration } = describeWhen(session);
   const arrow = (icon, word, other) => (
     <IconButton
       icon={icon}
@@ -32,9 +32,12 @@ export default function SessionStepper({ session, onOpen }) {
           <Text bold center heading={2}>
             {dates}
           </Text>
-          <Text variant="label" tone="label" center>
-            {times}
-          </Text>
+          <Row accessible style={styles.times}>
+            <Text variant="label" tone="label" center>{`${times}, `}</Text>
+            <Text variant="label" tone="label">
+              {duration}
+            </Text>
+          </Row>
         </Fill>
         {arrow('chevron-forward', 'Next', data?.next)}
       </Row>
@@ -44,6 +47,7 @@ export default function SessionStepper({ session, onOpen }) {
 }
 
 const styles = StyleSheet.create({
+  times: { flexWrap: 'wrap', justifyContent: 'center', columnGap: 0 },
   // The arrows' own margins reach to the card's edge.
   row: { marginHorizontal: -12, columnGap: 0 },
 });

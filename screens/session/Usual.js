@@ -11,7 +11,7 @@ export default function Usual({ measureKey, usual, isNight }) {
   if (!isNight) return standing ? <UsualBand measure={measure} {...standing} /> : null;
   if (!Number.isFinite(standing?.median)) return null;
   return (
-    <View>
+    <View style={{ alignSelf: standing.band ? 'stretch' : 'auto' }}>
       <UsualBand measure={measure} {...standing} compact />
       <Text variant="caption" tone="label" center={Boolean(standing.band)}>
         {`Usually ${formatMeasure(measure, standing.median, units)}`}

@@ -10,6 +10,8 @@ import { makersCsv } from '../support/csvFiles';
 import { withCarriedFiles } from '../support/household';
 import { EMPTY_HISTORY, FRAME, getLive, onboard, record, send, stream } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
+import { addTests } from './recoveryFlows';
+import { openOfKind } from './resultFlows';
 
 withPhoneApp();
 
@@ -81,6 +83,16 @@ test('thresholds come back untouched when the region flag goes', async () => {
   await app.relaunch({ regionFeaturesDisabled: false });
   await app.press('Thresholds');
   app.holds('PR high limit', '77');
+});
+
+test('under the region flag a stored test is a Workout that stays one, with no recovery figure', async () => {
+  await getLive(app);
+  await addTests(app, [[160, 120]]);
+  await app.relaunch({ regionFeaturesDisabled: true });
+  await openOfKind(app, 'Workout');
+  app.has('chart-pr', 1);
+  expect(() => app.offers(/change kind/)).toThrow();
+  app.doesNotSee(/drop|recovery|peak|at 60 s/i);
 });
 
 test('the Demo panel offers no recovery under the region flag', async () => {

@@ -5,14 +5,14 @@ const plain = (text) => text.replace(/\p{Cf}/gu, '').replace(/\s/g, ' ');
 test('a night across a clock change ends at the time that the clock read, and lasts the time that passed', () => {
   const startedAt = Date.UTC(2027, 2, 14, 4);
   const clockChange = { at: Date.UTC(2027, 2, 14, 7), offset: -240 };
-  const { dates, times } = describeWhen({
+  const { dates, times, duration } = describeWhen({
     startedAt,
     endedAt: startedAt + 7 * 3600_000,
     seconds: 7 * 3600,
     utcOffset: -300,
     clockChange,
   });
-  expect([plain(dates), plain(times)]).toEqual(['Mar 13 – Mar 14, 2027', '11:00 PM – 7:00 AM, 7 h']);
+  expect([plain(dates), plain(times), duration]).toEqual(['Mar 13 – Mar 14, 2027', '11:00 PM – 7:00 AM', '7 h']);
 });
 
 test.each([
