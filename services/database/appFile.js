@@ -1,4 +1,5 @@
 import { NewerData, unlessDamaged } from '../../rules/errors';
+import { createEmitter } from '../emitter';
 import { connect, openFile } from './connection';
 import { keepOutOfBackup } from './keepOutOfBackup';
 import { withRoom } from './reserve';
@@ -7,7 +8,7 @@ import { formatOfTables, readAnySchema } from './takeover/otherFile';
 import { hasFileAside, setAside, takeOverFileAside } from './takeover/ownFile';
 
 // They are small, and damage in them could go unnoticed: a profile that no longer finds its sessions, or its limits.
-const CHECKED_AT_LAUNCH = ['profiles', 'thresholds', 'config', 'devices'];
+const CHECKED_AT_LAUNCH = ['profiles', 'thresholds', 'config', 'devices', 'trend_choices', 'health_removals'];
 
 /** 'empty', 'ready', or 'unusable' as it is. A newer release's file is refused before any write. */
 async function examine(db) {
@@ -47,19 +48,23 @@ async function openIfUsable(name) {
  * The connection to the app's own database, in today's format. An older or damaged file is taken over first, which
  * calls `onProgress({ isUpgrade, share })`. `isDamaged` is the user's word that a file which seems newer is not.
  */
-export function openAppFile(name, { clock, onProgress = () => {}, isDamaged = false }) {
-  let isFirst = true;
-  async function open(options = { isDamaged: isFirst && isDamaged }) {
-    isFirst = false;
+export async function openAppFile(name, { clock, onProgress = () => {}, isDamaged = false }) {
+  const repairs = createEmitter();
+
+  async function open({ isDamaged = false } = {}) {
     if (!(await hasFileAside(name))) {
-      const db = !options.isDamaged && (await unlessDamaged(withRoom(() => openIfUsable(name))));
+      const db = !isDamaged && (await unlessDamaged(withRoom(() => openIfUsable(name))));
       if (db) return db;
       await setAside(name);
     }
     await takeOverFileAside(name, { clock, onProgress });
+    repairs.emit();
     const db = await openFile({ name });
     await configure(db);
     return db;
   }
-  return connect({ name, clock, open });
+
+  const connection = connect(await open({ isDamaged }), { name, clock, open });
+  repairs.on(connection.announce);
+  return { ...connection, onRepair: repairs.on };
 }

@@ -1,21 +1,14 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import { unlessDamaged } from '../../rules/errors';
+import { isDamage } from '../../rules/errors';
 import { inTransaction, withFile } from './connection';
 import { wipeOldNotes, wipeOldTags } from './erasing';
 import { applicationId } from './takeover/fileFormat';
 import { lossesOf } from './takeover/restores';
 
 /** With a WAL, a second connection can read for as long as it takes while the first goes on writing. */
-async function copyTo(connection, { path, name, directory }) {
+async function beside(connection, task) {
   const { journal_mode: mode } = await connection.first('PRAGMA main.journal_mode');
-  const copy = (db) => db.runAsync('VACUUM main INTO ?', [path]);
-  const copyBeside = () => withFile({ name: connection.name }, copy);
-  if (await (mode === 'wal' ? unlessDamaged(copyBeside()) : connection.enqueue((db) => unlessDamaged(copy(db)))))
-    return;
-  await connection.repair();
-  // The first try may not have got as far as making it.
-  await deleteDatabaseAsync(name, directory).catch(() => {});
-  await connection.enqueue(copy);
+  return mode === 'wal' ? withFile({ name: connection.name }, task) : connection.enqueue(task);
 }
 
 /** What is being erased, or was never saved, is never backed up. */
@@ -36,8 +29,15 @@ export const backups = (connection) => ({
 
   /** Writes the database to `file`, and gives what a restore of it would lack, or null. */
   async write(file, { demo, onProgress }) {
-    await copyTo(connection, file);
-    await withFile(file, (db) => finish(db, { demo }));
+    async function copy() {
+      await beside(connection, async (db) => {
+        // An earlier try may have left some of it.
+        await deleteDatabaseAsync(file.name, file.directory).catch(() => {});
+        await db.runAsync('VACUUM main INTO ?', [file.path]);
+      });
+      await withFile(file, (db) => finish(db, { demo }));
+    }
+    await copy().catch((error) => (isDamage(error) ? connection.repair().then(copy) : Promise.reject(error)));
     return lossesOf(file, { clock: connection.clock, onProgress });
   },
 

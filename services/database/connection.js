@@ -49,11 +49,10 @@ export async function inTransaction(db, task) {
  *
  * A task that meets damage is run again after `open({ isDamaged: true })`, which repairs the file. The others wait.
  */
-export async function connect({ name, clock, open }) {
-  let db = await open();
+export function connect(opened, { name, clock, open }) {
+  let db = opened;
   let isBeyondRepair = false;
   const changes = createEmitter();
-  const reopenings = createEmitter();
   const inTurn = createQueue();
 
   /** If this fails there is no connection, and the next task tries again. */
@@ -61,8 +60,6 @@ export async function connect({ name, clock, open }) {
     await db?.closeAsync();
     db = null;
     db = await open(options);
-    reopenings.emit();
-    changes.emit();
   }
 
   const enqueue = (task) =>
@@ -106,6 +103,5 @@ export async function connect({ name, clock, open }) {
 
     /** For damage that was met outside the queue. */
     repair: () => inTurn(() => reopen({ isDamaged: true })),
-    onRepair: reopenings.on,
   };
 }

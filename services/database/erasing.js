@@ -88,7 +88,7 @@ export function erasing(connection) {
       await step(connection.unseen.transaction, async (db) => {
         const other = await db.getFirstAsync('SELECT 1 FROM profiles WHERE id != ? AND NOT is_being_deleted', [id]);
         refuseIf(!other && 'The last profile cannot be deleted.');
-        await db.runAsync('UPDATE profiles SET is_being_deleted = 1, health_sync = 0 WHERE id = ?', [id]);
+        await db.runAsync("UPDATE profiles SET is_being_deleted = 1, name = '', health_sync = 0 WHERE id = ?", [id]);
         await db.runAsync('DELETE FROM recordings WHERE profile_id = ?', [id]);
       });
       await finishDeleting(id);

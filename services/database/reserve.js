@@ -1,4 +1,4 @@
-import { isDiskFull } from '../../rules/errors';
+import { Refusal, isDiskFull } from '../../rules/errors';
 import { files } from './files';
 
 // Android counts as free the blocks that only the system may use.
@@ -15,7 +15,8 @@ export async function withRoom(task) {
   try {
     return await task();
   } catch (error) {
-    if (!lacksRoom(error)) throw error;
+    // A refusal for want of room says how much, which is more than the reserve.
+    if (error instanceof Refusal || !lacksRoom(error)) throw error;
     files.releaseReserve();
     return task().catch((again) => Promise.reject(lacksRoom(again) ? diskFull() : again));
   }

@@ -5,6 +5,9 @@ import { LAST_SECOND } from '../../rules/sessionEnd';
 import { readPieces } from './pieces';
 import { findSession } from './sessionRows';
 
+const TOUCH_PIECES =
+  'SELECT total(length(hex(bytes))) FROM pieces WHERE session = (SELECT key FROM sessions WHERE id = ?)';
+
 const isBetween = (low, value, high) => Number.isInteger(value) && low <= value && value <= high;
 
 /** The seconds of the recording that a session keeps. Null for times that do not fit, and would misplace every sample. */
@@ -34,6 +37,10 @@ export async function readTrack(db, session, { whole = false } = {}) {
 
 /** The one way to a saved session's samples. */
 export const sampleReader = (connection) => ({
-  read: (sessionId, options) =>
-    connection.enqueue(async (db) => readTrack(db, await findSession(db, sessionId), options)),
+  async read(sessionId, options) {
+    const track = await connection.enqueue(async (db) => readTrack(db, await findSession(db, sessionId), options));
+    // If SQLite itself cannot read the pieces, this meets that and starts a repair, which may find more of them.
+    if (track.damaged.length > 0) connection.first(TOUCH_PIECES, sessionId).catch(() => {});
+    return track;
+  },
 });

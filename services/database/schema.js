@@ -15,8 +15,8 @@ export const isFormat3 = (schema) =>
 export const createFormat3 = (db) =>
   db.execAsync(`PRAGMA auto_vacuum = FULL; BEGIN; ${FORMAT_3}; PRAGMA user_version = ${FORMAT}; COMMIT`);
 
-/** What each connection to the app's file needs before its first transaction. */
+/** What each connection to the app's file needs before its first transaction. The size check finds damage sooner. */
 export const configure = (db) =>
-  db.execAsync(
-    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA checkpoint_fullfsync = ON; PRAGMA journal_mode = WAL',
-  );
+  db.execAsync(`
+    PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cell_size_check = ON;
+    PRAGMA checkpoint_fullfsync = ON; PRAGMA journal_mode = WAL`);

@@ -1,10 +1,11 @@
 import { refuseIf } from '../../rules/errors';
 import { mapParameters } from '../../rules/parameters';
 
-/** Goes on with WHERE. */
+/** Goes on with WHERE. SQLite reads the JSON first, so that damage in it starts a repair. */
 export const SELECT_SESSIONS = `
   SELECT *, (SELECT note FROM notes WHERE session = key) AS note,
-    (SELECT json_group_array(tag) FROM session_tags WHERE session = key) AS tags
+    (SELECT json_group_array(tag) FROM session_tags WHERE session = key) AS tags,
+    json_type(spo2_below) || json_type(tried_parameters) || json_type(synced_parameters) AS checked
   FROM sessions`;
 
 const figuresOf = (row, key) =>

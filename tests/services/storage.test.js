@@ -39,10 +39,12 @@ test('a database from a newer release is refused and left untouched', async () =
 });
 
 test('a really full database keeps its own error, and a failed transaction takes no other write with it', async () => {
-  const connection = await connect({ open: () => openFile({ name: DATABASE }) });
+  const connection = connect(await openFile({ name: DATABASE }), {});
   const [{ page_count: pages }] = phone.query('PRAGMA page_count');
   await connection.first(`PRAGMA max_page_count = ${pages}`);
-  const failing = connection.transaction((db) => db.runAsync("REPLACE INTO config VALUES ('a', hex(zeroblob(99999)))"));
+  const failing = connection.transaction((db) =>
+    db.runAsync("REPLACE INTO config VALUES ('a', json_quote(hex(zeroblob(99999))))"),
+  );
   await connection.run("REPLACE INTO config VALUES ('b', '1')");
   await expect(failing).rejects.toThrow('database or disk is full');
   expect(phone.query("SELECT name FROM config WHERE name IN ('a', 'b')")).toEqual([{ name: 'b' }]);

@@ -62,9 +62,9 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
     writeProfileFlags: (storedActiveId) => life.answer('flags', () => Object.assign(phone, { storedActiveId })),
   };
 
-  async function start() {
+  async function start(opening) {
     const clock = createClock(time.forApp);
-    phone.database = await openDatabase(DATABASE, { clock });
+    phone.database = await openDatabase(DATABASE, { clock, ...opening });
     phone.source = createSensorSource({ radio: createBleRadio({ clock }), clock });
     phone.stores = await createStores({
       config: { regionFeaturesDisabled, demo: false },
@@ -111,14 +111,14 @@ export function createPhone({ regionFeaturesDisabled = false, ...options } = {})
       return open ? undefined : promise;
     },
 
-    async launch() {
+    async launch(opening) {
       await settle();
       life.alive = true;
       life.launches += 1;
       time.dropAppTimers();
       time.appTimersStopped = false;
       phone.setAppState('active');
-      await phone.until(start());
+      await phone.until(start(opening));
     },
 
     /** Everything in memory is dropped, with no clean-up. */

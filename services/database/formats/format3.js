@@ -8,8 +8,9 @@ export const FORMAT_3 = `
     health_sync INTEGER NOT NULL,
     created_at INTEGER NOT NULL,
     limits_changed_at INTEGER NOT NULL DEFAULT 0,
-    last_sync TEXT,
-    is_being_deleted INTEGER NOT NULL DEFAULT 0
+    last_sync TEXT CHECK (last_sync ISNULL OR json_valid(last_sync)),
+    -- Its name goes at once, so that one damaged bit cannot pass for this mark.
+    is_being_deleted INTEGER NOT NULL DEFAULT 0 CHECK (NOT is_being_deleted OR name = '')
   );
 
   -- A backup's profile that the user has said is the same person as one here.
@@ -37,7 +38,7 @@ export const FORMAT_3 = `
   -- How each profile last left Trends.
   CREATE TABLE trend_choices (
     profile_id TEXT PRIMARY KEY REFERENCES profiles (id) ON DELETE CASCADE,
-    json TEXT NOT NULL DEFAULT '{}',
+    json TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(json)),
     tag TEXT
   ) WITHOUT ROWID;
 
@@ -50,7 +51,7 @@ export const FORMAT_3 = `
     reports_rrp_or_pvi INTEGER NOT NULL
   ) WITHOUT ROWID;
 
-  CREATE TABLE config (name TEXT PRIMARY KEY, json TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE config (name TEXT PRIMARY KEY, json TEXT NOT NULL CHECK (json_valid(json))) WITHOUT ROWID;
 
   CREATE TABLE sessions (
     key INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -145,7 +146,7 @@ export const FORMAT_3 = `
   -- Records that wait to be taken out of the health store. A row outlives its session and its profile.
   CREATE TABLE health_removals (
     session_id TEXT PRIMARY KEY,
-    tried_parameters TEXT NOT NULL,
+    tried_parameters TEXT NOT NULL CHECK (json_valid(tried_parameters)),
     last_write_at INTEGER NOT NULL,
     is_whole INTEGER NOT NULL DEFAULT 1,
     called_at INTEGER,

@@ -10,7 +10,7 @@ import { isMoment, isText, parseJson } from './sessionFacts';
 const isThreshold = ({ parameter, low, high }) =>
   Object.hasOwn(PARAMETER, parameter) && !thresholdProblem(PARAMETER[parameter], { low, high });
 
-/** The profile's own tags that the app would accept, those on its `sessions` too. The others are taken off these. */
+/** The profile's own tags that the app would accept, those on its `sessions` first. The others are taken off these. */
 async function readTags({ db, format }, id, sessions, loss) {
   if (format === 1) return [];
   const owned = "FROM tags WHERE profile_id = ? AND typeof(name) = 'text'";
@@ -18,8 +18,9 @@ async function readTags({ db, format }, id, sessions, loss) {
     db.getAllAsync(`SELECT name, (SELECT count(*) ${owned}) AS count ${owned} LIMIT ${MOST_TAGS_READ}`, [id, id]),
   );
   if (!rows) loss.parts.add('tags');
-  const names = new Set(rows?.map(({ name }) => name));
+  const names = new Set();
   for (const { tags } of sessions) for (const name of tags) if (!isStandardTag(name)) names.add(name);
+  for (const { name } of rows ?? []) names.add(name);
   const taken = new Set([...names].slice(0, MOST_TAGS_READ).filter((name) => !tagProblem(name)));
   for (const session of sessions) session.tags = session.tags.filter((name) => taken.has(name) || isStandardTag(name));
   loss.beyondLimits += Math.max(names.size, rows?.[0]?.count ?? 0) - taken.size;
@@ -60,7 +61,7 @@ export async function readContents(source, options) {
   const loss = { sessions: [], parts: new Set(), beyondLimits: 0 };
   const { rows, isWhole } = await readRows(source.db, 'profiles');
   if (!isWhole) loss.parts.add('profiles');
-  const isDeleted = (row) => (row.is_being_deleted ?? row.is_erased) === 1;
+  const isDeleted = (row) => (row.is_being_deleted ?? row.is_erased) === 1 && row.name === '';
   const deletedProfiles = new Set(rows.filter(isDeleted).map(({ id }) => id));
   const { sessions, unsaved, stamp } = await readSessions(source, loss, { ...options, deletedProfiles });
 

@@ -38,9 +38,13 @@ export async function readRoundDamage(first, end, read) {
   return { parts, isWhole };
 }
 
-/** Picks a range of a table's rows, with no index. The limit keeps SQLite from looking at the page after the last. */
-export const rowRange = (table, from, to) =>
-  `${table} NOT INDEXED WHERE rowid >= ${from} AND rowid < ${to} ORDER BY rowid LIMIT ${to - from}`;
+/**
+ * Picks a range of a table's rows, with no index. The limit keeps SQLite from looking at the page after the last. The
+ * last range has no end, since a row whose number is damaged could otherwise end it early.
+ */
+export const rowRange = (table, from, to) => `
+  ${table} NOT INDEXED WHERE rowid >= ${from} ${to < BEYOND_LAST_ROW ? `AND rowid < ${to}` : ''}
+  ORDER BY rowid LIMIT ${to - from}`;
 
 export const readRowRanges = (read) => readRoundDamage(0, BEYOND_LAST_ROW, read);
 
