@@ -33,7 +33,7 @@ export default function BackupSettings() {
       <Fact label="Last backup" value={last ? formatDateAndTime(last.at, last.offset) : 'Never'} />
       <Text variant="label" tone="label">
         Your data is left out of this phone’s cloud backup. A backup is one file with every profile in it, and it is not
-        encrypted. Restoring only adds: it never removes or changes a session.
+        encrypted. A restore never deletes a session.
       </Text>
       <Button title="Back up now" icon="archive-outline" onPress={begin} />
       <FieldError message={problem} />
