@@ -4,8 +4,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { toReading } from '../../rules/readings';
-import { recoveryResult } from '../../rules/recovery';
-import { summariseSamples } from '../../rules/summariser';
+import { COLUMNS, createTrack, setSample, sliceTrack } from '../../rules/samples/track';
 import { START, frameAt } from '../fixtures/releasedData';
 import { createPhone } from './phone';
 
@@ -19,15 +18,38 @@ export function withCarriedFiles() {
   return (name) => path.join(folder, name);
 }
 
-export async function addSession(phone, profileId, { seconds = 8, daysAgo = 1, tags = [], note, ...fields } = {}) {
+export const HOUR = 3600;
+
+let wholeDay = null;
+
+/** The first `seconds` of a day of the fixtures' readings. */
+export function trackFor(seconds) {
+  if (!(wholeDay?.seconds >= seconds)) {
+    wholeDay = createTrack(seconds > HOUR ? 24 * HOUR : HOUR);
+    for (let second = 0; second < wholeDay.seconds; second++) setSample(wholeDay, second, toReading(frameAt(second)));
+  }
+  return sliceTrack(wholeDay, 0, seconds);
+}
+
+/** How many samples of a stored session are those of `trackFor`. It throws on one that is not. */
+export async function countRightSamples(phone, id) {
+  const track = await phone.database.samples.read(id, { whole: true });
+  const expected = trackFor(track.seconds);
+  let count = 0;
+  for (let second = 0; second < track.seconds; second++) {
+    if (track.flags[second] === 0) continue;
+    const wrong = COLUMNS.find((name) => track[name][second] !== expected[name][second]);
+    if (wrong) throw new Error(`Session ${id} has a wrong ${wrong} at second ${second}.`);
+    count += 1;
+  }
+  return count;
+}
+
+export async function addSession(phone, profileId, { seconds = 8, daysAgo = 1, ...fields } = {}) {
   const startedAt = START - daysAgo * DAY_MS;
-  const session = { id: randomUUID(), profileId, deviceId: 'AA', type: 'spot', startedAt, utcOffset: 60, ...fields };
-  const samples = Array.from({ length: seconds }, (_, second) => ({ ...toReading(frameAt(second)), second }));
-  const recovery = session.type === 'recovery' ? recoveryResult(samples) : null;
-  await phone.database.recordings.writerFor(session).save({ samples, results: summariseSamples(samples), recovery });
-  if (tags.length > 0) await phone.database.tags.attach(session.id, tags);
-  if (note) await phone.database.notes.save(session.id, note);
-  return session.id;
+  const facts = { id: randomUUID(), profileId, deviceId: 'AA', type: 'spot', startedAt, utcOffset: 60, ...fields };
+  await phone.database.sessions.add([{ facts, track: trackFor(seconds) }]);
+  return facts.id;
 }
 
 /** A new phone. Each of `people` is a profile's fields, perhaps with `sessions` and `thresholds`. */
@@ -42,25 +64,20 @@ export async function phoneOf(people, options) {
   return phone;
 }
 
-const withoutKey = (rows) => rows.map(({ session, ...row }) => row);
-
-/** All that a restore must carry of each session, by its id. */
+/** All that is stored of each session, by its id. Its samples are there as their checksums. */
 export function sessionsOn(phone) {
-  const sessions = phone.query(`
-    SELECT key, id, profile_id, device_id, type, started_at, utc_offset, local_date, ended_at, sample_count, note, is_long
-    FROM sessions WHERE state = 'saved'`);
-  const partsOf = (key) =>
-    ['samples', 'summaries', 'overviews', 'recoveries', 'session_tags'].map((table) => [
-      table,
-      JSON.stringify(withoutKey(phone.query(`SELECT * FROM ${table} WHERE session = ?`, key))),
-    ]);
-  return Object.fromEntries(
-    sessions.map(({ key, ...row }) => [row.id, { ...row, ...Object.fromEntries(partsOf(key)) }]),
-  );
+  const rows = phone.query(`
+    SELECT *, (SELECT note FROM notes WHERE session = key) AS note,
+      (SELECT json_group_array(tag) FROM session_tags WHERE session = key) AS tags,
+      (SELECT group_concat(hex(checksum) ORDER BY position) FROM pieces WHERE session = key) AS pieces
+    FROM sessions`);
+  // A restore notes that a session which was never sent has nothing in the health store.
+  const held = (row) => (row.sync_state === 'synced' ? row.synced_parameters : null);
+  return Object.fromEntries(rows.map(({ key, ...row }) => [row.id, { ...row, synced_parameters: held(row) }]));
 }
 
 export const contentsOf = (phone) => ({
-  profiles: phone.query('SELECT id, name, birth_year, created_at, session_count FROM profiles ORDER BY key'),
+  profiles: phone.query('SELECT id, name, birth_year, created_at, limits_changed_at FROM profiles ORDER BY key'),
   thresholds: phone.query('SELECT * FROM thresholds'),
   tags: phone.query('SELECT * FROM tags'),
   sessions: sessionsOn(phone),

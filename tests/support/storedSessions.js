@@ -8,8 +8,6 @@ import { disk } from '../fakes/disk';
 import { WIRE } from '../fakes/wire';
 import { DATABASE, RESTING, createPhone } from './phone';
 
-const DAY_MS = 86_400_000;
-
 export const databaseFile = () => path.join(disk.folder, DATABASE);
 
 /** The names of the app's files in which `text` can be read. */
@@ -40,36 +38,6 @@ export async function storeSession(
   return session.id;
 }
 
-/** Adds `count` copies of the saved sessions in a database of any format, each a day before the last, and closes it. */
-export function repeatSessions(db, count) {
-  const copy = (table, keyColumn, changes) => {
-    const values = db.pragma(`table_info(${table})`).map(({ name }) => changes[name] ?? name);
-    return db.prepare(`INSERT INTO ${table} SELECT ${values} FROM ${table} WHERE ${keyColumn} = :original`);
-  };
-  const copySession = copy('sessions', 'key', {
-    key: 'NULL',
-    id: ':id',
-    started_at: `started_at - :days * ${DAY_MS}`,
-    ended_at: `ended_at - :days * ${DAY_MS}`,
-    local_date: "date(local_date, -:days || ' days')",
-  });
-  const copyRest = ['samples', 'summaries', 'overviews', 'recoveries'].map((table) =>
-    copy(table, 'session', { session: ':key' }),
-  );
-  const originals = db.prepare("SELECT key FROM sessions WHERE state = 'saved'").pluck().all();
-  db.transaction(() => {
-    for (let n = 0; n < count; n++) {
-      const original = originals[n % originals.length];
-      const days = originals.length * (1 + Math.floor(n / originals.length));
-      const key = copySession.run({ original, id: randomUUID(), days }).lastInsertRowid;
-      for (const statement of copyRest) statement.run({ original, key });
-    }
-    db.exec(`UPDATE profiles SET session_count = (
-      SELECT count(*) FROM sessions WHERE profile_id = profiles.id AND state = 'saved')`);
-  })();
-  db.close();
-}
-
 /** A phone that is not launched yet, with its sensor in reach. `bytes` is its database. */
 export function phoneWith({ bytes, ...options } = {}) {
   const phone = createPhone(options);
@@ -77,10 +45,6 @@ export function phoneWith({ bytes, ...options } = {}) {
   if (bytes) fs.writeFileSync(databaseFile(), bytes);
   return phone;
 }
-
-/** Writes the database of the first release, as it left it. */
-export const installFormat1 = () =>
-  disk.open(DATABASE).exec(fs.readFileSync('tests/fixtures/format-1.sql', 'utf8')).exec('PRAGMA journal_mode = WAL');
 
 /** Waits for the work behind a launch or a delete. */
 export const upkeepDone = (phone) => phone.until(phone.database.erasing.resume());

@@ -1,40 +1,44 @@
 import * as fc from 'fast-check';
 import { sameName } from '../../rules/profileNames';
-import { planProfiles } from '../../rules/restorePlan';
+import { planRestore } from '../../rules/restorePlan';
 import { formatBytes } from '../../rules/space';
 import { nameProblem } from '../../rules/typedInput';
 import { forAll } from './properties';
 
-const names = (...list) => list.map((name, place) => ({ id: `backup ${place}`, name }));
+const profile = (fields) => ({ limitsChangedAt: 0, tags: [], joinedIds: [], ...fields, thresholds: [] });
+const NO_LOSS = { sessions: [], beyondLimits: 0 };
+
+const planProfiles = (inBackup, onPhone, strangers) =>
+  planRestore(
+    { profiles: inBackup.map(profile), sessions: [], loss: NO_LOSS },
+    { profiles: onPhone.map(profile), sessions: [] },
+    strangers,
+  ).profiles;
 
 test('a number never takes a name that another profile of the backup has', () => {
-  const plan = planProfiles(names('Sam', 'Sam 2'), [{ id: 'own', name: 'sam', isEmpty: false }]);
+  const inBackup = ['Sam', 'Sam 2'].map((name) => ({ id: name, name }));
+  const plan = planProfiles(inBackup, [{ id: 'own', name: 'sam' }], ['Sam']);
   expect(plan.map(({ name }) => name)).toEqual(['Sam 3', 'Sam 2']);
 });
 
-test('every profile ends with a valid name of its own, and only an empty one is replaced, once', () => {
+test('every profile ends with a valid name of its own, no two share a home, and a second time asks nothing', () => {
   const name = fc.constantFrom('Sam', 'SAM', 'Sam 2', 'Jo', 'x'.repeat(30), '👩‍👩‍👧'.repeat(30));
   const id = fc.integer({ min: 1, max: 8 });
-  const selector = (profile) => profile.id;
+  const selector = (one) => one.id;
   const inBackup = fc.uniqueArray(fc.record({ id, name }), { selector });
   const onPhone = fc
-    .uniqueArray(fc.record({ id, name, isEmpty: fc.boolean(), healthSync: fc.boolean() }), { selector })
+    .uniqueArray(fc.record({ id, name, healthSync: fc.boolean() }), { selector })
     .map((list) => list.filter((one) => list.find((other) => sameName(one.name, other.name)) === one));
 
-  forAll([inBackup, onPhone], (arriving, own) => {
-    const added = planProfiles(arriving, own).filter(({ isNew }) => isNew);
-    const replaced = added.map(({ replaces }) => own.find((profile) => profile.id === replaces));
-    const after = [...own.filter((profile) => !replaced.includes(profile)), ...added];
-    expect(added.map(({ healthSync }) => healthSync)).toEqual(replaced.map((gone) => gone?.healthSync ?? false));
-    expect(replaced.every((gone) => !gone || gone.isEmpty)).toBe(true);
-    expect(after.map(selector)).toEqual(expect.arrayContaining(arriving.map(selector)));
-    for (const profile of after) {
-      expect([nameProblem(profile.name), after.filter((other) => sameName(other.name, profile.name)).length]).toEqual([
-        null,
-        1,
-      ]);
+  forAll([inBackup, onPhone, fc.array(id)], (arriving, own, strangers) => {
+    const plan = planProfiles(arriving, own, strangers);
+    const after = [...own.filter((one) => !plan.some((written) => written.id === one.id)), ...plan];
+    expect(new Set(plan.map(selector)).size).toBe(arriving.length);
+    for (const { id: key, name: given, healthSync } of after) {
+      expect([nameProblem(given), after.filter((other) => sameName(other.name, given)).length]).toEqual([null, 1]);
+      expect(healthSync).toBe(own.find((one) => one.id === key)?.healthSync ?? false);
     }
-    expect(planProfiles(arriving, after).some(({ isNew }) => isNew)).toBe(false);
+    expect(planProfiles(arriving, after).filter(({ isNew, namesake }) => isNew || namesake)).toEqual([]);
   });
 });
 
