@@ -1,6 +1,7 @@
 // Usage: npm run soak -- [--short] [--seed N] [--histories N]
 import { parseArgs } from 'node:util';
 import { Platform } from 'react-native';
+import { flipBytes } from '../../tests/support/flippedFile';
 import { playHealthHistories } from '../../tests/support/healthHistory';
 import { recordNightInBackground } from './backgroundNight';
 import { measureConclusions } from './conclusions';
@@ -27,8 +28,8 @@ export async function main(args) {
   const { values } = parseArgs({ args, options: OPTIONS });
   const firstSeed = Number(values.seed);
   const size = values.short
-    ? { histories: 200, kills: 10, nights: 2, hours: 3 }
-    : { histories: 10_000, kills: 200, nights: 20, hours: 24 };
+    ? { histories: 200, kills: 11, flips: 20, nights: 2, hours: 3 }
+    : { histories: 10_000, kills: 200, flips: 3000, nights: 20, hours: 24 };
   const histories = Number(values.histories ?? size.histories);
   if (![firstSeed, histories].every(Number.isInteger))
     throw Object.assign(new Error('--seed and --histories take whole numbers.'), { forUser: true });
@@ -55,6 +56,7 @@ export async function main(args) {
   }
   report(`Nights in the background: ${size.nights}`, nights);
   report(`Real kills: ${size.kills}`, await runRealKills(size.kills, firstSeed));
+  report(`Flipped bytes: ${size.flips}`, await flipBytes(size.flips, firstSeed));
   report('Long recording', await runLongRecording(size.hours, firstSeed));
   for (const os of values.short ? [] : ['ios', 'android']) {
     Platform.OS = os;

@@ -8,12 +8,17 @@ import { sessionsOf } from './startingData';
 export const backingUp = {
   startsFrom: 'history',
   prepare: (phone) => phone.launch(),
-  work: (phone) => phone.until(phone.state('backup').make()),
+
+  work(phone, { folder }) {
+    phone.state('backup').begin();
+    fileSystem.picks = folder;
+    return phone.until(phone.state('backup').save());
+  },
 
   async check(phone, { before, folder }) {
     assert.deepEqual([sessionsOf(phone), fileSystem.cachedFiles()], [before, []]);
     const backup = path.join(folder, 'second try');
-    assert.deepEqual(await backUpTo(phone, backup), { leftOut: [] });
+    assert.deepEqual(await backUpTo(phone, backup), { losses: null });
 
     const newPhone = createPhone();
     await newPhone.launch();

@@ -17,6 +17,8 @@ export const restoring = {
       arrived,
       history.filter(({ id }) => arrived.some((session) => session.id === id)),
     );
+    if (arrived.length > 0 && arrived.length < history.length)
+      assert.equal(phone.stores.unfinished.leftOver(), 'restore');
     assert.equal((await restore(phone, context)).added, history.length - arrived.length);
     assert.deepEqual(sessionsOf(phone), history);
   },

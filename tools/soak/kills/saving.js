@@ -10,9 +10,8 @@ export const saving = {
 
   async check(phone, { before }) {
     await save(phone);
-    assert.deepEqual(
-      sessionsOf(phone),
-      before.map((session) => ({ ...session, state: 'saved', summaries: 5 })),
-    );
+    const added = sessionsOf(phone).filter(({ id }) => !before.some((session) => session.id === id));
+    assert.deepEqual([sessionsOf(phone).length, added.map(({ samples }) => samples)], [before.length + 1, [2000]]);
+    assert.deepEqual(phone.query('SELECT 1 FROM recordings'), []);
   },
 };
