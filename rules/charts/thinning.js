@@ -1,5 +1,4 @@
 import { forEachValue } from '../samples/track';
-import { countSamples } from '../summariser';
 
 // A line is thinned to columns. A column is `{ from, to, x, lowest, highest, count }`, so that a short dip and a short
 // gap both show. Columns begin at multiples of their width, so they keep their shape while a chart is moved.
@@ -72,6 +71,3 @@ const hasAny = (track, parameter, grade) =>
 export const hasLowConfidence = (track, parameter) => hasAny(track, parameter, 'low');
 
 export const hasLine = (track, parameter) => hasAny(track, parameter, 'good') || hasLowConfidence(track, parameter);
-
-// For state/shareSubjects.js, until it hands the track on by itself.
-export const excerptOf = (track) => ({ ...track, ...countSamples(track) });

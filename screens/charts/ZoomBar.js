@@ -17,28 +17,34 @@ export function ChartButton(props) {
   return <IconButton tone="value" style={[styles.button, { backgroundColor: useColors().inset }]} {...props} />;
 }
 
-function Span({ store }) {
+function SpanButton({ store, disabled }) {
+  const span = useStore(store, ({ view }) => formatDuration(spanOf(view)));
+  const look = { width: SPAN_WIDTH * Math.min(useTextScale(), 1.5), backgroundColor: useColors().inset };
   return (
-    <Text testID="chart-span" variant="barCaption" digits center>
-      {useStore(store, ({ view }) => formatDuration(spanOf(view)))}
-    </Text>
+    <Touchable
+      aria-label={`${span} in view: show the whole session`}
+      disabled={disabled}
+      style={[styles.button, look]}
+      onPress={store.getState().showWhole}
+    >
+      <Text testID="chart-span" variant="barCaption" digits center>
+        {span}
+      </Text>
+    </Touchable>
   );
 }
 
 /** One row that zooms all of a session's charts. A press on the span in its middle shows the whole session again. */
 export default function ZoomBar({ charts: { store, session }, children }) {
-  const { zoom, showWhole } = store.getState();
+  const { zoom } = store.getState();
   const isWhole = useStore(store, ({ view }) => spanOf(view) === session.seconds);
   const isNarrowest = useStore(store, ({ view }) => !canZoomIn(view));
-  const middle = { width: SPAN_WIDTH * Math.min(useTextScale(), 1.5), backgroundColor: useColors().inset };
   return (
     <Row spread style={styles.bar}>
       {children}
       <Row style={styles.zoom}>
         <ChartButton label="Zoom out" icon="remove" disabled={isWhole} onPress={() => zoom(-1)} />
-        <Touchable aria-label="Whole session" disabled={isWhole} style={[styles.button, middle]} onPress={showWhole}>
-          <Span store={store} />
-        </Touchable>
+        <SpanButton store={store} disabled={isWhole} />
         <ChartButton label="Zoom in" icon="add" disabled={isNarrowest} onPress={() => zoom(1)} />
       </Row>
     </Row>

@@ -47,7 +47,7 @@ export default {
     await app.press('Next stretch');
     await app.shows('stretch-stepper', /Stretch 2 of 6/);
     await app.shows('readout-spo2', /11:00:00.PM88%/);
-    await app.press('Whole session');
+    await app.press(/show the whole session/);
     await app.shows('chart-span', /^1 h 20 min$/);
 
     await app.press(/^Max 77/);
