@@ -72,7 +72,7 @@ function bandsTable({ summary, spo2Below }) {
 export function sessionAccount(subject, { units, withTags, withNote }) {
   const { session, track } = subject;
   const { summary, recovery, tags, note } = session;
-  const { dates, times } = describeWhen(session);
+  const { dates, times, duration } = describeWhen(session);
   const measures = PARAMETERS.map(({ key }) => MEASURE[key]);
   const counted = measures.filter(({ key }) => summary[key]);
   const drawn = measures.filter((measure) => hasLine(track, measure));
@@ -89,7 +89,7 @@ export function sessionAccount(subject, { units, withTags, withNote }) {
   };
   return {
     title: kindLabel(session),
-    when: [dates, times],
+    when: [dates, `${times}, ${duration}`],
     facts: [
       ['Tags', withTags && tags.map(isolate).join(', ')],
       ['Note', withNote && note && isolate(note)],

@@ -81,7 +81,7 @@ test.each(CHANGES)(
       const times = `${clock.minute(start)} – ${clock.minute(end)}, ${formatDuration(before + after)}`;
 
       const when = describeWhen(session);
-expect(plain(`${when.times}, ${when.duration}`)).toBe(times);
+      expect(plain(`${when.times}, ${when.duration}`)).toBe(times);
       expect(plain(sessionDates(session))).toBe([...new Set([start, end].map(clock.day))].join(' – '));
 
       const stretches = stretchesOf(track, DEFAULT_THRESHOLDS).spo2;

@@ -82,7 +82,7 @@ const healthRecords = () =>
 
 const marked = (account) => ({ ...account, marks: [true, true, true, true] });
 
-/** `make(phone, from, to)` gives the id of a session of those seconds of one signal, which begins at `start`. */
+/** `make(phone, from, to)` gives the id of a session of those seconds of one signal. The phone's clock begins at `start`. */
 async function expectTrimToEqualItsPart({ start, seconds, wanted, make }) {
   const file = path.join(folder, 'backup.db');
   let phone = await newPhone(start);
@@ -143,7 +143,7 @@ test('so does one of hours, whose trim changes its kind, its date and the clock 
       );
       return facts.id;
     }
-    await expectTrimToEqualItsPart({ start: EVENING, seconds, wanted, make });
+    await expectTrimToEqualItsPart({ start: EVENING + seconds * 1000, seconds, wanted, make });
   }
   const seconds = 4.5 * HOUR;
   await holds({ seconds, wanted: { from: 0, to: HOUR } });
