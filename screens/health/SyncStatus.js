@@ -25,7 +25,7 @@ export default function SyncStatus({ session }) {
 
   const standing = standingOf(session, removal.data);
   const { icon, tone = 'label', text, send: sendTitle } = STANDINGS[standing];
-  const remark = isThrottled && isWaiting(session) ? describeQuota(storeName) : remarkOn(standing, session);
+  const remark = isThrottled && isWaiting(session) ? describeQuota(storeName) : remarkOn(standing, session, syncs);
   const isBeingSent = standing === 'pending' && busy;
   const canSend = syncs && !isBeingSent && (isWaiting(session) || (access && isWorthSending(session, access)));
 

@@ -19,20 +19,26 @@ export const STANDINGS = {
 
 function describeLeftOut(session) {
   const { held, leftOut } = storedAverages(session) ?? {};
-  return leftOut?.length > 0 && `Sent: ${listLabels(held, 'and')}. Left out: ${listLabels(leftOut, 'and')}.`;
+  return (
+    held?.length > 0 &&
+    leftOut.length > 0 &&
+    `Sent: ${listLabels(held, 'and')}. Left out: ${listLabels(leftOut, 'and')}.`
+  );
 }
 
-/** What there is to add to a standing's own words, or an empty text. */
-export function remarkOn(standing, session) {
+/** What there is to add to a standing's own words, or an empty text. `syncs` is whether the session's profile does. */
+export function remarkOn(standing, session, syncs) {
+  const turnOn = !syncs && 'To send it again, turn on sync for this profile.';
   const remarks = {
     synced: [!session.syncedParameters && 'If any of it is missing there, send it again. Nothing is doubled.'],
-    restored: [describeLeftOut(session), 'This phone may not have it.'],
+    restored: [describeLeftOut(session), 'This phone may not have it.', turnOn],
+    outdated: [turnOn],
     partly: [describeLeftOut(session)],
     failed: ['The session is safe here.', TRIES_AGAIN],
     removing: [TRIES_AGAIN],
     off: [
       session.syncCaveat === 'outdated' && 'It holds the earlier averages.',
-      session.syncedParameters?.length > 0 && 'What was sent earlier is still there.',
+      !session.syncCaveat && session.syncedParameters?.length > 0 && 'What was sent earlier is still there.',
     ],
   };
   return (remarks[standing] ?? []).filter(Boolean).join(' ');

@@ -40,7 +40,7 @@ test('a session that the first release synced can be sent again, and removed', a
   await app.shows('health-settings', /Last sync[^N]*2027/);
   await app.press('Back');
   await app.tab('History');
-  await app.press(/^(Reading|Night) · /);
+  await app.press(/^Workout · /);
   await app.sees(`Synced to ${STORE}`);
   await app.press('Send again');
   await app.doesNotSee('Send again');
