@@ -1,25 +1,46 @@
-import { runsOf } from './thinning';
+import { columnWidthFor, runsOf } from './thinning';
 import { dayTicks } from './ticks';
 
+const PIXELS_PER_COLUMN = 2;
 const FROM_ZERO = { low: 0, high: 0 };
 
 /** A value as the chart's axis has it. */
 export const onAxis = (measure, value) => value / (measure.axis?.per ?? 1);
 
-/** A column for each day, so that a day without data ends a run. */
-const lineOf = (days, measure) =>
-  runsOf(
-    days.map(({ day, value }) => {
-      const y = onAxis(measure, value);
-      return { from: day, to: day + 1, x: day, lowest: y, highest: y, count: 1 };
-    }),
-  );
+/** Days as columns (see thinning.js) that are `width` days wide, each with the `total` of its values. */
+function columnsOf(days, measure, width) {
+  const columns = [];
+  let column = null;
+  for (const { day, value } of days) {
+    const y = onAxis(measure, value);
+    if (!column || Math.floor(day / width) > Math.floor(column.from / width)) {
+      columns.push((column = { from: day, lowest: y, highest: y, total: 0, count: 0 }));
+    }
+    column.to = day + 1;
+    column.x = (column.from + day) / 2;
+    column.lowest = Math.min(column.lowest, y);
+    column.highest = Math.max(column.highest, y);
+    column.total += y;
+    column.count += 1;
+  }
+  return columns;
+}
+
+/** Over years, where a day is less than a pixel, the average has one point in a column and breaks at an empty one. */
+function averageLine(weekly, measure, width) {
+  const points = columnsOf(weekly, measure, width).map(({ from, x, total, count }) => {
+    const place = Math.floor(from / width);
+    return { from: place, to: place + 1, count: 1, x, lowest: total / count, highest: total / count };
+  });
+  return runsOf(points);
+}
 
 /** A trend as a chart (see chartData.js): a dot for each day, or in a long range a faint line under its weekly average. */
 export function trendChart({ days, weekly, firstDay, dayCount }, measure) {
   const [first, last] = [firstDay, firstDay + dayCount - 1];
-  const daily = lineOf(days, measure);
-  const lines = weekly ? { faint: daily, bold: lineOf(weekly, measure) } : { good: daily };
+  const width = weekly ? columnWidthFor(dayCount * PIXELS_PER_COLUMN) : 1;
+  const daily = runsOf(columnsOf(days, measure, width));
+  const lines = weekly ? { faint: daily, bold: averageLine(weekly, measure, width) } : { good: daily };
   const takesIn = measure.ofDay === 'sum' ? FROM_ZERO : null;
   return { first, last, lines, gaps: [], tickSets: dayTicks(first, last), dotted: !weekly, takesIn };
 }
