@@ -1,3 +1,4 @@
+import { measuresOf } from './measures';
 import { clearDifference, comparer } from './statistics';
 import { sortTags } from './tags';
 
@@ -24,12 +25,12 @@ function compareTagsOn(measure, sessions, limits) {
 }
 
 /**
- * What goes with a tag in sessions of one kind, which come in time order. `found` has each clear difference, strongest
- * first, as with the tag less without it. `unclear` names the other tags. With `onlyTag`, the rest are still counted
- * as tries, so that picking a tag cannot make a finding.
+ * What goes with a tag, in a range as `sumUpRange` gives it. `found` has each clear difference, strongest first, as with
+ * the tag less without it. `unclear` names the other tags. In a range of one tag the others still count as `tries`, so
+ * that picking a tag cannot make a finding.
  */
-export function findingsOf(sessions, measures, limits, onlyTag) {
-  const tried = measures.flatMap((measure) => compareTagsOn(measure, sessions, limits));
+export function findingsOf({ sessions, kind, limits, tag: onlyTag }) {
+  const tried = measuresOf(kind, limits).flatMap((measure) => compareTagsOn(measure, sessions, limits));
   const isAsked = (tag) => !onlyTag || tag === onlyTag;
   const found = tried
     .flatMap(({ comparison, ...subject }) => {

@@ -1,5 +1,4 @@
 import { dayOfDate } from './dateRanges';
-import { findingsOf } from './findings';
 import { measuresOf } from './measures';
 import { clearDifference, comparer, mean } from './statistics';
 
@@ -83,10 +82,20 @@ function trendOf(sessions, measure, { dates, limits, tries }) {
   };
 }
 
+/** Each measure's trend by its key, worked out when it is first asked for. A screen shows only one or two. */
+function onDemand(measures, trendFor) {
+  const trends = {};
+  for (const measure of measures) {
+    let trend;
+    Object.defineProperty(trends, measure.key, { enumerable: true, get: () => (trend ??= trendFor(measure)) });
+  }
+  return trends;
+}
+
 /**
- * All that is concluded about one kind of session over `dates`, perhaps only those with a `tag`. `sessions` are all of
- * that kind, in time order, from the start of the range before. It has a trend for each measure of the kind, and
- * `measures` lists those that have a value in the range.
+ * One kind of session over `dates`, perhaps only those with a `tag`. It takes all sessions of that kind in time order,
+ * from the start of the range before. It gives the `trends` of the kind's measures, the `measures` that have a value in
+ * the range, and the range's `sessions` whatever their tags, of which `count` have the tag.
  */
 export function sumUpRange(sessions, { kind, dates, tag, limits }) {
   const firstDay = dates.from ? dayOfDate(dates.from) : -Infinity;
@@ -95,15 +104,6 @@ export function sumUpRange(sessions, { kind, dates, tag, limits }) {
   const shown = inRange(chosen);
   const ofKind = measuresOf(kind, limits);
   const measures = ofKind.filter((measure) => shown.some((session) => measure.valueIn(session, limits) !== null));
-  const trendFor = (measure) => trendOf(chosen, measure, { dates, limits, tries: measures.length });
-  return {
-    kind,
-    dates,
-    tag,
-    limits,
-    count: shown.length,
-    measures,
-    trends: Object.fromEntries(ofKind.map((measure) => [measure.key, trendFor(measure)])),
-    findings: findingsOf(inRange(sessions), ofKind, limits, tag),
-  };
+  const trends = onDemand(ofKind, (measure) => trendOf(chosen, measure, { dates, limits, tries: measures.length }));
+  return { kind, dates, tag, limits, sessions: inRange(sessions), count: shown.length, measures, trends };
 }

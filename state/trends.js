@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { addDays, datesBefore, reachOf } from '../rules/dateRanges';
+import { findingsOf } from '../rules/findings';
 import { localDate } from '../rules/time';
 import { sumUpRange } from '../rules/trends';
 import { USUAL, besideUsual, describeNoRange } from '../rules/usualRange';
@@ -13,32 +14,40 @@ export function createTrends({ database, clock, thresholds }) {
 
   /** The sessions that make the usual range as it stood at the end of a date, or stands now. */
   const readRecent = (profileId, kind, date = today()) =>
-    earlier(profileId, kind, date < today() ? endOf(date) : clock.now() + 1);
+    earlier(profileId, kind, limitsFor(profileId), date < today() ? endOf(date) : clock.now() + 1);
+
+  /** See `sumUpRange`. `from` is null for All. */
+  async function readTrends(profileId, { kind, from, to, tag = null }) {
+    const dates = { from, to };
+    const limits = limitsFor(profileId);
+    const reach = reachOf({ from: datesBefore(dates)?.from, to }, today());
+    return sumUpRange(await between(profileId, kind, limits, reach), { kind, dates, tag, limits });
+  }
 
   return {
     today,
     reach: (dates) => reachOf(dates, today()),
     readOpening: opening,
     readRecent,
+    readTrends,
     saveChoice,
     saveTag,
 
     /** Returns a function that cancels. */
     atMidnight: (run) => clock.after(endOf(today()) - clock.now(), run),
 
-    /** See `sumUpRange`. `from` is null for All. */
-    async readRange(profileId, { kind, from, to, tag = null }) {
-      const dates = { from, to };
-      const sessions = await between(profileId, kind, reachOf({ from: datesBefore(dates)?.from, to }, today()));
-      return sumUpRange(sessions, { kind, dates, tag, limits: limitsFor(profileId) });
+    async readRange(profileId, selection) {
+      const range = await readTrends(profileId, selection);
+      return { ...range, findings: findingsOf(range) };
     },
 
     /** A session's measures beside the `usual`, with a `note` if it has no usual range. */
     async readUsual(session) {
       const { profileId, kind, startedAt } = session;
       if (kind === 'recovery') return { usual: {}, note: null };
-      const before = await earlier(profileId, kind, startedAt);
-      const usual = besideUsual(session, before, limitsFor(profileId));
+      const limits = limitsFor(profileId);
+      const before = await earlier(profileId, kind, limits, startedAt);
+      const usual = besideUsual(session, before, limits);
       if (before.length >= USUAL.needs) return { usual, note: null };
       return { usual, note: describeNoRange(kind, before.length, (await readRecent(profileId, kind)).length) };
     },

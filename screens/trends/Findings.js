@@ -1,8 +1,10 @@
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Card, { Divider } from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
+import { findingsOf } from '../../rules/findings';
 import { nounOfKind } from '../../rules/sessionKinds';
 import { NEEDED_ON_EACH_SIDE } from '../../rules/statistics';
 import { describeCounts, describeUnclear, findingInParts } from '../../rules/trendWords';
@@ -27,12 +29,20 @@ function Finding({ finding, kind, limits }) {
 }
 
 /** What goes with each tag, across all the measures of the kind in view. With no tags it is not there. */
-export default function Findings({ view: { findings, kind, limits } }) {
+export default function Findings({ view }) {
+  // They are worked out after the plot is drawn, so that years of sessions do not hold it up.
+  const range = useDeferredValue(view, null);
+  const { sessions, kind, limits, tag } = range ?? {};
+  const findings = useMemo(
+    () => sessions && findingsOf({ sessions, kind, limits, tag }),
+    [sessions, kind, limits, tag],
+  );
+  if (!findings) return null;
   const { found, unclear, tries } = findings;
   if (found.length + unclear.length === 0) return null;
   const needed = `A tag is compared once the range has ${NEEDED_ON_EACH_SIDE} ${nounOfKind(kind)}s with it and ${NEEDED_ON_EACH_SIDE} without.`;
   return (
-    <Card title="Findings" testID="findings">
+    <Card title="Findings" testID="findings" aria-busy={sessions !== view.sessions}>
       {found.map((finding) => (
         <Finding key={`${finding.measure.key} ${finding.tag}`} finding={finding} kind={kind} limits={limits} />
       ))}

@@ -30,9 +30,7 @@ export default function TrendPickers({ profileId, view, onChoose, onChooseTag })
       <Picker
         title="Kind"
         icon={KINDS[kind].icon}
-        options={Object.keys(KINDS)
-          .filter((key) => kinds.includes(key))
-          .map((key) => ({ key, label: KINDS[key].plural, icon: KINDS[key].icon }))}
+        options={kinds.map((key) => ({ key, label: KINDS[key].plural, icon: KINDS[key].icon }))}
         chosen={kind}
         onChoose={(key) => onChoose({ kind: key })}
       />

@@ -30,7 +30,7 @@ function useToday() {
  * does not jump. `choose` takes a `kind`, `measureKey` or `range`.
  */
 export function useTrendView(profileId) {
-  const { readOpening, readRange, readRecent, saveChoice, saveTag } = useStores().trends;
+  const { readOpening, readTrends, readRecent, saveChoice, saveTag } = useStores().trends;
   const attempt = useAttempt();
   const today = useToday();
   const limits = useLimits(profileId);
@@ -45,7 +45,7 @@ export function useTrendView(profileId) {
     const kind = kinds.includes(wanted) ? wanted : kinds[0];
     const dates = datesOf(range, today);
     const [summed, recent] = await Promise.all([
-      readRange(profileId, { kind, tag, ...dates }),
+      readTrends(profileId, { kind, tag, ...dates }),
       readRecent(profileId, kind, dates.to),
     ]);
     return { ...summed, kinds, measureKey, range, recent, today, reach: reachOf(dates, today) };

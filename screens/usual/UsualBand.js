@@ -17,7 +17,7 @@ function placesOf(value, { low, high }, wobble) {
 
 /** A session's value as a dot on its usual range. The picture gives no verdict: one ordinary value in five lies outside. */
 export default function UsualBand({ measure, value, band, compact }) {
-  const colors = useColors();
+  const { divider, accent, value: ink, solidCard } = useColors();
   if (!band) return null;
   const places = placesOf(value, band, measure.wobble);
   const range = formatBand(measure, band);
@@ -30,11 +30,9 @@ export default function UsualBand({ measure, value, band, compact }) {
       style={styles.whole}
     >
       <View style={styles.picture}>
-        <View style={[styles.track, { backgroundColor: colors.divider }]} />
-        <View style={[styles.band, { width: places.band, backgroundColor: colors.accent }]} />
-        <View
-          style={[styles.dot, { start: places.dot, backgroundColor: colors.value, borderColor: colors.solidCard }]}
-        />
+        <View style={[styles.track, { backgroundColor: divider }]} />
+        <View style={[styles.band, { width: places.band, backgroundColor: accent }]} />
+        <View style={[styles.dot, { start: places.dot, backgroundColor: ink, borderColor: solidCard }]} />
       </View>
       {!compact && (
         <Text variant="caption" tone="label" center>

@@ -1,28 +1,36 @@
 import { PARAMETERS } from '../../rules/parameters';
+import { KINDS } from '../../rules/sessionKinds';
+import { placeOfLimit } from '../../rules/timeBelow';
 import { USUAL } from '../../rules/usualRange';
 
-const AVERAGES = PARAMETERS.flatMap(({ key }) => [`${key}_avg`, `${key}_count`]);
+// The index sessions_for_trends holds all of these, so a long range does not read the table.
+const STORED = `key, local_date, pr_drop, spo2_min, spo2_below, ${PARAMETERS.map(({ key }) => `${key}_avg, ${key}_count`)}`;
 
-const columnsFor = (kind) => [
+// SQLite writes a whole number as text several times faster than a fraction.
+const SCALE = 1e9;
+const AVERAGES = PARAMETERS.flatMap(({ key }) => [`CAST(round(${key}_avg * ${SCALE}) AS INTEGER)`, `${key}_count`]);
+
+/** Of a night's figures below each limit, only those at `place` are read. */
+const columnsFor = (place) => [
   'unixepoch(local_date) / 86400',
   'json((SELECT json_group_array(tag) FROM session_tags WHERE session = key))',
   'pr_drop',
-  'spo2_min',
-  kind === 'night' ? 'json(spo2_below)' : 'NULL',
+  'CAST(spo2_min AS INTEGER)',
+  place === null ? 'NULL' : `spo2_below -> ${place}`,
   ...AVERAGES,
 ];
 
 /** As much of a session as its measures need, and its date as a `day`. */
-function toOutline(row) {
-  const [day, tags, drop, lowest, spo2Below] = row;
+function toOutline(row, place) {
+  const [day, tags, drop, lowest, below] = row;
   const summary = {};
   let at = row.length - AVERAGES.length;
   for (const { key } of PARAMETERS) {
-    summary[key] = row[at + 1] > 0 ? { avg: row[at], count: row[at + 1] } : null;
+    summary[key] = row[at + 1] > 0 ? { avg: row[at] / SCALE, count: row[at + 1] } : null;
     at += 2;
   }
   if (summary.spo2) summary.spo2.min = lowest;
-  return { day, tags, summary, spo2Below, recovery: drop === null ? null : { drop } };
+  return { day, tags, summary, spo2Below: below ? { [place]: below } : [], recovery: drop === null ? null : { drop } };
 }
 
 /** Trends' filter follows a tag that is renamed, and goes when the tag does. */
@@ -32,44 +40,47 @@ export const replaceTrendTag = (db, profileId, name, newName = null) =>
 /** Reads many sessions' stored figures, and never a sample. */
 export function trendQueries(connection) {
   /** They come as one JSON value, which crosses from the native side much faster than rows. */
-  async function outlines(profileId, kind, rest, ...values) {
+  async function outlines(profileId, kind, limits, rest, ...values) {
+    const place = kind === 'night' && limits.spo2 ? placeOfLimit(limits.spo2.low) : null;
     const { rows } = await connection.first(
-      `SELECT json_group_array(json_array(${columnsFor(kind)})) AS rows
-       FROM (SELECT * FROM sessions WHERE profile_id = ? AND kind = ? AND ${rest})`,
+      `SELECT json_group_array(json_array(${columnsFor(place)})) AS rows
+       FROM (SELECT ${STORED} FROM sessions WHERE profile_id = ? AND kind = ? AND ${rest})`,
       profileId,
       kind,
       ...values,
     );
-    return JSON.parse(rows).map(toOutline);
+    return JSON.parse(rows).map((row) => toOutline(row, place));
   }
 
   return {
     /** In time order. */
-    between: (profileId, kind, { from, to }) =>
-      outlines(profileId, kind, 'local_date BETWEEN ? AND ? ORDER BY local_date, started_at', from, to),
+    between: (profileId, kind, limits, { from, to }) =>
+      outlines(profileId, kind, limits, 'local_date BETWEEN ? AND ? ORDER BY local_date, started_at', from, to),
 
     /** The sessions that make what is usual for one of this kind that starts `at` that time. */
-    earlier: (profileId, kind, at) =>
+    earlier: (profileId, kind, limits, at) =>
       outlines(
         profileId,
         kind,
+        limits,
         `started_at >= ? AND started_at < ? ORDER BY started_at DESC, key DESC LIMIT ${USUAL.sessions}`,
         at - USUAL.withinMs,
         at,
       ),
 
-    /** The `kinds` that a profile has, commonest first, and its `choice` as it last left Trends, or null. */
+    /** The `kinds` that a profile has, and its `choice` as it last left Trends. At first that is its commonest kind. */
     async opening(profileId) {
-      const { kinds, choice } = await connection.first(
-        `SELECT
-           (SELECT json_group_array(kind) FROM (
-              SELECT kind FROM sessions WHERE profile_id = ? GROUP BY kind ORDER BY count(*) DESC, max(started_at) DESC)
-           ) AS kinds,
-           (SELECT json_set(json, '$.tag', tag) FROM trend_choices WHERE profile_id = ?) AS choice`,
+      const { kinds, json, kind, tag } = await connection.first(
+        `SELECT json, tag,
+           (SELECT json_group_array(value) FROM json_each(?2)
+            WHERE EXISTS (SELECT 1 FROM sessions WHERE profile_id = ?1 AND kind = value)) AS kinds,
+           coalesce(json ->> 'kind',
+             (SELECT kind FROM sessions WHERE profile_id = ?1 GROUP BY kind ORDER BY count(*) DESC LIMIT 1)) AS kind
+         FROM (SELECT 1) LEFT JOIN trend_choices ON profile_id = ?1`,
         profileId,
-        profileId,
+        JSON.stringify(Object.keys(KINDS)),
       );
-      return { kinds: JSON.parse(kinds), choice: JSON.parse(choice) };
+      return { kinds: JSON.parse(kinds), choice: { ...JSON.parse(json), kind, tag } };
     },
 
     /** No screen needs to hear of this: Trends is showing it already. */

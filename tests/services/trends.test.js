@@ -113,6 +113,7 @@ test('Trends and the usual range read no samples, and neither scan nor sort the 
     phone.query(`EXPLAIN QUERY PLAN ${sql}`, ...values).map(({ detail }) => detail),
   );
   expect(steps.filter((step) => step.startsWith('SEARCH sessions'))).toHaveLength(4);
+  expect(steps.filter((step) => step.includes('COVERING INDEX sessions_for_trends'))).toHaveLength(2);
   expect(steps.filter((step) => /pieces|SCAN session|TEMP B-TREE/.test(step))).toEqual([]);
 });
 
@@ -147,8 +148,8 @@ test('the demo has each kind, one tag that moves the mornings, and nights that c
   const told = ({ found }) => found.map(({ tag, measure }) => `${tag} ${measure.key}`).sort();
   expect((await phone.stores.trends.readOpening(phone.profileId)).kinds).toEqual([
     'reading',
-    'workout',
     'night',
+    'workout',
     'recovery',
   ]);
   expect([told(mornings), mornings.unclear]).toEqual([['Poor sleep pr'], ['Stress', 'Caffeine', 'Meditation']]);

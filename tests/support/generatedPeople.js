@@ -1,4 +1,5 @@
 import { dateOfDay } from '../../rules/dateRanges';
+import { findingsOf } from '../../rules/findings';
 import { mapParameters } from '../../rules/parameters';
 import { sumUpRange } from '../../rules/trends';
 import { USUAL, besideUsual } from '../../rules/usualRange';
@@ -87,7 +88,7 @@ export function remarkRate(
 
 /** The share of people who are shown a finding that passes `holds`, in the range All. */
 export const findingRate = (random, count, options, holds = () => true) =>
-  shareOf(people(random, count, options), (sessions) => lastDays(sessions, null).findings.found.some(holds));
+  shareOf(people(random, count, options), (sessions) => findingsOf(lastDays(sessions, null)).found.some(holds));
 
 /** The share of people for whom any measure is said to have changed, from the first half of their days to the second. */
 export const changeRate = (random, count, options) =>

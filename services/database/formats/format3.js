@@ -100,7 +100,10 @@ export const FORMAT_3 = `
   CREATE INDEX sessions_by_start ON sessions (profile_id, started_at);
   CREATE INDEX sessions_by_kind ON sessions (profile_id, kind, started_at);
   CREATE INDEX sessions_by_date ON sessions (profile_id, local_date);
-  CREATE INDEX sessions_by_kind_and_date ON sessions (profile_id, kind, local_date, started_at);
+  CREATE INDEX sessions_for_trends ON sessions (
+    profile_id, kind, local_date, started_at, spo2_avg, spo2_count, pr_avg, pr_count, pi_avg, pi_count,
+    rrp_avg, rrp_count, pvi_avg, pvi_count, spo2_min, pr_drop, spo2_below
+  );
   CREATE INDEX sessions_tests ON sessions (kind) WHERE type = 'recovery';
   CREATE INDEX sessions_waiting ON sessions (sync_attempts) WHERE sync_state IN ('pending', 'failed');
   CREATE INDEX sessions_unsent ON sessions (profile_id, started_at, sync_state)
