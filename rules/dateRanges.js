@@ -12,6 +12,8 @@ export const RANGES = [
   { key: null, label: 'All' },
 ];
 
+const EARLIEST = '1970-01-01';
+
 export const dayOfDate = (date) => Date.parse(date) / millisecondsInDay;
 
 export const dateOfDay = (day) => localDate(day * millisecondsInDay, 0);
@@ -27,16 +29,17 @@ export function datesOf({ days, lastDate }, today) {
 
 const endingOn = (days, date, today) => ({ days, lastDate: date < today ? date : null });
 
-/** The range between two dates, in either order. It ends no later than today. */
+/** The range between two dates, in either order. It is kept between 1970 and today. */
 export function rangeBetween(dates, today) {
-  const [from, to] = dates.map((date) => (date < today ? date : today)).sort();
+  const [from, to] = dates.map((date) => (date < EARLIEST ? EARLIEST : date < today ? date : today)).sort();
   return endingOn(countDays({ from, to }), to, today);
 }
 
 /** The range before (-1) or after (1), or null where there is none. */
 export function stepRange({ days, lastDate }, direction, today) {
   if (!days || (direction > 0 && !lastDate)) return null;
-  return endingOn(days, addDays(lastDate ?? today, direction * days), today);
+  const last = addDays(lastDate ?? today, direction * days);
+  return last < EARLIEST ? null : endingOn(days, last, today);
 }
 
 /** The dates to select sessions by. After flying west a session can be dated tomorrow, and today's range takes it in. */

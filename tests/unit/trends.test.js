@@ -42,6 +42,11 @@ describe('a range', () => {
     expect(stepRange({ days: null, lastDate: null }, -1, TODAY)).toBeNull();
   });
 
+  test('stays on the calendar after a mistyped year', () => {
+    const range = rangeBetween(['0026-01-01', TODAY], TODAY);
+    expect([datesOf(range, TODAY).from, stepRange(range, -1, TODAY)]).toEqual(['1970-01-01', null]);
+  });
+
   test('takes two dates in either order, and none after today', () => {
     expect(rangeBetween(['2026-03-10', '2026-03-01'], TODAY)).toEqual({ days: 10, lastDate: '2026-03-10' });
     expect(rangeBetween(['2027-01-05', '2030-01-01'], TODAY)).toEqual({ days: 2, lastDate: null });
