@@ -15,7 +15,7 @@ import { useUnits } from '../hooks/selections';
 function Key({ text, tone = 'accent', d = 'M2 10H26', ...pen }) {
   return (
     <Row>
-      <Svg width={28} height={20} aria-hidden>
+      <Svg width={28} height={20} style={styles.sample} aria-hidden>
         <Path d={d} stroke={useColors()[tone]} {...pen} />
       </Svg>
       <Text variant="label">{text}</Text>
@@ -65,5 +65,6 @@ export default function Legend({ view: { kind, measure, limits, trends }, usual 
 }
 
 const styles = StyleSheet.create({
+  sample: { flexShrink: 0 },
   legend: { gap: SPACE.tight },
 });

@@ -52,7 +52,7 @@ export default function RangeStepper({ view: { range, dates, today, trends, meas
     <Row style={styles.row}>
       {arrow(-1, BACK, 'Earlier range')}
       <Touchable aria-label={`Dates: ${words}`} style={styles.dates} onPress={pickDates}>
-        <Text variant="label" bold center tone="accent">
+        <Text variant="bar" bold center tone="accent">
           {words}
         </Text>
       </Touchable>
