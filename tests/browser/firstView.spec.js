@@ -8,13 +8,17 @@ const isWhollyInView = (page, id) => expect(page.getByTestId(id).last()).toBeInV
 test.describe('at 360 × 640', () => {
   setPhone({ viewport: MEDIUM });
 
-  test('a result with its bands and a remark needs no scrolling', async ({ app, page }) => {
+  test('a result with its bands and a remark needs no scrolling, as a reading or as a night', async ({ app, page }) => {
     await getLive(app);
     await addProfile(app, 'Alex');
-    await addStored(app, mornings(8));
+    await addStored(app, [...mornings(8), ...[1, 2, 3, 4, 5, 6, 7].map((daysAgo) => night(daysAgo, daysAgo, 85))]);
     await app.tab('Live');
     await record(app, [6, { pr: 90 }]);
     await app.sees('Pulse is well above your usual.');
+    await isWhollyInView(page, 'session-result');
+    await app.press('Reading, change kind');
+    await app.press('Night');
+    await app.has('band-timeBelow', 1);
     await isWhollyInView(page, 'session-result');
   });
 });
