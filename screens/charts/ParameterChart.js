@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import Text from '../../components/Text';
 import ChartHeading from './ChartHeading';
@@ -10,7 +10,7 @@ import StretchStepper from './StretchStepper';
 function ParameterChart({ places, withFigures = true, underAverage, ...props }) {
   const { charts, parameter } = props;
   const { store, session } = charts;
-  const remarks = remarksOn(charts, parameter);
+  const remarks = useMemo(() => remarksOn(charts, parameter), [charts, parameter]);
   const showExtreme = useCallback(
     (figure) => {
       store.getState().showExtreme(parameter, figure);

@@ -15,6 +15,7 @@ import { reachOf } from '../../rules/charts/view';
 import { quality, shownValue } from '../../rules/readings';
 import { cursorInWords, figuresInWords } from './chartWords';
 import Readout from './Readout';
+import { useDrawnView } from './useDrawnView';
 
 const CHART_HEIGHT = 124;
 
@@ -54,9 +55,9 @@ function Frame({ charts: { store, session, track }, parameter, layout, children 
   );
 }
 
-function Drawn({ charts, parameter, live, adorn, over, height: wanted }) {
+function Drawn({ charts, parameter, holder, live, adorn, over, height: wanted }) {
   const { store, session, track, limits } = charts;
-  const drawn = useStore(store, (state) => state.drawn);
+  const drawn = useDrawnView(store, parameter.key, holder);
   const { width, height, fontSize } = useChartSize(wanted);
   const limit = limits[parameter.key];
   const reach = useMemo(() => reachOf(session, drawn), [session, drawn]);
@@ -91,7 +92,7 @@ function SessionChart({ motion, height = CHART_HEIGHT, ...props }) {
       <Readout charts={charts} parameter={parameter} />
       <GestureDetector gesture={gesture} touchAction={TOUCH_ACTION}>
         <View collapsable={false}>
-          <Drawn live={motion.live} height={height} {...props} />
+          <Drawn holder={viewProps.ref} live={motion.live} height={height} {...props} />
         </View>
       </GestureDetector>
     </View>

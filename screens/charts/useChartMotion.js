@@ -4,7 +4,7 @@ import { useChartSize } from '../../components/charts/useChartSize';
 import { plotEdges } from '../../rules/charts/layout';
 import { createChartGestures } from './chartGestures';
 
-const PAUSE_MS = 70;
+const PAUSE_MS = 100;
 
 /**
  * Makes the charts of `store` follow fingers and buttons at once, and has them drawn again at the first pause. Gives the

@@ -30,7 +30,7 @@ test('a pinch and a pan move the picture on the UI thread, and a pause draws it 
   await fire('pinch', 'onTouchesUp', fingers(83));
   app.shows('chart-span', /^30 min$/);
   expect([pulseLine(), Math.round(motion().scaleX)]).toEqual([whole, 4]);
-  await app.wait(100);
+  await app.wait(150);
   const zoomed = pulseLine();
   expect(zoomed).not.toBe(whole);
   expect(motion()).toEqual({ translateX: 0, scaleX: 1 });
@@ -39,7 +39,7 @@ test('a pinch and a pan move the picture on the UI thread, and a pause draws it 
   await fire('drag-pr', 'onUpdate', { x: 163 });
   expect([pulseLine(), Math.round(motion().translateX)]).toEqual([zoomed, -121]);
   await fire('drag-pr', 'onFinalize', {});
-  await app.wait(100);
+  await app.wait(150);
 
   await app.perform(() => getByGestureTestId('tap-pr').handlers.onEnd({ x: 164 }, true));
   app.shows('readout-pr', /125 bpm/);

@@ -57,14 +57,14 @@ test.describe('by touch', () => {
     const axisOf = (key) => page.getByTestId(`chart-${key}`).getByText(/PM|AM/).allTextContents();
     await touch(page, [194, y + 40, 84, y], [234, below - 50, 344, below]);
     await app.shows('chart-span', /^\d\d min/);
-    await page.waitForTimeout(200);
+    await page.waitForTimeout(300);
     expect(await axisOf('pvi')).toEqual(await axisOf('spo2'));
     const span = await page.getByTestId('chart-span').textContent();
 
     async function pulseInTheMiddle() {
-      await page.waitForTimeout(200);
+      await page.waitForTimeout(300);
       await touch(page, [214, below]);
-      await page.waitForTimeout(200);
+      await page.waitForTimeout(300);
       return pulse(page);
     }
     const zoomedOn = await pulseInTheMiddle();
@@ -100,38 +100,38 @@ test.describe('by touch', () => {
   });
 
   test.describe('in real time', () => {
-// The taps carry their own times, so a slow machine does not part them.
-test.use({ realTime: true });
+    // The taps carry their own times, so a slow machine does not part them.
+    test.use({ realTime: true });
 
-  test('the second tap of a double tap on a stretch does not land on the chart that scrolls in', async ({
-    app,
-    page,
-  }) => {
-    await openNight(app, samples);
-    await page.getByTestId('stretch').evaluate((row) => row.scrollIntoView());
-    await page.waitForTimeout(DOUBLE_TAP.ms);
-    const browser = await page.context().newCDPSession(page);
-    const [begun, y] = [Date.now(), await middleOf(page, 'stretch')];
-    async function tap(ms) {
-      const timestamp = (begun + ms) / 1000;
-      await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 110, y }], timestamp });
-      await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
-      await page.waitForTimeout(200);
-    }
-    await tap(0);
-    await app.has('stretch-stepper', 1);
-    await page.getByTestId('chart-spo2').evaluate((chart, at) => {
-      const { top, height } = chart.getBoundingClientRect();
-      chart.closest('[tabindex="0"]:not([role])').scrollBy(0, top + height / 2 - at);
-    }, y);
-    const at = await page.evaluate((at) => document.elementFromPoint(110, at).closest('[role=slider]')?.ariaLabel, y);
-    expect(at).toMatch(/^Chart of/);
-    await tap(200);
-    await app.shows('readout-spo2', /80%/);
-    await tap(1000);
-    await app.shows('readout-spo2', /97%/);
+    test('the second tap of a double tap on a stretch does not land on the chart that scrolls in', async ({
+      app,
+      page,
+    }) => {
+      await openNight(app, samples);
+      await page.getByTestId('stretch').evaluate((row) => row.scrollIntoView());
+      await page.waitForTimeout(DOUBLE_TAP.ms);
+      const browser = await page.context().newCDPSession(page);
+      const [begun, y] = [Date.now(), await middleOf(page, 'stretch')];
+      async function tap(ms) {
+        const timestamp = (begun + ms) / 1000;
+        await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 110, y }], timestamp });
+        await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+        await page.waitForTimeout(300);
+      }
+      await tap(0);
+      await app.has('stretch-stepper', 1);
+      await page.getByTestId('chart-spo2').evaluate((chart, at) => {
+        const { top, height } = chart.getBoundingClientRect();
+        chart.closest('[tabindex="0"]:not([role])').scrollBy(0, top + height / 2 - at);
+      }, y);
+      const at = await page.evaluate((at) => document.elementFromPoint(110, at).closest('[role=slider]')?.ariaLabel, y);
+      expect(at).toMatch(/^Chart of/);
+      await tap(200);
+      await app.shows('readout-spo2', /80%/);
+      await tap(1000);
+      await app.shows('readout-spo2', /97%/);
+    });
   });
-});
 
   test('a drag in the trim moves its end', async ({ app, page }) => {
     await openNight(app, samples);

@@ -20,3 +20,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(140),
   };
 });
+
+// A phone's views have this, and React Native's mock of them lacks it. Here all of them are in sight.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0, right: 360, bottom: 640 });
