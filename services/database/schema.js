@@ -15,8 +15,11 @@ export const isFormat3 = (schema) =>
 export const createFormat3 = (db) =>
   db.execAsync(`PRAGMA auto_vacuum = FULL; BEGIN; ${FORMAT_3}; PRAGMA user_version = ${FORMAT}; COMMIT`);
 
-/** What each connection to the app's file needs before its first transaction. The size check finds damage sooner. */
+/**
+ * What each connection to the app's file needs before its first transaction. The size check finds damage sooner, and
+ * the cache holds what Trends reads of ten years.
+ */
 export const configure = (db) =>
   db.execAsync(`
     PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cell_size_check = ON;
-    PRAGMA checkpoint_fullfsync = ON; PRAGMA journal_mode = WAL`);
+    PRAGMA checkpoint_fullfsync = ON; PRAGMA cache_size = -6000; PRAGMA journal_mode = WAL`);
