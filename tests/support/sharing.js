@@ -10,7 +10,9 @@ import { readFile } from '../fakes/fileSystem';
 export function subjectFor(phone, what = {}) {
   const { readSessionSubject, readRangeSubject } = phone.state('share');
   if (typeof what === 'string') return phone.until(readSessionSubject(what));
-  return phone.until(readRangeSubject(phone.profileId, { from: null, to: phone.stores.trends.today(), ...what }));
+  return phone.until(
+    readRangeSubject(phone.state('profiles').activeId, { from: null, to: phone.stores.trends.today(), ...what }),
+  );
 }
 
 /** What the Share screen would hand over, after these changes to its choices. An image is its lines of text. */
