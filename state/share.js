@@ -9,7 +9,7 @@ import { readTrack, subjectReaders } from './shareSubjects';
 
 const CAPTURE_MS = 10_000;
 const PRINT_MS = 60_000;
-const SECONDS_PER_PIECE = 7200;
+const SECONDS_PER_PIECE = 3600;
 const SESSIONS_PER_PIECE = 200;
 
 /**

@@ -30,7 +30,7 @@ test('a long CSV is written in pieces, with progress, and is cleared at the next
   phone.stores.share.subscribe(({ percent }) => progress.push(percent));
   const sent = await send(phone, await draft(SAMPLES));
 
-  expect(progress).toEqual([0, 89, 99, 100, null]);
+  expect(progress).toEqual([0, 44, 89, 99, 100, null]);
   expect(sent).toMatchObject({
     type: 'text/csv',
     url: expect.stringMatching(/oximeter-2027-01-06-to-2027-01-06\.csv$/),
