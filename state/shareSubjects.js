@@ -3,6 +3,7 @@ import { createTrack } from '../rules/samples/track';
 import { sensorOfModel } from '../rules/sensors/catalogue';
 import { REPORT_KINDS, nightsToDraw } from '../rules/sharing/rangeDetails';
 import { limitsOfSession } from '../rules/stretches';
+import { countSamples } from '../rules/summariser';
 
 /** A session that cannot be read at all, or that a repair has just dropped, is one long gap and costs only itself. */
 export const readTrack = (database, { id, seconds }) =>
@@ -34,7 +35,9 @@ export function subjectReaders({ database, sessions, thresholds, trends }) {
         readProducts(),
       ]);
       const limits = limitsOfSession(session, limitsFor(profileId));
-      return { profileId, sessions: [session], limits, products, session, track, usual };
+      // A damaged sample gets no row.
+      const { sampleCount } = countSamples(track);
+      return { profileId, sessions: [{ ...session, sampleCount }], limits, products, session, track, usual };
     },
 
     /** `from` is null for All. `kind` and `measureKey` are what Trends had in view. */

@@ -17,7 +17,8 @@ import { sessionAccount } from './sessionAccount';
 //   terms         the keys of the measures that it gives, and 'before' if it has a range before
 //   footer        sentences that close it
 // A *part* may have a `heading` or a `subheading`, a `table`, `lines`, `charts`, and a table to print as an `aside`.
-// A table is `{ corner, columns, rows }`, and a row is `{ label, name, cells }`, where `name` is the label in full.
+// A table is `{ corner, columns, rows }`, with `isList` if its rows are sessions. A row is `{ label, name, cells }`,
+// where `name` is the label in full, and may have a share to draw as a `bar`.
 
 function sensorsInWords(sessions, products) {
   const names = sessions.map(({ source, deviceId }) => (source ? `imported from ${source}` : products[deviceId]));

@@ -11,6 +11,8 @@ import { chartOfSession, chartOfTrend, measureColumn, pulseColumn, testColumns }
 // The pages of a range's report that follow the first.
 
 const MOST_WORKOUTS = 8;
+// So many tests are set in two halves, side by side. More would run over a page.
+const TESTS_IN_HALVES = { from: 12, to: 60 };
 
 /**
  * The worst of the nights and the middle one, by their time below the limit and then their lowest value. Each is
@@ -26,6 +28,7 @@ export function nightsToDraw(sessions, limits) {
 }
 
 const sessionTable = (sessions, columns) => ({
+  isList: true,
   corner: 'Date',
   columns: ['began', ...columns.map(([heading]) => heading)],
   rows: sessions.map((session) => ({
@@ -80,9 +83,14 @@ const PARTS_OF_KIND = {
 
   reading: (sessions, context) => [{ charts: trendCharts(context) }],
 
-  recovery: (sessions, context) => [
-    { charts: trendCharts(context), table: sessionTable(sessions, testColumns(context.units)) },
-  ],
+  recovery(sessions, context) {
+    const { length } = sessions;
+    const half = Math.ceil(length / 2);
+    const isHalved = length >= TESTS_IN_HALVES.from && length <= TESTS_IN_HALVES.to;
+    const lists = isHalved ? [sessions.slice(0, half), sessions.slice(half)] : [sessions];
+    const [table, aside] = lists.map((some) => sessionTable(some, testColumns(context.units)));
+    return [{ charts: trendCharts(context), table, aside }];
+  },
 
   workout(sessions, context) {
     const highest = pulseColumn('highest pulse', ({ summary }) => summary.pr?.max, context.units);

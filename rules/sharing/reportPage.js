@@ -35,9 +35,13 @@ function tableHtml(table) {
   const headings = [...headingsOf(table), ...(table.rows.some((row) => 'bar' in row) ? [''] : [])];
   const head = element(
     'tr',
-    headings.map((words) => text('th', words)),
+    headings.map((words) => text(words ? 'th' : 'td', words)),
   );
-  return element('table', [element('thead', head), element('tbody', table.rows.map(rowHtml))]);
+  return element(
+    'table',
+    [element('thead', head), element('tbody', table.rows.map(rowHtml))],
+    table.isList ? 'class="list"' : '',
+  );
 }
 
 function chartsHtml(charts, colors) {

@@ -25,16 +25,18 @@ export const reportStyle = (colors) => `
   section { margin-top: 11px; break-inside: avoid }
   section p { margin-top: 3px }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
-  section + table { margin-top: 4px; font-size: 10px; line-height: 1.2; table-layout: auto }
+  .list { margin-top: 4px; font-size: 10px; line-height: 1.2; table-layout: auto; overflow-wrap: normal }
   tr { break-inside: avoid }
   th, td { padding: 1px 0 1px 6px; text-align: right; font-weight: normal; border-bottom: 1px solid ${colors.divider} }
-  th:first-child { padding-left: 0; text-align: left }
-  section th:first-child { width: 30% }
-  thead th { font-size: 10px; color: ${colors.label}; vertical-align: bottom; border-color: ${colors.dim} }
-  .row { display: flex; align-items: flex-start; gap: 14px; margin-top: 4px }
+  tr > :first-child { padding-left: 0; text-align: left }
+  table:not(.list) tr > :first-child { width: 30% }
+  thead tr > * { font-size: 10px; color: ${colors.label}; vertical-align: bottom; border-color: ${colors.dim} }
+  .row { display: flex; align-items: flex-start; gap: 14px; margin-top: 4px; break-inside: avoid }
   .row > * { flex: 1; min-width: 0 }
   .row table + table { margin-left: 24px }
-  .row th:first-child { width: 38% }
+  .row table:not(.list) tr > :first-child { width: 38% }
+  .list td { white-space: nowrap }
+  .row .list th + th { width: 0 }
   .bar div { border-top: 7px solid ${colors.accent} }
   figcaption { font-size: 10px; line-height: 1.2 }
   small { display: block }

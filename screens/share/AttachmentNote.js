@@ -35,7 +35,7 @@ function CsvNote({ attachment, sessions, bytes, csv: { decimalComma } }) {
 /** Says which file goes with a draft's text. */
 export default function AttachmentNote({ draft }) {
   if (draft.attachment === 'pdf')
-    return <NoteText>{`The text goes with a report to print on ${draft.paper.name}.`}</NoteText>;
+    return <NoteText>{`The text goes with a report, in ${draft.paper.name} size.`}</NoteText>;
   if (draft.attachment === 'image') return <NoteText>The text goes with the image below.</NoteText>;
   return <CsvNote {...draft} />;
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import Choices from '../../components/Choices';
 import Text from '../../components/Text';
@@ -19,13 +19,19 @@ const Tick = ({ on, ...props }) => (
   <Chip role="switch" aria-checked={on} on={on} icon={on ? 'checkbox' : 'square-outline'} {...props} />
 );
 
-const Ticks = ({ label, children }) => (
-  <View>
+const Labelled = ({ label, children }) => (
+  <View style={styles.labelled}>
     <Text variant="label" tone="label">
       {label}
     </Text>
-    <Chips>{children}</Chips>
+    {children}
   </View>
+);
+
+const Ticks = ({ label, children }) => (
+  <Labelled label={label}>
+    <Chips>{children}</Chips>
+  </Labelled>
 );
 
 /** The last kind cannot be unticked, since nothing would be left. */
@@ -58,7 +64,9 @@ export default function ShareChoices({ subject: { session, ranges }, offered, ch
     <>
       <Choices strip label="Share as" options={FORMATS} value={format} onChange={set('format')} />
       {!session && format === 'csv' && (
-        <Choices label="One row for" options={ROWS} value={rows} onChange={set('rows')} />
+        <Labelled label="One row for">
+          <Choices label="One row for" options={ROWS} value={rows} onChange={set('rows')} />
+        </Labelled>
       )}
       {ranges?.length > 1 && format !== 'image' && <Kinds ranges={ranges} kinds={kinds} onChange={set('kinds')} />}
       <Ticks label="Include">
@@ -77,3 +85,7 @@ export default function ShareChoices({ subject: { session, ranges }, offered, ch
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  labelled: { gap: 2 },
+});

@@ -204,3 +204,17 @@ test.each([2, 3])('a shared image fills its canvas, 1200 pixels wide, on a small
   const { canvas, drawing } = JSON.parse((await app.share()).file);
   expect([canvas[0], drawing]).toEqual([1200, canvas]);
 });
+
+test('Share warns of a CSV that has more rows, with its header, than a spreadsheet holds', async () => {
+  await getLive(app);
+  await record(app, [5]);
+  await app.tab('Trends');
+  for (const rows of [1_048_575, 1_048_576]) {
+    disk.open('demo.db').exec(`UPDATE sessions SET sample_count = ${rows}`).close();
+    await app.press('Share this range');
+    await app.choose('CSV');
+    await app.choose('Each sample');
+    (rows === 1_048_576 ? app.sees : app.doesNotSee)(/^A spreadsheet holds 1048576 rows/);
+    await app.press('Back');
+  }
+});

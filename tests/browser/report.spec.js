@@ -1,5 +1,5 @@
 import { extractText, getDocumentProxy } from 'unpdf';
-import { getLive } from '../acceptance/flows';
+import { getLive, pick } from '../acceptance/flows';
 import { expect, test } from './fixtures';
 import { addEachDay, shareNewestSession, shareRange } from './sharingFlows';
 
@@ -89,6 +89,7 @@ for (const [locale, size] of [
       // The text has the same figures, and so has Trends.
       await app.shows('share-text', /Time below 90%: average 2 min 51 s, lowest day 0 s, highest day 10 min/);
       await app.press('Back');
+      await pick(app, 'Kind', 'Nights');
       await app.shows('trend-view', /2 min 51 s/);
     });
   });

@@ -36,4 +36,5 @@ export async function shareRange(app, range) {
   await app.tab('Trends');
   await app.choose(range);
   await app.press('Share this range');
+  await app.has('report-page', 1);
 }

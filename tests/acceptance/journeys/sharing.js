@@ -32,7 +32,7 @@ export default {
     await app.tab('Profiles');
     for (const name of others) await app.offers(`Switch to ${name}`);
     await app.tab('History');
-    await app.press(/^Reading · /);
+    await app.press(/Reading · /);
     await app.holds('Note', note);
     await app.press('Share');
     await app.toggle('Include name');
