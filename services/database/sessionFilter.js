@@ -1,5 +1,8 @@
 import { UNSENT } from './syncQueue';
 
+// A filter narrows a profile's sessions. Each of its parts is optional: `kind`, `tag`, the local dates `from` and `to`,
+// and `unsent`, for those that are not in the health store.
+
 /** The condition on `sessions` for a profile's sessions that pass a filter, and the values that it binds. */
 export function sessionsMatching(profileId, { from, to, kind, tag, unsent } = {}) {
   const parts = [
