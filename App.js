@@ -16,6 +16,7 @@ import { ICON_FONT } from './components/Icon';
 import Message from './components/Message';
 import Page, { Backdrop } from './components/Page';
 import Progress from './components/Progress';
+import Text from './components/Text';
 import Announcements from './navigation/Announcements';
 import RootNavigator from './navigation/RootNavigator';
 import { explain } from './rules/errors';
@@ -72,7 +73,12 @@ function Launch({ launch }) {
         onRetry={() => reloadAppAsync()}
       >
         {error.mayBeDamage && (
-          <Button kind="quiet" title="This is the newest version: repair my data" onPress={repair} />
+          <>
+            <Text variant="label" tone="label" center>
+              If you never had a newer version, your data is damaged.
+            </Text>
+            <Button kind="quiet" title="Repair my data" onPress={repair} />
+          </>
         )}
       </Failure>
     );

@@ -161,7 +161,7 @@ export function describeRestore(backup, plan, sessions = plan.sessions) {
     updatedCount,
     unchangedCount: plan.alreadyHere - updatedCount,
     unreadable: plan.lostSessions.map((session) => ({ ...session, name: nameOf(session.profileId) })),
-    lostParts: [...backup.loss.parts],
+    lostParts: backup.loss.parts,
     beyondLimits: plan.beyondLimits,
   };
 }

@@ -31,7 +31,7 @@ export default function DamagedFiles() {
   return (
     <Card title={isOne ? 'Damaged file' : 'Damaged files'}>
       <Text variant="label" tone="label">
-        The app could not read all of its data, and kept the file as it was. A recovery tool may get more out of it.
+        The app could not read all of its data, so it kept the file. A recovery tool may get more out of it.
       </Text>
       {kept.map((file, place) => (
         <Button

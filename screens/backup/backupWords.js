@@ -3,6 +3,7 @@ import { formatDate, formatDateAndTime } from '../../rules/time';
 import { plural } from '../../rules/wording';
 
 const PART_NAMES = {
+  sessions: 'an unknown number of sessions',
   profiles: 'a profile’s name',
   limits: 'limits',
   notes: 'notes',
@@ -16,9 +17,10 @@ const joinWithAnd = (parts) => [parts.slice(0, -1).join(', '), parts.at(-1)].fil
 export const listParts = (parts) => joinWithAnd(parts.map((part) => PART_NAMES[part]));
 
 /** A damaged row may have lost its owner, its zone or its time. */
-export function nameSession({ name, startedAt, utcOffset, isPartial }) {
+export function nameSession({ name, startedAt, utcOffset, isPartial, hasFigures }) {
   const when = startedAt === null ? 'Unknown date' : formatDateAndTime(startedAt, utcOffset ?? 0);
-  return `${name ? `${when}, ${isolate(name)}` : when}: ${isPartial ? 'has a gap' : 'left out'}`;
+  const withoutSamples = hasFigures ? 'only its figures are left' : 'left out';
+  return `${name ? `${when}, ${isolate(name)}` : when}: ${isPartial ? 'has a gap' : withoutSamples}`;
 }
 
 export function describeSessions({ count, first, last }) {

@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import { isDamage } from '../../rules/errors';
+import { isDamage, unlessDamaged } from '../../rules/errors';
 import { createQueue } from '../../rules/queue';
 import { createEmitter } from '../emitter';
 
@@ -42,6 +42,12 @@ export async function inTransaction(db, task) {
   }
 }
 
+/** A page whose rows are out of order can also make a sound write seem to break a rule. */
+async function isDueToDamage(db, error) {
+  if (!/constraint failed/.test(error?.message)) return isDamage(error);
+  return (await unlessDamaged(db.getFirstAsync('PRAGMA quick_check(1)')))?.quick_check !== 'ok';
+}
+
 /**
  * The app's one connection, behind one queue. expo-sqlite lets any query join a transaction that is open, so nothing
  * may reach it except through `enqueue` or `transaction`. Their task gets the connection, and must not call either.
@@ -68,7 +74,7 @@ export function connect(opened, { name, clock, open }) {
       try {
         return await task(db);
       } catch (error) {
-        if (isBeyondRepair || !isDamage(error)) throw error;
+        if (isBeyondRepair || !(await isDueToDamage(db, error))) throw error;
       }
       await reopen({ isDamaged: true });
       return task(db).catch((error) => {

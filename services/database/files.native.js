@@ -35,7 +35,7 @@ export const files = {
     removeDatabase(name);
   },
 
-  overwriteStart(name, bytes) {
+  async overwriteStart(name, bytes) {
     const handle = fileNamed(name).open(FileMode.ReadWrite);
     try {
       handle.writeBytes(bytes);

@@ -5,7 +5,7 @@ import { mapParameters } from '../../rules/parameters';
 export const SELECT_SESSIONS = `
   SELECT *, (SELECT note FROM notes WHERE session = key) AS note,
     (SELECT json_group_array(tag) FROM session_tags WHERE session = key) AS tags,
-    json_type(spo2_below) || json_type(tried_parameters) || json_type(synced_parameters) AS checked
+    json_type(ifnull(spo2_below, '')) || json_type(tried_parameters) || json_type(synced_parameters) AS checked
   FROM sessions`;
 
 const figuresOf = (row, key) =>

@@ -7,6 +7,7 @@ import { MOST_TAGS_READ, readSessions } from './readSessions';
 import { ifReadable, readRows } from './roundDamage';
 import { isMoment, isText, parseJson } from './sessionFacts';
 
+const hasName = ({ name }) => isText(name) && !nameProblem(name);
 const isThreshold = ({ parameter, low, high }) =>
   Object.hasOwn(PARAMETER, parameter) && !thresholdProblem(PARAMETER[parameter], { low, high });
 
@@ -33,14 +34,13 @@ async function readProfile(source, row, { sessions, stamp, loss }) {
   const stored = await read('SELECT parameter, low, high, enabled != 0 AS enabled FROM thresholds');
   const thresholds = stored?.filter(isThreshold) ?? [];
   const hasLostLimits = thresholds.length !== stored?.length;
-  const hasName = isText(row.name) && !nameProblem(row.name);
   const joins = format === 3 ? await read('SELECT other_id FROM profile_joins') : null;
   const limitsChangedAt = format < 3 ? stamp : row.limits_changed_at;
   if (hasLostLimits) loss.parts.add('limits');
-  if (!hasName) loss.parts.add('profiles');
+  if (!hasName(row)) loss.parts.add('profiles');
   return {
     id: row.id,
-    name: hasName ? cleanName(row.name) : NAMELESS,
+    name: hasName(row) ? cleanName(row.name) : NAMELESS,
     birthYear: Number.isInteger(row.birth_year) ? row.birth_year : null,
     createdAt: isMoment(row.created_at) ? row.created_at : 0,
     healthSync: row.health_sync === 1,
@@ -60,13 +60,14 @@ async function readProfile(source, row, { sessions, stamp, loss }) {
 export async function readContents(source, options) {
   const loss = { sessions: [], parts: new Set(), beyondLimits: 0 };
   const { rows, isWhole } = await readRows(source.db, 'profiles');
-  if (!isWhole) loss.parts.add('profiles');
   const isDeleted = (row) => (row.is_being_deleted ?? row.is_erased) === 1 && row.name === '';
   const deletedProfiles = new Set(rows.filter(isDeleted).map(({ id }) => id));
   const { sessions, unsaved, stamp } = await readSessions(source, loss, { ...options, deletedProfiles });
 
+  const kept = rows.filter((row) => !isDeleted(row));
+  const owners = new Map(kept.filter((row) => isText(row.id) && hasName(row)).map((row) => [row.id, row]));
+  if (!isWhole || owners.size < kept.length) loss.parts.add('profiles');
   // A profile whose own row is lost still gets its sessions, under a name that the user can change.
-  const owners = new Map(rows.filter((row) => isText(row.id) && !isDeleted(row)).map((row) => [row.id, row]));
   for (const { profileId: id, startedAt } of [...sessions, ...unsaved]) {
     if (!owners.has(id)) owners.set(id, { id, created_at: startedAt });
   }
@@ -77,3 +78,5 @@ export async function readContents(source, options) {
   }
   return { profiles, sessions, unsaved, loss };
 }
+
+export const hasLoss = ({ sessions, parts, beyondLimits }) => sessions.length + parts.length + beyondLimits > 0;

@@ -8,6 +8,20 @@ export const applicationId = ({ demo }) => (demo ? 0x4f584944 : 0x4f58494d);
 
 const MAGIC = 'SQLite format 3\0';
 
+/**
+ * How any of the app's files can begin: pages of 4,096 bytes, SQLite's fixed values, its schema format 4, and UTF-8.
+ * The count of pages is 0, so the file's length stands in for it.
+ */
+export const SOUND_HEADER = new Uint8Array(60);
+SOUND_HEADER.set([...new TextEncoder().encode(MAGIC), 16, 0, 1, 1, 0, 64, 32, 32]);
+SOUND_HEADER[47] = 4;
+SOUND_HEADER[59] = 1;
+
+/** That header, and after it a list of tables with nothing in it. */
+export const EMPTY_START = new Uint8Array(HEADER_BYTES + 8);
+EMPTY_START.set(SOUND_HEADER);
+EMPTY_START.set([13, 0, 0, 0, 0, 16], HEADER_BYTES);
+
 const FOREIGN = 'This file is not a backup from this app.';
 const CUT_SHORT = 'This backup is incomplete: its end is missing. Copy or download it again.';
 const NEWER = 'This backup was made by a newer version of the app. Update the app to restore it.';

@@ -5,9 +5,10 @@ import { phoneFiles } from '../../files/phoneFiles';
 import { inTransaction, withFile } from '../connection';
 import { keepDamagedFile } from '../damagedFiles';
 import { files } from '../files';
-import { configure, createFormat3 } from '../schema';
+import { FORMAT, configure, createFormat3 } from '../schema';
 import { forEachBatch } from './batches';
-import { readContents } from './contents';
+import { hasLoss, readContents } from './contents';
+import { EMPTY_START, SOUND_HEADER } from './fileFormat';
 import { formatOfTables, readAnySchema, withOtherFile } from './otherFile';
 import { takeOwnTables } from './ownTables';
 import { ifReadable } from './roundDamage';
@@ -16,14 +17,6 @@ import { addOtherSession, writeProfile } from './writes';
 const asideOf = (name) => `${name}.aside`;
 // Release 2.0 replaced its file with this copy in two steps, and could be killed between them.
 const draftOf = (name) => `${name}.draft`;
-
-// The first bytes of any of the app's files, up to its format's number. The file's length stands in for its count of pages.
-const HEADER = new Uint8Array(60);
-HEADER.set(new TextEncoder().encode('SQLite format 3\0'));
-HEADER.set([16, 0, 2, 2, 0, 64, 32, 32], 16);
-HEADER.set([4], 47);
-HEADER.set([1], 59);
-const HEADER_AND_NO_TABLES = Uint8Array.of(...HEADER, ...new Uint8Array(40), 13, 0, 0, 0, 0, 16, 0, 0);
 
 const NEW_BYTES = 'SELECT total(ended_at - started_at) / 1000 * 8 + count(*) * 1500 AS bytes FROM sessions';
 
@@ -52,9 +45,9 @@ export async function setAside(name) {
 
 /** Where SQLite cannot make out the file's tables, it gets a sound header, and failing that an empty list of them. */
 async function mendStart(name) {
-  for (const start of [HEADER, HEADER_AND_NO_TABLES]) {
+  for (const start of [SOUND_HEADER, EMPTY_START]) {
     if (formatOfTables(await withFile({ name }, readAnySchema))) return;
-    files.overwriteStart(name, start);
+    await files.overwriteStart(name, start);
   }
 }
 
@@ -65,43 +58,39 @@ async function copyAll(source, db, { clock, onProgress }) {
   await inTransaction(db, async () => {
     for (const profile of profiles) await writeProfile(db, profile);
   });
-  await forEachBatch(source, sessions, onProgress, (batch) =>
+  const damaged = await forEachBatch(source, sessions, onProgress, (batch) =>
     inTransaction(db, async () => {
-      for (const [session, track] of batch) {
-        const isPartial = await addOtherSession(db, session, track);
-        const { profileId, startedAt, utcOffset } = session;
-        if (!track.isWhole) loss.sessions.push({ profileId, startedAt, utcOffset, isPartial });
-      }
+      for (const [session, track] of batch) await addOtherSession(db, session, track);
     }),
   );
   await inTransaction(db, () => takeOwnTables(source, db, contents));
-  return { sessions: loss.sessions, parts: [...loss.parts], beyondLimits: loss.beyondLimits };
+  return { ...loss, sessions: [...loss.sessions, ...damaged], parts: [...loss.parts] };
 }
 
-/** What a repair has to tell the user is left in the new file, as the setting `lastRepair`. */
-export async function takeOverFileAside(name, { clock, onProgress }) {
+/** Gives whether anything was lost. What the user is to be told is left in the new file, as the setting `lastRepair`. */
+async function fill(db, source, { clock, onProgress }) {
+  const isUpgrade = source.format < 3;
+  const tell = (share) => onProgress({ isUpgrade, share });
+  tell(0);
+  await createFormat3(db);
+  await configure(db);
+  const loss = await copyAll(source, db, { clock, onProgress: tell });
+  const report = { ...loss, hasLoss: hasLoss(loss) };
+  if (report.hasLoss || !isUpgrade)
+    await db.runAsync("REPLACE INTO config VALUES ('lastRepair', ?)", [JSON.stringify(report)]);
+  // All of it is on the drive before the old file goes.
+  await db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+  return report.hasLoss;
+}
+
+export async function takeOverFileAside(name, options) {
   const aside = asideOf(name);
   await files.remove(name);
   await checkRoom(aside, { isToBeMoved: false });
   await mendStart(aside);
-  const hasLoss = await withFile({ name }, async (db) => {
-    await createFormat3(db);
-    await configure(db);
-    return withOtherFile(
-      { name: aside },
-      (format) => format ?? 3,
-      async (source) => {
-        const isUpgrade = source.format < 3;
-        onProgress({ isUpgrade, share: 0 });
-        const loss = await copyAll(source, db, { clock, onProgress: (share) => onProgress({ isUpgrade, share }) });
-        const hasLoss = loss.sessions.length + loss.parts.length + loss.beyondLimits > 0;
-        const report = JSON.stringify({ ...loss, hasLoss });
-        if (hasLoss || !isUpgrade) await db.runAsync("REPLACE INTO config VALUES ('lastRepair', ?)", [report]);
-        // All of it is on the drive before the old file goes.
-        await db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
-        return hasLoss;
-      },
-    );
-  });
-  await (hasLoss ? keepDamagedFile(name, aside) : files.remove(aside));
+  const orToday = (format) => format ?? FORMAT;
+  const isToBeKept = await withOtherFile({ name: aside }, orToday, (source) =>
+    withFile({ name }, (db) => fill(db, source, options)),
+  );
+  await (isToBeKept ? keepDamagedFile(name, aside) : files.remove(aside));
 }

@@ -80,12 +80,11 @@ const nameOf = (row) => ({
 });
 
 /** An index still says whose the sessions were that the table has lost, and when. */
-async function findLostRows({ db, format }, rows, isWhole) {
+async function findLostRows({ db, format }, rows) {
   const saved = format < 3 ? "WHERE state = 'saved'" : '';
   const indexed = await ifReadable(db.getAllAsync(`SELECT key, profile_id, started_at FROM sessions ${saved}`));
   const read = new Set(keysOf(rows));
-  const lost = (indexed ?? []).filter(({ key }) => !read.has(key));
-  return lost.length === 0 && !isWhole ? [{}] : lost;
+  return (indexed ?? []).filter(({ key }) => !read.has(key));
 }
 
 /**
@@ -109,7 +108,9 @@ export async function readSessions(source, loss, { clock, upgradedAt, deletedPro
     if (!recordings.isWhole || known.length < recordings.rows.length) loss.parts.add('recording');
     unsaved.push(...known.filter(isKept).map((row) => ({ ...identityOf(row), row })));
   }
-  for (const row of (await findLostRows(source, rows, isWhole)).filter(isKept)) loss.sessions.push(nameOf(row));
+  const lost = await findLostRows(source, rows);
+  if (!isWhole && lost.length === 0) loss.parts.add('sessions');
+  for (const row of lost.filter(isKept)) loss.sessions.push(nameOf(row));
 
   const sessions = [...byId.values()];
   const newestEnd = sessions.reduce((end, { startedAt, seconds }) => Math.max(end, startedAt + seconds * 1000), 0);

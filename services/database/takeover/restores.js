@@ -1,12 +1,11 @@
 import { refuseIf, unlessDamaged } from '../../../rules/errors';
 import { planRestore } from '../../../rules/restorePlan';
 import { mendTrack } from '../../../rules/samples/mending';
-import { countSamples } from '../../../rules/summariser';
 import { keptPart, readTrack } from '../samples';
 import { SELECT_SESSIONS, toSession } from '../sessionRows';
 import { noteRestored } from '../syncChanges';
 import { forEachBatch } from './batches';
-import { readContents } from './contents';
+import { hasLoss, readContents } from './contents';
 import {
   FROM_DEMO,
   HEADER_BYTES,
@@ -49,31 +48,24 @@ const planFor = async (db, backup, strangers) =>
   );
 
 /** Reads every sample, so that what the user is promised can be kept. `onTrack(session, track)` may look further. */
-async function examine(source, { clock, onProgress = () => {}, onContents = () => {}, onTrack = () => {} }) {
-  const contents = await readContents(source, { clock });
-  await onContents(contents);
-  const lost = new Set();
-  await forEachBatch(source, contents.sessions, onProgress, async (batch) => {
+async function examine(source, contents, { onProgress, onTrack }) {
+  const sessions = [];
+  const damaged = await forEachBatch(source, contents.sessions, onProgress, async (batch) => {
     for (const [session, track] of batch) {
-      if (!track.isWhole) {
-        const { id, profileId, startedAt, utcOffset, row } = session;
-        const isPartial = Boolean(row) || countSamples(track).validCount > 0;
-        contents.loss.sessions.push({ id, profileId, startedAt, utcOffset, isPartial });
-        if (!isPartial) lost.add(session);
-      }
-      await onTrack(session, track);
+      sessions.push(session);
+      await onTrack?.(session, track);
     }
   });
-  return { ...contents, sessions: contents.sessions.filter((session) => !lost.has(session)) };
+  const { loss } = contents;
+  return { ...contents, sessions, loss: { ...loss, sessions: [...loss.sessions, ...damaged], parts: [...loss.parts] } };
 }
 
 /** All that a restore of a backup would lack, or null. Each of its `sessions` has its owner's `name`. */
-export const lossesOf = (file, options) =>
+export const lossesOf = (file, { clock, onProgress }) =>
   withOtherFile(file, formatOfBackup({ isMarked: true }), async (source) => {
-    const { profiles, loss } = await examine(source, options);
-    const { sessions, parts, beyondLimits } = loss;
-    const named = sessions.map((lost) => ({ ...lost, name: profiles.find(({ id }) => id === lost.profileId)?.name }));
-    return named.length + parts.size + beyondLimits > 0 ? { sessions: named, parts: [...parts], beyondLimits } : null;
+    const { profiles, loss } = await examine(source, await readContents(source, { clock }), { onProgress });
+    const named = (lost) => ({ ...lost, name: profiles.find(({ id }) => id === lost.profileId)?.name });
+    return hasLoss(loss) ? { ...loss, sessions: loss.sessions.map(named) } : null;
   });
 
 /** A restore, in its steps. `file` is the app's own copy of the one that was picked. */
@@ -90,21 +82,18 @@ export const restores = (connection) => ({
     refuseIf(!copy && TOO_DAMAGED);
     const header = readHeader(copy.start, copy.size);
     return withOtherFile(file, formatOfBackup(header), async (source) => {
-      const here = new Map();
+      const contents = await readContents(source, { clock: connection.clock });
+      const isDemo = header.isDemo || contents.sessions.some(({ deviceId }) => /^demo-/.test(deviceId));
+      refuseIf(isDemo && !demo && FROM_DEMO);
+
+      const copies = await connection.enqueue((db) => readCopiesHere(db, contents.sessions));
+      const here = new Map(copies.map((ours) => [ours.id, ours]));
       const mends = new Set();
-      const contents = await examine(source, {
-        clock: connection.clock,
-        onProgress,
-        async onContents({ sessions }) {
-          refuseIf(!demo && (header.isDemo || sessions.some(({ deviceId }) => /^demo-/.test(deviceId))) && FROM_DEMO);
-          for (const ours of await connection.enqueue((db) => readCopiesHere(db, sessions))) here.set(ours.id, ours);
-        },
-        async onTrack({ id }, track) {
-          const ours = here.has(id) && (await connection.enqueue((db) => readTrack(db, here.get(id), { whole: true })));
-          if (ours && mendTrack(ours, track)) mends.add(id);
-        },
-      });
-      return { ...contents, format: source.format, mends };
+      async function onTrack({ id }, track) {
+        const ours = here.has(id) && (await connection.enqueue((db) => readTrack(db, here.get(id), { whole: true })));
+        if (ours && mendTrack(ours, track)) mends.add(id);
+      }
+      return { ...(await examine(source, contents, { onProgress, onTrack })), format: source.format, mends };
     });
   },
 
@@ -128,7 +117,7 @@ export const restores = (connection) => ({
         forEachBatch(source, plan.sessions, onProgress, async (batch) => {
           await connection.unseen.transaction(async (db) => {
             for (const [session, track] of batch) {
-              if (session.isNew && (await addOtherSession(db, session, track))) await noteRestored(db, session.id);
+              if (session.isNew) await addOtherSession(db, session, track).then(() => noteRestored(db, session.id));
               if (session.isMended) await mendSession(db, session, track);
               if (session.isLater) await updateFromCopy(db, session);
             }

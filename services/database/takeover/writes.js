@@ -1,6 +1,5 @@
 // Each of these is a step within a transaction on the app's file.
 import { mendTrack } from '../../../rules/samples/mending';
-import { countSamples } from '../../../rules/summariser';
 import { writePieces } from '../pieces';
 import { keptPart, readTrack } from '../samples';
 import { findSession } from '../sessionRows';
@@ -72,7 +71,6 @@ async function addWithItsFigures(db, { row: { key, ...row }, id, profileId, chan
 }
 
 async function addFromSamples(db, session, track) {
-  if (!track.isWhole && countSamples(track).validCount === 0) return null;
   const { id, recordedAt, recordedOffset, kept, health } = session;
   const facts = { ...session, startedAt: recordedAt, utcOffset: recordedOffset, note: null, tags: [] };
   const key = await addSession(db, facts, track);
@@ -81,12 +79,10 @@ async function addFromSamples(db, session, track) {
   return key;
 }
 
-/** Adds a session of another file. Gives false if it has neither figures nor samples left. */
 export async function addOtherSession(db, session, track) {
   const key =
     (session.row && (await addWithItsFigures(db, session, track))) ?? (await addFromSamples(db, session, track));
-  if (key) await writeNoteAndTags(db, key, session);
-  return key !== null;
+  await writeNoteAndTags(db, key, session);
 }
 
 /** Fills what a session here has lost from the `track` of another copy. */
