@@ -1,6 +1,13 @@
 import fs from 'node:fs';
+import path from 'node:path';
+import Share from 'react-native-share';
+import { disk } from '../fakes/disk';
 import { fileSystem } from '../fakes/fileSystem';
+import { life } from '../fakes/life';
+import { makersCsv } from '../support/csvFiles';
+import { changeFile, damageOldSamples } from '../support/damage';
 import { withCarriedFiles } from '../support/household';
+import { writeFixture } from '../support/oldFiles';
 import { restoreInOnboarding, setUpHousehold } from './backupFlows';
 import { getLive, onboard } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
@@ -20,6 +27,21 @@ async function saveBackup(app) {
 async function pick(app, file) {
   fileSystem.picks = file;
   await app.press('Restore a backup');
+}
+
+const demoFile = () => path.join(disk.folder, 'demo.db');
+
+function writeOldFile(file, lengths) {
+  writeFixture(file, 2, lengths).exec("DELETE FROM sessions WHERE state = 'recording'").close();
+  return file;
+}
+
+async function openBackups(app) {
+  await app.launch();
+  await onboard(app);
+  await app.relaunch();
+  await app.tab('Settings');
+  await app.press(/^Backup and restore/);
 }
 
 test('History’s reminder leads to a backup, which a new phone restores and a real build refuses', async () => {
@@ -84,4 +106,82 @@ test('both are refused while recording, and that is not said any more on coming 
   await app.press('Back');
   await app.press(/^Backup and restore/);
   await app.doesNotSee(/Stop the recording before you (back up|restore)/);
+});
+
+test('a namesake is asked about, a killed restore is told of, and a CSV is offered to Import', async () => {
+  const app = createPhoneApp();
+  await openBackups(app);
+  const file = writeOldFile(carried('old.db'));
+  await pick(app, file);
+  await app.sees('Add 1 profile and 2 sessions?');
+  await app.sees('On this phone: No sessions');
+  await app.choose('Someone else');
+  await app.sees('Add 2 profiles and 2 sessions?');
+  await app.choose('Same person');
+
+  disk.statements = [];
+  life.onCall = () => disk.statements.at(-1)?.sql.includes('INTO pieces') && (life.alive = false);
+  await app.press('Restore');
+  life.onCall = null;
+  await app.relaunch();
+  await app.sees('The restore did not finish');
+  await app.press('Restore again');
+  await pick(app, file);
+  await app.sees('Add 2 sessions?');
+  await app.press('Restore');
+  await app.press('Done');
+
+  fs.writeFileSync(carried('night.csv'), makersCsv('contec', { start: '2026-03-14T10:00:00Z' }));
+  await pick(app, carried('night.csv'));
+  await app.press('Import it instead');
+  await app.sees('Add 1 session to Sam?');
+  await app.relaunch();
+  await app.doesNotSee('The restore did not finish');
+});
+
+test('an upgrade shows its progress, names what was damaged, and keeps that file until it is deleted', async () => {
+  const app = createPhoneApp();
+  function prepare() {
+    damageOldSamples(writeOldFile(demoFile(), [4000]), 'night 0');
+    disk.statements = [];
+    life.latency = () => (disk.statements.at(-1)?.sql.includes('INTO pieces') ? 1000 : 0);
+  }
+  await app.launch({ prepare });
+  await app.sees('Updating your data');
+  life.latency = () => 0;
+  await app.wait(1000);
+  await app.sees('Some of your data was damaged');
+  await app.sees(/Jan 5, 2027.*Sam.*: has a gap/);
+  await app.press('Not now');
+  await app.press(/^Sam/);
+  await app.relaunch();
+  await app.doesNotSee('Some of your data was damaged');
+
+  await app.tab('Profiles');
+  await app.press(/^Delete .*Zoë/);
+  await app.press('Delete');
+  await app.sees('Delete the damaged file too?');
+  await app.press('Keep');
+  await app.tab('Settings');
+  await app.press('Damaged file');
+  await app.press(/^Share the file/);
+  await app.sees(/every profile.*not encrypted\.$/);
+  await app.press('Share');
+  expect(Share.open.mock.calls).toMatchObject([[{ url: expect.stringMatching(/oximeter-damaged\.db$/) }]]);
+  await app.press('Delete the file');
+  await app.press('Delete');
+  await app.doesNotSee('Damaged file');
+  expect(disk.files().filter((name) => /damaged/.test(name))).toEqual([]);
+});
+
+test('a file that only seems to be newer can be repaired from the first screen', async () => {
+  const app = createPhoneApp();
+  await app.launch();
+  await onboard(app);
+  changeFile(demoFile(), 'PRAGMA user_version = 67');
+  await app.relaunch();
+  await app.sees(/saved by a newer version/);
+  await app.press('Repair my data');
+  await app.notifies('Damaged storage was repaired');
+  await app.tab('History');
 });

@@ -20,29 +20,26 @@ export function withCarriedFiles() {
 
 export const HOUR = 3600;
 
-let wholeDay = null;
+const wholeDay = createTrack(24 * HOUR);
+let filled = 0;
 
 /** The first `seconds` of a day of the fixtures' readings. */
 export function trackFor(seconds) {
-  if (!(wholeDay?.seconds >= seconds)) {
-    wholeDay = createTrack(seconds > HOUR ? 24 * HOUR : HOUR);
-    for (let second = 0; second < wholeDay.seconds; second++) setSample(wholeDay, second, toReading(frameAt(second)));
-  }
+  for (; filled < seconds; filled++) setSample(wholeDay, filled, toReading(frameAt(filled)));
   return sliceTrack(wholeDay, 0, seconds);
 }
 
-/** How many samples of a stored session are those of `trackFor`. It throws on one that is not. */
+/** How many samples a stored session has. It throws on one that is not that of `trackFor`. */
 export async function countRightSamples(phone, id) {
   const track = await phone.database.samples.read(id, { whole: true });
   const expected = trackFor(track.seconds);
-  let count = 0;
-  for (let second = 0; second < track.seconds; second++) {
-    if (track.flags[second] === 0) continue;
-    const wrong = COLUMNS.find((name) => track[name][second] !== expected[name][second]);
-    if (wrong) throw new Error(`Session ${id} has a wrong ${wrong} at second ${second}.`);
-    count += 1;
+  const { flags } = track;
+  for (const name of COLUMNS) {
+    const [found, right] = [track[name], expected[name]];
+    const wrong = found.findIndex((value, second) => flags[second] !== 0 && value !== right[second]);
+    if (wrong >= 0) throw new Error(`Session ${id} has a wrong ${name} at second ${wrong}.`);
   }
-  return count;
+  return flags.filter(Boolean).length;
 }
 
 export async function addSession(phone, profileId, { seconds = 8, daysAgo = 1, ...fields } = {}) {

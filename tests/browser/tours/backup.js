@@ -1,12 +1,43 @@
 import fs from 'node:fs';
-import Database from 'better-sqlite3';
+import { test } from '@playwright/test';
 import { setUpHousehold } from '../../acceptance/backupFlows';
 import { LONG_NAME } from '../../acceptance/flows';
+import { changeFile, damageOldSamples } from '../../support/damage';
+import { writeFixture } from '../../support/oldFiles';
 import { download, pick } from '../backupFiles';
+import { putDatabase } from '../storedFile';
 
 // The same people on another phone, where one session was damaged.
-const ANOTHER_PHONE = `PRAGMA foreign_keys = OFF;
-  UPDATE profiles SET id = id || '2'; UPDATE sessions SET id = id || '2', profile_id = profile_id || '2', is_damaged = key = 1`;
+const ANOTHER_PHONE = `
+  UPDATE profiles SET id = id || '2'; UPDATE sessions SET profile_id = profile_id || '2', changed_at = changed_at + 1;
+  UPDATE sessions SET id = id || '2' WHERE key = 1`;
+
+async function tourStorage(app, inspect) {
+  const file = test.info().outputPath('old.db');
+  writeFixture(file, 2, [4000]).exec("DELETE FROM sessions WHERE state = 'recording'").close();
+  damageOldSamples(file, 'night 0');
+  changeFile(file, `INSERT INTO config VALUES ('unfinishedJob', '"restore"')`);
+  const address = app.page.url();
+  await putDatabase(app, fs.readFileSync(file));
+  // The first checksum waits, so that the progress stays on the screen.
+  await app.page.addInitScript(() => {
+    const waiting = new Promise((resolve) => (globalThis.goOn = resolve));
+    const digest = crypto.subtle.digest.bind(crypto.subtle);
+    crypto.subtle.digest = (...values) => waiting.then(() => digest(...values));
+  });
+  await app.page.goto(address);
+  await app.sees('Updating your data');
+  await inspect('Upgrade');
+  await app.page.evaluate(() => globalThis.goOn());
+  await app.sees('The restore did not finish');
+  await inspect('Unfinished restore');
+  await app.press('Not now');
+  await app.sees('Some of your data was damaged');
+  await inspect('Repair');
+  await app.press('Restore a backup');
+  await app.sees('Damaged file');
+  await inspect('Damaged file');
+}
 
 export default async function tour(app, inspect) {
   await setUpHousehold(app, LONG_NAME);
@@ -15,6 +46,8 @@ export default async function tour(app, inspect) {
   await inspect('Backup reminder');
   await app.press('Back up your readings');
   await inspect('Backup');
+  await app.press('Back up now');
+  await inspect('Backup choice');
   // The check for space waits, so that the progress stays on the screen.
   await app.page.evaluate(() => {
     const { storage } = navigator;
@@ -24,16 +57,14 @@ export default async function tour(app, inspect) {
         globalThis.goOn = () => resolve(storage.estimate());
       });
   });
-  await app.press('Back up now');
+  const downloading = download(app);
   await app.sees('Making the backup');
   await inspect('Backup progress');
   await app.page.waitForFunction(() => globalThis.goOn?.() ?? 'goOn' in globalThis);
-  await app.offers('Download backup');
-  await inspect('Backup ready');
-  const file = await download(app);
+  const file = await downloading;
   await app.wait(10_000);
 
-  new Database(file).exec(ANOTHER_PHONE).close();
+  changeFile(file, ANOTHER_PHONE);
   await pick(app, file);
   await app.offers('Restore');
   await inspect('Restore preview');
@@ -46,4 +77,10 @@ export default async function tour(app, inspect) {
   await pick(app, file);
   await app.sees(/its end is missing/);
   await inspect('Restore refused');
+
+  fs.writeFileSync(`${file}.csv`, 'time,spo2,pulse');
+  await pick(app, `${file}.csv`);
+  await app.offers('Import it instead');
+  await inspect('Restore of a CSV');
+  await tourStorage(app, inspect);
 }
