@@ -8,8 +8,8 @@ import { formatDuration } from './time';
 
 export const MAX_SECONDS_APART = 10;
 
-/** Gathers one parameter's `stretches`, in order, from the values that count. */
-export function createStretchFinder(threshold) {
+/** One parameter's stretches, in order. */
+export function findStretches(track, parameter, threshold) {
   const stretches = [];
   const latest = {};
 
@@ -29,16 +29,13 @@ export function createStretchFinder(threshold) {
     }
   }
 
-  return { add, stretches };
+  forEachValue(track, parameter, 'good', add);
+  return stretches;
 }
 
 /** The stretches of each parameter that has a limit in `limits`, by its key. */
 export function stretchesOf(track, limits) {
-  const find = (parameter) => {
-    const { add, stretches } = createStretchFinder(limits[parameter.key]);
-    forEachValue(track, parameter, 'good', add);
-    return [parameter.key, stretches];
-  };
+  const find = (parameter) => [parameter.key, findStretches(track, parameter, limits[parameter.key])];
   return Object.fromEntries(PARAMETERS.filter(({ key }) => limits[key]).map(find));
 }
 
@@ -48,14 +45,14 @@ export function worstFirst(stretches, threshold) {
   return [...stretches].sort((a, b) => distance(b) - distance(a) || b.seconds - a.seconds || a.from - b.from);
 }
 
-/** As "4 min 5 s below 90, 3 s above 99", or "none". */
+/** As "4 min 5 s below 90, 3 s above 99". */
 export function describeTimeOutside(parameter, stretches, threshold) {
   const outside = { low: 0, high: 0 };
   for (const { side, seconds } of stretches) outside[side] += seconds;
   const spells = Object.keys(outside)
     .filter((side) => outside[side] > 0)
     .map((side) => `${formatDuration(outside[side])} ${SIDE_WORD[side]} ${formatValue(parameter, threshold[side])}`);
-  return spells.join(', ') || 'none';
+  return spells.join(', ');
 }
 
 /** Of a profile's limits, those that apply to a saved session. A guessed Workout may be a racing pulse at rest. */

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { limitsOfSession, stretchesOf } from '../../rules/stretches';
+import { findStretches, limitsOfSession } from '../../rules/stretches';
 import { createSessionView } from '../../state/sessionView';
 import { useStores } from '../../state/storesContext';
 import { useLimits } from '../hooks/selections';
@@ -16,7 +16,10 @@ function useUntilChanged(value, key) {
 /** Finds a parameter's stretches when they are first asked for, so that the first chart does not wait for the others'. */
 function lazyStretches(track, limits) {
   const found = {};
-  return ({ key }) => (found[key] ??= stretchesOf(track, { [key]: limits[key] })[key] ?? []);
+  return (parameter) => {
+    const limit = limits[parameter.key];
+    return (found[parameter.key] ??= limit ? findStretches(track, parameter, limit) : []);
+  };
 }
 
 /**

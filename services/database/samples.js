@@ -2,6 +2,7 @@ import { Damage } from '../../rules/errors';
 import { lostSpans, unpackPieces } from '../../rules/samples/pieces';
 import { sliceTrack } from '../../rules/samples/track';
 import { LAST_SECOND } from '../../rules/sessionEnd';
+import { partOf } from '../../rules/trim';
 import { readPieces } from './pieces';
 import { findSession } from './sessionRows';
 
@@ -11,13 +12,14 @@ const TOUCH_PIECES =
 const isBetween = (low, value, high) => Number.isInteger(value) && low <= value && value <= high;
 
 /** The seconds of the recording that a session keeps. Null for times that do not fit, and would misplace every sample. */
-export function findKeptPart({ startedAt, seconds, recordedAt, recordedSeconds }) {
-  const from = (startedAt - recordedAt) / 1000;
+export function findKeptPart(session) {
+  const { seconds, recordedSeconds } = session;
+  const part = partOf(session);
   const fits =
     isBetween(1, recordedSeconds, LAST_SECOND.spot + 1) &&
-    isBetween(0, from, recordedSeconds) &&
-    isBetween(1, seconds, recordedSeconds - from);
-  return fits ? { from, to: from + seconds } : null;
+    isBetween(0, part.from, recordedSeconds) &&
+    isBetween(1, seconds, recordedSeconds - part.from);
+  return fits ? part : null;
 }
 
 export function keptPart(session) {
