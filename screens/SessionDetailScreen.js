@@ -53,12 +53,13 @@ function Detail({ session, places }) {
           </Text>
         )}
       </Card>
-      <SessionBody key={session.id} session={session} usual={comparison.usual} places={places} />
-      <Card testID="session-facts">
-        <Fact label="Samples" value={String(session.sampleCount)} />
-        <SyncStatus session={session} />
-      </Card>
-      <Button kind="quietDanger" title="Delete" icon="trash-outline" onPress={remove} />
+      <SessionBody key={session.id} session={session} usual={comparison.usual} places={places}>
+        <Card testID="session-facts">
+          <Fact label="Samples" value={String(session.sampleCount)} />
+          <SyncStatus session={session} />
+        </Card>
+        <Button kind="quietDanger" title="Delete" icon="trash-outline" onPress={remove} />
+      </SessionBody>
     </>
   );
 }

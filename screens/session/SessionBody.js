@@ -1,3 +1,4 @@
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import ChartsCard from '../charts/ChartsCard';
@@ -10,9 +11,17 @@ import { LEADING } from './Headline';
 import NoteEditor from './NoteEditor';
 import Usual from './Usual';
 
-/** What follows a session's headline. A night's charts come before its tags and note; any other's come after. */
-export default function SessionBody({ session, usual, places }) {
+/**
+ * What follows a session's headline. A night's charts come before its tags and note; any other's come after. Its children
+ * close the page.
+ */
+export default function SessionBody({ session, usual, places, children }) {
   const charts = useSessionCharts(session);
+  // What lies under the charts waits for the first of them, which would push it away. It then stays, as it may hold a
+  // half-typed note.
+  const [isRead, setRead] = useState(false);
+  if (!isRead && (charts.track || charts.error)) setRead(true);
+  const isComplete = useDeferredValue(isRead);
   const isNight = session.kind === 'night';
   // Other kinds have the bands of SpO2 and pulse in their headline.
   const underAverage = ({ key }) =>
@@ -40,7 +49,8 @@ export default function SessionBody({ session, usual, places }) {
           <EarlierTests session={session} />
         </Card>
       )}
-      {isNight ? [...pictures, words] : [words, ...pictures]}
+      {isNight ? [...pictures, isComplete && words] : [words, ...pictures]}
+      {isComplete && children}
     </>
   );
 }
