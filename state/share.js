@@ -5,6 +5,7 @@ import { ATTACHMENTS } from '../rules/sharing/attachments';
 import { samplesCsv } from '../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../rules/sharing/sessionsCsv';
 import { refuseIfNoRoom } from '../rules/space';
+import { createJob } from './importing/job';
 import { readTrack, subjectReaders } from './shareSubjects';
 
 const CAPTURE_MS = 10_000;
@@ -28,18 +29,12 @@ export const createShareStore = ({
   trends,
 }) =>
   createStore((set, get) => {
-    let cancelled = false;
+    let job = null;
 
     /** Gives a function that counts work as done, and lets the screen draw. Only one piece is ever in memory. */
     function progressOver(total) {
       let done = 0;
-      return async (more) => {
-        done += more;
-        const percent = Math.floor((done * 100) / total);
-        if (percent !== get().percent) set({ percent });
-        if (done < total) await new Promise((resume) => clock.after(0, resume));
-        if (cancelled) throw new Cancelled();
-      };
+      return (more) => job.between((done += more) / total);
     }
 
     const WRITERS = {
@@ -85,7 +80,7 @@ export const createShareStore = ({
         : shareSheet.createFile({ id: newId(), name, type: ATTACHMENTS[attachment].type }));
       try {
         await WRITERS[attachment]?.(file, draft);
-        if (cancelled) throw new Cancelled();
+        if (job.isCancelled) throw new Cancelled();
         return file;
       } catch (error) {
         file.discard();
@@ -100,7 +95,7 @@ export const createShareStore = ({
       ...subjectReaders({ database, sessions, thresholds, trends }),
 
       cancel() {
-        cancelled = true;
+        if (job) job.isCancelled = true;
         set({ damaged: [] });
       },
 
@@ -112,7 +107,7 @@ export const createShareStore = ({
         if (get().percent !== null) return false;
         let file = null;
         if (draft.attachment) {
-          cancelled = false;
+          job = createJob(clock, (percent) => set({ percent }));
           set({ percent: 0, damaged: [] });
           try {
             file = await makeFile(draft);

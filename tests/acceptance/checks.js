@@ -53,7 +53,7 @@ export const CHECKS = {
 
     await record(app, [4, { pvi: 40, pviConf: 'low' }], [3, { pvi: 10 }], [3, { pvi: 13 }]);
     await app.press('View');
-    await app.shows('series-pvi', /Min10Average11\.5Max13.*High confidence for 60% of the session/);
+    await app.shows('series-pvi', /Min10Average11\.5Max13.*High confidence for 60% of the time/);
     await app.has('line-low', 1);
   },
 
@@ -126,12 +126,12 @@ export const CHECKS = {
     await record(app, [6]);
     await app.tab('History');
     await app.sees('Health sync failed');
-    await app.press(/Spot reading/);
+    await app.press(/Reading · /);
     await app.sees('Sync to Demo Health failed');
 
     await app.relaunch();
     await app.tab('History');
-    await app.press(/Spot reading/);
+    await app.press(/Reading · /);
     await app.sees('Synced to Demo Health');
   },
 

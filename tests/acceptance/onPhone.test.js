@@ -153,7 +153,7 @@ test('a recovery test is back on its screen, with no pulse alarm, when the scree
 
 test('a database from a newer release gives a message', async () => {
   await app.launch({ prepare: () => disk.open('demo.db').pragma('user_version = 99') });
-  app.sees(/saved by a newer version of this app.*Nothing was changed/);
+  app.sees(/saved by a newer version of this app.*Nothing was lost/);
 });
 
 test.each(['History', 'Trends', 'Profiles', 'Settings'])(
@@ -162,6 +162,7 @@ test.each(['History', 'Trends', 'Profiles', 'Settings'])(
     await getLive(app);
     disk.unreadable = true;
     await app.tab(tab);
+    if (tab === 'Settings') await app.press(/^Sync status/);
     app.sees(/^Could not read/);
     app.doesNotSee(EMPTY_HISTORY);
     app.doesNotSee(/^No (SpO2|readings)/);

@@ -122,7 +122,7 @@ describe('on a phone', () => {
       count: 1,
       sessions: [[kept, null, ['Yoga']]],
       days: [60],
-      ownTags: ['Sauna', 'Yoga'],
+      ownTags: ['Yoga'],
     });
     expect(await seenBy(alex)).toEqual({
       count: 1,
@@ -136,10 +136,10 @@ describe('on a phone', () => {
     expect(await phone.samplesOf(moved)).toHaveLength(5);
   });
 
-  test('a move takes the session off Live, and is refused once the session or the profile is gone', async () => {
+  test('a moved result stays on Live, and a move is refused once the session or the profile is gone', async () => {
     const id = await phone.record(5);
     await phone.commands.moveSession(id, alex);
-    expect(recorder().outcome).toBeNull();
+    expect(recorder().outcome).toMatchObject({ sessionId: id });
     await phone.commands.deleteProfile(sam);
     await expect(phone.commands.moveSession(id, sam)).rejects.toThrow('That profile has been deleted.');
     await phone.commands.deleteSession(id);

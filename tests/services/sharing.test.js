@@ -28,6 +28,9 @@ beforeEach(async () => {
 test('a long CSV is written in pieces, with progress, and is cleared at the next launch', async () => {
   const progress = [];
   phone.stores.share.subscribe(({ percent }) => progress.push(percent));
+  // On this phone each piece takes long enough to be worth a turn for the screen.
+  const { wall } = phone.time.forApp;
+  phone.time.forApp.wall = () => ((phone.time.wallBase += 30), wall());
   const sent = await send(phone, await draft(SAMPLES));
 
   expect(progress).toEqual([0, 44, 89, 99, 100, null]);

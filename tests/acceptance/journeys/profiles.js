@@ -65,12 +65,12 @@ export default {
     await app.press('View');
     await app.shows('session-owner', /Sam/);
     await app.sees('Synced to Demo Health');
-    await app.press('Move to another profile');
+    await app.press('Sam, move to another profile');
     await app.press(/Alex$/);
     await app.sees(/will be removed from Demo Health/);
     await app.press('Move');
     await app.shows('session-owner', /Alex/);
-    await app.sees('Not sent to Demo Health');
+    await app.doesNotSee(/Demo Health/);
 
     await app.press('Back');
     await app.press('Sam, switch profile');
