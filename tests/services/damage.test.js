@@ -16,6 +16,7 @@ import {
   sessionsOn,
   withCarriedFiles,
 } from '../support/household';
+import { killAtCall } from '../support/killing';
 import { databaseFile, filesHolding, phoneWith, pulseAt, storeSession } from '../support/storedSessions';
 
 const carried = withCarriedFiles();
@@ -249,12 +250,7 @@ test('a repair loses nothing more to a kill at any call', async () => {
   const damaged = fs.readFileSync(databaseFile());
   for (let killAt = 1, killed = true; killed; killAt += 9) {
     phone = phoneWith({ bytes: damaged });
-    let calls = 0;
-    life.onCall = () => ++calls === killAt && phone.kill();
-    await phone.launch();
-    killed = !life.alive;
-    life.onCall = null;
-    await phone.relaunch();
+    killed = await killAtCall(phone, killAt, () => phone.launch());
     const others = disk
       .files()
       .map((file) => path.basename(file))

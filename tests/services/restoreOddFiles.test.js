@@ -245,6 +245,14 @@ describe('a backup of format 2', () => {
     expect(await countRightSamples(phone, 'night 0')).toBe(8 * HOUR - 1);
   });
 
+  test('a sample whose second has become another’s does not take its place', async () => {
+    // Second 1000 of the night, whose key is 6, followed by its SpO2 and pulse.
+    const at = oldBytes.indexOf(Buffer.from([6, 3, 232, 90, 115]));
+    write(Buffer.from(oldBytes).fill(1, at + 1, at + 2));
+    expect((await restore()).outcome.unreadable).toMatchObject([{ id: 'night 0', isPartial: true }]);
+    expect(await countRightSamples(phone, 'night 0')).toBe(8 * HOUR - 1);
+  });
+
   test('a damaged page costs only its samples, which a good copy then brings', async () => {
     damageOldSamples(file, 'night 0');
     await restore();

@@ -9,6 +9,7 @@ import { life } from '../fakes/life';
 import { NAME, NOTE, SECONDS, START, TAGS, THRESHOLD } from '../fixtures/releasedData';
 import { changeFile, damageOldSamples, damagePage, pagesOf } from '../support/damage';
 import { HOUR, contentsOf, countRightSamples, namesOn, sessionsOn, trackFor } from '../support/household';
+import { killAtCall } from '../support/killing';
 import { writeFixture } from '../support/oldFiles';
 import { createPhone } from '../support/phone';
 import { databaseFile, filesHolding, upkeepDone } from '../support/storedSessions';
@@ -169,12 +170,7 @@ test('it loses nothing to a kill at any call', async () => {
   for (let killAt = 1, killed = true; killed; killAt += 11) {
     phone = createPhone({ start: NOW });
     fs.writeFileSync(databaseFile(), bytes);
-    let calls = 0;
-    life.onCall = () => ++calls === killAt && phone.kill();
-    await phone.launch();
-    killed = !life.alive;
-    life.onCall = null;
-    await phone.relaunch();
+    killed = await killAtCall(phone, killAt, () => phone.launch());
     expect([killAt, ...look(), fileNames().filter((name) => /aside/.test(name))]).toEqual([killAt, ...expected, []]);
   }
 });

@@ -1,8 +1,8 @@
 import { countSamples } from '../../../rules/summariser';
 
-// A batch is one transaction, so it is what a recording's write may have to wait for. A row costs as much as a piece.
-const SECONDS_A_BATCH = 100_000;
-const SECONDS_FOR_ROW = 1800;
+// A batch is one transaction, so it is what a recording's write may have to wait for.
+const SECONDS_A_BATCH = 25_000;
+const SECONDS_FOR_ROW = 400;
 
 const costOf = ({ recordedSeconds }) => recordedSeconds + SECONDS_FOR_ROW;
 

@@ -15,6 +15,21 @@ const SELECT_COLUMNS = `
   FROM samples WHERE session = ? AND second >= ? AND second < ?
     AND second = second | 0 AND flags = flags & ${HAS_SAMPLE - 1} AND ${IS_POSSIBLE}`;
 
+/**
+ * The places in `seconds` between which there is no gap, so that values can be copied in one go. A lone second that is
+ * out of order, or beyond the `end`, is a damaged one.
+ */
+function runsOf(seconds, end) {
+  const runs = [];
+  for (let [from, to] = [0, 1]; to <= seconds.length; to++) {
+    if (seconds[to] === seconds[to - 1] + 1) continue;
+    const isInOrder = to - from > 1 || !(seconds[from - 1] >= seconds[from] || seconds[from] >= seconds[to]);
+    if (isInOrder && seconds[from] >= 0 && seconds[to - 1] < end) runs.push({ from, to });
+    from = to;
+  }
+  return runs;
+}
+
 /** A session's track from a file of format 1 or 2. An impossible or unreadable sample costs only itself. */
 export async function readOldTrack(db, { key, recordedSeconds, sampleCount = 0 }) {
   const track = createTrack(recordedSeconds);
@@ -24,11 +39,12 @@ export async function readOldTrack(db, { key, recordedSeconds, sampleCount = 0 }
   let count = 0;
   for (const part of parts) {
     const seconds = JSON.parse(part.seconds);
+    const runs = runsOf(seconds, recordedSeconds);
     for (const name of COLUMNS) {
-      const [values, column] = [JSON.parse(part[name]), track[name]];
-      for (let at = 0; at < seconds.length; at++) column[seconds[at]] = values[at];
+      const values = JSON.parse(part[name]);
+      for (const { from, to } of runs) track[name].set(values.slice(from, to), seconds[from]);
     }
-    count += seconds.length;
+    for (const { from, to } of runs) count += to - from;
   }
   return { ...track, damaged: [], isWhole: isWhole && count >= sampleCount };
 }

@@ -74,7 +74,8 @@ export const restores = (connection) => ({
   checkPicked,
   mayBeReadings,
 
-  /** Gives the backup's contents, with the ids of the sessions here that it `mends`. Nothing changes.
+  /**
+   * Gives the backup's contents, with the ids of the sessions here that it `mends`. Nothing changes.
    * `takingIn` gives the `start` and `size` of `file` once it is there.
    */
   async survey(file, takingIn, { demo, onProgress }) {

@@ -21,6 +21,12 @@ export async function insertRows(db, table, rows) {
   );
 }
 
+/** `table` names two columns: that of the owner, and that of each of its `names`. */
+async function addNames(db, table, owner, names) {
+  if (names.length === 0) return;
+  await db.runAsync(`INSERT OR IGNORE INTO ${table} SELECT ?, value FROM json_each(?)`, [owner, JSON.stringify(names)]);
+}
+
 /** Makes the profile, or brings it up to date. With `thresholds` of null, it keeps those that it has. */
 export async function writeProfile(db, profile) {
   const { id, name, birthYear, healthSync, createdAt, lastSync, thresholds, limitsChangedAt, tags } = profile;
@@ -29,34 +35,18 @@ export async function writeProfile(db, profile) {
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, birth_year = excluded.birth_year`,
     [id, name, birthYear, healthSync, createdAt, lastSync],
   );
-  if (thresholds) {
-    await db.runAsync('DELETE FROM thresholds WHERE profile_id = ?', [id]);
-    await insertRows(
-      db,
-      'thresholds',
-      thresholds.map((threshold) => ({ profile_id: id, ...threshold })),
-    );
-    await db.runAsync('UPDATE profiles SET limits_changed_at = ? WHERE id = ?', [limitsChangedAt, id]);
-  }
-  await insertRows(
-    db,
-    'tags',
-    tags.map((tag) => ({ profile_id: id, name: tag })),
-  );
-  await insertRows(
-    db,
-    'profile_joins',
-    profile.joinedIds.map((other) => ({ other_id: other, profile_id: id })),
-  );
+  await addNames(db, 'tags (profile_id, name)', id, tags);
+  await addNames(db, 'profile_joins (profile_id, other_id)', id, profile.joinedIds);
+  if (!thresholds) return;
+  const rows = thresholds.map((threshold) => ({ profile_id: id, ...threshold }));
+  await db.runAsync('DELETE FROM thresholds WHERE profile_id = ?', [id]);
+  await insertRows(db, 'thresholds', rows);
+  await db.runAsync('UPDATE profiles SET limits_changed_at = ? WHERE id = ?', [limitsChangedAt, id]);
 }
 
 async function writeNoteAndTags(db, key, { note, tags }) {
   if (note) await db.runAsync('REPLACE INTO notes VALUES (?, ?)', [key, note]);
-  await insertRows(
-    db,
-    'session_tags',
-    tags.map((tag) => ({ session: key, tag })),
-  );
+  await addNames(db, 'session_tags (session, tag)', key, tags);
 }
 
 async function addWithItsFigures(db, { row: { key, ...row }, id, profileId, changedAt, health }, track) {
