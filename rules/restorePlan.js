@@ -141,14 +141,16 @@ function spanOf(sessions) {
   return { count: inOrder.length, first: inOrder[0], last: inOrder.at(-1) };
 }
 
-/** What the user is shown of a plan, or of the `sessions` that were done before it stopped. */
-export function describeRestore(backup, plan, sessions = plan.sessions) {
+/** What the user is shown of a plan. A build with the region flag restores limits, and does not speak of them. */
+export function describeRestore(backup, plan, { regionFeaturesDisabled }) {
+  const { sessions } = plan;
   const added = sessions.filter(({ isNew }) => isNew);
   const addedTo = groupBy(added, ({ profileId }) => profileId);
   const ownedBy = groupBy(backup.sessions, ({ profileId }) => profileId);
   const nameOf = (id) => plan.profiles.find(({ inBackup }) => inBackup === id)?.name;
   const profiles = plan.profiles.map((profile) => ({
     ...profile,
+    hasNewLimits: profile.hasNewLimits && !regionFeaturesDisabled,
     added: spanOf(addedTo.get(profile.id) ?? []),
     owned: spanOf(ownedBy.get(profile.inBackup) ?? []),
   }));
@@ -161,7 +163,7 @@ export function describeRestore(backup, plan, sessions = plan.sessions) {
     updatedCount,
     unchangedCount: plan.alreadyHere - updatedCount,
     unreadable: plan.lostSessions.map((session) => ({ ...session, name: nameOf(session.profileId) })),
-    lostParts: backup.loss.parts,
+    lostParts: backup.loss.parts.filter((part) => part !== 'limits' || !regionFeaturesDisabled),
     beyondLimits: plan.beyondLimits,
   };
 }

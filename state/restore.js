@@ -64,16 +64,6 @@ export const createRestoreStore = ({
       set({ step: 'preview', readings: null });
     }
 
-    function describe(backup, plan, sessions) {
-      const { lostParts, profiles, ...rest } = describeRestore(backup, plan, sessions);
-      if (!config.regionFeaturesDisabled) return { ...rest, lostParts, profiles };
-      return {
-        ...rest,
-        lostParts: lostParts.filter((part) => part !== 'limits'),
-        profiles: profiles.map((profile) => ({ ...profile, hasNewLimits: false })),
-      };
-    }
-
     async function refuseUnlessReady(backup) {
       const { sessions } = await restores.plan(backup, get().strangers);
       const bytes = (session) => (session.isNew ? session.recordedSeconds * BYTES_A_SECOND + BYTES_A_SESSION : 0);
@@ -149,7 +139,7 @@ export const createRestoreStore = ({
       /** What the picked file would change on the phone as it now stands. */
       async readPreview() {
         const backup = found;
-        return backup && describe(backup, await restores.plan(backup, get().strangers));
+        return backup && describeRestore(backup, await restores.plan(backup, get().strangers), config);
       },
 
       async confirm() {
@@ -171,7 +161,10 @@ export const createRestoreStore = ({
         }
         if (!done.plan) return set({ step: 'idle' });
         const remaining = done.plan.sessions.length - done.sessions.length;
-        set({ step: 'done', outcome: { ...describe(backup, done.plan, done.sessions), remaining } });
+        set({
+          step: 'done',
+          outcome: { ...describeRestore(backup, { ...done.plan, sessions: done.sessions }, config), remaining },
+        });
       },
     };
   });

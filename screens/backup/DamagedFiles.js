@@ -3,6 +3,7 @@ import Card from '../../components/Card';
 import { useConfirm } from '../../components/Dialog';
 import Text from '../../components/Text';
 import { formatBytes } from '../../rules/space';
+import { isUnderWay } from '../../state/restore';
 import { useActions, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useDeleteDamagedFiles } from './useDeleteDamagedFiles';
@@ -14,9 +15,12 @@ export default function DamagedFiles() {
   const askToDelete = useDeleteDamagedFiles();
   const { share, canShare } = useActions('damage');
   const kept = useSelect('damage', (state) => state.kept);
+  // Sharing or deleting would end either.
+  const isRestoring = useSelect('restore', isUnderWay);
+  const isBackingUp = useSelect('backup', ({ step }) => step !== 'idle');
   const verb = canShare ? 'Share' : 'Download';
   const isOne = kept.length === 1;
-  if (kept.length === 0) return null;
+  if (kept.length === 0 || isRestoring || isBackingUp) return null;
 
   async function askToShare(file) {
     const agreed = await confirm({

@@ -45,8 +45,7 @@ export function describeChanges({ profiles, sessionCount, updatedCount }, [add, 
     return parts.some(Boolean) && `${verb} ${joinWithAnd(parts.filter(Boolean))}`;
   };
   // A profile that gains sessions is spoken for by them.
-  const isOnlyUpdated = ({ isNew, isRenamed, hasNewLimits, added }) =>
-    !isNew && !added.count && (isRenamed || hasNewLimits);
+  const isOnlyUpdated = (one) => !one.isNew && !one.added.count && (one.isJoining || one.isRenamed || one.hasNewLimits);
   const text = [
     phrase(
       add,

@@ -40,6 +40,6 @@ export default function WhoseReadings({ text = 'New readings go to the profile t
 export const WhoseReadingsPage = () => (
   <Page belowStatusBar>
     <PageTitle title="Choose a profile" />
-    <WhoseReadings text="The app cannot tell who used it last. Your sessions are safe, and new readings go to the profile that you choose." />
+    <WhoseReadings text="The app cannot tell who used it last. New readings go to the profile that you choose." />
   </Page>
 );
