@@ -34,8 +34,8 @@ export function ReadFailure({ what, error, onRetry }) {
   );
 }
 
-export function Spinner({ label, tone = 'accent' }) {
-  return <ActivityIndicator aria-label={label} color={useColors()[tone]} />;
+export function Spinner({ label }) {
+  return <ActivityIndicator aria-label={label} color={useColors().accent} />;
 }
 
 /** What stands in for a query's content until it is there. */

@@ -26,7 +26,7 @@ export function tagProblem(text, others = []) {
 const rank = (name) => (isStandardTag(name) ? STANDARD_TAGS.indexOf(name) : STANDARD_TAGS.length);
 
 /** The standard tags in their order, then the profile's own by name. */
-export const compareTags = (a, b) => rank(a) - rank(b) || a.localeCompare(b);
+const compareTags = (a, b) => rank(a) - rank(b) || a.localeCompare(b);
 
 export const sortTags = (names) => [...names].sort(compareTags);
 

@@ -62,7 +62,7 @@ export const createSensorStore = ({ database, clock, sensorSource, system, appSt
       openSettings: system.openAppSettings,
       startScan: sensorSource.scan,
       stopScan: sensorSource.stopScan,
-      reportsRrpOrPvi: (id) => known.get(id)?.reportsRrpOrPvi ?? false,
+      
 
       async followRemembered(options) {
         const { device } = get();

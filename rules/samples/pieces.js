@@ -11,7 +11,7 @@ export const BYTES_A_SECOND = COLUMNS.reduce((total, name) => total + ONE_SECOND
 export const pieceCount = (seconds) => Math.ceil(seconds / PIECE_SECONDS);
 
 /** The seconds that a piece holds, in a track of `seconds`. */
-export const spanOfPiece = (position, seconds) => ({
+const spanOfPiece = (position, seconds) => ({
   from: position * PIECE_SECONDS,
   to: Math.min(seconds, (position + 1) * PIECE_SECONDS),
 });

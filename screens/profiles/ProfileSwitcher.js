@@ -13,7 +13,7 @@ import { profileOptions } from './ProfileRow';
 const ADD = { key: 'add', label: 'Add profile', icon: 'add' };
 
 /** The active profile's name. Tapping it, and then another name, switches profile. */
-export default function ProfileSwitcher({ style }) {
+export default function ProfileSwitcher() {
   const navigation = useNavigation();
   const choose = useChoose();
   const attempt = useAttempt();
@@ -33,7 +33,7 @@ export default function ProfileSwitcher({ style }) {
   }
 
   return (
-    <Touchable aria-label={`${active.name}, switch profile`} onPress={ask} style={[styles.row, style]}>
+    <Touchable aria-label={`${active.name}, switch profile`} onPress={ask} style={styles.row}>
       <Icon name="person-circle-outline" size={18} />
       <Text testID="recording-for" variant="bar" bold>
         {active.name}

@@ -5,8 +5,8 @@ import { useQuery } from '../hooks/useQuery';
 /** The `tags` that a profile can use. Until its own `areRead`, they are the standard ones. */
 export function useTags(profileId) {
   const { readTags } = useStores().tags;
-  const { data, lastData, error } = useQuery(profileId, () => readTags(profileId));
-  return { tags: data ?? lastData ?? STANDARD_TAGS, areRead: Boolean(data), error };
+  const { data, lastData } = useQuery(profileId, () => readTags(profileId));
+  return { tags: data ?? lastData ?? STANDARD_TAGS, areRead: Boolean(data) };
 }
 
 /** `filter` without a tag that has been renamed or removed since it was chosen. */

@@ -4,7 +4,7 @@ import { files } from './files';
 // Android counts as free the blocks that only the system may use.
 const NEARLY_NOTHING = 256 * 2 ** 20;
 
-export const diskFull = () => new Error('The disk is full.');
+
 
 // SQLite calls it an I/O error when it cannot make or sync its journal's files.
 const lacksRoom = (error) =>
@@ -18,6 +18,6 @@ export async function withRoom(task) {
     // A refusal for want of room says how much, which is more than the reserve.
     if (error instanceof Refusal || !lacksRoom(error)) throw error;
     files.releaseReserve();
-    return task().catch((again) => Promise.reject(lacksRoom(again) ? diskFull() : again));
+    return task().catch((again) => Promise.reject(lacksRoom(again) ? new Error('The disk is full.') : again));
   }
 }

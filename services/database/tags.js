@@ -13,7 +13,7 @@ async function listTags(db, profileId) {
 }
 
 /** Gives a profile those of `names` that it lacks. Resolves to all of them, as that profile spells them. */
-export async function ensureTags(db, profileId, names) {
+async function ensureTags(db, profileId, names) {
   if (names.length === 0) return [];
   const tags = await listTags(db, profileId);
   for (const name of names) {
