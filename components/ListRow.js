@@ -8,7 +8,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** One line of a list: what it is, its present `value` in a word or two, and a mark that it leads on. */
-export default function ListRow({ icon, title, value,  endIcon = 'chevron-forward', ...props }) {
+export default function ListRow({ icon, title, value, endIcon = 'chevron-forward', ...props }) {
   return (
     <Touchable meaning={title} aria-label={value ? `${title}, ${value}` : title} style={styles.row} {...props}>
       {icon && <Icon name={icon} size={22} />}

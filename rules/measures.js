@@ -91,6 +91,10 @@ const withLimit = (words, measure, limits) => (BY_LIMIT.includes(measure) ? `${w
 /** As "Pulse rate" or "Time below 90%". */
 export const nameOf = (measure, limits) => withLimit(measure.name, measure, limits);
 
+/** For a reader who may not know the short name: "Blood oxygen (SpO2)". */
+export const fullNameOf = (measure, limits) =>
+  measure.name === measure.label ? nameOf(measure, limits) : `${measure.name} (${measure.label})`;
+
 export const nounOf = (measure, limits) => withLimit(measure.noun, measure, limits);
 
 /** The limit that belongs on a measure's chart, if any. */

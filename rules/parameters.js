@@ -1,4 +1,4 @@
-const MISSING = '--';
+export const MISSING = '--';
 
 const PERCENT = { named: '%', perMinute: '%', spoken: 'percent' };
 const wholeSteps = [{ below: Infinity, step: 1 }];

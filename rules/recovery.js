@@ -1,5 +1,6 @@
 import { PARAMETER } from './parameters';
 import { counts } from './readings';
+import { mean } from './statistics';
 
 export const COUNTDOWN_SECONDS = 60;
 /** The seconds that decide a test: `from` the first, up `to` the one after the last. */
@@ -7,7 +8,7 @@ export const TEST_WINDOWS = { peak: { from: 0, to: 5 }, end: { from: 58, to: 63 
 export const LAST_TEST_SECOND = TEST_WINDOWS.end.to - 1;
 export const RECENT_TESTS = 5;
 
-const roundedMean = (values) => Math.round(values.reduce((total, value) => total + value) / values.length);
+const roundedMean = (values) => Math.round(mean(values));
 
 /** The test's figures, or `{ problem }` naming the window that had no valid pulse. */
 export function recoveryResult(samples) {

@@ -15,6 +15,7 @@ export const kindLabel = ({ kind }) => KINDS[kind].label;
 
 /** For the middle of a sentence. */
 export const nounOfKind = (kind) => KINDS[kind].label.toLowerCase();
+export const pluralOfKind = (kind) => KINDS[kind].plural.toLowerCase();
 
 /** A session is long once it spans this, up to its last valid sample. */
 export const LONG_SECONDS = 30 * 60;

@@ -1,5 +1,6 @@
 import { PARAMETERS, formatValue, inRange, mapParameters, roundTo, withUnit } from './parameters';
 import { counts } from './readings';
+import { listed } from './wording';
 
 export const defaultThreshold = ({ defaults: [low, high] }) => ({ low, high, enabled: true });
 
@@ -70,5 +71,5 @@ export function describeAlarm({ parameter, value, side, limit }, units) {
 export function summariseAlarms(alarms, units) {
   if (alarms.length === 1) return describeAlarm(alarms[0], units);
   const labels = alarms.map(({ parameter }) => parameter.label);
-  return `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)} are outside your limits`;
+  return `${listed(labels)} are outside your limits`;
 }

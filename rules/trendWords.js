@@ -1,5 +1,5 @@
 import { MEASURE, formatMeasure, nameOf, nounOf } from './measures';
-import { withUnit } from './parameters';
+import { MISSING, withUnit } from './parameters';
 import { nounOfKind } from './sessionKinds';
 import { isolate } from './textDirection';
 import { formatDate, formatDayAndMonth, formatDuration } from './time';
@@ -68,7 +68,7 @@ export function nightFigures({ trends, limits }, units, day) {
     const trend = trends[measure.key];
     if (!trend?.figures) return [];
     const value = day == null ? trend.figures[figure] : trend.days.find((one) => one.day === day)?.value;
-    const text = value === undefined ? '--' : formatMeasure(measure, value, units);
+    const text = value === undefined ? MISSING : formatMeasure(measure, value, units);
     const each = day == null && !label ? ' a night' : '';
     return { key: measure.key, label: label ?? nameOf(measure, limits), text: text + each };
   });

@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { measuresOf } from './measures';
-import { nounOfKind } from './sessionKinds';
+import { nounOfKind, pluralOfKind } from './sessionKinds';
 import { median, percentile, predictionInterval } from './statistics';
 import { capitalised, plural } from './wording';
 
 /** What is usual comes from the last 30 earlier sessions of the same kind within 90 days. A range needs 7 of them. */
-export const USUAL = { sessions: 30, withinMs: 90 * 86_400_000, needs: 7 };
+export const USUAL = { sessions: 30, withinMs: 90 * millisecondsInDay, needs: 7 };
 
 const asItIs = (value) => value;
 
@@ -61,7 +62,7 @@ export const describeNeeds = (kind, needs) => `Your usual range needs ${plural(n
 export function describeNoRange(kind, earlierCount, recentCount) {
   if (recentCount < USUAL.needs) return describeNeeds(kind, USUAL.needs - recentCount);
   if (earlierCount === USUAL.needs - 1) return `Your usual range begins after this ${nounOfKind(kind)}`;
-  return `Too few earlier ${nounOfKind(kind)}s for a usual range`;
+  return `Too few earlier ${pluralOfKind(kind)} for a usual range`;
 }
 
 export function formatBand({ format }, { low, high }) {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button, { IconButton } from '../components/Button';
 import Card, { Divider } from '../components/Card';
@@ -10,6 +9,7 @@ import Text from '../components/Text';
 import { describeCaveats } from '../rules/sessionWords';
 import { useStores } from '../state/storesContext';
 import SyncStatus from './health/SyncStatus';
+import { useLatest } from './hooks/useLatest';
 import { useQuery } from './hooks/useQuery';
 import TestHeadline from './recovery/TestHeadline';
 import Headline from './session/Headline';
@@ -71,8 +71,7 @@ export default function SessionDetailScreen({ route }) {
   const query = useQuery(id, () => readSession(id));
   // A session stays until its neighbour is read, so that the arrows stay under the finger. A later read of it that fails
   // must not take a half-typed note off the screen.
-  const [session, setSession] = useState(null);
-  if (query.data && query.data !== session) setSession(query.data);
+  const session = useLatest(query.data);
   const isShown = session !== null && (session.id === id || !query.error);
 
   return (

@@ -1,9 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
 import { refuseIfNoRoom } from '../rules/space';
 import { fileStamp } from '../rules/time';
 
-const REMIND_AFTER_MS = 30 * 86_400_000;
+const REMIND_AFTER_MS = 30 * millisecondsInDay;
 
 /**
  * Makes a backup once the user has chosen where it goes, so that it is as of when it is handed over. Its `step` is

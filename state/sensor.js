@@ -62,7 +62,6 @@ export const createSensorStore = ({ database, clock, sensorSource, system, appSt
       openSettings: system.openAppSettings,
       startScan: sensorSource.scan,
       stopScan: sensorSource.stopScan,
-      
 
       async followRemembered(options) {
         const { device } = get();

@@ -1,5 +1,7 @@
+import { secondsInDay } from 'date-fns/constants';
+import { dateOfDay } from '../dateRanges';
 import { refuseIf } from '../errors';
-import { DAY_SECONDS, dayOf } from './stamps';
+import { dayOf } from './stamps';
 
 // An order is 'dmy' or 'mdy'.
 const ORDERS = ['dmy', 'mdy'];
@@ -20,7 +22,7 @@ export function withoutStrayDates(runs) {
 }
 
 function isTurnOfDay(before, after) {
-  const elapsed = after.table.clocks[after.from] + DAY_SECONDS - before.table.clocks[before.to - 1];
+  const elapsed = after.table.clocks[after.from] + secondsInDay - before.table.clocks[before.to - 1];
   return !after.followsHeading && elapsed <= AROUND_MIDNIGHT_SECONDS;
 }
 
@@ -28,7 +30,7 @@ function isTurnOfDay(before, after) {
 function dayInName(name) {
   const digits = /(?:^|\D)(\d{13,14})(?: ?\(\d+\))?(?:\.[a-z]+)*$/i.exec(name)?.[1];
   if (!digits) return null;
-  if (digits.length === 13) return Math.floor(digits / 1000 / DAY_SECONDS);
+  if (digits.length === 13) return Math.floor(digits / 1000 / secondsInDay);
   return dayOf(...[digits.slice(0, 4), digits.slice(4, 6), digits.slice(6, 8)].map(Number));
 }
 
@@ -61,7 +63,7 @@ export function settleOrder(runs, name) {
  */
 export function questionOf(runs, layout) {
   const { text, dmy, mdy } = runs.find(({ date }) => date.dmy !== date.mdy).date;
-  const spell = (day) => new Date(day * DAY_SECONDS * 1000).toISOString().slice(0, 10);
+
   const likeness = [...layout.names, text.replace(/\d{4}/, 'y').replace(/\d+/g, 'n')].join();
-  return { text, dmy: spell(dmy), mdy: spell(mdy), likeness };
+  return { text, dmy: dateOfDay(dmy), mdy: dateOfDay(mdy), likeness };
 }

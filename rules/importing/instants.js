@@ -1,4 +1,4 @@
-import { DAY_SECONDS } from './stamps';
+import { secondsInDay } from 'date-fns/constants';
 
 // Far less than any clock change.
 const CLOSE_SECONDS = 300;
@@ -14,7 +14,7 @@ export function createInstantFinder(zoneOffsetAt) {
 
   return (shown) => {
     if (Math.abs(shown - lastShown) > CLOSE_SECONDS) {
-      const around = [offsetAt(shown - DAY_SECONDS), offsetAt(shown + DAY_SECONDS)];
+      const around = [offsetAt(shown - secondsInDay), offsetAt(shown + secondsInDay)];
       // Both are true in an hour that comes twice, and neither in one that is skipped.
       const truths = around.filter((one) => offsetAt(shown - one) === one);
       const goesOn = (one) => shown - one > lastShown - offset;

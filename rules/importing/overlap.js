@@ -1,10 +1,10 @@
-const DAY_MS = 86_400_000;
+import { millisecondsInDay } from 'date-fns/constants';
 
 const endOf = ({ startedAt, seconds }) => startedAt + seconds * 1000;
 
 function daysOf(span) {
-  const first = Math.floor(span.startedAt / DAY_MS);
-  return Array.from({ length: Math.floor(endOf(span) / DAY_MS) - first + 1 }, (_, later) => first + later);
+  const first = Math.floor(span.startedAt / millisecondsInDay);
+  return Array.from({ length: Math.floor(endOf(span) / millisecondsInDay) - first + 1 }, (_, later) => first + later);
 }
 
 function coveredMs(span, others) {

@@ -1,9 +1,9 @@
+import { secondsInDay } from 'date-fns/constants';
 import { MIN_VALID_SAMPLES } from '../readings';
 import { COLUMNS, hasSampleAt } from '../samples/track';
 import { LAST_SECOND, breakSecondsAfter } from '../sessionEnd';
 import { findClockChange } from '../time';
 import { createInstantFinder } from './instants';
-import { DAY_SECONDS } from './stamps';
 
 /** Whether a valid sample still belongs to a session. Both are seconds from its start. */
 const joinsRecording = (second, lastValid) =>
@@ -79,7 +79,7 @@ export function createSessionCutter({ step, order, zoneOffsetAt, trackFor, onSes
   return {
     add(run) {
       const { date, offset, table } = run;
-      const midnight = date[order] * DAY_SECONDS;
+      const midnight = date[order] * secondsInDay;
       const columns = columnsOf(table.track);
 
       for (let index = run.from; index < run.to; index++) {

@@ -1,6 +1,7 @@
+import { secondsInDay } from 'date-fns/constants';
+
 // Dates and times as files spell them. A `day` counts from 1970, and a `clock` is the seconds since its midnight.
 
-export const DAY_SECONDS = 86_400;
 const LONGEST_STAMP = 80;
 const FARTHEST_OFFSET = 14 * 60;
 
@@ -47,7 +48,7 @@ function monthOf(part) {
 export function dayOf(year, month, day) {
   const fullYear = year >= 100 ? year : year + (year < 70 ? 2000 : 1900);
   const date = new Date(Date.UTC(fullYear, month - 1, day));
-  return date.getUTCMonth() === month - 1 ? date.getTime() / 1000 / DAY_SECONDS : null;
+  return date.getUTCMonth() === month - 1 ? date.getTime() / 1000 / secondsInDay : null;
 }
 
 const partsOf = (text) =>
@@ -168,7 +169,7 @@ export function unixSecondsOf(cell) {
 
 /** The distance from a Unix time to the clock beside it, in whichever order of its date makes that an offset. */
 function offsetBetween(unix, { date, clock }) {
-  const offsets = [date.dmy, date.mdy].map((day) => Math.round((day * DAY_SECONDS + clock - unix) / 900) * 15 + 0);
+  const offsets = [date.dmy, date.mdy].map((day) => Math.round((day * secondsInDay + clock - unix) / 900) * 15 + 0);
   return offsets.find((offset) => Math.abs(offset) <= FARTHEST_OFFSET);
 }
 
@@ -182,8 +183,8 @@ export function createUnixReader(zoneOffsetAt) {
       minute = Math.floor(unix / 60);
       const shown = readToMinute(timeCell, dateCell);
       const offset = (shown && offsetBetween(unix, shown)) ?? zoneOffsetAt(unix * 1000);
-      const day = Math.floor((unix + offset * 60) / DAY_SECONDS);
-      midnight = day * DAY_SECONDS - offset * 60;
+      const day = Math.floor((unix + offset * 60) / secondsInDay);
+      midnight = day * secondsInDay - offset * 60;
       stamp = { date: { dmy: day, mdy: day }, offset };
     }
     stamp.clock = unix - midnight;

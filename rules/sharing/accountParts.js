@@ -1,26 +1,22 @@
 import { sessionChart } from '../charts/chartData';
 import { trendChart } from '../charts/trendChart';
-import { MEASURE, formatMeasure, limitOf, nameOf } from '../measures';
-import { formatValue, withUnit } from '../parameters';
+import { MEASURE, formatMeasure, fullNameOf, limitOf, nameOf } from '../measures';
+import { MISSING, withUnit } from '../parameters';
 import { describeDaily } from '../trendWords';
 import { capitalised } from '../wording';
 
 // What the accounts of a session and of a range have in common. A chart is `{ heading, chart, measure, limit }`,
 // and a trend's also says what its `daily` value is.
 
-/** For a reader who has never seen the app: "Blood oxygen (SpO2)". */
-const fullName = (measure, limits) =>
-  measure.name === measure.label ? nameOf(measure, limits) : `${measure.name} (${measure.label})`;
-
 export const measureRow = (measure, limits, cells) => ({
   label: measure.name === measure.label ? nameOf(measure, limits) : measure.label,
-  name: fullName(measure, limits),
+  name: fullNameOf(measure, limits),
   cells,
 });
 
 // A column is its heading, and a function that gives a session's cell.
 
-const orMissing = (value, inWords) => (value == null ? formatValue(MEASURE.pr, null) : inWords(value));
+const orMissing = (value, inWords) => (value == null ? MISSING : inWords(value));
 
 export const measureColumn = (measure, { limits, units }, heading = nameOf(measure, limits)) => [
   heading,
@@ -39,7 +35,7 @@ export const testColumns = (units) => [
 ];
 
 const headingOf = (measure, limits, units) =>
-  [fullName(measure, limits), measure.axisUnit(units)].filter(Boolean).join(', ');
+  [fullNameOf(measure, limits), measure.axisUnit(units)].filter(Boolean).join(', ');
 
 export const chartOfSession = ({ session, track, limits }, measure, units) => ({
   heading: headingOf(measure, limits, units),

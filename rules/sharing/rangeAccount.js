@@ -1,5 +1,5 @@
 import { MEASURE, formatMeasure } from '../measures';
-import { KINDS, nounOfKind } from '../sessionKinds';
+import { nounOfKind, pluralOfKind } from '../sessionKinds';
 import { isolate } from '../textDirection';
 import { datesInWords, describeChange, describeCounts, describeFinding, describeUnclear } from '../trendWords';
 import { listed, plural } from '../wording';
@@ -40,14 +40,14 @@ function findingsOf({ kind, limits, findings: { found, unclear } }) {
     ...found.map((finding) => `${describeFinding(finding, limits)}: ${describeCounts(finding, kind)}.`),
     describeUnclear(unclear),
   ].filter(Boolean);
-  return lines.length > 0 ? { heading: `Findings for ${KINDS[kind].plural.toLowerCase()}`, lines } : [];
+  return lines.length > 0 ? { heading: `Findings for ${pluralOfKind(kind)}`, lines } : [];
 }
 
 /** A tag that was filtered by is as private as any other, but the filter itself is never hidden. */
 function selectionInWords({ tag, ranges }, shown, withTags) {
   const isEveryKind = shown.length === ranges.length;
   if (isEveryKind && !tag) return null;
-  const kinds = isEveryKind ? 'sessions' : listed(shown.map(({ kind }) => KINDS[kind].plural.toLowerCase()));
+  const kinds = isEveryKind ? 'sessions' : listed(shown.map(({ kind }) => pluralOfKind(kind)));
   const tagged = tag && (withTags ? `tagged ${isolate(tag)}` : 'that have a certain tag');
   return `A selection: only ${[kinds, tagged].filter(Boolean).join(' ')}.`;
 }

@@ -1,25 +1,21 @@
-import { useState } from 'react';
-import Button from '../../components/Button';
+import FirstFew from '../../components/FirstFew';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { plural } from '../../rules/wording';
 import { listParts, nameSession } from './backupWords';
 
 const SHOWN_AT_FIRST = 3;
-const SHOWN_PER_PRESS = 50;
 
 function DamagedSessions({ sessions }) {
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   return (
     <Notice text={`${plural(sessions.length, 'session')} ${sessions.length === 1 ? 'is' : 'are'} damaged.`}>
-      {sessions.slice(0, shown).map((session, place) => (
-        <Text key={place} variant="label" tone="onNotice" bold>
-          {nameSession(session)}
-        </Text>
-      ))}
-      {sessions.length > shown && (
-        <Button compact kind="quiet" title="Show more" onPress={() => setShown(shown + SHOWN_PER_PRESS)} />
-      )}
+      <FirstFew items={sessions} count={SHOWN_AT_FIRST}>
+        {(session, place) => (
+          <Text key={place} variant="label" tone="onNotice" bold>
+            {nameSession(session)}
+          </Text>
+        )}
+      </FirstFew>
     </Notice>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import { FieldError } from '../../components/Field';
@@ -7,6 +6,7 @@ import Progress from '../../components/Progress';
 import Text from '../../components/Text';
 import { plural } from '../../rules/wording';
 import { useActions, useSelect } from '../../state/storesContext';
+import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';
 import Additions from './Additions';
 import { describeChanges, listNames } from './backupWords';
@@ -17,8 +17,7 @@ function Preview({ problem }) {
   const strangers = useSelect('restore', (state) => state.strangers);
   const { data, error, retry } = useQuery(`preview ${strangers}`, readPreview);
   // The one before stays while an answer is worked in.
-  const [preview, setPreview] = useState(null);
-  if (data && data !== preview) setPreview(data);
+  const preview = useLatest(data);
   const changes = preview && describeChanges(preview, ['add', 'update']);
   return (
     <>

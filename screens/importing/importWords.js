@@ -1,9 +1,10 @@
+import { MIN_VALID_SAMPLES } from '../../rules/readings';
 import { formatDate } from '../../rules/time';
 import { plural } from '../../rules/wording';
 
 const LEFT_OUT = {
   coveredSessions: (count) => `${plural(count, 'session')} already here, or twice in these files`,
-  shortSessions: (count) => `${plural(count, 'session')} of under 5 seconds`,
+  shortSessions: (count) => `${plural(count, 'session')} of under ${MIN_VALID_SAMPLES} seconds`,
   backwardRows: (count) => `${plural(count, 'row')} with a repeated or misplaced time`,
   unreadRows: (count) => `${plural(count, 'row')} that could not be read, at the end of a file`,
 };

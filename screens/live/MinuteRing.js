@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import CountdownRing from '../../components/CountdownRing';
 import Text from '../../components/Text';
+import { MINUTE_SECONDS } from '../../rules/sessionEnd';
 import { plural } from '../../rules/wording';
 import { useActions } from '../../state/storesContext';
 import { useInView } from '../hooks/useInView';
@@ -30,7 +31,11 @@ export default function MinuteRing() {
   const left = useSecondsLeft();
   const pause = left === null ? 'Waiting…' : left === 0 && 'Finishing…';
   return (
-    <CountdownRing size={RING_SIZE} share={(left ?? 60) / 60} label={pause || `${plural(left, 'second')} left`}>
+    <CountdownRing
+      size={RING_SIZE}
+      share={(left ?? MINUTE_SECONDS) / MINUTE_SECONDS}
+      label={pause || `${plural(left, 'second')} left`}
+    >
       <Text testID="minute-left" variant={pause ? 'bar' : 'tile'} bold digits>
         {pause || String(left)}
       </Text>

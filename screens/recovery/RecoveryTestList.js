@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import { Pending } from '../../components/Message';
 import { formatDate, formatTime } from '../../rules/time';
 import { useStores } from '../../state/storesContext';
+import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';
 import TestTable from './TestTable';
 
@@ -16,8 +17,7 @@ function Pages({ profileId, dates, tag }) {
   const [page, setPage] = useState(0);
   const query = useQuery(page, () => listTests(profileId, { ...dates, tag }, { skip: page * PAGE, limit: PAGE }));
   // The page before stays until this one is read, so that the list does not close up under the finger.
-  const [shown, setShown] = useState(query.data);
-  if (query.data && query.data !== shown) setShown(query.data);
+  const shown = useLatest(query.data);
   if (query.data?.tests.length === 0 && page > 0) setPage(page - 1);
 
   if (query.error) return <Pending what="the tests" {...query} />;

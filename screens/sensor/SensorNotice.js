@@ -7,5 +7,5 @@ const warnings = (status) => [spotCheckWarning(status), batteryWarning(status)].
 /** What the sensor says of itself that would cut a recording or a test short. Nothing while all is well. */
 export default function SensorNotice() {
   const text = useSelect('sensor', warnings);
-  return text ? <Notice testID="sensor-notice" text={text}  /> : null;
+  return text ? <Notice testID="sensor-notice" text={text} /> : null;
 }

@@ -3,7 +3,7 @@ import { IconButton } from '../../components/Button';
 import { FieldError } from '../../components/Field';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
-import { KINDS } from '../../rules/sessionKinds';
+import { nounOfKind } from '../../rules/sessionKinds';
 import { describeWhen } from '../../rules/sessionWords';
 import { useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
@@ -17,7 +17,7 @@ export default function SessionStepper({ session, onOpen }) {
   const arrow = (icon, word, other) => (
     <IconButton
       icon={icon}
-      label={`${word} ${KINDS[kind].label.toLowerCase()}`}
+      label={`${word} ${nounOfKind(kind)}`}
       tone={other ? 'accent' : 'dim'}
       disabled={!other}
       onPress={() => onOpen(other)}

@@ -1,5 +1,6 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { removeIfThere, withHandle } from '../files/entries.native';
 
 const RESERVE = 'reserve';
 const RESERVE_BYTES = 2 * 2 ** 20;
@@ -7,10 +8,7 @@ const LEFT_FREE_BYTES = 2 ** 19;
 
 const fileNamed = (name) => new File(`file://${encodeURI(defaultDatabaseDirectory)}`, name);
 
-function remove(name) {
-  const file = fileNamed(name);
-  if (file.exists) file.delete();
-}
+const remove = (name) => removeIfThere(fileNamed(name));
 
 /** The database itself goes first, since without its journal it would be an earlier one. */
 function removeDatabase(name) {
@@ -36,12 +34,7 @@ export const files = {
   },
 
   async overwriteStart(name, bytes) {
-    const handle = fileNamed(name).open(FileMode.ReadWrite);
-    try {
-      handle.writeBytes(bytes);
-    } finally {
-      handle.close();
-    }
+    withHandle(fileNamed(name), FileMode.ReadWrite, (handle) => handle.writeBytes(bytes));
   },
 
   /** Sets a little space aside, since even deleting has to write. */

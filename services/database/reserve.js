@@ -4,8 +4,6 @@ import { files } from './files';
 // Android counts as free the blocks that only the system may use.
 const NEARLY_NOTHING = 256 * 2 ** 20;
 
-
-
 // SQLite calls it an I/O error when it cannot make or sync its journal's files.
 const lacksRoom = (error) =>
   isDiskFull(error) || (/disk I\/O error|unable to open/.test(error.message) && files.freeBytes() < NEARLY_NOTHING);

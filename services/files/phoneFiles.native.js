@@ -4,16 +4,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync, getFreeDiskStorageAsync, readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
+import { readStart, removeIfThere } from './entries.native';
 
 const pickedFolder = () => new Directory(Paths.cache, 'picked');
 
 function newCopy() {
   pickedFolder().create({ idempotent: true });
   return new File(pickedFolder(), randomUUID());
-}
-
-function remove(entry) {
-  if (entry.exists) entry.delete();
 }
 
 function reader(file, onClose) {
@@ -34,13 +31,10 @@ async function ownCopy({ uri }) {
   await copy.move(newCopy());
   return {
     bytesToCopy: 0,
-    async peek(length) {
-      const { read, close } = reader(copy);
-      return read(length).finally(close);
-    },
+    peek: async (length) => readStart(copy, length),
     open: async () => reader(copy),
     copyTo: (file) => new File(copy.uri).move(file),
-    release: () => remove(copy),
+    release: () => removeIfThere(copy),
   };
 }
 
@@ -50,7 +44,7 @@ function provided({ uri, size }) {
     try {
       await copyAsync({ from: uri, to: file.uri });
     } catch (error) {
-      remove(file);
+      removeIfThere(file);
       throw error;
     }
   }
@@ -62,7 +56,7 @@ function provided({ uri, size }) {
     async open() {
       const copy = newCopy();
       await copyTo(copy);
-      return reader(copy, () => remove(copy));
+      return reader(copy, () => removeIfThere(copy));
     },
     copyTo,
     release() {},
@@ -93,5 +87,5 @@ export const phoneFiles = {
   },
 
   /** What a killed app left behind. */
-  clearPicked: async () => remove(pickedFolder()),
+  clearPicked: async () => removeIfThere(pickedFolder()),
 };

@@ -1,6 +1,7 @@
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { readStart } from '../files/entries.native';
 import { reserveFile } from './exportsFolder.native';
 import { shareSheet } from './shareSheet.native';
 
@@ -19,15 +20,6 @@ async function copyInto(folder, file) {
   } catch (error) {
     if (!wasThere) for (const cutOff of namesakes()) cutOff.delete();
     throw error;
-  }
-}
-
-function readStart(file, length) {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    return handle.readBytes(length);
-  } finally {
-    handle.close();
   }
 }
 

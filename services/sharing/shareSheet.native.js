@@ -1,16 +1,13 @@
 import { FileMode } from 'expo-file-system';
 import Share from 'react-native-share';
+import { withHandle } from '../files/entries.native';
 import { clearExports, reserveFile } from './exportsFolder.native';
 import { createPdf } from './pdf.native';
 
 /** Through a handle, because on a full iPhone `write` with `append` raises an exception that nothing can catch. */
 function append(file, piece) {
-  const handle = file.open(FileMode.Append);
-  try {
-    handle.writeBytes(typeof piece === 'string' ? new TextEncoder().encode(piece) : piece);
-  } finally {
-    handle.close();
-  }
+  const bytes = typeof piece === 'string' ? new TextEncoder().encode(piece) : piece;
+  withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
 }
 
 export const shareSheet = {

@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { createQueue } from '../../rules/queue';
 
 const TAG = 'recording';
 
@@ -7,9 +8,9 @@ const TAG = 'recording';
  * it again only when no tag is held, so the tag is always given up first. A failure is no reason to stop a recording.
  */
 export function createKeepAwake() {
-  let tail = Promise.resolve();
+  const inTurn = createQueue();
   return (awake) => {
-    tail = tail.then(async () => {
+    inTurn(async () => {
       await deactivateKeepAwake(TAG).catch(() => {});
       if (awake) await activateKeepAwakeAsync(TAG).catch(() => {});
     });
