@@ -1,9 +1,8 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { describeAlarm } from '../rules/thresholds';
-import { APP_WIDTH, SHADOW, SPACE } from '../theme/spacing';
-import { useColors } from '../theme/useColors';
-import Icon from './Icon';
-import Text, { useTypeStyle } from './Text';
+import { useWindowDimensions } from 'react-native';
+import { describeAlarm } from '../rules/alarms';
+import { APP_WIDTH, SPACE } from '../theme/spacing';
+import Banner from './Banner';
+import { useTypeStyle } from './Text';
 
 // In points: what the gutters, the bar and the icon take of a line, and the room above and below the text.
 const BESIDE_TEXT = 2 * SPACE.gutter + 42;
@@ -16,17 +15,6 @@ const LETTER = 0.52;
 function fit(lines, width, height) {
   const letters = Math.max(...lines.map(({ length }) => length));
   return { text: lines.join('\n'), size: Math.min(height / (lines.length * LINE), width / (letters * LETTER)) };
-}
-
-/** Fills the room that it is given, so that nothing else has to move. */
-export function Banner({ icon, tone, fill, testID, ...text }) {
-  const colors = useColors();
-  return (
-    <View testID={testID} style={[styles.banner, { backgroundColor: colors[fill], borderLeftColor: colors[tone] }]}>
-      <Icon name={icon} tone={tone} />
-      <Text tone={tone} {...text} />
-    </View>
-  );
 }
 
 /** Each alarm has a line, or two where that makes the text clearly larger within `height`. */
@@ -50,17 +38,3 @@ export default function AlarmBanner({ alarms, units, height }) {
     </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    ...StyleSheet.absoluteFill,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingLeft: SPACE.tight,
-    paddingRight: 4,
-    borderLeftWidth: 4,
-    borderRadius: 10,
-    boxShadow: SHADOW,
-  },
-});

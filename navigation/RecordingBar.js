@@ -4,7 +4,7 @@ import Icon from '../components/Icon';
 import { Fill } from '../components/Row';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
-import { summariseAlarms } from '../rules/thresholds';
+import { summariseAlarms } from '../rules/alarms';
 import { useUnits } from '../screens/hooks/selections';
 import { useAlarms } from '../screens/live/current';
 import Elapsed from '../screens/recording/Elapsed';

@@ -1,6 +1,4 @@
-import { PARAMETERS, formatValue, inRange, mapParameters, roundTo, withUnit } from './parameters';
-import { counts } from './readings';
-import { listed } from './wording';
+import { inRange, mapParameters, roundTo } from './parameters';
 
 export const defaultThreshold = ({ defaults: [low, high] }) => ({ low, high, enabled: true });
 
@@ -39,17 +37,6 @@ export function sidePassed(threshold, value) {
   return value > threshold.high ? 'high' : null;
 }
 
-/** `limits` maps a parameter's key to its threshold, and holds only those that apply. */
-export function alarmsFor(reading, limits) {
-  const alarms = [];
-  for (const parameter of PARAMETERS) {
-    const { key } = parameter;
-    const side = limits[key] && counts(reading, parameter) && sidePassed(limits[key], reading[key]);
-    if (side) alarms.push({ parameter, value: reading[key], side, limit: limits[key][side] });
-  }
-  return alarms;
-}
-
 /** The thresholds that apply: the enabled ones, and none at all under the region flag. */
 export function limitsInForce(thresholds, { regionFeaturesDisabled }) {
   if (regionFeaturesDisabled) return {};
@@ -60,16 +47,3 @@ export function limitsInForce(thresholds, { regionFeaturesDisabled }) {
 export const limitsAtEffort = ({ pr, rrp, ...others }) => others;
 
 export const SIDE_WORD = { low: 'below', high: 'above' };
-
-/** As "SpO2 85%, below your limit of 90". */
-export function describeAlarm({ parameter, value, side, limit }, units) {
-  const measured = withUnit(formatValue(parameter, value), parameter, units);
-  return `${parameter.label} ${measured}, ${SIDE_WORD[side]} your limit of ${formatValue(parameter, limit)}`;
-}
-
-/** For a place that has room for one sentence. */
-export function summariseAlarms(alarms, units) {
-  if (alarms.length === 1) return describeAlarm(alarms[0], units);
-  const labels = alarms.map(({ parameter }) => parameter.label);
-  return `${listed(labels)} are outside your limits`;
-}

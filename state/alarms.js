@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { alarmsFor, limitsAtEffort } from '../rules/thresholds';
+import { alarmsFor } from '../rules/alarms';
+import { limitsAtEffort } from '../rules/thresholds';
 
 const SPEAK_EVERY_MS = 60_000;
 

@@ -3,7 +3,6 @@ import { createAppStateStore } from './appState';
 import { createBackupStore } from './backup';
 import { createCharts } from './charts';
 import { createProfileCommands } from './commands/profileCommands';
-import { createReloadCommands } from './commands/reloadCommands';
 import { createSensorCommands } from './commands/sensorCommands';
 import { createSessionCommands } from './commands/sessionCommands';
 import { createDamageStore } from './damage';
@@ -21,6 +20,7 @@ import { createPreferenceStore } from './preferences';
 import { createProfileStore } from './profiles';
 import { createRecorderStore } from './recorder';
 import { createRecoveries } from './recoveries';
+import { createReload } from './reload';
 import { createRestoreStore } from './restore';
 import { createRevisionStore } from './revision';
 import { createSensorStore } from './sensor';
@@ -101,7 +101,7 @@ function wire({
     thresholds,
     trends,
   });
-  const { reloadStored } = createReloadCommands({ database, config, profiles, thresholds, notes });
+  const reloadStored = createReload({ database, config, profiles, thresholds, notes });
   const fileJobs = createFileJobs({ database, backupFiles, phoneFiles, recorder });
   const forFiles = { database, clock, config, backupFiles, phoneFiles, fileJobs, preferences };
   const backup = createBackupStore({ ...forFiles, notices });

@@ -1,7 +1,7 @@
 import { secondsInDay } from 'date-fns/constants';
 import { dateOfDay } from '../dateRanges';
 import { refuseIf } from '../errors';
-import { dayOf } from './stamps';
+import { dayOf } from './dates';
 
 // An order is 'dmy' or 'mdy'.
 const ORDERS = ['dmy', 'mdy'];

@@ -4,10 +4,10 @@ import { FieldError } from '../../components/Field';
 import { Spinner } from '../../components/Message';
 import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
+import StepTitle from '../../components/StepTitle';
 import Text from '../../components/Text';
 import { useSelect } from '../../state/storesContext';
 import LeftOut from './LeftOut';
-import StepTitle from './StepTitle';
 
 const Choosing = ({ problem, canShare, folderHint, save, share, close }) => (
   <>

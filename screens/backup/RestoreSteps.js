@@ -3,6 +3,7 @@ import Card from '../../components/Card';
 import { FieldError } from '../../components/Field';
 import { ReadFailure, Spinner } from '../../components/Message';
 import Progress from '../../components/Progress';
+import StepTitle from '../../components/StepTitle';
 import Text from '../../components/Text';
 import { plural } from '../../rules/wording';
 import { useActions, useSelect } from '../../state/storesContext';
@@ -10,7 +11,6 @@ import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';
 import Additions from './Additions';
 import { describeChanges, listNames } from './backupWords';
-import StepTitle from './StepTitle';
 
 function Preview({ problem }) {
   const { readPreview, confirm, cancel } = useActions('restore');

@@ -1,20 +1,8 @@
-import { useEffect } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { accessProblem } from '../../rules/healthSync';
-import { useActions, useSelect } from '../../state/storesContext';
+import { useActions } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
-import { useInView } from '../hooks/useInView';
-
-/** The health store's permissions, read again each time that the screen or the app comes back. Null until known. */
-export function useHealthAccess() {
-  const inView = useInView();
-  const { readAccess } = useActions('healthSync');
-  useEffect(() => {
-    if (inView) readAccess();
-  }, [inView, readAccess]);
-  return useSelect('healthSync', (state) => state.access);
-}
 
 /** Says what keeps readings out of the health store, with buttons to where that is mended. */
 export default function HealthAccessHint({ access }) {

@@ -14,8 +14,9 @@ import { useActions, useSelect } from '../../state/storesContext';
 import { useActiveProfile } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
 import { useQuery } from '../hooks/useQuery';
-import HealthAccessHint, { useHealthAccess } from './HealthAccessHint';
+import HealthAccessHint from './HealthAccessHint';
 import { describeQuota } from './syncWords';
+import { useHealthAccess } from './useHealthAccess';
 
 const PERMISSIONS = { granted: 'Allowed', denied: 'Not allowed', lacking: 'Not allowed', unasked: 'Not asked yet' };
 

@@ -9,8 +9,9 @@ import { findProfile } from '../../state/profiles';
 import { useActions, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useQuery } from '../hooks/useQuery';
-import HealthAccessHint, { useHealthAccess } from './HealthAccessHint';
+import HealthAccessHint from './HealthAccessHint';
 import { STANDINGS, describeQuota, remarkOn } from './syncWords';
+import { useHealthAccess } from './useHealthAccess';
 
 /** Where one session stands with the health store, if it has to do with it at all. It goes at the foot of a card. */
 export default function SyncStatus({ session }) {

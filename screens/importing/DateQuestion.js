@@ -1,9 +1,9 @@
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import StepTitle from '../../components/StepTitle';
 import Text from '../../components/Text';
 import { dateInWords } from '../../rules/dateWords';
 import { isolate } from '../../rules/textDirection';
-import StepTitle from '../backup/StepTitle';
 
 /** Neither answer is the main button, since the app does not guess. */
 export default function DateQuestion({ question, answer, cancel }) {

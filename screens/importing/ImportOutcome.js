@@ -1,10 +1,10 @@
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import { FieldError } from '../../components/Field';
+import StepTitle from '../../components/StepTitle';
 import Text from '../../components/Text';
 import { isolate } from '../../rules/textDirection';
 import { plural } from '../../rules/wording';
-import StepTitle from '../backup/StepTitle';
 import FileProblems from './FileProblems';
 import { datesOf } from './importWords';
 

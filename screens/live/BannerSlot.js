@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import AlarmBanner, { Banner } from '../../components/AlarmBanner';
+import AlarmBanner from '../../components/AlarmBanner';
+import Banner from '../../components/Banner';
 import { SPACE } from '../../theme/spacing';
 import { useUnits } from '../hooks/selections';
 import { useAlarms, useSignalHint } from './current';

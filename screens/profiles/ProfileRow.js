@@ -4,7 +4,6 @@ import Pill from '../../components/Pill';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { distinctName } from '../../rules/profileNames';
 import { formatDate } from '../../rules/time';
 import { SPACE } from '../../theme/spacing';
 
@@ -13,12 +12,6 @@ export function describeActivity(activity) {
   if (!activity) return ' ';
   return activity.lastDate ? `Last reading ${formatDate(Date.parse(activity.lastDate))}` : 'No readings yet';
 }
-
-/** Each of `profiles` but the one with `exceptId`, as a dialog's options. */
-export const profileOptions = (profiles, exceptId) =>
-  profiles
-    .filter(({ id }) => id !== exceptId)
-    .map((profile) => ({ key: profile.id, label: distinctName(profile, profiles), icon: 'person-circle-outline' }));
 
 /** A profile to pick, with its birth year and an optional `detail` under its name. */
 export default function ProfileRow({ profile: { name, birthYear }, active, detail, ...props }) {

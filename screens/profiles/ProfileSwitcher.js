@@ -8,7 +8,7 @@ import { useCommands, useStores } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import { useActiveProfile } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
-import { profileOptions } from './ProfileRow';
+import { profileOptions } from './profileOptions';
 
 const ADD = { key: 'add', label: 'Add profile', icon: 'add' };
 

@@ -4,7 +4,7 @@ import { mayBeInStore } from '../../rules/healthSync';
 import { findProfile } from '../../state/profiles';
 import { useActions, useCommands, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
-import { profileOptions } from '../profiles/ProfileRow';
+import { profileOptions } from '../profiles/profileOptions';
 import FixedChip from './FixedChip';
 
 /** What a move to `target` does in the health store, or null if nothing. */

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
+import { alarmsFor } from '../../rules/alarms';
 import { PARAMETER, PARAMETERS, mapParameters } from '../../rules/parameters';
 import { toReading } from '../../rules/readings';
-import { DEFAULT_THRESHOLDS, alarmsFor, limitsInForce, stepThreshold, thresholdProblem } from '../../rules/thresholds';
+import { DEFAULT_THRESHOLDS, limitsInForce, stepThreshold, thresholdProblem } from '../../rules/thresholds';
 import { anyFrame, forAll, shouldCount } from './properties';
 
 const threshold = ({ range, decimals }) => {

@@ -1,7 +1,7 @@
-import Icon from '../../components/Icon';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
-import { useSpoken } from '../../components/useSpoken';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
+import { useSpoken } from './useSpoken';
 
 /** Heads a card whose content has just changed, and tells a screen reader so. */
 export default function StepTitle({ title, isDone }) {
