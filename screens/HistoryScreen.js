@@ -82,7 +82,7 @@ export default function HistoryScreen({ navigation }) {
       </View>
       {sessions ? (
         <ShrinkableList
-          key={history.key}
+          name={history.key}
           data={items}
           keyExtractor={idOf}
           getItemType={typeOf}
@@ -95,7 +95,7 @@ export default function HistoryScreen({ navigation }) {
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <View style={styles.header}>
-              <Text tone="onPage">{`${name}, ${countInWords(count, total)}`}</Text>
+              <Text testID="history-count" tone="onPage">{`${name}, ${countInWords(count, total)}`}</Text>
               {!history.isNarrowed && <BackupReminder />}
             </View>
           }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
-import { searchTerms } from '../rules/search';
+import { createSearch, searchTerms } from '../rules/search';
 
 const PAGE_SIZE = 12;
 const MORE_SIZE = 50;
@@ -19,6 +19,16 @@ export const createHistoryStore = ({ database: { history } }) =>
     let reading = false;
     // The filter of the list that is shown, with its search worked out.
     let shown = {};
+    let searching = null;
+
+    /** The notes are read when the search field opens and at each refresh, but not again for each letter. */
+    async function matchesFor(profileId, text, terms) {
+      const isTyping = searching?.profileId === profileId && searching.text !== text && !get().error;
+      if (typeof text !== 'string') searching = null;
+      else if (isTyping) searching.text = text;
+      else searching = { profileId, text, search: history.texts(profileId).then(createSearch) };
+      return searching ? terms.map(await searching.search) : [];
+    }
 
     async function readPage(profileId, filter, size, after) {
       const rows = await history.page(profileId, size + 1, after, filter);
@@ -39,7 +49,7 @@ export const createHistoryStore = ({ database: { history } }) =>
       profileId: null,
       ...UNREAD,
 
-      /** Reads as many rows as are shown, so that the list keeps its place. `wanted.text` is a search. */
+      /** Reads as many rows as are shown, so that the list keeps its place. `wanted.text` is a search, if one is open. */
       refresh(profileId, wanted = {}) {
         if (profileId !== get().profileId) set({ profileId, ...UNREAD });
         const key = listKey(profileId, wanted);
@@ -48,7 +58,7 @@ export const createHistoryStore = ({ database: { history } }) =>
 
         async function readList() {
           const terms = searchTerms(wanted.text);
-          const filter = { ...wanted, matches: await history.search(profileId, terms) };
+          const filter = { ...wanted, matches: await matchesFor(profileId, wanted.text, terms) };
           const isNarrowed = Object.values(wanted).some(Boolean);
           const [page, total, count = total] = await Promise.all([
             readPage(profileId, filter, size),

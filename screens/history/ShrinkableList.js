@@ -13,12 +13,15 @@ function Cell({ index, onLayout, ...props }) {
 /**
  * A FlashList that survives losing rows. It would throw on a layout event that comes for a row that is gone, so those
  * are dropped. And once emptied it starts afresh, at the top: if it last measured its rows on a hidden tab, it would
- * take new ones to have no height, and draw none.
+ * take new ones to have no height, and draw none. It also goes to the top when it gets another `name`.
  */
-export default function ShrinkableList(props) {
+export default function ShrinkableList({ name, ...props }) {
   const isEmpty = props.data.length === 0;
   const [life, setLife] = useState({ number: 0, isEmpty });
   if (isEmpty !== life.isEmpty) setLife({ number: life.number + Number(isEmpty), isEmpty });
+
+  const list = useRef(null);
+  useLayoutEffect(() => void list.current.scrollToOffset({ offset: 0, animated: false }), [name]);
 
   const length = useRef(0);
   useLayoutEffect(() => {
@@ -26,7 +29,7 @@ export default function ShrinkableList(props) {
   });
   return (
     <LengthContext value={length}>
-      <FlashList key={life.number} CellRendererComponent={Cell} {...useKeptPlace()} {...props} />
+      <FlashList key={life.number} CellRendererComponent={Cell} ref={list} onScroll={useKeptPlace(list)} {...props} />
     </LengthContext>
   );
 }

@@ -36,7 +36,7 @@ export function useHistory(profileId) {
   const choices = useFilter(known);
   const history = useSelect('history', (state) => state);
   const revision = useSelect('revision', (state) => state.count);
-  const wanted = { ...choices.filter, text: choices.search?.trim() || undefined };
+  const wanted = { ...choices.filter, text: choices.search };
   const retry = () => history.refresh(profileId, wanted);
 
   useEffectInView(() => void retry(), `${listKey(profileId, wanted)} ${revision}`);

@@ -1,2 +1,2 @@
-/** Props for a FlashList. A phone keeps a covered screen laid out, so there the list keeps its place by itself. */
-export const useKeptPlace = () => null;
+/** Gives a FlashList's `onScroll`. A phone keeps a covered screen laid out, so there the list needs none. */
+export const useKeptPlace = () => undefined;

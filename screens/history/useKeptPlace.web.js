@@ -2,16 +2,15 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
 /** A browser gives a covered screen no size, so the list forgets its rows' heights. This goes back to the top row. */
-export function useKeptPlace() {
+export function useKeptPlace(list) {
   const navigation = useNavigation();
-  const ref = useRef(null);
   const place = useRef(null);
 
   function onScroll({ nativeEvent: { contentOffset } }) {
     if (!navigation.isFocused()) return;
-    const index = ref.current.getFirstVisibleIndex();
-    const row = ref.current.getLayout(index);
-    const viewOffset = row && contentOffset.y - ref.current.getFirstItemOffset() - row.y;
+    const index = list.current.getFirstVisibleIndex();
+    const row = list.current.getLayout(index);
+    const viewOffset = row && contentOffset.y - list.current.getFirstItemOffset() - row.y;
     place.current = row && contentOffset.y > 0 ? { index, viewOffset, animated: false } : null;
   }
 
@@ -20,10 +19,10 @@ export function useKeptPlace() {
       const wanted = place.current;
       if (!wanted) return undefined;
       // By then the list has measured itself again.
-      const frame = requestAnimationFrame(() => ref.current.scrollToIndex(wanted));
+      const frame = requestAnimationFrame(() => list.current.scrollToIndex(wanted));
       return () => cancelAnimationFrame(frame);
-    }, []),
+    }, [list]),
   );
 
-  return { ref, onScroll };
+  return onScroll;
 }

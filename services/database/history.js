@@ -1,14 +1,13 @@
-import { searchable } from '../../rules/search';
-import { STANDARD_TAGS } from '../../rules/tags';
 import { sessionsMatching } from './sessionFilter';
 import { SELECT_SESSIONS, toSession } from './sessionRows';
 
 const BEFORE_ALL = { startedAt: Number.MAX_SAFE_INTEGER, key: 0 };
 
-const HAS_TERM = `(key IN (SELECT value FROM json_each(?)) OR EXISTS (
-  SELECT 1 FROM session_tags WHERE session = sessions.key AND tag IN (SELECT value FROM json_each(?))))`;
+const HAS_TERM = `key IN (
+  SELECT value FROM json_each(?)
+  UNION ALL SELECT session FROM session_tags WHERE tag IN (SELECT value FROM json_each(?)))`;
 
-/** History's filter has two more parts: the last `month` to list, as 2027-01, and the `matches` that `search` gave. */
+/** History's filter has two more parts: the last `month` to list, as 2027-01, and the `matches` of a search. */
 function listed(profileId, { month, matches = [], ...filter } = {}) {
   const { where, values } = sessionsMatching(profileId, filter);
   const parts = [
@@ -21,9 +20,6 @@ function listed(profileId, { month, matches = [], ...filter } = {}) {
 
 /** The History list. */
 export function historyQueries(connection) {
-  /** Many rows cross from SQLite much faster as one JSON text. */
-  const allAsOne = async (sql, ...values) => JSON.parse((await connection.first(sql, ...values)).list);
-
   return {
     /** Newest first, going on from the session `after`. */
     async page(profileId, limit, after = BEFORE_ALL, filter) {
@@ -52,25 +48,16 @@ export function historyQueries(connection) {
       return (await connection.all(sql, ...values)).map(({ month }) => month);
     },
 
-    /**
-     * For each of `terms`, the `keys` of the sessions whose note holds it, and the `tags` that do. SQLite knows the
-     * letter case of English only, so the texts are compared here.
-     */
-    async search(profileId, terms) {
-      if (terms.length === 0) return [];
-      const [notes, ownTags] = await Promise.all([
-        allAsOne(
-          `SELECT json_group_array(json_array(session, note)) AS list FROM notes
-           WHERE session IN (SELECT key FROM sessions WHERE profile_id = ?)`,
-          profileId,
-        ),
-        allAsOne('SELECT json_group_array(name) AS list FROM tags WHERE profile_id = ?', profileId),
-      ]);
-      const texts = notes.map(([key, note]) => ({ key, text: searchable(note) }));
-      return terms.map((term) => ({
-        keys: texts.filter(({ text }) => text.includes(term)).map(({ key }) => key),
-        tags: [...STANDARD_TAGS, ...ownTags].filter((tag) => searchable(tag).includes(term)),
-      }));
+    /** All that a search looks through: the `notes` as `[key, note]`, and the profile's `ownTags`. */
+    async texts(profileId) {
+      // Many rows cross from SQLite much faster as one JSON text.
+      const { notes, tags } = await connection.first(
+        `SELECT (SELECT json_group_array(name) FROM tags WHERE profile_id = ?1) AS tags,
+           json_group_array(json_array(session, note)) AS notes
+         FROM notes WHERE session IN (SELECT key FROM sessions WHERE profile_id = ?1)`,
+        profileId,
+      );
+      return { notes: JSON.parse(notes), ownTags: JSON.parse(tags) };
     },
   };
 }
