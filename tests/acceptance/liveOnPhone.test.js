@@ -1,9 +1,10 @@
-// What Live does that only a phone's build shows: the app's state, the native animation and the screen reader.
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated, Platform } from 'react-native';
+// What Live, History and dialogs do that only a phone's build shows: the app's state, the native animation and the screen reader.
+import { act, screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
+import { AccessibilityInfo, Animated, Modal, Platform } from 'react-native';
 import { SHEET_MS } from '../../rules/plethTrace';
 import { foregroundHost } from '../fakes/notifyKit';
-import { getLive, send, stream } from './flows';
+import { addDays, getLive, send, stream } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
 import { startTest } from './recoveryFlows';
 
@@ -114,4 +115,38 @@ test.each([
   await start();
   await stream(app, 6);
   expect(screen.queryAllByText(/^Keep the screen on/)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('the dimmed screen hides the navigation bar, and leaves one behind that shows it again', async () => {
+  const hidden = () => screen.UNSAFE_getAllByType(NavigationBar).map(({ props }) => props.hidden);
+  await getLive(app);
+  await app.press('Start Recording');
+  await app.press('Dim the screen');
+  expect(hidden()).toEqual([false, true]);
+  await app.press('Brighten the screen');
+  expect(hidden()).toEqual([false]);
+});
+
+test('one dialog after another is shown by the same Modal', async () => {
+  await getLive(app);
+  await app.press('Sam, switch profile');
+  const modal = screen.UNSAFE_getByType(Modal).instance;
+  await app.press('Cancel');
+  await app.press('Start Recording');
+  await app.press('Discard');
+  app.sees('Discard this recording?');
+  expect(screen.UNSAFE_getByType(Modal).instance === modal && modal !== null).toBe(true);
+});
+
+test('a layout event for a row of History that is gone does not throw', async () => {
+  await getLive(app);
+  await addDays(app, [1, 2, 3]);
+  await app.tab('History');
+  let cell = screen.getAllByTestId('session-row').at(-1);
+  while (cell.type !== 'View' || cell.props.style?.position !== 'absolute') cell = cell.parent;
+  const { onLayout } = cell.props;
+  await app.press('Tag: Any tag');
+  await app.press('Stress');
+  app.has('session-row', 0);
+  expect(() => act(() => void onLayout({ nativeEvent: { layout: { width: 360, height: 80 } } }))).not.toThrow();
 });

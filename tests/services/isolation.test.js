@@ -1,53 +1,51 @@
 // One profile never sees, or changes, another's data: shown for every query that takes a profile.
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import { toReading } from '../../rules/readings';
-import { summariseSamples } from '../../rules/summariser';
-import { RESTING, createPhone } from '../support/phone';
+import { createPhone } from '../support/phone';
+import { storeSession } from '../support/storedSessions';
 
 const DAY_MS = 86_400_000;
 const START = Date.UTC(2026, 11, 1);
 const LATER = { startedAt: START + 30 * DAY_MS, key: 0 };
 const DATES = { from: '2026-01-01', to: '2027-12-31' };
-const FILTERS = [{}, { kind: 'short' }, { tag: 'Stress' }, { tag: 'Hike' }].map((filter) => ({ ...DATES, ...filter }));
+const FILTERS = [{}, { kind: 'reading' }, { tag: 'Stress' }, { tag: 'Hike' }].map((filter) => ({
+  ...DATES,
+  ...filter,
+}));
 
 const byFilter = (read) => (query, profileId) => Promise.all(FILTERS.map((filter) => read(query, profileId, filter)));
-const bySelection = (...rest) => byFilter((query, profileId, filter) => query({ profileId, ...filter }, ...rest));
 
 const READS = {
   'backups.hasSessionBetween': (query, id) =>
     Promise.all([0, 8].map((day) => query(id, START + day * DAY_MS, LATER.startedAt))),
-  'exports.totals': bySelection(),
-  'exports.oldest': bySelection(3),
-  'exports.newest': bySelection(3),
-  'exports.readPages': byFilter(async (query, profileId, filter) => {
-    const sessions = [];
-    await query({ profileId, ...filter }, (page) => sessions.push(...page));
-    return sessions;
-  }),
+  'exports.sessions': byFilter((query, id, filter) => query(id, filter)),
+  'history.count': byFilter((query, id, filter) => query(id, filter)),
+  'history.months': byFilter((query, id, filter) => query(id, filter)),
   'history.page': byFilter((query, id, filter) => query(id, 50, undefined, filter)),
+  'history.texts': (query, id) => query(id),
   'profiles.activity': async (query, id) => (await query())[id],
   'recoveries.before': (query, profileId) => query({ profileId, ...LATER }, 5),
   'recoveries.bestBefore': (query, profileId) => query({ profileId, ...LATER }),
   'recoveries.page': byFilter((query, id, filter) => query(id, filter, { skip: 0, limit: 9 })),
+  'sessions.neighboursOf': (query, profileId) => query({ profileId, kind: 'reading', ...LATER }),
+  'sessions.spansOf': (query, id) => query(id),
   'syncQueue.figures': (query, id) => query(id),
   'tags.list': (query, id) => query(id),
+  'tags.listByUse': (query, profileId) => query({ profileId, key: 0 }),
   'thresholds.list': async (query, id) => (await query()).filter(({ profileId }) => profileId === id),
-  'trends.dailyValues': byFilter((query, id, filter) =>
-    Promise.all(['pr', 'drop'].map((key) => query(id, key, filter))),
-  ),
-  'trends.earlierAverages': (query, id) => query(id, 'short', LATER.startedAt),
-  'trends.overview': byFilter((query, id, filter) => query(id, 'pr', filter, LATER.startedAt)),
-  'trends.totalsByTag': (query, id) => query(id, 'pr', { ...DATES, kind: 'short' }),
+  'trends.between': (query, id) => query(id, 'reading', {}, DATES),
+  'trends.earlier': (query, id) => query(id, 'reading', {}, LATER.startedAt),
+  'trends.opening': (query, id) => query(id),
 };
 
 const WRITES = {
-  'syncQueue.sendAll': (query, id) => query(id, ['spo2', 'pr']),
+  'syncQueue.sendAll': (query, id) => query(id, ['spo2', 'pr'], false),
   'syncQueue.settleSynced': (query, profileId, id) =>
     query({ id, profileId }, { held: ['pr'], isPartial: true, when: { at: 1 } }),
   'tags.remove': (query, id) => query(id, 'Hike'),
   'tags.rename': (query, id) => query(id, 'Hike', 'Walk'),
   'thresholds.save': (query, id) => query(id, 'pr', { low: 30, high: 200, enabled: false }),
+  'trends.saveChoice': (query, id) => query(id, { kind: 'recovery', measureKey: 'pr' }),
+  'trends.saveTag': (query, id) => query(id, 'Hike'),
 };
 
 // These go by a session's id, or change its owner on purpose.
@@ -58,28 +56,26 @@ const queryNamed = (name) => name.split('.').reduce((holder, part) => holder[par
 const read = (name, profileId) => READS[name](queryNamed(name), profileId);
 const readAll = (profileId) => Promise.all(Object.keys(READS).map((name) => read(name, profileId)));
 
-/** Both people's sessions fall on the same days and carry the same tags. Gives the last one's id. */
+/** Both people's sessions share days and carry the same tags. Gives the last one's id. */
 async function fill(profileId, { days, pr, longest, tags }) {
   let id;
   for (let day = 0; day < days; day++) {
     const type = day % 3 === 2 ? 'recovery' : 'spot';
-    const samples = Array.from({ length: day === 1 ? longest : 9 }, (_, second) => ({
-      ...toReading({ ...RESTING, pr: pr + day }),
-      second,
-    }));
-    const recovery = type === 'recovery' && { peakPr: 2 * pr, pr60: pr, drop: pr };
-    id = randomUUID();
-    const session = { id, profileId, deviceId: 'a', type, startedAt: START + day * DAY_MS + pr, utcOffset: 0 };
-    await phone.database.recordings
-      .writerFor(session)
-      .save({ samples, results: summariseSamples(samples), recovery, sync: false });
-    await phone.database.tags.attach(id, tags);
+    id = await storeSession(phone, {
+      profileId,
+      type,
+      startedAt: START + day * DAY_MS + pr,
+      seconds: day === 1 ? longest : 63,
+      frameAt: () => ({ pr: pr + day }),
+      note: `Day ${day} at ${pr}`,
+      tags,
+    });
   }
   await phone.database.thresholds.save(profileId, 'pr', { low: pr - 5, high: pr + 5, enabled: true });
   return id;
 }
 
-const fillAlex = () => fill(alex, { days: 12, pr: 90, longest: 1800, tags: ['Stress', 'Hike', 'Swim'] });
+const fillAlex = () => fill(alex, { days: 36, pr: 90, longest: 1800, tags: ['Stress', 'Hike', 'Swim'] });
 
 beforeEach(async () => {
   phone = createPhone();
