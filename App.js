@@ -10,11 +10,13 @@ import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { startApp } from './bootstrap';
 import Button from './components/Button';
+import Card from './components/Card';
 import { DialogProvider } from './components/Dialog';
 import ErrorBoundary from './components/ErrorBoundary';
 import { ICON_FONT } from './components/Icon';
 import Message from './components/Message';
 import Page, { Backdrop } from './components/Page';
+import PageTitle from './components/PageTitle';
 import Progress from './components/Progress';
 import Text from './components/Text';
 import Announcements from './navigation/Announcements';
@@ -53,13 +55,13 @@ const screenFailure = (error, retry) => (
 
 const TakingOver = ({ isUpgrade, percent }) => (
   <Page belowStatusBar>
-    <Message
-      icon={isUpgrade ? 'arrow-up-circle-outline' : 'construct-outline'}
-      title={isUpgrade ? 'Updating your data' : 'Repairing your data'}
-      text={`${isUpgrade ? 'This happens once.' : 'Some of it is damaged.'} If the app is closed meanwhile, nothing is lost.`}
-    >
+    <PageTitle title={isUpgrade ? 'Updating your data' : 'Repairing your data'} />
+    <Card>
       <Progress label="Copying sessions" percent={percent} />
-    </Message>
+      <Text tone="label">
+        {`${isUpgrade ? 'This happens once.' : 'Some of it is damaged.'} If the app is closed meanwhile, nothing is lost.`}
+      </Text>
+    </Card>
   </Page>
 );
 
