@@ -6,7 +6,7 @@ import { useColors } from '../theme/useColors';
 import Text, { useTypeStyle } from './Text';
 import Touchable from './Touchable';
 
-// Five cards may change with one reading, so each is kept to three texts. That is why its icon is a character.
+// One reading can change five cards. To keep that fast, a card has only three texts, and its alarm icon is a character.
 const ALARM = { low: { word: 'Low', icon: '▼' }, high: { word: 'High', icon: '▲' } };
 
 /** It has no colour of its own, so it follows its heading's without rendering again. */

@@ -20,12 +20,14 @@ const UNFINISHED = {
   },
 };
 
-/** Tells of a restore or an import that a kill cut off, and of what a repair lost. Each is told until it is answered. */
+/**
+ * Tells of a restore or an import that a kill cut off, and of what a repair lost. Each is told until it is answered.
+ */
 export default function StorageNews() {
   const confirm = useConfirm();
   const navigation = useNavigation();
   const { unfinished, damage, profiles, notices } = useStores();
-  // As text, since each reading of the preferences makes it anew.
+  // Compared as text, since each load of the preferences makes a new object.
   const repair = useSelect('preferences', ({ lastRepair }) => lastRepair && JSON.stringify(lastRepair));
 
   /** With no profile, the first screen offers a restore itself. */

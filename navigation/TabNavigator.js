@@ -23,7 +23,7 @@ const TABS = [
   { name: 'Settings', component: SettingsScreen, icon: 'settings' },
 ];
 
-// Ours, so that a double tap on the foot of a screen that closes does not go on to a tab.
+// The app's own button. When a double tap closes a screen, its second tap must not land on the tab underneath.
 const tabButton = ({ href, ...props }) => <Touchable {...props} />;
 
 function TabBar(props) {

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { localDate } from './time';
 
-// A date is a local one, as 2027-01-06, and a day is a date counted from 1970. `dates` are `{ from, to }`, both taken in,
-// with `from` null for All. A range is what the user picks: `{ days, lastDate }`, with `days` null for All and
+// A date is a local one, as 2027-01-06, and a day is a date counted from 1970. `dates` are `{ from, to }`, including
+// both, with `from` null for All. A range is what the user picks: `{ days, lastDate }`, with `days` null for All and
 // `lastDate` null for one that ends today, whenever that is.
 
 export const RANGES = [
@@ -42,12 +42,15 @@ export function stepRange({ days, lastDate }, direction, today) {
   return last < EARLIEST ? null : endingOn(days, last, today);
 }
 
-/** The dates to select sessions by. After flying west a session can be dated tomorrow, and today's range takes it in. */
+/**
+ * The dates to select sessions by. After flying west a session can be dated tomorrow, so a range that ends today
+ * includes tomorrow.
+ */
 export const reachOf = ({ from, to }, today) => ({
   from: from ?? '0000-01-01',
   to: to < today ? to : addDays(today, 1),
 });
 
-/** As many dates again, just before these. Null for All. */
+/** The range of the same length that ends just before `dates`. Null for All. */
 export const datesBefore = (dates) =>
   dates.from && { from: addDays(dates.from, -countDays(dates)), to: addDays(dates.from, -1) };

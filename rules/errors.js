@@ -22,7 +22,7 @@ export function refuseIf(message) {
 // Errors are told apart by their text, since the phones' libraries give no usable code.
 const causeOf = (error) => String(error?.message ?? error);
 
-// The last three come of a damaged header. Nothing else makes one of the app's files read-only.
+// The last three are caused by a damaged header. Nothing else makes one of the app's files read-only.
 const DAMAGE = /is malformed|malformed (database|JSON)|is not a database|unsupported file format|readonly database/;
 
 export const isDamage = (error) => error instanceof Damage || DAMAGE.test(causeOf(error));

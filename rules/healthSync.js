@@ -40,7 +40,9 @@ export const mayBeInStore = (session) => session.syncState !== 'off' || session.
 /** The averages that a session has for the store. */
 export const presentParameters = ({ summary }) => SYNCED_PARAMETERS.filter(({ key }) => summary[key]);
 
-/** Which of a session's averages were sent, and which are `leftOut`. Null for one from a release that did not note it. */
+/**
+ * Which of a session's averages were sent, and which are `leftOut`. Null for one from a release that did not note it.
+ */
 export function storedAverages(session) {
   const { syncedParameters } = session;
   if (!syncedParameters) return null;
@@ -69,7 +71,10 @@ export function afterWrite(session, keys) {
   return { held, isPartial: leftOut.length > 0, caveat: isOutdated ? 'outdated' : null };
 }
 
-/** One word for where a session stands: its state, or for a synced one that is not all there, why not. */
+/**
+ * One word for where a session stands with the health store. It is the sync state, unless the store lacks part of a
+ * synced session: then it says why.
+ */
 export function standingOf(session, isBeingRemoved) {
   if (isWaiting(session)) return session.syncState;
   if (session.syncState === 'off') return isBeingRemoved ? 'removing' : 'off';
@@ -91,7 +96,7 @@ export const listLabels = (parameters, word) =>
     word,
   );
 
-/** What stands between the user and a full sync, as `{ message, actions }`, or null. */
+/** What the user must fix before everything can sync, as `{ message, actions }`, or null. */
 export function accessProblem(access, storeName) {
   const problem = (message, ...actions) => ({ message, actions });
   if (access.store === 'missing') return problem(`${storeName} is not available on this phone.`);

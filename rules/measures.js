@@ -7,7 +7,7 @@ import { nightMeasures } from './timeBelow';
 //   noun      its name in a sentence
 //   valueIn   a session's value by today's limits, or null
 //   ofDay     how a day's sessions become one value: 'mean' (by `weightOf`), 'min' or 'sum'
-//   wobble    the least spread that a comparison assumes, so that values which never vary make no trifle certain
+//   wobble    the least spread that a comparison assumes, so that a tiny difference in very steady values is no finding
 //   format    a value as text, without its unit
 
 const average = (key, noun, wobble) => ({

@@ -9,7 +9,7 @@ export const DRAW_MS = 750;
 
 // A point comes into view this long after it arrived, by when it has been drawn.
 const LEAD_MS = DRAW_MS + 200;
-// Points that are this far behind their place follow a gap. Points this far ahead of it are a backlog.
+// The wave starts afresh when it is this far off schedule: behind after a gap, or ahead after a backlog.
 const ASTRAY_MS = 2000;
 const RATE_KNOWN_MS = 500;
 const RATE_MEMORY_MS = 5000;
@@ -61,7 +61,7 @@ export function createPlethTrace() {
     while (now - arrivals[0].at > RATE_MEMORY_MS) arrivals.shift();
 
     let at = points.at(-1)?.at ?? due;
-    // Points are spaced a little wider or closer until they are back in their place.
+    // Points are spaced a little wider or closer until the wave is back on schedule.
     const step = (1000 / pointsPerSecond()) * clamp(1 + (due - at) / SHEET_MS, 0.8, 1.2);
     for (const level of levels) points.push({ at: (at += step), level });
 

@@ -25,7 +25,10 @@ export function recoveryResult(samples) {
   return { peakPr, pr60, drop: peakPr - pr60 };
 }
 
-/** In whole beats, as one test is. The pulse at 60 s follows from the other two, so that the three always agree. */
+/**
+ * In whole beats, as one test is. The pulse at 60 s is worked out from the peak and the drop, so that the three always
+ * agree.
+ */
 export function averageOfTests(tests) {
   const [peakPr, drop] = ['peakPr', 'drop'].map((figure) => roundedMean(tests.map((test) => test[figure])));
   return { peakPr, pr60: peakPr - drop, drop, count: tests.length };

@@ -52,7 +52,7 @@ function planProfiles(inBackup, onPhone, strangers) {
   const taken = onPhone.map(({ name }) => name);
   const claim = (name) => !taken.some((other) => sameName(other, name)) && taken.push(name) > 0;
   const wantsName = ({ name }, home) => !home || (home.name.startsWith(NAMELESS) && !name.startsWith(NAMELESS));
-  // Those whose names are free keep them, so a number given to another must not take one.
+  // Free names are claimed first, so that a numbered name such as "Sam 2" cannot take one of them.
   const keepsName = inBackup.map((profile, place) => wantsName(profile, homes[place].home) && claim(profile.name));
 
   return inBackup.map((profile, place) => {
@@ -79,7 +79,7 @@ function planProfiles(inBackup, onPhone, strangers) {
   });
 }
 
-/** Gives a profile's spelling of a tag, which it gains if it has room for it. Null for one that is left out. */
+/** `spell` gives a tag as the profile spells it. A new tag is added if there is room, and otherwise gives null. */
 function createSpeller(tagsHere) {
   const own = [...tagsHere];
   const spellings = new Map();
@@ -123,7 +123,7 @@ export function planRestore(backup, onPhone, strangers = []) {
     const theirs = { ...session, profileId, tags };
     return { ...theirs, isNew: !ours, isLater, isMended, isUpdated: isLater && differs(theirs, ours) };
   });
-  // After the tags that are in use, which have the first claim to the room.
+  // Unused tags come last, so that those in use get in first if the profile runs out of room.
   for (const { id, tags } of profiles) tags.forEach(spellers.get(id).spell);
 
   const isHere = ({ id }) => copies.has(id);

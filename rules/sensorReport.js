@@ -5,7 +5,7 @@ export const RAW_MS = 2 * 60_000;
 
 // A replay is streaming by then.
 const RECORD_AT = 5000;
-// How long a replay needs to make a link at once, and to make it after its longest back-off.
+// How long a replay takes to reconnect: at the first try, and after its longest wait between tries.
 const QUICK_LINK_MS = 1500;
 const SLOW_LINK_MS = 5000;
 

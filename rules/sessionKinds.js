@@ -25,7 +25,9 @@ const HOUR = 3600;
 const WORKOUT = { fromSeconds: 5 * 60, fastShare: 1 / 5 };
 const NIGHT = { fromSeconds: 2 * HOUR, fromHour: 23, untilHour: 5 };
 
-/** The session is shorter than the night's hours, so one of its ends lies in them if any of it does. */
+/**
+ * Whether any of a session lies in the night's hours. It is shorter than they are, so checking its two ends is enough.
+ */
 function touchesNight(session, validSeconds) {
   return [0, validSeconds * 1000 - 1].some((elapsed) => {
     const at = session.startedAt + elapsed;

@@ -30,7 +30,7 @@ export function belowLimit(spo2Below, low) {
   return { seconds, times };
 }
 
-/** What a night is told by, beside its averages. The last two are null while no SpO2 limit is in force. */
+/** The figures that describe a night, besides its averages. The last two are null while no SpO2 limit is in force. */
 export function nightMeasures({ summary, spo2Below }, limits) {
   const below = summary.spo2 && limits.spo2 && belowLimit(spo2Below, limits.spo2.low);
   return { lowest: summary.spo2?.min ?? null, timeBelow: below?.seconds ?? null, timesBelow: below?.times ?? null };

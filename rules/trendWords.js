@@ -5,7 +5,10 @@ import { isolate } from './textDirection';
 import { formatDate, formatDayAndMonth, formatDuration } from './time';
 import { listed, plural } from './wording';
 
-/** The size of a difference and the two ends of its likely range, no finer than the nearer end needs. */
+/**
+ * The size of a difference and the two ends of its likely range, with only as many decimals as the end nearer to zero
+ * needs.
+ */
 function sizesInWords({ difference, low, high }, measure) {
   const sizes = [difference, ...(difference > 0 ? [low, high] : [high, low])].map(Math.abs);
   const nearest = sizes[1];

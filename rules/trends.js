@@ -2,7 +2,7 @@ import { dayOfDate } from './dateRanges';
 import { measuresOf } from './measures';
 import { clearDifference, comparer, mean } from './statistics';
 
-/** A range of more days than this is told by its seven-day average. */
+/** A range of more days than this is drawn with a seven-day average. */
 const MOST_PLAIN_DAYS = 30;
 const WEEK = 7;
 
@@ -48,7 +48,7 @@ function figuresOf(days) {
   return { min: Math.min(...values), avg: mean(values), max: Math.max(...values) };
 }
 
-/** The last `count` of the days, set against those `before` them as one of so many `tries`. */
+/** Compares the last `count` days with the days before them. `tries` is how many measures are compared in all. */
 function changeOf(days, count, measure, tries) {
   const places = Array.from({ length: count }, (_, n) => days.length - count + n);
   const comparison = comparer(valuesOf(days), measure.wobble)(places);

@@ -4,8 +4,8 @@ import { parseNumber } from './typedInput';
 export const SIDES = ['low', 'high'];
 
 /**
- * Takes all that it can of two typed limits. Gives the `pair` to store, and `problems`: a message for each side that
- * was changed and could not be taken.
+ * Reads a typed low and high limit, and keeps whichever of them is valid. Gives the `pair` to store, and `problems`: a
+ * message for each side that was changed and could not be taken.
  */
 export function readTypedLimits(parameter, stored, typed) {
   const wanted = { low: parseNumber(typed.low), high: parseNumber(typed.high) };

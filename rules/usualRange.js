@@ -11,7 +11,7 @@ const asItIs = (value) => value;
 
 /**
  * When an average is far enough out for a remark. PI and PVI vary by a share of their level, so they are judged on a
- * log scale. Nearly all of the chance of a false remark is spent on SpO2 and pulse, which people watch.
+ * log scale. The test is far more sensitive for SpO2 and pulse than for the rest, since those are what people watch.
  */
 const FAR = {
   spo2: { scale: asItIs, chance: 0.004, leastSpread: 0.65 },

@@ -37,8 +37,9 @@ export function createClock(time = phoneTime) {
   }
 
   /**
-   * For deadlines that a reading could still meet: if the phone was busy or asleep, those held up with it come first.
-   * It also looks a little before the deadline, because a phone that wakes just then would seem to be on time.
+   * Like `after`, for a deadline that a reading could still meet. If the timer fires late, the phone was busy or
+   * asleep, so it waits a little longer for the readings that were held up too. It also checks shortly before the
+   * deadline, because a phone that wakes right at the deadline would seem never to have slept.
    */
   function afterBacklog(ms, run) {
     let cancel = null;

@@ -22,7 +22,10 @@ export const createAlarmStore = ({ clock, appState, live, profiles, thresholds, 
       return (session ? session.type === 'recovery' : aboutToTest) ? limitsAtEffort(limits) : limits;
     }
 
-    /** Each alarm is said once. One that comes on too soon after the last, or out of sight, is said if it lasts. */
+    /**
+     * Each alarm is spoken once. One that starts too soon after the last, or while the app is hidden, is spoken later
+     * if it is still on.
+     */
     function takeDueSpeech(alarms) {
       heard = alarms.map(nameOf).filter((name) => heard.includes(name));
       if (!appState.getState().inFront) return [];

@@ -21,7 +21,10 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
     const describeFailure = () =>
       CAUSES[lastOutcome] ? `${storeName} ${CAUSES[lastOutcome]}.` : accessProblem(get().access, storeName)?.message;
 
-    /** For what only needs time: the store's quota, or a call that may still land. Coming back to the app runs it too. */
+    /**
+     * Tries again after a while, when the store's quota is used up or an earlier call may still land. Coming back to
+     * the app tries again too.
+     */
     function runLater() {
       cancelTimer?.();
       cancelTimer = clock.after(LATE_CALL_MS, () => appState.getState().inFront && loop.run());
@@ -138,7 +141,9 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
         awaited.delete(id);
       },
 
-      /** With `restored` it sends those that were sent before a backup, and without, all others that the store lacks. */
+      /**
+       * With `restored` it sends those that were sent before a backup, and without, all others that the store lacks.
+       */
       async sendAll(profileId, { restored = false } = {}) {
         await database.syncQueue.sendAll(profileId, grantedKeys(await readAccess()), restored);
         await retry(profileId);

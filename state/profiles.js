@@ -13,8 +13,8 @@ export const isProfileChosen = ({ activeId, undecided, beingDeleted }) =>
   activeId !== null && !undecided && !beingDeleted.includes(activeId);
 
 /**
- * While `undecided`, nothing tells which of several profiles is the active one. `activeId` then only holds the place:
- * it is not stored, and the app asks before it shows or records anything.
+ * While `undecided`, the app does not know which of several profiles is the active one. `activeId` is then only a
+ * placeholder: it is not stored, and the app asks before it shows or records anything.
  */
 export const createProfileStore = ({ database, clock, newId, system, notices }) =>
   createStore((set, get) => {

@@ -122,7 +122,7 @@ export const createRecorderStore = ({
       healthSync.getState().sessionSaved(session);
     }
 
-    /** For every save that the user has not just asked for. */
+    /** For automatic saves. They wait while the user is being asked whether to discard. */
     function saveUnlessHeld(ending) {
       if (!saveHold.isHeld()) return save(ending);
       if (isRunning(get())) enter('ended', { because: 'asked' });

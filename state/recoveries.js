@@ -4,7 +4,10 @@ import { RECENT_TESTS, averageOfTests } from '../rules/recovery';
 export const createRecoveries = ({ database }) => ({
   readPreviousTest: async (session) => (await database.recoveries.before(session, 1))[0] ?? null,
 
-  /** What a test stands beside: only earlier ones, so that later tests do not rewrite it. Null for a first test. */
+  /**
+   * What a test is compared with. Only earlier tests count, so that a later one never changes the comparison. Null for
+   * a first test.
+   */
   async readComparison(session) {
     const [recent, best] = await Promise.all([
       database.recoveries.before(session, RECENT_TESTS),

@@ -100,8 +100,8 @@ export const createShareStore = ({
       },
 
       /**
-       * Takes a draft (rules/sharing/draft.js), with the `html` of a report or a way to `captureImage`. Gives whether it
-       * was handed over, which does not mean that it was sent.
+       * Takes a draft (rules/sharing/draft.js), with the `html` of a report or a way to `captureImage`. Gives whether
+       * it was handed over, which does not mean that it was sent.
        */
       async share(draft) {
         if (get().percent !== null) return false;
@@ -119,7 +119,7 @@ export const createShareStore = ({
           }
         }
         await shareSheet.open({ ...draft.text, file });
-        // Only a record of when; the export itself has gone through.
+        // The export has already gone through, so a failure to note its time is ignored.
         preferences
           .getState()
           .save('lastExportAt', clock.now())

@@ -16,7 +16,7 @@ export const createThresholdStore = ({ database, config }) =>
     return {
       byProfile: {},
 
-      /** What is not stored is not held either. */
+      /** Replaces all that is in memory with what is stored. */
       load: () =>
         inTurn(async () => {
           const byProfile = {};
@@ -28,7 +28,7 @@ export const createThresholdStore = ({ database, config }) =>
 
       limitsFor: (profileId) => limitsInForce(thresholdsOf(get(), profileId), config),
 
-      /** What `change` leaves out stays as the saves before it left it. */
+      /** `change` may have only some of the fields. The rest keep their last saved values. */
       save: (profileId, key, change) =>
         inTurn(async () => {
           const threshold = { ...thresholdsOf(get(), profileId)[key], ...change };

@@ -9,12 +9,13 @@ import { isSameView, spanOf, wholeView } from './view';
 // - `dotted`, to mark each column.
 // - `spans`, parts of x to point out, each `{ from, to, label }`.
 // - `takesIn`, `{ low, high }`: values that the y axis holds whatever the data.
-// - `reach`, `{ from, to }`: how far the lines, gaps and ticks go on beyond what is shown, for a chart that can be moved.
+// - `reach`, `{ from, to }`: how far the lines, gaps and ticks go on beyond what is shown, for a chart that can be
+//   moved.
 
 // So that nights look alike.
 const NIGHT_SPO2 = { low: 85, high: 100 };
 
-// A session's charts share their view, and so the work of wording its times.
+// All of a session's charts show the same view, so its time labels are made once and shared.
 const ticksByView = new WeakMap();
 
 function sharedTicks(session, view, reach) {

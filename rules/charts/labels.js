@@ -41,7 +41,7 @@ function ticksOutOfSight(ticks, { left, right, fontSize }) {
   return ticks.filter(isOutside).map((tick) => ({ ...tick, middle: tick.at }));
 }
 
-/** The fullest of a chart's `tickSets` whose labels fit. */
+/** Picks the tick set with the most labels that still fit. */
 export function fitTicks({ tickSets, first, last }, toX, room) {
   let sparsest = [];
   for (const tickSet of tickSets) {

@@ -1,6 +1,6 @@
 // SVG paths. A stroke is a list of points, as x and y in turn.
 
-// Turning a fraction into text is slow, and a chart has only so many places.
+// Turning a fraction into text is slow, and the same few thousand coordinates come up again and again.
 const TEXTS = new Map();
 function text(pixels) {
   const tenths = Math.round(pixels * 10);

@@ -58,14 +58,14 @@ function once(make) {
   return () => (made ??= make());
 }
 
-/** As far apart as suits `view`, over all of `reach`. */
+/** A session's tick sets. The ticks are spaced to suit `view`, and cover all of `reach`. */
 export function sessionTicks(session, view, reach) {
   const ticksOf = session.isLong ? clockTicks : elapsedTicks;
   const steps = TIME_STEPS.filter((step) => (view.to - 1 - view.from) / step < MAX_TICKS);
   return steps.map((step) => once(() => ticksOf(session, step, reach)));
 }
 
-/** Each set ends on the last day. */
+/** The tick sets for a range of days. Each has a tick on the last day. */
 export function dayTicks(first, last) {
   const span = last - first;
   return Array.from({ length: MAX_TICKS - 1 }, (_, fewer) => () => {

@@ -2,7 +2,7 @@ import { forEachValue } from '../samples/track';
 import { columnWidthFor } from './thinning';
 import { spanOf, wholeView } from './view';
 
-// Of a parameter's `chartSpan`. By this much a dip or a peak must stand out to draw the cursor from beside it.
+// A dip or a peak pulls the cursor to itself only if it stands out by this share of the parameter's `chartSpan`.
 const STANDS_OUT = 1 / 4;
 
 /** `{ second, distance }` of the first value that counts and lies furthest from `level`, or null. */
@@ -21,8 +21,9 @@ export const secondOfExtreme = (track, parameter, figures, figure) =>
   furthestFrom(figures[figure === 'min' ? 'max' : 'min'], track, parameter, wholeView(track))?.second ?? null;
 
 /**
- * Where a touch on `second` puts the cursor. A column holds many seconds, and stands for the one that lies furthest from
- * the `average`. A finger is wider than a column, so a dip or a peak within `slack` seconds draws the cursor to itself.
+ * Where a touch on `second` puts the cursor. A column holds many seconds, and stands for the one that lies furthest
+ * from the `average`. A finger is wider than a column, so a dip or a peak within `slack` seconds draws the cursor to
+ * itself.
  */
 export function touchedSecond(track, parameter, { view, second, slack, average }) {
   const tipOf = (from, to) =>

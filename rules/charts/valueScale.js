@@ -6,7 +6,7 @@ const EDGE_ROW = 1.5;
 const LABEL_ROOM = 1.2;
 const TICK_ROOM = 1.5;
 
-/** The sides of a threshold that a value can pass, as `{ side, value }`. SpO2 100 and PVI 0 are not among them. */
+/** The limits that a value can pass, as `{ side, value }`. No value can be above an SpO2 of 100 or below a PVI of 0. */
 export const passableLimits = ({ range }, limit) =>
   [limit?.low > range[0] && 'low', limit?.high < range[1] && 'high']
     .filter(Boolean)
@@ -31,7 +31,7 @@ function spanOf({ lines, first, last, takesIn }, { range, chartSpan }, band) {
   return { from, to: Math.min(range[1], Math.max(max + padding, from + chartSpan)) };
 }
 
-/** Round values at least `least` apart. One alone would give no scale, so the span's ends then stand in. */
+/** Round values that are at least `least` apart. One tick alone shows no scale, so then two near the ends are used. */
 function tickValues({ from, to }, least) {
   const magnitude = 10 ** Math.floor(Math.log10(least));
   const step = [1, 2, 5, 10].map((factor) => factor * magnitude).find((size) => size >= least);
@@ -42,9 +42,9 @@ function tickValues({ from, to }, least) {
 }
 
 /**
- * The y axis of a plot from `top` to `bottom`. It fits the data, and a limit beyond that gets a row at the edge, past
- * one of the `breaks`. Ticks and limits are `{ y, label, labelY }`; a tick that a limit crowds has no label.
- * Null if there is nothing to draw.
+ * The y axis of a plot from `top` to `bottom`. The axis fits the data. A limit outside the data gets a row of its own
+ * at the edge, behind a break in the axis. Ticks and limits are `{ y, label, labelY }`; a tick that is too close to a
+ * limit has no label. Null if there is nothing to draw.
  */
 export function valueScale({ chart, measure, limit, band, top, bottom, fontSize }) {
   const span = spanOf(chart, measure, band);

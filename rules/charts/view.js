@@ -32,14 +32,14 @@ export function roundView({ from, to }) {
 
 export const viewAround = ({ seconds }, second, span) => roundView(slideView(seconds, second, Math.round(span), 0.5));
 
-/** What is drawn for a view, so that there is something to move into sight. */
+/** The seconds that are drawn for a view. They go beyond both its edges, so that a drag has something to show. */
 export const reachOf = (session, view) => viewAround(session, (view.from + view.to) / 2, spanOf(view) * REACH);
 
 export const covers = (outer, inner) => outer.from <= inner.from && outer.to >= inner.to;
 
 /**
- * How a picture that was drawn for the view `drawn`, on a plot of `width`, shows the view `wanted`: by `scale` about
- * its middle, and then a `shift`. It goes no further than its `reach`, so that no blank edge comes into sight.
+ * How to move a picture that was drawn for the view `drawn` so that it shows the view `wanted`: `scale` it about its
+ * middle, and then `shift` it. It is never moved past its `reach`, so no blank edge comes into sight.
  */
 export function movePicture(drawn, reach, wanted, width) {
   'worklet';

@@ -58,8 +58,9 @@ export function settleOrder(runs, name) {
 }
 
 /**
- * What to ask of a file whose order is open: a date's `text`, and what it is in each order, as 2026-08-02. Files with the
- * same `likeness` have one header and spell their dates alike, so one answer does for them all.
+ * The question to ask when a file does not settle its order: a date's `text`, and what that means in each order, as
+ * 2026-08-02. Files with the same `likeness` have one header and spell their dates alike, so one answer does for them
+ * all.
  */
 export function questionOf(runs, layout) {
   const { text, dmy, mdy } = runs.find(({ date }) => date.dmy !== date.mdy).date;

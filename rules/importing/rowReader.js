@@ -4,7 +4,10 @@ import { createValueReader } from './values';
 
 export const isBlank = (cell) => cell.trim() === '';
 
-/** Reads the rows below a header. What begins with `why` gives the end of a sentence that begins with the row. */
+/**
+ * Reads the rows below a header. The functions whose names begin with `why` give the rest of a sentence that starts
+ * "Row 12".
+ */
 export function createRowReader({ places, width, doubled }, { zoneOffsetAt, onUngraded }) {
   refuseIf(doubled && `It has more than one column for “${doubled}”.`);
   const readStamp = createStampReader();
@@ -13,7 +16,7 @@ export function createRowReader({ places, width, doubled }, { zoneOffsetAt, onUn
   const cellAt = (row, place) => (place === undefined ? '' : (row[place] ?? ''));
   let [firstWidth, sessionCell, sessionName] = [null, null, null];
 
-  /** A Unix time wins, so one that is spoiled is not made up for by the clock beside it. */
+  /** If a row has a Unix time, only that is used. When it cannot be read, the clock time beside it is no fallback. */
   const hasUnixTime = (row) => timestamp !== undefined && Boolean(row[timestamp]) && !row[timestamp].includes(':');
 
   /** Whether it has a figure for SpO2 or the pulse, as a title or a row of units does not. */

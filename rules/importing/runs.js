@@ -9,7 +9,8 @@ import { createTable } from './values';
 // their chunk's `table`. A run that `followsHeading` stands below a header or title in the middle of the file.
 
 const LONGEST_STEP = 5;
-// A total, or a row that was cut short, can end a file. Anywhere else, a row that cannot be read puts all in doubt.
+// A total, or a row that was cut short, can end a file. Anywhere else, a row that cannot be read makes the whole file
+// doubtful.
 const MOST_UNREAD_AT_END = 2;
 
 /** How many seconds a row stands for. `distances` counts how often each distance from one row to the next came. */
@@ -20,7 +21,10 @@ function stepOf(distances, source) {
   refuseIf(commonest < 0 && 'Its rows run backwards in time. Sort them with the oldest first.');
   refuseIf(commonest === 0 && !(step <= LONGEST_STEP) && LOST_SECONDS);
   if (source === THIS_APP) return 1;
-  refuseIf(step > LONGEST_STEP && `Its rows are ${step} seconds apart. They can be ${LONGEST_STEP} at most.`);
+  refuseIf(
+    step > LONGEST_STEP &&
+      `Its rows are ${step} seconds apart. The app reads rows that are up to ${LONGEST_STEP} seconds apart.`,
+  );
   return step ?? 1;
 }
 
@@ -38,13 +42,15 @@ export function createRunGatherer(zoneOffsetAt) {
     refuseIf(faults.length > MOST_UNREAD_AT_END && faults[0]);
   }
 
-  /** Files that were joined by hand repeat their header. Another app's could have another step, or order of its dates. */
+  /**
+   * Files that were joined by hand repeat their header. Another app's could have another step, or order of its dates.
+   */
   function addUntimed(row, number) {
     if (row.every(isBlank)) return;
     if (reader.hasFigures(row)) return noteFault(number, reader.whyNoTime(row));
     const { lacking, places } = layoutOf(row);
     const isOtherHeader = lacking.length === 0 && JSON.stringify(places) !== JSON.stringify(layout.places);
-    refuseIf(isOtherHeader && `Row ${number} begins a file with other columns. Import the two apart.`);
+    refuseIf(isOtherHeader && `Row ${number} begins a file with other columns. Import the two files separately.`);
     [followsHeading, run, lastClock] = [true, null, null];
   }
 

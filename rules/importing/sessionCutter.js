@@ -13,13 +13,13 @@ const columnsOf = (track) => COLUMNS.map((name) => track[name]);
 
 /**
  * Cuts a file's runs into sessions, by the rules that end a recording. Each goes to `onSession` as `{ place, startedAt,
- * seconds, utcOffset, clockChange, isRecovery, track }`, where `place` counts the file's sessions. `trackFor(place)` gives
- * the track to fill, or nothing if only the outline is wanted.
+ * seconds, utcOffset, clockChange, isRecovery, track }`, where `place` counts the file's sessions. `trackFor(place)`
+ * gives the track to fill, or nothing if only the outline is wanted.
  */
 export function createSessionCutter({ step, order, zoneOffsetAt, trackFor, onSession }) {
   const instantOf = createInstantFinder(zoneOffsetAt);
   const leftOut = { backwardRows: 0, shortSessions: 0 };
-  // A row waits for the next, which says how long it stands. Times are Unix seconds.
+  // Each row is held until the next one shows how many seconds it stands for. Times are Unix seconds.
   const held = { at: -Infinity, run: null, index: 0, columns: null };
   let [open, nextPlace] = [null, 0];
 

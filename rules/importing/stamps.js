@@ -54,7 +54,7 @@ const readToMinute = (timeCell, dateCell) => readStamp(timeCell, dateCell, /(?:t
 export const LOST_SECONDS =
   'Its times have lost their seconds, as a spreadsheet can do. Use the file as it was exported.';
 
-/** Why a row's time cannot be read, as the end of a sentence that begins with the row. */
+/** Why a row's time cannot be read, as the rest of a sentence that starts "Row 12". */
 export function whyNoStamp(timeCell, dateCell) {
   const text = [...new Set([dateCell.trim(), timeCell.trim()])].join(' ').trim();
   if (text === '') return 'has no time.';
@@ -68,7 +68,8 @@ export function whyNoStamp(timeCell, dateCell) {
   return `has ${quoted}, which is not a whole date and time.`;
 }
 
-// Both readers below are called for every row, so they fill in and give one object, and spell out only a new minute.
+// Both readers below are called for every row, so each reuses one object, and parses the whole text only when the
+// minute changes.
 
 /** Gives a function from a row's time and date to `{ date, clock, offset }`, or null. The offset may be null. */
 export function createStampReader() {
@@ -102,7 +103,10 @@ export function unixSecondsOf(cell) {
   return (number >= 1e6 && number < 1e10) || cell === '0' ? Math.floor(number) : null;
 }
 
-/** The distance from a Unix time to the clock beside it, in whichever order of its date makes that an offset. */
+/**
+ * A row's UTC offset, from its Unix time and the clock time beside it. Of the two ways to read the date, it takes the
+ * one that gives a possible offset.
+ */
 function offsetBetween(unix, { date, clock }) {
   const offsets = [date.dmy, date.mdy].map((day) => Math.round((day * secondsInDay + clock - unix) / 900) * 15 + 0);
   return offsets.find((offset) => Math.abs(offset) <= FARTHEST_OFFSET);

@@ -6,8 +6,9 @@ const CAUGHT_UP_MS = 750;
 const STEADY_WITHIN_MS = 1500;
 
 /**
- * Tells whether a backlog may still be on its way. Gives a function to call with each reading's arrival and the time
- * that no reading accounts for. That gives true if there is none, or if none has been made up for a good while.
+ * Tells whether a backlog may still be on its way. Gives a function to call with each reading's arrival time, and with
+ * how much time no reading accounts for. It returns true when no time is missing, or when the missing time has stayed
+ * the same for so long that no backlog is coming.
  */
 export function createBacklogWatch() {
   let steady = { since: 0, unaccounted: 0 };

@@ -2,7 +2,8 @@ import { READING_LIFETIME_MS } from '../readings';
 import { createBacklogWatch } from './backlogWatch';
 import { FASTEST_MS, JITTER_MS, createPace } from './pace';
 
-// A backlog that lost readings never catches up, so it is over once this many in a row have gained nothing.
+// A backlog that lost some readings never catches up fully. It counts as over once this many readings in a row have
+// come at the normal pace.
 const ON_TIME_READINGS = 3;
 
 /**

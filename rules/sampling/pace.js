@@ -5,7 +5,7 @@ export const JITTER_MS = 500;
 export const FASTEST_MS = 100;
 
 const REMEMBERED = 30;
-// Between readings any further apart, one is missing.
+// If two readings are further apart than this, one between them is missing.
 const FURTHEST_MS = 1750;
 
 /** Learns a sensor's period from its readings: a second, unless it is plainly faster. It errs on the short side. */

@@ -5,9 +5,9 @@ const CATCHING_UP = 0.96;
 const PLAINLY_FAST_MS = 850;
 // A backlog whose readings would be further apart than this has lost some.
 const SLOWEST_MS = 1250;
-// A sensor's own clock may leave this share of a whole backlog's time empty.
+// A sensor's clock can run slow, so up to this share of a backlog's time may be empty with no reading lost.
 const DRIFT = 0.025;
-// How many later readings a run waits for: a few, and more for each second that is empty before it.
+// How many later readings must come before a run is settled: a few, plus more for each empty second before the run.
 const PATIENCE = { least: 8, perEmptySecond: 25, most: 600 };
 // How far a sample's second may lie after, or before, the time at which it was measured.
 const MAX_LEAD_MS = 800;
@@ -15,7 +15,8 @@ const MAX_TRAIL_MS = 1250;
 
 /**
  * Gives a reading that was measured at `time` its second. Where no reading was missed that is the next one, so that
- * jitter makes no holes. A fast sensor's surplus gets none of its own, and loses its `reading`.
+ * jitter makes no holes. If a sensor sends more than one reading a second, the extra ones are dropped: their `reading`
+ * is null.
  */
 function placeAfter(before, reading, time) {
   const next = before.second + 1;
@@ -28,9 +29,10 @@ function placeAfter(before, reading, time) {
 /**
  * Works out when each reading was measured, and gives it a second. Times are milliseconds from the session's start.
  *
- * A reading was measured no later than it arrived, and a period before the next one. So one that comes early shows that
- * those before it were late, and joins them in a *run*. A run that is later than jitter explains is a backlog. It is
- * *settled*, spread over the time that it missed, once later readings have come on time for long enough.
+ * A reading was measured no later than it arrived, and one period before the next reading. So when a reading arrives
+ * early, those before it must have been held up, and together they form a *run*. A run that is later than jitter can
+ * explain is a backlog. Once enough later readings have come on time, the backlog is *settled*: its readings are spread
+ * back over the seconds that they missed.
  *
  * `onSettled(reading, second)` gets each sample once, in order. `breakMs()` is the gap that would end the session.
  */
@@ -43,7 +45,7 @@ export function createSampler({ onSettled, breakMs }) {
   const runs = [];
 
   const isBacklog = (run) => run.lateBy > JITTER_MS;
-  /** How much later a reading came than one that arrived `count` readings after it allows. */
+  /** How late a reading must have been, given that another one came `count` readings after it, at `laterArrival`. */
   const overlapOf = (arrival, laterArrival, count) => arrival - (laterArrival - count * pace.period() * CATCHING_UP);
 
   function joinRuns(arrival) {
@@ -52,7 +54,7 @@ export function createSampler({ onSettled, breakMs }) {
       const before = runs.at(-1);
       const overlap = overlapOf(before.arrival, arrival, run.count);
       const lateBy = before.lateBy + overlap;
-      // What came on time, but for jitter, is no part of the backlog after it.
+      // Readings that were on time, apart from jitter, do not join the backlog that follows them.
       if (overlap <= 0 || (isBacklog(run) && lateBy <= JITTER_MS)) break;
       run.count += runs.pop().count;
       run.lateBy = Math.max(run.lateBy, lateBy);
@@ -61,8 +63,9 @@ export function createSampler({ onSettled, breakMs }) {
   }
 
   /**
-   * Gives a function for when a backlog's readings were measured. One that lost readings ends where it arrived, unless
-   * nothing follows it: then the lost ones were its last.
+   * Gives a function that says when each of a backlog's readings was measured. If some readings were lost, the rest are
+   * placed just before the backlog's arrival. But if nothing came after the backlog, the lost readings are taken to be
+   * its last, and the rest are placed at its start.
    */
   function timingOf(backlog, start, isLast) {
     // It ends with the first of the readings that came on time.
@@ -74,7 +77,7 @@ export function createSampler({ onSettled, breakMs }) {
     const empty = span - count * SECOND_MS;
 
     if (isLast && count === backlog.length && empty > Math.max(SECOND_MS, span * DRIFT) && empty < breakMs()) {
-      // A sensor that seems only a little fast may not be, and must then lose nothing.
+      // A sensor that seems only a little fast may be normal, so it is given whole seconds and loses no reading.
       const period = pace.period() < PLAINLY_FAST_MS ? pace.period() : SECOND_MS;
       return (_, before) => before.time + period;
     }
@@ -123,7 +126,7 @@ export function createSampler({ onSettled, breakMs }) {
       while (runs.length > 0 && isRipe(runs[0])) settle(placeRun(runs.shift(), 0, settled, false));
     },
 
-    /** No backlog outlives its link, and nothing that a new link brings was measured before it was made. */
+    /** A backlog ends when its link does. Readings on a new link were all measured after that link was made. */
     changeLink(at) {
       settle(placeRest());
       runs.length = 0;

@@ -2,7 +2,7 @@ import { fileStamp } from '../time';
 import { samplesCsvBytes } from './samplesCsv';
 import { sessionsCsvBytes } from './sessionsCsv';
 
-// More than either has been seen to need.
+// More than any PDF or image has needed so far.
 const PICTURE_BYTES = 2e6;
 
 /** What can go with the text. `bytesFor(sessions, csv)` is about how large it will be, given the options of a CSV. */

@@ -13,7 +13,7 @@ function figureRow({ trends, limits }, measure, units) {
   return measureRow(measure, limits, [formatMeasure(measure, figures.avg, units), ...extremes, before]);
 }
 
-/** What has changed comes first. Measures of which the same is said share a line. */
+/** Measures that have changed come first. Those with the same wording share a line. */
 function changeLines({ measures, trends, limits }, units) {
   const isClear = ({ key }) => Boolean(trends[key].change?.clear);
   const labels = new Map();
@@ -43,7 +43,7 @@ function findingsOf({ kind, limits, findings: { found, unclear } }) {
   return lines.length > 0 ? { heading: `Findings for ${pluralOfKind(kind)}`, lines } : [];
 }
 
-/** A tag that was filtered by is as private as any other, but the filter itself is never hidden. */
+/** The reader is always told that there is a filter, but its tag is named only if the user ticked Tags. */
 function selectionInWords({ tag, ranges }, shown, withTags) {
   const isEveryKind = shown.length === ranges.length;
   if (isEveryKind && !tag) return null;
@@ -52,7 +52,9 @@ function selectionInWords({ tag, ranges }, shown, withTags) {
   return `A selection: only ${[kinds, tagged].filter(Boolean).join(' ')}.`;
 }
 
-/** What was in view in Trends, and for nights what their average would hide. */
+/**
+ * The chart that Trends was showing, and the kind's first measure. Nights also get the lowest SpO2 and the time below.
+ */
 function chartsInView(range, measureKey, units) {
   const [first] = range.measures;
   const wanted = [MEASURE[measureKey], first, MEASURE.lowest, MEASURE.timeBelow];

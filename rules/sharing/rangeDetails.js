@@ -11,7 +11,7 @@ import { chartOfSession, chartOfTrend, measureColumn, pulseColumn, testColumns }
 // The pages of a range's report that follow the first.
 
 const MOST_WORKOUTS = 8;
-// So many tests are set in two halves, side by side. More would run over a page.
+// This many tests are printed as two tables side by side. With more, those tables would not fit on one page.
 const TESTS_IN_HALVES = { from: 12, to: 60 };
 
 /**
@@ -43,7 +43,7 @@ const GOOD_SIGNAL = ['good signal', ({ validCount, seconds }) => formatShare(val
 const averageSpo2 = (context) => measureColumn(MEASURE.spo2, context, 'average SpO2');
 const averagePulse = (context) => measureColumn(MEASURE.pr, context, 'average pulse');
 
-/** The average SpO2, and what it would hide. */
+/** The average SpO2, and beside it the lowest value and the time below, which an average hides. */
 function nightColumns(context) {
   const own = measuresOf('night', context.limits).filter(({ key }) => !PARAMETER[key]);
   return [averageSpo2(context), ...own.map((measure) => measureColumn(measure, context))];

@@ -11,8 +11,8 @@ const MEANINGS = {
   pi: 'PI is how strong the blood flow at the finger is.',
   rrp: 'RRp is inferred from the pulse wave.',
   pvi: 'PVI is how much PI varies over a breath.',
-  drop: 'The recovery drop is the pulse at the end of an effort, less the pulse a minute later.',
-  before: 'The range before is the average of as many days just before these.',
+  drop: 'The recovery drop is how far the pulse falls in the first minute after an effort.',
+  before: '“Range before” is the average over the same number of days just before these dates.',
 };
 
 /** How many charts stand in each row, by how many there are. A session's line needs more width than a trend. */

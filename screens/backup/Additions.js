@@ -40,7 +40,7 @@ function Namesake({ inBackup, name, namesake, owned, isJoining }) {
       <Hint
         text={
           isJoining
-            ? 'They become one profile, which keeps what you set on it here.'
+            ? 'They become one profile, which keeps the settings that it has on this phone.'
             : `The backup’s profile is added as ${isolate(name)}.`
         }
       />

@@ -12,7 +12,7 @@ import BackupSteps from './BackupSteps';
 import RestoreButton from './RestoreButton';
 import RestoreSteps from './RestoreSteps';
 
-/** A refusal may no longer be true when the user comes back. */
+/** Clears an error message when the screen is left, since it may no longer be true when the user comes back. */
 function useForgettingProblem(store) {
   const { forgetProblem } = useActions(store);
   useFocusEffect(useCallback(() => forgetProblem, [forgetProblem]));

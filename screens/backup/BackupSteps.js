@@ -28,7 +28,9 @@ const Choosing = ({ problem, canShare, folderHint, save, share, close }) => (
 const Asking = ({ answer }) => (
   <>
     <StepTitle title="Was the backup sent?" />
-    <Text>Android does not tell the app. It counts as your last backup only if it was.</Text>
+    <Text>
+      Android does not tell the app whether the file was sent. It counts as your last backup only if you say yes.
+    </Text>
     <Button title="Yes, it was sent" onPress={() => answer(true)} />
     <Button kind="quiet" title="No" onPress={() => answer(false)} />
   </>

@@ -16,7 +16,7 @@ function Preview({ problem }) {
   const { readPreview, confirm, cancel } = useActions('restore');
   const strangers = useSelect('restore', (state) => state.strangers);
   const { data, error, retry } = useQuery(`preview ${strangers}`, readPreview);
-  // The one before stays while an answer is worked in.
+  // The last preview stays on screen while it is worked out again for a new answer.
   const preview = useLatest(data);
   const changes = preview && describeChanges(preview, ['add', 'update']);
   return (

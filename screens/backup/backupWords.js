@@ -37,14 +37,16 @@ export function describeProfileChange({ isNew, isNumbered, isRenamed, hasNewLimi
   return hasNewLimits ? 'Gets the limits that were set in the backup' : null;
 }
 
-/** As "Add 1 profile and 3 sessions, and update 2 sessions", in the words `add` and `update`. Empty if nothing changes. */
+/**
+ * As "Add 1 profile and 3 sessions, and update 2 sessions", in the words `add` and `update`. Empty if nothing changes.
+ */
 export function describeChanges({ profiles, sessionCount, updatedCount }, [add, update]) {
   const count = (test) => profiles.filter(test).length;
   const phrase = (verb, profileCount, sessions) => {
     const parts = [profileCount > 0 && plural(profileCount, 'profile'), sessions > 0 && plural(sessions, 'session')];
     return parts.some(Boolean) && `${verb} ${joinWithAnd(parts.filter(Boolean))}`;
   };
-  // A profile that gains sessions is spoken for by them.
+  // A profile that gains sessions is not also counted as updated.
   const isOnlyUpdated = (one) => !one.isNew && !one.added.count && (one.isJoining || one.isRenamed || one.hasNewLimits);
   const text = [
     phrase(

@@ -61,9 +61,12 @@ function Standing({ access }) {
       granted.length > 0 && {
         title: 'Send all again',
         onPress: () =>
-          askToSend(`${storeName} on this phone may lack what was sent before the backup. Nothing is doubled.`, {
-            restored: true,
-          }),
+          askToSend(
+            `${storeName} on this phone may lack what was sent before the backup. Sending it again makes no duplicates.`,
+            {
+              restored: true,
+            },
+          ),
       },
     healthSync &&
       waiting + off + partly + outdated + restored > 0 && {

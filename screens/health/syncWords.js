@@ -3,7 +3,7 @@ import { listLabels, storedAverages } from '../../rules/healthSync';
 const TRIES_AGAIN = 'The app tries again each time you open it.';
 
 export const describeQuota = (storeName) =>
-  `${storeName} takes only so many readings at a time. The rest goes by itself while the app is open.`;
+  `${storeName} takes only so many readings at a time. The rest will be sent later, while the app is open.`;
 
 /** For each of `standingOf`'s answers: its look, its words, and the title of the button that sends. */
 export const STANDINGS = {
@@ -30,7 +30,7 @@ function describeLeftOut(session) {
 export function remarkOn(standing, session, syncs) {
   const turnOn = !syncs && 'To send it again, turn on sync for this profile.';
   const remarks = {
-    synced: [!session.syncedParameters && 'If any of it is missing there, send it again. Nothing is doubled.'],
+    synced: [!session.syncedParameters && 'If any of it is missing there, send it again. That makes no duplicates.'],
     restored: [describeLeftOut(session), 'This phone may not have it.', turnOn],
     outdated: [turnOn],
     partly: [describeLeftOut(session)],

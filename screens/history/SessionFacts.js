@@ -26,7 +26,7 @@ function Average({ parameter, figures, units }) {
   );
 }
 
-/** What a test or a night is told by beside its averages, or null. */
+/** A test's drop, or a night's lowest SpO2 and time below. Null for other kinds. */
 function ownMeasures(session, limits, units) {
   if (session.recovery) {
     const { drop } = session.recovery;

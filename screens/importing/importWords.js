@@ -23,5 +23,5 @@ export function datesOf(sessions) {
 
 export const ungradedLine = ({ label, confidence }) =>
   confidence.whenAbsent === 'high'
-    ? `${label} comes without a confidence, and is taken as high.`
-    : `${label} comes without a confidence, so it is shown dim and not averaged.`;
+    ? `The files give no confidence for ${label}, so it counts as high confidence.`
+    : `The files give no confidence for ${label}, so it is shown dim and left out of averages.`;

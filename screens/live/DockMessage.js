@@ -35,8 +35,9 @@ function Outcome({ outcome }) {
 }
 
 /**
- * What the dock has to say: of the open session, or else of the last one. The text gives way to the values above it
- * and the buttons below it. While the sensor is away the connection bar is here, where the dock cannot cover it.
+ * What the dock has to say: of the open session, or else of the last one. If space is short, the text scrolls, so that
+ * the values above it and the buttons below it stay in view. While the sensor is away the connection bar is here, where
+ * the dock cannot cover it.
  */
 export default function DockMessage() {
   const message = useRecorderMessage();

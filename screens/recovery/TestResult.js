@@ -46,7 +46,7 @@ function Saved({ sessionId, onAgain }) {
   );
 }
 
-/** What a test that ran to its end came to. Once it has been seen here, Live does not repeat it. */
+/** The result of a test that ran to its end. Once it has been seen here, Live does not repeat it. */
 export default function TestResult({ outcome }) {
   const { dismissOutcome } = useActions('recorder');
   useEffect(() => dismissOutcome, [dismissOutcome]);

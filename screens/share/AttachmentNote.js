@@ -17,7 +17,7 @@ function CsvNote({ attachment, sessions, bytes, csv: { decimalComma } }) {
     <>
       <Toggle
         label="Decimal commas"
-        hint={decimalComma ? 'As 95,1, with semicolons between cells.' : 'Off: 95.1, with commas between cells.'}
+        hint={decimalComma ? 'On: 95,1, with semicolons between cells.' : 'Off: 95.1, with commas between cells.'}
         value={decimalComma}
         onChange={(on) => attempt('Could not change this', () => save('csvDecimalComma', on))}
       />

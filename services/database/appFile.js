@@ -32,7 +32,7 @@ async function openIfUsable(name) {
   let isUsable = false;
   try {
     const state = await examine(db);
-    // The mark lasts, so only a first launch must not go on without it. A later one may be on a full disk.
+    // The folder keeps this mark, so a failure matters only at the first launch. Later ones must work on a full disk.
     await keepOutOfBackup().catch((error) => state === 'empty' && Promise.reject(error));
     if (state === 'unusable') return null;
     if (state === 'empty') await createFormat3(db);
@@ -46,7 +46,8 @@ async function openIfUsable(name) {
 
 /**
  * The connection to the app's own database, in today's format. An older or damaged file is taken over first, which
- * calls `onProgress({ isUpgrade, share })`. `isDamaged` is the user's word that a file which seems newer is not.
+ * calls `onProgress({ isUpgrade, share })`. With `isDamaged`, the user has said that a file which seems to be from a
+ * newer release is in fact damaged.
  */
 export async function openAppFile(name, { clock, onProgress = () => {}, isDamaged = false }) {
   const repairs = createEmitter();

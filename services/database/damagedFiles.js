@@ -13,7 +13,7 @@ async function listKept(database) {
   }
 }
 
-/** Where there is no place for one more, it replaces the latest. */
+/** If no more damaged files can be kept, this one replaces the newest. */
 export async function keepDamagedFile(database, name) {
   const number = Math.min((await listKept(database)).length + 1, files.mostDamagedFiles);
   await files.move(name, nameOf(database, number));
@@ -25,7 +25,9 @@ export const damagedFiles = ({ name: database }) => ({
   /** `place` is one that was reserved for a backup. */
   copy: ({ name }, place) => files.copy(name, place),
 
-  /** The last first, so that a kill leaves none out of the list. */
+  /**
+   * Removes the newest first. The list ends at the first missing number, so this way a kill cannot hide a file from it.
+   */
   async removeAll() {
     for (const { name } of (await listKept(database)).reverse()) await files.remove(name);
   },

@@ -3,8 +3,8 @@ import { createEmitter } from '../emitter';
 import { files } from './files';
 import { withRoom } from './reserve';
 
-// A profile's sessions go about this many seconds at a time, so that a recording's writes get in between and the
-// journal fits into the reserve. A session's own row counts as a piece.
+// A profile's sessions are deleted in steps of about this many recorded seconds. That lets a recording's writes get in
+// between, and keeps the journal small enough for the reserve. Each session's own row counts as half an hour.
 const STEP = { seconds: 100_000, secondsForRow: 1800 };
 
 /**
@@ -54,7 +54,10 @@ export function erasing(connection) {
     return result;
   }
 
-  /** Runs a transaction that deletes something. Unless `task` gives false, that may also be in an export. */
+  /**
+   * Runs a transaction that deletes something, and tells `onErase`, since exports may hold a copy. If `task` gives
+   * false, nothing that could have been exported was deleted.
+   */
   async function erase(task) {
     if ((await step(connection.transaction, task)) !== false) erased.emit();
     await files.keepReserve().catch(() => {});

@@ -7,7 +7,8 @@ const OUTSTANDING = `${DUE} AND NOT cleared AND tried_parameters != '[]'`;
 
 /**
  * Adds the records for `keys` to the session's removal. They were last written at `lastWriteAt`. One that `isWhole`
- * also takes any other record of the session, such as one that was written after the backup that it came from.
+ * removes all of the session's records, known or not. A restored session may have records that were written after its
+ * backup was made.
  */
 export async function queueRemoval(db, id, { keys, lastWriteAt, isWhole }) {
   const row = await db.getFirstAsync('SELECT tried_parameters AS tried FROM health_removals WHERE session_id = ?', [
@@ -30,7 +31,10 @@ export async function dropRemoval(db, id) {
   return JSON.parse(row?.tried_parameters ?? '[]');
 }
 
-/** Records that wait to be taken out of the health store. One that is `cleared` only waits for a last look. */
+/**
+ * Records that wait to be taken out of the health store. A `cleared` removal has worked, and stays in the queue to be
+ * repeated in case a write lands late.
+ */
 export const healthRemovals = (connection) => ({
   waiting: () => connection.all(`SELECT session_id AS id, attempts FROM ${DUE}`),
 

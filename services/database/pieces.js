@@ -3,7 +3,7 @@ import { unlessDamaged } from '../../rules/errors';
 import { PIECE_SECONDS, packPiece, pieceBytes, pieceCount } from '../../rules/samples/pieces';
 import { blobOf, selectBlob } from './blobs';
 
-/** It covers the piece's session and position too, so that a sound piece in the wrong place does not pass. */
+/** The checksum covers the session's id and the position too, so that a good piece in the wrong place fails it. */
 async function checksumOf(sessionId, position, bytes) {
   const place = new TextEncoder().encode(`${sessionId}/${position}/`);
   const covered = new Uint8Array(place.length + bytes.length);
@@ -14,7 +14,9 @@ async function checksumOf(sessionId, position, bytes) {
 
 const positionsOf = (seconds) => Array.from({ length: pieceCount(seconds) }, (_, position) => position);
 
-/** A piece that the track has lost is not written, so that it stays known as lost. */
+/**
+ * A piece that is damaged in the track is not written, so that it still shows as damaged and not as an ordinary gap.
+ */
 export async function writePieces(db, { key, id }, track) {
   const rowOf = async (position) => {
     const bytes = packPiece(track, position);

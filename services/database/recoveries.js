@@ -24,7 +24,10 @@ export function recoveryQueries(connection) {
 
     bestBefore: async (session) => (await earlier(session, `pr_drop DESC, ${NEWEST_FIRST}`, 1))[0],
 
-    /** Newest first. No zone is a day from UTC, so the bound on the start loses nothing, and it ends the search. */
+    /**
+     * Newest first. The bound on `started_at` lets SQLite stop early. It drops no test, since no zone is a whole day
+     * from UTC.
+     */
     page: (profileId, filter, { skip, limit }) =>
       select(
         profileId,

@@ -13,7 +13,7 @@ export async function withRoom(task) {
   try {
     return await task();
   } catch (error) {
-    // A refusal for want of room says how much, which is more than the reserve.
+    // A refusal has already worked out how much space is missing, and the reserve would not cover that.
     if (error instanceof Refusal || !lacksRoom(error)) throw error;
     files.releaseReserve();
     return task().catch((again) => Promise.reject(lacksRoom(again) ? new Error('The disk is full.') : again));

@@ -47,7 +47,7 @@ export const toSession = (row) => ({
   triedParameters: JSON.parse(row.tried_parameters),
 });
 
-/** For a task that cannot go on without it. */
+/** Reads a session, and refuses if it has been deleted. */
 export async function findSession(db, id) {
   const row = await db.getFirstAsync(`${SELECT_SESSIONS} WHERE id = ?`, [id]);
   refuseIf(!row && 'This session has been deleted.');

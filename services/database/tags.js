@@ -30,7 +30,7 @@ export async function attachTags(db, sessionKey, profileId, names) {
   }
 }
 
-/** For what the user does, who can be told why not. */
+/** `attachTags` for the user's own changes. It refuses, with a message, to go past the number of tags allowed. */
 async function attachWithinLimit(db, sessionKey, profileId, names) {
   const tags = await listTags(db, profileId);
   const added = names.filter((name) => !findTag(tags, name)).length;

@@ -38,7 +38,7 @@ export function createBleConnection({ manager, scans, id, service, inBackground 
       stopLooking = scans.lookFor({ id, service, inBackground }, resolve);
     });
 
-  /** Android: a connect waits in case the address is understood, and is made again if a scan sees the sensor first. */
+  /** On Android, connects and scans at once. If the scan sees the sensor first, the connect is made again. */
   async function connectWhileLooking() {
     const connected = await Promise.race([connect(PENDING).then(() => true), sighting()]).finally(() => stopLooking());
     if (connected || cancelled) return;

@@ -3,7 +3,7 @@ import { BleErrorCode, ScanMode } from 'react-native-ble-plx';
 
 const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
 
-// Android refuses a sixth start within 30 seconds. The app's own looks leave the last two to the user.
+// Android refuses a sixth start within 30 seconds. The app's own searches stop at three, which leaves two for the user.
 const RATE_WINDOW_MS = 30_000;
 const STARTS_ALLOWED = 5;
 const STARTS_FOR_LOOKS = 3;
@@ -103,10 +103,15 @@ export function createBleScans({ manager, clock, note, released }) {
     lookFor,
     markSeen: (id) => seen.add(id),
 
-    /** Android takes an address for a public one until a scan has seen it, and never says that it is in doubt. */
+    /**
+     * Until a scan has seen a sensor, Android treats its random address as a public one. A connect may then never
+     * finish, with no error.
+     */
     mayMisaim: (id) => isAndroid && !seen.has(id),
 
-    /** Bluetooth was switched. That takes a person at a lit screen, so an open scan comes first. */
+    /**
+     * For when Bluetooth was turned off or on. Someone did that with the screen on, so the next scan needs no filter.
+     */
     forget() {
       seen.clear();
       lastLookWasOpen = false;

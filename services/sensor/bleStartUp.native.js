@@ -44,7 +44,7 @@ export function createStartUp({ manager, clock, id, model }, { onReady, onWriteF
     onReady();
   }
 
-  // A read that is refused takes no time, so then a timer has to do.
+  // A read that is refused comes back at once, so then a timer has to do the waiting.
   const roundTrip = () =>
     manager
       .readDescriptorForDevice(id, service, notifyOn, CLIENT_CONFIGURATION)

@@ -4,11 +4,12 @@ import { openWatchedLink } from './watchedLink';
 const BACK_OFF_MS = [500, 1000, 2000, 4000];
 const GIVE_UP_MS = 5 * 60_000;
 const PAIRING_ATTEMPTS = 2;
-// Only attempts that end too soon to have reached the air, very many in a row, wait for a timer in the background.
+// In the background, a failed connect is tried again at once. Only after very many instant failures in a row does the
+// next try wait for a timer.
 const HASTY_MS = 50;
 const HASTY_ATTEMPTS = 100;
 
-/** What a sensor says of itself holds only for that link. */
+/** A sensor's battery level and mode are forgotten when its link ends. */
 export const UNTOLD = { battery: null, spotCheck: false };
 
 /** The link half of a `SensorSource`: one state machine, with at most one link or one wait for the next. */
@@ -69,7 +70,8 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
         onNotification: (value) => onNotification({ value, link }),
         onFirmware: (firmware) => update({ firmware }),
         onQuiet: () => update({ silent: true }),
-        // Only a link that delivered something starts the count afresh, so one that is made and lost in a loop backs off.
+        // Only a link that delivered something starts the count afresh, so one that is made and lost in a loop backs
+        // off.
         onEnd: (reason, heard) => (heard ? seek('reconnecting') : retry(reason, clock.steady() - begunAt)),
       },
     );
@@ -107,7 +109,9 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
     endPairing(pairingOutcome);
   }
 
-  /** At once, since in the background neither phone can be trusted to run a timer. The sensor is sought on return. */
+  /**
+   * Lets the sensor go at once, since timers may not run in the background. The app looks for it again on its return.
+   */
   function letGo() {
     if (settlePairing) return drop();
     if (['idle', 'lost'].includes(getStatus().link)) return;

@@ -4,8 +4,8 @@ const QUIET_MS = 5000;
 const SILENCE_MS = 15_000;
 
 /**
- * One link through the radio, which ends if it is not made in time or goes silent. In the background its connect
- * waits without end. `onEnd` is told the reason and whether anything was heard. Returns a function that closes it.
+ * One link through the radio, which ends if it is not made in time or goes silent. In the background, connecting has no
+ * time limit. `onEnd` is told the reason and whether anything was heard. Returns a function that closes it.
  */
 export function openWatchedLink({ radio, clock, sensor, inBackground }, { onReady, onFrame, onQuiet, onEnd, ...rest }) {
   let cancelTimer = null;
@@ -33,7 +33,10 @@ export function openWatchedLink({ radio, clock, sensor, inBackground }, { onRead
 
   const giveUpAfter = (ms, cause) => setTimer(ms, () => end('failed', cause));
 
-  /** The second wait starts only now, so a phone that has just woken has all of it to take in its backlog. */
+  /**
+   * The wait before giving up starts only when the quiet is noticed. So a phone that has just woken has that whole wait
+   * to receive its backlog.
+   */
   function watch() {
     const left = lastHeard + QUIET_MS - clock.steady();
     quiet = left <= 0;

@@ -31,7 +31,7 @@ export const backupFiles = {
   canShare: true,
   folderHint:
     Platform.OS === 'android' &&
-    'Android does not allow Download itself or the top folder. Pick Documents, or make a folder inside Download.',
+    'Android does not let apps save straight into Download or the top folder. Pick Documents, or make a folder inside Download.',
   clear: async () => {},
 
   async reserve({ name }) {

@@ -23,7 +23,10 @@ const SHARED = {
   pressAction: { id: 'default', launchActivity: 'default' },
 };
 
-/** The library's only alarm is a notification. The app takes it away as it wakes, so it stays only after a kill. */
+/**
+ * The library can wake the app only with a notification. The app removes it as it wakes, so the user sees it only if
+ * the app has been killed.
+ */
 const WAKE_UP = { id: 'wake-up', title: 'Recording ended', body: 'Tap to open', android: SHARED };
 
 /** The system counts the elapsed time itself. A lock screen is public, so there is no name or value here. */

@@ -4,7 +4,7 @@ import { findProfile } from '../profiles';
 export function createProfileCommands({ profiles, recorder, healthSync, reloadStored }) {
   const { holdDuring } = healthSync.getState();
 
-  /** A recording that a killed app left behind brings its profile with it, so Live shows one person. */
+  /** Makes the owner of a killed recording the active profile, so that Live shows only one person. */
   function followRecording() {
     const state = profiles.getState();
     const id = recorder.getState().session?.profileId;

@@ -90,7 +90,10 @@ export function createHealthJobs({
       return { state: 'synced', outcome };
     },
 
-    /** Takes out the types that it may, and waits for permission only for those that a write was tried for. */
+    /**
+     * Removes the types that the app has permission for. It waits for a missing permission only if the app once tried
+     * to write that type.
+     */
     async remove({ id }, access, attempt) {
       const now = clock.now();
       const removal = await database.healthRemovals.begin(id, now);

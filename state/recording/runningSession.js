@@ -11,16 +11,18 @@ const WAKING_MS = 2000;
 
 /**
  * A session that is being recorded. It calls `onEnd` once when it has ended by itself: with `{}` at its last second, or
- * `{ breakSeconds }` after a break. A backlog could change either, so both are judged only when none can come.
+ * `{ breakSeconds }` after a break. A backlog could still change either ending, so the decision waits until no backlog
+ * can be on its way.
  *
- * With no link, nothing but time can end it. `wakeAfter` is told how much, or null.
+ * While there is no link, only the passing of time can end it. `wakeAfter` is told how long that will take, or null
+ * once the link is back.
  */
 export function startSession({ session, database, clock, wakeAfter, onWrite, onEnd }) {
   const origin = clock.steady();
   const filing = createFiling(session);
   const queue = createArrivalQueue({ append: database.recordings.appenderFor(session), clock, onWrite });
   const isUpToDate = createBacklogWatch();
-  // It is worked out again only when it could matter, since that goes through all readings that are not settled.
+  // Working out the outlook goes through every unsettled reading, so it is done again only when it could matter.
   let outlook = filing.outlook();
   let linked = true;
   let lastHeard = 0;
@@ -54,7 +56,7 @@ export function startSession({ session, database, clock, wakeAfter, onWrite, onE
     onEnd(isBroken() ? { breakSeconds: outlook.breakSeconds } : {});
   }
 
-  /** For when no reading comes. Timers count only the time that the phone is awake, so waking sets this again. */
+  /** For when no reading comes. Timers do not count time asleep, so this one is set again whenever the phone wakes. */
   function watch() {
     cancelTimer?.();
     if (finished) return;

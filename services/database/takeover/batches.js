@@ -6,7 +6,10 @@ const SECONDS_FOR_ROW = 400;
 
 const costOf = ({ recordedSeconds }) => recordedSeconds + SECONDS_FOR_ROW;
 
-/** One that is not `isPartial` has no sample left, and is of use only if it `hasFigures`. */
+/**
+ * Describes a damaged session. `isPartial` means that some samples are left. With none, it is kept only if it
+ * `hasFigures`.
+ */
 const lossOf = ({ id, profileId, startedAt, utcOffset, row }, track) => ({
   id,
   profileId,

@@ -26,8 +26,9 @@ export async function readAnySchema(db) {
 }
 
 /**
- * A file is read by the app's own definitions, so damaged ones cost nothing, and no view of the file's ever runs.
- * Each file of format 3 is made alike, so a table that has lost its entry is where it would be in a new one.
+ * Replaces the file's table definitions with the app's own. So damaged definitions cost nothing, and no view of the
+ * file's ever runs. Every file of format 3 is created the same way, so a table that is missing from the list starts on
+ * the same page as in a new file.
  */
 async function lendSchema(db, format, schema) {
   const withoutTriggers = (entries) => entries.filter(({ type }) => type !== 'trigger');

@@ -1,5 +1,5 @@
-// The upgrade and a repair. The app's file is set aside and taken over into a new one, and only then let go. While a
-// file lies aside it is the one that counts, so after a kill the work starts again.
+// The upgrade and a repair. The app's file is set aside and taken over into a new one, and only then let go. As long as
+// the set-aside file exists, it holds the real data, so after a kill the work starts again from it.
 import { refuseIfNoRoom } from '../../../rules/space';
 import { phoneFiles } from '../../files/phoneFiles';
 import { inTransaction, withFile } from '../connection';
@@ -43,7 +43,10 @@ export async function setAside(name) {
   await files.move(name, asideOf(name));
 }
 
-/** Where SQLite cannot make out the file's tables, it gets a sound header, and failing that an empty list of them. */
+/**
+ * If SQLite cannot read the file's list of tables, this writes a good header. If that does not help, it writes an empty
+ * list too.
+ */
 async function mendStart(name) {
   for (const start of [SOUND_HEADER, EMPTY_START]) {
     if (formatOfTables(await withFile({ name }, readAnySchema))) return;
@@ -67,7 +70,9 @@ async function copyAll(source, db, { clock, onProgress }) {
   return { ...loss, sessions: [...loss.sessions, ...damaged], parts: [...loss.parts] };
 }
 
-/** Gives whether anything was lost. What the user is to be told is left in the new file, as the setting `lastRepair`. */
+/**
+ * Gives whether anything was lost. What the user is to be told is left in the new file, as the setting `lastRepair`.
+ */
 async function fill(db, source, { clock, onProgress }) {
   const isUpgrade = source.format < 3;
   const tell = (share) => onProgress({ isUpgrade, share });

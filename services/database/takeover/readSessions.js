@@ -4,7 +4,7 @@ import { noteProblem } from '../../../rules/typedInput';
 import { ifReadable, readForEach, readRows } from './roundDamage';
 import { hasIdentity, identityOf, isMoment, isOffset, isText, recoveryOf, sessionFrom } from './sessionFacts';
 
-// Ten times what a profile can have, so that no file can make the reading long.
+// Ten times what a profile can have, so that a file with a million tags is still read quickly.
 export const MOST_TAGS_READ = 1000;
 
 // An older row, under the names of format 3. Its note can reach into other pages, and is read apart.
@@ -79,7 +79,7 @@ const nameOf = (row) => ({
   utcOffset: isOffset(row.utc_offset) ? row.utc_offset : null,
 });
 
-/** An index still says whose the sessions were that the table has lost, and when. */
+/** For sessions whose rows are lost, an index may still say whose they were and when they began. */
 async function findLostRows({ db, format }, rows) {
   const saved = format < 3 ? "WHERE state = 'saved'" : '';
   const indexed = await ifReadable(db.getAllAsync(`SELECT key, profile_id, started_at FROM sessions ${saved}`));

@@ -47,7 +47,10 @@ const planFor = async (db, backup, strangers) =>
     strangers,
   );
 
-/** Reads every sample, so that what the user is promised can be kept. `onTrack(session, track)` may look further. */
+/**
+ * Reads every sample, so that the preview promises only what a restore can deliver. `onTrack(session, track)` may look
+ * further.
+ */
 async function examine(source, contents, { onProgress, onTrack }) {
   const sessions = [];
   const damaged = await forEachBatch(source, contents.sessions, onProgress, async (batch) => {

@@ -1,6 +1,6 @@
 import { isDamage } from '../../../rules/errors';
 
-// How else SQLite fails on a file that has lost a table, or the length of a value.
+// SQLite's errors for a file that has lost a table, or in which a value's length is damaged.
 const UNREADABLE = /no such table|too big/;
 // After this many lost keys in a row, only the end of the damage is looked for.
 const PATIENCE = 256;

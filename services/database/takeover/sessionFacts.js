@@ -1,4 +1,4 @@
-// What can be believed of a session's row in another file. The names are those of a stored session.
+// Checks a session's row from another file, and keeps what is plausible. The names are those of a stored session.
 import { SYNCED_PARAMETERS } from '../../../rules/healthSync';
 import { PARAMETERS, inRange } from '../../../rules/parameters';
 import { CHOOSABLE_KINDS } from '../../../rules/sessionKinds';
