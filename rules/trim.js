@@ -32,6 +32,10 @@ export function keepablePart(track, wanted) {
 
 /** Why a part cannot be a session, or null. */
 export function trimProblem(track, { from, to }) {
+  // The stored figures still count the damaged part. New ones could not, and an undo would not bring them back.
+  if (track.damaged.length > 0 && to - from < track.seconds) {
+    return 'Part of this session is damaged, so it cannot be trimmed. Restoring a backup can mend it.';
+  }
   let valid = 0;
   for (let second = from; second < to && valid < MIN_VALID_SAMPLES; second++) if (isValidAt(track, second)) valid++;
   return valid < MIN_VALID_SAMPLES ? `Keep at least ${MIN_VALID_SAMPLES} seconds with a good signal.` : null;

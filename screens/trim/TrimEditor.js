@@ -40,7 +40,7 @@ export default function TrimEditor({ session, charts, second, problem, onKeep })
   const [trim] = useState(() => createTrimEnds({ view, seconds: track.seconds, kept: partOf(session), second }));
   const { side, choose, nudge, ...ends } = useStore(trim);
   const part = keepablePart(track, { from: ends.start, to: ends.end + 1 });
-  const tooShort = trimProblem(track, part);
+  const refusal = trimProblem(track, part);
 
   return (
     <>
@@ -61,13 +61,13 @@ export default function TrimEditor({ session, charts, second, problem, onKeep })
         </Row>
       </Card>
       <Card>
-        {!tooShort && <Text testID="trim-outcome">{describeOutcome(session, track, part)}</Text>}
-        <FieldError message={tooShort ?? problem ?? describeDamage(charts.session, track)} />
+        {!refusal && <Text testID="trim-outcome">{describeOutcome(session, track, part)}</Text>}
+        <FieldError message={refusal ?? problem ?? describeDamage(charts.session, track)} />
         <ButtonRow>
           {session.isTrimmed && <Button kind="quiet" title="Undo trim" onPress={() => onKeep(null)} />}
           <Button
             title="Save trim"
-            disabled={Boolean(tooShort) || isSameView(part, partOf(session))}
+            disabled={Boolean(refusal) || isSameView(part, partOf(session))}
             onPress={() => onKeep(part)}
           />
         </ButtonRow>

@@ -6,9 +6,10 @@ import { toReading } from '../../rules/readings';
 import { trackOf } from '../../rules/samples/track';
 import { healthStore } from '../fakes/healthStore';
 import { backUpTo, restoreFrom } from '../support/backups';
+import { changeFile } from '../support/damage';
 import { RESTING, createPhone } from '../support/phone';
 import { draftFor, rowsOf, send, subjectFor, wordsOf } from '../support/sharing';
-import { storeSession } from '../support/storedSessions';
+import { databaseFile, storeSession } from '../support/storedSessions';
 
 const HOUR = 3600;
 // Clocks go forward in Berlin at 01:00 UTC, four hours later.
@@ -168,6 +169,17 @@ describe('a trim', () => {
 
     const test = await storeSession(phone, { seconds: 63, type: 'recovery' });
     await expect(trim(test, { from: 1, to: 63 })).rejects.toThrow('A recovery test cannot be trimmed.');
+  });
+
+  test('is refused while a part is damaged, since the figures still count that part, but can be undone', async () => {
+    const frameAt = (second) => ({ spo2: second === 100 ? 78 : 96 });
+    const id = await storeSession(phone, { seconds: HOUR, frameAt });
+    await trim(id, { from: 0, to: HOUR - 60 });
+    changeFile(databaseFile(), 'DELETE FROM pieces WHERE position = 0');
+    await expect(trim(id, { from: 0, to: HOUR - 90 })).rejects.toThrow('damaged');
+    expect(await read(id)).toMatchObject({ seconds: HOUR - 60, summary: { spo2: { min: 78 } } });
+    await trim(id, null);
+    expect(await read(id)).toMatchObject({ seconds: HOUR, isTrimmed: false });
   });
 
   test('keeps a kind that the user chose, can be widened again, and counts as a change only if it is one', async () => {
