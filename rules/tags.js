@@ -2,7 +2,7 @@ import { asRead, cleanName, isBlank, lengthProblem } from './typedInput';
 
 export const STANDARD_TAGS = ['Morning', 'After exercise', 'Poor sleep', 'Stress', 'Caffeine', 'Alcohol', 'Unwell'];
 
-const TAG_LIMIT = 24;
+export const TAG_LIMIT = 24;
 export const OWN_TAG_COUNT = 100;
 
 // With two short chips after them, these fill two lines of a small phone.
@@ -12,8 +12,8 @@ export const cleanTag = (text) => cleanName(text).replace(/\s+/g, ' ').normalize
 
 export const isStandardTag = (name) => STANDARD_TAGS.includes(name);
 
-/** The one of `tags` that a reader would take for `name`, whatever its case and spacing. */
-export const findTag = (tags, name) => tags.find((tag) => asRead(tag) === asRead(name));
+/** The one of `tags` that a reader would take for `name`, whatever its case and spacing. Tags from 2.0 can read alike. */
+export const findTag = (tags, name) => (tags.includes(name) ? name : tags.find((tag) => asRead(tag) === asRead(name)));
 
 /** Why `text` cannot stand beside the tags in `others`, or null. */
 export function tagProblem(text, others = []) {

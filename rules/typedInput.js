@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-const NAME_LIMIT = 30;
+export const NAME_LIMIT = 30;
 export const NOTE_LIMIT = 500;
 const OLDEST_AGE = 120;
 

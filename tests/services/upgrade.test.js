@@ -212,3 +212,18 @@ describe('an old file that is damaged', () => {
     expect([contentsOf(phone), lastRepair()]).toEqual([before, undefined]);
   });
 });
+
+test('names and tags that 2.0 accepted, and that could not be typed today, are kept and are no damage', async () => {
+  const tags = ['\u3164', 'm2', 'm²'];
+  phoneWithFormat(2, {
+    sql: `INSERT INTO tags SELECT profiles.id, value FROM profiles, json_each('${JSON.stringify(tags)}') WHERE name = 'Sam';
+      UPDATE profiles SET name = char(0x3164) WHERE name = 'Sam'`,
+  });
+  await phone.launch();
+  const [profile] = phone.state('profiles').profiles;
+  expect([profile, lastRepair()]).toMatchObject([{ name: '\u3164', healthSync: true }, undefined]);
+
+  const [{ id }] = await phone.database.history.page(profile.id, 1);
+  await phone.database.tags.attach(id, tags);
+  expect((await phone.database.sessions.get(id)).tags).toEqual(expect.arrayContaining(tags));
+});

@@ -1,13 +1,15 @@
 import { PARAMETER } from '../../../rules/parameters';
 import { NAMELESS, groupBy } from '../../../rules/restorePlan';
-import { isStandardTag, tagProblem } from '../../../rules/tags';
+import { TAG_LIMIT, isStandardTag } from '../../../rules/tags';
 import { thresholdProblem } from '../../../rules/thresholds';
-import { cleanName, nameProblem } from '../../../rules/typedInput';
+import { NAME_LIMIT, characterCount, cleanName } from '../../../rules/typedInput';
 import { MOST_TAGS_READ, readSessions } from './readSessions';
 import { ifReadable, readRows } from './roundDamage';
 import { isMoment, isText, parseJson } from './sessionFacts';
 
-const hasName = ({ name }) => isText(name) && !nameProblem(name);
+/** Only the length counts, since earlier releases accepted names and tags in which nothing can be seen. */
+const fits = (text, limit) => cleanName(text) !== '' && characterCount(cleanName(text)) <= limit;
+const hasName = ({ name }) => isText(name) && fits(name, NAME_LIMIT);
 const isThreshold = ({ parameter, low, high }) =>
   Object.hasOwn(PARAMETER, parameter) && !thresholdProblem(PARAMETER[parameter], { low, high });
 
@@ -22,7 +24,7 @@ async function readTags({ db, format }, id, sessions, loss) {
   const names = new Set();
   for (const { tags } of sessions) for (const name of tags) if (!isStandardTag(name)) names.add(name);
   for (const { name } of rows ?? []) names.add(name);
-  const taken = new Set([...names].slice(0, MOST_TAGS_READ).filter((name) => !tagProblem(name)));
+  const taken = new Set([...names].slice(0, MOST_TAGS_READ).filter((name) => fits(name, TAG_LIMIT)));
   for (const session of sessions) session.tags = session.tags.filter((name) => taken.has(name) || isStandardTag(name));
   loss.beyondLimits += Math.max(names.size, rows?.[0]?.count ?? 0) - taken.size;
   return [...taken];
