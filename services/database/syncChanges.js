@@ -28,7 +28,7 @@ const outdate = (db, id, state) =>
 export const followTrim = (db, id) =>
   outdate(db, id, `iif(sync_state = 'synced' AND ${PROFILE_SYNCS}, 'pending', sync_state)`);
 
-/** A restore, which sends nothing, has changed the session's trim or owner. */
+/** A restore, which sends nothing, has changed the session's averages or its owner. */
 export const markOutdated = (db, id) => outdate(db, id, `iif(${WAITING}, 'off', sync_state)`);
 
 /** A restore has added the session, with its sync columns as the backup had them. This phone's store may lack it. */

@@ -257,9 +257,14 @@ describe('a backup of format 2', () => {
     damageOldSamples(file, 'night 0');
     await restore();
     expect(await countRightSamples(phone, 'night 0')).toBeGreaterThan(28_550);
+    phone.query("UPDATE sessions SET sync_state = 'synced' WHERE id = 'night 0' RETURNING id");
     write(oldBytes);
     expect((await restore()).outcome.updatedCount).toBe(1);
-    expect((await phone.database.sessions.get('night 0')).sampleCount).toBe(8 * HOUR);
+    // What was sent meanwhile were the averages without those samples.
+    expect(await phone.database.sessions.get('night 0')).toMatchObject({
+      sampleCount: 8 * HOUR,
+      syncCaveat: 'outdated',
+    });
   });
 
   test.each([0, 0xa5])('a note whose page is filled with %d is never taken for the user’s words', async (fill) => {

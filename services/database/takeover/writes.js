@@ -81,7 +81,9 @@ export async function mendSession(db, { id }, track) {
   const mended = mendTrack(await readTrack(db, ours, { whole: true }), track);
   if (!mended) return;
   await writePieces(db, ours, mended);
-  if (mended.damaged.length === 0) await keepPart(db, ours, mended, keptPart(ours));
+  if (mended.damaged.length > 0) return;
+  await keepPart(db, ours, mended, keptPart(ours));
+  if ((await findSession(db, id)).validCount !== ours.validCount) await markOutdated(db, id);
 }
 
 /** Takes the owner, note, tags, kind and trim of a later copy. Nothing is sent to the health store, or taken from it. */
