@@ -2,6 +2,7 @@ import FirstFew from '../../components/FirstFew';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { plural } from '../../rules/wording';
+import { useStores } from '../../state/storesContext';
 import { listParts, nameSession } from './backupWords';
 
 const SHOWN_AT_FIRST = 3;
@@ -22,10 +23,12 @@ function DamagedSessions({ sessions }) {
 
 /** What a file could not give: damaged `sessions`, its other damaged `parts`, and what is `beyondLimits`. */
 export default function LeftOut({ sessions, parts = [], beyondLimits = 0 }) {
+  const { regionFeaturesDisabled } = useStores().config;
+  const shown = parts.filter((part) => part !== 'limits' || !regionFeaturesDisabled);
   return (
     <>
       {sessions.length > 0 && <DamagedSessions sessions={sessions} />}
-      {parts.length > 0 && <Notice text={`Left out because of damage: ${listParts(parts)}.`} />}
+      {shown.length > 0 && <Notice text={`Left out because of damage: ${listParts(shown)}.`} />}
       {beyondLimits > 0 && (
         <Notice
           text={`Left out: ${beyondLimits.toLocaleString()} of the tags and notes, which are too long or too many for the app.`}

@@ -135,6 +135,12 @@ test('a namesake is asked about, a killed restore is told of, and a CSV is offer
   await pick(app, carried('night.csv'));
   await app.press('Import it instead');
   await app.sees('Add 1 session to Sam?');
+  await app.press('Import');
+  await app.sees('Added 1 session to Sam');
+  await app.wait(1000);
+  await app.press('Done');
+  await app.doesNotSee(/not a backup/);
+  expect(fileSystem.cachedFiles()).toEqual([]);
   await app.relaunch();
   await app.doesNotSee('The restore did not finish');
 });
@@ -184,4 +190,14 @@ test('a file that only seems to be newer can be repaired from the first screen',
   await app.press('Repair my data');
   await app.notifies('Damaged storage was repaired');
   await app.tab('History');
+});
+
+test('under the region flag, the news of a repair says nothing of limits', async () => {
+  const app = createPhoneApp();
+  const prepare = () => changeFile(writeOldFile(demoFile()), 'UPDATE thresholds SET high = 900');
+  await app.launch({ prepare, region: true });
+  await app.sees('Some of your data was damaged');
+  await app.doesNotSee(/limits/);
+  await app.relaunch({ regionFeaturesDisabled: false });
+  await app.sees('Left out because of damage: limits.');
 });
