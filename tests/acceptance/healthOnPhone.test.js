@@ -1,9 +1,12 @@
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { fileSystem } from '../fakes/fileSystem';
 import { healthStore } from '../fakes/healthStore';
 import { disk } from '../fakes/sqliteNative';
 import { START } from '../fixtures/releasedData';
+import { withCarriedFiles } from '../support/household';
+import { writeFixture } from '../support/oldFiles';
 import { DATABASE } from '../support/phone';
 import { addProfile, getLive, onboard } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
@@ -12,6 +15,7 @@ const STORE = Platform.OS === 'ios' ? 'Apple Health' : 'Health Connect';
 const app = createPhoneApp();
 
 withPhoneApp();
+const carried = withCarriedFiles();
 
 test('someone who skipped the permission is offered the prompt in Settings', async () => {
   await app.launch({ demo: false });
@@ -50,6 +54,42 @@ test('a session that the first release synced can be sent again, and removed', a
   await app.toggle(`Remove from ${STORE} too`);
   await app.press('Delete');
   expect(healthStore.records).toEqual([]);
+});
+
+test('a restored session says that it was sent before the backup, and a trimmed one that the store is behind', async () => {
+  writeFixture(carried('old.db'), 2).exec("DELETE FROM sessions WHERE sync_state != 'synced'").close();
+  await app.launch({ demo: false, prepare: () => jest.setSystemTime(START + 3_600_000) });
+  await onboard(app, { health: true });
+  await app.press('Back');
+  await app.tab('Settings');
+  await app.press(/^Backup and restore/);
+  fileSystem.picks = carried('old.db');
+  for (const button of ['Restore a backup', 'Restore', 'Done', 'Back']) await app.press(button);
+  await app.tab('History');
+  await app.press(/^Workout · /);
+  await app.shows('sync-status', `Sent to ${STORE} before the backupThis phone may not have it.`);
+  await app.press('Back');
+
+  await app.tab('Settings');
+  await app.press(/^Sync status/);
+  await app.shows('health-settings', /Sent before the backup1 session/);
+  expect(healthStore.records).toEqual([]);
+  healthStore.quota = 0;
+  await app.press('Send all again');
+  await app.press('Send');
+  if (Platform.OS === 'android') {
+    await app.shows('health-settings', /Waiting1 session.*takes only so many readings at a time/);
+    healthStore.quota = 1000;
+    await app.wait(2 * 60_000);
+  }
+  await app.doesNotSee(/1 session|only so many|Send all again/);
+  expect(healthStore.records).toHaveLength(3);
+
+  await app.press('Back');
+  await app.toggle('Sync for Sam');
+  await app.tab('History');
+  for (const button of [/^Workout · /, 'Trim', 'A second earlier', 'Save trim']) await app.press(button);
+  await app.shows('sync-status', `${STORE} holds the earlier averagesTo send it again, turn on sync`);
 });
 
 test('one failed read of the active profile asks, and is not remembered', async () => {
