@@ -59,7 +59,7 @@ export const createBackupStore = ({
         const send = await chooseWayOut();
         if (get().step !== 'copying') return false;
         if (!send) return await conclude(false);
-        fileJobs.refuseIfRecording('back up');
+        fileJobs.refuseIfBusy('back up');
         made = { at: clock.now(), offset: clock.utcOffset() };
         own = job = fileJobs.begin(`oximeter-backup-${fileStamp(made.at, made.offset)}.db`, (problem) => {
           job = null;
@@ -89,7 +89,7 @@ export const createBackupStore = ({
       begin() {
         if (get().step !== 'idle') return;
         try {
-          fileJobs.refuseIfRecording('back up');
+          fileJobs.refuseIfBusy('back up');
           set({ step: 'choosing', problem: null });
         } catch (error) {
           set({ problem: refuse(error) });

@@ -52,7 +52,7 @@ function wire({
   const appState = createAppStateStore({ system });
   const revision = createRevisionStore({ database });
   const preferences = createPreferenceStore({ database });
-  const unfinished = createUnfinished({ preferences });
+  const unfinished = createUnfinished({ database, preferences });
   const thresholds = createThresholdStore({ database, config });
   const sessions = createSessions({ database });
   const notes = createNoteStore({ database });
@@ -101,8 +101,8 @@ function wire({
     thresholds,
     trends,
   });
-  const reloadStored = createReload({ database, config, profiles, thresholds, notes });
-  const fileJobs = createFileJobs({ database, backupFiles, phoneFiles, recorder });
+  const reloadStored = createReload({ database, config, profiles, thresholds, notes, recorder });
+  const fileJobs = createFileJobs({ database, backupFiles, phoneFiles, recorder, unfinished });
   const forFiles = { database, clock, config, backupFiles, phoneFiles, fileJobs, preferences };
   const backup = createBackupStore({ ...forFiles, notices });
   const restore = createRestoreStore({ ...forFiles, unfinished, healthSync, reloadStored });

@@ -2,7 +2,7 @@ import { Cancelled, refuseIf } from '../rules/errors';
 import { createQueue } from '../rules/queue';
 
 /** Backups and restores take turns. Each has one file, which goes when it ends. */
-export function createFileJobs({ database, backupFiles, phoneFiles, recorder }) {
+export function createFileJobs({ database, backupFiles, phoneFiles, recorder, unfinished }) {
   const inTurn = createQueue();
   let current = null;
 
@@ -13,10 +13,12 @@ export function createFileJobs({ database, backupFiles, phoneFiles, recorder }) 
   database.erasing.onErase(() => current?.end({ why: 'Something was deleted meanwhile. Please start again.' }));
 
   return {
-    refuseIfRecording(action) {
+    refuseIfBusy(action) {
       const { phase, isRunning } = recorder.getState();
       refuseIf(isRunning() && `Stop the recording before you ${action}.`);
       refuseIf(phase !== 'idle' && `Save or discard the open recording before you ${action}.`);
+      // An import goes on after its screen is left.
+      refuseIf(unfinished.running() && `Wait for the ${unfinished.running()} to finish before you ${action}.`);
     },
 
     /** Ends the job before it. `onEnd(why)` comes at once; work that cannot be interrupted runs on and is dropped. */

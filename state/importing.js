@@ -75,7 +75,7 @@ export const createImportStore = ({
       set({ profileId: profiles.getState().activeId });
       const own = begin('reading');
       try {
-        fileJobs.refuseIfRecording('import');
+        fileJobs.refuseIfBusy('import');
         const survey = await surveyFiles(files, { clock, job: own, askOrder: createAsker() });
         surveyed = survey.files;
         const { sessions, leftOut, ungraded } = await plan();
@@ -100,7 +100,7 @@ export const createImportStore = ({
         if (get().step !== 'idle') return;
         const own = begin('picking');
         try {
-          fileJobs.refuseIfRecording('import');
+          fileJobs.refuseIfBusy('import');
           const files = await phoneFiles.pickFiles({ multiple: true });
           if (job !== own) return files.forEach((file) => file.release());
           await (files.length > 0 ? read(files) : reset());
@@ -125,7 +125,7 @@ export const createImportStore = ({
         const outcome = { added: [], problems: [], planned: null };
         let problem = null;
         try {
-          fileJobs.refuseIfRecording('import');
+          fileJobs.refuseIfBusy('import');
           const { files, sessions, bytes } = await plan();
           refuseIfNoRoom(bytes, await phoneFiles.freeBytes());
           outcome.planned = sessions.length;

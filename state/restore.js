@@ -69,7 +69,7 @@ export const createRestoreStore = ({
       const bytes = (session) => (session.isNew ? session.recordedSeconds * BYTES_A_SECOND + BYTES_A_SESSION : 0);
       const needed = sessions.reduce((sum, session) => sum + bytes(session), 0);
       refuseIfNoRoom(needed, await phoneFiles.freeBytes());
-      fileJobs.refuseIfRecording('restore');
+      fileJobs.refuseIfBusy('restore');
     }
 
     /** Fills in `done` as it goes, so that what was added is known however it ends. */
@@ -117,7 +117,7 @@ export const createRestoreStore = ({
         const own = begin();
         let picked = null;
         try {
-          fileJobs.refuseIfRecording('restore');
+          fileJobs.refuseIfBusy('restore');
           set({ step: 'picking', outcome: null, strangers: [] });
           [picked] = await phoneFiles.pickFiles();
           if (!picked) return own.end();

@@ -42,6 +42,12 @@ export async function inTransaction(db, task) {
   }
 }
 
+/**
+ * On iOS only a checkpoint makes the drive itself write what it holds. It also lets the journal start over, so that a
+ * night needs little room. If it fails, the rows are still in the journal.
+ */
+export const flush = (db) => db.getFirstAsync('PRAGMA main.wal_checkpoint(PASSIVE)').catch(() => {});
+
 /** A page whose rows are out of order can also make a sound write seem to break a rule. */
 async function isDueToDamage(db, error) {
   if (!/constraint failed/.test(error?.message)) return isDamage(error);

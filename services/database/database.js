@@ -1,5 +1,6 @@
 import { openAppFile } from './appFile';
 import { backups } from './backups';
+import { flush } from './connection';
 import { damagedFiles } from './damagedFiles';
 import { erasing } from './erasing';
 import { exportQueries } from './exports';
@@ -24,6 +25,8 @@ export async function openDatabase(name, options) {
   return {
     onChange: connection.onChange,
     onRepair: connection.onRepair,
+    /** Makes all that is stored so far survive a loss of power. */
+    flush: () => connection.enqueue(flush),
     ...settingTables(connection),
     backups: backups(connection),
     damagedFiles: damagedFiles(connection),

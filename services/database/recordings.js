@@ -1,5 +1,6 @@
 import { ARRIVAL_COLUMNS, arrivalRows } from '../../rules/samples/arrivalRows';
 import { findClockChange } from '../../rules/time';
+import { flush } from './connection';
 import { withRoom } from './reserve';
 import { addSession } from './sessionWrites';
 
@@ -24,12 +25,6 @@ async function ensureRecording(db, { id, profileId, deviceId, type, isMinute = f
 }
 
 const addRows = (db, key, rows) => db.runAsync(ADD_ROWS, [key, JSON.stringify(rows)]);
-
-/**
- * On iOS only a checkpoint makes the drive itself write what it holds. It also lets the journal start over, so that a
- * night needs little room. If it fails, the rows are still in the journal.
- */
-const flush = (db) => db.getFirstAsync('PRAGMA main.wal_checkpoint(PASSIVE)').catch(() => {});
 
 /** Stores a killed recording whose samples have their seconds already, so that it is offered with just those. */
 export async function addRecording(db, session, samples) {

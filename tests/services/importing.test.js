@@ -4,6 +4,7 @@ import { disk } from '../fakes/disk';
 import { fileSystem } from '../fakes/fileSystem';
 import { healthStore } from '../fakes/healthStore';
 import { life } from '../fakes/life';
+import { backUpTo, restoreFrom } from '../support/backups';
 import { makersCsv } from '../support/csvFiles';
 import { withCarriedFiles } from '../support/household';
 import { importFrom, pickToImport, untilImportRests } from '../support/imports';
@@ -193,6 +194,32 @@ test('a recording that starts meanwhile is written at once, and both finish', as
   await phone.until(adding);
   expect(stored()).toHaveLength(31);
   expect(phone.state('notices').latest.title).toBe('Imported 30 sessions');
+});
+
+test('no backup or restore starts while it is being written', async () => {
+  await backUpTo(phone, carried('backup'));
+  await pickToImport(phone, manyFiles());
+  life.latency = () => 50;
+  const adding = importing().confirm();
+  await phone.advance(500);
+  const refusal = { problem: expect.stringContaining('Wait for the import to finish') };
+  expect(await restoreFrom(phone, carried('backup'))).toMatchObject(refusal);
+  expect(await backUpTo(phone, carried('backup'))).toMatchObject(refusal);
+  await phone.until(adding);
+  expect(await restoreFrom(phone, carried('backup'))).toMatchObject({ problem: null });
+});
+
+test('the drive is made to write at the end of an import, and of a restore', async () => {
+  const lastWrite = () => disk.statements.findLast(({ sql }) => /INSERT|REPLACE|wal_checkpoint/.test(sql)).sql;
+  disk.statements = [];
+  await importFrom(phone, [reading(14)]);
+  expect(lastWrite()).toContain('wal_checkpoint');
+
+  await backUpTo(phone, carried('backup'));
+  phone = await createPhone().setUp();
+  disk.statements = [];
+  expect((await restoreFrom(phone, carried('backup'))).added).toBe(1);
+  expect(lastWrite()).toContain('wal_checkpoint');
 });
 
 test('deleting the profile ends its import', async () => {

@@ -145,6 +145,12 @@ describe('on a phone', () => {
     await phone.commands.deleteSession(id);
     await expect(phone.commands.moveSession(id, alex)).rejects.toThrow('This session has been deleted.');
   });
+
+  test('a result that was given to someone else leaves Live when their profile is deleted', async () => {
+    await phone.commands.moveSession(await phone.record(5), alex);
+    await phone.commands.deleteProfile(alex);
+    expect(recorder().outcome).toBeNull();
+  });
 });
 
 test.each([
