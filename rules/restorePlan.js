@@ -163,7 +163,7 @@ export function describeRestore(backup, plan, { regionFeaturesDisabled }) {
     updatedCount,
     unchangedCount: plan.alreadyHere - updatedCount,
     unreadable: plan.lostSessions.map((session) => ({ ...session, name: nameOf(session.profileId) })),
-    lostParts: backup.loss.parts.filter((part) => part !== 'limits' || !regionFeaturesDisabled),
+    lostParts: backup.loss.parts,
     beyondLimits: plan.beyondLimits,
   };
 }

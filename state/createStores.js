@@ -109,7 +109,7 @@ function wire({
   const damage = createDamageStore({ ...forFiles, reloadStored });
 
   const commands = {
-    ...createProfileCommands({ profiles, recorder, healthSync, reloadStored }),
+    ...createProfileCommands({ profiles, recorder, healthSync, unfinished, reloadStored }),
     ...createSessionCommands({ sessions, notes, recorder, healthSync }),
     ...createSensorCommands({ sensor, recorder }),
   };

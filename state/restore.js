@@ -82,7 +82,7 @@ export const createRestoreStore = ({
       await reloadStored();
       const onDone = (batch) => done.sessions.push(...batch);
       await restores
-        .addSessions(file, backup, done.plan, { onProgress: progressOf(own), onDone })
+        .addSessions(file, backup, done.plan, { config, onProgress: progressOf(own), onDone })
         .finally(reloadStored);
     }
 

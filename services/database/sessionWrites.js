@@ -81,3 +81,15 @@ export async function keepPart(db, session, wholeTrack, { from, to }) {
   const changes = Object.keys(row).map((name) => `${name} = ?`);
   await db.runAsync(`UPDATE sessions SET ${changes} WHERE key = ?`, [...Object.values(row), key]);
 }
+
+/**
+ * A build with the region flag shows recovery tests as workouts. They keep their type and their result. Gives whether
+ * any had to change.
+ */
+export async function showTestsFor(db, { regionFeaturesDisabled }) {
+  const [kind, other] = regionFeaturesDisabled ? ['workout', 'recovery'] : ['recovery', 'workout'];
+  const others = "WHERE type = 'recovery' AND kind = ?";
+  if (!(await db.getFirstAsync(`SELECT 1 FROM sessions ${others}`, [other]))) return false;
+  await db.runAsync(`UPDATE sessions SET kind = ? ${others}`, [kind, other]);
+  return true;
+}

@@ -4,7 +4,7 @@ import { CHOOSABLE_KINDS } from '../../rules/sessionKinds';
 import { keepablePart, partOf, trimProblem } from '../../rules/trim';
 import { readTrack } from './samples';
 import { SELECT_SESSIONS, findSession, toSession, touchSession } from './sessionRows';
-import { addSession, keepPart } from './sessionWrites';
+import { addSession, keepPart, showTestsFor } from './sessionWrites';
 import { followTrim, removeRecords } from './syncChanges';
 import { moveTags } from './tags';
 
@@ -66,12 +66,8 @@ export const sessionTable = (connection) => ({
       await followTrim(db, id);
     }),
 
-  /** A build with the region flag shows recovery tests as workouts. They keep their type and their result. */
-  async showTestsFor({ regionFeaturesDisabled }) {
-    const [kind, other] = regionFeaturesDisabled ? ['workout', 'recovery'] : ['recovery', 'workout'];
-    const others = "WHERE type = 'recovery' AND kind = ?";
-    if (!(await connection.first(`SELECT 1 FROM sessions ${others}`, other))) return;
-    await connection.run(`UPDATE sessions SET kind = ? ${others}`, kind, other);
+  async showTestsFor(config) {
+    if (await connection.enqueue((db) => showTestsFor(db, config))) connection.announce();
   },
 
   /** Its tags go with it. Where the new profile does not sync, the health store's records are another person's. */

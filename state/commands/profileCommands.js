@@ -1,7 +1,7 @@
 import { refuseIf } from '../../rules/errors';
 import { findProfile } from '../profiles';
 
-export function createProfileCommands({ profiles, recorder, healthSync, reloadStored }) {
+export function createProfileCommands({ profiles, recorder, healthSync, unfinished, reloadStored }) {
   const { holdDuring } = healthSync.getState();
 
   /** Makes the owner of a killed recording the active profile, so that Live shows only one person. */
@@ -24,6 +24,7 @@ export function createProfileCommands({ profiles, recorder, healthSync, reloadSt
   /** Why this profile cannot be deleted now, or null. */
   function profileDeletionProblem(id) {
     if (profiles.getState().profiles.length === 1) return 'The last profile cannot be deleted.';
+    if (unfinished.running()) return `Wait for the ${unfinished.running()} to finish first.`;
     return recorder.getState().session?.profileId === id ? 'Save or discard this profile’s recording first.' : null;
   }
 

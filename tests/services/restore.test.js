@@ -4,6 +4,7 @@ import { bluetooth } from '../fakes/blePlx';
 import { disk } from '../fakes/disk';
 import { fileSystem } from '../fakes/fileSystem';
 import { healthStore } from '../fakes/healthStore';
+import { life } from '../fakes/life';
 import { START } from '../fixtures/releasedData';
 import { backUpTo, previewOf, restoreFrom } from '../support/backups';
 import { changeFile, damagePage, pagesOf } from '../support/damage';
@@ -306,6 +307,20 @@ test('a build with the region flag restores a test as a workout, and keeps its r
   phone = await phoneOf([]);
   await restore(phone, 'again');
   expect(contentsOf(phone)).toEqual(before);
+});
+
+test('while it runs, with its screen left, no profile can be deleted and the region flag holds', async () => {
+  const nights = [2, 3].map((daysAgo) => ({ daysAgo, seconds: 24 * HOUR }));
+  await backupOf([{ ...SAM, sessions: [{ id: 'test', type: 'recovery', seconds: 63 }, ...nights, { id: 'last' }] }]);
+  const phone = await phoneOf([{ name: 'Alex' }], { regionFeaturesDisabled: true });
+  await previewOf(phone, carried('backup'));
+  life.latency = () => 10;
+  const restoring = phone.state('restore').confirm();
+  while (!sessionsOn(phone).test) await phone.advance(10);
+  expect([sessionsOn(phone).test.kind, sessionsOn(phone).last]).toEqual(['workout', undefined]);
+  const deleting = phone.commands.deleteProfile(sessionsOn(phone).test.profile_id);
+  await expect(phone.until(deleting)).rejects.toThrow('Wait for the restore to finish');
+  await phone.until(restoring);
 });
 
 test('it is refused while recording, at the picker and at the preview', async () => {

@@ -3,6 +3,7 @@ import { planRestore } from '../../../rules/restorePlan';
 import { mendTrack } from '../../../rules/samples/mending';
 import { keptPart, readTrack } from '../samples';
 import { SELECT_SESSIONS, toSession } from '../sessionRows';
+import { showTestsFor } from '../sessionWrites';
 import { noteRestored } from '../syncChanges';
 import { forEachBatch } from './batches';
 import { hasLoss, readContents } from './contents';
@@ -113,7 +114,7 @@ export const restores = (connection) => ({
     }),
 
   /** `onDone` gets each batch of the plan's sessions once it is stored. Screens are told once, however it ends. */
-  addSessions: (file, { format }, plan, { onProgress, onDone }) =>
+  addSessions: (file, { format }, plan, { config, onProgress, onDone }) =>
     withOtherFile(
       file,
       () => format,
@@ -125,6 +126,7 @@ export const restores = (connection) => ({
               if (session.isMended) await mendSession(db, session, track);
               if (session.isLater) await updateFromCopy(db, session);
             }
+            await showTestsFor(db, config);
           });
           onDone(batch.map(([session]) => session));
         }),
