@@ -1,4 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { LARGE_TEXT } from '../theme/type';
+import { useTextScale } from '../theme/useTextScale';
 import Icon from './Icon';
 import { Fill } from './Row';
 import SwitchFace from './SwitchFace';
@@ -7,6 +9,7 @@ import Touchable from './Touchable';
 
 /** The whole row is the switch. */
 export default function Toggle({ icon, label, hint, value, onChange }) {
+  const hasRoom = useTextScale() < LARGE_TEXT;
   return (
     <Touchable
       role="switch"
@@ -15,7 +18,7 @@ export default function Toggle({ icon, label, hint, value, onChange }) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      {icon && <Icon name={icon} size={22} />}
+      {icon && hasRoom && <Icon name={icon} size={22} />}
       <Fill>
         <Text>{label}</Text>
         {hint && (

@@ -117,8 +117,8 @@ export default function HistoryScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tight },
-  controls: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gap, gap: 4 },
-  header: { paddingTop: 4, paddingBottom: SPACE.tight },
+  controls: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gap },
+  header: { paddingVertical: 4 },
   month: { paddingVertical: 4 },
   message: { padding: SPACE.gutter },
 });

@@ -70,7 +70,7 @@ function SessionRow({ session, onOpen, onDelete, ...facts }) {
 export default memo(SessionRow);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: 9, paddingLeft: 10, paddingRight: 12, gap: SPACE.tight },
+  card: { flexDirection: 'row', paddingVertical: 7, paddingLeft: 10, paddingRight: 12, gap: SPACE.tight },
   icon: { paddingTop: 7 },
   facts: { gap: 2 },
   swipe: { marginBottom: 6, borderRadius: RADIUS.card },

@@ -57,7 +57,7 @@ export default function DockMessage() {
         <Notice variant="bar" text={notice} />
         <BatteryHint />
       </ScrollView>
-      {isInterrupted && <ConnectionBar />}
+      {isInterrupted && <ConnectionBar style={styles.link} />}
     </>
   );
 }
@@ -65,6 +65,7 @@ export default function DockMessage() {
 const styles = StyleSheet.create({
   sheet: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
   sheetContent: { paddingHorizontal: SPACE.gutter, paddingVertical: 6, gap: 6 },
+  link: { marginVertical: 2 },
   outcome: { paddingTop: 6 },
   view: { minHeight: TOUCH, paddingVertical: 0 },
 });

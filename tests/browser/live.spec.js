@@ -84,11 +84,13 @@ test.describe('with a notch', () => {
 });
 
 test('the result fits 360 × 640, and a problem’s toast hides no live value and no button', async ({ app, page }) => {
+  // The toast is then in its place at once.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await getLive(app, { health: true });
-  await app.demo('setHealthMode', 'refuse');
+  await app.demo('setHealthMode', 'deny');
   await record(app, [5]);
   await expect(page.getByTestId('session-result')).toBeInViewport({ ratio: 0.99 });
-  await app.notifies('Demo Health declined it.');
+  await app.notifies('Saved on this phone only');
   await button(page, 'Done').dispatchEvent('click');
   await send(app);
   const toast = await page.getByTestId('toast').boundingBox();

@@ -15,7 +15,7 @@ export default async function tour(app, inspect) {
   await app.tab('Live');
   await record(app, [5]);
   await app.press('View');
-  await app.press('Move to another profile');
+  await app.press(/move to another profile$/);
   await inspect('Move');
   await app.press(/W$/);
   await inspect('Move, and the health store');
