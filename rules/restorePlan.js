@@ -4,15 +4,6 @@ import { OWN_TAG_COUNT, STANDARD_TAGS, findTag } from './tags';
 /** The name of a profile whose own was lost to damage. */
 export const NAMELESS = 'Restored profile';
 
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    if (!groups.has(keyOf(item))) groups.set(keyOf(item), []);
-    groups.get(keyOf(item)).push(item);
-  }
-  return groups;
-}
-
 /** For each profile of a backup, the one here that is its `home`, and a `namesake` that the user is asked about. */
 function findHomes(inBackup, onPhone, strangers) {
   const known = inBackup.map(
@@ -133,37 +124,5 @@ export function planRestore(backup, onPhone, strangers = []) {
     alreadyHere: backup.sessions.filter(isHere).length,
     lostSessions: backup.loss.sessions.filter((session) => !isHere(session)),
     beyondLimits: [...spellers.values()].reduce((sum, one) => sum + one.countLeftOut(), backup.loss.beyondLimits),
-  };
-}
-
-function spanOf(sessions) {
-  const inOrder = [...sessions].sort((a, b) => a.startedAt - b.startedAt);
-  return { count: inOrder.length, first: inOrder[0], last: inOrder.at(-1) };
-}
-
-/** What the user is shown of a plan. A build with the region flag restores limits, and does not speak of them. */
-export function describeRestore(backup, plan, { regionFeaturesDisabled }) {
-  const { sessions } = plan;
-  const added = sessions.filter(({ isNew }) => isNew);
-  const addedTo = groupBy(added, ({ profileId }) => profileId);
-  const ownedBy = groupBy(backup.sessions, ({ profileId }) => profileId);
-  const nameOf = (id) => plan.profiles.find(({ inBackup }) => inBackup === id)?.name;
-  const profiles = plan.profiles.map((profile) => ({
-    ...profile,
-    hasNewLimits: profile.hasNewLimits && !regionFeaturesDisabled,
-    added: spanOf(addedTo.get(profile.id) ?? []),
-    owned: spanOf(ownedBy.get(profile.inBackup) ?? []),
-  }));
-  const updatedCount = sessions.filter(({ isUpdated, isMended }) => isUpdated || isMended).length;
-  return {
-    profiles: profiles.filter(
-      (one) => one.isNew || one.namesake || one.isRenamed || one.hasNewLimits || one.added.count,
-    ),
-    sessionCount: added.length,
-    updatedCount,
-    unchangedCount: plan.alreadyHere - updatedCount,
-    unreadable: plan.lostSessions.map((session) => ({ ...session, name: nameOf(session.profileId) })),
-    lostParts: backup.loss.parts,
-    beyondLimits: plan.beyondLimits,
   };
 }

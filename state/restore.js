@@ -1,10 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
-import { describeRestore } from '../rules/restorePlan';
-import { refuseIfNoRoom } from '../rules/space';
-
-const BYTES_A_SECOND = 8;
-const BYTES_A_SESSION = 1500;
+import { describeRestore } from '../rules/restoreSummary';
+import { bytesToStore, refuseIfNoRoom } from '../rules/space';
+import { sum } from '../rules/statistics';
 
 export const isUnderWay = ({ step }) => step !== 'idle' && step !== 'picking';
 
@@ -66,8 +64,8 @@ export const createRestoreStore = ({
 
     async function refuseUnlessReady(backup) {
       const { sessions } = await restores.plan(backup, get().strangers);
-      const bytes = (session) => (session.isNew ? session.recordedSeconds * BYTES_A_SECOND + BYTES_A_SESSION : 0);
-      const needed = sessions.reduce((sum, session) => sum + bytes(session), 0);
+      const lengths = sessions.filter(({ isNew }) => isNew).map(({ recordedSeconds }) => recordedSeconds);
+      const needed = bytesToStore({ count: lengths.length, seconds: sum(lengths) });
       refuseIfNoRoom(needed, await phoneFiles.freeBytes());
       fileJobs.refuseIfBusy('restore');
     }

@@ -1,8 +1,7 @@
 import { PARAMETERS_WITH_CONFIDENCE } from '../parameters';
+import { bytesToStore } from '../space';
+import { sum } from '../statistics';
 import { withoutCovered } from './overlap';
-
-// A piece's bytes with the pages' own, and a session's row with its indexes.
-const BYTES = { perSecond: 8, perSession: 2000 };
 
 /**
  * What surveyed `files` would add to a profile that has the `stored` spans: the `files` with only their new sessions, those
@@ -14,13 +13,13 @@ export function planImport(surveyed, stored) {
   const files = surveyed
     .map((file) => ({ ...file, sessions: file.sessions.filter((session) => kept.has(session)) }))
     .filter(({ sessions }) => sessions.length > 0);
-  const total = (what) => surveyed.reduce((sum, { leftOut }) => sum + leftOut[what], 0);
+  const total = (what) => sum(surveyed.map(({ leftOut }) => leftOut[what]));
   const isUngraded = ({ key }) => files.some(({ ungraded }) => ungraded.includes(key));
 
   return {
     files,
     sessions: [...kept].sort((a, b) => b.startedAt - a.startedAt),
-    bytes: [...kept].reduce((sum, { seconds }) => sum + seconds * BYTES.perSecond + BYTES.perSession, 0),
+    bytes: bytesToStore({ count: kept.size, seconds: sum([...kept].map(({ seconds }) => seconds)) }),
     leftOut: {
       coveredSessions: found.length - kept.size,
       shortSessions: total('shortSessions'),

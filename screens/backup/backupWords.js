@@ -1,6 +1,6 @@
 import { isolate } from '../../rules/textDirection';
 import { formatDate, formatDateAndTime } from '../../rules/time';
-import { plural } from '../../rules/wording';
+import { capitalised, listed, plural } from '../../rules/wording';
 
 const PART_NAMES = {
   sessions: 'an unknown number of sessions',
@@ -12,9 +12,7 @@ const PART_NAMES = {
   recording: 'part of an unsaved recording',
 };
 
-const joinWithAnd = (parts) => [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
-
-export const listParts = (parts) => joinWithAnd(parts.map((part) => PART_NAMES[part]));
+export const listParts = (parts) => listed(parts.map((part) => PART_NAMES[part]));
 
 /** A damaged row may have lost its owner, its zone or its time. */
 export function nameSession({ name, startedAt, utcOffset, isPartial, hasFigures }) {
@@ -44,7 +42,7 @@ export function describeChanges({ profiles, sessionCount, updatedCount }, [add, 
   const count = (test) => profiles.filter(test).length;
   const phrase = (verb, profileCount, sessions) => {
     const parts = [profileCount > 0 && plural(profileCount, 'profile'), sessions > 0 && plural(sessions, 'session')];
-    return parts.some(Boolean) && `${verb} ${joinWithAnd(parts.filter(Boolean))}`;
+    return parts.some(Boolean) && `${verb} ${listed(parts.filter(Boolean))}`;
   };
   // A profile that gains sessions is not also counted as updated.
   const isOnlyUpdated = (one) => !one.isNew && !one.added.count && (one.isJoining || one.isRenamed || one.hasNewLimits);
@@ -58,7 +56,7 @@ export function describeChanges({ profiles, sessionCount, updatedCount }, [add, 
   ]
     .filter(Boolean)
     .join(', and ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return text && capitalised(text);
 }
 
 export const listNames = (profiles) => profiles.map(({ name }) => isolate(name)).join(', ');

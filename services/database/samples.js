@@ -9,16 +9,16 @@ import { findSession } from './sessionRows';
 const TOUCH_PIECES =
   'SELECT total(length(hex(bytes))) FROM pieces WHERE session = (SELECT key FROM sessions WHERE id = ?)';
 
-const isBetween = (low, value, high) => Number.isInteger(value) && low <= value && value <= high;
+const isWholeBetween = (value, low, high) => Number.isInteger(value) && low <= value && value <= high;
 
 /** The seconds of the recording that a session keeps. Null for times that do not fit, and would misplace every sample. */
 export function findKeptPart(session) {
   const { seconds, recordedSeconds } = session;
   const part = partOf(session);
   const fits =
-    isBetween(1, recordedSeconds, LAST_SECOND.spot + 1) &&
-    isBetween(0, part.from, recordedSeconds) &&
-    isBetween(1, seconds, recordedSeconds - part.from);
+    isWholeBetween(recordedSeconds, 1, LAST_SECOND.spot + 1) &&
+    isWholeBetween(part.from, 0, recordedSeconds) &&
+    isWholeBetween(seconds, 1, recordedSeconds - part.from);
   return fits ? part : null;
 }
 

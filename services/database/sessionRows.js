@@ -54,6 +54,18 @@ export async function findSession(db, id) {
   return toSession(row);
 }
 
+/** `row` has a value for each column, by its name. With `orIgnore`, a row that breaks a rule of the table is left out. */
+export function insertSession(db, row, { orIgnore = false } = {}) {
+  const names = Object.keys(row);
+  const sql = `INSERT ${orIgnore ? 'OR IGNORE' : ''} INTO sessions (${names}) VALUES (${names.map(() => '?')})`;
+  return db.runAsync(sql, Object.values(row));
+}
+
+export function updateSession(db, key, row) {
+  const changes = Object.keys(row).map((name) => `${name} = ?`);
+  return db.runAsync(`UPDATE sessions SET ${changes} WHERE key = ?`, [...Object.values(row), key]);
+}
+
 /** Notes a change to the owner, note, tags, kind or trim of sessions. Of two copies, a restore keeps the later. */
 export const touchSessions = (db, where, values, now) =>
   db.runAsync(`UPDATE sessions SET changed_at = max(changed_at + 1, ?) WHERE ${where}`, [now, ...values]);

@@ -4,6 +4,7 @@ import { LONG_SECONDS, dateOf, guessKind } from '../../rules/sessionKinds';
 import { summarise } from '../../rules/summariser';
 import { offsetAt } from '../../rules/time';
 import { writePieces } from './pieces';
+import { insertSession, updateSession } from './sessionRows';
 import { attachTags } from './tags';
 
 const FIGURES = ['min', 'avg', 'max'];
@@ -62,9 +63,7 @@ export async function addSession(db, facts, track) {
     ...columnsFrom(track, { ...facts, startedAt }, chosenKind),
     ...recoveryColumns(facts, track),
   };
-  const names = Object.keys(row);
-  const sql = `INSERT INTO sessions (${names}) VALUES (${names.map(() => '?')})`;
-  const { lastInsertRowId: key } = await db.runAsync(sql, Object.values(row));
+  const { lastInsertRowId: key } = await insertSession(db, row);
   await writePieces(db, { key, id }, track);
   if (note) await db.runAsync('INSERT INTO notes VALUES (?, ?)', [key, note]);
   await attachTags(db, key, profileId, tags);
@@ -78,8 +77,7 @@ export async function keepPart(db, session, wholeTrack, { from, to }) {
   const utcOffset = offsetAt({ utcOffset: recordedOffset, clockChange }, startedAt);
   const part = sliceTrack(wholeTrack, from, to);
   const row = columnsFrom(part, { type, startedAt, utcOffset, clockChange }, isKindChosen ? kind : null);
-  const changes = Object.keys(row).map((name) => `${name} = ?`);
-  await db.runAsync(`UPDATE sessions SET ${changes} WHERE key = ?`, [...Object.values(row), key]);
+  await updateSession(db, key, row);
 }
 
 /**

@@ -1,5 +1,6 @@
+import { groupBy } from '../../../rules/groupBy';
 import { PARAMETER } from '../../../rules/parameters';
-import { NAMELESS, groupBy } from '../../../rules/restorePlan';
+import { NAMELESS } from '../../../rules/restorePlan';
 import { TAG_LIMIT, isStandardTag } from '../../../rules/tags';
 import { thresholdProblem } from '../../../rules/thresholds';
 import { NAME_LIMIT, characterCount, cleanName } from '../../../rules/typedInput';

@@ -1,6 +1,6 @@
 // The upgrade and a repair. The app's file is set aside and taken over into a new one, and only then let go. As long as
 // the set-aside file exists, it holds the real data, so after a kill the work starts again from it.
-import { refuseIfNoRoom } from '../../../rules/space';
+import { bytesToStore, refuseIfNoRoom } from '../../../rules/space';
 import { phoneFiles } from '../../files/phoneFiles';
 import { inTransaction, withFile } from '../connection';
 import { keepDamagedFile } from '../damagedFiles';
@@ -18,17 +18,18 @@ const asideOf = (name) => `${name}.aside`;
 // Release 2.0 replaced its file with this copy in two steps, and could be killed between them.
 const draftOf = (name) => `${name}.draft`;
 
-const NEW_BYTES = 'SELECT total(ended_at - started_at) / 1000 * 8 + count(*) * 1500 AS bytes FROM sessions';
+const OLD_TOTALS = 'SELECT count(*) AS count, total(ended_at - started_at) / 1000 AS seconds FROM sessions';
 
 /** A file of format 1 or 2 shrinks to about a third. Any other is taken to need its own size. */
 async function checkRoom(name, { isToBeMoved }) {
   const size = await files.sizeOf(name);
-  const bytes = await withFile({ name }, async (db) => {
+  const totals = await withFile({ name }, async (db) => {
     const isOld = [1, 2].includes(formatOfTables(await readAnySchema(db)));
-    return isOld ? (await ifReadable(db.getFirstAsync(NEW_BYTES)))?.bytes : size;
+    return isOld ? ifReadable(db.getFirstAsync(OLD_TOTALS)) : null;
   });
+  const forNewFile = totals ? Math.min(bytesToStore(totals), 2 * size) : size;
   const forMoving = isToBeMoved && files.movesByCopying ? size : 0;
-  refuseIfNoRoom(Math.min(bytes ?? size, 2 * size) + forMoving, await phoneFiles.freeBytes());
+  refuseIfNoRoom(forNewFile + forMoving, await phoneFiles.freeBytes());
 }
 
 export async function hasFileAside(name) {

@@ -1,4 +1,5 @@
 // Checks a session's row from another file, and keeps what is plausible. The names are those of a stored session.
+import { millisecondsInDay } from 'date-fns/constants';
 import { SYNCED_PARAMETERS } from '../../../rules/healthSync';
 import { PARAMETERS, inRange } from '../../../rules/parameters';
 import { CHOOSABLE_KINDS } from '../../../rules/sessionKinds';
@@ -47,7 +48,7 @@ function hasPossibleFigures(row) {
     PARAMETERS.every(fits) &&
     Array.isArray(below) &&
     below.every((figures) => figures?.length === 2) &&
-    isBetween(Date.parse(row.local_date) - row.started_at, -3 * 864e5, 3 * 864e5) &&
+    Math.abs(Date.parse(row.local_date) - row.started_at) <= 3 * millisecondsInDay &&
     (row.type === 'spot' || recoveryOf(row) !== null)
   );
 }

@@ -2,14 +2,9 @@
 import { mendTrack } from '../../../rules/samples/mending';
 import { writePieces } from '../pieces';
 import { keptPart, readTrack } from '../samples';
-import { findSession } from '../sessionRows';
+import { findSession, insertSession, updateSession } from '../sessionRows';
 import { addSession, keepPart } from '../sessionWrites';
 import { markOutdated } from '../syncChanges';
-
-const assignments = (row) => Object.keys(row).map((name) => `${name} = ?`);
-
-const updateSession = (db, key, row) =>
-  db.runAsync(`UPDATE sessions SET ${assignments(row)} WHERE key = ?`, [...Object.values(row), key]);
 
 /** A row that is there already, or that breaks one of the table's rules, is left out. */
 export async function insertRows(db, table, rows) {
@@ -51,10 +46,8 @@ async function writeNoteAndTags(db, key, { note, tags }) {
 
 async function addWithItsFigures(db, { row: { key, ...row }, id, profileId, changedAt, health }, track) {
   const changed = { ...row, ...health, profile_id: profileId, changed_at: changedAt };
-  const names = Object.keys(changed);
-  // Bound, since a figure could lose its last digit on the way through JSON.
-  const sql = `INSERT OR IGNORE INTO sessions (${names}) VALUES (${names.map(() => '?')})`;
-  const { changes, lastInsertRowId } = await db.runAsync(sql, Object.values(changed));
+  // Not `insertRows`, since a figure could lose its last digit on the way through JSON.
+  const { changes, lastInsertRowId } = await insertSession(db, changed, { orIgnore: true });
   if (changes === 0) return null;
   await writePieces(db, { key: lastInsertRowId, id }, track);
   return lastInsertRowId;
