@@ -4,7 +4,9 @@ import { LONG_SECONDS } from './sessionKinds';
 
 // A *part* is the seconds of a recording from `from` to just before `to`. A trim keeps one, and hides the rest.
 
-/** A test's seconds are its result, and five valid samples leave nothing to cut. */
+/**
+ * A recovery test's result depends on its exact seconds, and a session with only five valid samples has none to spare.
+ */
 export const canTrim = ({ type, isTrimmed, validCount }) =>
   type !== 'recovery' && (isTrimmed || validCount > MIN_VALID_SAMPLES);
 
@@ -22,7 +24,7 @@ export const recordingOf = (session) => ({
   isLong: session.isLong || session.recordedSeconds >= LONG_SECONDS,
 });
 
-/** The part that is kept for the one that was asked for. Where it is cut, it begins or ends with a valid sample. */
+/** The part that a trim will really keep. Each end that is cut moves inwards to the nearest valid sample. */
 export function keepablePart(track, wanted) {
   let [from, to] = [Math.max(0, wanted.from), Math.min(track.seconds, wanted.to)];
   if (from > 0) while (from < to && !isValidAt(track, from)) from++;

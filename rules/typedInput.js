@@ -48,7 +48,7 @@ export const asRead = (text) =>
   cleanName(text)
     .replace(UNSEEN, '')
     .normalize('NFKD')
-    // Both ways, as ẞ, ß and SS meet only like this.
+    // Lower case and then upper case, since only that makes ẞ, ß and SS the same.
     .toLowerCase()
     .toUpperCase()
     .normalize('NFKD')

@@ -7,7 +7,7 @@ import { fileStamp } from '../rules/time';
 const REMIND_AFTER_MS = 30 * millisecondsInDay;
 
 /**
- * Makes a backup once the user has chosen where it goes, so that it is as of when it is handed over. Its `step` is
+ * Makes a backup once the user has chosen where it goes, so that it is up to date when it is handed over. Its `step` is
  *
  * - 'idle' or 'choosing', with the `problem` of the last try
  * - 'copying', with a `percent`, and then 'handing' while it is saved or shared

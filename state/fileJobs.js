@@ -10,7 +10,9 @@ export function createFileJobs({ database, backupFiles, phoneFiles, recorder, un
   inTurn(backupFiles.clear);
   inTurn(phoneFiles.clearPicked);
   // A copy may hold what was deleted.
-  database.erasing.onErase(() => current?.end({ why: 'Something was deleted meanwhile. Please start again.' }));
+  database.erasing.onErase(() =>
+    current?.end({ why: 'Something was deleted while this was under way. Please start again.' }),
+  );
 
   return {
     refuseIfBusy(action) {

@@ -3,16 +3,16 @@ import { Cancelled, explain } from '../rules/errors';
 import { planImport } from '../rules/importing/plan';
 import { refuseIfNoRoom } from '../rules/space';
 import { plural } from '../rules/wording';
-import { createJob } from './importing/job';
-import { addFiles, surveyFiles } from './importing/passes';
+import { addFiles, surveyFiles } from './importPasses';
+import { createPacedJob } from './pacedJob';
 
 const IDLE = { step: 'idle', percent: 0, problem: null, profileId: null, question: null, preview: null, outcome: null };
 
 const problemOf = (error) => (error instanceof Cancelled ? null : explain(error));
 
 /**
- * Imports CSV files into the active profile. Its `step` is 'idle'; 'picking' files and 'reading' them, which may stop for
- * 'asking' a `question`; 'preview'; 'adding'; and 'done' with an `outcome`, from which 'undoing' leads back.
+ * Imports CSV files into the active profile. Its `step` is 'idle'; 'picking' files and 'reading' them, which may stop
+ * for 'asking' a `question`; 'preview'; 'adding'; and 'done' with an `outcome`, from which 'undoing' leads back.
  */
 export const createImportStore = ({
   database,
@@ -33,7 +33,7 @@ export const createImportStore = ({
     let isInView = false;
 
     function begin(step) {
-      const own = createJob(clock, (percent) => job === own && percent !== get().percent && set({ percent }));
+      const own = createPacedJob(clock, (percent) => job === own && percent !== get().percent && set({ percent }));
       job = own;
       set({ step, percent: 0, problem: null });
       return own;
@@ -109,7 +109,7 @@ export const createImportStore = ({
         }
       },
 
-      /** For a file that was picked elsewhere. An import that is being written goes on instead. */
+      /** For a file that was picked elsewhere. If an import is being written, that goes on and the file is dropped. */
       take: (file) => (isWriting() ? file.release() : read([file])),
 
       /** Takes 'dmy' or 'mdy'. */
@@ -172,7 +172,9 @@ export const createImportStore = ({
         else reset();
       },
 
-      /** Call it as the screen opens, and what it gives as the screen is left. Only writing goes on after that. */
+      /**
+       * Call this when the screen opens, and call its result when the screen closes. Closing cancels all but writing.
+       */
       show() {
         isInView = true;
         return () => {

@@ -41,7 +41,7 @@ export const createRestoreStore = ({
     function begin() {
       job = fileJobs.begin('picked.db', (problem) => {
         job = found = null;
-        // Adding says for itself how far it got.
+        // If sessions are being added, `confirm` reports how far it got.
         set({ step: get().step === 'adding' ? 'stopping' : 'idle', problem });
       });
       return job;
@@ -72,7 +72,7 @@ export const createRestoreStore = ({
 
     /** Fills in `done` as it goes, so that what was added is known however it ends. */
     async function add(own, backup, file, done) {
-      // All that is on this phone will be in the backup that it came from.
+      // On an empty phone, everything that is restored is already backed up, so the reminder counts from now.
       if (!(await database.backups.hasSessions())) await preferences.getState().save('backupReminderFrom', clock.now());
       own.stopIfEnded();
       done.plan = await restores.addProfiles(backup, get().strangers);

@@ -5,8 +5,9 @@ import { ATTACHMENTS } from '../rules/sharing/attachments';
 import { samplesCsv } from '../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../rules/sharing/sessionsCsv';
 import { refuseIfNoRoom } from '../rules/space';
-import { createJob } from './importing/job';
-import { readTrack, subjectReaders } from './shareSubjects';
+import { sum } from '../rules/statistics';
+import { createPacedJob } from './pacedJob';
+import { readTrackOrGap, subjectReaders } from './shareSubjects';
 
 const CAPTURE_MS = 10_000;
 const PRINT_MS = 60_000;
@@ -15,7 +16,7 @@ const SESSIONS_PER_PIECE = 200;
 
 /**
  * Makes a draft's file and hands it to the share sheet. `percent` is null except while that is under way, and `damaged`
- * lists the sessions that have a damaged part, which the last CSV of samples went without.
+ * lists the sessions whose damaged parts were left out of the last CSV of samples.
  */
 export const createShareStore = ({
   database,
@@ -40,10 +41,10 @@ export const createShareStore = ({
     const WRITERS = {
       async samples(file, { sessions: all, csv }) {
         const { header, rows } = samplesCsv(csv);
-        const advance = progressOver(all.reduce((total, { seconds }) => total + seconds, 0));
+        const advance = progressOver(sum(all.map(({ seconds }) => seconds)));
         file.append(header);
         for (const session of all) {
-          const track = await readTrack(database, session);
+          const track = await readTrackOrGap(database, session);
           if (track.damaged.length > 0) set({ damaged: [...get().damaged, session] });
           for (let from = 0; from < track.seconds; from += SECONDS_PER_PIECE) {
             const to = Math.min(from + SECONDS_PER_PIECE, track.seconds);
@@ -107,7 +108,7 @@ export const createShareStore = ({
         if (get().percent !== null) return false;
         let file = null;
         if (draft.attachment) {
-          job = createJob(clock, (percent) => set({ percent }));
+          job = createPacedJob(clock, (percent) => set({ percent }));
           set({ percent: 0, damaged: [] });
           try {
             file = await makeFile(draft);

@@ -6,7 +6,7 @@ import { limitsOfSession } from '../rules/stretches';
 import { countSamples } from '../rules/summariser';
 
 /** A session that cannot be read at all, or that a repair has just dropped, is one long gap and costs only itself. */
-export const readTrack = (database, { id, seconds }) =>
+export const readTrackOrGap = (database, { id, seconds }) =>
   database.samples.read(id).catch((error) => {
     if (!(isDamage(error) || error instanceof Refusal)) throw error;
     return { ...createTrack(0), damaged: [{ from: 0, to: seconds }] };
@@ -45,7 +45,7 @@ export function subjectReaders({ database, sessions, thresholds, trends }) {
       const limits = limitsFor(profileId);
       const all = await database.exports.sessions(profileId, { ...trends.reach({ from, to }), tag });
       const kinds = REPORT_KINDS.filter((one) => all.some((session) => session.kind === one));
-      const withTrack = async (night) => ({ ...night, track: await readTrack(database, night.session) });
+      const withTrack = async (night) => ({ ...night, track: await readTrackOrGap(database, night.session) });
       const [ranges, nights, products] = await Promise.all([
         Promise.all(kinds.map((one) => trends.readRange(profileId, { kind: one, from, to, tag }))),
         Promise.all(nightsToDraw(all, limits).map(withTrack)),

@@ -31,7 +31,7 @@ function describeOutcome(session, track, part) {
       ? `Keeps all ${formatDuration(track.seconds)}.`
       : `Cuts ${formatDuration(track.seconds - spanOf(part))} and keeps ${formatDuration(spanOf(part))}.`;
   if (lowest === undefined) return length;
-  return `${length} Lowest SpO2: ${lowest}%${before !== undefined && before !== lowest ? `, in place of ${before}%` : ''}.`;
+  return `${length} Lowest SpO2: ${lowest}%${before !== undefined && before !== lowest ? `, instead of ${before}%` : ''}.`;
 }
 
 /** Chooses the part of a recording that `session` keeps. `onKeep` takes that part, or null to undo the trim. */

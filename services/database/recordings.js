@@ -55,7 +55,8 @@ export const recordingTable = (connection) => ({
       key = known;
     }
 
-    // The second try is within the same turn, or it could come after a Discard and bring the recording back.
+    // `withRoom` tries again within this turn of the queue. A later turn could follow a Discard, and bring the
+    // recording back.
     return (arrivals) =>
       connection.enqueue(async (db) => {
         const rows = arrivals.map((arrival, index) => toRow(arrival, stored + index));

@@ -74,7 +74,7 @@ export default {
     await app.shows('trim-moment', /11:29:56.PM/);
     await app.choose('Start');
     await app.press('A second later');
-    await app.shows('trim-outcome', /^Cuts 4 s and keeps 39 min 56 s\. Lowest SpO2: 95%, in place of 71%\.$/);
+    await app.shows('trim-outcome', /^Cuts 4 s and keeps 39 min 56 s\. Lowest SpO2: 95%, instead of 71%\.$/);
     await app.press('Save trim');
     await app.sees(/^Trimmed from 40 min/);
     await app.shows('series-spo2', /Min95/);

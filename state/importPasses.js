@@ -1,6 +1,6 @@
-import { Cancelled, explain, isDiskFull, refuseIf } from '../../rules/errors';
-import { readFile } from '../../rules/importing/readFile';
-import { createTrack } from '../../rules/samples/track';
+import { Cancelled, explain, isDiskFull, refuseIf } from '../rules/errors';
+import { readFile } from '../rules/importing/readFile';
+import { createTrack } from '../rules/samples/track';
 
 // Files are read twice, once for the preview and once to add them, so that only one of them is ever in memory.
 

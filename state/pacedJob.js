@@ -1,9 +1,9 @@
-import { Cancelled } from '../../rules/errors';
+import { Cancelled } from '../rules/errors';
 
 const TURN_MS = 25;
 
 /** Long work that takes turns with the screen and the recorder, tells `onPercent` how far it is, and can be cancelled. */
-export function createJob(clock, onPercent) {
+export function createPacedJob(clock, onPercent) {
   let turnBegan = clock.steady();
 
   const job = {
