@@ -5,14 +5,11 @@ import Text from './Text';
 import { useSpoken } from './useSpoken';
 
 /** One that is `spoken` is also said by a screen reader as it appears. */
-export default function Notice({ text, spoken, variant = 'label', children, style, ...props }) {
+export default function Notice({ text, spoken, variant = 'label', children, ...props }) {
   useSpoken(spoken && text);
   const colors = useColors();
   return (
-    <View
-      style={[styles.notice, { backgroundColor: colors.notice, borderLeftColor: colors.onNotice }, style]}
-      {...props}
-    >
+    <View style={[styles.notice, { backgroundColor: colors.notice, borderLeftColor: colors.onNotice }]} {...props}>
       <Text variant={variant} tone="onNotice">
         {text}
       </Text>

@@ -30,7 +30,7 @@ function Drawing({ path, width, height }) {
   );
 }
 
-/** It is set going once, and crosses the strip by itself. */
+/** Its animation is started once, and then carries it across the strip with no more renders. */
 const MovingSheet = memo(function MovingSheet({ from, clock, width, ...drawing }) {
   const course = useCallback(() => {
     const now = clock();
@@ -50,7 +50,7 @@ const StillSheet = ({ from, drawnAt, width, ...drawing }) => (
   </View>
 );
 
-/** Not the wave's own path with a dash, because iOS cannot take a dash off a path again. */
+/** A line of its own, and not the wave's path drawn dashed, because iOS cannot make a dashed path solid again. */
 const Flat = ({ width, height }) => (
   <Svg width={width} height={height}>
     <Line

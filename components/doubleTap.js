@@ -21,7 +21,7 @@ export function createTapJudge() {
     const then = first.scene.get(control);
     if (!then || then.meaning !== control.meaning) return false;
     if (control === first.control) return true;
-    // What was tapped has gone, as a dialog does, so it may have covered this control.
+    // If the control that was tapped first has gone, as a dialog does, it may have been covering this one.
     return controls.has(first.control) && Boolean(then.box) && holds(then.box, tap);
   }
 

@@ -5,8 +5,9 @@ import { createTapJudge } from './doubleTap';
 const judge = createTapJudge();
 
 /**
- * Gives a function that says whether a touch on `view` is a stray second tap. The times are the touches' own, so a busy
- * thread does not part them. A press from a keyboard or a screen reader has no place, and always acts.
+ * Gives a function that says whether a touch on `view` is a stray second tap. It uses the touches' own times, so two
+ * quick taps still count as quick when the thread is busy. A press from a keyboard or a screen reader has no place, and
+ * always acts.
  */
 export function useTapGuard(view, meaning) {
   const screen = useContext(NavigationContext);

@@ -30,7 +30,7 @@ const DOCUMENT_TITLE = { formatter: () => 'Pulse Oximeter Companion' };
 // iOS 26 goes back on a swipe from anywhere, which would take every drag on a chart. From the edge it still does.
 const WITH_CHARTS = { fullScreenGestureEnabled: false };
 
-/** Android may build the screens again in the middle of a recovery test, which must then be back on top. */
+/** Android may rebuild the screens in the middle of a recovery test. The test's screen must then be on top again. */
 function firstScreens({ activeId }, { session }) {
   const names = activeId ? ['Tabs', ...(session?.type === 'recovery' ? ['Recovery'] : [])] : ['Onboarding'];
   return { routes: names.map((name) => ({ name })) };

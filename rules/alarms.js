@@ -20,7 +20,7 @@ export function describeAlarm({ parameter, value, side, limit }, units) {
   return `${parameter.label} ${measured}, ${SIDE_WORD[side]} your limit of ${formatValue(parameter, limit)}`;
 }
 
-/** For a place that has room for one sentence. */
+/** All alarms in one sentence. */
 export function summariseAlarms(alarms, units) {
   if (alarms.length === 1) return describeAlarm(alarms[0], units);
   const labels = alarms.map(({ parameter }) => parameter.label);

@@ -83,6 +83,9 @@ export const PARAMETER = Object.fromEntries(PARAMETERS.map((parameter) => [param
 /** RRp and PVI: they carry a confidence, and only some sensors report them. */
 export const PARAMETERS_WITH_CONFIDENCE = PARAMETERS.filter((parameter) => parameter.confidence);
 
+/** Those that go to the health store. PI and PVI have no type in either store. */
+export const SYNCED_PARAMETERS = [PARAMETER.spo2, PARAMETER.pr, PARAMETER.rrp];
+
 export const mapParameters = (valueOf) => Object.fromEntries(PARAMETERS.map((p) => [p.key, valueOf(p)]));
 
 export const inRange = ({ range }, value) => typeof value === 'number' && value >= range[0] && value <= range[1];

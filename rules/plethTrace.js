@@ -21,7 +21,7 @@ const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 const sheetStart = (at) => Math.floor(at / SHEET_MS) * SHEET_MS;
 
-/** The scale holds while the wave fits it and fills most of it, so that a steady wave is never drawn twice. */
+/** The scale stays as it is while the wave fits it and fills most of it, so that a steady wave need not be redrawn. */
 function fitScale(scale, levels) {
   const [low, high] = [Math.min(...levels), Math.max(...levels)];
   const span = 1.2 * Math.max(LEAST_SPAN, high - low);

@@ -4,7 +4,10 @@ import { OWN_TAG_COUNT, STANDARD_TAGS, findTag } from './tags';
 /** The name of a profile whose own was lost to damage. */
 export const NAMELESS = 'Restored profile';
 
-/** For each profile of a backup, the one here that is its `home`, and a `namesake` that the user is asked about. */
+/**
+ * For each profile of a backup: its `home`, the profile on this phone that it goes into, and any `namesake`, a profile
+ * with the same name that the user is asked about.
+ */
 function findHomes(inBackup, onPhone, strangers) {
   const known = inBackup.map(
     ({ id, joinedIds }) =>
@@ -26,7 +29,10 @@ const limitsText = (thresholds) =>
     .sort()
     .join();
 
-/** The later limits win. A profile that is joined keeps those set on it here, and takes only the others. */
+/**
+ * The limits that were changed later win. But when two profiles are joined, the limits that were set on this phone
+ * stay, and the backup fills in the rest.
+ */
 function limitsAfter(home, theirs, isJoining) {
   const limitsChangedAt = Math.max(home.limitsChangedAt, theirs.limitsChangedAt);
   const isSetHere = ({ parameter }) => home.thresholds.some((own) => own.parameter === parameter);
@@ -37,7 +43,9 @@ function limitsAfter(home, theirs, isJoining) {
   return { thresholds, limitsChangedAt, hasNewLimits };
 }
 
-/** Each of the backup's profiles as it is to be written here, with the id that it has `inBackup`. */
+/**
+ * Each of the backup's profiles as it will be written on this phone. `inBackup` is the id that it has in the backup.
+ */
 function planProfiles(inBackup, onPhone, strangers) {
   const homes = findHomes(inBackup, onPhone, strangers);
   const taken = onPhone.map(({ name }) => name);

@@ -5,14 +5,16 @@ export const STANDARD_TAGS = ['Morning', 'After exercise', 'Poor sleep', 'Stress
 export const TAG_LIMIT = 24;
 export const OWN_TAG_COUNT = 100;
 
-// With two short chips after them, these fill two lines of a small phone.
+// This many tags, with the More and Note chips after them, fill two lines on a small phone.
 const FEW = { tags: 4, characters: 32 };
 
 export const cleanTag = (text) => cleanName(text).replace(/\s+/g, ' ').normalize('NFC');
 
 export const isStandardTag = (name) => STANDARD_TAGS.includes(name);
 
-/** The one of `tags` that a reader would take for `name`, whatever its case and spacing. Tags from 2.0 can read alike. */
+/**
+ * The one of `tags` that a reader would take for `name`, whatever its case and spacing. Tags from 2.0 can read alike.
+ */
 export const findTag = (tags, name) => (tags.includes(name) ? name : tags.find((tag) => asRead(tag) === asRead(name)));
 
 /** Why `text` cannot stand beside the tags in `others`, or null. */

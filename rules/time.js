@@ -10,8 +10,8 @@ export const offsetAt = ({ utcOffset, clockChange }, at) =>
   clockChange && at >= clockChange.at ? clockChange.offset : utcOffset;
 
 /**
- * `{ at, offset }` of the change that the phone's zone made during a session, or null. A zone that did not have the
- * session's offset at its start is not the one that it was made in, and says nothing about it.
+ * `{ at, offset }` of the change that the phone's zone made during a session, or null. If the zone's offset at the
+ * start is not the session's, the session was recorded in another zone, and this gives null too.
  */
 export function findClockChange({ startedAt, utcOffset, seconds }, zoneOffsetAt) {
   let [before, after] = [Math.floor(startedAt), Math.floor(startedAt) + seconds * 1000];

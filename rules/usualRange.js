@@ -58,7 +58,10 @@ export const describeRemark = (measure, remark) => `${capitalised(measure.noun)}
 
 export const describeNeeds = (kind, needs) => `Your usual range needs ${plural(needs, `more ${nounOfKind(kind)}`)}`;
 
-/** Why a session has no usual range. What is still needed is counted from today, as Trends counts it. */
+/**
+ * Why a session has no usual range. How many more sessions are needed is counted as of today, so that it agrees with
+ * Trends.
+ */
 export function describeNoRange(kind, earlierCount, recentCount) {
   if (recentCount < USUAL.needs) return describeNeeds(kind, USUAL.needs - recentCount);
   if (earlierCount === USUAL.needs - 1) return `Your usual range begins after this ${nounOfKind(kind)}`;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { explain } from '../rules/errors';
-import { LATE_CALL_MS, UNREACHABLE, accessProblem, grantedKeys, isStoreDown } from '../rules/healthSync';
+import { UNREACHABLE, accessProblem, grantedKeys, isStoreDown } from '../rules/healthAccess';
+import { LATE_CALL_MS } from '../rules/healthSync';
 import { onReturn } from './appState';
 import { createHealthJobs } from './health/healthJobs';
 import { createWorkLoop } from './health/workLoop';
@@ -65,7 +66,7 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
       onError: noteProblem,
       onEnd: () => set({ busy: false }),
 
-      /** Those tried least come first, so one that keeps failing holds up no other. */
+      /** Jobs with the fewest tries come first, so that one which keeps failing does not hold up the rest. */
       async listJobs() {
         const [removals, writes] = await Promise.all([database.healthRemovals.waiting(), database.syncQueue.waiting()]);
         const rank = ({ id, attempts }) => (awaited.has(id) ? -1 : attempts);

@@ -2,13 +2,15 @@ import { Cancelled, explain, isDiskFull, refuseIf } from '../rules/errors';
 import { readFile } from '../rules/importing/readFile';
 import { createTrack } from '../rules/samples/track';
 
-// Files are read twice, once for the preview and once to add them, so that only one of them is ever in memory.
+// Files are read twice, once for the preview and once to add them, so that only one file is in memory at a time.
 
 // Sessions share a transaction up to about a night's worth, where each counts as at least half an hour.
 const BATCH = { seconds: 6 * 3600, leastPerSession: 1800 };
 const CHANGED = 'It has changed since the preview. Import it again.';
 
-/** Gives `{ files, problems }`. Each of `files` is what `readFile` gives, with its `file` and its sessions' outlines. */
+/**
+ * Gives `{ files, problems }`. Each of `files` is what `readFile` gives, with its `file` and its sessions' outlines.
+ */
 export async function surveyFiles(picked, { clock, job, askOrder }) {
   const [files, problems] = [[], []];
   for (const [place, file] of picked.entries()) {

@@ -94,7 +94,10 @@ export const createRecorderStore = ({
       offerNextLeftover();
     }
 
-    /** Writes that are under way come first in the queue; later ones would undo the save or the discard. */
+    /**
+     * Stops storing readings. A write that is under way still finishes first, but a later one would undo the save or
+     * the discard.
+     */
     function close() {
       unsaved.queue.pause();
       const finished = unsaved.finish();
@@ -156,7 +159,7 @@ export const createRecorderStore = ({
     onReturn(appState, wake);
     foregroundService.onWake(wake);
 
-    // What became of one person's session is not for the next to see.
+    // One person's result must not stay on screen for the next.
     profiles.subscribe(({ activeId }, before) => {
       if (before.activeId && activeId !== before.activeId) set({ outcome: null });
     });

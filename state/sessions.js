@@ -13,6 +13,5 @@ export const createSessions = ({ database }) => ({
   trim: database.sessions.trim,
   move: database.sessions.move,
 
-  remove: (id, { fromHealthStore } = {}) =>
-    database.erasing.removeSession(id, fromHealthStore ? database.sessions.removalOf(id) : undefined),
+  remove: database.erasing.removeSession,
 });

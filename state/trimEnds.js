@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 /**
- * A trim that is being chosen on the charts of a whole recording, whose store is `view`. `start` and `end` are the first
- * and the last second to keep, and the charts' cursor moves the one that is the chosen `side`.
+ * A trim that is being chosen on the charts of a whole recording, whose store is `view`. `start` and `end` are the
+ * first and the last second to keep, and the charts' cursor moves the one that is the chosen `side`.
  *
- * It opens on the end, where a sensor comes off. Given a `second` it shows that, with the nearer side chosen.
+ * It opens on the end, since that is where the sensor comes off. If a `second` is given, it opens there instead, with
+ * the nearer side chosen.
  */
 export function createTrimEnds({ view, seconds, kept, second }) {
   const { placeCursor, showMoment, dropCursor } = view.getState();

@@ -12,7 +12,7 @@ import { isSameView, spanOf, wholeView } from './view';
 // - `reach`, `{ from, to }`: how far the lines, gaps and ticks go on beyond what is shown, for a chart that can be
 //   moved.
 
-// So that nights look alike.
+// A night's SpO2 axis always covers this range, so that nights can be compared by eye.
 const NIGHT_SPO2 = { low: 85, high: 100 };
 
 // All of a session's charts show the same view, so its time labels are made once and shared.

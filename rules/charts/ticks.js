@@ -37,7 +37,7 @@ function clockLabel(session, second, step) {
   return hour && /\p{L}/u.test(hour) ? hour : formatTime(...moment);
 }
 
-/** The seconds at which the clock read a multiple of `step`, before a change of the clock and after it. */
+/** The seconds at which the clock showed a multiple of `step`. This allows for a clock change during the session. */
 function clockTicks(session, step, { from, to }) {
   const [start] = momentOf(session, 0);
   const offsets = new Set([from, to - 1].map((second) => momentOf(session, second)[1]));

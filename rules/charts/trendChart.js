@@ -26,7 +26,10 @@ function columnsOf(days, measure, width) {
   return columns;
 }
 
-/** Over years, where a day is less than a pixel, the average has one point in a column and breaks at an empty one. */
+/**
+ * The line of the average, with one point for each column. Over years a column holds many days, and the line breaks
+ * only where a whole column is empty.
+ */
 function averageLine(weekly, measure, width) {
   const points = columnsOf(weekly, measure, width).map(({ from, x, total, count }) => {
     const place = Math.floor(from / width);
@@ -35,7 +38,9 @@ function averageLine(weekly, measure, width) {
   return runsOf(points);
 }
 
-/** A trend as a chart (see chartData.js): a dot for each day, or in a long range a faint line under its weekly average. */
+/**
+ * A trend as a chart (see chartData.js): a dot for each day, or in a long range a faint line under its weekly average.
+ */
 export function trendChart({ days, weekly, firstDay, dayCount }, measure) {
   const [first, last] = [firstDay, firstDay + dayCount - 1];
   const width = weekly ? columnWidthFor(dayCount * PIXELS_PER_COLUMN) : 1;

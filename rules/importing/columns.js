@@ -1,6 +1,6 @@
 import { PARAMETERS, PARAMETERS_WITH_CONFIDENCE } from '../parameters';
 
-/** A name without its letter case, spaces, punctuation and what it has in brackets. */
+/** A column's name in lower case, without spaces, punctuation or anything in brackets. */
 const plain = (name) =>
   name
     .normalize('NFKC')

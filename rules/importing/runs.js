@@ -13,7 +13,7 @@ const LONGEST_STEP = 5;
 // doubtful.
 const MOST_UNREAD_AT_END = 2;
 
-/** How many seconds a row stands for. `distances` counts how often each distance from one row to the next came. */
+/** How many seconds a row stands for. `distances` maps each time between two rows to how often it occurs. */
 function stepOf(distances, source) {
   const tally = [...distances].sort((a, b) => b[1] - a[1] || a[0] - b[0]);
   const [commonest] = tally[0] ?? [];
@@ -43,7 +43,8 @@ export function createRunGatherer(zoneOffsetAt) {
   }
 
   /**
-   * Files that were joined by hand repeat their header. Another app's could have another step, or order of its dates.
+   * Files that were joined by hand repeat their header. A different header is refused, since another app may use
+   * another step or another order of day and month.
    */
   function addUntimed(row, number) {
     if (row.every(isBlank)) return;

@@ -49,7 +49,7 @@ export function createSessionCutter({ step, order, zoneOffsetAt, trackFor, onSes
     nextPlace += 1;
   }
 
-  /** The track ends at the last valid sample, so flagged ones after that fall outside it. */
+  /** Copies the held row into the track. The track ends at the last valid sample, so any later ones are not copied. */
   function copyHeld(from, to) {
     const end = Math.min(to, open.track.seconds);
     for (let i = 0; i < COLUMNS.length; i++) {

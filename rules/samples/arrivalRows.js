@@ -1,7 +1,7 @@
 import { COLUMNS, createTrack, sampleAt, setSample } from './track';
 
 // An arrival is stored as whole numbers: its place in the recording, its time, its reading as a track would hold it,
-// and a checksum. The mark for a link has flags of 0, as a gap does.
+// and a checksum. An arrival that only marks a link being lost or made has flags of 0, as a gap does.
 
 export const ARRIVAL_COLUMNS = ['number', 'at', ...COLUMNS, 'checksum'];
 

@@ -8,7 +8,10 @@ const REMEMBERED = 30;
 // If two readings are further apart than this, one between them is missing.
 const FURTHEST_MS = 1750;
 
-/** Learns a sensor's period from its readings: a second, unless it is plainly faster. It errs on the short side. */
+/**
+ * Learns the time between a sensor's readings. That is a second, unless the sensor is clearly faster. In doubt it gives
+ * the shorter time.
+ */
 export function createPace() {
   const spacings = [];
   let total = 0;

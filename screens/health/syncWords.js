@@ -1,4 +1,5 @@
-import { listLabels, storedAverages } from '../../rules/healthSync';
+import { listLabels } from '../../rules/healthAccess';
+import { storedAverages } from '../../rules/healthSync';
 
 const TRIES_AGAIN = 'The app tries again each time you open it.';
 

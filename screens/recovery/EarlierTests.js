@@ -15,7 +15,7 @@ function rowsOf({ previous, best, average, isNewBest }) {
   return [...single, { key: 'average', title: 'Average', detail: `of the last ${average.count}`, test: average }];
 }
 
-/** The profile's earlier tests, to set a saved one beside. It goes inside a card. */
+/** The profile's earlier tests, to compare a saved test with. It goes inside a card. */
 export default function EarlierTests({ session }) {
   const query = useComparison(session);
   if (query.data === undefined) return query.error ? <Pending what="the earlier tests" {...query} /> : null;

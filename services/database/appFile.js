@@ -7,7 +7,8 @@ import { FORMAT, configure, createFormat3, formatOf, isFormat3, readSchema } fro
 import { formatOfTables, readAnySchema } from './takeover/otherFile';
 import { hasFileAside, setAside, takeOverFileAside } from './takeover/ownFile';
 
-// They are small, and damage in them could go unnoticed: a profile that no longer finds its sessions, or its limits.
+// These tables are small enough to check at each launch. Damage in them might raise no error: a profile would just seem
+// to have lost its sessions or its limits.
 const CHECKED_AT_LAUNCH = ['profiles', 'thresholds', 'config', 'devices', 'trend_choices', 'health_removals'];
 
 /** 'empty', 'ready', or 'unusable' as it is. A newer release's file is refused before any write. */

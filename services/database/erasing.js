@@ -2,6 +2,7 @@ import { refuseIf } from '../../rules/errors';
 import { createEmitter } from '../emitter';
 import { files } from './files';
 import { withRoom } from './reserve';
+import { removeRecords } from './syncChanges';
 
 // A profile's sessions are deleted in steps of about this many recorded seconds. That lets a recording's writes get in
 // between, and keeps the journal small enough for the reserve. Each session's own row counts as half an hour.
@@ -76,10 +77,10 @@ export function erasing(connection) {
     erase,
     onErase: erased.on,
 
-    /** Also discards a recording. `first(db)` runs in the same transaction. */
-    removeSession: (id, first) =>
+    /** Also discards a recording. With `fromHealthStore`, its records are taken out of the health store too. */
+    removeSession: (id, { fromHealthStore } = {}) =>
       erase(async (db) => {
-        await first?.(db);
+        if (fromHealthStore) await removeRecords(db, id);
         await db.runAsync('DELETE FROM recordings WHERE id = ?', [id]);
         const hasNote = await db.getFirstAsync('SELECT 1 FROM sessions JOIN notes ON session = key WHERE id = ?', [id]);
         const { changes } = await db.runAsync('DELETE FROM sessions WHERE id = ?', [id]);

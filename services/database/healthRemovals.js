@@ -1,6 +1,6 @@
 export const WAITING = "sync_state IN ('pending', 'failed')";
 
-// A session that waits to be written again has its removal held back, as that write will cancel it.
+// A removal is not due while its session is waiting to be written again, since that write will cancel it.
 const DUE = `health_removals WHERE NOT EXISTS (SELECT 1 FROM sessions WHERE id = session_id AND ${WAITING})`;
 // Those that may still have records there.
 const OUTSTANDING = `${DUE} AND NOT cleared AND tried_parameters != '[]'`;

@@ -28,9 +28,6 @@ export const sessionTable = (connection) => ({
     );
   },
 
-  /** The step that a delete takes first, if the session's records are to leave the health store too. */
-  removalOf: (id) => (db) => removeRecords(db, id),
-
   /** When each of a profile's sessions was recorded, before any trim: `{ startedAt, seconds }`. */
   spansOf: (profileId) =>
     connection.all(

@@ -1,4 +1,4 @@
-import { SYNCED_PARAMETERS } from '../../rules/healthSync';
+import { SYNCED_PARAMETERS } from '../../rules/parameters';
 import { WAITING, dropRemoval, queueRemoval } from './healthRemovals';
 
 /** Sessions of which the health store lacks something, or may. The index `sessions_unsent` has these very words. */
@@ -43,9 +43,9 @@ export const syncQueue = (connection) => ({
   },
 
   /**
-   * Notes a write of `keys` before it is made. That cancels a removal, but for records of averages that are no longer
-   * `present`. Gives the write's `version`, and whether the session still `hasRemoval`; null if it no longer waits.
-   * The version is the time, since a restore would rewind a counter and the store ignores a lower one.
+   * Notes a write of `keys` before it is made. That cancels a waiting removal, except for the records of averages that
+   * are no longer `present`. Gives the write's `version`, and whether the session still `hasRemoval`; null if it no
+   * longer waits. The version is the time, since a restore would rewind a counter and the store ignores a lower one.
    */
   beginWrite: (id, { keys, present, now }) =>
     connection.unseen.transaction(async (db) => {

@@ -35,7 +35,7 @@ export function createBleRadio({ clock }) {
     states.emit(permitted ? (SETTLED_STATES[state] ?? 'unknown') : 'denied');
   }
 
-  /** On first need, because making it raises the iOS prompt. */
+  /** The manager is made only when it is first needed, because that brings up the permission prompt on iOS. */
   function makeManager() {
     manager = new BleManager();
     scans = createBleScans({ manager, clock, note, released: () => lastLinkReleased });

@@ -70,8 +70,8 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
         onNotification: (value) => onNotification({ value, link }),
         onFirmware: (firmware) => update({ firmware }),
         onQuiet: () => update({ silent: true }),
-        // Only a link that delivered something starts the count afresh, so one that is made and lost in a loop backs
-        // off.
+        // Only a link that delivered something resets the count of failures. So if links keep being made and lost, the
+        // waits still grow.
         onEnd: (reason, heard) => (heard ? seek('reconnecting') : retry(reason, clock.steady() - begunAt)),
       },
     );

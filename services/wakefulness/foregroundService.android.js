@@ -59,7 +59,7 @@ export function createForegroundService({ clock }) {
   let finishRunner = null;
   let hasAsked = false;
 
-  // Only a runner stops the service, because stopping one that could not start crashes too.
+  // The service is stopped only from inside its runner, because stopping a service that never started crashes the app.
   notifee.registerForegroundService(async () => {
     if (wanted) {
       await new Promise((resolve) => {

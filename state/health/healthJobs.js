@@ -1,9 +1,7 @@
+import { UNREACHABLE, grantedKeys, isStoreDown } from '../../rules/healthAccess';
 import {
-  UNREACHABLE,
   afterWrite,
-  grantedKeys,
   hasWritableAverage,
-  isStoreDown,
   mayStillLand,
   presentParameters,
   writableAverages,

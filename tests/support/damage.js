@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import Database from 'better-sqlite3';
 
-const PAGE_BYTES = 4096;
+export const PAGE_BYTES = 4096;
 
 /** A table's pages from left to right, as `{ page, isLeaf, depth, rows }`. The app must not have the file open. */
 export function pagesOf(file, table) {

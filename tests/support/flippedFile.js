@@ -4,11 +4,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { withScratchFolder } from '../../tools/node/scratch';
 import { backUpTo, restoreFrom } from './backups';
+import { PAGE_BYTES } from './damage';
 import { HOUR, addSession, countRightSamples, phoneOf, sessionsOn } from './household';
 import { createRandom } from './random';
 import { databaseFile, phoneWith } from './storedSessions';
-
-const PAGE_BYTES = 4096;
 
 async function makeFileToFlip() {
   const sessions = [

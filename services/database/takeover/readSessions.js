@@ -1,4 +1,4 @@
-import { SYNCED_PARAMETERS } from '../../../rules/healthSync';
+import { SYNCED_PARAMETERS } from '../../../rules/parameters';
 import { findClockChange } from '../../../rules/time';
 import { noteProblem } from '../../../rules/typedInput';
 import { ifReadable, readForEach, readRows } from './roundDamage';
@@ -55,7 +55,10 @@ async function completeOld({ db, format }, sessions, { clock, stamp }) {
   }
 }
 
-/** A session that has lost its note or tags counts as never changed, so that any good copy of it wins. */
+/**
+ * Adds each session's note and tags. One that has lost either counts as never changed, so that a good copy of it wins
+ * in a later restore.
+ */
 async function addNotesAndTags({ db, format }, sessions, loss) {
   const notes = await readForEach(db, keysOf(sessions), NOTE[format]);
   const tags = format > 1 && (await readForEach(db, keysOf(sessions), TAGS));

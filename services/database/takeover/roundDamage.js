@@ -2,7 +2,7 @@ import { isDamage } from '../../../rules/errors';
 
 // SQLite's errors for a file that has lost a table, or in which a value's length is damaged.
 const UNREADABLE = /no such table|too big/;
-// After this many lost keys in a row, only the end of the damage is looked for.
+// After this many unreadable keys in a row, the search stops trying each one and looks only for where the damage ends.
 const PATIENCE = 256;
 const BEYOND_LAST_ROW = 2 ** 32;
 

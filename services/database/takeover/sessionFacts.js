@@ -1,7 +1,6 @@
 // Checks a session's row from another file, and keeps what is plausible. The names are those of a stored session.
 import { millisecondsInDay } from 'date-fns/constants';
-import { SYNCED_PARAMETERS } from '../../../rules/healthSync';
-import { PARAMETERS, inRange } from '../../../rules/parameters';
+import { PARAMETERS, SYNCED_PARAMETERS, inRange } from '../../../rules/parameters';
 import { CHOOSABLE_KINDS } from '../../../rules/sessionKinds';
 import { findKeptPart } from '../samples';
 
