@@ -9,6 +9,8 @@ const EM_WIDTHS = [
   [/\p{Extended_Pictographic}/u, 1.6],
   [/\p{Lu}/u, 1],
   [/[\u0080-\u06ff]/, 0.76],
+  // The scripts of southern India, from Tamil to Malayalam.
+  [/[\u0b80-\u0d7f]/, 1.35],
 ];
 const WIDEST = 1.05;
 

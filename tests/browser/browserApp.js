@@ -47,6 +47,10 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
     },
 
     async relaunch() {
+      // Nobody closes an app within milliseconds of a tap. Adding no sessions waits behind the writes under way.
+      if (!realTime)
+        for (let turn = 0; turn < 3; turn++)
+          await page.evaluate(() => globalThis.oximeterDemo?.addSessions([]).catch(() => {}));
       await page.reload();
       await started();
     },
