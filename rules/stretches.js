@@ -1,5 +1,5 @@
 import { PARAMETERS, formatValue } from './parameters';
-import { forEachValue } from './samples/track';
+import { figuresOf, forEachValue } from './samples/track';
 import { SIDE_WORD, limitsAtEffort, sidePassed } from './thresholds';
 import { formatDuration } from './time';
 
@@ -7,6 +7,7 @@ import { formatDuration } from './time';
 // side. It runs from the second `from` to just before `to`, and `seconds` of those were outside.
 
 export const MAX_SECONDS_APART = 10;
+const BLOCK_SECONDS = 64;
 
 /** One parameter's stretches, in order. */
 export function findStretches(track, parameter, threshold) {
@@ -29,7 +30,13 @@ export function findStretches(track, parameter, threshold) {
     }
   }
 
-  forEachValue(track, parameter, 'good', add);
+  // Most of a session lies within its limits, and is passed over a block at a time.
+  for (let from = 0; from < track.seconds; from += BLOCK_SECONDS) {
+    const to = Math.min(track.seconds, from + BLOCK_SECONDS);
+    const figures = figuresOf(track, parameter, 'good', from, to);
+    const isOutside = figures && (sidePassed(threshold, figures.min) || sidePassed(threshold, figures.max));
+    if (isOutside) forEachValue(track, parameter, 'good', add, from, to);
+  }
   return stretches;
 }
 

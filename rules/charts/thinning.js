@@ -1,4 +1,4 @@
-import { forEachValue } from '../samples/track';
+import { figuresOf } from '../samples/track';
 
 // A line is thinned to columns. A column is `{ from, to, x, lowest, highest, count }`, so that a short dip and a short
 // gap both show. Columns begin at multiples of their width, so they keep their shape while a chart is moved.
@@ -14,22 +14,14 @@ export function columnWidthFor(span) {
 /** The columns of a parameter's values whose quality is `grade`, from second `from` to just before `to`. */
 export function columnsOf(track, parameter, grade, { from, to }, width) {
   const columns = [];
-  let column = { to: from };
-
-  function add(second, value) {
-    if (second >= column.to) {
-      const multiple = second - (second % width);
-      const start = Math.max(from, multiple);
-      const end = Math.min(to, multiple + width);
-      column = { from: start, to: end, x: (start + end - 1) / 2, lowest: value, highest: value, count: 0 };
-      columns.push(column);
-    }
-    if (value < column.lowest) column.lowest = value;
-    else if (value > column.highest) column.highest = value;
-    column.count += 1;
+  if (grade === 'low' && !parameter.confidence) return columns;
+  for (let start = from, end; start < to; start = end) {
+    end = Math.min(to, start - (start % width) + width);
+    const figures = figuresOf(track, parameter, grade, start, end);
+    if (!figures) continue;
+    const { min, max, count } = figures;
+    columns.push({ from: start, to: end, x: (start + end - 1) / 2, lowest: min, highest: max, count });
   }
-
-  if (grade === 'good' || parameter.confidence) forEachValue(track, parameter, grade, add, from, to);
   return columns;
 }
 

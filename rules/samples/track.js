@@ -94,15 +94,21 @@ export function forEachValue(track, { key }, grade, visit, from = 0, to = track.
   }
 }
 
-/** `{ min, avg, max, count }` of the values that count, or null. The sum is of whole numbers, so it is exact. */
-export function figuresOf(track, { key }) {
+/**
+ * `{ min, avg, max, count }` of the values whose quality is `grade`, or null. The sum is of whole numbers, so it is exact.
+ * It makes no call for each second, so it is several times faster than `forEachValue`.
+ */
+export function figuresOf(track, { key }, grade = 'good', from = 0, to = track.seconds) {
   const { scale, missing } = FIELD[key];
-  const { seconds, flags, [key]: values } = track;
+  const { flags, [key]: values } = track;
   const grades = GRADES[key];
-  let [min, max, total, count] = [missing, 0, 0, 0];
-  for (let second = 0; second < seconds; second++) {
+  let min = missing;
+  let max = 0;
+  let total = 0;
+  let count = 0;
+  for (let second = from; second < to; second++) {
     const value = values[second];
-    if (grades[flags[second]] !== 'good' || value === missing) continue;
+    if (grades[flags[second]] !== grade || value === missing) continue;
     if (value < min) min = value;
     if (value > max) max = value;
     total += value;
