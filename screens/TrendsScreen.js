@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
 import Message, { Pending } from '../components/Message';
@@ -12,6 +13,24 @@ import TrendCard from './trends/TrendCard';
 import TrendPickers from './trends/TrendPickers';
 import { useTrendView } from './trends/useTrendView';
 
+// A choice leaves this as it is until its view has been read.
+const Shown = memo(function Shown({ profileId, navigation, view, onChoose, onChooseTag }) {
+  const { kind, dates, reach, tag, measure, count } = view;
+  const openDay = (date) => navigation.navigate('History', { filter: { kind, tag, from: date, to: date } });
+  const share = () => navigation.navigate('Share', { ...dates, kind, measureKey: measure.key, tag });
+  return (
+    <>
+      <View style={styles.top}>
+        <TrendPickers profileId={profileId} view={view} onChoose={onChoose} onChooseTag={onChooseTag} />
+        <TrendCard view={view} onChooseRange={(range) => onChoose({ range })} onOpenDay={openDay} />
+      </View>
+      <Findings view={view} />
+      {kind === 'recovery' && <RecoveryTestList profileId={profileId} dates={reach} tag={tag} />}
+      {count > 0 && <Button kind="quiet" title="Share this range" icon="share-outline" onPress={share} />}
+    </>
+  );
+});
+
 function Trends({ profileId, navigation }) {
   const { view, isEmpty, isBusy, choose, chooseTag, ...query } = useTrendView(profileId);
   if (isEmpty) {
@@ -19,19 +38,9 @@ function Trends({ profileId, navigation }) {
     return <Message icon="analytics-outline" title="No trends yet" text={text} />;
   }
   if (!view) return <Pending what="your trends" {...query} />;
-
-  const { kind, dates, reach, tag, measure, count } = view;
-  const openDay = (date) => navigation.navigate('History', { filter: { kind, tag, from: date, to: date } });
-  const share = () => navigation.navigate('Share', { ...dates, kind, measureKey: measure.key, tag });
   return (
     <View testID="trend-view" aria-busy={isBusy} style={styles.view}>
-      <View style={styles.top}>
-        <TrendPickers profileId={profileId} view={view} onChoose={choose} onChooseTag={chooseTag} />
-        <TrendCard view={view} onChooseRange={(range) => choose({ range })} onOpenDay={openDay} />
-      </View>
-      <Findings view={view} />
-      {kind === 'recovery' && <RecoveryTestList profileId={profileId} dates={reach} tag={tag} />}
-      {count > 0 && <Button kind="quiet" title="Share this range" icon="share-outline" onPress={share} />}
+      <Shown profileId={profileId} navigation={navigation} view={view} onChoose={choose} onChooseTag={chooseTag} />
     </View>
   );
 }

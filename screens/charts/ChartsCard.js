@@ -1,4 +1,4 @@
-import { Fragment, memo, useDeferredValue, useMemo } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Card, { Divider } from '../../components/Card';
@@ -10,6 +10,7 @@ import { canZoomIn, wholeView } from '../../rules/charts/view';
 import { PARAMETERS } from '../../rules/parameters';
 import { describeDamage } from '../../rules/sessionWords';
 import { SPACE } from '../../theme/spacing';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 import TrimButton from '../trim/TrimButton';
 import ChartHeading from './ChartHeading';
 import ParameterChart from './ParameterChart';
@@ -26,7 +27,7 @@ function Charts({ charts, places, underAverage }) {
   const { session, track } = charts;
   const motion = useChartMotion(charts);
   // The first frame has one chart. The rest follow, and give way to a touch.
-  const isComplete = useDeferredValue(true, false);
+  const isComplete = useAfterPaint(true, false);
   const parameters = useMemo(
     () => (isComplete ? chartedParameters(session, track) : chartedParameters(session).slice(0, 1)),
     [session, track, isComplete],

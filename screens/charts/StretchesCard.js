@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -12,6 +12,7 @@ import { worstFirst } from '../../rules/stretches';
 import { plural } from '../../rules/wording';
 import { useColors } from '../../theme/useColors';
 import { useUnits } from '../hooks/selections';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 import { describeStretch } from './chartWords';
 
 const FIRST_ROWS = 5;
@@ -77,7 +78,7 @@ function StretchesCard({ charts, places }) {
   const [chosen, choose] = useState(null);
   const [order, setOrder] = useState('time');
   // The first chart does not wait for this.
-  const isDue = useDeferredValue(Boolean(charts.track), false) && charts.track;
+  const isDue = useAfterPaint(Boolean(charts.track), false) && charts.track;
   const countOf = (one) => charts.stretchesOf(one).length;
   const parameters = isDue ? PARAMETERS.filter((one) => countOf(one) > 0) : [];
   const parameter = parameters.find(({ key }) => key === chosen) ?? parameters[0];

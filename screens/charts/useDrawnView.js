@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { Dimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 
 function isInSight(view) {
   const box = view?.getBoundingClientRect();
@@ -13,6 +13,6 @@ function isInSight(view) {
  */
 export function useDrawnView(store, key, holder) {
   const drawn = useStore(store, (state) => state.drawn);
-  const later = useDeferredValue(drawn);
+  const later = useAfterPaint(drawn);
   return later === drawn || store.getState().picked?.key === key || isInSight(holder.current) ? drawn : later;
 }

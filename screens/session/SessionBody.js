@@ -1,10 +1,11 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import ChartsCard from '../charts/ChartsCard';
 import RecoveryCurve from '../charts/RecoveryCurve';
 import StretchesCard from '../charts/StretchesCard';
 import { useSessionCharts } from '../charts/useSessionCharts';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 import EarlierTests from '../recovery/EarlierTests';
 import TagPicker from '../tags/TagPicker';
 import { LEADING } from './Headline';
@@ -21,7 +22,7 @@ export default function SessionBody({ session, usual, places, children }) {
   // half-typed note.
   const [isRead, setRead] = useState(false);
   if (!isRead && (charts.track || charts.error)) setRead(true);
-  const isComplete = useDeferredValue(isRead);
+  const isComplete = useAfterPaint(isRead);
   const isNight = session.kind === 'night';
   // Other kinds have the bands of SpO2 and pulse in their headline.
   const underAverage = ({ key }) =>

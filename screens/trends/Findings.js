@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Card, { Divider } from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -8,6 +8,7 @@ import { findingsOf } from '../../rules/findings';
 import { nounOfKind } from '../../rules/sessionKinds';
 import { NEEDED_ON_EACH_SIDE } from '../../rules/statistics';
 import { describeCounts, describeUnclear, findingInParts } from '../../rules/trendWords';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 
 function Finding({ finding, kind, limits }) {
   const [subject, difference, likely] = findingInParts(finding, limits);
@@ -31,7 +32,7 @@ function Finding({ finding, kind, limits }) {
 /** What goes with each tag, across all the measures of the kind in view. With no tags it is not there. */
 export default function Findings({ view }) {
   // They are worked out after the plot is drawn, so that years of sessions do not hold it up.
-  const range = useDeferredValue(view, null);
+  const range = useAfterPaint(view, null);
   const { sessions, kind, limits, tag } = range ?? {};
   const findings = useMemo(
     () => sessions && findingsOf({ sessions, kind, limits, tag }),

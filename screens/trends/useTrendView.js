@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { datesOf, reachOf } from '../../rules/dateRanges';
 import { measuresOf } from '../../rules/measures';
 import { useStores } from '../../state/storesContext';
@@ -74,7 +74,10 @@ export function useTrendView(profileId) {
     isBusy: !query.data,
     error: query.error,
     retry: query.retry,
-    choose: (change) => setChanges((before) => ({ ...before, ...change })),
-    chooseTag: (tag) => attempt('Could not filter by that tag', () => saveTag(profileId, tag)),
+    choose: useCallback((change) => setChanges((before) => ({ ...before, ...change })), []),
+    chooseTag: useCallback(
+      (tag) => attempt('Could not filter by that tag', () => saveTag(profileId, tag)),
+      [attempt, saveTag, profileId],
+    ),
   };
 }
