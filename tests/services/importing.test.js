@@ -75,6 +75,14 @@ test('a second import adds nothing, even once the session is trimmed, but anothe
   expect((await importFrom(phone, [file])).added).toBe(1);
 });
 
+test('it goes to the profile that the preview named, though another is active by then', async () => {
+  const other = await phone.until(phone.state('profiles').add({ name: 'Ada' }));
+  await pickToImport(phone, [reading(14)]);
+  await phone.until(phone.commands.switchProfile(other));
+  await phone.until(importing().confirm());
+  expect(stored('profile_id AS id')).toEqual([{ id: phone.profileId }]);
+});
+
 test('our own recovery test arrives as a workout', async () => {
   const rows = [1, 2, 3, 4, 5].map((second) => `a,recovery,2026-03-14T10:00:0${second}Z,96,140`);
   await importFrom(phone, [

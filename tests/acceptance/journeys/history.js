@@ -21,6 +21,10 @@ export default {
     await app.press('Back');
     await app.tab('History');
     await app.sees('Lowest 84% · 2 min 30 s below 93');
+
+    const changeAt = (second) => ({ pr: second < 30 ? 100 : 103 });
+    await addToHistory(app, [{ daysAgo: 1, type: 'recovery', seconds: 63, changeAt }]);
+    await app.sees('Rose 3 bpm');
   },
 
   async 'under the region flag a night’s row names no limit, and a test is a workout'(app) {

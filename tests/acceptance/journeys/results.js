@@ -35,6 +35,11 @@ export default {
     await app.toggle('Sauna');
     await app.offersSwitch('Sauna', true);
     await app.shows('recording-for', /^Sam$/);
+
+    await app.press('View');
+    await app.press('Share');
+    await app.toggle('Include name');
+    await app.shows('share-text', /Name: \W?Alex/);
   },
 
   async 'tags and a note given to a result are kept, and a tag can be renamed and removed'(app) {
