@@ -87,7 +87,9 @@ export function createLedger(phone, sensor, trueTime) {
         newest = { number, at: time.awake };
       });
       phone.stores.appState.subscribe(() => (changedAt = time.awake));
-      phone.stores.recorder.subscribe(({ session }) => {
+      phone.stores.recorder.subscribe(({ session, problem }, before) => {
+        // Once the last readings are stored, the service has its usual time to stop.
+        if (before.problem && !problem && !isRunning()) changedAt = time.awake;
         if (!session || sessions.has(session.id)) return;
         check(!isSureToRun(), 'a session began during another');
         close();
