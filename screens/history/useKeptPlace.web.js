@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-/** A browser gives a covered screen no size, so the list forgets its rows' heights. This goes back to the top row. */
+/** A browser gives a covered screen no size, so a list that renders there forgets its rows' heights. This undoes that. */
 export function useKeptPlace(list) {
   const navigation = useNavigation();
   const place = useRef(null);

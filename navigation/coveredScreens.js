@@ -1,0 +1,2 @@
+/** A phone does this by itself. */
+export function keepCoveredLayouts() {}
