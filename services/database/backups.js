@@ -37,7 +37,11 @@ export const backups = (connection) => ({
       });
       await withFile(file, (db) => finish(db, { demo }));
     }
-    await copy().catch((error) => (isDamage(error) ? connection.repair().then(copy) : Promise.reject(error)));
+    await copy().catch((error) => {
+      // A delete takes the copy away, which looks like damage. It also ends the job, and this then throws.
+      onProgress(0);
+      return isDamage(error) ? connection.repair().then(copy) : Promise.reject(error);
+    });
     return lossesOf(file, { clock: connection.clock, onProgress });
   },
 

@@ -215,6 +215,26 @@ test('a delete drops a backup that is being made', async () => {
   expect([fileSystem.cachedFiles(), saved()]).toEqual([[], []]);
 });
 
+test('a delete at any moment of a backup is not taken for damage', async () => {
+  let moments = 0;
+  for (let isReached = true; isReached; moments++) {
+    const id = await storeSession(phone, { seconds: 5 });
+    let calls = 0;
+    isReached = false;
+    // The delete is over before the backup hears the answer to that call.
+    life.latency = () => {
+      if (calls++ !== moments) return 0;
+      isReached = true;
+      phone.commands.deleteSession(id);
+      return 50;
+    };
+    await backUpTo(phone, carried('backup'));
+    life.latency = () => 0;
+    expect(phone.query("SELECT json FROM config WHERE name = 'lastRepair'")).toEqual([]);
+  }
+  expect(moments).toBeGreaterThan(10);
+});
+
 describe('the reminder', () => {
   const isOverdue = (profileId = phone.profileId) => backup().isOverdue(profileId);
   const daysLater = (days) => (phone.time.wallBase += days * DAY_MS);
