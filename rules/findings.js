@@ -2,7 +2,7 @@ import { measuresOf } from './measures';
 import { clearDifference, comparer } from './statistics';
 import { sortTags } from './tags';
 
-/** Each tag that enough of the sessions have and lack, set against the rest on one measure. */
+/** For each tag, compares the sessions that have it with those that do not. A tag with too few of either is skipped. */
 function compareTagsOn(measure, sessions, limits) {
   const values = [];
   const groups = new Map();
@@ -25,9 +25,9 @@ function compareTagsOn(measure, sessions, limits) {
 }
 
 /**
- * What goes with a tag, in a range as `sumUpRange` gives it. `found` has each clear difference, strongest first, as with
- * the tag less without it. `unclear` names the other tags. In a range of one tag the others still count as `tries`, so
- * that picking a tag cannot make a finding.
+ * What goes with a tag, in a range as `sumUpRange` gives it. `found` has each clear difference, strongest first. A
+ * difference is the mean with the tag minus the mean without it. `unclear` names the other tags. When the range is
+ * filtered by one tag, the other tags still count as `tries`, so that filtering cannot create a finding.
  */
 export function findingsOf({ sessions, kind, limits, tag: onlyTag }) {
   const tried = measuresOf(kind, limits).flatMap((measure) => compareTagsOn(measure, sessions, limits));

@@ -2,14 +2,18 @@
 
 export const NEEDED_ON_EACH_SIDE = 5;
 
-/** The chance of a false difference that one look at a range may run. Its comparisons share it between them. */
+/**
+ * The chance of a false finding that is allowed for one view of a range. It is divided among that view's comparisons.
+ */
 const CHANCE_OF_A_LOOK = 0.07;
 const CHANCE_OUTSIDE_LIKELY = 0.05;
 
-/** A short series cannot show how much each value leans on the last, so it is taken to lean a lot. */
+/**
+ * The *lean* is how closely each value follows the one before. A short series cannot show it, so it is assumed high.
+ */
 const ASSUMED_LEAN = { lean: 0.9, weight: 20 };
 
-/** A value further than this many spreads from the median is an odd one. */
+/** A value further than this many spreads from the median is an outlier. */
 const ODD_SPREADS = 2.5;
 const SPREAD_PER_MEDIAN_DEVIATION = 1.4826;
 
@@ -38,7 +42,10 @@ export function criticalT(chance, freedom) {
   return Math.sqrt(freedom * Math.expm1(stretched ** 2 / freedom));
 }
 
-/** Where the next value will lie, but for `chance`. Odd values are left out, so that they do not hide the next. */
+/**
+ * The interval that the next value misses only with the given `chance`. Outliers are left out, so that a few odd days
+ * do not widen it and hide the next one.
+ */
 export function predictionInterval(values, { chance, leastSpread }) {
   const middle = median(values);
   const distance = (value) => Math.abs(value - middle);
@@ -88,8 +95,9 @@ export function comparer(values, leastSpread) {
     const pooled = (residualSquares / (count - 2)) * size;
     const welch = squaresInside / (inside - 1) / inside + squaresOutside / (outside - 1) / outside;
 
-    // Values that follow one another tell less where the group comes in runs too. Both leans are lag-one
-    // autocorrelations, found from the squared steps as Durbin and Watson do.
+    // When each value follows the one before, and the group's members come in runs, the data says less than its size
+    // suggests. So the error is widened. Both leans are lag-one autocorrelations, found from the squared steps as
+    // Durbin and Watson do.
     const residualSteps = allSteps - 2 * difference * stepsAtEdges + difference ** 2 * edges;
     const seenLean = 1 - residualSteps / (2 * residualSquares);
     const { lean, weight } = ASSUMED_LEAN;
@@ -103,8 +111,8 @@ export function comparer(values, leastSpread) {
 }
 
 /**
- * A comparison's `difference` with its likely range from `low` to `high`, if it is too large for chance as one of so
- * many `tries`. Otherwise null. Its `strength` is in standard errors.
+ * A comparison's `difference` with its likely range from `low` to `high`, if it is too large to be chance, given that
+ * `tries` comparisons were made. Otherwise null. Its `strength` is in standard errors.
  */
 export function clearDifference({ difference, error, freedom }, tries) {
   const strength = Math.abs(difference) / error;

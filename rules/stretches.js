@@ -62,6 +62,9 @@ export function describeTimeOutside(parameter, stretches, threshold) {
   return spells.join(', ');
 }
 
-/** Of a profile's limits, those that apply to a saved session. A guessed Workout may be a racing pulse at rest. */
+/**
+ * Of a profile's limits, those that apply to a saved session. A session that the app only guessed to be a workout keeps
+ * them all, since it may be a racing pulse at rest.
+ */
 export const limitsOfSession = ({ type, kind, isKindChosen }, limits) =>
   type === 'recovery' || (kind === 'workout' && isKindChosen) ? limitsAtEffort(limits) : limits;

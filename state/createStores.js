@@ -1,7 +1,6 @@
 import { createAlarmStore } from './alarms';
 import { createAppStateStore } from './appState';
 import { createBackupStore } from './backup';
-import { createCharts } from './charts';
 import { createProfileCommands } from './commands/profileCommands';
 import { createSensorCommands } from './commands/sensorCommands';
 import { createSessionCommands } from './commands/sessionCommands';
@@ -57,7 +56,6 @@ function wire({
   const sessions = createSessions({ database });
   const notes = createNoteStore({ database });
   const tags = createTags({ database });
-  const charts = createCharts({ database });
   const history = createHistoryStore({ database });
   const trends = createTrends({ database, clock, thresholds });
   const recoveries = createRecoveries({ database });
@@ -129,7 +127,6 @@ function wire({
     sessions,
     notes,
     tags,
-    charts,
     history,
     trends,
     recoveries,

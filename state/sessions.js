@@ -8,6 +8,7 @@ export const createSessions = ({ database }) => ({
     return session;
   },
 
+  readTrack: database.samples.read,
   readNeighbours: database.sessions.neighboursOf,
   setKind: database.sessions.setKind,
   trim: database.sessions.trim,

@@ -25,7 +25,7 @@ export function columnsOf(track, parameter, grade, { from, to }, width) {
   return columns;
 }
 
-/** The unbroken runs of `columns`. One that lacks a value ends its run. */
+/** The unbroken runs of `columns`. A column that is missing one of its seconds ends its run. */
 export function runsOf(columns) {
   const runs = [];
   let previous = null;

@@ -20,7 +20,7 @@ const SPANS = [
 function Curve({ charts, places, withFigures }) {
   const { session, profileId } = charts;
   const { readPreviousTest } = useStores().recoveries;
-  const { readTrack } = useStores().charts;
+  const { readTrack } = useStores().sessions;
   const { data: previous, error } = useQuery(
     `${session.id} ${profileId}`,
     async () => {

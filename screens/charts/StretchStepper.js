@@ -6,7 +6,7 @@ import { useUnits } from '../hooks/selections';
 import { describeStretch } from './chartWords';
 import { ChartButton } from './ZoomBar';
 
-/** Under the chart of the stretch that was picked: goes through its list with no way back to it. */
+/** Steps from the picked stretch to the others, so that the user need not scroll back to their list. */
 export default function StretchStepper({ charts: { store, session }, parameter }) {
   const units = useUnits();
   const picked = useStore(store, ({ picked }) => (picked?.key === parameter.key ? picked : null));

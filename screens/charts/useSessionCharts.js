@@ -28,7 +28,7 @@ function lazyStretches(track, limits) {
  * nothing again. With `whole` the charts show the recording as it was before any trim.
  */
 export function useSessionCharts(latest, { whole = false } = {}) {
-  const { readTrack } = useStores().charts;
+  const { readTrack } = useStores().sessions;
   const part = `${latest.id} ${latest.startedAt} ${latest.seconds}`;
   const session = useUntilChanged(latest, `${part} ${latest.kind} ${latest.isKindChosen}`);
   const { data: track, error, retry } = useQuery(part, () => readTrack(session.id, { whole }), { fixed: true });

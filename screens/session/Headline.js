@@ -80,7 +80,7 @@ function SmallAverages({ session: { summary }, parameters }) {
 }
 
 /**
- * What a session that is not a test came to. `comparison` is what `useUsual` gives for it. A night that stands
+ * The main figures of a session that is not a test. `comparison` is what `useUsual` gives for it. A night that stands
  * `overCharts` leaves its averages to them.
  */
 export default function Headline({ session, comparison: { usual, note, error }, overCharts, style }) {

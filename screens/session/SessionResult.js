@@ -17,7 +17,7 @@ const TALL_PHONE = 780;
 
 const ResultHeadline = (props) => <Headline comparison={useUsual(props.session)} {...props} />;
 
-/** What a session that was just saved came to. None of it needs an answer. */
+/** The result of a session that was just saved. The user need not do anything with it. */
 export default function SessionResult({ sessionId, onDone }) {
   const navigation = useNavigation();
   const { readSession } = useStores().sessions;

@@ -5,7 +5,7 @@ import Icon from '../../components/Icon';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { findingsOf } from '../../rules/findings';
-import { nounOfKind } from '../../rules/sessionKinds';
+import { pluralOfKind } from '../../rules/sessionKinds';
 import { NEEDED_ON_EACH_SIDE } from '../../rules/statistics';
 import { describeCounts, describeUnclear, findingInParts } from '../../rules/trendWords';
 import { useAfterPaint } from '../hooks/useAfterPaint';
@@ -41,7 +41,7 @@ export default function Findings({ view }) {
   if (!findings) return null;
   const { found, unclear, tries } = findings;
   if (found.length + unclear.length === 0) return null;
-  const needed = `A tag is compared once the range has ${NEEDED_ON_EACH_SIDE} ${nounOfKind(kind)}s with it and ${NEEDED_ON_EACH_SIDE} without.`;
+  const needed = `A tag is compared once the range has ${NEEDED_ON_EACH_SIDE} ${pluralOfKind(kind)} with it and ${NEEDED_ON_EACH_SIDE} without.`;
   return (
     <Card title="Findings" testID="findings" aria-busy={sessions !== view.sessions}>
       {found.map((finding) => (

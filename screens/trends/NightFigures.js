@@ -8,7 +8,7 @@ import { useUnits } from '../hooks/selections';
 
 const LEAST_WIDTH = 76;
 
-/** Nights are told by more than their average. What the headline gives already is left out. */
+/** A night needs more figures than its average. Any that the headline already shows is left out. */
 export default function NightFigures({ view, day }) {
   const flexBasis = LEAST_WIDTH * useTextScale();
   const isInHeadline = ({ key }) => key === view.measure.key && key !== 'lowest';

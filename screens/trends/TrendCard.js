@@ -7,7 +7,7 @@ import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import { RANGES } from '../../rules/dateRanges';
 import { limitOf } from '../../rules/measures';
-import { nounOfKind } from '../../rules/sessionKinds';
+import { pluralOfKind } from '../../rules/sessionKinds';
 import { isolate } from '../../rules/textDirection';
 import { usualRange } from '../../rules/usualRange';
 import { SPACE } from '../../theme/spacing';
@@ -17,14 +17,14 @@ import TrendHeadline from './TrendHeadline';
 
 /** The title and text for a range with no value, naming the reason. */
 function describeEmpty({ kind, tag, count, measure }) {
-  const sessions = `${nounOfKind(kind)}s`;
+  const sessions = pluralOfKind(kind);
   if (count > 0) {
     const lacking = measure.confidence ? `${measure.label} with high confidence` : measure.label;
     return [`No ${measure.label} in this range`, `None of these ${sessions} has ${lacking}.`];
   }
   const text = tag
     ? `None is tagged ${isolate(tag)}. Pick another tag or range.`
-    : 'Step back, or pick a longer range.';
+    : 'Go to an earlier range, or pick a longer one.';
   return [`No ${sessions} in this range`, text];
 }
 

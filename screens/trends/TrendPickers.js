@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import { useChoose } from '../../components/Dialog';
-import { measuresOf, nameOf } from '../../rules/measures';
+import { fullNameOf, measuresOf } from '../../rules/measures';
 import { KINDS } from '../../rules/sessionKinds';
 import { useTags } from '../tags/useTags';
 
@@ -24,7 +24,7 @@ export default function TrendPickers({ profileId, view, onChoose, onChooseTag })
   const { tags } = useTags(profileId);
   const isOffered = (one) => count === 0 || one === measure || view.measures.includes(one);
   const measures = measuresOf(kind, limits).filter(isOffered);
-  const labelOf = (one) => (one.name === one.label ? nameOf(one, limits) : `${one.name} (${one.label})`);
+
   return (
     <Chips>
       <Picker
@@ -38,7 +38,7 @@ export default function TrendPickers({ profileId, view, onChoose, onChooseTag })
         <Picker
           title="Measure"
           text={measure.label}
-          options={measures.map((one) => ({ key: one.key, label: labelOf(one) }))}
+          options={measures.map((one) => ({ key: one.key, label: fullNameOf(one, limits) }))}
           chosen={measure.key}
           onChoose={(measureKey) => onChoose({ measureKey })}
         />

@@ -5,6 +5,7 @@ import { useStores } from '../../state/storesContext';
 import { useLimits } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
 import { useEffectInView } from '../hooks/useEffectInView';
+import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';
 
 const AT_FIRST = { range: { days: 7, lastDate: null } };
@@ -50,8 +51,7 @@ export function useTrendView(profileId) {
     ]);
     return { ...summed, kinds, measureKey, range, recent, today, reach: reachOf(dates, today) };
   });
-  const [read, setRead] = useState(null);
-  if (query.data && query.data !== read) setRead(query.data);
+  const read = useLatest(query.data);
 
   const view = useMemo(() => {
     if (!read?.kind) return null;

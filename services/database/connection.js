@@ -48,7 +48,7 @@ export async function inTransaction(db, task) {
  */
 export const flush = (db) => db.getFirstAsync('PRAGMA main.wal_checkpoint(PASSIVE)').catch(() => {});
 
-/** A page whose rows are out of order can also make a sound write seem to break a rule. */
+/** Damage can also show as a constraint error: a page whose rows are out of order makes a valid write fail. */
 async function isDueToDamage(db, error) {
   if (!/constraint failed/.test(error?.message)) return isDamage(error);
   return (await unlessDamaged(db.getFirstAsync('PRAGMA quick_check(1)')))?.quick_check !== 'ok';
@@ -84,7 +84,7 @@ export function connect(opened, { name, clock, open }) {
       }
       await reopen({ isDamaged: true });
       return task(db).catch((error) => {
-        // Another repair would only meet it again.
+        // If the task still meets damage, another repair would not help.
         isBeyondRepair = isDamage(error);
         throw error;
       });

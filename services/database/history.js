@@ -3,27 +3,12 @@ import { SELECT_SESSIONS, toSession } from './sessionRows';
 
 const BEFORE_ALL = { startedAt: Number.MAX_SAFE_INTEGER, key: 0 };
 
-const HAS_TERM = `key IN (
-  SELECT value FROM json_each(?)
-  UNION ALL SELECT session FROM session_tags WHERE tag IN (SELECT value FROM json_each(?)))`;
-
-/** History's filter has two more parts: the last `month` to list, as 2027-01, and the `matches` of a search. */
-function listed(profileId, { month, matches = [], ...filter } = {}) {
-  const { where, values } = sessionsMatching(profileId, filter);
-  const parts = [
-    [where, ...values],
-    month && ['local_date <= ?', `${month}-31`],
-    ...matches.map(({ keys, tags }) => [HAS_TERM, JSON.stringify(keys), JSON.stringify(tags)]),
-  ].filter(Boolean);
-  return { where: parts.map(([sql]) => sql).join(' AND '), values: parts.flatMap(([, ...bound]) => bound) };
-}
-
 /** The History list. */
 export function historyQueries(connection) {
   return {
     /** Newest first, going on from the session `after`. */
     async page(profileId, limit, after = BEFORE_ALL, filter) {
-      const { where, values } = listed(profileId, filter);
+      const { where, values } = sessionsMatching(profileId, filter);
       const rows = await connection.all(
         `${SELECT_SESSIONS} WHERE key IN (
            SELECT key FROM sessions WHERE ${where} AND (started_at, key) < (?, ?)
@@ -37,13 +22,13 @@ export function historyQueries(connection) {
     },
 
     async count(profileId, filter) {
-      const { where, values } = listed(profileId, filter);
+      const { where, values } = sessionsMatching(profileId, filter);
       return (await connection.first(`SELECT count(*) AS count FROM sessions WHERE ${where}`, ...values)).count;
     },
 
     /** The months that have a session, newest first. */
     async months(profileId, filter) {
-      const { where, values } = listed(profileId, filter);
+      const { where, values } = sessionsMatching(profileId, filter);
       const sql = `SELECT DISTINCT substr(local_date, 1, 7) AS month FROM sessions WHERE ${where} ORDER BY 1 DESC`;
       return (await connection.all(sql, ...values)).map(({ month }) => month);
     },

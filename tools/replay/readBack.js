@@ -6,7 +6,7 @@ const samplesOf = async (phone, { id }) =>
 
 async function readStretches(phone, session) {
   const limits = limitsOfSession(session, phone.state('thresholds').limitsFor(session.profileId));
-  return stretchesOf(await phone.stores.charts.readTrack(session.id), limits);
+  return stretchesOf(await phone.stores.sessions.readTrack(session.id), limits);
 }
 
 /** The active profile's newest session. */

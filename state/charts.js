@@ -1,2 +1,0 @@
-/** Looks inside saved sessions. */
-export const createCharts = ({ database }) => ({ readTrack: database.samples.read });
