@@ -6,7 +6,7 @@ export const PIECE_SECONDS = 1800;
 
 const bytesOf = (array) => new Uint8Array(array.buffer, array.byteOffset, array.byteLength);
 const ONE_SECOND = createTrack(1);
-export const BYTES_A_SECOND = COLUMNS.reduce((total, name) => total + ONE_SECOND[name].byteLength, 0);
+const BYTES_A_SECOND = COLUMNS.reduce((total, name) => total + ONE_SECOND[name].byteLength, 0);
 
 export const pieceCount = (seconds) => Math.ceil(seconds / PIECE_SECONDS);
 
