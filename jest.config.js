@@ -32,6 +32,7 @@ const screens = (os) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     { displayName: 'node', testMatch: ['<rootDir>/tests/{unit,tools}/**/*.test.js'] },
     ...['ios', 'android'].flatMap((os) => [services(os), screens(os)]),

@@ -27,7 +27,9 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
       await control.scrollIntoViewIfNeeded().catch(() => {});
       const { x, y, width, height } = (await control.boundingBox()) ?? {};
       const isFar = Math.hypot(x + width / 2 - lastTap.x, y + height / 2 - lastTap.y) > 2 * DOUBLE_TAP.points;
-      if (!isFar) await page.waitForTimeout(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
+      // A control that is cut off by the window's edge is not tapped in its middle.
+      const isWhole = y >= 0 && y + height <= page.viewportSize().height;
+      if (!isFar || !isWhole) await page.waitForTimeout(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
     }
     await control.click();
     lastTap = { ...(await page.evaluate(() => globalThis.lastClick)), at: Date.now() };

@@ -45,7 +45,9 @@ export default {
   async 'tags and a note given to a result are kept, and a tag can be renamed and removed'(app) {
     await getLive(app);
     await record(app, [6]);
+    await app.sees(/^Your usual range needs/);
     await app.toggle('Morning');
+    await app.offersSwitch('Morning', true);
     await app.doesNotSee('Caffeine');
     await app.press('More tags');
     await app.toggle('Caffeine');
