@@ -24,12 +24,11 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
   /** A person reads a control before tapping it, so two taps in one place do not make a double tap. */
   async function tap(control) {
     if (Date.now() - lastTap?.at < DOUBLE_TAP.ms) {
-      await control.scrollIntoViewIfNeeded().catch(() => {});
+      // This scrolls it to where the tap will land, which may be out from under a toast.
+      await control.hover();
       const { x, y, width, height } = (await control.boundingBox()) ?? {};
       const isFar = Math.hypot(x + width / 2 - lastTap.x, y + height / 2 - lastTap.y) > 2 * DOUBLE_TAP.points;
-      // A control that is cut off by the window's edge is not tapped in its middle.
-      const isWhole = y >= 0 && y + height <= page.viewportSize().height;
-      if (!isFar || !isWhole) await page.waitForTimeout(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
+      if (!isFar) await page.waitForTimeout(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
     }
     await control.click();
     lastTap = { ...(await page.evaluate(() => globalThis.lastClick)), at: Date.now() };
