@@ -1,6 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
+const MOST_FRAMES = 60;
+
 /** A browser gives a covered screen no size, so a list that renders there forgets its rows' heights. This undoes that. */
 export function useKeptPlace(list) {
   const navigation = useNavigation();
@@ -18,8 +20,13 @@ export function useKeptPlace(list) {
     useCallback(() => {
       const wanted = place.current;
       if (!wanted) return undefined;
-      // By then the list has measured itself again.
-      const frame = requestAnimationFrame(() => list.current.scrollToIndex(wanted));
+      // The list needs a frame or a few to measure itself again, and until then it has no length to scroll along.
+      let framesLeft = MOST_FRAMES;
+      let frame = requestAnimationFrame(function goBack() {
+        const { scrollHeight, clientHeight } = list.current?.getScrollableNode() ?? {};
+        if (scrollHeight > clientHeight) list.current.scrollToIndex(wanted);
+        else if (--framesLeft > 0) frame = requestAnimationFrame(goBack);
+      });
       return () => cancelAnimationFrame(frame);
     }, [list]),
   );
