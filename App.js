@@ -22,7 +22,7 @@ import Text from './components/Text';
 import Announcements from './navigation/Announcements';
 import RootNavigator from './navigation/RootNavigator';
 import { explain } from './rules/errors';
-import { createLaunchStore } from './state/launch';
+import { createLaunchStore } from './state/app/launch';
 import { StoresContext } from './state/storesContext';
 import { APP_WIDTH } from './theme/spacing';
 import ThemeProvider from './theme/ThemeProvider';

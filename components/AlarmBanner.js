@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { describeAlarm } from '../rules/alarms';
+import { describeAlarm } from '../rules/limits/alarms';
 import { APP_WIDTH, SPACE } from '../theme/spacing';
 import Banner from './Banner';
 import { useTypeStyle } from './Text';

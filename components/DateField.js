@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
-import { dateInWords } from '../rules/dateWords';
+import { dateInWords } from '../rules/text/dateWords';
 import Chip from './Chip';
 import Row from './Row';
 import Text from './Text';

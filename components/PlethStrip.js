@@ -1,7 +1,7 @@
 import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { DRAW_MS, SHEET_MS, SHEET_OVERLAP_MS } from '../rules/plethTrace';
+import { DRAW_MS, SHEET_MS, SHEET_OVERLAP_MS } from '../rules/live/plethTrace';
 import { useColors } from '../theme/useColors';
 import Glide from './Glide';
 import { useReducedMotion } from './useReducedMotion';

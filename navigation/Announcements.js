@@ -6,7 +6,7 @@ import { announce } from '../components/announce';
 import Card from '../components/Card';
 import Text from '../components/Text';
 import { useReducedMotion } from '../components/useReducedMotion';
-import { describeAlarm } from '../rules/alarms';
+import { describeAlarm } from '../rules/limits/alarms';
 import { describeOutcome } from '../screens/recording/recorderWords';
 import { useRecorderMessage } from '../screens/recording/useOpenSession';
 import { useSelect, useStores } from '../state/storesContext';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useConfirm } from '../components/Dialog';
 import LeftOut from '../screens/backup/LeftOut';
-import { findProfile } from '../state/profiles';
+import { findProfile } from '../state/profiles/profiles';
 import { useSelect, useStores } from '../state/storesContext';
 
 const UNFINISHED = {

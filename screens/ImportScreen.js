@@ -6,7 +6,7 @@ import Message from '../components/Message';
 import Page from '../components/Page';
 import Progress from '../components/Progress';
 import Text from '../components/Text';
-import { findProfile } from '../state/profiles';
+import { findProfile } from '../state/profiles/profiles';
 import { useSelect } from '../state/storesContext';
 import DateQuestion from './importing/DateQuestion';
 import ImportOutcome from './importing/ImportOutcome';

@@ -8,7 +8,7 @@ import Notice from '../components/Notice';
 import Page from '../components/Page';
 import Text from '../components/Text';
 import { SENSORS, sensorOfModel } from '../rules/sensors/catalogue';
-import { isRunning } from '../state/recorder';
+import { isRunning } from '../state/recording/recorder';
 import { useCommands, useSelect } from '../state/storesContext';
 import { useAttempt } from './hooks/useAttempt';
 import SensorCard from './sensor/SensorCard';

@@ -5,7 +5,7 @@ import Page from '../components/Page';
 import Row from '../components/Row';
 import Text from '../components/Text';
 import { PARAMETER } from '../rules/parameters';
-import { counts } from '../rules/readings';
+import { counts } from '../rules/samples/readings';
 import { useSelect, useStores } from '../state/storesContext';
 import { DISCLAIMER, PVI_GUIDANCE, TOPICS } from './info/infoText';
 import { useReading } from './live/current';

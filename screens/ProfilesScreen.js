@@ -4,7 +4,7 @@ import { ReadFailure } from '../components/Message';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
-import { plural } from '../rules/wording';
+import { plural } from '../rules/text/wording';
 import { useActions, useCommands, useSelect, useStores } from '../state/storesContext';
 import { useDeleteDamagedFiles } from './backup/useDeleteDamagedFiles';
 import DemoButton from './demo/DemoButton';

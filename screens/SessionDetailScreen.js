@@ -6,7 +6,7 @@ import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import Row, { Fact, Fill } from '../components/Row';
 import Text from '../components/Text';
-import { describeCaveats } from '../rules/sessionWords';
+import { describeCaveats } from '../rules/sessions/sessionWords';
 import { useStores } from '../state/storesContext';
 import SyncStatus from './health/SyncStatus';
 import { useLatest } from './hooks/useLatest';

@@ -5,7 +5,7 @@ import ListRow, { ListCard } from '../components/ListRow';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
 import Text from '../components/Text';
-import { formatDate } from '../rules/time';
+import { formatDate } from '../rules/text/time';
 import { useActions, useSelect, useStores } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
 import DemoButton from './demo/DemoButton';

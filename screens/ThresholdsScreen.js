@@ -1,8 +1,8 @@
 import Page from '../components/Page';
 import Text from '../components/Text';
 import { PARAMETERS } from '../rules/parameters';
+import { thresholdsOf } from '../state/limits/thresholds';
 import { useSelect } from '../state/storesContext';
-import { thresholdsOf } from '../state/thresholds';
 import { useActiveProfile, useUnits } from './hooks/selections';
 import ThresholdForm from './thresholds/ThresholdForm';
 import { useLimitsForm } from './thresholds/useLimitsForm';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import { explain } from '../rules/errors';
-import { recordingOf } from '../rules/trim';
+import { recordingOf } from '../rules/sessions/trim';
 import { useStores } from '../state/storesContext';
 import { useSessionCharts } from './charts/useSessionCharts';
 import { useQuery } from './hooks/useQuery';

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
-import { setUses24HourClock } from '../rules/time';
+import { setUses24HourClock } from '../rules/text/time';
 
 /** The switch is in the phone's settings, so it can only have changed when the app comes back. */
 export function follow24HourSwitch() {

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { roundTo } from '../parameters';
-import { formatDayAndMonth, formatElapsed, formatMonthAndYear, formatTime, formatter, offsetAt } from '../time';
+import { formatDayAndMonth, formatElapsed, formatMonthAndYear, formatTime, formatter, offsetAt } from '../text/time';
 
 // `tickSets` are the ways to label an x axis, fullest first. Each is a function that gives a list of `{ x, label }`.
 

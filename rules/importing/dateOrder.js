@@ -1,6 +1,6 @@
 import { secondsInDay } from 'date-fns/constants';
-import { dateOfDay } from '../dateRanges';
 import { refuseIf } from '../errors';
+import { dateOfDay } from '../trends/dateRanges';
 import { dayOf } from './dates';
 
 // An order is 'dmy' or 'mdy'.

@@ -1,6 +1,6 @@
 import { PARAMETERS_WITH_CONFIDENCE } from '../parameters';
-import { bytesToStore } from '../space';
-import { sum } from '../statistics';
+import { bytesToStore } from '../storage/diskSpace';
+import { sum } from '../trends/statistics';
 import { withoutCovered } from './overlap';
 
 /**

@@ -1,5 +1,5 @@
 import { refuseIf } from '../errors';
-import { MIN_VALID_SAMPLES } from '../readings';
+import { MIN_VALID_SAMPLES } from '../samples/readings';
 import { createSplitter } from './csvRows';
 import { questionOf, settleOrder, withoutStrayDates } from './dateOrder';
 import { createRunGatherer } from './runs';

@@ -1,8 +1,8 @@
 import { secondsInDay } from 'date-fns/constants';
-import { MIN_VALID_SAMPLES } from '../readings';
+import { LAST_SECOND, breakSecondsAfter } from '../recording/sessionEnd';
+import { MIN_VALID_SAMPLES } from '../samples/readings';
 import { COLUMNS, hasSampleAt } from '../samples/track';
-import { LAST_SECOND, breakSecondsAfter } from '../sessionEnd';
-import { findClockChange } from '../time';
+import { findClockChange } from '../text/time';
 import { createInstantFinder } from './instants';
 
 /** Whether a valid sample still belongs to a session. Both are seconds from its start. */

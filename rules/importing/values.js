@@ -1,5 +1,5 @@
 import { PARAMETERS } from '../parameters';
-import { isValidSample, toReading } from '../readings';
+import { isValidSample, toReading } from '../samples/readings';
 import { createTrack, setSample } from '../samples/track';
 
 const MOST_REMEMBERED = 5000;

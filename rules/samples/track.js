@@ -1,5 +1,5 @@
 import { PARAMETERS, mapParameters } from '../parameters';
-import { VITAL_PARAMETERS, quality } from '../readings';
+import { VITAL_PARAMETERS, quality } from './readings';
 
 // A *track* holds a session's samples by second: `{ seconds, flags }`, and an array of values for each parameter.
 // Its arrays are stored as they are, so what follows is part of the file format. A value is a whole number of its

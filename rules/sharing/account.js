@@ -1,7 +1,7 @@
 import { passableLimits } from '../charts/valueScale';
 import { PARAMETERS, formatValue, withUnit } from '../parameters';
-import { isolate } from '../textDirection';
-import { listed } from '../wording';
+import { isolate } from '../text/textDirection';
+import { listed } from '../text/wording';
 import { rangeAccount } from './rangeAccount';
 import { sessionAccount } from './sessionAccount';
 

@@ -1,9 +1,9 @@
 import { sessionChart } from '../charts/chartData';
 import { trendChart } from '../charts/trendChart';
-import { MEASURE, formatMeasure, fullNameOf, limitOf, nameOf } from '../measures';
 import { MISSING, withUnit } from '../parameters';
-import { describeDaily } from '../trendWords';
-import { capitalised } from '../wording';
+import { capitalised } from '../text/wording';
+import { MEASURE, formatMeasure, fullNameOf, limitOf, nameOf } from '../trends/measures';
+import { describeDaily } from '../trends/trendWords';
 
 // What the accounts of a session and of a range have in common. A chart is `{ heading, chart, measure, limit }`,
 // and a trend's also says what its `daily` value is.

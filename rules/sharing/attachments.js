@@ -1,4 +1,4 @@
-import { fileStamp } from '../time';
+import { fileStamp } from '../text/time';
 import { samplesCsvBytes } from './samplesCsv';
 import { sessionsCsvBytes } from './sessionsCsv';
 

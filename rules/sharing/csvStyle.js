@@ -1,4 +1,4 @@
-import { formatOffset, localTimestamp } from '../time';
+import { formatOffset, localTimestamp } from '../text/time';
 
 /** Where a comma is the decimal mark, a spreadsheet expects a semicolon between cells. */
 export const separatorOf = ({ decimalComma }) => (decimalComma ? ';' : ',');

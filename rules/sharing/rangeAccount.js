@@ -1,8 +1,8 @@
-import { MEASURE, formatMeasure } from '../measures';
-import { nounOfKind, pluralOfKind } from '../sessionKinds';
-import { isolate } from '../textDirection';
-import { datesInWords, describeChange, describeCounts, describeFinding, describeUnclear } from '../trendWords';
-import { listed, plural } from '../wording';
+import { nounOfKind, pluralOfKind } from '../sessions/sessionKinds';
+import { isolate } from '../text/textDirection';
+import { listed, plural } from '../text/wording';
+import { MEASURE, formatMeasure } from '../trends/measures';
+import { datesInWords, describeChange, describeCounts, describeFinding, describeUnclear } from '../trends/trendWords';
 import { chartOfTrend, measureRow } from './accountParts';
 import { rangeDetails } from './rangeDetails';
 

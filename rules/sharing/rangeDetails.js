@@ -1,11 +1,11 @@
-import { dateInWords } from '../dateWords';
-import { MEASURE, measuresOf } from '../measures';
+import { nightMeasures } from '../limits/timeBelow';
 import { PARAMETER } from '../parameters';
-import { KINDS } from '../sessionKinds';
-import { describeDamage, describeWhen, formatShare } from '../sessionWords';
-import { formatDuration, formatTime } from '../time';
-import { nightMeasures } from '../timeBelow';
-import { capitalised } from '../wording';
+import { KINDS } from '../sessions/sessionKinds';
+import { describeDamage, describeWhen, formatShare } from '../sessions/sessionWords';
+import { dateInWords } from '../text/dateWords';
+import { formatDuration, formatTime } from '../text/time';
+import { capitalised } from '../text/wording';
+import { MEASURE, measuresOf } from '../trends/measures';
 import { chartOfSession, chartOfTrend, measureColumn, pulseColumn, testColumns } from './accountParts';
 
 // The pages of a range's report that follow the first.

@@ -1,7 +1,7 @@
 import { PARAMETERS_WITH_CONFIDENCE, PARAMETERS, mapParameters } from '../parameters';
-import { toReading } from '../readings';
+import { toReading } from '../samples/readings';
 import { sampleAt, trackOf } from '../samples/track';
-import { formatOffset, offsetAt, twoDigits } from '../time';
+import { formatOffset, offsetAt, twoDigits } from '../text/time';
 import { LINE_END, joinFigures, separatorOf, timeCells } from './csvStyle';
 
 // Every cell is a number, a time, a uuid or a fixed word. Nothing that a user typed goes in, so nothing needs quoting.

@@ -1,15 +1,15 @@
 import { hasLine } from '../charts/thinning';
 import { formatMoment } from '../charts/ticks';
-import { MEASURE, formatMeasure } from '../measures';
+import { describeTimeOutside, stretchesOf, worstFirst } from '../limits/stretches';
+import { SIDE_WORD } from '../limits/thresholds';
+import { belowLimit, nightMeasures } from '../limits/timeBelow';
 import { PARAMETER, PARAMETERS, formatValue } from '../parameters';
-import { kindLabel } from '../sessionKinds';
-import { describeCaveats, describeDamage, describeWhen, formatShare } from '../sessionWords';
-import { describeTimeOutside, stretchesOf, worstFirst } from '../stretches';
-import { isolate } from '../textDirection';
-import { SIDE_WORD } from '../thresholds';
-import { formatDuration } from '../time';
-import { belowLimit, nightMeasures } from '../timeBelow';
-import { capitalised } from '../wording';
+import { kindLabel } from '../sessions/sessionKinds';
+import { describeCaveats, describeDamage, describeWhen, formatShare } from '../sessions/sessionWords';
+import { isolate } from '../text/textDirection';
+import { formatDuration } from '../text/time';
+import { capitalised } from '../text/wording';
+import { MEASURE, formatMeasure } from '../trends/measures';
 import { chartOfSession, measureRow, testColumns } from './accountParts';
 
 /** Each band of SpO2 runs from one of these up to the one before. */

@@ -1,6 +1,6 @@
+import { nightMeasures } from '../limits/timeBelow';
 import { PARAMETERS, roundTo } from '../parameters';
-import { offsetAt } from '../time';
-import { nightMeasures } from '../timeBelow';
+import { offsetAt } from '../text/time';
 import { LINE_END, joinFigures, separatorOf, textCell, timeCells } from './csvStyle';
 
 // Without it, Excel reads UTF-8 as some other encoding.

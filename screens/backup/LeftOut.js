@@ -1,7 +1,7 @@
 import FirstFew from '../../components/FirstFew';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { plural } from '../../rules/wording';
+import { plural } from '../../rules/text/wording';
 import { useStores } from '../../state/storesContext';
 import { listParts, nameSession } from './backupWords';
 

@@ -5,7 +5,7 @@ import { ReadFailure, Spinner } from '../../components/Message';
 import Progress from '../../components/Progress';
 import StepTitle from '../../components/StepTitle';
 import Text from '../../components/Text';
-import { plural } from '../../rules/wording';
+import { plural } from '../../rules/text/wording';
 import { useActions, useSelect } from '../../state/storesContext';
 import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';

@@ -1,6 +1,6 @@
-import { isolate } from '../../rules/textDirection';
-import { formatDate, formatDateAndTime } from '../../rules/time';
-import { capitalised, listed, plural } from '../../rules/wording';
+import { isolate } from '../../rules/text/textDirection';
+import { formatDate, formatDateAndTime } from '../../rules/text/time';
+import { capitalised, listed, plural } from '../../rules/text/wording';
 
 const PART_NAMES = {
   sessions: 'an unknown number of sessions',

@@ -8,7 +8,7 @@ import { Pending } from '../../components/Message';
 import { hasLowConfidence } from '../../rules/charts/thinning';
 import { canZoomIn, wholeView } from '../../rules/charts/view';
 import { PARAMETERS } from '../../rules/parameters';
-import { describeDamage } from '../../rules/sessionWords';
+import { describeDamage } from '../../rules/sessions/sessionWords';
 import { SPACE } from '../../theme/spacing';
 import { useAfterPaint } from '../hooks/useAfterPaint';
 import TrimButton from '../trim/TrimButton';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Text, { useTypeStyle } from '../../components/Text';
 import { formatValue, withUnit } from '../../rules/parameters';
-import { counts, shownValue } from '../../rules/readings';
+import { counts, shownValue } from '../../rules/samples/readings';
 import { useUnits } from '../hooks/selections';
 import { trustInWords } from './chartWords';
 

@@ -12,7 +12,7 @@ import { sessionChart } from '../../rules/charts/chartData';
 import { layOutChart } from '../../rules/charts/layout';
 import { frameShapes } from '../../rules/charts/shapes';
 import { reachOf } from '../../rules/charts/view';
-import { quality, shownValue } from '../../rules/readings';
+import { quality, shownValue } from '../../rules/samples/readings';
 import { cursorInWords, figuresInWords } from './chartWords';
 import Readout from './Readout';
 import { useDrawnView } from './useDrawnView';

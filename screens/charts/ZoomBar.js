@@ -5,7 +5,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { canZoomIn, spanOf } from '../../rules/charts/view';
-import { formatDuration } from '../../rules/time';
+import { formatDuration } from '../../rules/text/time';
 import { RADIUS } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';

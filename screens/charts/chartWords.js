@@ -1,10 +1,10 @@
 import { hasLowConfidence } from '../../rules/charts/thinning';
 import { holds, spanOf } from '../../rules/charts/view';
+import { describeTimeOutside } from '../../rules/limits/stretches';
 import { formatValue, withUnit } from '../../rules/parameters';
-import { quality, shownValue } from '../../rules/readings';
-import { describePart, formatShare } from '../../rules/sessionWords';
-import { describeTimeOutside } from '../../rules/stretches';
-import { formatDuration } from '../../rules/time';
+import { quality, shownValue } from '../../rules/samples/readings';
+import { describePart, formatShare } from '../../rules/sessions/sessionWords';
+import { formatDuration } from '../../rules/text/time';
 
 const HOW_FAR = { low: 'down to', high: 'up to' };
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { findStretches, limitsOfSession } from '../../rules/stretches';
-import { createSessionView } from '../../state/sessionView';
+import { findStretches, limitsOfSession } from '../../rules/limits/stretches';
+import { createSessionView } from '../../state/charts/sessionView';
 import { useStores } from '../../state/storesContext';
 import { useLimits } from '../hooks/selections';
 import { useQuery } from '../hooks/useQuery';

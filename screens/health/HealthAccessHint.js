@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { accessProblem } from '../../rules/healthAccess';
+import { accessProblem } from '../../rules/health/healthAccess';
 import { useActions } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 

@@ -1,5 +1,5 @@
-import { listLabels } from '../../rules/healthAccess';
-import { storedAverages } from '../../rules/healthSync';
+import { listLabels } from '../../rules/health/healthAccess';
+import { storedAverages } from '../../rules/health/healthSync';
 
 const TRIES_AGAIN = 'The app tries again each time you open it.';
 

@@ -1,8 +1,8 @@
 import Chip, { Chips } from '../../components/Chip';
 import { useChoose } from '../../components/Dialog';
-import { dateInWords } from '../../rules/dateWords';
-import { KINDS } from '../../rules/sessionKinds';
-import { formatMonthAndYear } from '../../rules/time';
+import { KINDS } from '../../rules/sessions/sessionKinds';
+import { dateInWords } from '../../rules/text/dateWords';
+import { formatMonthAndYear } from '../../rules/text/time';
 import { useActions, useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import MonthGrid from './MonthGrid';

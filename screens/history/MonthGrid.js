@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import Text from '../../components/Text';
-import { formatMonthAndYear, formatter } from '../../rules/time';
+import { formatMonthAndYear, formatter } from '../../rules/text/time';
 
 const formatYear = formatter({ year: 'numeric' });
 const formatMonth = formatter({ month: 'short' });

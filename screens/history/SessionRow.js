@@ -5,7 +5,7 @@ import { useCardStyle } from '../../components/Card';
 import Icon from '../../components/Icon';
 import { Fill } from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import { KINDS } from '../../rules/sessionKinds';
+import { KINDS } from '../../rules/sessions/sessionKinds';
 import { RADIUS, SPACE } from '../../theme/spacing';
 import SessionFacts from './SessionFacts';
 

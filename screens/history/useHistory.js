@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { listKey } from '../../state/history';
+import { listKey } from '../../state/sessions/history';
 import { useSelect } from '../../state/storesContext';
 import { useEffectInView } from '../hooks/useEffectInView';
 import { useTags, withKnownTag } from '../tags/useTags';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { limitsInForce } from '../../rules/thresholds';
-import { activeProfile } from '../../state/profiles';
+import { limitsInForce } from '../../rules/limits/thresholds';
+import { thresholdsOf } from '../../state/limits/thresholds';
+import { activeProfile } from '../../state/profiles/profiles';
 import { useSelect, useStores } from '../../state/storesContext';
-import { thresholdsOf } from '../../state/thresholds';
 
 export const useUnits = () => useSelect('preferences', (state) => state.units);
 

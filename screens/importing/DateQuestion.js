@@ -2,8 +2,8 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import StepTitle from '../../components/StepTitle';
 import Text from '../../components/Text';
-import { dateInWords } from '../../rules/dateWords';
-import { isolate } from '../../rules/textDirection';
+import { dateInWords } from '../../rules/text/dateWords';
+import { isolate } from '../../rules/text/textDirection';
 
 /** Neither answer is the main button, since the app does not guess. */
 export default function DateQuestion({ question, answer, cancel }) {

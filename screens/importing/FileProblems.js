@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Text from '../../components/Text';
-import { plural } from '../../rules/wording';
+import { plural } from '../../rules/text/wording';
 import ShortList from './ShortList';
 
 export default function FileProblems({ problems }) {

@@ -3,8 +3,8 @@ import Card from '../../components/Card';
 import { FieldError } from '../../components/Field';
 import StepTitle from '../../components/StepTitle';
 import Text from '../../components/Text';
-import { isolate } from '../../rules/textDirection';
-import { plural } from '../../rules/wording';
+import { isolate } from '../../rules/text/textDirection';
+import { plural } from '../../rules/text/wording';
 import FileProblems from './FileProblems';
 import { datesOf } from './importWords';
 

@@ -1,6 +1,6 @@
-import { MIN_VALID_SAMPLES } from '../../rules/readings';
-import { formatDate } from '../../rules/time';
-import { plural } from '../../rules/wording';
+import { MIN_VALID_SAMPLES } from '../../rules/samples/readings';
+import { formatDate } from '../../rules/text/time';
+import { plural } from '../../rules/text/wording';
 
 const LEFT_OUT = {
   coveredSessions: (count) => `${plural(count, 'session')} already here, or twice in these files`,

@@ -4,7 +4,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { isRunning } from '../../state/recorder';
+import { isRunning } from '../../state/recording/recorder';
 import { useSelect } from '../../state/storesContext';
 import { DIMMED } from '../../theme/palettes';
 import { APP_WIDTH, SPACE } from '../../theme/spacing';

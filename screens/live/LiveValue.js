@@ -1,5 +1,5 @@
 import ValueCard from '../../components/ValueCard';
-import { quality, shownValue } from '../../rules/readings';
+import { quality, shownValue } from '../../rules/samples/readings';
 import { useUnits } from '../hooks/selections';
 import { useAlarms, useReading } from './current';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import CountdownRing from '../../components/CountdownRing';
 import Text from '../../components/Text';
-import { MINUTE_SECONDS } from '../../rules/sessionEnd';
-import { plural } from '../../rules/wording';
+import { MINUTE_SECONDS } from '../../rules/recording/sessionEnd';
+import { plural } from '../../rules/text/wording';
 import { useActions } from '../../state/storesContext';
 import { useInView } from '../hooks/useInView';
 

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Row from '../../components/Row';
 import Text, { useTypeStyle } from '../../components/Text';
-import { isRunning } from '../../state/recorder';
+import { isRunning } from '../../state/recording/recorder';
 import { useSelect } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import { LARGE_TEXT } from '../../theme/type';

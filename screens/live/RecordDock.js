@@ -4,7 +4,7 @@ import Icon from '../../components/Icon';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { isRunning } from '../../state/recorder';
+import { isRunning } from '../../state/recording/recorder';
 import { useSelect } from '../../state/storesContext';
 import { TOUCH } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import Text from '../../components/Text';
-import { formatDuration } from '../../rules/time';
+import { formatDuration } from '../../rules/text/time';
 import { useActions } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import { describeOutcome } from '../recording/recorderWords';

@@ -1,4 +1,4 @@
-import { isRunning } from '../../state/recorder';
+import { isRunning } from '../../state/recording/recorder';
 import { useSelect } from '../../state/storesContext';
 
 export const useIsMinute = () => useSelect('recorder', (state) => isRunning(state) && state.session.isMinute);

@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import Field, { FieldError } from '../../components/Field';
 import Text from '../../components/Text';
 import { explainUnsaved } from '../../rules/errors';
-import { nameProblem } from '../../rules/typedInput';
+import { nameProblem } from '../../rules/text/typedInput';
 import { useActions } from '../../state/storesContext';
 
 export default function NameStep({ healthSync, onDone }) {

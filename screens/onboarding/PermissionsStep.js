@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { grantedParameters } from '../../rules/healthAccess';
+import { grantedParameters } from '../../rules/health/healthAccess';
 import { useActions, useSelect } from '../../state/storesContext';
 import HealthAccessHint from '../health/HealthAccessHint';
 

@@ -3,7 +3,7 @@ import Card from '../../components/Card';
 import Message from '../../components/Message';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { isUnderWay } from '../../state/restore';
+import { isUnderWay } from '../../state/backup/restore';
 import { useSelect } from '../../state/storesContext';
 import RestoreButton from '../backup/RestoreButton';
 import RestoreSteps from '../backup/RestoreSteps';

@@ -4,7 +4,7 @@ import Pill from '../../components/Pill';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { formatDate } from '../../rules/time';
+import { formatDate } from '../../rules/text/time';
 import { SPACE } from '../../theme/spacing';
 
 export function describeActivity(activity) {

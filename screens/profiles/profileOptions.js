@@ -1,4 +1,4 @@
-import { distinctName } from '../../rules/profileNames';
+import { distinctName } from '../../rules/profiles/profileNames';
 
 /** Each of `profiles` but the one with `exceptId`, as a dialog's options. */
 export const profileOptions = (profiles, exceptId) =>

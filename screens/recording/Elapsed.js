@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Text from '../../components/Text';
-import { formatElapsed } from '../../rules/time';
+import { formatElapsed } from '../../rules/text/time';
 import { useActions } from '../../state/storesContext';
 import { useInView } from '../hooks/useInView';
 

@@ -1,6 +1,6 @@
-import { MIN_VALID_SAMPLES } from '../../rules/readings';
-import { MINUTE_BREAK_SECONDS } from '../../rules/sessionEnd';
-import { formatDateAndTime, formatDuration } from '../../rules/time';
+import { MINUTE_BREAK_SECONDS } from '../../rules/recording/sessionEnd';
+import { MIN_VALID_SAMPLES } from '../../rules/samples/readings';
+import { formatDateAndTime, formatDuration } from '../../rules/text/time';
 
 export const KEEP_SCREEN_ON = 'Keep the screen on and this app open, or the recording may pause.';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { findProfile } from '../../state/profiles';
+import { findProfile } from '../../state/profiles/profiles';
 import { useSelect } from '../../state/storesContext';
 import { describeRecorder, headlineOf } from './recorderWords';
 

@@ -5,7 +5,7 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { PARAMETER } from '../../rules/parameters';
-import { counts } from '../../rules/readings';
+import { counts } from '../../rules/samples/readings';
 import { useActions, useSelect } from '../../state/storesContext';
 import { RADIUS, SPACE } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';

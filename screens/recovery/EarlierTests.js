@@ -1,6 +1,6 @@
 import { Pending } from '../../components/Message';
 import Text from '../../components/Text';
-import { formatDate } from '../../rules/time';
+import { formatDate } from '../../rules/text/time';
 import TestTable from './TestTable';
 import { useComparison } from './useComparison';
 

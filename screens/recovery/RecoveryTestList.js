@@ -3,7 +3,7 @@ import { useState } from 'react';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import { Pending } from '../../components/Message';
-import { formatDate, formatTime } from '../../rules/time';
+import { formatDate, formatTime } from '../../rules/text/time';
 import { useStores } from '../../state/storesContext';
 import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';

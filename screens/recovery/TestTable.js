@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { formatDrop } from '../../rules/recovery';
+import { formatDrop } from '../../rules/recording/recovery';
 import { LARGE_TEXT } from '../../theme/type';
 import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';

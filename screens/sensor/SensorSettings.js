@@ -4,7 +4,7 @@ import { useConfirm } from '../../components/Dialog';
 import { Fact } from '../../components/Row';
 import Text from '../../components/Text';
 import { sensorOfModel } from '../../rules/sensors/catalogue';
-import { isRunning } from '../../state/recorder';
+import { isRunning } from '../../state/recording/recorder';
 import { useCommands, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { describeBattery, linkInBrief } from './sensorWords';

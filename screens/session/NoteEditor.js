@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../components/Dialog';
 import { FieldError, Input } from '../../components/Field';
 import Text from '../../components/Text';
-import { NOTE_LIMIT, characterCount, cleanNote } from '../../rules/typedInput';
+import { NOTE_LIMIT, characterCount, cleanNote } from '../../rules/text/typedInput';
 import { useActions, useSelect } from '../../state/storesContext';
 import { useInView } from '../hooks/useInView';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';

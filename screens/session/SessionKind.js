@@ -1,6 +1,6 @@
 import Chip from '../../components/Chip';
 import { useChoose } from '../../components/Dialog';
-import { CHOOSABLE_KINDS, KINDS } from '../../rules/sessionKinds';
+import { CHOOSABLE_KINDS, KINDS } from '../../rules/sessions/sessionKinds';
 import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import FixedChip from './FixedChip';

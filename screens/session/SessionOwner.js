@@ -1,7 +1,7 @@
 import Chip from '../../components/Chip';
 import { useChoose, useConfirm } from '../../components/Dialog';
-import { mayBeInStore } from '../../rules/healthSync';
-import { findProfile } from '../../state/profiles';
+import { mayBeInStore } from '../../rules/health/healthSync';
+import { findProfile } from '../../state/profiles/profiles';
 import { useActions, useCommands, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { profileOptions } from '../profiles/profileOptions';

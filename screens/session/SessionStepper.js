@@ -3,8 +3,8 @@ import { IconButton } from '../../components/Button';
 import { FieldError } from '../../components/Field';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
-import { nounOfKind } from '../../rules/sessionKinds';
-import { describeWhen } from '../../rules/sessionWords';
+import { nounOfKind } from '../../rules/sessions/sessionKinds';
+import { describeWhen } from '../../rules/sessions/sessionWords';
 import { useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 

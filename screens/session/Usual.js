@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Text from '../../components/Text';
-import { MEASURE, formatMeasure } from '../../rules/measures';
+import { MEASURE, formatMeasure } from '../../rules/trends/measures';
 import { useUnits } from '../hooks/selections';
 import UsualBand from '../usual/UsualBand';
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useConfirm } from '../../components/Dialog';
-import { mayBeInStore } from '../../rules/healthSync';
-import { formatDateAndTime } from '../../rules/time';
+import { mayBeInStore } from '../../rules/health/healthSync';
+import { formatDateAndTime } from '../../rules/text/time';
 import { useActions, useCommands } from '../../state/storesContext';
 import { useDeleteDamagedFiles } from '../backup/useDeleteDamagedFiles';
 import { useAttempt } from '../hooks/useAttempt';

@@ -2,8 +2,8 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
 import { MOST_SHEET_ROWS, sampleCountOf } from '../../rules/sharing/samplesCsv';
-import { formatBytes } from '../../rules/space';
-import { plural } from '../../rules/wording';
+import { formatBytes } from '../../rules/storage/diskSpace';
+import { plural } from '../../rules/text/wording';
 import { useActions } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 

@@ -2,8 +2,8 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
-import { formatDateAndTime } from '../../rules/time';
-import { plural } from '../../rules/wording';
+import { formatDateAndTime } from '../../rules/text/time';
+import { plural } from '../../rules/text/wording';
 import { useActions, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 

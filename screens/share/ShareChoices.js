@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import Choices from '../../components/Choices';
 import Text from '../../components/Text';
-import { KINDS } from '../../rules/sessionKinds';
+import { KINDS } from '../../rules/sessions/sessionKinds';
 
 const FORMATS = [
   { key: 'pdf', label: 'PDF' },

@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import Text from '../../components/Text';
 import { draftOf, firstChoices } from '../../rules/sharing/draft';
 import { reportPage } from '../../rules/sharing/reportPage';
-import { findProfile } from '../../state/profiles';
+import { findProfile } from '../../state/profiles/profiles';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
 import { PRINT } from '../../theme/palettes';
 import { useUnits } from '../hooks/selections';

@@ -3,7 +3,7 @@ import { IconButton } from '../../components/Button';
 import { useConfirm } from '../../components/Dialog';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
-import { isolate } from '../../rules/textDirection';
+import { isolate } from '../../rules/text/textDirection';
 import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import TagField from './TagField';

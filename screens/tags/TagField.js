@@ -4,7 +4,7 @@ import { IconButton } from '../../components/Button';
 import { FieldError, Input } from '../../components/Field';
 import Row, { Fill } from '../../components/Row';
 import { Refusal, explainUnsaved } from '../../rules/errors';
-import { cleanTag } from '../../rules/tags';
+import { cleanTag } from '../../rules/sessions/tags';
 import { useActions } from '../../state/storesContext';
 import { useInView } from '../hooks/useInView';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import { FieldError } from '../../components/Field';
-import { firstFewTags, isStandardTag } from '../../rules/tags';
+import { firstFewTags, isStandardTag } from '../../rules/sessions/tags';
 import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useQuery } from '../hooks/useQuery';

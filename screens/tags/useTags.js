@@ -1,4 +1,4 @@
-import { STANDARD_TAGS } from '../../rules/tags';
+import { STANDARD_TAGS } from '../../rules/sessions/tags';
 import { useStores } from '../../state/storesContext';
 import { useQuery } from '../hooks/useQuery';
 

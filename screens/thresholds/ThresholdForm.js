@@ -7,9 +7,9 @@ import RepeatButton from '../../components/RepeatButton';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Toggle from '../../components/Toggle';
+import { stepThreshold } from '../../rules/limits/thresholds';
+import { SIDES } from '../../rules/limits/typedLimits';
 import { formatValue } from '../../rules/parameters';
-import { stepThreshold } from '../../rules/thresholds';
-import { SIDES } from '../../rules/typedLimits';
 
 const SIDE_NAMES = { low: 'Low', high: 'High' };
 

@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '../../components/Dialog';
 import { explainUnsaved } from '../../rules/errors';
+import { defaultThreshold, stepThreshold } from '../../rules/limits/thresholds';
+import { SIDES, readTypedLimits } from '../../rules/limits/typedLimits';
 import { PARAMETERS, formatValue, mapParameters } from '../../rules/parameters';
-import { defaultThreshold, stepThreshold } from '../../rules/thresholds';
-import { SIDES, readTypedLimits } from '../../rules/typedLimits';
+import { thresholdsOf } from '../../state/limits/thresholds';
 import { useActions, useStores } from '../../state/storesContext';
-import { thresholdsOf } from '../../state/thresholds';
 import { useInView } from '../hooks/useInView';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 

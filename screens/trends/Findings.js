@@ -4,10 +4,10 @@ import Card, { Divider } from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
-import { findingsOf } from '../../rules/findings';
-import { pluralOfKind } from '../../rules/sessionKinds';
-import { NEEDED_ON_EACH_SIDE } from '../../rules/statistics';
-import { describeCounts, describeUnclear, findingInParts } from '../../rules/trendWords';
+import { pluralOfKind } from '../../rules/sessions/sessionKinds';
+import { findingsOf } from '../../rules/trends/findings';
+import { NEEDED_ON_EACH_SIDE } from '../../rules/trends/statistics';
+import { describeCounts, describeUnclear, findingInParts } from '../../rules/trends/trendWords';
 import { useAfterPaint } from '../hooks/useAfterPaint';
 
 function Finding({ finding, kind, limits }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Card';
 import Text from '../../components/Text';
-import { nightFigures } from '../../rules/trendWords';
+import { nightFigures } from '../../rules/trends/trendWords';
 import { SPACE } from '../../theme/spacing';
 import { useTextScale } from '../../theme/useTextScale';
 import { useUnits } from '../hooks/selections';

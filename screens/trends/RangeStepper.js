@@ -6,8 +6,8 @@ import { useChoose } from '../../components/Dialog';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { dateOfDay, rangeBetween, stepRange } from '../../rules/dateRanges';
-import { datesInWords } from '../../rules/trendWords';
+import { dateOfDay, rangeBetween, stepRange } from '../../rules/trends/dateRanges';
+import { datesInWords } from '../../rules/trends/trendWords';
 
 const [BACK, FORWARD] = I18nManager.isRTL ? ['chevron-forward', 'chevron-back'] : ['chevron-back', 'chevron-forward'];
 

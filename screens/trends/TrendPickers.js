@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import { useChoose } from '../../components/Dialog';
-import { fullNameOf, measuresOf } from '../../rules/measures';
-import { KINDS } from '../../rules/sessionKinds';
+import { KINDS } from '../../rules/sessions/sessionKinds';
+import { fullNameOf, measuresOf } from '../../rules/trends/measures';
 import { useTags } from '../tags/useTags';
 
 const ANY_TAG = { key: null, label: 'Any tag' };

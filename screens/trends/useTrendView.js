@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { datesOf, reachOf } from '../../rules/dateRanges';
-import { measuresOf } from '../../rules/measures';
+import { datesOf, reachOf } from '../../rules/trends/dateRanges';
+import { measuresOf } from '../../rules/trends/measures';
 import { useStores } from '../../state/storesContext';
 import { useLimits } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';

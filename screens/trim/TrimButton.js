@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
-import { canTrim, partOf } from '../../rules/trim';
+import { canTrim, partOf } from '../../rules/sessions/trim';
 import { TOUCH } from '../../theme/spacing';
 
 /** Leads to the trim of a session that can have one. It opens at the charts' cursor, if they have one. */

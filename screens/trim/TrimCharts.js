@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { TOUCH_ACTION } from '../../components/charts/gestures';
 import { canZoomIn, wholeView } from '../../rules/charts/view';
-import { VITAL_PARAMETERS } from '../../rules/readings';
+import { VITAL_PARAMETERS } from '../../rules/samples/readings';
 import SessionChart from '../charts/SessionChart';
 import { useChartMotion } from '../charts/useChartMotion';
 import ZoomBar from '../charts/ZoomBar';

@@ -11,10 +11,10 @@ import { formatMoment } from '../../rules/charts/ticks';
 import { isSameView, spanOf } from '../../rules/charts/view';
 import { PARAMETER } from '../../rules/parameters';
 import { figuresOf, sliceTrack } from '../../rules/samples/track';
-import { describeDamage } from '../../rules/sessionWords';
-import { formatDuration } from '../../rules/time';
-import { keepablePart, partOf, trimProblem } from '../../rules/trim';
-import { createTrimEnds } from '../../state/trimEnds';
+import { describeDamage } from '../../rules/sessions/sessionWords';
+import { keepablePart, partOf, trimProblem } from '../../rules/sessions/trim';
+import { formatDuration } from '../../rules/text/time';
+import { createTrimEnds } from '../../state/sessions/trimEnds';
 import TrimCharts from './TrimCharts';
 
 const SIDES = [

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Text from '../../components/Text';
-import { formatMeasure } from '../../rules/measures';
-import { formatBand } from '../../rules/usualRange';
+import { formatMeasure } from '../../rules/trends/measures';
+import { formatBand } from '../../rules/trends/usualRange';
 import { useColors } from '../../theme/useColors';
 
 const DOT = 14;

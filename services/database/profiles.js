@@ -1,5 +1,5 @@
 import { refuseIf } from '../../rules/errors';
-import { takenNameProblem } from '../../rules/profileNames';
+import { takenNameProblem } from '../../rules/profiles/profileNames';
 import { WAITING } from './healthRemovals';
 
 /** Oldest first. */

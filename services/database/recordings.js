@@ -1,5 +1,5 @@
 import { ARRIVAL_COLUMNS, arrivalRows } from '../../rules/samples/arrivalRows';
-import { findClockChange } from '../../rules/time';
+import { findClockChange } from '../../rules/text/time';
 import { flush } from './connection';
 import { withRoom } from './reserve';
 import { addSession } from './sessionWrites';

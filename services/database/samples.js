@@ -1,8 +1,8 @@
 import { Damage } from '../../rules/errors';
+import { LAST_SECOND } from '../../rules/recording/sessionEnd';
 import { lostSpans, unpackPieces } from '../../rules/samples/pieces';
 import { sliceTrack } from '../../rules/samples/track';
-import { LAST_SECOND } from '../../rules/sessionEnd';
-import { partOf } from '../../rules/trim';
+import { partOf } from '../../rules/sessions/trim';
 import { readPieces } from './pieces';
 import { findSession } from './sessionRows';
 

@@ -1,8 +1,8 @@
-import { recoveryResult, LAST_TEST_SECOND } from '../../rules/recovery';
+import { recoveryResult, LAST_TEST_SECOND } from '../../rules/recording/recovery';
+import { summarise } from '../../rules/samples/summariser';
 import { samplesOf, sliceTrack } from '../../rules/samples/track';
-import { LONG_SECONDS, dateOf, guessKind } from '../../rules/sessionKinds';
-import { summarise } from '../../rules/summariser';
-import { offsetAt } from '../../rules/time';
+import { LONG_SECONDS, dateOf, guessKind } from '../../rules/sessions/sessionKinds';
+import { offsetAt } from '../../rules/text/time';
 import { writePieces } from './pieces';
 import { insertSession, updateSession } from './sessionRows';
 import { attachTags } from './tags';

@@ -1,7 +1,7 @@
 import { isSameView, wholeView } from '../../rules/charts/view';
 import { refuseIf } from '../../rules/errors';
-import { CHOOSABLE_KINDS } from '../../rules/sessionKinds';
-import { keepablePart, partOf, trimProblem } from '../../rules/trim';
+import { CHOOSABLE_KINDS } from '../../rules/sessions/sessionKinds';
+import { keepablePart, partOf, trimProblem } from '../../rules/sessions/trim';
 import { readTrack } from './samples';
 import { SELECT_SESSIONS, findSession, toSession, touchSession } from './sessionRows';
 import { addSession, keepPart, showTestsFor } from './sessionWrites';

@@ -1,6 +1,6 @@
 import { refuseIf } from '../../rules/errors';
+import { thresholdProblem } from '../../rules/limits/thresholds';
 import { PARAMETER } from '../../rules/parameters';
-import { thresholdProblem } from '../../rules/thresholds';
 
 /** The small tables: config, devices and thresholds. */
 export function settingTables(connection) {

@@ -1,5 +1,5 @@
 import { refuseIf } from '../../rules/errors';
-import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/tags';
+import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/sessions/tags';
 import { wipeOldTags } from './erasing';
 import { findSession, touchSession, touchSessions } from './sessionRows';
 import { replaceTrendTag } from './trends';

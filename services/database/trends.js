@@ -1,7 +1,7 @@
+import { placeOfLimit } from '../../rules/limits/timeBelow';
 import { PARAMETERS } from '../../rules/parameters';
-import { KINDS } from '../../rules/sessionKinds';
-import { placeOfLimit } from '../../rules/timeBelow';
-import { USUAL } from '../../rules/usualRange';
+import { KINDS } from '../../rules/sessions/sessionKinds';
+import { USUAL } from '../../rules/trends/usualRange';
 
 // The index sessions_for_trends holds all of these, so a long range does not read the table.
 const STORED = `key, local_date, pr_drop, spo2_min, spo2_below, ${PARAMETERS.map(({ key }) => `${key}_avg, ${key}_count`)}`;

@@ -1,4 +1,4 @@
-import { isWritable } from '../../rules/healthSync';
+import { isWritable } from '../../rules/health/healthSync';
 import { createEmitter } from '../emitter';
 
 /** Never undefined, and the same at each try, so that a later write replaces a record and never adds another. */

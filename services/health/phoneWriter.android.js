@@ -8,7 +8,7 @@ import {
   openHealthConnectSettings,
   requestPermission,
 } from 'react-native-health-connect';
-import { accessOf } from '../../rules/healthAccess';
+import { accessOf } from '../../rules/health/healthAccess';
 import { createHealthWriter } from './healthWriter';
 
 const STORE_STATES = { 1: 'missing', 2: 'needsUpdate', 3: 'available' };

@@ -6,7 +6,7 @@ import {
   saveQuantitySample,
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
-import { accessOf } from '../../rules/healthAccess';
+import { accessOf } from '../../rules/health/healthAccess';
 import { roundTo } from '../../rules/parameters';
 import { createHealthWriter } from './healthWriter';
 

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
-import { hasValues } from '../../rules/readings';
-import { createLatenessWatch } from '../../rules/sampling/lateness';
+import { createLatenessWatch } from '../../rules/recording/lateness';
+import { hasValues } from '../../rules/samples/readings';
 import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { createFrameFinder } from '../../rules/sensors/framing';
 import { createBleConnection } from './bleConnection.native';

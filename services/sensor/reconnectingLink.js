@@ -1,4 +1,4 @@
-import { hasValues } from '../../rules/readings';
+import { hasValues } from '../../rules/samples/readings';
 import { openWatchedLink } from './watchedLink';
 
 const BACK_OFF_MS = [500, 1000, 2000, 4000];

@@ -1,11 +1,11 @@
-import { UNREACHABLE, grantedKeys, isStoreDown } from '../../rules/healthAccess';
+import { UNREACHABLE, grantedKeys, isStoreDown } from '../../rules/health/healthAccess';
 import {
   afterWrite,
   hasWritableAverage,
   mayStillLand,
   presentParameters,
   writableAverages,
-} from '../../rules/healthSync';
+} from '../../rules/health/healthSync';
 
 const ANSWER_MS = 30_000;
 

@@ -1,5 +1,5 @@
-import { createFiling } from '../../rules/sampling/filing';
-import { canBeSaved } from '../../rules/sessionEnd';
+import { createFiling } from '../../rules/recording/filing';
+import { canBeSaved } from '../../rules/recording/sessionEnd';
 
 const NOTHING_TO_WRITE = { isEmpty: () => true, pause() {}, resume() {} };
 

@@ -1,7 +1,7 @@
-import { isValidSample } from '../../rules/readings';
-import { BACKLOG_WAIT_MS, createBacklogWatch } from '../../rules/sampling/backlogWatch';
-import { createFiling } from '../../rules/sampling/filing';
-import { MINUTE_SECONDS } from '../../rules/sessionEnd';
+import { BACKLOG_WAIT_MS, createBacklogWatch } from '../../rules/recording/backlogWatch';
+import { createFiling } from '../../rules/recording/filing';
+import { MINUTE_SECONDS } from '../../rules/recording/sessionEnd';
+import { isValidSample } from '../../rules/samples/readings';
 import { createArrivalQueue } from './arrivalQueue';
 
 // The reading for a session's last second can come this long after that second began.

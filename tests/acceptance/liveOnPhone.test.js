@@ -2,7 +2,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import { AccessibilityInfo, Animated, Modal, Platform } from 'react-native';
-import { SHEET_MS } from '../../rules/plethTrace';
+import { SHEET_MS } from '../../rules/live/plethTrace';
 import { foregroundHost } from '../fakes/notifyKit';
 import { addDays, getLive, send, stream } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';

@@ -1,4 +1,4 @@
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { FRAME } from './flows';
 
 /** 22:50 on the 4th, in a zone an hour east of UTC. */

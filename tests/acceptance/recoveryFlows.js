@@ -1,4 +1,4 @@
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { FRAME, send, stream } from './flows';
 
 const DAY_MS = 86_400_000;

@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 import { sessionChart } from '../../rules/charts/chartData';
 import { wholeView } from '../../rules/charts/view';
-import { sessionDates } from '../../rules/dateWords';
+import { stretchesOf } from '../../rules/limits/stretches';
+import { DEFAULT_THRESHOLDS } from '../../rules/limits/thresholds';
 import { PARAMETER } from '../../rules/parameters';
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
-import { describeWhen } from '../../rules/sessionWords';
-import { stretchesOf } from '../../rules/stretches';
-import { DEFAULT_THRESHOLDS } from '../../rules/thresholds';
-import { formatDuration } from '../../rules/time';
+import { describeWhen } from '../../rules/sessions/sessionWords';
+import { sessionDates } from '../../rules/text/dateWords';
+import { formatDuration } from '../../rules/text/time';
 import { describeStretch } from '../../screens/charts/chartWords';
-import { createSessionView } from '../../state/sessionView';
+import { createSessionView } from '../../state/charts/sessionView';
 import { RESTING, createPhone } from '../support/phone';
 import { draftFor, rowsOf, send, subjectFor, wordsOf } from '../support/sharing';
 

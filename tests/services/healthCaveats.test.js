@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { standingOf } from '../../rules/healthSync';
+import { standingOf } from '../../rules/health/healthSync';
 import { healthStore } from '../fakes/healthStore';
 import { backUpTo, restoreFrom } from '../support/backups';
 import { createPhone } from '../support/phone';

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
-import { accessProblem } from '../../rules/healthAccess';
-import { isWorthSending } from '../../rules/healthSync';
+import { accessProblem } from '../../rules/health/healthAccess';
+import { isWorthSending } from '../../rules/health/healthSync';
 import { healthStore } from '../fakes/healthStore';
 import { life } from '../fakes/life';
 import { disk } from '../fakes/sqliteNative';

@@ -1,5 +1,5 @@
 // On both platforms.
-import { grantedKeys } from '../../rules/healthAccess';
+import { grantedKeys } from '../../rules/health/healthAccess';
 import { createPhoneWriter as createAndroidWriter } from '../../services/health/phoneWriter.android';
 import { createPhoneWriter as createIosWriter } from '../../services/health/phoneWriter.ios';
 import { createStandInWriter } from '../../services/health/standInWriter';

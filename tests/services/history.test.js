@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { STANDARD_TAGS } from '../../rules/tags';
+import { STANDARD_TAGS } from '../../rules/sessions/tags';
 import { createPhone } from '../support/phone';
 import { storeSession } from '../support/storedSessions';
 

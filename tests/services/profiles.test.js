@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { distinctName, freeName, sameName } from '../../rules/profileNames';
-import { nameProblem } from '../../rules/typedInput';
+import { distinctName, freeName, sameName } from '../../rules/profiles/profileNames';
+import { nameProblem } from '../../rules/text/typedInput';
 import { disk } from '../fakes/sqliteNative';
 import { DATABASE, createPhone } from '../support/phone';
 

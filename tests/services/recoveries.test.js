@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
-import { localDate } from '../../rules/time';
+import { localDate } from '../../rules/text/time';
 import { RESTING, createPhone } from '../support/phone';
 
 const START = Date.UTC(2026, 11, 1);

@@ -1,4 +1,4 @@
-import { STANDARD_TAGS, firstFewTags } from '../../rules/tags';
+import { STANDARD_TAGS, firstFewTags } from '../../rules/sessions/tags';
 import { createPhone } from '../support/phone';
 
 let phone;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { dateOfDay, datesOf } from '../../rules/dateRanges';
 import { trackOf } from '../../rules/samples/track';
+import { dateOfDay, datesOf } from '../../rules/trends/dateRanges';
 import { generateHistory } from '../../services/sensor/standInHistory';
 import { disk } from '../fakes/sqliteNative';
 import { createPhone } from '../support/phone';

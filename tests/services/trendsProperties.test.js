@@ -1,9 +1,9 @@
 // Trends and the usual range against a plain calculation from the frames, over random histories.
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
-import { datesOf } from '../../rules/dateRanges';
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
+import { datesOf } from '../../rules/trends/dateRanges';
 import { createPhone } from '../support/phone';
 import { anyFrame, shouldCount } from '../unit/properties';
 

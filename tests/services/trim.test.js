@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import * as fc from 'fast-check';
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
 import { healthStore } from '../fakes/healthStore';
 import { backUpTo, restoreFrom } from '../support/backups';

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { summarise } from '../../rules/summariser';
+import { summarise } from '../../rules/samples/summariser';
 import { FORMAT } from '../../services/database/schema';
 import { bluetooth } from '../fakes/blePlx';
 import { disk } from '../fakes/disk';

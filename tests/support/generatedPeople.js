@@ -1,8 +1,8 @@
-import { dateOfDay } from '../../rules/dateRanges';
-import { findingsOf } from '../../rules/findings';
 import { mapParameters } from '../../rules/parameters';
-import { sumUpRange } from '../../rules/trends';
-import { USUAL, besideUsual } from '../../rules/usualRange';
+import { dateOfDay } from '../../rules/trends/dateRanges';
+import { findingsOf } from '../../rules/trends/findings';
+import { sumUpRange } from '../../rules/trends/trends';
+import { USUAL, besideUsual } from '../../rules/trends/usualRange';
 
 // People whose sessions differ by chance alone unless an `effect` is given, and how often the app speaks to them.
 

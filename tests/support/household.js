@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { COLUMNS, createTrack, setSample, sliceTrack } from '../../rules/samples/track';
 import { START, frameAt } from '../fixtures/releasedData';
 import { createPhone } from './phone';

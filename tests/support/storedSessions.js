@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
 import { bluetooth } from '../fakes/blePlx';
 import { disk } from '../fakes/disk';

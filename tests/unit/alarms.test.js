@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { alarmsFor } from '../../rules/alarms';
+import { alarmsFor } from '../../rules/limits/alarms';
+import { DEFAULT_THRESHOLDS, limitsInForce, stepThreshold, thresholdProblem } from '../../rules/limits/thresholds';
 import { PARAMETER, PARAMETERS, mapParameters } from '../../rules/parameters';
-import { toReading } from '../../rules/readings';
-import { DEFAULT_THRESHOLDS, limitsInForce, stepThreshold, thresholdProblem } from '../../rules/thresholds';
+import { toReading } from '../../rules/samples/readings';
 import { anyFrame, forAll, shouldCount } from './properties';
 
 const threshold = ({ range, decimals }) => {

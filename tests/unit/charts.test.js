@@ -5,7 +5,7 @@ import { layOutChart } from '../../rules/charts/layout';
 import { chartShapes } from '../../rules/charts/shapes';
 import { chartSvg } from '../../rules/charts/svg';
 import { PARAMETER, PARAMETERS } from '../../rules/parameters';
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
 import { DAY } from '../../theme/palettes';
 import { anyFrame, forAll } from './properties';

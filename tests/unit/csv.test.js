@@ -1,11 +1,11 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
+import { summarise } from '../../rules/samples/summariser';
 import { trackOf } from '../../rules/samples/track';
 import { textCell } from '../../rules/sharing/csvStyle';
 import { samplesCsv } from '../../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../../rules/sharing/sessionsCsv';
-import { summarise } from '../../rules/summariser';
 import { anyFrame, forAll } from './properties';
 
 const read = (csv, { decimalComma }) => parse(csv, { columns: true, bom: true, delimiter: decimalComma ? ';' : ',' });

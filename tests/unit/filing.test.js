@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { isValidSample, toReading } from '../../rules/readings';
+import { createFiling } from '../../rules/recording/filing';
 import { ARRIVAL_COLUMNS, arrivalRows } from '../../rules/samples/arrivalRows';
+import { isValidSample, toReading } from '../../rules/samples/readings';
 import { samplesOf } from '../../rules/samples/track';
-import { createFiling } from '../../rules/sampling/filing';
 import { anyFrame, forAll } from './properties';
 
 const int = (min, max) => fc.integer({ min, max });

@@ -1,9 +1,9 @@
 import { Refusal } from '../../rules/errors';
 import { PARAMETERS, inRange } from '../../rules/parameters';
-import { isValidSample, toReading } from '../../rules/readings';
+import { isValidSample, toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
 import { samplesCsv } from '../../rules/sharing/samplesCsv';
-import { offsetAt } from '../../rules/time';
+import { offsetAt } from '../../rules/text/time';
 import { DIALECTS, makersCsv, readCsv } from '../support/csvFiles';
 import { createRandom } from '../support/random';
 

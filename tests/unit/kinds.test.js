@@ -1,8 +1,8 @@
-import { toReading } from '../../rules/readings';
+import { toReading } from '../../rules/samples/readings';
+import { summarise } from '../../rules/samples/summariser';
 import { trackOf } from '../../rules/samples/track';
-import { dateOf, guessKind } from '../../rules/sessionKinds';
-import { summarise } from '../../rules/summariser';
-import { findClockChange } from '../../rules/time';
+import { dateOf, guessKind } from '../../rules/sessions/sessionKinds';
+import { findClockChange } from '../../rules/text/time';
 
 const at = (time) => ({ type: 'spot', startedAt: Date.parse(`2027-01-06T${time}+13:00`), utcOffset: 780 });
 

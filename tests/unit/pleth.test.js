@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { DRAW_MS, SHEET_MS, createPlethTrace } from '../../rules/plethTrace';
+import { DRAW_MS, SHEET_MS, createPlethTrace } from '../../rules/live/plethTrace';
 import { forAll } from './properties';
 
 // A sheet this wide has one unit for each millisecond.

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { sameName } from '../../rules/profileNames';
-import { planRestore } from '../../rules/restorePlan';
-import { formatBytes } from '../../rules/space';
-import { nameProblem } from '../../rules/typedInput';
+import { planRestore } from '../../rules/backup/restorePlan';
+import { sameName } from '../../rules/profiles/profileNames';
+import { formatBytes } from '../../rules/storage/diskSpace';
+import { nameProblem } from '../../rules/text/typedInput';
 import { forAll } from './properties';
 
 const profile = (fields) => ({ limitsChangedAt: 0, tags: [], joinedIds: [], ...fields, thresholds: [] });

@@ -1,5 +1,5 @@
 import { textWidth } from '../../rules/charts/labels';
-import { formatter } from '../../rules/time';
+import { formatter } from '../../rules/text/time';
 
 const TIME = { hour: 'numeric', minute: '2-digit' };
 const AT = Date.UTC(2027, 0, 4, 22, 13);

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
+import { stretchesOf } from '../../rules/limits/stretches';
+import { belowLimit, nightMeasures } from '../../rules/limits/timeBelow';
 import { PARAMETERS } from '../../rules/parameters';
-import { isValidSample, toReading } from '../../rules/readings';
 import { PIECE_SECONDS, lostSpans, packPiece, pieceCount, unpackPieces } from '../../rules/samples/pieces';
+import { isValidSample, toReading } from '../../rules/samples/readings';
+import { summarise } from '../../rules/samples/summariser';
 import { samplesOf, sliceTrack, trackOf } from '../../rules/samples/track';
-import { stretchesOf } from '../../rules/stretches';
-import { summarise } from '../../rules/summariser';
-import { belowLimit, nightMeasures } from '../../rules/timeBelow';
 import { anyFrame, forAll, shouldCount } from './properties';
 
 /** Frames with their seconds. Most follow one another, and some come after a gap of up to `longestGap`. */

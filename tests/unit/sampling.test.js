@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createSampler } from '../../rules/sampling/sampler';
+import { createSampler } from '../../rules/recording/sampler';
 import { forAll } from './properties';
 
 /** Plays `{ at }` for a reading and `{ link }` for a new link. Gives the samples, with `n` for their place among those. */

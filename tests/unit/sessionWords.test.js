@@ -1,4 +1,4 @@
-import { describeCaveats, describeWhen } from '../../rules/sessionWords';
+import { describeCaveats, describeWhen } from '../../rules/sessions/sessionWords';
 
 const plain = (text) => text.replace(/\p{Cf}/gu, '').replace(/\s/g, ' ');
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { comparer, criticalT, median, percentile, predictionInterval, sum } from '../../rules/statistics';
+import { comparer, criticalT, median, percentile, predictionInterval, sum } from '../../rules/trends/statistics';
 import { FALSE_RATES, TRUE_RATES } from '../support/generatedPeople';
 import { createRandom } from '../support/random';
 import { forAll } from './properties';

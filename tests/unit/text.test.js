@@ -1,8 +1,8 @@
-import { toReading } from '../../rules/readings';
-import { recoveryResult } from '../../rules/recovery';
-import { tagProblem } from '../../rules/tags';
-import { formatDuration, formatElapsed } from '../../rules/time';
-import { birthYearProblem, cleanName, nameProblem, parseBirthYear, parseNumber } from '../../rules/typedInput';
+import { recoveryResult } from '../../rules/recording/recovery';
+import { toReading } from '../../rules/samples/readings';
+import { tagProblem } from '../../rules/sessions/tags';
+import { formatDuration, formatElapsed } from '../../rules/text/time';
+import { birthYearProblem, cleanName, nameProblem, parseBirthYear, parseNumber } from '../../rules/text/typedInput';
 
 test.each([
   [' 3,5 ', 3.5],

@@ -1,11 +1,17 @@
 import { layOutChart } from '../../rules/charts/layout';
 import { trendChart } from '../../rules/charts/trendChart';
-import { datesBefore, datesOf, dayOfDate, rangeBetween, stepRange } from '../../rules/dateRanges';
-import { findingsOf } from '../../rules/findings';
-import { MEASURE, formatMeasure, measuresOf } from '../../rules/measures';
-import { sumUpRange } from '../../rules/trends';
-import { describeChange, describeCounts, describeFinding, describeUnclear, nightFigures } from '../../rules/trendWords';
-import { besideUsual, describeNoRange } from '../../rules/usualRange';
+import { datesBefore, datesOf, dayOfDate, rangeBetween, stepRange } from '../../rules/trends/dateRanges';
+import { findingsOf } from '../../rules/trends/findings';
+import { MEASURE, formatMeasure, measuresOf } from '../../rules/trends/measures';
+import { sumUpRange } from '../../rules/trends/trends';
+import {
+  describeChange,
+  describeCounts,
+  describeFinding,
+  describeUnclear,
+  nightFigures,
+} from '../../rules/trends/trendWords';
+import { besideUsual, describeNoRange } from '../../rules/trends/usualRange';
 
 const TODAY = '2027-01-06';
 const LIMITS = { spo2: { low: 90, high: 100 } };

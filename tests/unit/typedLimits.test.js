@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
+import { thresholdProblem } from '../../rules/limits/thresholds';
+import { readTypedLimits } from '../../rules/limits/typedLimits';
 import { PARAMETER } from '../../rules/parameters';
-import { thresholdProblem } from '../../rules/thresholds';
-import { readTypedLimits } from '../../rules/typedLimits';
 
 const STORED = { low: 40, high: 120 };
 

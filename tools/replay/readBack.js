@@ -1,5 +1,5 @@
+import { limitsOfSession, stretchesOf } from '../../rules/limits/stretches';
 import { mapParameters } from '../../rules/parameters';
-import { limitsOfSession, stretchesOf } from '../../rules/stretches';
 
 const samplesOf = async (phone, { id }) =>
   (await phone.samplesOf(id)).map(({ second, ...values }) => ({ t: second * 1000, ...values }));

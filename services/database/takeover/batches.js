@@ -1,4 +1,4 @@
-import { countSamples } from '../../../rules/summariser';
+import { countSamples } from '../../../rules/samples/summariser';
 
 // A batch is one transaction, so it is what a recording's write may have to wait for.
 const SECONDS_A_BATCH = 25_000;

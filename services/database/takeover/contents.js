@@ -1,9 +1,9 @@
+import { NAMELESS } from '../../../rules/backup/restorePlan';
 import { groupBy } from '../../../rules/groupBy';
+import { thresholdProblem } from '../../../rules/limits/thresholds';
 import { PARAMETER } from '../../../rules/parameters';
-import { NAMELESS } from '../../../rules/restorePlan';
-import { TAG_LIMIT, isStandardTag } from '../../../rules/tags';
-import { thresholdProblem } from '../../../rules/thresholds';
-import { NAME_LIMIT, characterCount, cleanName } from '../../../rules/typedInput';
+import { TAG_LIMIT, isStandardTag } from '../../../rules/sessions/tags';
+import { NAME_LIMIT, characterCount, cleanName } from '../../../rules/text/typedInput';
 import { MOST_TAGS_READ, readSessions } from './readSessions';
 import { ifReadable, readRows } from './roundDamage';
 import { isMoment, isText, parseJson } from './sessionFacts';

@@ -1,6 +1,6 @@
 // The upgrade and a repair. The app's file is set aside and taken over into a new one, and only then let go. As long as
 // the set-aside file exists, it holds the real data, so after a kill the work starts again from it.
-import { bytesToStore, refuseIfNoRoom } from '../../../rules/space';
+import { bytesToStore, refuseIfNoRoom } from '../../../rules/storage/diskSpace';
 import { phoneFiles } from '../../files/phoneFiles';
 import { inTransaction, withFile } from '../connection';
 import { keepDamagedFile } from '../damagedFiles';

@@ -1,6 +1,6 @@
 // What belongs to this phone alone. The upgrade and a repair take it over, and a restore does not.
+import { LAST_SECOND } from '../../../rules/recording/sessionEnd';
 import { samplesOf } from '../../../rules/samples/track';
-import { LAST_SECOND } from '../../../rules/sessionEnd';
 import { WAITING } from '../healthRemovals';
 import { addRecording } from '../recordings';
 import { PROFILE_SYNCS } from '../syncQueue';

@@ -1,6 +1,6 @@
 import { SYNCED_PARAMETERS } from '../../../rules/parameters';
-import { findClockChange } from '../../../rules/time';
-import { noteProblem } from '../../../rules/typedInput';
+import { findClockChange } from '../../../rules/text/time';
+import { noteProblem } from '../../../rules/text/typedInput';
 import { ifReadable, readForEach, readRows } from './roundDamage';
 import { hasIdentity, identityOf, isMoment, isOffset, isText, recoveryOf, sessionFrom } from './sessionFacts';
 

@@ -1,5 +1,5 @@
+import { planRestore } from '../../../rules/backup/restorePlan';
 import { refuseIf, unlessDamaged } from '../../../rules/errors';
-import { planRestore } from '../../../rules/restorePlan';
 import { mendTrack } from '../../../rules/samples/mending';
 import { keptPart, readTrack } from '../samples';
 import { SELECT_SESSIONS, toSession } from '../sessionRows';

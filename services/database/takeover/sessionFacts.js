@@ -1,7 +1,7 @@
 // Checks a session's row from another file, and keeps what is plausible. The names are those of a stored session.
 import { millisecondsInDay } from 'date-fns/constants';
 import { PARAMETERS, SYNCED_PARAMETERS, inRange } from '../../../rules/parameters';
-import { CHOOSABLE_KINDS } from '../../../rules/sessionKinds';
+import { CHOOSABLE_KINDS } from '../../../rules/sessions/sessionKinds';
 import { findKeptPart } from '../samples';
 
 const LAST_MOMENT = Date.UTC(9999, 0);

@@ -1,4 +1,4 @@
-import { toReading } from '../../../rules/readings';
+import { toReading } from '../../../rules/samples/readings';
 import { FRAME, addDays, addProfile, getLive, record } from '../flows';
 
 const AWKWARD_NAMES = ['=1+1', '<b>', 'O\'Neil, "Sam"', '../x', 'سارة', '👨‍👩‍👧‍👦'.repeat(30)];
