@@ -33,7 +33,7 @@ export function roundView({ from, to }) {
 export const viewAround = ({ seconds }, second, span) => roundView(slideView(seconds, second, Math.round(span), 0.5));
 
 /** The seconds that are drawn for a view. They go beyond both its edges, so that a drag has something to show. */
-export const reachOf = (session, view) => viewAround(session, (view.from + view.to) / 2, spanOf(view) * REACH);
+export const drawnPartOf = (session, view) => viewAround(session, (view.from + view.to) / 2, spanOf(view) * REACH);
 
 export const covers = (outer, inner) => outer.from <= inner.from && outer.to >= inner.to;
 

@@ -63,7 +63,7 @@ function readDate(text) {
 let last = { text: '', date: null };
 
 /** `readDate`, with its last answer remembered, since thousands of rows in a row have the same date. */
-export function dateOf(text) {
+export function parseDate(text) {
   if (text !== last.text) last = { text, date: readDate(text) };
   return last.date;
 }

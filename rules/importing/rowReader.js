@@ -2,7 +2,7 @@ import { refuseIf } from '../errors';
 import { createStampReader, createUnixReader, unixSecondsOf, whyNoStamp } from './stamps';
 import { createValueReader } from './values';
 
-export const isBlank = (cell) => cell.trim() === '';
+export const isEmptyCell = (cell) => cell.trim() === '';
 
 /**
  * Reads the rows below a header. The functions whose names begin with `why` give the rest of a sentence that starts
@@ -48,7 +48,7 @@ export function createRowReader({ places, width, doubled }, { zoneOffsetAt, onUn
     /** A cell too many or too few moves values into the wrong columns. Null for a row that is as it should be. */
     whyMisshapen(row) {
       if (row.length === firstWidth && firstWidth <= width) return null;
-      if (!row.slice(width).every(isBlank)) return 'has more cells than the header has names.';
+      if (!row.slice(width).every(isEmptyCell)) return 'has more cells than the header has names.';
       const wanted = Math.min(width, firstWidth ?? Math.max(...Object.values(places)) + 1);
       if (row.length < wanted) return hasFigures(row) ? 'has too few cells.' : null;
       firstWidth ??= row.length;

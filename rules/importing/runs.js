@@ -1,6 +1,6 @@
 import { refuseIf } from '../errors';
 import { THIS_APP, layoutOf } from './columns';
-import { createRowReader, isBlank } from './rowReader';
+import { createRowReader, isEmptyCell } from './rowReader';
 import { LOST_SECONDS } from './stamps';
 import { createTable } from './values';
 
@@ -47,7 +47,7 @@ export function createRunGatherer(zoneOffsetAt) {
    * another step or another order of day and month.
    */
   function addUntimed(row, number) {
-    if (row.every(isBlank)) return;
+    if (row.every(isEmptyCell)) return;
     if (reader.hasFigures(row)) return noteFault(number, reader.whyNoTime(row));
     const { lacking, places } = layoutOf(row);
     const isOtherHeader = lacking.length === 0 && JSON.stringify(places) !== JSON.stringify(layout.places);

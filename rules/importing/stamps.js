@@ -1,5 +1,5 @@
 import { secondsInDay } from 'date-fns/constants';
-import { dateOf } from './dates';
+import { parseDate } from './dates';
 
 // A row's *stamp* is its date and time, as the file spells them. A `clock` is the seconds since midnight.
 
@@ -45,7 +45,7 @@ function readStamp(timeCell, dateCell, pattern) {
   if (!time) return null;
   // A spreadsheet may write a date with its midnight.
   const dateAlone = () => readClock(tidy(dateCell))?.dateText ?? tidy(dateCell);
-  const date = dateOf(/[\d\p{L}]/u.test(time.dateText) ? time.dateText : dateAlone());
+  const date = parseDate(/[\d\p{L}]/u.test(time.dateText) ? time.dateText : dateAlone());
   return date && { date, clock: time.clock, offset: time.offset };
 }
 

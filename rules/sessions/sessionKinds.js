@@ -45,7 +45,7 @@ export function guessKind(session, { validSeconds, fastShare }) {
 }
 
 /** A long session belongs to the date on which it ended, so that nights begun at 00:30 and 23:30 are not one day. */
-export function dateOf(session, { seconds, validSeconds }) {
+export function sessionDate(session, { seconds, validSeconds }) {
   const at = session.startedAt + (validSeconds >= LONG_SECONDS ? seconds * 1000 : 0);
   return localDate(at, offsetAt(session, at));
 }

@@ -1,6 +1,6 @@
-import { accountOf, chosenSessions } from './account';
 import { ATTACHMENTS, fileNameOf } from './attachments';
 import { paperOf } from './paper';
+import { reportOf, chosenSessions } from './report';
 import { textOf } from './text';
 
 /** Where Share starts: a session on its CSV, and a range on the report, with every kind. Nothing private is ticked. */
@@ -30,7 +30,7 @@ export function draftOf(subject, choices, settings) {
     withNote: (Boolean(subject.session) || attachment === 'sessions') && sessions.some(({ note }) => note),
   };
   const [withTags, withNote] = ['withTags', 'withNote'].map((tick) => offered[tick] && choices[tick]);
-  const account = accountOf(subject, {
+  const report = reportOf(subject, {
     kinds,
     name: choices.withName && settings.name,
     withTags,
@@ -38,7 +38,7 @@ export function draftOf(subject, choices, settings) {
     units,
     demo,
   });
-  const draft = { offered, sessions, account, text: textOf(account), attachment };
+  const draft = { offered, sessions, report, text: textOf(report), attachment };
   if (!attachment) return draft;
 
   const { limits, session } = subject;

@@ -1,7 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
-import { headingsOf, legendOf } from './accountParts';
+import { headingsOf, legendOf } from './reportParts';
 import { openingOf } from './text';
 
 /** The image is laid out this wide, and each of those units is `PIXELS_PER_UNIT` pixels. */
@@ -33,9 +33,9 @@ function wrap(text, size) {
   return lines.map((line) => line.trimEnd());
 }
 
-/** Places an account from top to bottom: its `texts`, its `charts`, the `rules` between its parts, and its `height`. */
-export function layOutImage(account) {
-  const { title, when, summaries, findings, footer } = account;
+/** Places a report from top to bottom: its `texts`, its `charts`, the `rules` between its parts, and its `height`. */
+export function layOutImage(report) {
+  const { title, when, summaries, findings, footer } = report;
   const [texts, charts, rules] = [[], [], []];
   let y = MARGIN;
 
@@ -75,14 +75,14 @@ export function layOutImage(account) {
   // A date has a line of its own, so that it is never broken.
   say([title], 'title');
   say(when, 'strong');
-  say(openingOf(account), 'body');
+  say(openingOf(report), 'body');
   for (const { heading, table, lines = [] } of [...summaries, ...findings]) {
     rule();
     if (heading) say([heading], 'heading');
     if (table) tabulate(table);
     say(lines, 'body');
   }
-  for (const chart of account.charts()) {
+  for (const chart of report.charts()) {
     rule();
     say([chart.heading], 'heading');
     if (chart.daily) say([chart.daily], 'small');

@@ -6,7 +6,7 @@ import { dateInWords } from '../text/dateWords';
 import { formatDuration, formatTime } from '../text/time';
 import { capitalised } from '../text/wording';
 import { MEASURE, measuresOf } from '../trends/measures';
-import { chartOfSession, chartOfTrend, measureColumn, pulseColumn, testColumns } from './accountParts';
+import { chartOfSession, chartOfTrend, measureColumn, pulseColumn, testColumns } from './reportParts';
 
 // The pages of a range's report that follow the first.
 

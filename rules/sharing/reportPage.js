@@ -1,6 +1,6 @@
 import { layOutChart } from '../charts/layout';
 import { chartSvg, escaped } from '../charts/svg';
-import { headingsOf, legendOf } from './accountParts';
+import { headingsOf, legendOf } from './reportParts';
 import { PAGE_WIDTH, PREVIEW_WIDTH, reportStyle } from './reportStyle';
 
 /** What the words of the first page mean, to someone who has never seen the app. */
@@ -68,12 +68,12 @@ function partHtml({ heading, subheading, table, aside, lines = [], charts = [] }
   return element('section', [title, tables, words, pictures]);
 }
 
-/** An account as one HTML document that needs nothing from outside itself, in the palette `colors`. */
-export function reportPage(account, colors) {
-  const { title, when, facts, caveats, summaries, findings, terms, isOnePage, footer } = account;
+/** A report as one HTML document that needs nothing from outside itself, in the palette `colors`. */
+export function reportPage(report, colors) {
+  const { title, when, facts, caveats, summaries, findings, terms, isOnePage, footer } = report;
   const parts = (some) => some.map((part) => partHtml(part, colors));
   const meanings = Object.keys(MEANINGS).flatMap((key) => (terms.includes(key) ? MEANINGS[key] : []));
-  const details = parts([...account.details(), ...findings]);
+  const details = parts([...report.details(), ...findings]);
 
   const first = [
     element('header', [text('h1', title), text('p', when.join(', '))]),

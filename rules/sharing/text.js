@@ -9,14 +9,14 @@ const linesOf = ({ table, lines = [] }) => [
   ...lines,
 ];
 
-/** What an account says before its figures. */
+/** What a report says before its figures. */
 export const openingOf = ({ facts, caveats }) => [...facts.map(([label, text]) => `${label}: ${text}`), ...caveats];
 
-/** An account as a message, with a subject for mail. */
-export function textOf(account) {
-  const { title, when, summaries, findings, footer } = account;
+/** A report as a message, with a subject for mail. */
+export function textOf(report) {
+  const { title, when, summaries, findings, footer } = report;
   const subject = [title, ...when].join(', ');
   const parts = [...summaries, ...findings].map((part) => [part.heading, ...linesOf(part)].filter(Boolean));
-  const paragraphs = [[subject, ...openingOf(account)], ...parts, footer];
+  const paragraphs = [[subject, ...openingOf(report)], ...parts, footer];
   return { subject, message: paragraphs.map((lines) => lines.join('\n')).join('\n\n') };
 }

@@ -39,14 +39,14 @@ export function lengthProblem(what, text, limit) {
 }
 
 // Some of these count as letters or symbols, such as the Hangul filler U+3164 and the empty Braille cell U+2800.
-const UNSEEN = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;
 
-export const isBlank = (text) => text.replace(UNSEEN, '').trim() === '';
+export const isBlank = (text) => text.replace(INVISIBLE, '').trim() === '';
 
 /** A text as it reads, whatever its case, its Unicode form, its spacing and what cannot be seen in it. */
 export const asRead = (text) =>
   cleanName(text)
-    .replace(UNSEEN, '')
+    .replace(INVISIBLE, '')
     .normalize('NFKD')
     // Lower case and then upper case, since only that makes ẞ, ß and SS the same.
     .toLowerCase()

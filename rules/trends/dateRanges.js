@@ -22,7 +22,7 @@ export const addDays = (date, days) => dateOfDay(dayOfDate(date) + days);
 
 const countDays = ({ from, to }) => dayOfDate(to) - dayOfDate(from) + 1;
 
-export function datesOf({ days, lastDate }, today) {
+export function datesOfRange({ days, lastDate }, today) {
   const to = lastDate ?? today;
   return { from: days && addDays(to, 1 - days), to };
 }
@@ -46,7 +46,7 @@ export function stepRange({ days, lastDate }, direction, today) {
  * The dates to select sessions by. After flying west a session can be dated tomorrow, so a range that ends today
  * includes tomorrow.
  */
-export const reachOf = ({ from, to }, today) => ({
+export const queryDatesOf = ({ from, to }, today) => ({
   from: from ?? '0000-01-01',
   to: to < today ? to : addDays(today, 1),
 });

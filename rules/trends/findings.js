@@ -15,7 +15,7 @@ function compareTagsOn(measure, sessions, limits) {
     }
     values.push(value);
   }
-  const compare = comparer(values, measure.wobble);
+  const compare = comparer(values, measure.minSpread);
   return [...groups].flatMap(([tag, group]) => {
     const comparison = compare(group);
     return comparison

@@ -7,13 +7,13 @@ import { formatDuration } from '../text/time';
 //   noun      its name in a sentence
 //   valueIn   a session's value by today's limits, or null
 //   ofDay     how a day's sessions become one value: 'mean' (by `weightOf`), 'min' or 'sum'
-//   wobble    the least spread that a comparison assumes, so that a tiny difference in very steady values is no finding
+//   minSpread the least spread that a comparison assumes, so that a tiny difference in very steady values is no finding
 //   format    a value as text, without its unit
 
-const average = (key, noun, wobble) => ({
+const average = (key, noun, minSpread) => ({
   ...PARAMETER[key],
   noun,
-  wobble,
+  minSpread,
   valueIn: ({ summary }) => summary[key]?.avg ?? null,
   ofDay: 'mean',
   weightOf: ({ summary }) => summary[key].count,
@@ -46,16 +46,16 @@ const MEASURES = [
     range: PARAMETER.spo2.range,
     chartSpan: PARAMETER.spo2.chartSpan,
     ofDay: 'min',
-    wobble: 0.5,
+    minSpread: 0.5,
   }),
   ofNight('timeBelow', 'Time below', {
     ...BELOW,
     noun: 'the time below',
-    wobble: 10,
+    minSpread: 10,
     format: (seconds) => formatDuration(Math.round(seconds)),
     axis: { unit: 'min', name: 'minutes', per: 60 },
   }),
-  ofNight('timesBelow', 'Times below', { ...BELOW, noun: 'the number of times below', wobble: 0.5 }),
+  ofNight('timesBelow', 'Times below', { ...BELOW, noun: 'the number of times below', minSpread: 0.5 }),
   {
     key: 'drop',
     label: 'Recovery drop',
@@ -65,7 +65,7 @@ const MEASURES = [
     range: [-Infinity, Infinity],
     decimals: 0,
     chartSpan: 10,
-    wobble: 1,
+    minSpread: 1,
     valueIn: ({ recovery }) => recovery?.drop ?? null,
     ofDay: 'mean',
     weightOf: () => 1,

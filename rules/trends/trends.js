@@ -51,7 +51,7 @@ function figuresOf(days) {
 /** Compares the last `count` days with the days before them. `tries` is how many measures are compared in all. */
 function changeOf(days, count, measure, tries) {
   const places = Array.from({ length: count }, (_, n) => days.length - count + n);
-  const comparison = comparer(valuesOf(days), measure.wobble)(places);
+  const comparison = comparer(valuesOf(days), measure.minSpread)(places);
   const before = figuresOf(days.slice(0, -count));
   return { before, hasEnough: Boolean(comparison), clear: comparison && clearDifference(comparison, tries) };
 }

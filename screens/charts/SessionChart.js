@@ -11,7 +11,7 @@ import { useGestureGuard } from '../../components/useTapGuard';
 import { sessionChart } from '../../rules/charts/chartData';
 import { layOutChart } from '../../rules/charts/layout';
 import { frameShapes } from '../../rules/charts/shapes';
-import { reachOf } from '../../rules/charts/view';
+import { drawnPartOf } from '../../rules/charts/view';
 import { quality, shownValue } from '../../rules/samples/readings';
 import { cursorInWords, figuresInWords } from './chartWords';
 import Readout from './Readout';
@@ -60,7 +60,7 @@ function Drawn({ charts, parameter, holder, live, adorn, over, height: wanted })
   const drawn = useDrawnView(store, parameter.key, holder);
   const { width, height, fontSize } = useChartSize(wanted);
   const limit = limits[parameter.key];
-  const reach = useMemo(() => reachOf(session, drawn), [session, drawn]);
+  const reach = useMemo(() => drawnPartOf(session, drawn), [session, drawn]);
   const layout = useMemo(() => {
     const chart = sessionChart(session, track, parameter.key, drawn, reach);
     return layOutChart({ chart: adorn?.(chart, drawn) ?? chart, measure: parameter, limit, width, height, fontSize });

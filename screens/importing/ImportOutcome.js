@@ -6,7 +6,7 @@ import Text from '../../components/Text';
 import { isolate } from '../../rules/text/textDirection';
 import { plural } from '../../rules/text/wording';
 import FileProblems from './FileProblems';
-import { datesOf } from './importWords';
+import { describeDates } from './importWords';
 
 export default function ImportOutcome({ outcome, name, problem, undo, onDone }) {
   const { added, planned, problems } = outcome;
@@ -15,7 +15,7 @@ export default function ImportOutcome({ outcome, name, problem, undo, onDone }) 
     <>
       <Card>
         <StepTitle title={`Added ${plural(added.length, 'session')} to ${isolate(name)}`} isDone={remaining === 0} />
-        {added.length > 0 && <Text>{datesOf(added)}</Text>}
+        {added.length > 0 && <Text>{describeDates(added)}</Text>}
         <FieldError message={problem} />
         {remaining > 0 && <Text>{`Import the same files again to add the other ${remaining}.`}</Text>}
         <ButtonRow>

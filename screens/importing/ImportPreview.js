@@ -9,7 +9,7 @@ import { isolate } from '../../rules/text/textDirection';
 import { formatDateAndTime, formatDuration } from '../../rules/text/time';
 import { plural } from '../../rules/text/wording';
 import FileProblems from './FileProblems';
-import { datesOf, leftOutLines, ungradedLine } from './importWords';
+import { describeDates, leftOutLines, ungradedLine } from './importWords';
 import ShortList from './ShortList';
 
 export default function ImportPreview({ preview, name, problem, confirm, cancel }) {
@@ -26,7 +26,7 @@ export default function ImportPreview({ preview, name, problem, confirm, cancel 
               : `Nothing to add to ${isolate(name)}`
           }
         />
-        {hasNew && <Text>{datesOf(sessions)}</Text>}
+        {hasNew && <Text>{describeDates(sessions)}</Text>}
         {lines.length > 0 && <Notice text={['Left out:', ...lines].join('\n')} />}
         {ungraded.length > 0 && (
           <Text variant="label" tone="label">

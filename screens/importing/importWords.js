@@ -15,7 +15,7 @@ export const leftOutLines = (counts) =>
     .map((what) => LEFT_OUT[what](counts[what]));
 
 /** From the first date to the last. */
-export function datesOf(sessions) {
+export function describeDates(sessions) {
   const inOrder = [...sessions].sort((a, b) => a.startedAt - b.startedAt);
   const ends = [inOrder[0], inOrder.at(-1)].map(({ startedAt, utcOffset }) => formatDate(startedAt, utcOffset));
   return [...new Set(ends)].join(' – ');

@@ -33,12 +33,12 @@ function sizeOf(height) {
 }
 
 /**
- * An account as one picture, always in the day's colours. It is drawn at its full size, and a transform fits it to the
+ * A report as one picture, always in the day's colours. It is drawn at its full size, and a transform fits it to the
  * card. Its `ref` has `capture()`, which gives a PNG as base64.
  */
-export default function ReportImage({ account, ref }) {
+export default function ReportImage({ report, ref }) {
   const svg = useRef(null);
-  const { texts, charts, rules, height } = useMemo(() => layOutImage(account), [account]);
+  const { texts, charts, rules, height } = useMemo(() => layOutImage(report), [report]);
   const size = sizeOf(height);
   const scale = useCardWidth() / size.points.width;
   useImperativeHandle(ref, () => ({ capture: () => captureSvg(svg.current, size) }));

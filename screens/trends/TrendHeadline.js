@@ -78,7 +78,7 @@ export default function TrendHeadline({ view, usual, day, onOpenDay, onCloseDay 
 
   return (
     <View>
-      <View aria-hidden={hasDay} style={hasDay && styles.unseen}>
+      <View aria-hidden={hasDay} style={hasDay && styles.hidden}>
         <View accessible testID="trend-figure" style={styles.figure}>
           <Text variant="label" tone="label">{`${nameOf(measure, limits)}, average`}</Text>
           <Value measure={measure} value={trend.figures.avg} />
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   figure: { marginEnd: TOUCH },
   day: { position: 'absolute', top: 0, start: 0, end: TOUCH },
   corner: { position: 'absolute', top: 0, end: 0 },
-  unseen: { opacity: 0 },
+  hidden: { opacity: 0 },
 });

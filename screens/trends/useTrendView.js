@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { datesOf, reachOf } from '../../rules/trends/dateRanges';
+import { datesOfRange, queryDatesOf } from '../../rules/trends/dateRanges';
 import { measuresOf } from '../../rules/trends/measures';
 import { useStores } from '../../state/storesContext';
 import { useLimits } from '../hooks/selections';
@@ -44,12 +44,12 @@ export function useTrendView(profileId) {
     if (kinds.length === 0) return { kinds };
     const { kind: wanted, measureKey, range, tag } = { ...AT_FIRST, ...choice, ...chosen };
     const kind = kinds.includes(wanted) ? wanted : kinds[0];
-    const dates = datesOf(range, today);
+    const dates = datesOfRange(range, today);
     const [summed, recent] = await Promise.all([
       readTrends(profileId, { kind, tag, ...dates }),
       readRecent(profileId, kind, dates.to),
     ]);
-    return { ...summed, kinds, measureKey, range, recent, today, reach: reachOf(dates, today) };
+    return { ...summed, kinds, measureKey, range, recent, today, reach: queryDatesOf(dates, today) };
   });
   const read = useLatest(query.data);
 

@@ -8,9 +8,9 @@ const DOT = 14;
 const TRACK = 8;
 
 /** The band lies in the middle. A value far outside it makes it narrower, so that the dot stays on the track. */
-function placesOf(value, { low, high }, wobble) {
+function placesOf(value, { low, high }, minSpread) {
   const middle = (low + high) / 2;
-  const reach = Math.max(high - low, Math.abs(value - middle), 4 * wobble);
+  const reach = Math.max(high - low, Math.abs(value - middle), 4 * minSpread);
   const percent = (length) => `${(50 * length) / reach}%`;
   return { band: percent(high - low), dot: percent(reach + value - middle) };
 }
@@ -19,7 +19,7 @@ function placesOf(value, { low, high }, wobble) {
 export default function UsualBand({ measure, value, band, compact }) {
   const { divider, accent, value: ink, solidCard } = useColors();
   if (!band) return null;
-  const places = placesOf(value, band, measure.wobble);
+  const places = placesOf(value, band, measure.minSpread);
   const range = formatBand(measure, band);
   return (
     <View

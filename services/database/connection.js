@@ -57,7 +57,7 @@ async function isDueToDamage(db, error) {
 /**
  * The app's one connection, behind one queue. expo-sqlite lets any query join a transaction that is open, so nothing
  * may reach it except through `enqueue` or `transaction`. Their task gets the connection, and must not call either.
- * `run` and `transaction` announce each commit. Their twins in `unseen` are for writes that no screen reads back.
+ * `run` and `transaction` announce each commit. Their twins in `unannounced` are for writes that no screen reads back.
  *
  * A task that meets damage is run again after `open({ isDamaged: true })`, which repairs the file. The others wait.
  */
@@ -109,7 +109,7 @@ export function connect(opened, { name, clock, open }) {
     announce: changes.emit,
     transaction: announcing(transaction),
     run: announcing(run),
-    unseen: { transaction, run },
+    unannounced: { transaction, run },
     all: (sql, ...values) => enqueue(() => db.getAllAsync(sql, values)),
     first: (sql, ...values) => enqueue(() => db.getFirstAsync(sql, values)),
 

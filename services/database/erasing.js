@@ -65,7 +65,7 @@ export function erasing(connection) {
   }
 
   async function finishDeleting(id) {
-    while (await step(connection.unseen.transaction, (db) => deleteSomeSessions(db, id)));
+    while (await step(connection.unannounced.transaction, (db) => deleteSomeSessions(db, id)));
     await erase(async (db) => {
       await db.runAsync('DELETE FROM profiles WHERE id = ?', [id]);
       await wipeOldNotes(db);
@@ -89,7 +89,7 @@ export function erasing(connection) {
       }),
 
     async removeProfile(id) {
-      await step(connection.unseen.transaction, async (db) => {
+      await step(connection.unannounced.transaction, async (db) => {
         const other = await db.getFirstAsync('SELECT 1 FROM profiles WHERE id != ? AND NOT is_being_deleted', [id]);
         refuseIf(!other && 'The last profile cannot be deleted.');
         await db.runAsync("UPDATE profiles SET is_being_deleted = 1, name = '', health_sync = 0 WHERE id = ?", [id]);

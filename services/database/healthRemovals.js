@@ -48,7 +48,7 @@ export const healthRemovals = (connection) => ({
 
   /** Notes a call before it is made. Gives the removal as it stood. */
   begin: (id, now) =>
-    connection.unseen.transaction(async (db) => {
+    connection.unannounced.transaction(async (db) => {
       const row = await db.getFirstAsync(
         `SELECT tried_parameters AS tried, last_write_at AS lastWriteAt, called_at AS calledAt, is_whole AS isWhole
          FROM ${DUE} AND session_id = ?`,

@@ -2,7 +2,7 @@
 export const linkEventTable = (connection) => ({
   /** One that repeats the last is counted there, so a night of failed connects does not push out what led to it. */
   append: (events) =>
-    connection.unseen.transaction(async (db) => {
+    connection.unannounced.transaction(async (db) => {
       for (const { at, what, code } of events) {
         const { changes } = await db.runAsync(
           `UPDATE link_events SET times = times + 1, last_at = ?

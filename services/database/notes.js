@@ -19,6 +19,6 @@ export function noteTable(connection, { erase }) {
     save: write(connection.transaction),
 
     /** Unannounced, so that the screen does not read all that it shows again for each letter. */
-    keepWhileTyping: write(connection.unseen.transaction),
+    keepWhileTyping: write(connection.unannounced.transaction),
   };
 }

@@ -1,7 +1,7 @@
 import { recoveryResult, LAST_TEST_SECOND } from '../../rules/recording/recovery';
 import { summarise } from '../../rules/samples/summariser';
 import { samplesOf, sliceTrack } from '../../rules/samples/track';
-import { LONG_SECONDS, dateOf, guessKind } from '../../rules/sessions/sessionKinds';
+import { LONG_SECONDS, sessionDate, guessKind } from '../../rules/sessions/sessionKinds';
 import { offsetAt } from '../../rules/text/time';
 import { writePieces } from './pieces';
 import { insertSession, updateSession } from './sessionRows';
@@ -21,7 +21,7 @@ function columnsFrom(track, session, chosenKind) {
     started_at: session.startedAt,
     utc_offset: session.utcOffset,
     seconds: results.seconds,
-    local_date: dateOf(session, results),
+    local_date: sessionDate(session, results),
     is_long: results.validSeconds >= LONG_SECONDS,
     sample_count: results.sampleCount,
     valid_count: results.validCount,
@@ -84,7 +84,7 @@ export async function keepPart(db, session, wholeTrack, { from, to }) {
  * A build with the region flag shows recovery tests as workouts. They keep their type and their result. Gives whether
  * any had to change.
  */
-export async function showTestsFor(db, { regionFeaturesDisabled }) {
+export async function applyRegionFlag(db, { regionFeaturesDisabled }) {
   const [kind, other] = regionFeaturesDisabled ? ['workout', 'recovery'] : ['recovery', 'workout'];
   const others = "WHERE type = 'recovery' AND kind = ?";
   if (!(await db.getFirstAsync(`SELECT 1 FROM sessions ${others}`, [other]))) return false;

@@ -4,7 +4,7 @@ import { CHOOSABLE_KINDS } from '../../rules/sessions/sessionKinds';
 import { keepablePart, partOf, trimProblem } from '../../rules/sessions/trim';
 import { readTrack } from './samples';
 import { SELECT_SESSIONS, findSession, toSession, touchSession } from './sessionRows';
-import { addSession, keepPart, showTestsFor } from './sessionWrites';
+import { addSession, keepPart, applyRegionFlag } from './sessionWrites';
 import { followTrim, removeRecords } from './syncChanges';
 import { moveTags } from './tags';
 
@@ -63,8 +63,8 @@ export const sessionTable = (connection) => ({
       await followTrim(db, id);
     }),
 
-  async showTestsFor(config) {
-    if (await connection.enqueue((db) => showTestsFor(db, config))) connection.announce();
+  async applyRegionFlag(config) {
+    if (await connection.enqueue((db) => applyRegionFlag(db, config))) connection.announce();
   },
 
   /** Its tags go with it. Where the new profile does not sync, the health store's records are another person's. */

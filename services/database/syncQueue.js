@@ -48,7 +48,7 @@ export const syncQueue = (connection) => ({
    * longer waits. The version is the time, since a restore would rewind a counter and the store ignores a lower one.
    */
   beginWrite: (id, { keys, present, now }) =>
-    connection.unseen.transaction(async (db) => {
+    connection.unannounced.transaction(async (db) => {
       const row = await db.getFirstAsync(
         `SELECT tried_parameters AS tried, sync_version AS version FROM sessions WHERE id = ? AND ${QUEUED}`,
         [id],

@@ -85,7 +85,7 @@ export function trendQueries(connection) {
 
     /** No screen needs to hear of this: Trends is showing it already. */
     saveChoice: (profileId, { kind, measureKey, range }) =>
-      connection.unseen.run(
+      connection.unannounced.run(
         'INSERT INTO trend_choices (profile_id, json) VALUES (?, ?) ON CONFLICT DO UPDATE SET json = excluded.json',
         profileId,
         JSON.stringify({ kind, measureKey, range }),

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
+import { secondOfExtreme, touchedSecond } from '../../rules/charts/cursorPlacement';
 import { formatMoment } from '../../rules/charts/ticks';
-import { secondOfExtreme, touchedSecond } from '../../rules/charts/tips';
 import {
   covers,
   holds,
   isSameView,
   nextSpan,
-  reachOf,
+  drawnPartOf,
   spanOf,
   viewAround,
   viewOfStretch,
@@ -33,7 +33,7 @@ export const createSessionView = (session, track) =>
       set({
         view,
         byFinger,
-        drawn: covers(reachOf(session, drawn), view) ? drawn : view,
+        drawn: covers(drawnPartOf(session, drawn), view) ? drawn : view,
         cursor: holds(view, cursor?.second) ? cursor : null,
         picked: holds(view, picked?.stretches[picked.place].extremeAt) ? picked : null,
       });

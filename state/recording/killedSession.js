@@ -1,5 +1,5 @@
-import { createFiling } from '../../rules/recording/filing';
 import { canBeSaved } from '../../rules/recording/sessionEnd';
+import { createTrackBuilder } from '../../rules/recording/trackBuilder';
 
 const NOTHING_TO_WRITE = { isEmpty: () => true, pause() {}, resume() {} };
 
@@ -7,9 +7,9 @@ const NOTHING_TO_WRITE = { isEmpty: () => true, pause() {}, resume() {} };
 async function reopenSession(database, stored) {
   const session = { ...stored, type: 'spot' };
   const { arrivals, isDamaged } = await database.recordings.read(session.id);
-  const filing = createFiling(session);
-  arrivals.forEach(filing.add);
-  const finished = filing.finish({ keepsTail: false });
+  const builder = createTrackBuilder(session);
+  arrivals.forEach(builder.add);
+  const finished = builder.finish({ keepsTail: false });
   return {
     session: { ...session, seconds: finished.track.seconds, isDamaged },
     queue: NOTHING_TO_WRITE,

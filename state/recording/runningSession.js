@@ -1,6 +1,6 @@
 import { BACKLOG_WAIT_MS, createBacklogWatch } from '../../rules/recording/backlogWatch';
-import { createFiling } from '../../rules/recording/filing';
 import { MINUTE_SECONDS } from '../../rules/recording/sessionEnd';
+import { createTrackBuilder } from '../../rules/recording/trackBuilder';
 import { isValidSample } from '../../rules/samples/readings';
 import { createArrivalQueue } from './arrivalQueue';
 
@@ -19,11 +19,11 @@ const WAKING_MS = 2000;
  */
 export function startSession({ session, database, clock, wakeAfter, onWrite, onEnd }) {
   const origin = clock.steady();
-  const filing = createFiling(session);
+  const builder = createTrackBuilder(session);
   const queue = createArrivalQueue({ append: database.recordings.appenderFor(session), clock, onWrite });
   const isUpToDate = createBacklogWatch();
   // Working out the outlook goes through every unsettled reading, so it is done again only when it could matter.
-  let outlook = filing.outlook();
+  let outlook = builder.outlook();
   let linked = true;
   let lastHeard = 0;
   let finished = null;
@@ -38,19 +38,19 @@ export function startSession({ session, database, clock, wakeAfter, onWrite, onE
   function arrive(reading) {
     lastHeard = Math.round(elapsed());
     const arrival = { at: lastHeard, reading };
-    filing.add(arrival);
+    builder.add(arrival);
     queue.add(arrival);
   }
 
   function finish() {
     if (finished) return finished;
     cancelTimer?.();
-    outlook = filing.outlook();
-    return (finished = filing.finish({ keepsTail: !isBroken() }));
+    outlook = builder.outlook();
+    return (finished = builder.finish({ keepsTail: !isBroken() }));
   }
 
   function endIfDue() {
-    outlook = filing.outlook();
+    outlook = builder.outlook();
     if (finished || elapsed() < endsAt()) return;
     finish();
     onEnd(isBroken() ? { breakSeconds: outlook.breakSeconds } : {});
@@ -83,11 +83,11 @@ export function startSession({ session, database, clock, wakeAfter, onWrite, onE
       arrive(reading);
       // The first valid sample can bring the end forward. Later ones only put it off.
       if (outlook.firstValid < 0 && isValidSample(reading)) {
-        outlook = filing.outlook();
+        outlook = builder.outlook();
         watch();
       }
-      const noBacklog = isUpToDate(lastHeard, filing.unaccountedFor(lastHeard));
-      if (filing.isOver() || (noBacklog && lastHeard >= Math.min(breakAt(), lastSecondAt()))) endIfDue();
+      const noBacklog = isUpToDate(lastHeard, builder.unaccountedFor(lastHeard));
+      if (builder.isOver() || (noBacklog && lastHeard >= Math.min(breakAt(), lastSecondAt()))) endIfDue();
     },
 
     setLinked(value) {

@@ -12,7 +12,7 @@ export function createReload({ database, config, profiles, thresholds, notes, re
   return async function reloadStored() {
     notes.getState().forget(notes.getState().sessionId);
     await Promise.all([thresholds.getState().load(), profiles.getState().reload()]);
-    await database.sessions.showTestsFor(config);
+    await database.sessions.applyRegionFlag(config);
     await dropResultIfGone();
   };
 }

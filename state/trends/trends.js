@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { localDate } from '../../rules/text/time';
-import { addDays, datesBefore, reachOf } from '../../rules/trends/dateRanges';
+import { addDays, datesBefore, queryDatesOf } from '../../rules/trends/dateRanges';
 import { findingsOf } from '../../rules/trends/findings';
 import { sumUpRange } from '../../rules/trends/trends';
 import { USUAL, besideUsual, describeNoRange } from '../../rules/trends/usualRange';
@@ -20,13 +20,13 @@ export function createTrends({ database, clock, thresholds }) {
   async function readTrends(profileId, { kind, from, to, tag = null }) {
     const dates = { from, to };
     const limits = limitsFor(profileId);
-    const reach = reachOf({ from: datesBefore(dates)?.from, to }, today());
+    const reach = queryDatesOf({ from: datesBefore(dates)?.from, to }, today());
     return sumUpRange(await between(profileId, kind, limits, reach), { kind, dates, tag, limits });
   }
 
   return {
     today,
-    reach: (dates) => reachOf(dates, today()),
+    reach: (dates) => queryDatesOf(dates, today()),
     readOpening: opening,
     readRecent,
     readTrends,

@@ -107,7 +107,7 @@ test('a build with the region flag shows a test as a workout with no result, and
   const id = await storeSession(phone, { seconds: 63, type: 'recovery' });
   const { sessions } = phone.database;
   const before = await sessions.get(id);
-  await sessions.showTestsFor({ regionFeaturesDisabled: true });
+  await sessions.applyRegionFlag({ regionFeaturesDisabled: true });
   expect(await sessions.get(id)).toMatchObject({ kind: 'workout', recovery: null });
   await expect(sessions.setKind(id, 'night')).rejects.toThrow('cannot be changed');
   await phone.relaunch();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { trackOf } from '../../rules/samples/track';
-import { dateOfDay, datesOf } from '../../rules/trends/dateRanges';
+import { dateOfDay, datesOfRange } from '../../rules/trends/dateRanges';
 import { generateHistory } from '../../services/sensor/standInHistory';
 import { disk } from '../fakes/sqliteNative';
 import { createPhone } from '../support/phone';
@@ -27,7 +27,7 @@ function recordAt(moment, pr, seconds = 10) {
 
 function readRange(kind, days = 7) {
   const { readRange: read, today } = phone.stores.trends;
-  return read(phone.profileId, { kind, ...datesOf({ days }, today()) });
+  return read(phone.profileId, { kind, ...datesOfRange({ days }, today()) });
 }
 
 async function trend(key = 'pr', kind = 'reading', days = 7) {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
-import { datesOf } from '../../rules/trends/dateRanges';
+import { datesOfRange } from '../../rules/trends/dateRanges';
 import { createPhone } from '../support/phone';
 import { anyFrame, shouldCount } from '../unit/properties';
 
@@ -128,7 +128,7 @@ describe.each(HISTORIES)('history $#', ({ history, utcOffset }) => {
     forEachProfile(async ({ profileId, within }) => {
       for (const days of [7, 30, 90, null]) {
         for (const filter of FILTERS) {
-          const read = await trends.readRange(profileId, { ...filter, ...datesOf({ days }, trends.today()) });
+          const read = await trends.readRange(profileId, { ...filter, ...datesOfRange({ days }, trends.today()) });
           const sessions = within(days).filter(passes(filter));
           expect(read.count).toBe(sessions.length);
           for (const key of filter.kind === 'recovery' ? ['drop'] : KEYS) {

@@ -53,7 +53,7 @@ function keptOf(frameAt, { from, to }) {
 }
 
 /** All that the app says of a session, but for its id, when it was changed, and whatever tells of a trim. */
-async function accountOf(phone, id) {
+async function snapshotOf(phone, id) {
   const { key, id: _, profileId, deviceId, changedAt, ...session } = await phone.stores.sessions.readSession(id);
   const { recordedAt, recordedOffset, recordedSeconds, isTrimmed, clockChange, ...rest } = session;
   const { syncState, syncCaveat, syncedParameters, triedParameters, ...figures } = rest;
@@ -81,7 +81,7 @@ async function accountOf(phone, id) {
 const healthRecords = () =>
   healthStore.records.map(({ id, version, ...record }) => record).sort((a, b) => a.key.localeCompare(b.key));
 
-const marked = (account) => ({ ...account, marks: [true, true, true, true] });
+const marked = (snapshot) => ({ ...snapshot, marks: [true, true, true, true] });
 
 /** `make(phone, from, to)` gives the id of a session of those seconds of one signal. The phone's clock begins at `start`. */
 async function expectTrimToEqualItsPart({ start, seconds, wanted, make }) {
@@ -89,25 +89,25 @@ async function expectTrimToEqualItsPart({ start, seconds, wanted, make }) {
   let phone = await newPhone(start);
   const id = await make(phone, 0, seconds);
   await settled(phone, phone.state('healthSync').run());
-  const original = [await accountOf(phone, id), healthRecords()];
+  const original = [await snapshotOf(phone, id), healthRecords()];
   await settled(phone, phone.commands.trimSession(id, wanted));
-  const trimmed = [await accountOf(phone, id), healthRecords()];
+  const trimmed = [await snapshotOf(phone, id), healthRecords()];
   await backUpTo(phone, file);
   await settled(phone, phone.commands.trimSession(id, null));
-  expect([await accountOf(phone, id), healthRecords()]).toEqual(original);
+  expect([await snapshotOf(phone, id), healthRecords()]).toEqual(original);
 
   const { from, to } = keptOf(signalOf(seconds), wanted);
   phone = await newPhone(start + from * 1000);
   const twin = await make(phone, from, to);
   await settled(phone, phone.state('healthSync').run());
-  expect(trimmed).toEqual([marked(await accountOf(phone, twin)), healthRecords()]);
+  expect(trimmed).toEqual([marked(await snapshotOf(phone, twin)), healthRecords()]);
   expect(trimmed[1].length).toBeGreaterThan(1);
 
   phone = await newPhone(start);
   await restoreFrom(phone, file);
-  expect(await accountOf(phone, id)).toEqual(trimmed[0]);
+  expect(await snapshotOf(phone, id)).toEqual(trimmed[0]);
   await settled(phone, phone.commands.trimSession(id, null));
-  expect(await accountOf(phone, id)).toEqual(original[0]);
+  expect(await snapshotOf(phone, id)).toEqual(original[0]);
 }
 
 /** A length, and a part of it that lacks at least a second. */

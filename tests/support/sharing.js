@@ -22,10 +22,10 @@ export function draftFor(subject, choices, settings) {
     { ...firstChoices(subject), ...choices },
     { name: 'Sam', units: 'named', ...settings },
   );
-  const imageText = () => layOutImage(draft.account).texts.map(({ text }) => `${text}\n`);
+  const imageText = () => layOutImage(draft.report).texts.map(({ text }) => `${text}\n`);
   return {
     ...draft,
-    html: draft.attachment === 'pdf' && reportPage(draft.account, PRINT),
+    html: draft.attachment === 'pdf' && reportPage(draft.report, PRINT),
     captureImage: async () => Buffer.from(imageText().join('')).toString('base64'),
   };
 }

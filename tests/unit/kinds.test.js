@@ -1,7 +1,7 @@
 import { toReading } from '../../rules/samples/readings';
 import { summarise } from '../../rules/samples/summariser';
 import { trackOf } from '../../rules/samples/track';
-import { dateOf, guessKind } from '../../rules/sessions/sessionKinds';
+import { sessionDate, guessKind } from '../../rules/sessions/sessionKinds';
 import { findClockChange } from '../../rules/text/time';
 
 const at = (time) => ({ type: 'spot', startedAt: Date.parse(`2027-01-06T${time}+13:00`), utcOffset: 780 });
@@ -30,7 +30,7 @@ test.each([
 });
 
 test('a long session belongs to the date on which it ended, and any other to that on which it began', () => {
-  expect([1799, 1800].map((seconds) => dateOf(at('23:45'), resultsOf([seconds, 60])))).toEqual([
+  expect([1799, 1800].map((seconds) => sessionDate(at('23:45'), resultsOf([seconds, 60])))).toEqual([
     '2027-01-06',
     '2027-01-07',
   ]);

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { sessionChart } from '../../rules/charts/chartData';
 import { layOutChart, plotEdges, xScale } from '../../rules/charts/layout';
 import { MAX_COLUMNS, columnWidthFor } from '../../rules/charts/thinning';
-import { covers, movePicture, reachOf, roundView, slideView, spanOf, viewAround } from '../../rules/charts/view';
+import { covers, movePicture, drawnPartOf, roundView, slideView, spanOf, viewAround } from '../../rules/charts/view';
 import { stretchesOf, worstFirst } from '../../rules/limits/stretches';
 import { DEFAULT_THRESHOLDS } from '../../rules/limits/thresholds';
 import { PARAMETER, PARAMETERS } from '../../rules/parameters';
@@ -62,7 +62,7 @@ test('at any zoom a column’s extremes are its samples’, the cursor gives the
   const { session, track, state } = open(samples);
 
   function holds(view, parameter, share) {
-    const chart = sessionChart(session, track, parameter.key, view, reachOf(session, view));
+    const chart = sessionChart(session, track, parameter.key, view, drawnPartOf(session, view));
     const layout = layOutChart({ chart, measure: parameter, limit: DEFAULT_THRESHOLDS[parameter.key], ...SIZE });
     expect(JSON.stringify(layout, (_, value) => (typeof value === 'number' ? String(value) : value))).not.toMatch(
       /NaN|Infinity|undefined/,
@@ -107,7 +107,7 @@ test('a moved picture puts each second where a new one would, and never shows a 
   const toX = ({ from, to }, second) => xScale({ first: from, last: to - 1 }, plot).toX(second);
   const fraction = (min, max) => fc.double({ min, max, noNaN: true });
   forAll([anyView, fraction(-2, 3), fraction(0.1, 5)], (drawn, along, growth) => {
-    const reach = reachOf({ seconds: SECONDS }, drawn);
+    const reach = drawnPartOf({ seconds: SECONDS }, drawn);
     const wanted = slideView(SECONDS, drawn.from + along * spanOf(drawn), spanOf(drawn) * growth, 0.5);
     const { scale, shift } = movePicture(drawn, reach, wanted, width);
     const moved = (second) => middle + (toX(drawn, second) - middle) * scale + shift;

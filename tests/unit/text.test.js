@@ -22,8 +22,8 @@ test.each([
 test('a name has 1 to 30 characters as a reader counts them', () => {
   expect(nameProblem('e\u0301'.repeat(30))).toBeNull();
   expect(nameProblem('👩🏽‍🚀'.repeat(31))).toBe('A name can have 30 characters. This one has 31.');
-  for (const unseen of [' \u200b\n', '\u3164', '\u115f\u1160', '\uffa0 \u2800', '\ufe0f']) {
-    expect([nameProblem(unseen), tagProblem(unseen)]).toEqual(['Enter a name.', 'Enter a name for the tag.']);
+  for (const invisible of [' \u200b\n', '\u3164', '\u115f\u1160', '\uffa0 \u2800', '\ufe0f']) {
+    expect([nameProblem(invisible), tagProblem(invisible)]).toEqual(['Enter a name.', 'Enter a name for the tag.']);
   }
   expect(tagProblem('Stress\u3164', ['Stress'])).toMatch(/already a tag/);
   expect(cleanName('  Ana\n\0María ')).toBe('Ana María');

@@ -1,6 +1,6 @@
 import { layOutChart } from '../../rules/charts/layout';
 import { trendChart } from '../../rules/charts/trendChart';
-import { datesBefore, datesOf, dayOfDate, rangeBetween, stepRange } from '../../rules/trends/dateRanges';
+import { datesBefore, datesOfRange, dayOfDate, rangeBetween, stepRange } from '../../rules/trends/dateRanges';
 import { findingsOf } from '../../rules/trends/findings';
 import { MEASURE, formatMeasure, measuresOf } from '../../rules/trends/measures';
 import { sumUpRange } from '../../rules/trends/trends';
@@ -29,19 +29,24 @@ function daily(count, change = () => ({})) {
 }
 
 function sumUp(sessions, days, more) {
-  const range = sumUpRange(sessions, { kind: 'reading', dates: datesOf({ days }, TODAY), limits: LIMITS, ...more });
+  const range = sumUpRange(sessions, {
+    kind: 'reading',
+    dates: datesOfRange({ days }, TODAY),
+    limits: LIMITS,
+    ...more,
+  });
   return { ...range, findings: findingsOf(range) };
 }
 
 describe('a range', () => {
   test('counts dates, across a leap day and a clock change', () => {
-    expect(datesOf({ days: 7, lastDate: null }, '2028-03-03')).toEqual({ from: '2028-02-26', to: '2028-03-03' });
+    expect(datesOfRange({ days: 7, lastDate: null }, '2028-03-03')).toEqual({ from: '2028-02-26', to: '2028-03-03' });
     expect(datesBefore({ from: '2027-03-01', to: '2027-03-30' })).toEqual({ from: '2027-01-30', to: '2027-02-28' });
   });
 
   test('steps back and forth by its length, and follows today again once it is there', () => {
     const back = stepRange({ days: 7, lastDate: null }, -1, TODAY);
-    expect(datesOf(back, TODAY)).toEqual({ from: '2026-12-24', to: '2026-12-30' });
+    expect(datesOfRange(back, TODAY)).toEqual({ from: '2026-12-24', to: '2026-12-30' });
     expect(stepRange(back, 1, TODAY)).toEqual({ days: 7, lastDate: null });
     expect(stepRange({ days: 7, lastDate: '2027-01-04' }, 1, TODAY)).toEqual({ days: 7, lastDate: null });
     expect(stepRange({ days: 7, lastDate: null }, 1, TODAY)).toBeNull();
@@ -50,7 +55,7 @@ describe('a range', () => {
 
   test('stays on the calendar after a mistyped year', () => {
     const range = rangeBetween(['0026-01-01', TODAY], TODAY);
-    expect([datesOf(range, TODAY).from, stepRange(range, -1, TODAY)]).toEqual(['1970-01-01', null]);
+    expect([datesOfRange(range, TODAY).from, stepRange(range, -1, TODAY)]).toEqual(['1970-01-01', null]);
   });
 
   test('takes two dates in either order, and none after today', () => {

@@ -6,7 +6,7 @@ import { life } from '../../tests/fakes/life';
 import { foregroundHost } from '../../tests/fakes/notifyKit';
 import { disk } from '../../tests/fakes/sqliteNative';
 import { numberOf } from './busySensor';
-import { checkSession, endOf } from './sessionAccount';
+import { checkSession, endOf } from './expectedSession';
 
 const KILL_ALLOWANCE_MS = 2000;
 const DOUBLE_PRESS_MS = 500;
@@ -15,7 +15,7 @@ const REACTION_MS = 1500;
 const JUDGING_MS = 120_000;
 
 /**
- * Watches an app from outside, keeps its own account of what each session must hold, and checks the app against it.
+ * Watches an app from outside, keeps its own record of what each session must hold, and checks the app against it.
  * From the app it takes only that a session has begun. When that ends, it works out for itself.
  */
 export function createLedger(phone, sensor, trueTime) {
@@ -150,15 +150,15 @@ export function createLedger(phone, sensor, trueTime) {
         assert.deepEqual(phone.query(`SELECT 1 FROM ${rest}`), [], 'samples were left behind');
       for (const id of rows.keys()) assert.ok(sessions.has(id), 'a session that nobody started');
 
-      for (const [id, account] of sessions) {
+      for (const [id, expected] of sessions) {
         const row = rows.get(id);
         if (!row) {
-          if (profiles.includes(account.profileId)) checkSession(account, null);
+          if (profiles.includes(expected.profileId)) checkSession(expected, null);
           continue;
         }
         const samples = await phone.samplesOf(id);
-        assert.deepEqual([row.profile_id, row.sample_count], [account.profileId, samples.length]);
-        checkSession(account, samples, row.started_at - Math.round(account.startedAt));
+        assert.deepEqual([row.profile_id, row.sample_count], [expected.profileId, samples.length]);
+        checkSession(expected, samples, row.started_at - Math.round(expected.startedAt));
         const { summary } = await phone.until(phone.database.sessions.get(id));
         assert.equal(summary.spo2.count, samples.filter(({ signalOk }) => signalOk).length);
         counts.sessionsSaved += 1;

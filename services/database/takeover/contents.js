@@ -5,7 +5,7 @@ import { PARAMETER } from '../../../rules/parameters';
 import { TAG_LIMIT, isStandardTag } from '../../../rules/sessions/tags';
 import { NAME_LIMIT, characterCount, cleanName } from '../../../rules/text/typedInput';
 import { MOST_TAGS_READ, readSessions } from './readSessions';
-import { ifReadable, readRows } from './roundDamage';
+import { ifReadable, readRows } from './salvage';
 import { isMoment, isText, parseJson } from './sessionFacts';
 
 /** Only the length counts, since earlier releases accepted names and tags in which nothing can be seen. */

@@ -1,6 +1,6 @@
 import { PARAMETER } from '../../../rules/parameters';
 import { COLUMNS, FIELDS, HAS_SAMPLE, createTrack } from '../../../rules/samples/track';
-import { readRoundDamage } from './roundDamage';
+import { salvageRange } from './salvage';
 
 // Formats 1 and 2 have a row for each sample, with the same whole numbers and flags as a track.
 const IS_POSSIBLE = FIELDS.map(({ key, scale }) => {
@@ -33,7 +33,7 @@ function runsOf(seconds, end) {
 /** A session's track from a file of format 1 or 2. An impossible or unreadable sample costs only itself. */
 export async function readOldTrack(db, { key, recordedSeconds, sampleCount = 0 }) {
   const track = createTrack(recordedSeconds);
-  const { parts, isWhole } = await readRoundDamage(0, recordedSeconds, (from, to) =>
+  const { parts, isWhole } = await salvageRange(0, recordedSeconds, (from, to) =>
     db.getFirstAsync(SELECT_COLUMNS, [key, from, to]),
   );
   let count = 0;

@@ -4,7 +4,7 @@ import { FORMAT_2 } from '../formats/format2';
 import { readTrack } from '../samples';
 import { createFormat3, readSchema } from '../schema';
 import { readOldTrack } from './oldSamples';
-import { ifReadable, readRowRanges, rowRange } from './roundDamage';
+import { ifReadable, readRowRanges, rowRange } from './salvage';
 
 const CREATE = {
   1: (db) => db.execAsync(FORMAT_1),

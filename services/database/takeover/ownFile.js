@@ -11,7 +11,7 @@ import { hasLoss, readContents } from './contents';
 import { EMPTY_START, SOUND_HEADER } from './fileFormat';
 import { formatOfTables, readAnySchema, withOtherFile } from './otherFile';
 import { takeOwnTables } from './ownTables';
-import { ifReadable } from './roundDamage';
+import { ifReadable } from './salvage';
 import { addOtherSession, writeProfile } from './writes';
 
 const asideOf = (name) => `${name}.aside`;

@@ -4,7 +4,7 @@ import { samplesOf } from '../../../rules/samples/track';
 import { WAITING } from '../healthRemovals';
 import { addRecording } from '../recordings';
 import { PROFILE_SYNCS } from '../syncQueue';
-import { ifReadable, readRoundDamage, readRows } from './roundDamage';
+import { ifReadable, salvageRange, readRows } from './salvage';
 import { isText, parameterList, parseJson } from './sessionFacts';
 import { insertRows } from './writes';
 
@@ -35,7 +35,7 @@ async function takeRecording(source, db, recording) {
     return track.isWhole;
   }
   if ((await insertRows(db, 'recordings', [recording.row])).changes === 0) return false;
-  const { parts, isWhole } = await readRoundDamage(0, BEYOND_LAST_READING, (from, to) =>
+  const { parts, isWhole } = await salvageRange(0, BEYOND_LAST_READING, (from, to) =>
     source.db.getAllAsync('SELECT * FROM readings WHERE recording = ? AND number >= ? AND number < ?', [
       recording.key,
       from,

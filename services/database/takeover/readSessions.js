@@ -1,7 +1,7 @@
 import { SYNCED_PARAMETERS } from '../../../rules/parameters';
 import { findClockChange } from '../../../rules/text/time';
 import { noteProblem } from '../../../rules/text/typedInput';
-import { ifReadable, readForEach, readRows } from './roundDamage';
+import { ifReadable, readForEach, readRows } from './salvage';
 import { hasIdentity, identityOf, isMoment, isOffset, isText, recoveryOf, sessionFrom } from './sessionFacts';
 
 // Ten times what a profile can have, so that a file with a million tags is still read quickly.

@@ -3,7 +3,7 @@ import { refuseIf, unlessDamaged } from '../../../rules/errors';
 import { mendTrack } from '../../../rules/samples/mending';
 import { keptPart, readTrack } from '../samples';
 import { SELECT_SESSIONS, toSession } from '../sessionRows';
-import { showTestsFor } from '../sessionWrites';
+import { applyRegionFlag } from '../sessionWrites';
 import { noteRestored } from '../syncChanges';
 import { forEachBatch } from './batches';
 import { hasLoss, readContents } from './contents';
@@ -120,13 +120,13 @@ export const restores = (connection) => ({
       () => format,
       (source) =>
         forEachBatch(source, plan.sessions, onProgress, async (batch) => {
-          await connection.unseen.transaction(async (db) => {
+          await connection.unannounced.transaction(async (db) => {
             for (const [session, track] of batch) {
               if (session.isNew) await addOtherSession(db, session, track).then(() => noteRestored(db, session.id));
               if (session.isMended) await mendSession(db, session, track);
               if (session.isLater) await updateFromCopy(db, session);
             }
-            await showTestsFor(db, config);
+            await applyRegionFlag(db, config);
           });
           onDone(batch.map(([session]) => session));
         }),

@@ -3,8 +3,8 @@ import { isolate } from '../text/textDirection';
 import { listed, plural } from '../text/wording';
 import { MEASURE, formatMeasure } from '../trends/measures';
 import { datesInWords, describeChange, describeCounts, describeFinding, describeUnclear } from '../trends/trendWords';
-import { chartOfTrend, measureRow } from './accountParts';
 import { rangeDetails } from './rangeDetails';
+import { chartOfTrend, measureRow } from './reportParts';
 
 function figureRow({ trends, limits }, measure, units) {
   const { figures, days, change } = trends[measure.key];
@@ -62,8 +62,8 @@ function chartsInView(range, measureKey, units) {
   return measures.map((measure) => chartOfTrend(range, measure, units));
 }
 
-/** See account.js. The subject's `sessions` are those of the chosen kinds. */
-export function rangeAccount(subject, { units, withTags }) {
+/** See report.js. The subject's `sessions` are those of the chosen kinds. */
+export function rangeReport(subject, { units, withTags }) {
   const { dates, sessions, measureKey } = subject;
   const shown = subject.ranges.filter(({ kind }) => sessions.some((session) => session.kind === kind));
   const trimmedCount = sessions.filter(({ isTrimmed }) => isTrimmed).length;

@@ -10,7 +10,7 @@ import { KEPT_TAIL_SECONDS, endOf } from './sessionEnd';
  * the start, and one with no reading marks where a link was lost or made. The samples follow from the arrivals alone,
  * so those that were stored before a kill give the same as a Stop would have.
  */
-export function createFiling(session) {
+export function createTrackBuilder(session) {
   const settled = { firstValid: -1, lastValid: -1, lastKept: -1, validCount: 0, isOver: false };
   const track = createTrack(endOf(session, settled).lastSecond + 1);
 

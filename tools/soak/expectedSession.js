@@ -1,5 +1,5 @@
 // The rules of recording, stated again from what a sensor sent. Times are milliseconds from a session's start.
-// An account has its `type`, `isMinute` and `readings`, when the user or a kill `closedAt`, and after a kill what is `safeUpTo`.
+// An expected session has its `type`, `isMinute` and `readings`, when the user or a kill `closedAt`, and after a kill what is `safeUpTo`.
 import assert from 'node:assert/strict';
 import { numberOf } from './busySensor';
 
@@ -35,30 +35,30 @@ function withBounds({ readings, safeUpTo = Infinity }) {
 }
 
 /** The `earliest` and the `latest` time at which a session ends by itself, if no more readings come. */
-export function endOf(account) {
-  if (account.type === 'recovery') return { earliest: TEST_MS, latest: TEST_MS + 2000 };
-  const valid = withBounds(account).filter((one) => one.valid);
-  const firstWait = account.isMinute ? 60_000 : breakAfter(account, 0);
+export function endOf(expected) {
+  if (expected.type === 'recovery') return { earliest: TEST_MS, latest: TEST_MS + 2000 };
+  const valid = withBounds(expected).filter((one) => one.valid);
+  const firstWait = expected.isMinute ? 60_000 : breakAfter(expected, 0);
   const end = { earliest: firstWait - 1000, latest: firstWait };
   let isBroken = false;
   for (const [index, { earliest, latest }] of valid.entries()) {
     if (earliest > end.latest) break;
     isBroken ||= latest > end.earliest;
-    const soonest = earliest + breakAfter(account, earliest);
-    if (account.isMinute && index === 0) end.earliest = Math.min(end.earliest, soonest);
+    const soonest = earliest + breakAfter(expected, earliest);
+    if (expected.isMinute && index === 0) end.earliest = Math.min(end.earliest, soonest);
     else if (!isBroken) end.earliest = Math.max(end.earliest, soonest);
-    end.latest = latest + breakAfter(account, latest) + 1000;
+    end.latest = latest + breakAfter(expected, latest) + 1000;
   }
-  if (!account.isMinute || valid.length === 0) return end;
+  if (!expected.isMinute || valid.length === 0) return end;
   return {
     earliest: Math.min(end.earliest, valid[0].earliest + MINUTE_MS),
     latest: Math.min(end.latest, valid[0].latest + MINUTE_MS + 2000),
   };
 }
 
-function checkNotLost(account, readings) {
-  const { type, mayBeGone, safeUpTo = Infinity } = account;
-  const { earliest: end } = endOf(account);
+function checkNotLost(expected, readings) {
+  const { type, mayBeGone, safeUpTo = Infinity } = expected;
+  const { earliest: end } = endOf(expected);
   const sure = readings.filter(({ valid, arrived, latest }) => valid && arrived < safeUpTo && latest <= end);
   const isIn = (from, to) => sure.some(({ earliest, latest }) => earliest > from - 1000 && latest < to + 1000);
   const wasWorthSaving =
@@ -70,11 +70,11 @@ function checkNotLost(account, readings) {
  * Throws where a session's stored `samples` are wrong, or where there are none and it had to be saved. The session
  * `startsAt` its first valid sample if it is a one-minute reading, and otherwise at 0.
  */
-export function checkSession(account, samples, startsAt) {
-  const { type, isMinute, closedAt, safeUpTo = Infinity } = account;
-  const readings = withBounds(account);
-  if (!samples) return checkNotLost(account, readings);
-  assert.ok(!account.mustBeGone, 'a session that was discarded is saved');
+export function checkSession(expected, samples, startsAt) {
+  const { type, isMinute, closedAt, safeUpTo = Infinity } = expected;
+  const readings = withBounds(expected);
+  if (!samples) return checkNotLost(expected, readings);
+  assert.ok(!expected.mustBeGone, 'a session that was discarded is saved');
   if (isMinute)
     readings.splice(
       0,
@@ -84,7 +84,7 @@ export function checkSession(account, samples, startsAt) {
 
   let lastValid = startsAt - 1000;
   const limit = type === 'recovery' ? TEST_MS : isMinute ? startsAt + MINUTE_MS : Infinity;
-  const end = () => Math.min(limit, lastValid + breakAfter(account, lastValid));
+  const end = () => Math.min(limit, lastValid + breakAfter(expected, lastValid));
   samples.forEach((sample, at) => {
     const time = startsAt + sample.second * 1000;
     const { number, earliest, latest, measured } = readings[at] ?? {};

@@ -26,11 +26,11 @@ export const secondOfExtreme = (track, parameter, figures, figure) =>
  * itself.
  */
 export function touchedSecond(track, parameter, { view, second, slack, average }) {
-  const tipOf = (from, to) =>
+  const extremeIn = (from, to) =>
     furthestFrom(average, track, parameter, { from: Math.max(view.from, from), to: Math.min(view.to, to) });
   const width = columnWidthFor(spanOf(view));
   const start = second - (second % width);
-  const own = tipOf(start, start + width) ?? { second, distance: 0 };
-  const near = tipOf(second - slack, second + slack + 1);
+  const own = extremeIn(start, start + width) ?? { second, distance: 0 };
+  const near = extremeIn(second - slack, second + slack + 1);
   return near?.distance >= own.distance + parameter.chartSpan * STANDS_OUT ? near.second : own.second;
 }

@@ -58,13 +58,13 @@ describe('with a name, a tag and a note', () => {
         const sent = await send(phone, draftFor(subject, { ...output, ...ticks }, { name: SECRETS.withName }));
         const found = (text) => Object.keys(SECRETS).filter((tick) => text.includes(SECRETS[tick]));
         const ticked = (...some) => some.filter((tick) => ticks[tick]);
-        const inAccount = ticked('withName', 'withTags', subject.session && 'withNote');
+        const inReport = ticked('withName', 'withTags', subject.session && 'withNote');
         const inCsv = output.rows === 'sessions' ? ticked('withTags', 'withNote') : [];
         expect([output, ticks, found(sent.message), found(sent.file), found(`${sent.subject} ${sent.url}`)]).toEqual([
           output,
           ticks,
-          inAccount,
-          { pdf: inAccount, image: inAccount, csv: inCsv, text: [] }[output.format],
+          inReport,
+          { pdf: inReport, image: inReport, csv: inCsv, text: [] }[output.format],
           [],
         ]);
       }
@@ -185,11 +185,11 @@ describe('a range', () => {
   });
 
   test('has an image of the kind and measure in view, which for nights does not hide their dips', async () => {
-    const { account } = draftFor(await subjectFor(phone, { ...WEEK, kind: 'night', measureKey: 'pr' }), {
+    const { report } = draftFor(await subjectFor(phone, { ...WEEK, kind: 'night', measureKey: 'pr' }), {
       format: 'image',
     });
-    expect(account.summaries.map(({ heading }) => heading)).toEqual(['7 nights']);
-    expect(account.charts().map(({ measure }) => measure.key)).toEqual(['pr', 'spo2', 'lowest', 'timeBelow']);
+    expect(report.summaries.map(({ heading }) => heading)).toEqual(['7 nights']);
+    expect(report.charts().map(({ measure }) => measure.key)).toEqual(['pr', 'spo2', 'lowest', 'timeBelow']);
   });
 });
 

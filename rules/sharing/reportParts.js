@@ -5,7 +5,7 @@ import { capitalised } from '../text/wording';
 import { MEASURE, formatMeasure, fullNameOf, limitOf, nameOf } from '../trends/measures';
 import { describeDaily } from '../trends/trendWords';
 
-// What the accounts of a session and of a range have in common. A chart is `{ heading, chart, measure, limit }`,
+// What the reports of a session and of a range have in common. A chart is `{ heading, chart, measure, limit }`,
 // and a trend's also says what its `daily` value is.
 
 export const measureRow = (measure, limits, cells) => ({

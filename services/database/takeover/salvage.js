@@ -14,7 +14,7 @@ export const ifReadable = (reading) =>
  * Does `read(from, to)`, and where that meets damage, each half of the range in turn. Gives the `parts` that could be
  * read, in order, and whether that `isWhole`.
  */
-export async function readRoundDamage(first, end, read) {
+export async function salvageRange(first, end, read) {
   const parts = [];
   let isWhole = true;
   let misses = 0;
@@ -46,7 +46,7 @@ export const rowRange = (table, from, to) => `
   ${table} NOT INDEXED WHERE rowid >= ${from} ${to < BEYOND_LAST_ROW ? `AND rowid < ${to}` : ''}
   ORDER BY rowid LIMIT ${to - from}`;
 
-export const readRowRanges = (read) => readRoundDamage(0, BEYOND_LAST_ROW, read);
+export const readRowRanges = (read) => salvageRange(0, BEYOND_LAST_ROW, read);
 
 /** The `rows` of a table that can be read, and whether that `isWhole`. */
 export async function readRows(db, table, columns = '*') {
@@ -58,7 +58,7 @@ export async function readRows(db, table, columns = '*') {
 
 /** A map from each of `keys` to what the subquery `select` gives for `owner.value`. One that is lost has no entry. */
 export async function readForEach(db, keys, select) {
-  const { parts } = await readRoundDamage(0, keys.length, (from, to) =>
+  const { parts } = await salvageRange(0, keys.length, (from, to) =>
     db.getAllAsync(`SELECT owner.value AS owner, (${select}) AS found FROM json_each(?) AS owner`, [
       JSON.stringify(keys.slice(from, to)),
     ]),

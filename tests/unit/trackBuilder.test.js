@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createFiling } from '../../rules/recording/filing';
+import { createTrackBuilder } from '../../rules/recording/trackBuilder';
 import { ARRIVAL_COLUMNS, arrivalRows } from '../../rules/samples/arrivalRows';
 import { isValidSample, toReading } from '../../rules/samples/readings';
 import { samplesOf } from '../../rules/samples/track';
@@ -34,7 +34,7 @@ test('a Stop, and a kill at the same moment, give the same samples up to the las
     [fc.boolean(), fc.array(anySecond, { minLength: 8, maxLength: 120, size: 'max' })],
     (isMinute, seconds) => {
       const session = { type: 'spot', isMinute, startedAt: 0 };
-      const [running, reopened] = [createFiling(session), createFiling(session)];
+      const [running, reopened] = [createTrackBuilder(session), createTrackBuilder(session)];
       arrivalsOf(seconds).forEach((arrival, number) => {
         running.add(arrival);
         running.outlook();

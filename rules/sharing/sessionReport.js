@@ -10,7 +10,7 @@ import { isolate } from '../text/textDirection';
 import { formatDuration } from '../text/time';
 import { capitalised } from '../text/wording';
 import { MEASURE, formatMeasure } from '../trends/measures';
-import { chartOfSession, measureRow, testColumns } from './accountParts';
+import { chartOfSession, measureRow, testColumns } from './reportParts';
 
 /** Each band of SpO2 runs from one of these up to the one before. */
 const BAND_FLOORS = [95, 90, 85, 80, 0];
@@ -68,8 +68,8 @@ function bandsTable({ summary, spo2Below }) {
   return { corner: 'Time in bands of SpO2', columns: ['time', 'share'], rows };
 }
 
-/** See account.js. */
-export function sessionAccount(subject, { units, withTags, withNote }) {
+/** See report.js. */
+export function sessionReport(subject, { units, withTags, withNote }) {
   const { session, track } = subject;
   const { summary, recovery, tags, note } = session;
   const { dates, times, duration } = describeWhen(session);

@@ -2,10 +2,10 @@ import { passableLimits } from '../charts/valueScale';
 import { PARAMETERS, formatValue, withUnit } from '../parameters';
 import { isolate } from '../text/textDirection';
 import { listed } from '../text/wording';
-import { rangeAccount } from './rangeAccount';
-import { sessionAccount } from './sessionAccount';
+import { rangeReport } from './rangeReport';
+import { sessionReport } from './sessionReport';
 
-// An *account* is all that is shared, in words, before it takes the form of a text, an image or a printed page:
+// A *report* is all that is shared, in words, before it takes the form of a text, an image or a printed page:
 //   title, when   what it is, and a line or two of dates and times
 //   facts         each a label and its text
 //   caveats       what a reader should know before trusting the figures
@@ -40,13 +40,13 @@ export const chosenSessions = ({ sessions }, { kinds }) =>
   kinds ? sessions.filter(({ kind }) => kinds.includes(kind)) : sessions;
 
 /**
- * The account of a `subject` of the share store. `choices` has `units` and `demo`, a range's `kinds`, the `name` if the
+ * The report of a `subject` of the share store. `choices` has `units` and `demo`, a range's `kinds`, the `name` if the
  * user ticked it, and `withTags` and `withNote`.
  */
-export function accountOf(subject, choices) {
+export function reportOf(subject, choices) {
   const { name, units, demo } = choices;
   const sessions = chosenSessions(subject, choices);
-  const own = subject.session ? sessionAccount(subject, choices) : rangeAccount({ ...subject, sessions }, choices);
+  const own = subject.session ? sessionReport(subject, choices) : rangeReport({ ...subject, sessions }, choices);
   const given = PARAMETERS.filter(({ key }) => own.terms.includes(key));
   const facts = [
     ['Name', name && isolate(name)],
