@@ -49,7 +49,7 @@ function wire({
 }) {
   const notices = createNoticeStore();
   const appState = createAppStateStore({ system });
-  const revision = createRevisionStore({ database });
+  const revision = createRevisionStore({ database, clock });
   const preferences = createPreferenceStore({ database });
   const unfinished = createUnfinished({ database, preferences });
   const thresholds = createThresholdStore({ database, config });
