@@ -6,7 +6,7 @@ const wholeSteps = [{ below: Infinity, step: 1 }];
 /**
  * The five parameters. Cards, thresholds, charts, CSV and SQL all read this table.
  * `decimals` is the precision that is kept; `confidence` names the frame and sample fields that hold its confidence;
- * `chartSpan` is the least height of a chart, so that ordinary wobble does not fill it.
+ * `chartSpan` is the least height of a chart, so that ordinary variation does not fill it.
  */
 export const PARAMETERS = [
   {
@@ -24,9 +24,9 @@ export const PARAMETERS = [
   },
   {
     key: 'pr',
-    label: 'PR',
-    name: 'Pulse rate',
-    shortName: 'Pulse rate',
+    label: 'Pulse',
+    name: 'Pulse',
+    shortName: 'Beats a minute',
     units: { named: 'bpm', perMinute: '/min', spoken: 'beats a minute' },
     column: 'pr_per_min',
     range: [25, 240],
