@@ -98,7 +98,8 @@ export function formatValue({ decimals }, value) {
   return decimals > 0 && Number.isInteger(value) ? value.toFixed(1) : String(value);
 }
 
-export const formatAverage = ({ decimals }, value) => (value == null ? MISSING : value.toFixed(decimals || 1));
+export const formatAverage = ({ decimals }, value) =>
+  value == null ? MISSING : roundTo(value, decimals || 1).toFixed(decimals || 1);
 
 export function withUnit(text, parameter, units) {
   const unit = parameter.units[units];

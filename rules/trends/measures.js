@@ -88,7 +88,7 @@ export function measuresOf(kind, limits) {
 
 const withLimit = (words, measure, limits) => (BY_LIMIT.includes(measure) ? `${words} ${limits.spo2.low}%` : words);
 
-/** As "Pulse rate" or "Time below 90%". */
+/** As "Pulse" or "Time below 90%". */
 export const nameOf = (measure, limits) => withLimit(measure.name, measure, limits);
 
 /** For a reader who may not know the short name: "Blood oxygen (SpO2)". */

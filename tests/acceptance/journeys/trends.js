@@ -27,7 +27,7 @@ export default {
     await addSessions(app, [...days(14, morning), NIGHT, TEST]);
     await app.tab('Trends');
     await app.shows('findings', /A tag is compared once the range has 5 readings/);
-    await pick(app, 'Measure', 'Pulse rate (PR)');
+    await pick(app, 'Measure', 'Pulse');
     await app.shows('trend-figure', /62\.6 bpm/);
     await app.sees('No clear change from the 7 days before');
     await app.press('Earlier range');

@@ -11,7 +11,7 @@ export default async function tour(app, inspect) {
 
   await app.demo('addHistory');
   await app.has('findings', 1);
-  await pick(app, 'Measure', 'Pulse rate (PR)');
+  await pick(app, 'Measure', 'Pulse');
   await app.choose('90 days');
   await app.sees(/Poor sleep.*, pulse is about/);
   await inspect('Trends');
