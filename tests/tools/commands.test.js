@@ -18,7 +18,7 @@ const FIRST = '{"at":0,"sensor":"PC-60F_SN1"}';
 test('a short soak finds no fault', () => {
   const { status, stdout, stderr } = run('tools/soak/soak.js', '--short');
   expect({ status, stderr }).toEqual({ status: 0, stderr: '' });
-  expect(stdout).toMatch(/Random histories: 200[^]*Real kills: [1-9]\d[^]*No fault was found/);
+  expect(stdout).toMatch(/Real kills: [1-9]\d[^]*Random histories: 200[^]*No fault was found/);
 }, 600_000);
 
 test('replay plays a trace as Windows saves it', async () => {
