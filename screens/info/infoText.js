@@ -18,7 +18,7 @@ export const TOPICS = [
   },
   {
     key: 'pr',
-    title: 'PR: pulse rate',
+    title: 'Pulse',
     paragraphs: [
       'How many times your heart beats in a minute, measured at your finger. It rises with effort, and changes with fitness.',
     ],

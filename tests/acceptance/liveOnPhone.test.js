@@ -101,7 +101,7 @@ test('pulse alarms are muted on the Recovery screen, and not on a screen above i
   await app.press('Demo');
   await send(app, { pr: 160, rrp: 40 });
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-    ['PR 160 beats a minute, above your limit of 120'],
+    ['Pulse 160 beats a minute, above your limit of 120'],
     ['RRp 40 breaths a minute, above your limit of 25'],
   ]);
 });

@@ -75,11 +75,11 @@ test('a tag that is still being typed is saved on leaving the screen, or the use
 test('a limit is saved on going to the background', async () => {
   await getLive(app);
   await app.press('Thresholds');
-  await app.type('PR high limit', '99', FOCUSED);
+  await app.type('Pulse high limit', '99', FOCUSED);
   await app.setAppState('background');
   await app.relaunch();
   await app.press('Thresholds');
-  app.holds('PR high limit', '99');
+  app.holds('Pulse high limit', '99');
 });
 
 test('a name of one letter under a heap of marks is refused, and the error is spoken', async () => {

@@ -144,7 +144,7 @@ test.describe('by touch', () => {
 
   test('the arrow keys step through the values', async ({ app, page }) => {
     await openNight(app, samples);
-    const chart = page.getByRole('slider', { name: 'Chart of Pulse rate' });
+    const chart = page.getByRole('slider', { name: 'Chart of Pulse' });
     await chart.press('ArrowRight');
     await expect(chart).toHaveAttribute('aria-valuetext', /^10:50:00.PM, 50 beats a minute$/);
     await chart.press('ArrowRight');

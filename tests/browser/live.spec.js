@@ -26,7 +26,7 @@ test('five alarms on 360 × 640 leave the values and Stop in view, and move noth
     expect(await boxes()).toEqual(calm);
   }
   await send(app, FIVE_ALARMS);
-  const list = page.getByTestId('alarm-banner').getByText(/SpO2.*PR.*PI.*RRp.*PVI/s);
+  const list = page.getByTestId('alarm-banner').getByText(/SpO2.*Pulse.*PI.*RRp.*PVI/s);
   for (const locator of [list, ...fixed]) await expect(locator).toBeInViewport({ ratio: 0.99 });
 });
 
@@ -111,7 +111,7 @@ test('a screen reader hears an alarm once, when it comes on', async ({ app, page
   for (const change of [{ spo2: 88 }, { spo2: 87 }, { spo2: 86, pr: 130 }, {}, { spo2: 85 }]) await send(app, change);
   expect(await page.evaluate(() => globalThis.heard)).toEqual([
     'SpO2 88 percent, below your limit of 90',
-    'PR 130 beats a minute, above your limit of 120',
+    'Pulse 130 beats a minute, above your limit of 120',
   ]);
 });
 

@@ -45,7 +45,7 @@ test('a night is one page of Letter, with the app’s figures, and what was type
     'Sensor Masimo MightySat Limits SpO2 at least 90%',
     'Lowest SpO2 85% Time below 90% 1 min 30 s Times below 90% 1',
     '95 to 100% 28 min 30 s 95% 90 to 94% 0 s 0% 85 to 89% 1 min 30 s 5%',
-    'Blood oxygen (SpO2) 95.5% 85 96 Pulse rate (PR) 58.0 bpm 58 58',
+    'Blood oxygen (SpO2) 95.5% 85 96 Pulse 58.0 bpm 58 58',
     'For wellness use, not for diagnosis.',
   ]) {
     expect(plain.pages[0]).toContain(words);

@@ -96,7 +96,7 @@ describe('a session', () => {
       [
         'Night, Jan 6, 2027, 2:00 AM – 2:30 AM, 30 min',
         'Sensor: Masimo MightySat',
-        'Limits: SpO2 at least 90%, PR 40 to 120 bpm, PI at least 0.3%, RRp 8 to 25 br/min, PVI at most 30%',
+        'Limits: SpO2 at least 90%, Pulse 40 to 120 bpm, PI at least 0.3%, RRp 8 to 25 br/min, PVI at most 30%',
         '',
         'Lowest SpO2: 84%',
         'Time below 90%: 1 min 30 s',
@@ -163,9 +163,9 @@ describe('a range', () => {
       /^7 nights\n.*\nLowest SpO2: average 86.6%, lowest day 70, highest day 96, range before 89.1%/,
     );
     expect(nights).toMatch('Time below 90%: average 2 min 10 s, lowest day 0 s, highest day 10 min');
-    expect(nights).toMatch(/PR: average 50.0 bpm[^]*\nNo clear change from the 7 days before\.$/);
+    expect(nights).toMatch(/Pulse: average 50.0 bpm[^]*\nNo clear change from the 7 days before\.$/);
     expect(readings).toMatch(
-      /^8 readings\n[^]*PR: average 71.1 bpm, lowest day 70.0, highest day 75.0, range before 50.6/,
+      /^8 readings\n[^]*Pulse: average 71.1 bpm, lowest day 70.0, highest day 75.0, range before 50.6/,
     );
     expect(readings).toMatch(
       /\nPR: About 2\d bpm higher than the 7 days before .*\nSpO2, PI, RRp and PVI: No clear change/,

@@ -25,7 +25,7 @@ export default {
     await app.press('Switch to Alex');
     await app.notifies('Stop the recording before you switch profile.');
     await send(app, { pr: 130 });
-    await app.press(/Recording: PR 130 bpm, above your limit of 120/);
+    await app.press(/Recording: Pulse 130 bpm, above your limit of 120/);
     await app.sees('Recording for Sam');
     await app.press('Discard');
     await app.press('Discard');
