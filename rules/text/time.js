@@ -61,6 +61,15 @@ export const formatMonthAndYear = formatter({ year: 'numeric', month: 'short' })
 export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
 export const formatDateAndTime = (at, offset) => `${formatDate(at, offset)}, ${formatTime(at, offset)}`;
 
+/** From one `[at, offset]` to another. A year that both share is given once, at the end where the language has it. */
+export function formatDateRange(start, end) {
+  const [first, last] = [formatDate(...start), formatDate(...end)];
+  if (first === last) return last;
+  const [firstDay, lastDay] = [formatDayAndMonth(...start), formatDayAndMonth(...end)];
+  if (first.replace(firstDay, '') !== last.replace(lastDay, '')) return `${first} – ${last}`;
+  return last.endsWith(lastDay) ? `${first} – ${lastDay}` : `${firstDay} – ${last}`;
+}
+
 const split = (seconds) => [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, Math.floor(seconds) % 60];
 
 /** As a stopwatch: 4:05, or 1:04:05. */
