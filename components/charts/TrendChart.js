@@ -29,8 +29,8 @@ export default function TrendChart({ trend, measure, limit, band, selected, onSe
   const { width, height, fontSize } = useChartSize(HEIGHT);
   const chart = useMemo(() => trendChart(trend, measure), [trend, measure]);
   const layout = useMemo(() => {
-    const onScale = band && { low: onAxis(measure, band.low), high: onAxis(measure, band.high) };
-    return layOutChart({ chart, measure, limit, band: onScale, width, height, fontSize });
+    const usual = band && { low: onAxis(measure, band.low), high: onAxis(measure, band.high) };
+    return layOutChart({ chart, measure, limit, usual, width, height, fontSize });
   }, [chart, measure, limit, band, width, height, fontSize]);
   const point = days.find(({ day }) => day === selected);
 

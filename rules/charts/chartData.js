@@ -4,8 +4,8 @@ import { sessionTicks } from './ticks';
 import { isSameView, spanOf, wholeView } from './view';
 
 // What a chart shows, with no size yet: `{ first, last, lines, gaps, tickSets }`. Along x it runs from `first` to
-// `last`, in seconds or days. `lines` maps a tone to its runs, a run is an unbroken list of columns, and a column is
-// `{ x, lowest, highest }`. A gap is `{ from, to }`. It may also have:
+// `last`, in seconds or days. `lines` maps a tone to its runs, and a run is an unbroken list of columns (see
+// thinning.js). A gap is `{ from, to }`. It may also have:
 // - `dotted`, to mark each column.
 // - `spans`, parts of x to point out, each `{ from, to, label }`.
 // - `takesIn`, `{ low, high }`: values that the y axis holds whatever the data.
@@ -18,17 +18,18 @@ const NIGHT_SPO2 = { low: 85, high: 100 };
 // All of a session's charts show the same view, so its time labels are made once and shared.
 const ticksByView = new WeakMap();
 
-function sharedTicks(session, view, reach) {
+function sharedTicks(session, view, span, reach) {
   const known = ticksByView.get(view);
-  if (known?.session === session && isSameView(known.reach, reach)) return known.tickSets;
-  const tickSets = sessionTicks(session, view, reach);
-  ticksByView.set(view, { session, reach, tickSets });
+  if (known?.session === session && known.span === span && isSameView(known.reach, reach)) return known.tickSets;
+  const tickSets = sessionTicks(session, span, reach);
+  ticksByView.set(view, { session, span, reach, tickSets });
   return tickSets;
 }
 
-/** One parameter of a session, over the seconds of `view`. */
-export function sessionChart(session, track, key, view = wholeView(track), reach = view) {
-  const width = columnWidthFor(spanOf(view));
+/** One parameter of a session, over the seconds of `view`. One that `isWide`, for a page, has twice the detail. */
+export function sessionChart(session, track, key, view = wholeView(track), { reach = view, isWide } = {}) {
+  const span = spanOf(view) / (isWide ? 2 : 1);
+  const width = columnWidthFor(span);
   // No column lies across an edge of the view, so what is shown depends on the view's own seconds alone.
   const parts = [{ from: reach.from, to: view.from }, view, { from: view.to, to: reach.to }];
   const [low, good] = ['low', 'good'].map((grade) =>
@@ -40,7 +41,7 @@ export function sessionChart(session, track, key, view = wholeView(track), reach
     reach,
     lines: { low: runsOf(low), good: runsOf(good) },
     gaps: gapsOf([...low, ...good], reach),
-    tickSets: sharedTicks(session, view, reach),
+    tickSets: sharedTicks(session, view, span, reach),
     takesIn: session.kind === 'night' && key === 'spo2' ? NIGHT_SPO2 : null,
   };
 }

@@ -1,8 +1,9 @@
 import { fitTicks, placeLabels } from './labels';
-import { boxPath, dotsPath, linePath, pathPast, strokesOf } from './paths';
+import { bandPath, boxPath, dotsPath, linePath, outsidePaths } from './paths';
 import { valueScale } from './valueScale';
 
 const MIN_GAP_WIDTH = 1.5;
+const GAP_HEIGHT = 4;
 const DOT_ROOM = 4;
 
 /** Where the plot lies across a chart. It is the same for every measure, so that charts line up. */
@@ -18,22 +19,18 @@ export function xScale({ first, last }, { left, right }) {
   };
 }
 
-function drawLine(tone, strokes, dotted) {
-  const dots = dotsPath(dotted ? strokes : strokes.filter((points) => points.length === 2));
-  return { tone, strokes, path: linePath(strokes), dots };
-}
-
 /**
- * Gives a chart (see chartData.js) its size: all that is drawn, as paths and placed labels.
- * `measure` is a parameter or the like; `limit` and `band` are `{ low, high }`, and may be left out.
+ * Gives a chart (see chartData.js) its size: all that is drawn, as paths and placed labels. `measure` is a parameter or
+ * the like. `limit` and the `usual` range are `{ low, high }`, and may be left out. A chart that `isStacked` stands on
+ * another of the same width and seconds, and leaves the times to that one.
  */
-export function layOutChart({ chart, measure, limit, band, width, height, fontSize }) {
+export function layOutChart({ chart, measure, limit, usual, width, height, fontSize, isStacked }) {
   const { left, right } = plotEdges(width, fontSize);
   const { toX, xAt } = xScale(chart, { left, right });
   const spans = chart.spans ?? [];
   const top = Math.round(fontSize * (spans.length > 0 ? 1.6 : 0.7));
-  const bottom = Math.round(height - fontSize * 2);
-  const scale = valueScale({ chart, measure, limit, band, top, bottom, fontSize });
+  const bottom = Math.round(height - fontSize * (isStacked ? 0.7 : 2));
+  const scale = valueScale({ chart, measure, limit, top, bottom, fontSize });
   const { toY, ticks = [], limits = [], breaks = [] } = scale ?? {};
 
   const reach = chart.reach ? { left: toX(chart.reach.from), right: toX(chart.reach.to - 1) } : { left, right };
@@ -43,16 +40,31 @@ export function layOutChart({ chart, measure, limit, band, width, height, fontSi
     const extra = Math.max(0, MIN_GAP_WIDTH - (end - start)) / 2;
     return [start - extra, end + extra];
   }
-  const shade = (parts) => parts.map((part) => boxPath(...edgesOf(part), top, bottom)).join('');
+  const boxes = (parts, ...heights) => parts.map((part) => boxPath(...edgesOf(part), ...heights)).join('');
   const across = (rows) => rows.map(({ y }) => `M${left} ${y}H${right}`).join('');
 
   const room = { left: 0, right: width, fontSize };
   const xLabels = fitTicks(chart, toX, room);
   const spanLabels = spans.map(({ from, to, label }) => ({ at: toX((from + to - 1) / 2), label }));
+
+  const pointOf = ({ from, to, x, lowest, mean, highest }) => ({
+    x: toX(x),
+    y: toY(mean),
+    left: toX(from - 0.5),
+    right: toX(to - 0.5),
+    top: toY(highest),
+    bottom: toY(lowest),
+  });
+  function lineOf([tone, columns]) {
+    const runs = columns.map((run) => run.map(pointOf));
+    const dots = dotsPath(runs.filter((run) => chart.dotted || run.length === 1).flat());
+    return { tone, runs, path: linePath(runs), band: bandPath(runs), dots };
+  }
   const lines = Object.entries(chart.lines)
     .filter(([, runs]) => scale && runs.length > 0)
-    .map(([tone, runs]) => drawLine(tone, strokesOf(runs, toX, toY), chart.dotted && tone === 'good'));
-  const good = lines.find(({ tone }) => tone === 'good')?.strokes ?? [];
+    .map(lineOf);
+  const counted = lines.find(({ tone }) => tone === 'good' && !chart.dotted)?.runs ?? [];
+  const [low, high] = usual && scale ? [Math.max(usual.low, scale.from), Math.min(usual.high, scale.to)] : [];
 
   return {
     fontSize,
@@ -64,17 +76,17 @@ export function layOutChart({ chart, measure, limit, band, width, height, fontSi
     xAt,
     toY,
     dotted: chart.dotted,
-    // A line of many columns is drawn thin, or it would be a solid band.
-    isDense: chart.last - chart.first > right - left,
+    hasBand: lines.some(({ band }) => band),
     grid: across(ticks),
     axis: `M${left} ${top}${breaks.map((y) => `V${y - 5}l-4 2.5l8 5l-4 2.5`).join('')}V${bottom}`,
-    gaps: shade(chart.gaps),
-    highlights: shade(spans),
-    band: band && scale ? boxPath(left, right, toY(band.high) - 1, toY(band.low) + 1) : '',
+    timeGrid: xLabels.map(({ at }) => `M${at} ${top}V${bottom + GAP_HEIGHT}`).join(''),
+    gaps: boxes(chart.gaps, bottom, bottom + GAP_HEIGHT),
+    spans: boxes(spans, top, bottom),
+    usual: low <= high ? boxPath(left, right, toY(high) - 1, toY(low) + 1) : '',
     limitLines: across(limits),
     lines,
-    pastLimits: chart.dotted ? '' : limits.map((one) => pathPast(good, one)).join(''),
-    xLabels,
+    outside: outsidePaths(counted, limits),
+    xLabels: isStacked ? [] : xLabels,
     yLabels: [...ticks.filter(({ label }) => label), ...limits],
     spanLabels: placeLabels(spanLabels, { ...room, left }) ?? [],
   };

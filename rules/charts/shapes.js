@@ -9,15 +9,16 @@ const PENS = {
   faint: { color: 'accent', width: 1, opacity: 0.4 },
   bold: { color: 'accent', width: 2.5 },
 };
-const DENSE_WIDTH = 1.2;
+// A line over a band is thinner, or it would hide it.
+const OVER_A_BAND = 0.75;
 const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 const drawn = (shapes) => shapes.filter(({ d }) => d !== '');
 
 /** The value axis, with the limits and a band. It stays where it is while the chart is moved. */
-export function frameShapes({ plot, fontSize, band, grid, axis, limitLines, yLabels }, colors) {
+export function frameShapes({ plot, fontSize, usual, grid, axis, limitLines, yLabels }, colors) {
   return drawn([
-    { name: 'band', d: band, fill: colors.accent, fillOpacity: 0.15 },
+    { name: 'usual-range', d: usual, fill: colors.accent, fillOpacity: 0.15 },
     { name: 'grid', d: grid, stroke: colors.divider },
     { name: 'axis', d: axis, stroke: colors.dim },
     { name: 'limit-lines', d: limitLines, stroke: colors.alarm, strokeDasharray: '5 4' },
@@ -32,21 +33,28 @@ export function frameShapes({ plot, fontSize, band, grid, axis, limitLines, yLab
   ]);
 }
 
-/** The lines, over their gaps and spans. */
-export function dataShapes({ lines, gaps, highlights, pastLimits, isDense, dotted }, colors) {
-  const widthOf = (tone) => (isDense && tone !== 'bold' ? Math.min(DENSE_WIDTH, PENS[tone].width) : PENS[tone].width);
+/** The lines over their bands, with the gaps as a bar along the time axis. */
+export function dataShapes({ lines, timeGrid, gaps, spans, outside, hasBand, dotted }, colors) {
+  const widthOf = (tone) => PENS[tone].width * (hasBand && tone === 'good' ? OVER_A_BAND : 1);
   return drawn([
-    { name: 'gaps', d: gaps, fill: colors.dim, fillOpacity: 0.25 },
-    { name: 'spans', d: highlights, fill: colors.accent, fillOpacity: 0.15 },
-    ...lines.flatMap(({ tone, path, dots }) => {
-      const pen = { stroke: colors[PENS[tone].color], strokeOpacity: PENS[tone].opacity ?? 1, ...ROUND };
+    { name: 'time-grid', d: timeGrid, stroke: colors.divider },
+    { name: 'gaps', d: gaps, fill: colors.dim },
+    { name: 'spans', d: spans, fill: colors.accent, fillOpacity: 0.15 },
+    ...lines.flatMap(({ tone, path, band, dots }) => {
+      const { color, opacity = 1 } = PENS[tone];
+      const [stroke, light] = [colors[color], opacity * 0.22];
+      const pen = { stroke, strokeOpacity: opacity, ...ROUND };
       return [
+        // Its outline keeps a dip of one column in sight.
+        { name: `band-${tone}`, d: band, fill: stroke, fillOpacity: light, stroke, strokeOpacity: light },
         { name: `line-${tone}`, d: path, strokeWidth: widthOf(tone), ...pen },
-        { name: `dots-${tone}`, d: dots, strokeWidth: dotted && tone === 'good' ? 7 : widthOf(tone) + 2, ...pen },
+        { name: `dots-${tone}`, d: dots, strokeWidth: dotted ? 7 : widthOf(tone) + (hasBand ? 0.5 : 2), ...pen },
       ];
     }),
-    // Heavier as well as red, so that it shows in black and white.
-    { name: 'line-outside', d: pastLimits, stroke: colors.alarm, strokeWidth: widthOf('good') + 0.8, ...ROUND },
+    // Darker, heavier and dotted as well as red, so that it shows in black and white.
+    { name: 'band-outside', d: outside.band, fill: colors.alarm, fillOpacity: 0.55 },
+    { name: 'line-outside', d: outside.line, stroke: colors.alarm, strokeWidth: widthOf('good') + 0.8, ...ROUND },
+    { name: 'dots-outside', d: outside.dots, stroke: colors.alarm, strokeWidth: 5.5, ...ROUND },
   ]);
 }
 
@@ -62,7 +70,6 @@ export function timeShapes({ plot, fontSize, xLabels, spanLabels }, colors) {
       textAnchor: 'middle',
     }));
   return drawn([
-    { name: 'ticks', d: xLabels.map(({ at }) => `M${at} ${plot.bottom}v4`).join(''), stroke: colors.dim },
     ...centred(xLabels, 'time', plot.bottom + fontSize * 1.6),
     ...centred(spanLabels, 'span', plot.top - fontSize * 0.5),
   ]);

@@ -1,14 +1,14 @@
 import { figuresOf } from '../samples/track';
 
-// A line is thinned to columns. A column is `{ from, to, x, lowest, highest, count }`, so that a short dip and a short
-// gap both show. Columns begin at multiples of their width, so they keep their shape while a chart is moved.
+// A line is thinned to columns. A column is `{ from, to, x, lowest, mean, highest, count }`, so that a short dip and a
+// short gap both show. Columns begin at multiples of their width, so they keep their shape while a chart is moved.
 
 export const MAX_COLUMNS = 320;
 
+/** How many seconds or days a column holds. Two are too few for a band, so ten minutes are still a plain line. */
 export function columnWidthFor(span) {
-  let width = 1;
-  while (span > width * MAX_COLUMNS) width *= 2;
-  return width;
+  const width = 2 ** Math.ceil(Math.log2(span / MAX_COLUMNS));
+  return width > 2 ? width : 1;
 }
 
 /** The columns of a parameter's values whose quality is `grade`, from second `from` to just before `to`. */
@@ -19,8 +19,8 @@ export function columnsOf(track, parameter, grade, { from, to }, width) {
     end = Math.min(to, start - (start % width) + width);
     const figures = figuresOf(track, parameter, grade, start, end);
     if (!figures) continue;
-    const { min, max, count } = figures;
-    columns.push({ from: start, to: end, x: (start + end - 1) / 2, lowest: min, highest: max, count });
+    const { min, avg, max, count } = figures;
+    columns.push({ from: start, to: end, x: (start + end - 1) / 2, lowest: min, mean: avg, highest: max, count });
   }
   return columns;
 }

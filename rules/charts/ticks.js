@@ -58,10 +58,10 @@ function once(make) {
   return () => (made ??= make());
 }
 
-/** A session's tick sets. The ticks are spaced to suit `view`, and cover all of `reach`. */
-export function sessionTicks(session, view, reach) {
+/** A session's tick sets. The ticks are spaced to suit a chart of `span` seconds, and cover all of `reach`. */
+export function sessionTicks(session, span, reach) {
   const ticksOf = session.isLong ? clockTicks : elapsedTicks;
-  const steps = TIME_STEPS.filter((step) => (view.to - 1 - view.from) / step < MAX_TICKS);
+  const steps = TIME_STEPS.filter((step) => (span - 1) / step < MAX_TICKS);
   return steps.map((step) => once(() => ticksOf(session, step, reach)));
 }
 

@@ -7,21 +7,21 @@ const FROM_ZERO = { low: 0, high: 0 };
 /** A value as the chart's axis has it. */
 export const onAxis = (measure, value) => value / (measure.axis?.per ?? 1);
 
-/** Days as columns (see thinning.js) that are `width` days wide, each with the `total` of its values. */
+/** Days as columns (see thinning.js) that are `width` days wide. */
 function columnsOf(days, measure, width) {
   const columns = [];
   let column = null;
   for (const { day, value } of days) {
     const y = onAxis(measure, value);
     if (!column || Math.floor(day / width) > Math.floor(column.from / width)) {
-      columns.push((column = { from: day, lowest: y, highest: y, total: 0, count: 0 }));
+      columns.push((column = { from: day, lowest: y, highest: y, mean: 0, count: 0 }));
     }
     column.to = day + 1;
     column.x = (column.from + day) / 2;
     column.lowest = Math.min(column.lowest, y);
     column.highest = Math.max(column.highest, y);
-    column.total += y;
     column.count += 1;
+    column.mean += (y - column.mean) / column.count;
   }
   return columns;
 }
@@ -31,9 +31,9 @@ function columnsOf(days, measure, width) {
  * only where a whole column is empty.
  */
 function averageLine(weekly, measure, width) {
-  const points = columnsOf(weekly, measure, width).map(({ from, x, total, count }) => {
+  const points = columnsOf(weekly, measure, width).map(({ from, x, mean }) => {
     const place = Math.floor(from / width);
-    return { from: place, to: place + 1, count: 1, x, lowest: total / count, highest: total / count };
+    return { from: place, to: place + 1, count: 1, x, lowest: mean, mean, highest: mean };
   });
   return runsOf(points);
 }

@@ -13,9 +13,9 @@ export const passableLimits = ({ range }, limit) =>
     .map((side) => ({ side, value: limit[side] }));
 
 /** From the lowest to the highest of what is shown, but at least `chartSpan`, and within the valid range. */
-function spanOf({ lines, first, last, takesIn }, { range, chartSpan }, band) {
-  let min = Math.min(band?.low ?? Infinity, takesIn?.low ?? Infinity);
-  let max = Math.max(band?.high ?? -Infinity, takesIn?.high ?? -Infinity);
+function spanOf({ lines, first, last, takesIn }, { range, chartSpan }) {
+  let min = takesIn?.low ?? Infinity;
+  let max = takesIn?.high ?? -Infinity;
   for (const runs of Object.values(lines)) {
     for (const run of runs) {
       for (const { x, lowest, highest } of run) {
@@ -46,8 +46,8 @@ function tickValues({ from, to }, least) {
  * at the edge, behind a break in the axis. Ticks and limits are `{ y, label, labelY }`; a tick that is too close to a
  * limit has no label. Null if there is nothing to draw.
  */
-export function valueScale({ chart, measure, limit, band, top, bottom, fontSize }) {
-  const span = spanOf(chart, measure, band);
+export function valueScale({ chart, measure, limit, top, bottom, fontSize }) {
+  const span = spanOf(chart, measure);
   if (!span) return null;
   const passable = passableLimits(measure, limit);
   const under = passable.filter(({ value }) => value < span.from);

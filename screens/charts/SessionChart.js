@@ -62,7 +62,7 @@ function Drawn({ charts, parameter, holder, live, adorn, over, height: wanted })
   const limit = limits[parameter.key];
   const reach = useMemo(() => drawnPartOf(session, drawn), [session, drawn]);
   const layout = useMemo(() => {
-    const chart = sessionChart(session, track, parameter.key, drawn, reach);
+    const chart = sessionChart(session, track, parameter.key, drawn, { reach });
     return layOutChart({ chart: adorn?.(chart, drawn) ?? chart, measure: parameter, limit, width, height, fontSize });
   }, [session, track, parameter, drawn, reach, adorn, limit, width, height, fontSize]);
   return (

@@ -4,10 +4,12 @@ import { textWidth } from '../../rules/charts/labels';
 import { layOutChart } from '../../rules/charts/layout';
 import { chartShapes } from '../../rules/charts/shapes';
 import { chartSvg } from '../../rules/charts/svg';
+import { viewAround } from '../../rules/charts/view';
 import { PARAMETER, PARAMETERS } from '../../rules/parameters';
-import { toReading } from '../../rules/samples/readings';
+import { quality, toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
 import { DAY } from '../../theme/palettes';
+import { variedSignal } from '../support/variedSignal';
 import { anyFrame, forAll } from './properties';
 
 const SIZE = { width: 248, height: 124, fontSize: 12 };
@@ -42,7 +44,72 @@ test('a five-second dip shows in eight hours, where it happened', () => {
   );
 });
 
-test('a chart breaks at a gap, and shades it, however narrow it is', () => {
+/** The level edges of a path that is made of boxes, as `{ from, to, y }`. */
+function levelEdgesOf(path) {
+  let [x, y] = [];
+  return [...path.matchAll(/([MHV])([-\d.]+) ?([\d.]*)/g)].flatMap(([, command, first, second]) => {
+    const from = x;
+    [x, y] = { M: [+first, +second], H: [+first, y], V: [x, +first] }[command];
+    return command === 'H' ? { from: Math.min(from, x), to: Math.max(from, x), y } : [];
+  });
+}
+
+test('every sample that counts lies within the band that is drawn, and the band touches the lowest', () => {
+  function holds(seed, measure, middle, span) {
+    const next = variedSignal(seed);
+    const samples = Array.from({ length: 3000 }, (_, second) => ({ ...toReading(next()), second }));
+    const track = trackOf(samples);
+    const view = viewAround(track, middle, span);
+    const counted = samples.slice(view.from, view.to).filter((sample) => quality(sample, measure) === 'good');
+    fc.pre(counted.length > 0);
+    const chart = sessionChart({}, track, measure.key, view);
+    // So wide that no second lies on the border of two columns.
+    const { lines, toX, toY } = layOutChart({ chart, measure, ...SIZE, width: 3000 });
+    const { band, runs } = lines.find(({ tone }) => tone === 'good');
+    // A run whose values never differ within a column is its line alone.
+    const flat = runs.filter((run) => run.every(({ top, bottom }) => top === bottom)).flat();
+    const edges = [...levelEdgesOf(band), ...flat.map(({ left, right, y }) => ({ from: left, to: right, y }))];
+
+    const strays = counted.filter((sample) => {
+      const [x, y] = [toX(sample.second), toY(sample[measure.key])];
+      const heights = edges.filter(({ from, to }) => from < x && x < to).map((edge) => edge.y);
+      return !(Math.min(...heights) <= y && y <= Math.max(...heights));
+    });
+    expect(strays).toEqual([]);
+    expect(Math.max(...edges.map(({ y }) => y))).toBe(toY(Math.min(...counted.map((sample) => sample[measure.key]))));
+  }
+  forAll([fc.nat(), fc.constantFrom(...PARAMETERS), fc.nat(3000), fc.integer({ min: 700, max: 3000 })], holds, 15);
+});
+
+describe('a ten-second dip in eight hours', () => {
+  const spo2At = (second) => (second >= 12_800 && second < 12_810 ? 84 : 97);
+  const readings = { 84: toReading({ spo2: 84, signalOk: true }), 97: toReading({ spo2: 97, signalOk: true }) };
+  const track = trackOf(Array.from({ length: 28_800 }, (_, second) => ({ ...readings[spo2At(second)], second })));
+  const layOut = (view, more) =>
+    layOutChart({ chart: sessionChart(NIGHT, track, 'spo2', view), measure: PARAMETER.spo2, ...SIZE, ...more });
+
+  test('leaves the line where the values mostly lay, and is marked at its lowest only if there is a limit', () => {
+    const { lines, outside, toX, toY } = layOut(undefined, { limit: { low: 90 } });
+    expect(Math.max(...lines[0].runs[0].map(({ y }) => y))).toBe(toY((84 * 10 + 97 * 118) / 128));
+    expect(outside).toMatchObject({ line: '', dots: `M${toX(12_863.5)} ${toY(84)}h0.01` });
+    expect(levelEdgesOf(outside.band).map(({ y }) => y)).toEqual([90, 84].map(toY));
+    expect(chartShapes(layOut(), DAY).filter(({ stroke, fill }) => [stroke, fill].includes(DAY.alarm))).toEqual([]);
+  });
+
+  test('is the plain line in the ten minutes around it', () => {
+    const { lines, hasBand, toY } = layOut(viewAround(track, 12_800, 600));
+    expect(hasBand).toBe(false);
+    expect(lines[0].runs[0].map(({ y }) => y)).toEqual(Array.from({ length: 600 }, (_, n) => toY(spo2At(12_500 + n))));
+  });
+
+  test('has the same time grid when it is stacked, and gives the room of its times to the plot', () => {
+    const [stacked, alone] = [layOut(undefined, { isStacked: true }), layOut()];
+    expect(stacked.timeGrid.match(/M[\d.]+/g)).toEqual(alone.xLabels.map(({ at }) => `M${at}`));
+    expect([stacked.xLabels, stacked.plot.bottom > alone.plot.bottom]).toEqual([[], true]);
+  });
+});
+
+test('a chart breaks at a gap, and marks it, however narrow it is', () => {
   const short = chartOf(10, (second) => second !== 4 && 97);
   expect([short.lines.good.map((run) => run.length), short.gaps]).toEqual([[4, 5], [{ from: 4, to: 5 }]]);
 
@@ -68,8 +135,8 @@ describe('the value axis', () => {
     const layout = layoutOf('spo2', [96, 84, 96]);
     expect(limitsOf(layout)).toEqual([['90', layout.toY(90)]]);
     expect(breaksOf(layout)).toBe(0);
-    expect(layout.pastLimits.match(/ [\d.]+/g).map(Number)).toEqual([90, 84, 90].map(layout.toY));
-    expect(layoutOf('spo2', [96, 90, 96]).pastLimits).toBe('');
+    expect(layout.outside.line.match(/ [\d.]+/g).map(Number)).toEqual([90, 84, 90].map(layout.toY));
+    expect(layoutOf('spo2', [96, 90, 96]).outside).toEqual({ line: '', band: '', dots: '' });
   });
 
   test('takes in 85 to 100 for a night’s SpO2, and more where the night goes further', () => {
@@ -81,6 +148,15 @@ describe('the value axis', () => {
     expect(heightsOf('night', 95)).toEqual([false, true, true]);
     expect(heightsOf('night', 70)).toEqual([true, true, true]);
     expect(heightsOf('reading', 95)).toEqual([false, false, false]);
+  });
+
+  test('is never widened by a usual range, which is cut to it', () => {
+    const chart = chartOf(3, (second) => 60 + second, 'pr');
+    const layOut = (usual) => layOutChart({ chart, measure: PARAMETER.pr, usual, ...SIZE });
+    const { yLabels, usual, plot, toY } = layOut({ low: 58, high: 110 });
+    expect(yLabels).toEqual(layOut().yLabels);
+    expect(levelEdgesOf(usual).map(({ y }) => y)).toEqual([plot.top - 1, toY(58) + 1]);
+    expect(layOut({ low: 90, high: 110 }).usual).toBe('');
   });
 
   test('has two ticks where only one round value lies in its span', () => {
@@ -112,7 +188,7 @@ describe('the value axis', () => {
       const chart = sessionChart({}, track, measure.key);
       const { plot, lines, yLabels } = layOutChart({ chart, measure, limit: { low, high }, ...SIZE });
 
-      const heights = lines.flatMap(({ strokes }) => strokes.flatMap((points) => points.filter((_, at) => at % 2)));
+      const heights = lines.flatMap(({ runs }) => runs.flat().flatMap(({ top, y, bottom }) => [top, y, bottom]));
       expect(heights.filter((y) => !(y >= plot.top && y <= plot.bottom))).toEqual([]);
       const rows = yLabels.map(({ labelY }) => labelY).sort((a, b) => a - b);
       expect(rows.filter((y, at) => y - (rows[at - 1] ?? -6) < 12 || y > plot.bottom)).toEqual([]);

@@ -62,7 +62,7 @@ test('at any zoom a column’s extremes are its samples’, the cursor gives the
   const { session, track, state } = open(samples);
 
   function holds(view, parameter, share) {
-    const chart = sessionChart(session, track, parameter.key, view, drawnPartOf(session, view));
+    const chart = sessionChart(session, track, parameter.key, view, { reach: drawnPartOf(session, view) });
     const layout = layOutChart({ chart, measure: parameter, limit: DEFAULT_THRESHOLDS[parameter.key], ...SIZE });
     expect(JSON.stringify(layout, (_, value) => (typeof value === 'number' ? String(value) : value))).not.toMatch(
       /NaN|Infinity|undefined/,
