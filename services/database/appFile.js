@@ -2,9 +2,19 @@ import { NewerData, unlessDamaged } from '../../rules/errors';
 import { createEmitter } from '../emitter';
 import { connect, openFile } from './connection';
 import { keepOutOfBackup } from './keepOutOfBackup';
+import { migrate } from './migrations';
 import { withRoom } from './reserve';
-import { FORMAT, configure, createFormat3, formatOf, isFormat3, readSchema } from './schema';
-import { formatOfTables, readAnySchema } from './takeover/otherFile';
+import {
+  FIRST_PACKED,
+  FORMAT,
+  configure,
+  countDifferences,
+  createTables,
+  formatOf,
+  formatOfTables,
+  readSchema,
+} from './schema';
+import { readAnySchema } from './takeover/otherFile';
 import { hasFileAside, setAside, takeOverFileAside } from './takeover/ownFile';
 
 // These tables are small enough to check at each launch. Damage in them might raise no error: a profile would just seem
@@ -12,32 +22,34 @@ import { hasFileAside, setAside, takeOverFileAside } from './takeover/ownFile';
 const CHECKED_AT_LAUNCH = ['profiles', 'thresholds', 'config', 'devices', 'trend_choices', 'health_removals'];
 
 /** 'empty', 'ready', or 'unusable' as it is. A newer release's file is refused before any write. */
-async function examine(db) {
-  const format = await formatOf(db);
+async function examine(db, format) {
   if (format > FORMAT) {
     const schema = await readAnySchema(db);
-    throw new NewerData({ mayBeDamage: isFormat3(schema) || [1, 2].includes(formatOfTables(schema)) });
+    const known = await formatOfTables(schema);
+    throw new NewerData({ mayBeDamage: known !== null && (await countDifferences(schema, known)) === 0 });
   }
   const schema = await readSchema(db);
   if (format === 0 && schema.length === 0) return 'empty';
-  if (format !== FORMAT || !isFormat3(schema)) return 'unusable';
+  if (format < FIRST_PACKED || (await countDifferences(schema, format)) > 0) return 'unusable';
   for (const table of CHECKED_AT_LAUNCH) {
     if ((await db.getFirstAsync(`PRAGMA integrity_check(${table})`)).integrity_check !== 'ok') return 'unusable';
   }
   return 'ready';
 }
 
-/** Null if the file is of an older format, or damaged. */
+/** Null if the file is of format 1 or 2, or damaged. */
 async function openIfUsable(name) {
   const db = await openFile({ name });
   let isUsable = false;
   try {
-    const state = await examine(db);
+    const format = await formatOf(db);
+    const state = await examine(db, format);
     // The folder keeps this mark, so a failure matters only at the first launch. Later ones must work on a full disk.
     await keepOutOfBackup().catch((error) => state === 'empty' && Promise.reject(error));
     if (state === 'unusable') return null;
-    if (state === 'empty') await createFormat3(db);
+    if (state === 'empty') await createTables(db);
     await configure(db);
+    if (state === 'ready' && format < FORMAT) await migrate(db, format);
     isUsable = true;
     return db;
   } finally {

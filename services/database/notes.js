@@ -1,5 +1,5 @@
 import { wipeOldNotes } from './erasing';
-import { findSession, touchSession } from './sessionRows';
+import { findSession } from './sessionRows';
 
 export function noteTable(connection, { erase }) {
   /** A note of null clears it, which erases the old one. */
@@ -11,7 +11,6 @@ export function noteTable(connection, { erase }) {
         await db.runAsync('DELETE FROM notes WHERE session = ?', [key]);
         await wipeOldNotes(db);
       } else await db.runAsync('REPLACE INTO notes VALUES (?, ?)', [key, note]);
-      await touchSession(db, key, connection.clock.now());
       return true;
     });
 

@@ -22,7 +22,6 @@ export const toSession = (row) => ({
   type: row.type,
   kind: row.kind,
   isKindChosen: row.is_kind_chosen === 1,
-  changedAt: row.changed_at,
   recordedAt: row.recorded_at,
   recordedOffset: row.recorded_offset,
   recordedSeconds: row.recorded_seconds,
@@ -65,9 +64,3 @@ export function updateSession(db, key, row) {
   const changes = Object.keys(row).map((name) => `${name} = ?`);
   return db.runAsync(`UPDATE sessions SET ${changes} WHERE key = ?`, [...Object.values(row), key]);
 }
-
-/** Notes a change to the owner, note, tags, kind or trim of sessions. Of two copies, a restore keeps the later. */
-export const touchSessions = (db, where, values, now) =>
-  db.runAsync(`UPDATE sessions SET changed_at = max(changed_at + 1, ?) WHERE ${where}`, [now, ...values]);
-
-export const touchSession = (db, key, now) => touchSessions(db, 'key = ?', [key], now);

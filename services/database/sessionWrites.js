@@ -9,20 +9,22 @@ import { attachTags } from './tags';
 
 const FIGURES = ['min', 'avg', 'max'];
 
-/** The columns that follow from the samples that a session keeps. */
-function columnsFrom(track, session, chosenKind) {
+/** The columns that follow from the samples that a session keeps. Its kind is guessed only if it has none yet. */
+function columnsFrom(track, session) {
   const results = summarise(track);
+  const kind = session.kind ?? guessKind(session, results);
+  const isLong = results.validSeconds >= LONG_SECONDS;
   const figures = Object.entries(results.summary).flatMap(([key, summary]) => [
     ...FIGURES.map((figure) => [`${key}_${figure}`, summary?.[figure] ?? null]),
     [`${key}_count`, summary?.count ?? 0],
   ]);
   return {
-    kind: chosenKind ?? guessKind(session, results),
+    kind,
     started_at: session.startedAt,
     utc_offset: session.utcOffset,
     seconds: results.seconds,
-    local_date: sessionDate(session, results),
-    is_long: results.validSeconds >= LONG_SECONDS,
+    local_date: sessionDate({ ...session, kind, isLong, seconds: results.seconds }),
+    is_long: isLong,
     sample_count: results.sampleCount,
     valid_count: results.validCount,
     spo2_below: JSON.stringify(results.spo2Below),
@@ -40,8 +42,8 @@ function recoveryColumns({ type, recovery }, track) {
 
 /**
  * Stores a new session, within a transaction, and gives its key. `facts` has its `id`, `profileId`, `deviceId`, `type`,
- * `startedAt` and `utcOffset`, and may have `source`, `clockChange`, `chosenKind`, `changedAt`, `syncState`, `recovery`,
- * `note` and `tags`. All else follows from the track.
+ * `startedAt` and `utcOffset`, and may have `source`, `clockChange`, `chosenKind`, `guessedKind`, `syncState`,
+ * `recovery`, `note` and `tags`. All else follows from the track.
  */
 export async function addSession(db, facts, track) {
   const { id, profileId, clockChange, chosenKind, note, tags = [] } = facts;
@@ -53,14 +55,13 @@ export async function addSession(db, facts, track) {
     source: facts.source ?? null,
     type: facts.type,
     is_kind_chosen: Boolean(chosenKind),
-    changed_at: facts.changedAt ?? startedAt + track.seconds * 1000,
     recorded_at: startedAt,
     recorded_offset: facts.utcOffset,
     recorded_seconds: track.seconds,
     clock_changed_at: clockChange?.at ?? null,
     offset_after_change: clockChange?.offset ?? null,
     sync_state: facts.syncState ?? 'off',
-    ...columnsFrom(track, { ...facts, startedAt }, chosenKind),
+    ...columnsFrom(track, { ...facts, startedAt, kind: chosenKind ?? facts.guessedKind }),
     ...recoveryColumns(facts, track),
   };
   const { lastInsertRowId: key } = await insertSession(db, row);
@@ -70,13 +71,13 @@ export async function addSession(db, facts, track) {
   return key;
 }
 
-/** Makes a stored session the seconds `from` to `to` of its whole track: in its times, date, guessed kind and figures. */
+/** Makes a stored session the seconds `from` to `to` of its whole track: in its times, date and figures. */
 export async function keepPart(db, session, wholeTrack, { from, to }) {
-  const { key, type, kind, isKindChosen, recordedAt, recordedOffset, clockChange } = session;
+  const { key, kind, recordedAt, recordedOffset, clockChange } = session;
   const startedAt = recordedAt + from * 1000;
   const utcOffset = offsetAt({ utcOffset: recordedOffset, clockChange }, startedAt);
   const part = sliceTrack(wholeTrack, from, to);
-  const row = columnsFrom(part, { type, startedAt, utcOffset, clockChange }, isKindChosen ? kind : null);
+  const row = columnsFrom(part, { kind, startedAt, utcOffset, clockChange });
   await updateSession(db, key, row);
 }
 

@@ -1,9 +1,9 @@
 import { isSameView, wholeView } from '../../rules/charts/view';
 import { refuseIf } from '../../rules/errors';
-import { CHOOSABLE_KINDS } from '../../rules/sessions/sessionKinds';
+import { CHOOSABLE_KINDS, sessionDate } from '../../rules/sessions/sessionKinds';
 import { keepablePart, partOf, trimProblem } from '../../rules/sessions/trim';
 import { readTrack } from './samples';
-import { SELECT_SESSIONS, findSession, toSession, touchSession } from './sessionRows';
+import { SELECT_SESSIONS, findSession, toSession, updateSession } from './sessionRows';
 import { addSession, keepPart, applyRegionFlag } from './sessionWrites';
 import { followTrim, removeRecords } from './syncChanges';
 import { moveTags } from './tags';
@@ -43,10 +43,14 @@ export const sessionTable = (connection) => ({
 
   setKind: (id, kind) =>
     connection.transaction(async (db) => {
-      const { key, type } = await findSession(db, id);
-      refuseIf((type === 'recovery' || !CHOOSABLE_KINDS.includes(kind)) && 'This session’s kind cannot be changed.');
-      await db.runAsync('UPDATE sessions SET kind = ?, is_kind_chosen = 1 WHERE key = ?', [kind, key]);
-      await touchSession(db, key, connection.clock.now());
+      const session = await findSession(db, id);
+      const isAllowed = session.type === 'spot' && CHOOSABLE_KINDS.includes(kind);
+      refuseIf(!isAllowed && 'This session’s kind cannot be changed.');
+      await updateSession(db, session.key, {
+        kind,
+        is_kind_chosen: true,
+        local_date: sessionDate({ ...session, kind }),
+      });
     }),
 
   /** Keeps the seconds `wanted` of the whole recording, as `{ from, to }`. With null it keeps them all again. */
@@ -59,7 +63,6 @@ export const sessionTable = (connection) => ({
       refuseIf(trimProblem(track, part));
       if (isSameView(part, partOf(session))) return;
       await keepPart(db, session, track, part);
-      await touchSession(db, session.key, connection.clock.now());
       await followTrim(db, id);
     }),
 
@@ -79,12 +82,8 @@ export const sessionTable = (connection) => ({
       if (session.profileId === profileId) return;
 
       if (!profile.syncs) await removeRecords(db, id);
-      await db.runAsync('UPDATE sessions SET profile_id = ?, sync_state = ? WHERE key = ?', [
-        profileId,
-        profile.syncs ? 'pending' : 'off',
-        session.key,
-      ]);
+      const syncState = profile.syncs ? 'pending' : 'off';
+      await updateSession(db, session.key, { profile_id: profileId, sync_state: syncState, in_last_import: false });
       await moveTags(db, session, profileId);
-      await touchSession(db, session.key, connection.clock.now());
     }),
 });

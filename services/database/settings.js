@@ -44,13 +44,7 @@ export function settingTables(connection) {
 
     async save(profileId, key, { low, high, enabled }) {
       refuseIf(thresholdProblem(PARAMETER[key], { low, high })?.message);
-      await connection.transaction(async (db) => {
-        await db.runAsync('REPLACE INTO thresholds VALUES (?, ?, ?, ?, ?)', [profileId, key, low, high, enabled]);
-        await db.runAsync('UPDATE profiles SET limits_changed_at = max(limits_changed_at + 1, ?) WHERE id = ?', [
-          connection.clock.now(),
-          profileId,
-        ]);
-      });
+      await connection.run('REPLACE INTO thresholds VALUES (?, ?, ?, ?, ?)', profileId, key, low, high, enabled);
     },
   };
 

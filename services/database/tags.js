@@ -1,7 +1,7 @@
 import { refuseIf } from '../../rules/errors';
 import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/sessions/tags';
 import { wipeOldTags } from './erasing';
-import { findSession, touchSession, touchSessions } from './sessionRows';
+import { findSession } from './sessionRows';
 import { replaceTrendTag } from './trends';
 
 const RECENT_SESSIONS = 100;
@@ -68,22 +68,12 @@ async function listByUse(db, { key, profileId }) {
 /** Each profile's tags, and the sessions that carry them. */
 export function tagTable(connection, { erase }) {
   const changeSession = (sessionId, change) =>
-    connection.transaction(async (db) => {
-      const session = await findSession(db, sessionId);
-      await change(db, session);
-      await touchSession(db, session.key, connection.clock.now());
-    });
+    connection.transaction(async (db) => change(db, await findSession(db, sessionId)));
 
   /** Takes an own tag away, and gives its sessions the tag `newName` in its place if there is one. */
   async function replace(db, profileId, name, newName) {
     const { changes } = await db.runAsync('DELETE FROM tags WHERE name = ? AND profile_id = ?', [name, profileId]);
     refuseIf(changes === 0 && 'Only your own tags can be changed.');
-    await touchSessions(
-      db,
-      `profile_id = ? AND key IN (SELECT session FROM session_tags WHERE tag = ?)`,
-      [profileId, name],
-      connection.clock.now(),
-    );
     if (newName) {
       await db.runAsync('INSERT INTO tags (profile_id, name) VALUES (?, ?)', [profileId, newName]);
       await db.runAsync(`UPDATE session_tags SET tag = ? WHERE tag = ? AND ${OF_PROFILE}`, [newName, name, profileId]);

@@ -13,8 +13,8 @@ function rowsOf(file) {
   const db = new Database(file, { readonly: true });
   const all = (sql) => db.prepare(sql).raw().all();
   const rows = {
-    profiles: all('SELECT id, name, birth_year, created_at, limits_changed_at FROM profiles'),
-    sessions: all('SELECT id, profile_id, kind, changed_at, started_at, seconds, spo2_avg, spo2_below FROM sessions'),
+    profiles: all('SELECT id, name, birth_year, created_at FROM profiles'),
+    sessions: all('SELECT id, profile_id, kind, started_at, seconds, spo2_avg, spo2_below FROM sessions'),
     ...Object.fromEntries(TABLES.map((table) => [table, all(`SELECT * FROM ${table}`)])),
   };
   db.close();

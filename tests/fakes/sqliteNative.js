@@ -44,6 +44,7 @@ const withPlainBlobs = (row) =>
 class NativeDatabase {
   constructor(file) {
     this.file = disk.pathOf(file);
+    this.isOnDisk = file !== ':memory:';
     this.prepared = new Map();
   }
 
@@ -55,7 +56,8 @@ class NativeDatabase {
 
   /** The file is first read by the first statement. The settings are those that the phones' SQLite is built with. */
   begin() {
-    if (disk.capacity < Infinity && disk.freeBytes() < WAL_INDEX_BYTES && !fs.existsSync(`${this.file}-shm`)) {
+    const lacksRoom = disk.capacity < Infinity && disk.freeBytes() < WAL_INDEX_BYTES;
+    if (this.isOnDisk && lacksRoom && !fs.existsSync(`${this.file}-shm`)) {
       throw failure('IOERR', 'disk I/O error');
     }
     this.begun = true;
@@ -78,6 +80,7 @@ class NativeDatabase {
 
   /** A write that begins with some room left is let through, unless it makes a file of its own. */
   perform(sql, writes, work) {
+    if (!this.isOnDisk) return work();
     if (disk.unreadable && !writes) throw failure('IOERR', 'disk I/O error');
     if (writes && disk.freeBytes() === 0) this.failForRoom();
     const result = work();

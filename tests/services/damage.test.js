@@ -126,7 +126,7 @@ test('a number that says the file is newer can be overruled, if its tables are t
   await expect(launchWith(overwrite(63, 64, 7))).rejects.toMatchObject({ mayBeDamage: true });
   await phone.launch({ isDamaged: true });
   expect(contentsOf(phone)).toEqual(before);
-  const newer = (file) => changeFile(file, 'ALTER TABLE notes ADD COLUMN mood; PRAGMA user_version = 4');
+  const newer = (file) => changeFile(file, 'ALTER TABLE notes ADD COLUMN mood; PRAGMA user_version = 99');
   await expect(launchWith(newer)).rejects.toMatchObject({ mayBeDamage: false });
 });
 

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { summarise } from '../../rules/samples/summariser';
-import { FORMAT } from '../../services/database/schema';
 import { bluetooth } from '../fakes/blePlx';
 import { disk } from '../fakes/disk';
 import { healthStore } from '../fakes/healthStore';
@@ -10,7 +9,7 @@ import { NAME, NOTE, SECONDS, START, TAGS, THRESHOLD } from '../fixtures/release
 import { changeFile, damageOldSamples, damagePage, pagesOf } from '../support/damage';
 import { HOUR, contentsOf, countRightSamples, namesOn, sessionsOn, trackFor } from '../support/household';
 import { killAtCall } from '../support/killing';
-import { writeFixture } from '../support/oldFiles';
+import { RELEASED_FORMATS, writeFixture } from '../support/oldFiles';
 import { createPhone } from '../support/phone';
 import { databaseFile, filesHolding, upkeepDone } from '../support/storedSessions';
 
@@ -25,52 +24,49 @@ function phoneWithFormat(format, { lengths, sql = '' } = {}) {
 const fileNames = () => disk.files().map((file) => path.basename(file));
 const lastRepair = () => phone.state('preferences').lastRepair;
 
-test.each(Array.from({ length: FORMAT }, (_, index) => index + 1))(
-  'a database of format %d opens whole',
-  async (format) => {
-    phoneWithFormat(format);
-    healthStore.grant('spo2', 'pr', 'rrp');
-    bluetooth.add({ name: 'MightySat' });
-    await phone.launch();
+test.each(RELEASED_FORMATS)('a database of format %d opens whole', async (format) => {
+  phoneWithFormat(format);
+  healthStore.grant('spo2', 'pr', 'rrp');
+  bluetooth.add({ name: 'MightySat' });
+  await phone.launch();
 
-    const { profiles } = phone.state('profiles');
-    expect(profiles).toMatchObject([
-      { name: 'Sam', birthYear: null, healthSync: true },
-      { name: NAME, birthYear: 1984, healthSync: false },
-    ]);
-    expect(phone.state('thresholds').byProfile[profiles[1].id].pi).toEqual(THRESHOLD);
-    expect(phone.state('sensor').device).toMatchObject({ name: 'MightySat', model: 'extended', reportsRrpOrPvi: true });
-    expect(phone.state('preferences').units).toBe('perMinute');
-    expect(phone.state('recorder').because).toBe('killed');
-    await phone.until(phone.state('recorder').stop());
-    await phone.advance(100);
+  const { profiles } = phone.state('profiles');
+  expect(profiles).toMatchObject([
+    { name: 'Sam', birthYear: null, healthSync: true },
+    { name: NAME, birthYear: 1984, healthSync: false },
+  ]);
+  expect(phone.state('thresholds').byProfile[profiles[1].id].pi).toEqual(THRESHOLD);
+  expect(phone.state('sensor').device).toMatchObject({ name: 'MightySat', model: 'extended', reportsRrpOrPvi: true });
+  expect(phone.state('preferences').units).toBe('perMinute');
+  expect(phone.state('recorder').because).toBe('killed');
+  await phone.until(phone.state('recorder').stop());
+  await phone.advance(100);
 
-    const [recovery, long] = await phone.database.history.page(profiles[0].id, 10);
-    const [unfinished] = await phone.database.history.page(profiles[1].id, 10);
-    expect(long).toMatchObject({ type: 'spot', note: NOTE, utcOffset: 780, syncState: 'synced', syncCaveat: null });
-    // Its last sample is flagged, which leaves it a second short of being long.
-    expect([long.isLong, new Set(long.tags)]).toEqual([false, new Set(format < 2 ? [] : TAGS)]);
-    expect(new Set(long.triedParameters)).toEqual(new Set(['spo2', 'pr', 'rrp']));
-    expect(recovery).toMatchObject({
-      kind: 'recovery',
-      recovery: { peakPr: 170, pr60: 110, drop: 60 },
-      syncState: 'synced',
-    });
-    expect(new Set(healthStore.records.map(({ id }) => id.slice(0, 36)))).toEqual(new Set([recovery.id]));
+  const [recovery, long] = await phone.database.history.page(profiles[0].id, 10);
+  const [unfinished] = await phone.database.history.page(profiles[1].id, 10);
+  expect(long).toMatchObject({ type: 'spot', note: NOTE, utcOffset: 780, syncState: 'synced', syncCaveat: null });
+  // Its last sample is flagged, which leaves it a second short of being long.
+  expect([long.isLong, new Set(long.tags)]).toEqual([false, new Set(format < 2 ? [] : TAGS)]);
+  expect(new Set(long.triedParameters)).toEqual(new Set(['spo2', 'pr', 'rrp']));
+  expect(recovery).toMatchObject({
+    kind: 'recovery',
+    recovery: { peakPr: 170, pr60: 110, drop: 60 },
+    syncState: 'synced',
+  });
+  expect(new Set(healthStore.records.map(({ id }) => id.slice(0, 36)))).toEqual(new Set([recovery.id]));
 
-    for (const [name, session] of Object.entries({ long, recovery, unfinished })) {
-      const { summary, spo2Below } = summarise(trackFor(SECONDS[name]));
-      expect(await countRightSamples(phone, session.id)).toBe(SECONDS[name]);
-      expect(session).toMatchObject({ seconds: SECONDS[name], sampleCount: SECONDS[name], summary, spo2Below });
-    }
-    expect(await phone.state('profiles').readActivity()).toMatchObject({
-      [profiles[0].id]: { sessionCount: 2, lastDate: '2027-01-07' },
-    });
-    expect([lastRepair(), fileNames().filter((name) => /aside|damaged/.test(name))]).toEqual([undefined, []]);
-  },
-);
+  for (const [name, session] of Object.entries({ long, recovery, unfinished })) {
+    const { summary, spo2Below } = summarise(trackFor(SECONDS[name]));
+    expect(await countRightSamples(phone, session.id)).toBe(SECONDS[name]);
+    expect(session).toMatchObject({ seconds: SECONDS[name], sampleCount: SECONDS[name], summary, spo2Below });
+  }
+  expect(await phone.state('profiles').readActivity()).toMatchObject({
+    [profiles[0].id]: { sessionCount: 2, lastDate: '2027-01-07' },
+  });
+  expect([lastRepair(), fileNames().filter((name) => /aside|damaged/.test(name))]).toEqual([undefined, []]);
+});
 
-test('nights of any length arrive whole, with a kind, a clock change and the upgrade’s own time', async () => {
+test('nights of any length arrive whole, with a kind and a clock change', async () => {
   const lengths = [8 * HOUR, 13 * HOUR, 24 * HOUR];
   const autumn = Date.UTC(2026, 9, 24, 21);
   const sql = `UPDATE sessions SET ended_at = ended_at - started_at + ${autumn}, started_at = ${autumn}, utc_offset = 120 WHERE id = 'night 0'`;
@@ -82,9 +78,7 @@ test('nights of any length arrive whole, with a kind, a clock change and the upg
     kind: 'night',
     localDate: '2026-10-25',
     clockChange: { at: Date.UTC(2026, 9, 25, 1), offset: 60 },
-    changedAt: NOW,
   });
-  expect(phone.query('SELECT DISTINCT limits_changed_at AS at FROM profiles')).toEqual([{ at: NOW }]);
 });
 
 test('it keeps the health queue, the sensor report’s events, the last sync and two profiles of one name', async () => {

@@ -74,7 +74,7 @@ export function sessionsOn(phone) {
 }
 
 export const contentsOf = (phone) => ({
-  profiles: phone.query('SELECT id, name, birth_year, created_at, limits_changed_at FROM profiles ORDER BY key'),
+  profiles: phone.query('SELECT id, name, birth_year, created_at FROM profiles ORDER BY key'),
   thresholds: phone.query('SELECT * FROM thresholds'),
   tags: phone.query('SELECT * FROM tags'),
   sessions: sessionsOn(phone),

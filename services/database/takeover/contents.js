@@ -31,14 +31,13 @@ async function readTags({ db, format }, id, sessions, loss) {
   return [...taken];
 }
 
-async function readProfile(source, row, { sessions, stamp, loss }) {
+async function readProfile(source, row, { sessions, loss }) {
   const { db, format } = source;
   const read = (sql) => ifReadable(db.getAllAsync(`${sql} WHERE profile_id = ?`, [row.id]));
   const stored = await read('SELECT parameter, low, high, enabled != 0 AS enabled FROM thresholds');
   const thresholds = stored?.filter(isThreshold) ?? [];
   const hasLostLimits = thresholds.length !== stored?.length;
-  const joins = format === 3 ? await read('SELECT other_id FROM profile_joins') : null;
-  const limitsChangedAt = format < 3 ? stamp : row.limits_changed_at;
+  const joins = format >= 3 ? await read('SELECT other_id FROM profile_joins') : null;
   if (hasLostLimits) loss.parts.add('limits');
   if (!hasName(row)) loss.parts.add('profiles');
   return {
@@ -49,7 +48,6 @@ async function readProfile(source, row, { sessions, stamp, loss }) {
     healthSync: row.health_sync === 1,
     lastSync: isMoment(parseJson(row.last_sync)?.at) ? row.last_sync : null,
     thresholds,
-    limitsChangedAt: isMoment(limitsChangedAt) && !hasLostLimits ? limitsChangedAt : 0,
     tags: await readTags(source, row.id, sessions, loss),
     joinedIds: joins?.map((join) => join.other_id).filter(isText) ?? [],
   };
@@ -65,7 +63,7 @@ export async function readContents(source, options) {
   const { rows, isWhole } = await readRows(source.db, 'profiles');
   const isDeleted = (row) => (row.is_being_deleted ?? row.is_erased) === 1 && row.name === '';
   const deletedProfiles = new Set(rows.filter(isDeleted).map(({ id }) => id));
-  const { sessions, unsaved, stamp } = await readSessions(source, loss, { ...options, deletedProfiles });
+  const { sessions, unsaved } = await readSessions(source, loss, { ...options, deletedProfiles });
 
   const kept = rows.filter((row) => !isDeleted(row));
   const owners = new Map(kept.filter((row) => isText(row.id) && hasName(row)).map((row) => [row.id, row]));
@@ -77,7 +75,7 @@ export async function readContents(source, options) {
   const sessionsOf = groupBy(sessions, ({ profileId }) => profileId);
   const profiles = [];
   for (const row of owners.values()) {
-    profiles.push(await readProfile(source, row, { sessions: sessionsOf.get(row.id) ?? [], stamp, loss }));
+    profiles.push(await readProfile(source, row, { sessions: sessionsOf.get(row.id) ?? [], loss }));
   }
   return { profiles, sessions, unsaved, loss };
 }

@@ -1,24 +1,8 @@
 import { withFile } from '../connection';
-import { FORMAT_1 } from '../formats/format1';
-import { FORMAT_2 } from '../formats/format2';
 import { readTrack } from '../samples';
-import { createFormat3, readSchema } from '../schema';
+import { FIRST_PACKED, formatOfTables, readSchema, soundSchema } from '../schema';
 import { readOldTrack } from './oldSamples';
 import { ifReadable, readRowRanges, rowRange } from './salvage';
-
-const CREATE = {
-  1: (db) => db.execAsync(FORMAT_1),
-  2: (db) => db.execAsync(`${FORMAT_1}; ${FORMAT_2}`),
-  3: createFormat3,
-};
-
-/** The tables tell the format, even where the header's number is damaged. Null if they are not the app's. */
-export function formatOfTables(schema) {
-  const has = (table) => schema.some(({ name, type, rootpage }) => name === table && type === 'table' && rootpage > 0);
-  if (!has('profiles') || !has('sessions')) return null;
-  if (has('samples')) return has('session_tags') ? 2 : 1;
-  return has('pieces') ? 3 : null;
-}
 
 /** The file's list of tables, read even where some of it makes no sense. Empty if there is none to read. */
 export async function readAnySchema(db) {
@@ -32,9 +16,9 @@ export async function readAnySchema(db) {
  */
 async function lendSchema(db, format, schema) {
   const withoutTriggers = (entries) => entries.filter(({ type }) => type !== 'trigger');
-  const ours = await withFile({ name: ':memory:' }, (empty) => CREATE[format](empty).then(() => readSchema(empty)));
+  const ours = await soundSchema(format);
   const theirs = new Map(withoutTriggers(schema).map((entry) => [entry.name, entry]));
-  const wanted = withoutTriggers(ours).filter(({ name }) => theirs.has(name) || format === 3);
+  const wanted = withoutTriggers(ours).filter(({ name }) => theirs.has(name) || format >= FIRST_PACKED);
   const isSame = ({ name, table, sql }) => theirs.get(name)?.sql === sql && theirs.get(name).table === table;
   if (wanted.length === theirs.size && wanted.every(isSame)) return;
 
@@ -69,9 +53,9 @@ async function findPieces(db) {
 export const withOtherFile = (file, chooseFormat, task) =>
   withFile(file, async (db) => {
     const schema = await readAnySchema(db);
-    const format = chooseFormat(formatOfTables(schema));
+    const format = chooseFormat(await formatOfTables(schema));
     await ifReadable(lendSchema(db, format, schema));
-    if (format === 3) await ifReadable(findPieces(db));
+    if (format >= FIRST_PACKED) await ifReadable(findPieces(db));
     return task({
       db,
       format,

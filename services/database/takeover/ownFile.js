@@ -5,11 +5,11 @@ import { phoneFiles } from '../../files/phoneFiles';
 import { inTransaction, withFile } from '../connection';
 import { keepDamagedFile } from '../damagedFiles';
 import { files } from '../files';
-import { FORMAT, configure, createFormat3 } from '../schema';
+import { FORMAT, configure, createTables, formatOfTables } from '../schema';
 import { forEachBatch } from './batches';
 import { hasLoss, readContents } from './contents';
 import { EMPTY_START, SOUND_HEADER } from './fileFormat';
-import { formatOfTables, readAnySchema, withOtherFile } from './otherFile';
+import { readAnySchema, withOtherFile } from './otherFile';
 import { takeOwnTables } from './ownTables';
 import { ifReadable } from './salvage';
 import { addOtherSession, writeProfile } from './writes';
@@ -24,7 +24,7 @@ const OLD_TOTALS = 'SELECT count(*) AS count, total(ended_at - started_at) / 100
 async function checkRoom(name, { isToBeMoved }) {
   const size = await files.sizeOf(name);
   const totals = await withFile({ name }, async (db) => {
-    const isOld = [1, 2].includes(formatOfTables(await readAnySchema(db)));
+    const isOld = [1, 2].includes(await formatOfTables(await readAnySchema(db)));
     return isOld ? ifReadable(db.getFirstAsync(OLD_TOTALS)) : null;
   });
   const forNewFile = totals ? Math.min(bytesToStore(totals), 2 * size) : size;
@@ -50,14 +50,14 @@ export async function setAside(name) {
  */
 async function mendStart(name) {
   for (const start of [SOUND_HEADER, EMPTY_START]) {
-    if (formatOfTables(await withFile({ name }, readAnySchema))) return;
+    if (await formatOfTables(await withFile({ name }, readAnySchema))) return;
     await files.overwriteStart(name, start);
   }
 }
 
 /** Gives what was lost. */
 async function copyAll(source, db, { clock, onProgress }) {
-  const contents = await readContents(source, { clock, upgradedAt: clock.now() });
+  const contents = await readContents(source, { clock });
   const { profiles, sessions, loss } = contents;
   await inTransaction(db, async () => {
     for (const profile of profiles) await writeProfile(db, profile);
@@ -78,7 +78,7 @@ async function fill(db, source, { clock, onProgress }) {
   const isUpgrade = source.format < 3;
   const tell = (share) => onProgress({ isUpgrade, share });
   tell(0);
-  await createFormat3(db);
+  await createTables(db);
   await configure(db);
   const loss = await copyAll(source, db, { clock, onProgress: tell });
   const report = { ...loss, hasLoss: hasLoss(loss) };

@@ -38,7 +38,7 @@ const SYNCED_AVERAGES = `
 const keysOf = (sessions) => sessions.map(({ key }) => key);
 
 /** What formats 1 and 2 keep in other tables, or do not keep. */
-async function completeOld({ db, format }, sessions, { clock, stamp }) {
+async function completeOld({ db, format }, sessions, { clock }) {
   const tests = sessions.filter(({ type }) => type === 'recovery');
   const results = await readForEach(db, keysOf(tests), RECOVERY);
   for (const test of tests) test.recovery = recoveryOf(JSON.parse(results.get(test.key) ?? '{}'));
@@ -50,17 +50,12 @@ async function completeOld({ db, format }, sessions, { clock, stamp }) {
   for (const { key, health } of tried) health.tried_parameters = averages.get(key) ?? all;
 
   for (const session of sessions) {
-    session.changedAt = stamp;
     session.clockChange = findClockChange(session, clock.utcOffset);
   }
 }
 
-/**
- * Adds each session's note and tags. One that has lost either counts as never changed, so that a good copy of it wins
- * in a later restore.
- */
 async function addNotesAndTags({ db, format }, sessions, loss) {
-  const notes = await readForEach(db, keysOf(sessions), NOTE[format]);
+  const notes = await readForEach(db, keysOf(sessions), NOTE[Math.min(format, 3)]);
   const tags = format > 1 && (await readForEach(db, keysOf(sessions), TAGS));
   for (const session of sessions) {
     const [note, names] = [notes.get(session.key), tags ? tags.get(session.key) : '[]'];
@@ -70,7 +65,6 @@ async function addNotesAndTags({ db, format }, sessions, loss) {
     session.tags = JSON.parse(names ?? '[]');
     if (hasLostNote) loss.parts.add('notes');
     if (!names) loss.parts.add('tags');
-    if (hasLostNote || !names) session.changedAt = 0;
     if (isTooLong) loss.beyondLimits += 1;
   }
 }
@@ -92,10 +86,9 @@ async function findLostRows({ db, format }, rows) {
 
 /**
  * The `sessions` of another file, and its `unsaved` recordings. What cannot be taken goes into `loss`.
- * Formats 1 and 2 have no time of change, so theirs is `upgradedAt`, or else the end of the newest session.
  */
-export async function readSessions(source, loss, { clock, upgradedAt, deletedProfiles }) {
-  const { rows, isWhole } = await readRows(source.db, 'sessions', COLUMNS[source.format]);
+export async function readSessions(source, loss, { clock, deletedProfiles }) {
+  const { rows, isWhole } = await readRows(source.db, 'sessions', COLUMNS[Math.min(source.format, 3)]);
   const isKept = (row) => !deletedProfiles.has(row.profile_id);
   const byId = new Map();
   const unsaved = [];
@@ -105,7 +98,7 @@ export async function readSessions(source, loss, { clock, upgradedAt, deletedPro
     else if (row.state === 'recording' && hasIdentity(row)) unsaved.push(identityOf(row));
     else loss.sessions.push(nameOf(row));
   }
-  if (source.format === 3) {
+  if (source.format >= 3) {
     const recordings = await readRows(source.db, 'recordings');
     const known = recordings.rows.filter(hasIdentity);
     if (!recordings.isWhole || known.length < recordings.rows.length) loss.parts.add('recording');
@@ -116,9 +109,7 @@ export async function readSessions(source, loss, { clock, upgradedAt, deletedPro
   for (const row of lost.filter(isKept)) loss.sessions.push(nameOf(row));
 
   const sessions = [...byId.values()];
-  const newestEnd = sessions.reduce((end, { startedAt, seconds }) => Math.max(end, startedAt + seconds * 1000), 0);
-  const stamp = Math.round(upgradedAt ?? newestEnd);
-  if (source.format < 3) await completeOld(source, sessions, { clock, stamp });
+  if (source.format < 3) await completeOld(source, sessions, { clock });
   await addNotesAndTags(source, sessions, loss);
-  return { sessions, unsaved, stamp };
+  return { sessions, unsaved };
 }

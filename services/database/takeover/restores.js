@@ -17,7 +17,7 @@ import {
   readHeader,
 } from './fileFormat';
 import { withOtherFile } from './otherFile';
-import { addOtherSession, mendSession, updateFromCopy, writeProfile } from './writes';
+import { addOtherSession, mendSession, writeProfile } from './writes';
 
 async function readCopiesHere(db, sessions) {
   const ids = JSON.stringify(sessions.map(({ id }) => id));
@@ -32,7 +32,7 @@ async function readProfilesHere(db) {
   const list = (value, table) => `(SELECT json_group_array(${value}) FROM ${table} WHERE profile_id = profiles.id)`;
   const rows = await db.getAllAsync(`
     SELECT json_object(
-      'id', id, 'name', name, 'birthYear', birth_year, 'healthSync', health_sync, 'limitsChangedAt', limits_changed_at,
+      'id', id, 'name', name, 'birthYear', birth_year, 'healthSync', health_sync,
       'count', (SELECT count(*) FROM sessions WHERE profile_id = profiles.id),
       'first', json(${edge('ASC')}), 'last', json(${edge('DESC')}),
       'tags', json(${list('name', 'tags')}), 'joinedIds', json(${list('other_id', 'profile_joins')}),
@@ -124,7 +124,6 @@ export const restores = (connection) => ({
             for (const [session, track] of batch) {
               if (session.isNew) await addOtherSession(db, session, track).then(() => noteRestored(db, session.id));
               if (session.isMended) await mendSession(db, session, track);
-              if (session.isLater) await updateFromCopy(db, session);
             }
             await applyRegionFlag(db, config);
           });

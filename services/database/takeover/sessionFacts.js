@@ -100,7 +100,6 @@ export function sessionFrom(row) {
     source: isText(row.source) ? row.source : null,
     clockChange: hasClockChange ? { at: row.clock_changed_at, offset: row.offset_after_change } : null,
     chosenKind: isChosen ? row.kind : null,
-    changedAt: isMoment(row.changed_at) ? row.changed_at : 0,
     recovery: recoveryOf(row),
     health: healthOf(row),
     row: hasPossibleFigures(row) ? row : null,

@@ -24,7 +24,7 @@ async function addNames(db, table, owner, names) {
 
 /** Makes the profile, or brings it up to date. With `thresholds` of null, it keeps those that it has. */
 export async function writeProfile(db, profile) {
-  const { id, name, birthYear, healthSync, createdAt, lastSync, thresholds, limitsChangedAt, tags } = profile;
+  const { id, name, birthYear, healthSync, createdAt, lastSync, thresholds, tags } = profile;
   await db.runAsync(
     `INSERT INTO profiles (id, name, birth_year, health_sync, created_at, last_sync) VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, birth_year = excluded.birth_year`,
@@ -36,7 +36,6 @@ export async function writeProfile(db, profile) {
   const rows = thresholds.map((threshold) => ({ profile_id: id, ...threshold }));
   await db.runAsync('DELETE FROM thresholds WHERE profile_id = ?', [id]);
   await insertRows(db, 'thresholds', rows);
-  await db.runAsync('UPDATE profiles SET limits_changed_at = ? WHERE id = ?', [limitsChangedAt, id]);
 }
 
 async function writeNoteAndTags(db, key, { note, tags }) {
@@ -44,8 +43,8 @@ async function writeNoteAndTags(db, key, { note, tags }) {
   await addNames(db, 'session_tags (session, tag)', key, tags);
 }
 
-async function addWithItsFigures(db, { row: { key, ...row }, id, profileId, changedAt, health }, track) {
-  const changed = { ...row, ...health, profile_id: profileId, changed_at: changedAt };
+async function addWithItsFigures(db, { row: { key, changed_at, ...row }, id, profileId, health }, track) {
+  const changed = { ...row, ...health, profile_id: profileId };
   // Not `insertRows`, since a figure could lose its last digit on the way through JSON.
   const { changes, lastInsertRowId } = await insertSession(db, changed, { orIgnore: true });
   if (changes === 0) return null;
@@ -77,29 +76,4 @@ export async function mendSession(db, { id }, track) {
   if (mended.damaged.length > 0) return;
   await keepPart(db, ours, mended, keptPart(ours));
   if ((await findSession(db, id)).validCount !== ours.validCount) await markOutdated(db, id);
-}
-
-/** Takes the owner, note, tags, kind and trim of a later copy. Nothing is sent to the health store, or taken from it. */
-export async function updateFromCopy(db, theirs) {
-  const ours = await findSession(db, theirs.id);
-  if (theirs.changedAt <= ours.changedAt) return;
-  const { profileId, changedAt, chosenKind } = theirs;
-  const before = keptPart(ours);
-  const kept = theirs.recordedSeconds === ours.recordedSeconds ? theirs.kept : before;
-  const isTrimChanged = kept.from !== before.from || kept.to !== before.to;
-  const isKindChosen = chosenKind !== null;
-
-  await updateSession(db, ours.key, {
-    profile_id: profileId,
-    changed_at: changedAt,
-    kind: chosenKind ?? ours.kind,
-    is_kind_chosen: isKindChosen,
-  });
-  if (isTrimChanged || profileId !== ours.profileId) await markOutdated(db, ours.id);
-  if (isTrimChanged || (ours.isKindChosen && !isKindChosen)) {
-    const track = await readTrack(db, ours, { whole: true });
-    await keepPart(db, { ...ours, kind: chosenKind, isKindChosen }, track, kept);
-  }
-  await db.runAsync('DELETE FROM session_tags WHERE session = ?', [ours.key]);
-  await writeNoteAndTags(db, ours.key, theirs);
 }

@@ -9,7 +9,7 @@ import { putDatabase } from '../storedFile';
 
 // The same people on another phone, where one session was damaged.
 const ANOTHER_PHONE = `
-  UPDATE profiles SET id = id || '2'; UPDATE sessions SET profile_id = profile_id || '2', changed_at = changed_at + 1;
+  UPDATE profiles SET id = id || '2'; UPDATE sessions SET profile_id = profile_id || '2';
   UPDATE sessions SET id = id || '2' WHERE key = 1`;
 
 async function tourStorage(app, inspect) {
