@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { listKey } from '../../state/sessions/history';
 import { useSelect } from '../../state/storesContext';
-import { useEffectInView } from '../hooks/useEffectInView';
+import { useRefresh } from '../hooks/useRefresh';
 import { useTags, withKnownTag } from '../tags/useTags';
 
 /**
@@ -35,11 +35,10 @@ export function useHistory(profileId) {
   const known = useTags(profileId);
   const choices = useFilter(known);
   const history = useSelect('history', (state) => state);
-  const revision = useSelect('revision', (state) => state.count);
   const wanted = { ...choices.filter, text: choices.search };
   const retry = () => history.refresh(profileId, wanted);
 
-  useEffectInView(() => void retry(), `${listKey(profileId, wanted)} ${revision}`);
+  useRefresh(retry, listKey(profileId, wanted));
 
   const list = history.profileId === profileId ? history : {};
   return { ...list, ...choices, isNarrowed: Object.values(wanted).some(Boolean), retry, tags: known.tags };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useStores } from '../../state/storesContext';
+import { useStableCallback } from './useStableCallback';
 
 /**
  * Runs `effect` each time the screen comes into view, and again when `key` changes there; with `always`, wherever the
@@ -9,7 +10,7 @@ import { useStores } from '../../state/storesContext';
 export function useEffectInView(effect, key, { always = false } = {}) {
   const navigation = useNavigation();
   const { appState } = useStores();
-  const start = useEffectEvent(effect);
+  const start = useStableCallback(effect);
 
   useEffect(() => {
     if (always) return start();
@@ -27,5 +28,5 @@ export function useEffectInView(effect, key, { always = false } = {}) {
       appState.subscribe(follow),
     ];
     return () => [...stops, running?.stop].forEach((stop) => stop?.());
-  }, [navigation, appState, key, always]);
+  }, [navigation, appState, start, key, always]);
 }

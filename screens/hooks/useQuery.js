@@ -1,36 +1,33 @@
-import { useState } from 'react';
+import equal from 'fast-deep-equal/es6';
+import { useCallback, useRef, useState } from 'react';
 import { explain } from '../../rules/errors';
-import { useSelect } from '../../state/storesContext';
-import { useEffectInView } from './useEffectInView';
+import { useRefresh } from './useRefresh';
 
 /**
- * `{ data, error, retry }` of a read. It reads again when `key` changes, and unless it is `fixed`, when stored
- * data changes, or the screen or the app comes back. After a failure, `lastData` is what was read before. What was
- * read for another key is never given.
+ * `{ data, error, retry }` of a read, which `useRefresh` repeats. A result that equals the one before renders nothing,
+ * and `data` stays the same object. After a failure, `lastData` is what was read before. What was read for another key
+ * is never given.
  */
-export function useQuery(key, read, { fixed = false } = {}) {
-  const revision = useSelect('revision', ({ count }) => (fixed ? 0 : count));
+export function useQuery(key, read, options) {
   const [tries, setTries] = useState(0);
-  const [result, setResult] = useState(null);
+  const [result, setResult] = useState({});
+  const last = useRef(result);
 
-  function start() {
-    let wanted = true;
-    read().then(
-      (data) => wanted && setResult({ key, data }),
-      (error) =>
-        wanted &&
-        setResult((old) => ({
-          key,
-          error: explain(error),
-          lastData: old?.key === key ? (old.data ?? old.lastData) : undefined,
-        })),
+  async function refresh(isWanted) {
+    const before = last.current.key === key ? last.current : {};
+    const next = await read().then(
+      (data) => ({ key, data }),
+      (error) => ({ key, error: explain(error), lastData: before.data ?? before.lastData }),
     );
-    return () => {
-      wanted = false;
-    };
+    if (isWanted() && !equal(next, last.current)) {
+      last.current = next;
+      setResult(next);
+    }
+    return !next.error;
   }
-  useEffectInView(start, `${key} ${revision} ${tries}`, { always: fixed });
+  useRefresh(refresh, `${key} ${tries}`, options);
 
-  const { data, error, lastData } = result?.key === key ? result : {};
-  return { data, error, lastData, retry: () => setTries(tries + 1) };
+  const retry = useCallback(() => setTries((count) => count + 1), []);
+  const { data, error, lastData } = result.key === key ? result : {};
+  return { data, error, lastData, retry };
 }

@@ -39,10 +39,11 @@ export const createHistoryStore = ({ database: { history } }) =>
       const ticket = ++latest;
       reading = true;
       const { filter = shown, ...change } = await query().catch((error) => ({ ...onFailure, error: explain(error) }));
-      if (ticket !== latest) return;
+      if (ticket !== latest) return false;
       reading = false;
       shown = filter;
       set({ error: null, ...change });
+      return !change.error;
     }
 
     return {
