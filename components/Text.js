@@ -42,6 +42,9 @@ export default function Text({ variant = 'body', tone = 'value', bold, digits, c
   );
 }
 
+/** Small and grey: what explains the thing beside it. */
+export const Hint = (props) => <Text variant="label" tone="label" {...props} />;
+
 const styles = StyleSheet.create({
   // Without `minWidth`, a browser lets a word that is too long for its row run out of it.
   text: { flexShrink: 1, minWidth: 0 },

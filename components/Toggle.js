@@ -4,7 +4,7 @@ import { useTextScale } from '../theme/useTextScale';
 import Icon from './Icon';
 import { Fill } from './Row';
 import SwitchFace from './SwitchFace';
-import Text from './Text';
+import Text, { Hint } from './Text';
 import Touchable from './Touchable';
 
 /** The whole row is the switch. */
@@ -21,11 +21,7 @@ export default function Toggle({ icon, label, hint, value, onChange }) {
       {icon && hasRoom && <Icon name={icon} size={22} />}
       <Fill>
         <Text>{label}</Text>
-        {hint && (
-          <Text variant="label" tone="label">
-            {hint}
-          </Text>
-        )}
+        {hint && <Hint>{hint}</Hint>}
       </Fill>
       <SwitchFace on={value} />
     </Touchable>
