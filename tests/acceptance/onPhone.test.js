@@ -39,7 +39,7 @@ test('a new user pairs a real sensor, records, and finds the session in History 
   expect(display.keptOn).toBe(true);
   await app.press('Stop Recording');
   await app.tab('History');
-  app.shows('session-row', /6 sSpO2 88\.0%PR 64\.0 bpm/);
+  app.shows('session-row', /6 sSpO2 88\.0%Pulse 64\.0 bpm/);
   expect(healthStore.records.map(({ value }) => value)).toEqual([88, 64, 15]);
   expect(display.keptOn).toBe(false);
 });
@@ -77,12 +77,12 @@ test('demo readings reach neither the real health store nor the real database', 
 test('thresholds come back untouched when the region flag goes', async () => {
   await getLive(app);
   await app.press('Thresholds');
-  await app.type('PR high limit', '77');
+  await app.type('Pulse high limit', '77');
   await app.relaunch({ regionFeaturesDisabled: true });
   app.doesNotSee('Thresholds');
   await app.relaunch({ regionFeaturesDisabled: false });
   await app.press('Thresholds');
-  app.holds('PR high limit', '77');
+  app.holds('Pulse high limit', '77');
 });
 
 test('under the region flag a stored test is a Workout that stays one, with no recovery figure', async () => {
@@ -148,7 +148,7 @@ test('a recovery test is back on its screen, with no pulse alarm, when the scree
   app.doesNotSee('Stop Recording');
   await stream(app, 55, { pr: 120 });
   app.shows('recovery-drop', /^40$/);
-  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(expect.stringMatching(/PR/));
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(expect.stringMatching(/Pulse/));
 });
 
 test('a database from a newer release gives a message', async () => {
@@ -179,9 +179,9 @@ test('a full disk shows on Live, on a threshold and on a note, and no text is lo
   await stream(app, 5);
   app.sees(/Not stored yet\. The phone’s storage is full/);
   await app.press('Thresholds');
-  await app.press('Raise PR low limit');
+  await app.press('Raise Pulse low limit');
   app.sees(/^Not saved\. The phone’s storage is full/);
-  app.holds('PR low limit', '40');
+  app.holds('Pulse low limit', '40');
   await app.press('Back');
 
   disk.full = false;

@@ -19,7 +19,7 @@ export default {
     await record(app, [5]);
     await app.press('View');
     await app.sees('Partly synced to Demo Health');
-    await app.sees('Sent: PR. Left out: SpO2 and RRp.');
+    await app.sees('Sent: Pulse. Left out: SpO2 and RRp.');
     await app.doesNotSee('Send the rest');
     await app.press('Open Demo Health settings');
     await app.press('Send the rest');

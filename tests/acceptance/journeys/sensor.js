@@ -80,6 +80,6 @@ export default {
     await app.relaunch();
     await app.sees('Connect a sensor');
     await app.tab('History');
-    await app.shows('session-row', /PR 64\.0 \/min/);
+    await app.shows('session-row', /Pulse 64\.0 \/min/);
   },
 };

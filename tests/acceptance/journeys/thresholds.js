@@ -13,37 +13,37 @@ export default {
 
     await app.press('Thresholds');
     await app.holds('SpO2 low limit', '94');
-    await app.type('PR high limit', '30', { stay: true });
+    await app.type('Pulse high limit', '30', { stay: true });
     await app.press('Back');
     await app.press('Stay');
-    await app.holds('PR high limit', '30');
-    await app.type('PR high limit', '99', { stay: true });
+    await app.holds('Pulse high limit', '30');
+    await app.type('Pulse high limit', '99', { stay: true });
     await app.press('Back');
     await app.press('Thresholds');
-    await app.holds('PR high limit', '99');
+    await app.holds('Pulse high limit', '99');
   },
 
   async 'Reset leaves the switch alone'(app) {
     await getLive(app);
     await app.press('Thresholds');
-    await app.press('Raise PR low limit');
-    await app.toggle('PR alarm');
-    await app.press('Reset PR');
+    await app.press('Raise Pulse low limit');
+    await app.toggle('Pulse alarm');
+    await app.press('Reset Pulse');
     await app.relaunch();
     await app.press('Thresholds');
-    await app.holds('PR low limit', '40');
-    await app.offersSwitch('PR alarm', false);
+    await app.holds('Pulse low limit', '40');
+    await app.offersSwitch('Pulse alarm', false);
   },
 
   async 'thresholds can be typed, stepped, turned off and reset, and apply at once'(app) {
     await getLive(app);
     await app.press('Thresholds');
-    await app.type('PR low limit', '130');
+    await app.type('Pulse low limit', '130');
     await app.sees('The low limit must be below the high limit.');
-    await app.type('PR high limit', '٣٠٠');
-    await app.sees('PR limits go from 25 to 240.');
-    await app.press('Reset PR');
-    await app.holds('PR low limit', '40');
+    await app.type('Pulse high limit', '٣٠٠');
+    await app.sees('Pulse limits go from 25 to 240.');
+    await app.press('Reset Pulse');
+    await app.holds('Pulse low limit', '40');
     await app.type('PI low limit', ' 3,5 ');
     await app.press('Raise PI low limit');
     await app.holds('PI low limit', '3.6');
