@@ -18,8 +18,9 @@ const SETTINGS = {
   health_removals: { since: 2, isSound: (row) => isText(row.session_id) && parameterList(row.tried_parameters) },
 };
 
-const withTodaysNames = ({ reports_graded: reports, ...row }) =>
-  reports === undefined ? row : { ...row, reports_rrp_or_pvi: reports };
+const RENAMED = { reports_graded: 'reports_rrp_or_pvi', is_minute: 'is_timed' };
+const withTodaysNames = (row) =>
+  Object.fromEntries(Object.entries(row).map(([name, value]) => [RENAMED[name] ?? name, value]));
 
 // Format 1 has one time of the last sync for all profiles. It is kept where only one of them can have made it.
 const MOVE_LAST_SYNC = `
@@ -34,7 +35,7 @@ async function takeRecording(source, db, recording) {
     await addRecording(db, recording, samplesOf(track));
     return track.isWhole;
   }
-  if ((await insertRows(db, 'recordings', [recording.row])).changes === 0) return false;
+  if ((await insertRows(db, 'recordings', [withTodaysNames(recording.row)])).changes === 0) return false;
   const { parts, isWhole } = await salvageRange(0, BEYOND_LAST_READING, (from, to) =>
     source.db.getAllAsync('SELECT * FROM readings WHERE recording = ? AND number >= ? AND number < ?', [
       recording.key,
