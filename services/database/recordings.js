@@ -17,7 +17,7 @@ const ADD_ROWS = `
 /** Gives the recording's key. */
 async function ensureRecording(db, { id, profileId, deviceId, type, isMinute = false, startedAt, utcOffset }) {
   await db.runAsync(
-    `INSERT INTO recordings (id, profile_id, device_id, type, is_minute, started_at, utc_offset)
+    `INSERT INTO recordings (id, profile_id, device_id, type, is_timed, started_at, utc_offset)
      VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
     [id, profileId, deviceId, type, isMinute, startedAt, utcOffset],
   );
@@ -86,7 +86,7 @@ export const recordingTable = (connection) => ({
   /** What a killed app left behind, oldest first. */
   async unfinished() {
     const rows = await connection.all(`
-      SELECT id, profile_id AS profileId, device_id AS deviceId, type, is_minute AS isMinute, started_at AS startedAt,
+      SELECT id, profile_id AS profileId, device_id AS deviceId, type, is_timed AS isMinute, started_at AS startedAt,
         utc_offset AS utcOffset
       FROM recordings ORDER BY key`);
     return rows.map((row) => ({ ...row, isMinute: row.isMinute === 1 }));
