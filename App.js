@@ -53,7 +53,7 @@ const screenFailure = (error, retry) => (
   />
 );
 
-const TakingOver = ({ isUpgrade, percent }) => (
+const Rebuilding = ({ isUpgrade, percent }) => (
   <Page belowStatusBar>
     <PageTitle title={isUpgrade ? 'Updating your data' : 'Repairing your data'} />
     <Card>
@@ -66,7 +66,7 @@ const TakingOver = ({ isUpgrade, percent }) => (
 );
 
 function Launch({ launch }) {
-  const { stores, error, takeover, repair } = useStore(launch);
+  const { stores, error, rebuild, repair } = useStore(launch);
   if (error) {
     return (
       <Failure
@@ -85,7 +85,7 @@ function Launch({ launch }) {
       </Failure>
     );
   }
-  if (!stores && takeover) return <TakingOver {...takeover} />;
+  if (!stores && rebuild) return <Rebuilding {...rebuild} />;
   if (!stores) return <Backdrop belowStatusBar />;
   return (
     <StoresContext value={stores}>

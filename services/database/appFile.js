@@ -1,8 +1,10 @@
 import { NewerData, unlessDamaged } from '../../rules/errors';
 import { createEmitter } from '../emitter';
 import { connect, openFile } from './connection';
+import { readAnySchema } from './copying/sourceFile';
 import { keepOutOfBackup } from './keepOutOfBackup';
 import { migrate } from './migrations';
+import { hasFileAside, setAside, rebuildFromAside } from './rebuild';
 import { withRoom } from './reserve';
 import {
   FIRST_PACKED,
@@ -14,8 +16,6 @@ import {
   formatOfTables,
   readSchema,
 } from './schema';
-import { readAnySchema } from './takeover/otherFile';
-import { hasFileAside, setAside, takeOverFileAside } from './takeover/ownFile';
 
 // These tables are small enough to check at each launch. Damage in them might raise no error: a profile would just seem
 // to have lost its sessions or its limits.
@@ -58,7 +58,7 @@ async function openIfUsable(name) {
 }
 
 /**
- * The connection to the app's own database, in today's format. An older or damaged file is taken over first, which
+ * The connection to the app's own database, in today's format. An older or damaged file is rebuilt first, which
  * calls `onProgress({ isUpgrade, share })`. With `isDamaged`, the user has said that a file which seems to be from a
  * newer release is in fact damaged.
  */
@@ -71,7 +71,7 @@ export async function openAppFile(name, { clock, onProgress = () => {}, isDamage
       if (db) return db;
       await setAside(name);
     }
-    await takeOverFileAside(name, { clock, onProgress });
+    await rebuildFromAside(name, { clock, onProgress });
     repairs.emit();
     const db = await openFile({ name });
     await configure(db);

@@ -2,8 +2,8 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { isDamage } from '../../rules/errors';
 import { inTransaction, withFile } from './connection';
 import { wipeOldNotes, wipeOldTags } from './erasing';
-import { applicationId } from './takeover/fileFormat';
-import { lossesOf } from './takeover/restores';
+import { applicationId } from './fileHeader';
+import { lossesOf } from './restores';
 
 /** With a WAL, a second connection can read for as long as it takes while the first goes on writing. */
 async function beside(connection, task) {

@@ -1,4 +1,4 @@
-// A file that a repair could not take over whole is kept beside the database, until the user deletes it.
+// A file that a repair could not copy whole is kept beside the database, until the user deletes it.
 import { files } from './files';
 
 const nameOf = (database, number) => `${database}.damaged-${number}`;

@@ -11,12 +11,12 @@ import { noteTable } from './notes';
 import { profileTable } from './profiles';
 import { recordingTable } from './recordings';
 import { recoveryQueries } from './recoveries';
+import { restores } from './restores';
 import { sampleReader } from './samples';
 import { sessionTable } from './sessions';
 import { settingTables } from './settings';
 import { syncQueue } from './syncQueue';
 import { tagTable } from './tags';
-import { restores } from './takeover/restores';
 import { trendQueries } from './trends';
 
 export async function openDatabase(name, options) {

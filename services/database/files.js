@@ -1,7 +1,7 @@
 import { backupDatabaseAsync, deleteDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
 import { isDamage, unlessDamaged } from '../../rules/errors';
 import { withFile } from './connection';
-import { SOUND_HEADER } from './takeover/fileFormat';
+import { SOUND_HEADER } from './fileHeader';
 
 // expo-sqlite keeps each database in a file with a random name, after this many bytes that begin with its path.
 const STORED_PREFIX_BYTES = 4096;

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 /**
- * Starts the app at once. Until there are `stores` or an `error`, `takeover` has the progress of an upgrade or a
+ * Starts the app at once. Until there are `stores` or an `error`, `rebuild` has the progress of an upgrade or a
  * repair. Nothing is given before the `fonts` have settled.
  */
 export const createLaunchStore = ({ start, fonts }) =>
@@ -10,7 +10,7 @@ export const createLaunchStore = ({ start, fonts }) =>
 
     function onProgress({ isUpgrade, share }) {
       const percent = Math.floor(share * 100);
-      if (percent !== get().takeover?.percent) show({ takeover: { isUpgrade, percent } });
+      if (percent !== get().rebuild?.percent) show({ rebuild: { isUpgrade, percent } });
     }
 
     const launch = (options) =>
@@ -23,7 +23,7 @@ export const createLaunchStore = ({ start, fonts }) =>
     return {
       stores: null,
       error: null,
-      takeover: null,
+      rebuild: null,
 
       /** For a file that seems to be from a newer release, when the user knows that there is none. */
       repair() {

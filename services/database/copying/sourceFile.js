@@ -14,7 +14,7 @@ export async function readAnySchema(db) {
  * file's ever runs. Every file of format 3 is created the same way, so a table that is missing from the list starts on
  * the same page as in a new file.
  */
-async function lendSchema(db, format, schema) {
+async function replaceDefinitions(db, format, schema) {
   const withoutTriggers = (entries) => entries.filter(({ type }) => type !== 'trigger');
   const ours = await soundSchema(format);
   const theirs = new Map(withoutTriggers(schema).map((entry) => [entry.name, entry]));
@@ -50,11 +50,11 @@ async function findPieces(db) {
  * Opens a backup, or the app's own file once that is set aside, for `task({ db, format, readTrack })`. No row of it is
  * written. `chooseFormat` gets what its tables say, and may throw.
  */
-export const withOtherFile = (file, chooseFormat, task) =>
+export const withSourceFile = (file, chooseFormat, task) =>
   withFile(file, async (db) => {
     const schema = await readAnySchema(db);
     const format = chooseFormat(await formatOfTables(schema));
-    await ifReadable(lendSchema(db, format, schema));
+    await ifReadable(replaceDefinitions(db, format, schema));
     if (format >= FIRST_PACKED) await ifReadable(findPieces(db));
     return task({
       db,

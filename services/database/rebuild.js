@@ -1,18 +1,18 @@
-// The upgrade and a repair. The app's file is set aside and taken over into a new one, and only then let go. As long as
+// The upgrade and a repair. The app's file is set aside and copied into a new one, and only then let go. As long as
 // the set-aside file exists, it holds the real data, so after a kill the work starts again from it.
-import { bytesToStore, refuseIfNoRoom } from '../../../rules/storage/diskSpace';
-import { phoneFiles } from '../../files/phoneFiles';
-import { inTransaction, withFile } from '../connection';
-import { keepDamagedFile } from '../damagedFiles';
-import { files } from '../files';
-import { FORMAT, configure, createTables, formatOfTables } from '../schema';
-import { forEachBatch } from './batches';
-import { hasLoss, readContents } from './contents';
-import { EMPTY_START, SOUND_HEADER } from './fileFormat';
-import { readAnySchema, withOtherFile } from './otherFile';
-import { takeOwnTables } from './ownTables';
-import { ifReadable } from './salvage';
-import { addOtherSession, writeProfile } from './writes';
+import { bytesToStore, refuseIfNoRoom } from '../../rules/storage/diskSpace';
+import { phoneFiles } from '../files/phoneFiles';
+import { inTransaction, withFile } from './connection';
+import { forEachBatch } from './copying/batches';
+import { copyPhoneTables } from './copying/phoneTables';
+import { hasLoss, readContents } from './copying/readContents';
+import { ifReadable } from './copying/salvage';
+import { readAnySchema, withSourceFile } from './copying/sourceFile';
+import { copySession, writeProfile } from './copying/writes';
+import { keepDamagedFile } from './damagedFiles';
+import { EMPTY_START, SOUND_HEADER } from './fileHeader';
+import { files } from './files';
+import { FORMAT, configure, createTables, formatOfTables } from './schema';
 
 const asideOf = (name) => `${name}.aside`;
 // Release 2.0 replaced its file with this copy in two steps, and could be killed between them.
@@ -48,7 +48,7 @@ export async function setAside(name) {
  * If SQLite cannot read the file's list of tables, this writes a good header. If that does not help, it writes an empty
  * list too.
  */
-async function mendStart(name) {
+async function mendHeader(name) {
   for (const start of [SOUND_HEADER, EMPTY_START]) {
     if (await formatOfTables(await withFile({ name }, readAnySchema))) return;
     await files.overwriteStart(name, start);
@@ -64,10 +64,10 @@ async function copyAll(source, db, { clock, onProgress }) {
   });
   const damaged = await forEachBatch(source, sessions, onProgress, (batch) =>
     inTransaction(db, async () => {
-      for (const [session, track] of batch) await addOtherSession(db, session, track);
+      for (const [session, track] of batch) await copySession(db, session, track);
     }),
   );
-  await inTransaction(db, () => takeOwnTables(source, db, contents));
+  await inTransaction(db, () => copyPhoneTables(source, db, contents));
   return { ...loss, sessions: [...loss.sessions, ...damaged], parts: [...loss.parts] };
 }
 
@@ -89,13 +89,13 @@ async function fill(db, source, { clock, onProgress }) {
   return report.hasLoss;
 }
 
-export async function takeOverFileAside(name, options) {
+export async function rebuildFromAside(name, options) {
   const aside = asideOf(name);
   await files.remove(name);
   await checkRoom(aside, { isToBeMoved: false });
-  await mendStart(aside);
+  await mendHeader(aside);
   const orToday = (format) => format ?? FORMAT;
-  const isToBeKept = await withOtherFile({ name: aside }, orToday, (source) =>
+  const isToBeKept = await withSourceFile({ name: aside }, orToday, (source) =>
     withFile({ name }, (db) => fill(db, source, options)),
   );
   await (isToBeKept ? keepDamagedFile(name, aside) : files.remove(aside));

@@ -1,12 +1,10 @@
-import { planRestore } from '../../../rules/backup/restorePlan';
-import { refuseIf, unlessDamaged } from '../../../rules/errors';
-import { mendTrack } from '../../../rules/samples/mending';
-import { keptPart, readTrack } from '../samples';
-import { SELECT_SESSIONS, toSession } from '../sessionRows';
-import { applyRegionFlag } from '../sessionWrites';
-import { noteRestored } from '../syncChanges';
-import { forEachBatch } from './batches';
-import { hasLoss, readContents } from './contents';
+import { planRestore } from '../../rules/backup/restorePlan';
+import { refuseIf, unlessDamaged } from '../../rules/errors';
+import { mendTrack } from '../../rules/samples/mending';
+import { forEachBatch } from './copying/batches';
+import { hasLoss, readContents } from './copying/readContents';
+import { withSourceFile } from './copying/sourceFile';
+import { copySession, mendSession, writeProfile } from './copying/writes';
 import {
   FROM_DEMO,
   HEADER_BYTES,
@@ -15,9 +13,11 @@ import {
   formatOfBackup,
   mayBeReadings,
   readHeader,
-} from './fileFormat';
-import { withOtherFile } from './otherFile';
-import { addOtherSession, mendSession, writeProfile } from './writes';
+} from './fileHeader';
+import { keptPart, readTrack } from './samples';
+import { SELECT_SESSIONS, toSession } from './sessionRows';
+import { applyRegionFlag } from './sessionWrites';
+import { noteRestored } from './syncChanges';
 
 async function readCopiesHere(db, sessions) {
   const ids = JSON.stringify(sessions.map(({ id }) => id));
@@ -66,7 +66,7 @@ async function examine(source, contents, { onProgress, onTrack }) {
 
 /** All that a restore of a backup would lack, or null. Each of its `sessions` has its owner's `name`. */
 export const lossesOf = (file, { clock, onProgress }) =>
-  withOtherFile(file, formatOfBackup({ isMarked: true }), async (source) => {
+  withSourceFile(file, formatOfBackup({ isMarked: true }), async (source) => {
     const { profiles, loss } = await examine(source, await readContents(source, { clock }), { onProgress });
     const named = (lost) => ({ ...lost, name: profiles.find(({ id }) => id === lost.profileId)?.name });
     return hasLoss(loss) ? { ...loss, sessions: loss.sessions.map(named) } : null;
@@ -86,7 +86,7 @@ export const restores = (connection) => ({
     const copy = await unlessDamaged(takingIn);
     refuseIf(!copy && TOO_DAMAGED);
     const header = readHeader(copy.start, copy.size);
-    return withOtherFile(file, formatOfBackup(header), async (source) => {
+    return withSourceFile(file, formatOfBackup(header), async (source) => {
       const contents = await readContents(source, { clock: connection.clock });
       const isDemo = header.isDemo || contents.sessions.some(({ deviceId }) => /^demo-/.test(deviceId));
       refuseIf(isDemo && !demo && FROM_DEMO);
@@ -115,14 +115,14 @@ export const restores = (connection) => ({
 
   /** `onDone` gets each batch of the plan's sessions once it is stored. Screens are told once, however it ends. */
   addSessions: (file, { format }, plan, { config, onProgress, onDone }) =>
-    withOtherFile(
+    withSourceFile(
       file,
       () => format,
       (source) =>
         forEachBatch(source, plan.sessions, onProgress, async (batch) => {
           await connection.unannounced.transaction(async (db) => {
             for (const [session, track] of batch) {
-              if (session.isNew) await addOtherSession(db, session, track).then(() => noteRestored(db, session.id));
+              if (session.isNew) await copySession(db, session, track).then(() => noteRestored(db, session.id));
               if (session.isMended) await mendSession(db, session, track);
             }
             await applyRegionFlag(db, config);

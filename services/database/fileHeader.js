@@ -1,5 +1,5 @@
-import { refuseIf } from '../../../rules/errors';
-import { FORMAT } from '../schema';
+import { refuseIf } from '../../rules/errors';
+import { FORMAT } from './schema';
 
 export const HEADER_BYTES = 100;
 

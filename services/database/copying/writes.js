@@ -61,7 +61,7 @@ async function addFromSamples(db, session, track) {
   return key;
 }
 
-export async function addOtherSession(db, session, track) {
+export async function copySession(db, session, track) {
   const key =
     (session.row && (await addWithItsFigures(db, session, track))) ?? (await addFromSamples(db, session, track));
   await writeNoteAndTags(db, key, session);

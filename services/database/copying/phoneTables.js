@@ -29,7 +29,7 @@ const MOVE_LAST_SYNC = `
   DELETE FROM config WHERE name = 'lastSync'`;
 
 /** Gives whether all of its readings could be read. */
-async function takeRecording(source, db, recording) {
+async function copyRecording(source, db, recording) {
   if (source.format < 3) {
     const track = await source.readTrack({ ...recording, recordedSeconds: LAST_SECOND.spot + 1 });
     await addRecording(db, recording, samplesOf(track));
@@ -48,7 +48,7 @@ async function takeRecording(source, db, recording) {
   return isWhole;
 }
 
-export async function takeOwnTables(source, db, { profiles, unsaved, loss }) {
+export async function copyPhoneTables(source, db, { profiles, unsaved, loss }) {
   const ids = profiles.map(({ id }) => id);
   for (const [table, { since, isSound }] of Object.entries(SETTINGS)) {
     if (source.format < since) continue;
@@ -62,7 +62,7 @@ export async function takeOwnTables(source, db, { profiles, unsaved, loss }) {
   }
   // The user need not be told of a gap in the sensor report.
   await insertRows(db, 'link_events', (await readRows(source.db, 'link_events')).rows);
-  for (const recording of unsaved) if (!(await takeRecording(source, db, recording))) loss.parts.add('recording');
+  for (const recording of unsaved) if (!(await copyRecording(source, db, recording))) loss.parts.add('recording');
 
   if (source.format === 1) await db.execAsync(MOVE_LAST_SYNC);
   // A profile that has lost its own row no longer syncs.
