@@ -1,9 +1,9 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { isDamage } from '../../rules/errors';
 import { inTransaction, withFile } from './connection';
-import { wipeOldNotes, wipeOldTags } from './erasing';
 import { applicationId } from './fileHeader';
 import { lossesOf } from './restores';
+import { wipeOldNotes, wipeOldTags } from './wiping';
 
 /** With a WAL, a second connection can read for as long as it takes while the first goes on writing. */
 async function beside(connection, task) {

@@ -3,28 +3,11 @@ import { createEmitter } from '../emitter';
 import { files } from './files';
 import { withRoom } from './reserve';
 import { removeRecords } from './syncChanges';
+import { wipeOldNotes, wipeOldTags } from './wiping';
 
 // A profile's sessions are deleted in steps of about this many recorded seconds. That lets a recording's writes get in
 // between, and keeps the journal small enough for the reserve. Each session's own row counts as half an hour.
 const STEP = { seconds: 100_000, secondsForRow: 1800 };
-
-/**
- * SQLite wipes a deleted row, but not a copy that it left behind when it moved that row between pages. Emptying the
- * table wipes those pages too.
- */
-async function refill(db, table) {
-  await db.execAsync(`
-    CREATE TEMP TABLE kept AS SELECT * FROM ${table};
-    DELETE FROM ${table};
-    INSERT INTO ${table} SELECT * FROM kept;
-    DROP TABLE kept`);
-}
-
-export const wipeOldNotes = (db) => refill(db, 'notes');
-
-export async function wipeOldTags(db) {
-  for (const table of ['tags', 'session_tags', 'trend_choices']) await refill(db, table);
-}
 
 /** Gives whether there was any. */
 async function deleteSomeSessions(db, profileId) {

@@ -1,5 +1,5 @@
-import { wipeOldNotes } from './erasing';
 import { findSession } from './sessionRows';
+import { wipeOldNotes } from './wiping';
 
 export function noteTable(connection, { erase }) {
   /** A note of null clears it, which erases the old one. */

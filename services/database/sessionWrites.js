@@ -5,7 +5,7 @@ import { LONG_SECONDS, sessionDate, guessKind } from '../../rules/sessions/sessi
 import { offsetAt } from '../../rules/text/time';
 import { writePieces } from './pieces';
 import { insertSession, updateSession } from './sessionRows';
-import { attachTags } from './tags';
+import { attachTags } from './tagRows';
 
 const FIGURES = ['min', 'avg', 'max'];
 

@@ -1,34 +1,12 @@
 import { refuseIf } from '../../rules/errors';
-import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, sortTags, tagProblem } from '../../rules/sessions/tags';
-import { wipeOldTags } from './erasing';
+import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, tagProblem } from '../../rules/sessions/tags';
 import { findSession } from './sessionRows';
+import { attachTags, listTags } from './tagRows';
 import { replaceTrendTag } from './trends';
+import { wipeOldTags } from './wiping';
 
 const RECENT_SESSIONS = 100;
 const OF_PROFILE = 'EXISTS (SELECT 1 FROM sessions WHERE key = session AND profile_id = ?)';
-
-async function listTags(db, profileId) {
-  const own = await db.getAllAsync('SELECT name FROM tags WHERE profile_id = ?', [profileId]);
-  return sortTags([...STANDARD_TAGS, ...own.map(({ name }) => name)]);
-}
-
-/** Gives a profile those of `names` that it lacks. Resolves to all of them, as that profile spells them. */
-async function ensureTags(db, profileId, names) {
-  if (names.length === 0) return [];
-  const tags = await listTags(db, profileId);
-  for (const name of names) {
-    if (findTag(tags, name)) continue;
-    await db.runAsync('INSERT INTO tags (profile_id, name) VALUES (?, ?)', [profileId, name]);
-    tags.push(name);
-  }
-  return names.map((name) => findTag(tags, name));
-}
-
-export async function attachTags(db, sessionKey, profileId, names) {
-  for (const tag of await ensureTags(db, profileId, names)) {
-    await db.runAsync('INSERT OR IGNORE INTO session_tags (session, tag) VALUES (?, ?)', [sessionKey, tag]);
-  }
-}
 
 /** `attachTags` for the user's own changes. It refuses, with a message, to go past the number of tags allowed. */
 async function attachWithinLimit(db, sessionKey, profileId, names) {

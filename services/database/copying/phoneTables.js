@@ -1,15 +1,17 @@
 // What belongs to this phone alone. The upgrade and a repair take it over, and a restore does not.
 import { LAST_SECOND } from '../../../rules/recording/sessionEnd';
+import { ARRIVAL_COLUMNS, arrivalRows } from '../../../rules/samples/arrivalRows';
 import { samplesOf } from '../../../rules/samples/track';
 import { WAITING } from '../healthRemovals';
-import { addRecording } from '../recordings';
 import { PROFILE_SYNCS } from '../syncQueue';
 import { ifReadable, salvageRange, readRows } from './salvage';
 import { isText, parameterList, parseJson } from './sessionFacts';
-import { insertRows } from './writes';
+import { insertRows, insertValues } from './writes';
 
 // Far more readings than a day brings.
 const BEYOND_LAST_READING = 2 ** 22;
+// A reading that arrives this far into a second cannot be taken for a late one of the second before.
+const WELL_INTO_SECOND_MS = 300;
 
 const SETTINGS = {
   config: { since: 1, isSound: ({ name, json }) => isText(name) && parseJson(json) !== undefined },
@@ -28,13 +30,23 @@ const MOVE_LAST_SYNC = `
   WHERE id = (SELECT iif(count(DISTINCT profile_id) = 1, min(profile_id), NULL) FROM sessions WHERE sync_state = 'synced');
   DELETE FROM config WHERE name = 'lastSync'`;
 
+/** In formats 1 and 2 a recording's samples have their seconds already. They become readings that give just those. */
+async function copyOldRecording(source, db, { key, id, profileId, deviceId, type, startedAt, utcOffset }) {
+  const track = await source.readTrack({ key, recordedSeconds: LAST_SECOND.spot + 1 });
+  const { toRow } = arrivalRows(id);
+  const rows = samplesOf(track).map((reading, number) => {
+    return [key, ...toRow({ at: reading.second * 1000 + WELL_INTO_SECOND_MS, reading }, number)];
+  });
+  await insertRows(db, 'recordings', [
+    { key, id, profile_id: profileId, device_id: deviceId, type, started_at: startedAt, utc_offset: utcOffset },
+  ]);
+  await insertValues(db, 'readings', ['recording', ...ARRIVAL_COLUMNS], rows);
+  return track.isWhole;
+}
+
 /** Gives whether all of its readings could be read. */
 async function copyRecording(source, db, recording) {
-  if (source.format < 3) {
-    const track = await source.readTrack({ ...recording, recordedSeconds: LAST_SECOND.spot + 1 });
-    await addRecording(db, recording, samplesOf(track));
-    return track.isWhole;
-  }
+  if (source.format < 3) return copyOldRecording(source, db, recording);
   if ((await insertRows(db, 'recordings', [withTodaysNames(recording.row)])).changes === 0) return false;
   const { parts, isWhole } = await salvageRange(0, BEYOND_LAST_READING, (from, to) =>
     source.db.getAllAsync('SELECT * FROM readings WHERE recording = ? AND number >= ? AND number < ?', [

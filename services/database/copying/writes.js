@@ -7,14 +7,15 @@ import { addSession, keepPart } from '../sessionWrites';
 import { markOutdated } from '../syncChanges';
 
 /** A row that is there already, or that breaks one of the table's rules, is left out. */
-export async function insertRows(db, table, rows) {
+export async function insertValues(db, table, columns, rows) {
   if (rows.length === 0) return { changes: 0 };
-  const names = Object.keys(rows[0]);
-  return db.runAsync(
-    `INSERT OR IGNORE INTO ${table} (${names}) SELECT ${names.map((_, at) => `value ->> ${at}`)} FROM json_each(?)`,
-    [JSON.stringify(rows.map(Object.values))],
-  );
+  const cells = columns.map((_, at) => `value ->> ${at}`);
+  const sql = `INSERT OR IGNORE INTO ${table} (${columns}) SELECT ${cells} FROM json_each(?)`;
+  return db.runAsync(sql, [JSON.stringify(rows)]);
 }
+
+export const insertRows = (db, table, rows) =>
+  insertValues(db, table, Object.keys(rows[0] ?? {}), rows.map(Object.values));
 
 /** `table` names two columns: that of the owner, and that of each of its `names`. */
 async function addNames(db, table, owner, names) {
