@@ -4,16 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../components/useReducedMotion';
 import BackupScreen from '../screens/BackupScreen';
 import DemoScreen from '../screens/DemoScreen';
-import HealthScreen from '../screens/HealthScreen';
 import ImportScreen from '../screens/ImportScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import PairingScreen from '../screens/PairingScreen';
 import ParameterInfoScreen from '../screens/ParameterInfoScreen';
+import PrivacyScreen from '../screens/PrivacyScreen';
 import ProfileEditScreen from '../screens/ProfileEditScreen';
 import RecoveryScreen from '../screens/RecoveryScreen';
 import SensorScreen from '../screens/SensorScreen';
 import SessionDetailScreen from '../screens/SessionDetailScreen';
 import ShareScreen from '../screens/ShareScreen';
+import SyncStatusScreen from '../screens/SyncStatusScreen';
 import ThresholdsScreen from '../screens/ThresholdsScreen';
 import TrimScreen from '../screens/TrimScreen';
 import { useStores } from '../state/storesContext';
@@ -59,7 +60,8 @@ export default function RootNavigator() {
         <Stack.Group screenLayout={pushedLayout} screenOptions={pushedOptions(colors, config, top)}>
           <Stack.Screen name="Pairing" component={PairingScreen} options={{ title: 'Device Pairing' }} />
           <Stack.Screen name="Sensor" component={SensorScreen} options={{ title: 'Sensor' }} />
-          <Stack.Screen name="Health" component={HealthScreen} options={{ title: 'Sync Status' }} />
+          <Stack.Screen name="SyncStatus" component={SyncStatusScreen} options={{ title: 'Sync Status' }} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy Policy' }} />
           <Stack.Screen
             name="SessionDetail"
             component={SessionDetailScreen}
