@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { StyleSheet, View } from 'react-native';
-import Card from '../components/Card';
 import ListRow, { ListCard } from '../components/ListRow';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
@@ -22,15 +21,6 @@ const Section = ({ title, children }) => (
     </Text>
     {children}
   </View>
-);
-
-const About = () => (
-  <Card style={styles.about}>
-    <Text variant="label" bold>{`Pulse Oximeter Companion ${Constants.expoConfig?.version}`}</Text>
-    <Text variant="caption" tone="label">
-      {`${DISCLAIMER} Your data stays on this phone, unless you share it or back it up.`}
-    </Text>
-  </Card>
 );
 
 export default function SettingsScreen({ navigation }) {
@@ -69,12 +59,22 @@ export default function SettingsScreen({ navigation }) {
           <ListRow icon="download-outline" title="Import readings" onPress={open('Import')} />
         </ListCard>
       </Section>
-      <About />
+      <Section title="About">
+        <ListCard>
+          <ListRow icon="lock-closed-outline" title="Privacy policy" onPress={open('Privacy')} />
+          <View style={styles.about}>
+            <Text variant="label" bold>{`Pulse Oximeter Companion ${Constants.expoConfig?.version}`}</Text>
+            <Text variant="caption" tone="label">
+              {DISCLAIMER}
+            </Text>
+          </View>
+        </ListCard>
+      </Section>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: SPACE.tight },
-  about: { gap: 4 },
+  about: { gap: 4, paddingVertical: SPACE.gap },
 });

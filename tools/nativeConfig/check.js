@@ -1,6 +1,7 @@
 // Checks the Info.plist, entitlements, Android manifest and native links that a phone build would get.
 const assert = require('node:assert/strict');
 const { execSync } = require('node:child_process');
+const POLICY = require('../../screens/info/privacyPolicy.json');
 const { mergedPermissions } = require('./androidPermissions');
 
 const ask = (command) => JSON.parse(execSync(`npx ${command} --json`, { encoding: 'utf8', maxBuffer: 2 ** 26 }));
@@ -68,9 +69,24 @@ const CHECKS = {
 
   'Android backup is off': () => assert.equal(application.$['android:allowBackup'], 'false'),
 
-  'Health Connect has its minimum API level and its rationale entry'() {
-    assert.equal(android.gradleProperties.find(({ key }) => key === 'android.minSdkVersion').value, '26');
-    assert.match(JSON.stringify(application), /ACTION_SHOW_PERMISSIONS_RATIONALE.*VIEW_PERMISSION_USAGE/);
+  'Health Connect has its minimum API level': () =>
+    assert.equal(android.gradleProperties.find(({ key }) => key === 'android.minSdkVersion').value, '26'),
+
+  'Health Connect’s link leads to the privacy policy, before Android 14 and since'() {
+    const takersOf = (action) =>
+      [...application.activity, ...application['activity-alias']]
+        .filter((entry) => JSON.stringify(entry['intent-filter'] ?? []).match(action))
+        .map(({ $ }) => [
+          $['android:targetActivity'] ?? $['android:name'],
+          $['android:exported'],
+          $['android:permission'],
+        ]);
+    assert.deepEqual(takersOf(/ACTION_SHOW_PERMISSIONS_RATIONALE/), [['.PrivacyPolicyActivity', 'true', undefined]]);
+    assert.deepEqual(takersOf(/action\.VIEW_PERMISSION_USAGE.*category\.HEALTH_PERMISSIONS/), [
+      ['.PrivacyPolicyActivity', 'true', 'android.permission.START_VIEW_PERMISSION_USAGE'],
+    ]);
+    const page = android.strings.resources.string.find(({ $ }) => $.name === 'privacy_policy')._;
+    assert.deepEqual(page.split(/<.*?>/).filter(Boolean), POLICY.flatMap(Object.values));
   },
 
   'Android has a foreground service for a connected device'() {
