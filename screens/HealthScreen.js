@@ -1,10 +1,1 @@
-import Page from '../components/Page';
-import HealthSettings from './health/HealthSettings';
-
-export default function HealthScreen() {
-  return (
-    <Page>
-      <HealthSettings />
-    </Page>
-  );
-}
+export { default } from './SyncStatusScreen';

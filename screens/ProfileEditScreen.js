@@ -1,45 +1,35 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import { useConfirm } from '../components/Dialog';
 import Field, { FieldError } from '../components/Field';
 import Page from '../components/Page';
-import Toggle from '../components/Toggle';
 import { explainUnsaved } from '../rules/errors';
 import { takenNameProblem } from '../rules/profiles/profileNames';
 import { birthYearProblem, nameProblem, parseBirthYear } from '../rules/text/typedInput';
 import { findProfile } from '../state/profiles/profiles';
 import { useActions, useCommands, useSelect } from '../state/storesContext';
 import HealthAccessHint from './health/HealthAccessHint';
-import { useHealthAccess } from './health/useHealthAccess';
+import SyncSwitch from './health/SyncSwitch';
 import { useAttempt } from './hooks/useAttempt';
 import { useLeaveGuard } from './hooks/useLeaveGuard';
-import { useSyncQuestion } from './profiles/useSyncQuestion';
 
 export default function ProfileEditScreen({ route }) {
   const { id, activate } = route.params;
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const maySync = useSyncQuestion();
-  const access = useHealthAccess();
-  const { storeName, requestAccess } = useActions('healthSync');
+  const { storeName } = useActions('healthSync');
   const { updateProfile, switchProfile } = useCommands();
   const { profiles, add, thisYear } = useSelect('profiles', (state) => state);
   const { name = '', birthYear, healthSync = false } = findProfile({ profiles }, id) ?? {};
-  const { control, handleSubmit, setValue, setError, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { name, birthYear: String(birthYear ?? ''), healthSync },
   });
-  const syncs = useWatch({ control, name: 'healthSync' });
+  const { value: syncs, onChange: setSync } = useController({ control, name: 'healthSync' }).field;
 
   const leave = useLeaveGuard(formState.isDirty, () =>
     confirm({ title: 'Leave without saving?', text: 'Your changes will be lost.', yes: 'Leave', no: 'Stay' }),
   );
-
-  async function setSync(on) {
-    if (on && !(await maySync(id))) return;
-    setValue('healthSync', on, { shouldDirty: true });
-    if (on) await requestAccess();
-  }
 
   async function addProfile(fields) {
     const added = await add(fields);
@@ -74,8 +64,14 @@ export default function ProfileEditScreen({ route }) {
           inputMode="numeric"
           problem={(text) => birthYearProblem(parseBirthYear(text), thisYear())}
         />
-        <Toggle label={`Sync to ${storeName}`} hint="Sessions saved from now on" value={syncs} onChange={setSync} />
-        {syncs && <HealthAccessHint access={access} />}
+        <SyncSwitch
+          profileId={id}
+          label={`Sync to ${storeName}`}
+          hint="Sessions saved from now on"
+          value={syncs}
+          onChange={setSync}
+        />
+        {syncs && <HealthAccessHint />}
         <FieldError message={formState.errors.root?.message} />
       </Card>
       <Button title="Save" onPress={save} />

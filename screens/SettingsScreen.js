@@ -45,7 +45,7 @@ export default function SettingsScreen({ navigation }) {
         </ListCard>
       </Section>
       <Section title={useActions('healthSync').storeName}>
-        <SyncCard />
+        <SyncCard onOpen={open('SyncStatus')} />
       </Section>
       <Section title="Your data">
         <ListCard>

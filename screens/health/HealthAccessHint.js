@@ -1,13 +1,13 @@
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { accessProblem } from '../../rules/health/healthAccess';
-import { useActions } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
+import { useHealthSync } from './useHealthSync';
 
 /** Says what keeps readings out of the health store, with buttons to where that is mended. */
-export default function HealthAccessHint({ access }) {
+export default function HealthAccessHint() {
   const attempt = useAttempt();
-  const { storeName, requestAccess, openSettings } = useActions('healthSync');
+  const { storeName, access, requestAccess, openSettings } = useHealthSync();
   const problem = access && accessProblem(access, storeName);
   if (!problem) return null;
 

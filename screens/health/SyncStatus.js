@@ -6,20 +6,17 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { isWaiting, isWorthSending, mayBeInStore, standingOf } from '../../rules/health/healthSync';
 import { findProfile } from '../../state/profiles/profiles';
-import { useActions, useSelect } from '../../state/storesContext';
+import { useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useQuery } from '../hooks/useQuery';
 import HealthAccessHint from './HealthAccessHint';
 import { STANDINGS, describeQuota, remarkOn } from './syncWords';
-import { useHealthAccess } from './useHealthAccess';
+import { useHealthSync } from './useHealthSync';
 
 /** Where one session stands with the health store, if it has to do with it at all. It goes at the foot of a card. */
 export default function SyncStatus({ session }) {
   const attempt = useAttempt();
-  const access = useHealthAccess();
-  const { storeName, send, isBeingRemoved } = useActions('healthSync');
-  const busy = useSelect('healthSync', (state) => state.busy);
-  const isThrottled = useSelect('healthSync', (state) => state.isThrottled);
+  const { storeName, access, busy, isThrottled, send, isBeingRemoved } = useHealthSync();
   const syncs = useSelect('profiles', (state) => findProfile(state, session.profileId)?.healthSync);
   const removal = useQuery(session.id, () => isBeingRemoved(session.id));
   if (!syncs && !removal.data && !mayBeInStore(session)) return null;
@@ -42,7 +39,7 @@ export default function SyncStatus({ session }) {
           {remark}
         </Text>
       )}
-      {(standing === 'removing' || (syncs && standing !== 'synced')) && <HealthAccessHint access={access} />}
+      {(standing === 'removing' || (syncs && standing !== 'synced')) && <HealthAccessHint />}
       {canSend && (
         <Button kind="quiet" title={sendTitle} onPress={() => attempt('Could not send', () => send(session.id))} />
       )}

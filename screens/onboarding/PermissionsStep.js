@@ -57,7 +57,7 @@ export default function PermissionsStep({ isRestored, onDone }) {
             Sync stays off for a restored profile until you turn it on in Profiles.
           </Text>
         )}
-        {askedHealth && <HealthAccessHint access={access} />}
+        {askedHealth && <HealthAccessHint />}
       </Card>
       <Button
         kind="quiet"

@@ -1,43 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import ListRow, { ListCard } from '../../components/ListRow';
-import Toggle from '../../components/Toggle';
-import { useActions, useCommands } from '../../state/storesContext';
+import { useCommands } from '../../state/storesContext';
 import HealthAccessHint from '../health/HealthAccessHint';
-import { useHealthAccess } from '../health/useHealthAccess';
-import { useSyncSummary } from '../health/useSyncSummary';
+import SyncSwitch from '../health/SyncSwitch';
+import { useSyncCounts } from '../health/useSyncCounts';
 import { useActiveProfile } from '../hooks/selections';
-import { useAttempt } from '../hooks/useAttempt';
-import { useSyncQuestion } from '../profiles/useSyncQuestion';
 
-/** The active profile's sync switch, and the way to its details. */
-export default function SyncCard() {
-  const navigation = useNavigation();
-  const attempt = useAttempt();
-  const maySync = useSyncQuestion();
-  const { updateProfile } = useCommands();
-  const { requestAccess } = useActions('healthSync');
-  const access = useHealthAccess();
-  const summary = useSyncSummary();
+/** The active profile's sync switch, and the most pressing thing about its sync. */
+export default function SyncCard({ onOpen }) {
   const profile = useActiveProfile();
-
-  async function setSync(healthSync) {
-    if (healthSync && !(await maySync(profile.id))) return;
-    const saved = await attempt('Could not save', () => updateProfile(profile.id, { ...profile, healthSync }));
-    if (saved && healthSync) await requestAccess();
-  }
-
+  const { updateProfile } = useCommands();
+  const { counts, error } = useSyncCounts();
+  const summary = error ? 'Could not be read' : counts.map(({ count, brief }) => `${count} ${brief}`)[0];
   return (
     <>
       <ListCard>
-        <Toggle icon="heart-outline" label={`Sync for ${profile.name}`} value={profile.healthSync} onChange={setSync} />
-        <ListRow
-          icon="sync-outline"
-          title="Sync status"
-          value={summary}
-          onPress={() => navigation.navigate('Health')}
+        <SyncSwitch
+          icon="heart-outline"
+          label={`Sync for ${profile.name}`}
+          profileId={profile.id}
+          value={profile.healthSync}
+          onChange={(healthSync) => updateProfile(profile.id, { ...profile, healthSync })}
         />
+        <ListRow icon="sync-outline" title="Sync status" value={summary} onPress={onOpen} />
       </ListCard>
-      {profile.healthSync && <HealthAccessHint access={access} />}
+      {profile.healthSync && <HealthAccessHint />}
     </>
   );
 }

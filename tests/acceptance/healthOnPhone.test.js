@@ -28,6 +28,28 @@ test('someone who skipped the permission is offered the prompt in Settings', asy
   expect([healthStore.prompts, Object.values(healthStore.permissions)]).toEqual([1, Array(3).fill('granted')]);
 });
 
+test('a permission that is given in the system’s settings during onboarding counts on the way back', async () => {
+  await app.launch({ demo: false, prepare: () => (healthStore.grantsWhenAsked = []) });
+  await app.press('Get started');
+  await app.press(`Allow ${STORE}`);
+  await app.sees(/not allowed to write anything/);
+  await app.setAppState('background');
+  healthStore.grant('spo2', 'pr', 'rrp');
+  await app.setAppState('active');
+  await app.sees('Allowed');
+  await app.doesNotSee(/not allowed/);
+});
+
+test('a sync status that cannot be read does not look as if all were sent', async () => {
+  await app.launch({ demo: false });
+  await onboard(app, { health: true });
+  await app.press('Back');
+  disk.open(DATABASE).exec('ALTER TABLE health_removals RENAME TO out_of_reach').close();
+  await app.tab('Settings');
+  await app.press('Sync status, Could not be read');
+  await app.sees('Could not read the sync status');
+});
+
 test('a session that the first release synced can be sent again, and removed', async () => {
   await app.launch({
     demo: false,
@@ -71,7 +93,7 @@ test('a restored session says that it was sent before the backup, and a trimmed 
   await app.press('Back');
 
   await app.tab('Settings');
-  await app.press(/^Sync status/);
+  await app.press('Sync status, 1 may be missing');
   await app.shows('health-settings', /Sent before the backup1 session/);
   expect(healthStore.records).toEqual([]);
   healthStore.quota = 0;
