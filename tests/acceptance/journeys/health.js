@@ -17,7 +17,10 @@ export default {
     await getLive(app, { health: true });
     await app.demo('setHealthMode', 'partial');
     await record(app, [5]);
-    await app.press('View');
+    await app.tab('Settings');
+    await app.offers('Sync status, 1 partly sent');
+    await app.tab('History');
+    await app.press(/^Reading · /);
     await app.sees('Partly synced to Demo Health');
     await app.sees('Sent: Pulse. Left out: SpO2 and RRp.');
     await app.doesNotSee('Send the rest');
