@@ -85,6 +85,7 @@ function wire({
     appState,
     profiles,
     live,
+    sensor,
     healthSync,
   });
   const alarms = createAlarmStore({ clock, appState, live, profiles, thresholds, recorder });
