@@ -3,7 +3,7 @@ import { LAST_SECOND, breakSecondsAfter } from '../recording/sessionEnd';
 import { MIN_VALID_SAMPLES } from '../samples/readings';
 import { COLUMNS, hasSampleAt } from '../samples/track';
 import { findClockChange } from '../text/time';
-import { createInstantFinder } from './instants';
+import { createInstantFinder } from './timeline';
 
 /** Whether a valid sample still belongs to a session. Both are seconds from its start. */
 const joinsRecording = (second, lastValid) =>

@@ -4,7 +4,7 @@ import { planImport } from '../../rules/importing/plan';
 import { refuseIfNoRoom } from '../../rules/storage/diskSpace';
 import { plural } from '../../rules/text/wording';
 import { createPacedJob } from '../storage/pacedJob';
-import { addFiles, surveyFiles } from './importPasses';
+import { addFiles, surveyFiles } from './importFiles';
 
 const IDLE = { step: 'idle', percent: 0, problem: null, profileId: null, question: null, preview: null, outcome: null };
 
