@@ -1,6 +1,6 @@
 import { PARAMETERS_WITH_CONFIDENCE, PARAMETERS, mapParameters } from '../parameters';
 import { toReading } from '../samples/readings';
-import { sampleAt, trackOf } from '../samples/track';
+import { FIELDS, hasSampleAt, sampleAt, trackOf } from '../samples/track';
 import { formatOffset, offsetAt, twoDigits } from '../text/time';
 import { LINE_END, joinFigures, separatorOf, timeCells } from './csvStyle';
 
@@ -17,13 +17,9 @@ const COLUMNS = [
   'signal_ok',
   'local_time',
   'local_time_iso',
+  'session_kind',
 ];
-const FIELDS = [
-  'second',
-  ...PARAMETERS.map(({ key }) => key),
-  ...PARAMETERS_WITH_CONFIDENCE.map(({ confidence }) => confidence.sample),
-  'signalOk',
-];
+const GRADES = [...PARAMETERS_WITH_CONFIDENCE.map(({ confidence }) => confidence.sample), 'signalOk'];
 const SECONDS = Array.from({ length: 60 }, (_, second) => twoDigits(second));
 
 /** What the times of one minute have in common. Wording a time is slow, and a clock changes on a whole minute. */
@@ -41,23 +37,43 @@ export function samplesCsv(options) {
   const separator = separatorOf(options);
   const leadOf = (id, type) => (options.withSession ? id + separator + type + separator : '');
 
+  // A night has few different cells, so each is worded once: a value by what the track holds for it, and the grades by
+  // the sample's flags and which of its values are missing.
+  const [valueCells, gradeCells] = [FIELDS.map(() => []), []];
+  const cellsOf = (sample, names) =>
+    separator +
+    joinFigures(
+      names.map((name) => sample[name]),
+      options,
+    );
+
+  function figuresAt(track, second) {
+    let cells = '';
+    let state = track.flags[second];
+    for (let i = 0; i < FIELDS.length; i++) {
+      const { key, missing } = FIELDS[i];
+      const stored = track[key][second];
+      cells += stored === missing ? separator : (valueCells[i][stored] ??= cellsOf(sampleAt(track, second), [key]));
+      state = state * 2 + (stored === missing ? 1 : 0);
+    }
+    return cells + (gradeCells[state] ??= cellsOf(sampleAt(track, second), GRADES) + separator);
+  }
+
   function rows(session, track, from = 0, to = track.seconds) {
-    const lead = leadOf(session.id, session.type);
+    const [lead, tail] = [leadOf(session.id, session.type), separator + session.kind + LINE_END];
     const startSecond = Math.floor(session.startedAt / 1000);
-    const [lines, cells] = [[], []];
+    const lines = [];
     let minute = null;
-    for (let second = from; second < Math.min(to, track.seconds); second++) {
+    for (let second = from; second < to && second < track.seconds; second++) {
       const at = startSecond + second;
       if (minute === null || at % 60 === 0) minute = minuteOf(session, at * 1000);
-      const sample = sampleAt(track, second);
-      if (!sample) continue;
-      for (let i = 0; i < FIELDS.length; i++) cells[i] = sample[FIELDS[i]];
+      if (!hasSampleAt(track, second)) continue;
       const ending = SECONDS[at % 60];
       const iso = minute.iso + ending;
-      const figures = joinFigures(cells, options);
-      lines.push(lead + iso + minute.zone + separator + figures + separator + minute.local + ending + separator + iso);
+      const figures = separator + second + figuresAt(track, second);
+      lines.push(lead + iso + minute.zone + figures + minute.local + ending + separator + iso + tail);
     }
-    return [...lines, ''].join(LINE_END);
+    return lines.join('');
   }
 
   return { header: leadOf('session_id', 'session_type') + COLUMNS.join(separator) + LINE_END, rows };

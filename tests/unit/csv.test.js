@@ -16,12 +16,12 @@ test('a CSV of samples reads back to them, in either style, at any UTC offset an
   const offset = fc.constantFrom(...Object.keys(ZONES).map(Number));
   const given = [fc.array(anyFrame), fc.integer({ min: 1e12, max: 2e12 }), offset, fc.boolean(), fc.nat(300)];
   forAll(given, (frames, startedAt, utcOffset, decimalComma, cut) => {
-    const [session, track] = [{ id: 'a', type: 'spot', startedAt, utcOffset }, trackWith(frames, 37)];
+    const [session, track] = [{ id: 'a', type: 'spot', kind: 'night', startedAt, utcOffset }, trackWith(frames, 37)];
     const { header, rows } = samplesCsv({ withSession: true, decimalComma });
     const table = read(header + rows(session, track, 0, cut) + rows(session, track, cut), { decimalComma });
     const written = (cell) => String(cell ?? '').replace('.', decimalComma ? ',' : '.');
 
-    expect(table.map((row) => [Date.parse(row.time), ...Object.values(row).slice(3, -2)])).toEqual(
+    expect(table.map((row) => [Date.parse(row.time), ...Object.values(row).slice(3, -3)])).toEqual(
       frames
         .map(toReading)
         .map((s, at) => [
@@ -30,6 +30,7 @@ test('a CSV of samples reads back to them, in either style, at any UTC offset an
         ]),
     );
     for (const row of table) {
+      expect(Object.entries(row).at(-1)).toEqual(['session_kind', 'night']);
       expect([row.local_time_iso + ZONES[utcOffset], row.local_time]).toEqual([
         row.time,
         row.local_time_iso.replace('T', ' '),
