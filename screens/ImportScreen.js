@@ -5,12 +5,15 @@ import { FieldError } from '../components/Field';
 import Message from '../components/Message';
 import Page from '../components/Page';
 import Progress from '../components/Progress';
-import Text from '../components/Text';
+import { Hint } from '../components/Text';
+import { plural } from '../rules/text/wording';
 import { findProfile } from '../state/profiles/profiles';
 import { useSelect } from '../state/storesContext';
+import { useQuery } from './hooks/useQuery';
 import DateQuestion from './importing/DateQuestion';
 import ImportOutcome from './importing/ImportOutcome';
 import ImportPreview from './importing/ImportPreview';
+import LastImport from './importing/LastImport';
 
 const WORK = { reading: 'Reading the files', adding: 'Importing', undoing: 'Undoing the import' };
 
@@ -22,20 +25,27 @@ const Start = ({ problem, pick }) => (
   >
     <Button title="Choose files" icon="folder-open-outline" onPress={pick} />
     <FieldError message={problem} />
-    <Text variant="label" tone="label" center>
-      Reads files from ViHealth, O2 Insight, Masimo, Contec, EMAY and this app.
-    </Text>
+    <Hint center>Reads files from ViHealth, O2 Insight, Masimo, Contec, EMAY and this app.</Hint>
   </Message>
 );
 
 export default function ImportScreen({ navigation }) {
   const importing = useSelect('importing', (state) => state);
-  const { step, percent, profileId, cancel, show } = importing;
-  const name = useSelect('profiles', (state) => findProfile(state, profileId)?.name);
+  const { step, percent, profileId, cancel, show, readLast } = importing;
+  const { id, name } = useSelect('profiles', (state) => findProfile(state, profileId ?? state.activeId)) ?? {};
+  const isAtStart = step === 'idle' || step === 'picking';
+  const offersUndo = isAtStart || step === 'done';
+  const { data: last = [], error } = useQuery(`${id} ${offersUndo}`, async () => (offersUndo ? readLast(id) : []));
+  const problem = importing.problem ?? error;
   useEffect(show, [show]);
   return (
     <Page>
-      {(step === 'idle' || step === 'picking') && <Start {...importing} />}
+      {isAtStart && <Start {...importing} problem={problem} />}
+      {isAtStart && last.length > 0 && (
+        <Card title={`Last import: ${plural(last.length, 'session')}`}>
+          <LastImport sessions={last} />
+        </Card>
+      )}
       {step in WORK && (
         <Card>
           <Progress label={WORK[step]} percent={percent} onCancel={cancel} />
@@ -43,7 +53,9 @@ export default function ImportScreen({ navigation }) {
       )}
       {step === 'asking' && <DateQuestion {...importing} />}
       {step === 'preview' && <ImportPreview {...importing} name={name} />}
-      {step === 'done' && <ImportOutcome {...importing} name={name} onDone={navigation.goBack} />}
+      {step === 'done' && (
+        <ImportOutcome {...importing} name={name} last={last} problem={problem} onDone={navigation.goBack} />
+      )}
     </Page>
   );
 }

@@ -1,39 +1,38 @@
-import { PARAMETERS, PARAMETERS_WITH_CONFIDENCE } from '../parameters';
+import { PARAMETERS_WITH_CONFIDENCE, mapParameters } from '../parameters';
 
-/** A column's name in lower case, without spaces, punctuation or anything in brackets. */
+/** A column's name in lower case, without spaces, punctuation or a unit in brackets. */
 const plain = (name) =>
   name
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
+    .replace(/[([](?!utc[)\]])[^()[\]]*[)\]]/g, '')
     .replace(/[^\p{L}\d]/gu, '');
 
 const MAKERS_NAMES = {
   spo2: ['SpO2', 'Oxygen Level', 'O2 Saturation', 'Oxygen Saturation', 'Уровень кислорода'],
-  pr: ['PR', 'Pulse', 'Pulse Rate', 'Beats / min', 'Heart Rate', 'Частота пульса'],
+  pr: ['PR', 'Pulse', 'Pulse Rate', 'Beats / min', 'Heart Rate', 'HR', 'Частота пульса'],
   pi: ['PI', 'Perfusion Index'],
   rrp: ['RRp', 'Breaths / min'],
   pvi: ['PVI', 'Pleth Variability'],
 };
+const withUnits = (name) => ['', 'percent', 'pct', 'bpm', 'per min'].map((unit) => name + unit);
 
-/** Each column that is read, and the names that files give it. */
-const COLUMNS = {
+/** Each column that is read, and the names that files give it. Of two names in one header, the earlier here wins. */
+const COLUMNS = Object.entries({
   time: ['Time', 'Date Time', 'Время'],
   date: ['Date'],
   timestamp: ['Timestamp'],
+  utc: ['Timestamp UTC', 'Time UTC', 'Date Time UTC', 'UTC Time'],
   session: ['Session', 'session_id'],
+  elapsed: ['elapsed_s'],
   type: ['session_type'],
+  kind: ['session_kind'],
   signalOk: ['signal_ok'],
-  ...Object.fromEntries(
-    PARAMETERS.map(({ key, column }) => [key, [column, ...MAKERS_NAMES[key], `${key} percent`, `${key} bpm`]]),
-  ),
+  ...mapParameters(({ key }) => MAKERS_NAMES[key].flatMap(withUnits)),
   ...Object.fromEntries(
     PARAMETERS_WITH_CONFIDENCE.map(({ key, confidence }) => [confidence.frame, [`${key}_confidence`]]),
   ),
-};
-const COLUMN_BY_NAME = new Map(
-  Object.entries(COLUMNS).flatMap(([column, names]) => names.map((name) => [plain(name), column])),
-);
+}).map(([column, names]) => [column, names.map(plain)]);
 
 export const THIS_APP = 'this app’s CSV';
 const VIHEALTH = 'ViHealth';
@@ -80,26 +79,28 @@ const hasViHealthShape = (names, places, rowsBelow) =>
   holdsViHealthRows(rowsBelow());
 
 /**
- * Reads a row as a header, into a *layout*: `{ places, width, source, names, lacking, doubled }`. `places` has each
- * column's index. It is a header of readings only if nothing is `lacking`. `doubled` is a name that two columns share.
+ * Reads a row as a header, into a *layout*. `places` has each column's index. It is a header of readings only if nothing
+ * is `lacking`. `doubled` is a name that two columns share.
  */
 export function layoutOf(cells, rowsBelow = () => []) {
   const named = cells.slice(0, cells.findLastIndex((cell) => cell.trim() !== '') + 1);
   const names = named.map(plain);
   const places = {};
   let doubled = null;
-  names.forEach((name, place) => {
-    const column = COLUMN_BY_NAME.get(name);
-    if (column in places) doubled = named[place].trim();
-    else if (column) places[column] = place;
-  });
+  for (const [column, known] of COLUMNS) {
+    const name = known.find((one) => names.includes(one));
+    if (name) places[column] = names.indexOf(name);
+    if (names.lastIndexOf(name) > places[column]) doubled = named[places[column]].trim();
+  }
+  const isUtc = 'utc' in places;
+  if (isUtc) Object.assign(places, { time: places.utc, timestamp: places.utc });
 
   const isViHealth = hasViHealthShape(named, places, rowsBelow);
   if (isViHealth) Object.assign(places, VIHEALTH_PLACES);
   const [source] = SOURCES.find(([, marks]) => marks.every((mark) => names.includes(plain(mark)))) ?? [];
   const lacking = Object.keys(NEEDED).filter((what) => !NEEDED[what].some((column) => column in places));
   const fallback = isViHealth ? VIHEALTH : 'a CSV file';
-  return { places, width: cells.length, source: source ?? fallback, names, lacking, doubled };
+  return { places, width: cells.length, source: source ?? fallback, names, isUtc, lacking, doubled };
 }
 
 /** The app's other CSV, which has figures and no samples. */

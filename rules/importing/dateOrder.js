@@ -5,25 +5,26 @@ import { dayOf } from './dates';
 
 // An order is 'dmy' or 'mdy'.
 const ORDERS = ['dmy', 'mdy'];
-const AROUND_MIDNIGHT_SECONDS = 3600;
+const AROUND_MIDNIGHT_SECONDS = 300;
 const EARLIEST_DAY = dayOf(2000, 1, 1);
 
-const daysOf = ({ date }) => ORDERS.map((order) => date[order]).filter((day) => day !== null);
-const areNear = (a, b) => daysOf(a).some((day) => daysOf(b).some((other) => Math.abs(day - other) <= 1));
+/** A file from another time zone can be dated tomorrow. */
+const isPossible = (day, today) => day >= EARLIEST_DAY && day <= today + 1;
 
-/** Drops rows from a clock that was never set, and a lone row whose date is far from those around it. */
-export function withoutStrayDates(runs) {
-  const dated = runs.filter((run) => daysOf(run)[0] >= EARLIEST_DAY);
-  refuseIf(dated.length === 0 && 'Its dates are before 2000, so the oximeter’s clock was not set.');
-  return dated.filter((run, place) => {
-    const around = [dated[place - 1], dated[place + 1]].filter(Boolean);
-    return run.to - run.from > 1 || around.length === 0 || around.some((other) => areNear(run, other));
-  });
+/** The runs whose date is possible in one of `orders`. */
+export function withPossibleDates(runs, today, orders = ORDERS) {
+  const kept = runs.filter(({ date }) => orders.some((order) => isPossible(date[order], today)));
+  const when = (runs[0].date.dmy ?? runs[0].date.mdy) < EARLIEST_DAY ? 'before 2000' : 'in the future';
+  refuseIf(kept.length === 0 && `Its dates are ${when}, so the oximeter’s clock was not set right.`);
+  return kept;
 }
 
-function isTurnOfDay(before, after) {
-  const elapsed = after.table.clocks[after.from] + secondsInDay - before.table.clocks[before.to - 1];
-  return !after.followsHeading && elapsed <= AROUND_MIDNIGHT_SECONDS;
+function passesMidnight(runs, order) {
+  return runs.slice(1).some(({ date, clocks }, place) => {
+    const before = runs[place];
+    const elapsed = clocks[0] + secondsInDay - before.clocks.at(-1);
+    return date[order] - before.date[order] === 1 && elapsed <= AROUND_MIDNIGHT_SECONDS;
+  });
 }
 
 /** The day in a name that ends as ViHealth's do, in yyyyMMddHHmmss or in Unix milliseconds. */
@@ -34,10 +35,12 @@ function dayInName(name) {
   return dayOf(...[digits.slice(0, 4), digits.slice(4, 6), digits.slice(6, 8)].map(Number));
 }
 
-/** The order that the file itself settles: by a day over 12, by a midnight, or by its name. Null if nothing does. */
-export function settleOrder(runs, name) {
-  if (runs.every(({ date }) => date.dmy === date.mdy)) return ORDERS[0];
-  const [onlyMonthFirst, onlyDayFirst] = ORDERS.map((order) => runs.find(({ date }) => date[order] === null));
+/** The order that is settled by a day over 12, a midnight, the file's name, or a date in the future. Otherwise null. */
+export function settleOrder(runs, name, today) {
+  // A lone row may have strayed, so it has no say beside others.
+  const several = runs.filter(({ clocks }) => clocks.length > 1);
+  const trusted = several.length > 0 ? several : runs;
+  const [onlyMonthFirst, onlyDayFirst] = ORDERS.map((order) => trusted.find(({ date }) => date[order] === null));
   refuseIf(
     onlyMonthFirst &&
       onlyDayFirst &&
@@ -47,14 +50,12 @@ export function settleOrder(runs, name) {
 
   const namedDay = dayInName(name);
   const signs = [
-    (order) =>
-      runs.some((run, place) => {
-        const before = runs[place - 1];
-        return before && run.date[order] - before.date[order] === 1 && isTurnOfDay(before, run);
-      }),
-    (order) => namedDay !== null && Math.abs(runs[0].date[order] - namedDay) <= 1,
+    (order) => passesMidnight(runs, order),
+    (order) => namedDay !== null && Math.abs(trusted[0].date[order] - namedDay) <= 1,
+    (order) => trusted.every(({ date }) => isPossible(date[order], today)),
   ];
-  return signs.map((sign) => ORDERS.filter(sign)).find((orders) => orders.length === 1)?.[0] ?? null;
+  const [settled] = signs.map((sign) => ORDERS.filter(sign)).find((orders) => orders.length === 1) ?? [];
+  return settled ?? (trusted.every(({ date }) => date.dmy === date.mdy) ? ORDERS[0] : null);
 }
 
 /**
@@ -62,9 +63,8 @@ export function settleOrder(runs, name) {
  * 2026-08-02. Files with the same `likeness` have one header and spell their dates alike, so one answer does for them
  * all.
  */
-export function questionOf(runs, layout) {
+export function questionOf(runs, name, layout) {
   const { text, dmy, mdy } = runs.find(({ date }) => date.dmy !== date.mdy).date;
-
   const likeness = [...layout.names, text.replace(/\d{4}/, 'y').replace(/\d+/g, 'n')].join();
-  return { text, dmy: dateOfDay(dmy), mdy: dateOfDay(mdy), likeness };
+  return { name, text, dmy: dateOfDay(dmy), mdy: dateOfDay(mdy), likeness };
 }

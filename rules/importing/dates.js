@@ -2,21 +2,27 @@ import { secondsInDay } from 'date-fns/constants';
 
 // Dates as files spell them. A `day` is counted from 1970.
 
-// In English, Spanish, German, French, Italian, Portuguese, Dutch and Russian. A name may be cut to three letters.
-const MONTHS = [
-  'january enero januar jänner janvier gennaio janeiro januari января январь',
-  'february febrero februar février febbraio fevereiro februari февраля февраль',
-  'march marzo märz mrz mars março maart mrt марта',
-  'april abril avril aprile апреля апрель',
-  'may mayo mai maggio maio mei мая май',
-  'june junio juni juin giugno junho июня июнь',
-  'july julio juli juillet luglio julho июля июль',
-  'august agosto août augustus августа',
-  'september septiembre septembre settembre setembro сентября сентябрь',
-  'october octubre oktober octobre ottobre outubro октября октябрь',
-  'november noviembre novembre novembro ноября ноябрь',
-  'december diciembre dezember décembre dicembre dezembro декабря декабрь',
-].map((names) => names.split(' '));
+// ViHealth names the month in the phone's language. A name is looked for in English, then in this phone's language,
+// and then in all of the others, which must agree.
+const OTHER_LANGUAGES = 'bg ca cs da de de-AT el es fi fr hr hu id it nb nl pl pt ro ru sk sl sv tr uk'.split(' ');
+const LANGUAGES = [['en'], [undefined], OTHER_LANGUAGES];
+const MONTH_STYLES = [{ month: 'short', day: 'numeric' }, { month: 'long', day: 'numeric' }, { month: 'long' }];
+const monthNames = new Map();
+
+/** The words for each of the twelve months. Making a formatter is slow, so that waits until it is needed. */
+function monthsIn(languages) {
+  if (!monthNames.has(languages)) {
+    const formats = languages.flatMap((language) =>
+      MONTH_STYLES.map((style) => new Intl.DateTimeFormat(language, { ...style, calendar: 'gregory' })),
+    );
+    const wordsOf = (_, month) =>
+      formats.flatMap((one) => wordsIn(one.format(Date.UTC(2001, month, 15)).toLowerCase()));
+    monthNames.set(languages, Array.from({ length: 12 }, wordsOf));
+  }
+  return monthNames.get(languages);
+}
+
+const wordsIn = (text) => text.match(/\d+|\p{L}+/gu) ?? [];
 
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?\b/;
 
@@ -31,10 +37,16 @@ const SPELLINGS = [
   { pattern: /^\d\d? \d\d? (\d\d){1,2}$/, dmy: [2, 1, 0], mdy: [2, 0, 1] },
 ];
 
+/** A name may be cut short. 0 if it fits no month, or several. */
 function monthOf(part) {
   if (/^\d/.test(part)) return Number(part);
-  const fitting = MONTHS.filter((names) => names.some((name) => name.startsWith(part)));
-  return fitting.length === 1 ? MONTHS.indexOf(fitting[0]) + 1 : 0;
+  // A German spreadsheet's March.
+  if (part === 'mrz') return 3;
+  for (const languages of LANGUAGES) {
+    const fits = monthsIn(languages).map((words) => words.some((word) => word.startsWith(part)));
+    if (fits.filter(Boolean).length === 1) return fits.indexOf(true) + 1;
+  }
+  return 0;
 }
 
 /** Null if there is no such date. A year of two digits is read as a computer's clock would give it. */
@@ -44,15 +56,9 @@ export function dayOf(year, month, day) {
   return date.getUTCMonth() === month - 1 ? date.getTime() / 1000 / secondsInDay : null;
 }
 
-const partsOf = (text) =>
-  text
-    .replace(WEEKDAY, '')
-    .replace(/[年月日]/g, ' ')
-    .match(/\d+|\p{L}+/gu) ?? [];
-
 /** `{ dmy, mdy, text }`: the day in each order, or null in one that makes no date. Null if neither does. */
 function readDate(text) {
-  const parts = partsOf(text);
+  const parts = wordsIn(text.replace(WEEKDAY, '').replace(/[年月日]/g, ' '));
   const spelling = SPELLINGS.find(({ pattern }) => pattern.test(parts.join(' ')));
   if (!spelling) return null;
   const dayAt = ([year, month, day]) => dayOf(Number(parts[year]), monthOf(parts[month]), Number(parts[day]));

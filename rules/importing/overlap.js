@@ -1,38 +1,59 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { secondsInDay } from 'date-fns/constants';
+import { groupBy } from '../groupBy';
+import { MIN_VALID_SAMPLES } from '../samples/readings';
+import { isValidAt, sliceTrack } from '../samples/track';
+import { offsetAt } from '../text/time';
 
-const endOf = ({ startedAt, seconds }) => startedAt + seconds * 1000;
+export const SHORTEST_REMAINDER_SECONDS = 5 * 60;
+// A recording and the test that followed it can share this many seconds, and neither is then a remainder.
+const SEAM_SECONDS = 2;
 
-function daysOf(span) {
-  const first = Math.floor(span.startedAt / millisecondsInDay);
-  return Array.from({ length: Math.floor(endOf(span) / millisecondsInDay) - first + 1 }, (_, later) => first + later);
+// In whole seconds, as our own CSV writes them.
+const startOf = ({ startedAt }) => Math.floor(startedAt / 1000);
+const dayOf = (span) => Math.floor(startOf(span) / secondsInDay);
+
+export function hasEnoughSamples({ track }) {
+  let count = 0;
+  return track.flags.some((_, second) => isValidAt(track, second) && ++count === MIN_VALID_SAMPLES);
 }
 
-function coveredMs(span, others) {
-  let [covered, upTo] = [0, span.startedAt];
-  for (const other of others.sort((a, b) => a.startedAt - b.startedAt)) {
-    const [from, to] = [Math.max(upTo, other.startedAt), Math.min(endOf(span), endOf(other))];
-    if (to > from) [covered, upTo] = [covered + to - from, to];
-  }
-  return covered;
+/** The seconds `from` to `to` of a session. An end that is cut moves in to a valid sample. */
+function partOf(session, from, to) {
+  const { track, clockChange } = session;
+  while (from > 0 && from < to && !isValidAt(track, from)) from += 1;
+  while (to < track.seconds && to > from && !isValidAt(track, to - 1)) to -= 1;
+  const [startedAt, endedAt] = [from, to].map((second) => session.startedAt + second * 1000);
+  return {
+    startedAt,
+    seconds: to - from,
+    utcOffset: offsetAt(session, startedAt),
+    clockChange: clockChange?.at > startedAt && clockChange.at <= endedAt ? clockChange : null,
+    track: sliceTrack(track, from, to),
+  };
 }
 
 /**
- * Those of the `found` sessions that are at most half covered by the `stored` ones, or by others that are kept. Each is
- * `{ startedAt, seconds }`. The longest are judged first, so that a whole night wins over a part of it.
+ * Gives a function from a session to its parts that are worth adding, in time that is spanned neither by the `stored`
+ * sessions, each `{ startedAt, seconds }`, nor by a part that it gave before.
  */
-export function withoutCovered(found, stored) {
-  const byDay = new Map();
-  function take(span) {
-    for (const day of daysOf(span)) byDay.set(day, [...(byDay.get(day) ?? []), span]);
-  }
-  stored.forEach(take);
+export function createOverlapFilter(stored) {
+  const byDay = groupBy(stored, dayOf);
 
-  const kept = new Set();
-  for (const span of [...found].sort((a, b) => b.seconds - a.seconds)) {
-    const near = daysOf(span).flatMap((day) => byDay.get(day) ?? []);
-    if (coveredMs(span, near) > (span.seconds * 1000) / 2) continue;
-    take(span);
-    kept.add(span);
-  }
-  return found.filter((span) => kept.has(span));
+  return (session) => {
+    // No session is longer than a day.
+    const near = [-1, 0, 1].flatMap((away) => byDay.get(dayOf(session) + away) ?? []);
+    const free = [];
+    let from = 0;
+    for (const other of near.sort((a, b) => a.startedAt - b.startedAt)) {
+      const to = Math.min(startOf(other) - startOf(session), session.seconds);
+      if (to > from) free.push(partOf(session, from, to));
+      from = Math.max(from, to + other.seconds);
+    }
+    if (from < session.seconds) free.push(partOf(session, from, session.seconds));
+
+    const shortest = Math.min(SHORTEST_REMAINDER_SECONDS, session.seconds - SEAM_SECONDS);
+    const parts = free.filter((part) => part.seconds >= shortest && hasEnoughSamples(part));
+    for (const { track, ...span } of parts) byDay.set(dayOf(span), [...(byDay.get(dayOf(span)) ?? []), span]);
+    return parts;
+  };
 }

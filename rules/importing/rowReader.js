@@ -1,20 +1,30 @@
 import { refuseIf } from '../errors';
-import { createStampReader, createUnixReader, unixSecondsOf, whyNoStamp } from './stamps';
+import { layoutOf } from './columns';
+import { createStampReader, createUnixReader, whyNoStamp } from './stamps';
 import { createValueReader } from './values';
 
-export const isEmptyCell = (cell) => cell.trim() === '';
+// The order of a file's day and month is known only at its end, so its rows are first gathered in *runs*. A run's rows
+// follow one another from row `number`, and share a `date`, an `offset`, a `session` and its `kind`. It has their
+// `clocks`, and their values lie in its `track`, `from` that index on.
 
-/**
- * Reads the rows below a header. The functions whose names begin with `why` give the rest of a sentence that starts
- * "Row 12".
- */
-export function createRowReader({ places, width, doubled }, { zoneOffsetAt, onUngraded }) {
+// A total, or a row that was cut short, can end a file. Anywhere else, a row that cannot be read makes the whole file
+// doubtful.
+const MOST_UNREAD_AT_END = 2;
+
+const cellAt = (row, place) => (place === undefined ? '' : (row[place] ?? ''));
+const isEmptyCell = (cell) => cell.trim() === '';
+
+/** Reads the rows below a header, chunk by chunk. `finish` gives `{ layout, runs, ungraded, unreadRows }`. */
+export function createRowReader(layout, zoneOffsetAt) {
+  const { places, width, doubled, isUtc } = layout;
   refuseIf(doubled && `It has more than one column for “${doubled}”.`);
+  const { timestamp, date, time = timestamp ?? date } = places;
+  const [runs, faults, ungraded] = [[], [], new Set()];
   const readStamp = createStampReader();
   const readUnix = createUnixReader(zoneOffsetAt);
-  const { timestamp, date, time = timestamp ?? date, session, type } = places;
-  const cellAt = (row, place) => (place === undefined ? '' : (row[place] ?? ''));
-  let [firstWidth, sessionCell, sessionName] = [null, null, null];
+  const readValues = createValueReader(places, ungraded);
+  let [run, firstWidth] = [null, null];
+  let [session, lastName, lastElapsed] = [0, '', 0];
 
   /** If a row has a Unix time, only that is used. When it cannot be read, the clock time beside it is no fallback. */
   const hasUnixTime = (row) => timestamp !== undefined && Boolean(row[timestamp]) && !row[timestamp].includes(':');
@@ -22,37 +32,68 @@ export function createRowReader({ places, width, doubled }, { zoneOffsetAt, onUn
   /** Whether it has a figure for SpO2 or the pulse, as a title or a row of units does not. */
   const hasFigures = (row) => [places.spo2, places.pr].some((place) => /^\s*[\d.,]/.test(cellAt(row, place)));
 
+  /** Files that were joined by hand repeat their header. Another app's may have its day and month the other way. */
+  function whyUntimed(row, number) {
+    if (hasFigures(row))
+      return hasUnixTime(row) ? whyNoStamp(row[timestamp], '') : whyNoStamp(cellAt(row, time), cellAt(row, date));
+    const other = !row.every(isEmptyCell) && layoutOf(row);
+    const isOtherHeader = other.lacking?.length === 0 && JSON.stringify(other.places) !== JSON.stringify(places);
+    refuseIf(isOtherHeader && `Row ${number} begins a file with other columns. Import the two files separately.`);
+    return null;
+  }
+
+  /** A cell too many or too few moves values into the wrong columns. */
+  function whyMisshapen(row) {
+    if (row.length > width && !row.slice(width).every(isEmptyCell)) return 'has more cells than the header has names.';
+    const wanted = Math.min(width, firstWidth ?? Math.max(...Object.values(places)) + 1);
+    if (row.length < wanted) return hasFigures(row) ? 'has too few cells.' : null;
+    firstWidth ??= row.length;
+    return null;
+  }
+
+  /** Our own file of one session has no session column. Where two were joined, the elapsed time starts again. */
+  function followSession(row) {
+    const name = cellAt(row, places.session).trim();
+    const elapsed = Number(cellAt(row, places.elapsed));
+    if (name !== lastName || elapsed < lastElapsed) session += 1;
+    lastName = name;
+    lastElapsed = elapsed;
+  }
+
+  function addRow(row, number, taken) {
+    const stamp = hasUnixTime(row)
+      ? readUnix(row[timestamp], cellAt(row, time), cellAt(row, date))
+      : readStamp(cellAt(row, time), cellAt(row, date));
+    const fault = stamp ? whyMisshapen(row) : whyUntimed(row, number);
+    if (fault) faults.push(`Row ${number} ${fault}`);
+    if (fault || !stamp) return refuseIf(faults.length > MOST_UNREAD_AT_END && faults[0]);
+    refuseIf(faults[0]);
+
+    followSession(row);
+    const offset = stamp.offset ?? (isUtc ? 0 : null);
+    const isSameDate = run?.date.dmy === stamp.date.dmy && run.date.mdy === stamp.date.mdy;
+    if (!isSameDate || run.offset !== offset || run.session !== session) {
+      const [type, kind] = [places.type, places.kind].map((place) => cellAt(row, place).trim().toLowerCase());
+      run = { date: stamp.date, offset, session, kind: kind || type, number, from: taken.length, clocks: [] };
+      runs.push(run);
+    }
+    run.clocks.push(stamp.clock);
+    taken.push(row);
+  }
+
   return {
-    hasFigures,
-    readValues: createValueReader(places, onUngraded),
-
-    sessionOf(row) {
-      if (session !== undefined && row[session] !== sessionCell) {
-        sessionCell = row[session];
-        sessionName = cellAt(row, session).normalize('NFKC').trim();
-      }
-      return sessionName;
+    /** The first of `rows` has that `number` in a spreadsheet. */
+    add(rows, number) {
+      const [taken, firstRun] = [[], runs.length];
+      run = null;
+      rows.forEach((row, i) => addRow(row, number + i, taken));
+      const track = readValues(taken, (row) => number + rows.indexOf(row));
+      for (const one of runs.slice(firstRun)) one.track = track;
     },
 
-    isRecovery: (row) => cellAt(row, type).trim().toLowerCase() === 'recovery',
-
-    readTime(row) {
-      if (!hasUnixTime(row)) return readStamp(cellAt(row, time), cellAt(row, date));
-      const unix = unixSecondsOf(row[timestamp]);
-      return unix === null ? null : readUnix(unix, cellAt(row, time), cellAt(row, date));
-    },
-
-    whyNoTime: (row) =>
-      hasUnixTime(row) ? whyNoStamp(row[timestamp], '') : whyNoStamp(cellAt(row, time), cellAt(row, date)),
-
-    /** A cell too many or too few moves values into the wrong columns. Null for a row that is as it should be. */
-    whyMisshapen(row) {
-      if (row.length === firstWidth && firstWidth <= width) return null;
-      if (!row.slice(width).every(isEmptyCell)) return 'has more cells than the header has names.';
-      const wanted = Math.min(width, firstWidth ?? Math.max(...Object.values(places)) + 1);
-      if (row.length < wanted) return hasFigures(row) ? 'has too few cells.' : null;
-      firstWidth ??= row.length;
-      return null;
+    finish() {
+      refuseIf(runs.length === 0 && (faults[0] ?? 'It has no rows of readings.'));
+      return { layout, runs, ungraded: [...ungraded], unreadRows: faults.length };
     },
   };
 }

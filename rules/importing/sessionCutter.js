@@ -1,111 +1,100 @@
-import { secondsInDay } from 'date-fns/constants';
+import { refuseIf } from '../errors';
 import { LAST_SECOND, breakSecondsAfter } from '../recording/sessionEnd';
-import { MIN_VALID_SAMPLES } from '../samples/readings';
-import { COLUMNS, hasSampleAt } from '../samples/track';
+import { COLUMNS, createTrack, isValidAt, sampleAt } from '../samples/track';
 import { findClockChange } from '../text/time';
-import { createInstantFinder } from './timeline';
+import { THIS_APP } from './columns';
 
-/** Whether a valid sample still belongs to a session. Both are seconds from its start. */
-const joinsRecording = (second, lastValid) =>
-  second <= Math.min(LAST_SECOND.spot, lastValid + breakSecondsAfter(lastValid));
+// A row stands for a *step*: the usual seconds between its session's rows.
+const LONGEST_STEP = 5;
+// So many rows at another pace change the step, as where two files were joined. Fewer are just rows that are missing.
+const ROWS_FOR_STEP = 10;
 
-const columnsOf = (track) => COLUMNS.map((name) => track[name]);
+export function stepOf(rows) {
+  const distances = new Int32Array(rows.slice(1).map(({ shown }, i) => shown - rows[i].shown));
+  return distances.sort()[(distances.length - 1) >> 1] ?? 1;
+}
+
+export const whyTooSlow = (step) =>
+  step > LONGEST_STEP &&
+  `Its rows are ${step} seconds apart. The app reads rows that are up to ${LONGEST_STEP} seconds apart.`;
+
+const isValidRow = ({ run, index }) => isValidAt(run.track, index);
+const isFlaggedRow = ({ run, index }) => !sampleAt(run.track, index).signalOk;
+
+/** The row that stands for each of a session's seconds, with none in a gap. No row reaches past `until`. */
+function rowsBySecond(rows, until, longestStep) {
+  const usual = longestStep > 1 ? stepOf(rows) : 1;
+  refuseIf(rows.length >= ROWS_FOR_STEP && whyTooSlow(usual));
+  let step = usual >= 1 && usual <= longestStep ? usual : 1;
+  const start = rows[0].at;
+  const bySecond = [];
+  rows.forEach((row, i) => {
+    const distance = (rows[i + 1]?.at ?? until) - row.at;
+    if (distance <= longestStep && rows[i + ROWS_FOR_STEP]?.at === row.at + distance * ROWS_FOR_STEP) step = distance;
+    if (!isValidRow(row) && !isFlaggedRow(row)) return;
+    for (let held = 0; held < step && held < distance; held++) bySecond[row.at - start + held] = row;
+  });
+  return bySecond;
+}
+
+function trackOfRows(bySecond, { places }) {
+  const track = createTrack(bySecond.length);
+  for (const name of COLUMNS.filter((one) => one === 'flags' || one in places)) {
+    const column = track[name];
+    bySecond.forEach((row, second) => (column[second] = row.run.track[name][row.index]));
+  }
+  return track;
+}
+
+/** The file's own offsets win. UTC is no local time, so a column that is named for it is shown by the phone's zone. */
+function timesOf(rows, seconds, { isUtc }, zoneOffsetAt) {
+  const offsetOf = ({ run }) => (isUtc ? null : run.offset);
+  const startedAt = rows[0].at * 1000;
+  const span = { startedAt, seconds, utcOffset: offsetOf(rows[0]) ?? zoneOffsetAt(startedAt) };
+  const changed = rows.find((row) => (offsetOf(row) ?? span.utcOffset) !== span.utcOffset);
+  const inFile = changed?.at < rows[0].at + seconds && { at: changed.at * 1000, offset: changed.run.offset };
+  return { ...span, clockChange: inFile || findClockChange(span, zoneOffsetAt) };
+}
 
 /**
- * Cuts a file's runs into sessions, by the rules that end a recording. Each goes to `onSession` as `{ place, startedAt,
- * seconds, utcOffset, clockChange, isRecovery, track }`, where `place` counts the file's sessions. `trackFor(place)`
- * gives the track to fill, or nothing if only the outline is wanted.
+ * Cuts the rows that it is given into sessions, as `{ startedAt, seconds, utcOffset, clockChange, kind, track }`. Our own
+ * keep their gaps and flagged ends. Others also end where a recording would, and have a valid sample at each end.
  */
-export function createSessionCutter({ step, order, zoneOffsetAt, trackFor, onSession }) {
-  const instantOf = createInstantFinder(zoneOffsetAt);
-  const leftOut = { backwardRows: 0, shortSessions: 0 };
-  // Each row is held until the next one shows how many seconds it stands for. Times are Unix seconds.
-  const held = { at: -Infinity, run: null, index: 0, columns: null };
-  let [open, nextPlace] = [null, 0];
+export function createSessionCutter(layout, zoneOffsetAt) {
+  const isOwn = layout.source === THIS_APP;
+  const longestStep = isOwn ? 1 : LONGEST_STEP;
+  const sessions = [];
+  // Until a session's end shows its step, `pace` stands in for that.
+  let [rows, pace, lastValid] = [[], 1, 0];
 
-  function close() {
-    if (open?.validCount >= MIN_VALID_SAMPLES) {
-      const { place, track, start, lastValid, run, clockChange } = open;
-      const startedAt = start * 1000;
-      const span = { startedAt, seconds: lastValid + 1, utcOffset: run.offset ?? zoneOffsetAt(startedAt) };
-      const facts = { place, track, isRecovery: run.isRecovery };
-      const isChangedInFile = clockChange?.at <= startedAt + lastValid * 1000;
-      onSession({
-        ...facts,
-        ...span,
-        clockChange: isChangedInFile ? clockChange : findClockChange(span, zoneOffsetAt),
-      });
-    } else if (open) {
-      leftOut.shortSessions += 1;
-    }
-    open = null;
+  function joins({ at, run }) {
+    const second = at - rows[0].at;
+    const distance = at - rows[rows.length - 1].at;
+    if (distance < 0 || run.session !== rows[0].run.session) return false;
+    if (distance <= longestStep) pace = distance;
+    return second + pace - 1 <= LAST_SECOND.spot && (isOwn || second <= lastValid + breakSecondsAfter(lastValid));
   }
 
-  function begin(start) {
-    close();
-    const [place, track] = [nextPlace, trackFor(nextPlace)];
-    const columns = track && columnsOf(track);
-    open = { place, track, columns, start, run: held.run, lastValid: 0, validCount: 0, clockChange: null };
-    nextPlace += 1;
-  }
-
-  /** Copies the held row into the track. The track ends at the last valid sample, so any later ones are not copied. */
-  function copyHeld(from, to) {
-    const end = Math.min(to, open.track.seconds);
-    for (let i = 0; i < COLUMNS.length; i++) {
-      const column = open.columns[i];
-      const value = held.columns[i][held.index];
-      for (let second = from; second < end; second++) column[second] = value;
-    }
-  }
-
-  function fill(from, to) {
-    const { table, offset } = held.run;
-    if (table.isValid[held.index]) {
-      if (!open || !joinsRecording(from - open.start, open.lastValid)) begin(from);
-      // A session's 24 hours can end within a row.
-      if (to - from > 1 && !joinsRecording(to - 1 - open.start, from - open.start)) {
-        fill(from, to - 1);
-        return fill(to - 1, to);
-      }
-      open.lastValid = to - 1 - open.start;
-      open.validCount += to - from;
-    }
-    if (!open) return;
-    if (offset !== open.run.offset && offset !== null) open.clockChange ??= { at: from * 1000, offset };
-    if (open.track && hasSampleAt(table.track, held.index)) copyHeld(from - open.start, to - open.start);
+  function close(nextAt) {
+    const until = Math.min(nextAt > rows.at(-1).at ? nextAt : Infinity, rows[0].at + LAST_SECOND.spot + 1);
+    const bySecond = rowsBySecond(rows, until, longestStep);
+    if (!isOwn) bySecond.length = bySecond.findLastIndex((row) => row && isValidRow(row)) + 1;
+    const track = trackOfRows(bySecond, layout);
+    sessions.push({ ...timesOf(rows, track.seconds, layout, zoneOffsetAt), kind: rows[0].run.kind, track });
+    rows = [];
   }
 
   return {
-    add(run) {
-      const { date, offset, table } = run;
-      const midnight = date[order] * secondsInDay;
-      const columns = columnsOf(table.track);
-
-      for (let index = run.from; index < run.to; index++) {
-        const shown = midnight + table.clocks[index];
-        const at = offset === null ? instantOf(shown) : shown - offset * 60;
-        // Sessions, and files that were joined, can come in any order.
-        const isAnother =
-          index === run.from && held.run && (run.session !== held.run.session || (run.followsHeading && at < held.at));
-        if (at <= held.at && !isAnother) {
-          leftOut.backwardRows += 1;
-          continue;
-        }
-        if (held.run) fill(held.at, at > held.at && at < held.at + step ? at : held.at + step);
-        if (isAnother) close();
-        held.at = at;
-        held.run = run;
-        held.index = index;
-        held.columns = columns;
-      }
+    add(row) {
+      if (rows.length > 0 && !joins(row)) close(row.at);
+      const isValid = isValidRow(row);
+      if (isValid || isOwn || rows.length > 0) rows.push(row);
+      if (isValid) lastValid = row.at - rows[0].at + pace - 1;
     },
 
-    /** Gives what was left out: `{ backwardRows, shortSessions }`. */
     finish() {
-      fill(held.at, held.at + step);
-      close();
-      return leftOut;
+      if (rows.length > 0) close(Infinity);
+      return sessions;
     },
   };
 }

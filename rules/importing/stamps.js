@@ -97,7 +97,7 @@ export function createStampReader() {
 }
 
 /** Unix seconds or milliseconds, as seconds. Null for anything else, such as a spreadsheet's count of days. */
-export function unixSecondsOf(cell) {
+function unixSecondsOf(cell) {
   const number = Number(cell);
   if (number >= 1e11 && number < 1e13) return Math.floor(number / 1000);
   return (number >= 1e6 && number < 1e10) || cell === '0' ? Math.floor(number) : null;
@@ -117,7 +117,9 @@ export function createUnixReader(zoneOffsetAt) {
   let stamp = null;
   let [minute, midnight] = [null, 0];
 
-  return (unix, timeCell, dateCell) => {
+  return (unixCell, timeCell, dateCell) => {
+    const unix = unixSecondsOf(unixCell);
+    if (unix === null) return null;
     if (Math.floor(unix / 60) !== minute) {
       minute = Math.floor(unix / 60);
       const shown = readToMinute(timeCell, dateCell);

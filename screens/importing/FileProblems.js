@@ -6,9 +6,9 @@ import ShortList from './ShortList';
 export default function FileProblems({ problems }) {
   return (
     <ShortList title={`${plural(problems.length, 'file')} could not be read`} items={problems}>
-      {({ name, cause }, place) => (
+      {({ file, cause }, place) => (
         <View key={place} accessible>
-          <Text bold>{name}</Text>
+          <Text bold>{file.name}</Text>
           <Text variant="label">{cause}</Text>
         </View>
       )}

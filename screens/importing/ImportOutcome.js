@@ -1,27 +1,27 @@
-import Button, { ButtonRow } from '../../components/Button';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { FieldError } from '../../components/Field';
+import Notice from '../../components/Notice';
 import StepTitle from '../../components/StepTitle';
-import Text from '../../components/Text';
 import { isolate } from '../../rules/text/textDirection';
 import { plural } from '../../rules/text/wording';
 import FileProblems from './FileProblems';
-import { describeDates } from './importWords';
+import LastImport from './LastImport';
 
-export default function ImportOutcome({ outcome, name, problem, undo, onDone }) {
+export default function ImportOutcome({ outcome, last, name, problem, onDone }) {
   const { added, planned, problems } = outcome;
-  const remaining = planned - added.length;
+  const shortfalls = [
+    problems.length > 0 && `Nothing was added from the ${plural(problems.length, 'file')} below.`,
+    added < planned && `Import the same files again to add the other ${plural(planned - added, 'session')}.`,
+  ].filter(Boolean);
   return (
     <>
       <Card>
-        <StepTitle title={`Added ${plural(added.length, 'session')} to ${isolate(name)}`} isDone={remaining === 0} />
-        {added.length > 0 && <Text>{describeDates(added)}</Text>}
+        <StepTitle title={`Added ${plural(added, 'session')} to ${isolate(name)}`} isDone={shortfalls.length === 0} />
+        {shortfalls.length > 0 && <Notice text={shortfalls.join('\n')} />}
         <FieldError message={problem} />
-        {remaining > 0 && <Text>{`Import the same files again to add the other ${remaining}.`}</Text>}
-        <ButtonRow>
-          {added.length > 0 && <Button kind="quiet" title="Undo" onPress={undo} />}
-          <Button title="Done" onPress={onDone} />
-        </ButtonRow>
+        {added > 0 && last.length > 0 && <LastImport sessions={last} />}
+        <Button title="Done" onPress={onDone} />
       </Card>
       <FileProblems problems={problems} />
     </>

@@ -4,7 +4,7 @@ import { FieldError } from '../../components/Field';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import StepTitle from '../../components/StepTitle';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import { isolate } from '../../rules/text/textDirection';
 import { formatDateAndTime, formatDuration } from '../../rules/text/time';
 import { plural } from '../../rules/text/wording';
@@ -28,11 +28,7 @@ export default function ImportPreview({ preview, name, problem, confirm, cancel 
         />
         {hasNew && <Text>{describeDates(sessions)}</Text>}
         {lines.length > 0 && <Notice text={['Left out:', ...lines].join('\n')} />}
-        {ungraded.length > 0 && (
-          <Text variant="label" tone="label">
-            {ungraded.map(ungradedLine).join(' ')}
-          </Text>
-        )}
+        {ungraded.length > 0 && <Hint>{ungraded.map(ungradedLine).join(' ')}</Hint>}
         <FieldError message={problem} />
         <ButtonRow>
           <Button kind="quiet" title={hasNew ? 'Cancel' : 'Close'} onPress={cancel} />

@@ -4,8 +4,9 @@ import { plural } from '../../rules/text/wording';
 
 const LEFT_OUT = {
   coveredSessions: (count) => `${plural(count, 'session')} already here, or twice in these files`,
+  cutSessions: (count) => `Part of ${plural(count, 'session')}, already here or twice in these files`,
   shortSessions: (count) => `${plural(count, 'session')} of under ${MIN_VALID_SAMPLES} seconds`,
-  backwardRows: (count) => `${plural(count, 'row')} with a repeated or misplaced time`,
+  strayRows: (count) => `${plural(count, 'row')} with a repeated or misplaced time`,
   unreadRows: (count) => `${plural(count, 'row')} that could not be read, at the end of a file`,
 };
 
@@ -19,6 +20,14 @@ export function describeDates(sessions) {
   const inOrder = [...sessions].sort((a, b) => a.startedAt - b.startedAt);
   const ends = [inOrder[0], inOrder.at(-1)].map(({ startedAt, utcOffset }) => formatDate(startedAt, utcOffset));
   return [...new Set(ends)].join(' – ');
+}
+
+export function undoWarning(sessions) {
+  const noted = sessions.filter(({ note, tags }) => note || tags.length > 0).length;
+  const gone = `${plural(sessions.length, 'session')} of ${describeDates(sessions)} will be deleted.`;
+  return noted
+    ? `${gone} You have since added a note or tag to ${sessions.length > 1 ? `${noted} of them` : 'it'}.`
+    : gone;
 }
 
 export const ungradedLine = ({ label, confidence }) =>

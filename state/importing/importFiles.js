@@ -1,83 +1,104 @@
 import { Cancelled, explain, isDiskFull, refuseIf } from '../../rules/errors';
+import { createOverlapFilter } from '../../rules/importing/overlap';
 import { readFile } from '../../rules/importing/readFile';
-import { createTrack } from '../../rules/samples/track';
+import { summarise } from '../../rules/samples/summariser';
+import { CHOOSABLE_KINDS, guessKind } from '../../rules/sessions/sessionKinds';
+import { localDate } from '../../rules/text/time';
+import { dayOfDate } from '../../rules/trends/dateRanges';
 
-// Files are read twice, once for the preview and once to add them, so that only one file is in memory at a time.
-
-// Sessions share a transaction up to about a night's worth, where each counts as at least half an hour.
+// A browser takes long over each commit. So sessions share one up to about a night's worth, where each counts as at
+// least half an hour.
 const BATCH = { seconds: 6 * 3600, leastPerSession: 1800 };
-const CHANGED = 'It has changed since the preview. Import it again.';
 
-/**
- * Gives `{ files, problems }`. Each of `files` is what `readFile` gives, with its `file` and its sessions' outlines.
- */
-export async function surveyFiles(picked, { clock, job, askOrder }) {
-  const [files, problems] = [[], []];
-  for (const [place, file] of picked.entries()) {
-    const sessions = [];
-    try {
-      const facts = await readFile(file, {
-        zoneOffsetAt: clock.utcOffset,
-        askOrder: (question) => askOrder({ ...question, name: file.name }),
-        between: (share) => job.between((place + share) / picked.length),
-        onSession: (session) => sessions.push(session),
-      });
-      files.push({ ...facts, file, sessions });
-    } catch (error) {
-      if (error instanceof Cancelled) throw error;
-      problems.push({ name: file.name, cause: explain(error) });
-    }
-    await job.between((place + 1) / picked.length);
-  }
-  return { files, problems };
+/** A part has the kind of the whole. A workout that the app would guess stays a guess, and so keeps its pulse limits. */
+function kindOf(whole, isCut) {
+  const named = whole.kind === 'recovery' ? 'workout' : CHOOSABLE_KINDS.find((kind) => kind === whole.kind);
+  const guessedKind = isCut || named === 'workout' ? guessKind(whole, summarise(whole.track)) : null;
+  return { guessedKind, chosenKind: named === guessedKind ? null : named };
 }
 
 /**
- * Adds the sessions of surveyed `files`, each whole or not at all. It fills in `outcome` as it goes: the sessions that
- * were `added`, and the `problems` of files that can no longer be read.
+ * Picked files on their way into a profile. Only the one that was read last is held in memory, so several files are read
+ * twice: for the `preview`, and to `add` them. The largest go first, so that a whole night wins over a part of it.
  */
-export async function addFiles(files, outcome, { database, clock, newId, job, profileId }) {
-  const batch = [];
-  let batchSeconds = 0;
-  let failure = null;
+export function createImportFiles(picked, { database, clock, newId, profileId, askOrder }) {
+  const files = [...picked].sort((a, b) => b.size - a.size);
+  const today = dayOfDate(localDate(clock.now(), clock.utcOffset()));
+  const previewed = new Map();
+  const answers = {};
+  let held = null;
 
-  async function store() {
-    const sessions = batch.splice(0);
-    batchSeconds = 0;
-    await database.sessions.add(sessions).catch((error) => Promise.reject((failure = error)));
-    outcome.added.push(...sessions.map(({ facts, track }) => ({ ...facts, seconds: track.seconds })));
+  const askOnce = async (question) => (answers[question.likeness] ??= await askOrder(question));
+
+  async function contentOf(file, between) {
+    if (held?.file === file) return held;
+    held = null;
+    const content = await readFile(file, { today, zoneOffsetAt: clock.utcOffset, askOrder: askOnce, between });
+    const outline = content.sessions.map(({ startedAt, seconds }) => [startedAt, seconds]).join();
+    refuseIf(outline !== (previewed.get(file) ?? outline) && 'It has changed since the preview. Import it again.');
+    previewed.set(file, outline);
+    return (held = { ...content, file });
   }
 
-  async function addFile({ file, order, source, sessions }, place) {
-    const wanted = new Map(sessions.map((session) => [session.place, session]));
-    let done = 0;
-    await readFile(file, {
-      zoneOffsetAt: clock.utcOffset,
-      askOrder: () => order,
-      between: (share) => job.between((place + (share + done / sessions.length) / 2) / files.length),
-      trackFor: (at) => wanted.has(at) && createTrack(wanted.get(at).seconds),
-
-      async onSession({ place: at, track, startedAt, seconds, utcOffset, clockChange, isRecovery }) {
-        if (!track) return;
-        refuseIf((startedAt !== wanted.get(at).startedAt || seconds !== track.seconds) && CHANGED);
-        const facts = { id: newId(), profileId, deviceId: 'imported', source, type: 'spot' };
-        const chosenKind = isRecovery ? 'workout' : null;
-        batch.push({ facts: { ...facts, startedAt, utcOffset, clockChange, chosenKind }, track });
-        done += 1;
-        batchSeconds += Math.max(seconds, BATCH.leastPerSession);
-        if (batchSeconds >= BATCH.seconds) await store();
-      },
-    });
-    refuseIf(done < sessions.length && CHANGED);
-  }
-
-  for (const [place, surveyed] of files.entries()) {
-    try {
-      await addFile(surveyed, place);
-    } catch (error) {
-      if (error instanceof Cancelled || error === failure || isDiskFull(error)) throw error;
-      outcome.problems.push({ name: surveyed.file.name, cause: explain(error) });
+  /** Hands on each file's content, and each session with its new parts. Gives the files' problems, those `known` too. */
+  async function goThrough(job, known, { onFile, onSession }) {
+    const newPartsOf = createOverlapFilter(await database.imports.spansOf(profileId));
+    const causes = new Map(known.map(({ file, cause }) => [file, cause]));
+    for (const [place, file] of files.entries()) {
+      const between = (share) => job.between((place + share) / files.length);
+      const noteCause = (error) =>
+        error instanceof Cancelled || isDiskFull(error) ? Promise.reject(error) : causes.set(file, explain(error));
+      await between(0);
+      const content = !causes.has(file) && (await contentOf(file, between).catch(noteCause));
+      if (causes.has(file)) continue;
+      onFile?.(content);
+      for (const session of content.sessions.sort((a, b) => b.seconds - a.seconds)) {
+        const parts = newPartsOf(session);
+        await onSession({ ...content, session, parts, isCut: parts[0]?.seconds < session.seconds });
+        await between(1);
+      }
     }
+    return picked.filter((file) => causes.has(file)).map((file) => ({ file, cause: causes.get(file) }));
   }
-  if (batch.length > 0) await store();
+
+  return {
+    /** The `sessions` that would be added, what is `leftOut`, the parameters that are `ungraded`, and the `problems`. */
+    async preview(job) {
+      const [sessions, leftOut, ungraded] = [[], {}, new Set()];
+      const count = ([what, more = 1]) => (leftOut[what] = (leftOut[what] ?? 0) + more);
+      const problems = await goThrough(job, [], {
+        onFile: (content) => Object.entries(content.leftOut).forEach(count),
+        onSession({ parts, isCut, ungraded: parameters }) {
+          if (parts.length === 0) return count(['coveredSessions']);
+          if (isCut) count(['cutSessions']);
+          sessions.push(...parts.map(({ track, ...span }) => span));
+          parameters.forEach((parameter) => ungraded.add(parameter));
+        },
+      });
+      sessions.sort((a, b) => b.startedAt - a.startedAt);
+      return { sessions, leftOut, ungraded: [...ungraded], problems };
+    },
+
+    /** Adds each session whole or not at all, and fills in `outcome`, as `{ added, problems }`, as it goes. */
+    async add(job, outcome) {
+      let [batch, seconds] = [[], 0];
+      async function store() {
+        await database.imports.add(profileId, batch, { isFirst: outcome.added === 0 });
+        outcome.added += batch.length;
+        [batch, seconds] = [[], 0];
+      }
+      outcome.problems = await goThrough(job, outcome.problems, {
+        async onSession({ session, parts, isCut, source }) {
+          for (const part of parts) {
+            batch.push({ ...part, ...kindOf(session, isCut), id: newId(), source });
+            seconds += Math.max(part.seconds, BATCH.leastPerSession);
+          }
+          if (seconds >= BATCH.seconds) await store();
+        },
+      });
+      if (batch.length > 0) await store();
+    },
+
+    release: () => picked.forEach((file) => file.release()),
+  };
 }

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { Cancelled, explain } from '../../rules/errors';
-import { planImport } from '../../rules/importing/plan';
-import { refuseIfNoRoom } from '../../rules/storage/diskSpace';
+import { mayBeInStore } from '../../rules/health/healthSync';
+import { bytesToStore, refuseIfNoRoom } from '../../rules/storage/diskSpace';
 import { plural } from '../../rules/text/wording';
+import { sum } from '../../rules/trends/statistics';
 import { createPacedJob } from '../storage/pacedJob';
-import { addFiles, surveyFiles } from './importFiles';
+import { createImportFiles } from './importFiles';
 
 const IDLE = { step: 'idle', percent: 0, problem: null, profileId: null, question: null, preview: null, outcome: null };
 
@@ -12,23 +13,13 @@ const problemOf = (error) => (error instanceof Cancelled ? null : explain(error)
 
 /**
  * Imports CSV files into the active profile. Its `step` is 'idle'; 'picking' files and 'reading' them, which may stop
- * for 'asking' a `question`; 'preview'; 'adding'; and 'done' with an `outcome`, from which 'undoing' leads back.
+ * for 'asking' a `question`; 'preview'; 'adding'; 'done' with an `outcome`; or 'undoing' the last import.
  */
-export const createImportStore = ({
-  database,
-  clock,
-  newId,
-  phoneFiles,
-  fileJobs,
-  unfinished,
-  notices,
-  profiles,
-  commands,
-}) =>
+export const createImportStore = ({ phoneFiles, fileJobs, unfinished, notices, profiles, commands, ...forFiles }) =>
   createStore((set, get) => {
+    const { database, clock } = forFiles;
     let job = null;
-    let picked = [];
-    let surveyed = [];
+    let files = null;
     let onAnswer = null;
     let isInView = false;
 
@@ -39,51 +30,43 @@ export const createImportStore = ({
       return own;
     }
 
-    function releaseFiles() {
-      for (const file of picked) file.release();
-      [picked, surveyed] = [[], []];
-    }
-
-    function reset(problem = null) {
+    function reset(state) {
       if (job) job.isCancelled = true;
-      job = null;
       onAnswer?.(null);
-      releaseFiles();
-      set({ ...IDLE, problem });
+      files?.release();
+      [job, files] = [null, null];
+      set({ ...IDLE, ...state });
     }
 
-    /** Asks once for all the files that are alike. */
-    function createAsker() {
-      const answers = new Map();
-      return async (question) => {
-        if (!answers.has(question.likeness)) {
-          set({ step: 'asking', question });
-          const order = await new Promise((resolve) => (onAnswer = resolve));
-          if (!order) throw new Cancelled();
-          answers.set(question.likeness, order);
-        }
-        return answers.get(question.likeness);
-      };
+    async function askOrder(question) {
+      set({ step: 'asking', question });
+      const order = await new Promise((resolve) => (onAnswer = resolve));
+      if (!order) throw new Cancelled();
+      return order;
     }
 
-    const plan = async () => planImport(surveyed, await database.sessions.spansOf(get().profileId));
-
-    /** Finds out what picked files would add. */
-    async function read(files) {
+    /** Finds out what the files would add that `pickFiles` gives. */
+    async function read(pickFiles) {
       reset();
-      picked = files;
-      set({ profileId: profiles.getState().activeId });
-      const own = begin('reading');
+      const own = begin('picking');
       try {
-        fileJobs.refuseIfBusy('import');
-        const survey = await surveyFiles(files, { clock, job: own, askOrder: createAsker() });
-        surveyed = survey.files;
-        const { sessions, leftOut, ungraded } = await plan();
-        await own.between(1);
-        set({ step: 'preview', preview: { sessions, leftOut, ungraded, problems: survey.problems } });
+        const picked = await pickFiles();
+        const profileId = profiles.getState().activeId;
+        const ownFiles = createImportFiles(picked, { ...forFiles, profileId, askOrder });
+        if (job !== own) return ownFiles.release();
+        files = ownFiles;
+        if (picked.length === 0) return reset();
+        set({ step: 'reading', profileId });
+        const preview = await files.preview(own);
+        if (job === own) set({ step: 'preview', preview });
       } catch (error) {
-        if (job === own) reset(problemOf(error));
+        if (job === own) reset({ problem: problemOf(error) });
       }
+    }
+
+    function pickIfFree() {
+      fileJobs.refuseIfBusy('import');
+      return phoneFiles.pickFiles({ multiple: true });
     }
 
     const isWriting = () => get().step === 'adding' || get().step === 'undoing';
@@ -95,22 +78,11 @@ export const createImportStore = ({
 
     return {
       ...IDLE,
-
-      async pick() {
-        if (get().step !== 'idle') return;
-        const own = begin('picking');
-        try {
-          fileJobs.refuseIfBusy('import');
-          const files = await phoneFiles.pickFiles({ multiple: true });
-          if (job !== own) return files.forEach((file) => file.release());
-          await (files.length > 0 ? read(files) : reset());
-        } catch (error) {
-          if (job === own) reset(problemOf(error));
-        }
-      },
+      readLast: (profileId) => database.imports.last(profileId),
+      pick: async () => get().step === 'idle' && read(pickIfFree),
 
       /** For a file that was picked elsewhere. If an import is being written, that goes on and the file is dropped. */
-      take: (file) => (isWriting() ? file.release() : read([file])),
+      take: (file) => (isWriting() ? file.release() : read(() => [file])),
 
       /** Takes 'dmy' or 'mdy'. */
       answer(order) {
@@ -120,49 +92,47 @@ export const createImportStore = ({
       },
 
       async confirm() {
-        if (get().step !== 'preview') return;
+        const { step, preview, profileId } = get();
+        if (step !== 'preview') return;
         const own = begin('adding');
-        const outcome = { added: [], problems: [], planned: null };
+        const planned = preview.sessions.length;
+        const outcome = { added: 0, planned, problems: preview.problems };
         let problem = null;
         try {
           fileJobs.refuseIfBusy('import');
-          const { files, sessions, bytes } = await plan();
-          refuseIfNoRoom(bytes, await phoneFiles.freeBytes());
-          outcome.planned = sessions.length;
-          const needs = { database, clock, newId, job: own, profileId: get().profileId };
-          await unfinished.during('import', () => addFiles(files, outcome, needs));
+          const seconds = sum(preview.sessions.map((one) => one.seconds));
+          refuseIfNoRoom(bytesToStore({ count: planned, seconds }), await phoneFiles.freeBytes());
+          await unfinished.during('import', () => files.add(own, outcome));
         } catch (error) {
           problem = problemOf(error);
+          // Until something is added the preview still holds, and the user can try again from it.
+          if (job === own && outcome.added === 0) set({ step: 'preview', problem });
         }
         if (job !== own) return;
-        // Until something is added the preview still holds, and the user can try again from it.
-        if (outcome.added.length === 0 && outcome.problems.length === 0 && outcome.planned !== 0) {
-          set({ step: 'preview', problem });
-        } else {
-          releaseFiles();
-          set({ step: 'done', preview: null, outcome, problem });
-        }
+        if (get().step === 'adding') reset({ step: 'done', profileId, outcome, problem });
         if (isInView) return;
         const { tell, warn } = notices.getState();
-        if (outcome.added.length === outcome.planned) tell(`Imported ${plural(outcome.planned, 'session')}`);
+        if (outcome.added >= planned) tell(`Imported ${plural(outcome.added, 'session')}`);
         else warn('The import did not finish', problem ?? 'See Import readings, in Settings.');
       },
 
-      async undo() {
-        if (get().step !== 'done') return;
-        const { outcome } = get();
-        const left = [...outcome.added];
+      /** Deletes the `sessions` that `readLast` gave, but none that is moved meanwhile. Gives whether it finished. */
+      async undo(sessions, { fromHealthStore } = {}) {
+        if (get().step !== 'idle' && get().step !== 'done') return false;
         const own = begin('undoing');
         try {
-          while (left.length > 0) {
-            await own.between(1 - left.length / outcome.added.length);
-            await commands.deleteSession(left.at(-1).id);
-            left.pop();
+          for (const [place, { id, profileId }] of sessions.entries()) {
+            await own.between(place / sessions.length);
+            const session = await database.sessions.get(id);
+            if (session?.profileId !== profileId) continue;
+            await commands.deleteSession(id, { fromHealthStore: fromHealthStore && mayBeInStore(session) });
           }
           reset();
           notices.getState().tell('Import undone');
+          return true;
         } catch (error) {
-          if (job === own) set({ step: 'done', outcome: { ...outcome, added: left }, problem: problemOf(error) });
+          if (job === own) reset({ problem: problemOf(error) });
+          return false;
         }
       },
 
@@ -172,9 +142,7 @@ export const createImportStore = ({
         else reset();
       },
 
-      /**
-       * Call this when the screen opens, and call its result when the screen closes. Closing cancels all but writing.
-       */
+      /** Call this when the screen opens, and its result when the screen closes. Closing cancels all but writing. */
       show() {
         isInView = true;
         return () => {

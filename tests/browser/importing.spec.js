@@ -18,10 +18,21 @@ test('the Demo panel’s sample file is imported, undone, and imported once', as
   await app.tab('History');
   await app.press('Import readings');
   await importSample();
-  await app.press('Undo');
-  await app.notifies('Import undone');
-  await importSample();
   await app.press('Done');
+  await app.relaunch();
+  await app.tab('Settings');
+  await app.press('Import readings');
+  await app.sees('Last import: 2 sessions');
+  await app.press('Undo');
+  await app.sees(/2 sessions of .* will be deleted/);
+  await app.press('Delete');
+  await app.notifies('Import undone');
+  await app.doesNotSee(/Last import/);
+
+  await importSample();
+  await app.press('See in Trends');
+  await app.sees(/2 nights/);
+  await app.tab('History');
   await app.press(/Night/);
   await app.sees(/Imported from ViHealth/);
   await app.press('Back');

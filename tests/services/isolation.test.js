@@ -22,12 +22,13 @@ const READS = {
   'history.months': byFilter((query, id, filter) => query(id, filter)),
   'history.page': byFilter((query, id, filter) => query(id, 50, undefined, filter)),
   'history.texts': (query, id) => query(id),
+  'imports.last': (query, id) => query(id),
+  'imports.spansOf': (query, id) => query(id),
   'profiles.activity': async (query, id) => (await query())[id],
   'recoveries.before': (query, profileId) => query({ profileId, ...LATER }, 5),
   'recoveries.bestBefore': (query, profileId) => query({ profileId, ...LATER }),
   'recoveries.page': byFilter((query, id, filter) => query(id, filter, { skip: 0, limit: 9 })),
   'sessions.neighboursOf': (query, profileId) => query({ profileId, kind: 'reading', ...LATER }),
-  'sessions.spansOf': (query, id) => query(id),
   'syncQueue.figures': (query, id) => query(id),
   'tags.list': (query, id) => query(id),
   'tags.listByUse': (query, profileId) => query({ profileId, key: 0 }),
@@ -38,6 +39,7 @@ const READS = {
 };
 
 const WRITES = {
+  'imports.add': (query, id) => query(id, [], { isFirst: true }),
   'syncQueue.sendAll': (query, id) => query(id, ['spo2', 'pr'], false),
   'syncQueue.settleSynced': (query, profileId, id) =>
     query({ id, profileId }, { held: ['pr'], isPartial: true, when: { at: 1 } }),
@@ -71,6 +73,7 @@ async function fill(profileId, { days, pr, longest, tags }) {
       tags,
     });
   }
+  phone.query('UPDATE sessions SET in_last_import = 1 WHERE id = ? RETURNING 1', id);
   await phone.database.thresholds.save(profileId, 'pr', { low: pr - 5, high: pr + 5, enabled: true });
   return id;
 }

@@ -33,8 +33,7 @@ export async function importFrom(phone, files, dateOrder) {
   const { outcome, problem } = phone.state('importing');
   cancel();
 
-  const refused = [...(preview?.problems ?? []), ...(outcome?.problems ?? [])];
-  const problems = refused.map(({ name, cause }) => `${name}: ${cause}`);
+  const problems = ((outcome ?? preview)?.problems ?? []).map(({ file, cause }) => `${file.name}: ${cause}`);
   if (question) problems.push(`${question.name}: ${question.text} could have the day or the month first.`);
-  return { added: outcome?.added.length ?? 0, problems: problem ? [...problems, problem] : problems };
+  return { added: outcome?.added ?? 0, problems: problem ? [...problems, problem] : problems };
 }

@@ -1,5 +1,7 @@
-import { withoutCovered } from '../../rules/importing/overlap';
+import { createOverlapFilter } from '../../rules/importing/overlap';
 import { readFile } from '../../rules/importing/readFile';
+import { toReading } from '../../rules/samples/readings';
+import { trackOf } from '../../rules/samples/track';
 import { DIALECTS, makersCsv, readCsv, steadyValues } from '../support/csvFiles';
 
 const START = '2026-01-15T22:15:00Z';
@@ -15,7 +17,7 @@ const rowsOf = (text) => text.slice(text.indexOf('\n') + 1);
 const contec = (options) => makersCsv('contec', { start: START, ...options });
 
 /** Six rows a second apart, where `##` stands for the seconds. */
-const sixRows = (header, row) => [header, ...[10, 11, 12, 13, 14, 15].map((s) => row.replace('##', s))].join('\n');
+const sixRows = (header, row) => [header, ...[10, 11, 12, 13, 14, 15].map((s) => row.replaceAll('##', s))].join('\n');
 
 describe.each(Object.keys(DIALECTS))('%s', (dialect) => {
   const values = (row) => ({ 0: {}, 4: {}, 6: { pr: 127 }, 19: {} })[row] ?? { ...steadyValues(row), pi: 2.5 };
@@ -86,8 +88,30 @@ describe('columns', () => {
     [contec({ step: 6 }), 'Its rows are 6 seconds apart'],
     [contec({ rows: 4 }), 'no session with 5 seconds'],
     [contec({ start: '1970-01-01T00:00:00Z' }), 'clock was not set'],
+    [contec({ start: '2027-01-08T00:00:00Z' }), 'Its dates are in the future'],
+    [contec({ step: 600 }), 'Its rows are 600 seconds apart'],
+    [contec({ rows: 99 }) + contec({ start: '2026-01-16T22:15:00Z', step: 6 }), 'Its rows are 6 seconds apart'],
     [lines(contec(), ([header, ...rows]) => [header, ...rows.reverse()]), 'run backwards'],
   ])('refusal %# names its cause', async (content, cause) => expect(await refusal(content)).toContain(cause));
+
+  test.each([
+    ['time,spo2,HR', '96,61'],
+    ['timestamp,spo2_pct,pulse_bpm', '96,61'],
+    ['Time,HR,SpO2,Pulse', '99,96,61'],
+  ])('a logger’s %s is read', async (header, cells) => {
+    const { sessions } = await readCsv(sixRows(header, `2026-01-15 07:00:##,${cells}`));
+    expect(valuesOf(sessions[0])[0]).toEqual([0, 96, 61]);
+  });
+
+  test.each([
+    ['timestamp_utc', '2026-01-15 22:15:##'],
+    ['timestamp_utc', '2026-01-15T22:15:##+00:00'],
+    ['timestamp_utc', '17685153##'],
+    ['Time (UTC)', '2026-01-15 22:15:##'],
+  ])('%s as %s is UTC, and is shown by the phone’s clock', async (name, cell) => {
+    const result = await readCsv(sixRows(`${name},SpO2,HR`, `${cell},96,61`), { zoneOffsetAt: () => 120 });
+    expect([spans(result), result.sessions[0].utcOffset]).toEqual([[['2026-01-15T22:15:10Z', 6]], 120]);
+  });
 
   test('a file of over 100 MB is not opened', async () => {
     const open = jest.fn();
@@ -119,14 +143,14 @@ describe('values', () => {
     ],
   ])('%s', async (cells, sample) => expect(await first(cells)).toMatchObject(sample));
 
-  test('our own flagged rows stay, between the first valid sample and the last', async () => {
+  test('our own flagged rows stay, at the ends too', async () => {
     const oks = ['FALSCH', 'WAHR', 'WAHR', 'FALSCH', 'WAHR', 'WAHR', 'WAHR', 'FALSCH'];
     const rows = oks.map(
       (ok, s) => `x,recovery,2026-01-15T07:00:0${s}+05:30,${s},${ok === 'WAHR' ? '96,61' : ','},,,,,,${ok}`,
     );
     const [session] = (await readCsv([`session_id,session_type,${OWN}`, ...rows].join('\n'))).sessions;
-    expect(session.samples.map(({ signalOk }) => signalOk)).toEqual([true, true, false, true, true, true]);
-    expect(session).toMatchObject({ startedAt: Date.parse('2026-01-15T01:30:01Z'), utcOffset: 330, isRecovery: true });
+    expect(session.samples.map(({ signalOk }) => signalOk)).toEqual(oks.map((ok) => ok === 'WAHR'));
+    expect(session).toMatchObject({ startedAt: Date.parse('2026-01-15T01:30:00Z'), utcOffset: 330, kind: 'recovery' });
   });
 });
 
@@ -154,10 +178,30 @@ describe('dates', () => {
     '2026-02-30 22:15:##',
     '2026-01-15 22:15:## EST',
     '15 jui 2026 22:15:##',
+    // November in Polish, and October in Croatian.
+    '15 lis 2026 22:15:##',
     '1/15/26 13:15:## AM',
   ])('%s is refused', async (stamp) =>
     expect(await refusal(sixRows('Time;SpO2;Pulse', `${stamp};96;61`))).toContain('Row 2 has'),
   );
+
+  test.each([
+    'ian. feb. mar. apr. mai iun. iul. aug. sept. oct. nov. dec.',
+    'Jän Februar Mrz April Mai Juni Juli Aug Sep Okt Nov Dez',
+    'janv. févr. mars avr. mai juin juil. août sept. oct. nov. déc.',
+    'gen fev mrt abr mei giu lug ago set out noviembre dic',
+    'янв. февраль марта апр. мая июнь июля авг. сент. окт. нояб. дек.',
+  ])('the months %s', async (names) => {
+    for (const [month, name] of names.split(' ').entries()) {
+      const { sessions } = await readCsv(sixRows('Time,SpO2,Pulse', `22:15:## ${name} 15 2026,96,61`));
+      expect([name, new Date(sessions[0].startedAt).getUTCMonth()]).toEqual([name, month]);
+    }
+  });
+
+  test('tomorrow is read, and the day after is not', async () => {
+    const result = await readCsv(contec({ start: '2027-01-07T23:59:50Z' }));
+    expect([spans(result), result.leftOut.strayRows]).toEqual([[['2027-01-07T23:59:50Z', 10]], 10]);
+  });
 
   test('12 AM is midnight and 12 PM is noon', async () => {
     for (const start of ['2026-01-15T23:59:50Z', '2026-01-15T11:59:50Z', '2026-01-15T12:59:50Z']) {
@@ -173,6 +217,7 @@ describe('dates', () => {
       ['midnight', '2026-08-02T23:59:50Z', 'a.csv'],
       ['the name', start, 'O2Ring_20260802100000.csv'],
       ['the name, in milliseconds', start, `O2Ring_${Date.parse(start)} (1).csv`],
+      ['the other lying in the future', '2027-01-03T10:00:00Z', 'a.csv'],
     ])('is settled by %s', async (_, from, name) => {
       const result = await readCsv(makersCsv(dialect, { start: from }), { name, order: wrong });
       expect([spans(result), result.asked]).toEqual([[[from, 20]], null]);
@@ -238,12 +283,31 @@ describe('times', () => {
   test.each([
     ['repeats a second', '2026-01-15, 22:15:07, 70, 70'],
     ['goes back', '2026-01-15, 22:15:03, 70, 70'],
+    ['is hours behind', '2026-01-15, 02:15:08, 70, 70'],
+    ['is minutes ahead', '2026-01-15, 22:17:08, 70, 70'],
+    ['is an hour ahead', '2026-01-15, 23:15:08, 70, 70'],
+    ['is a month ahead', '2026-02-15, 22:15:08, 70, 70'],
     ['is dated 1970', '1970-01-01, 00:00:00, 70, 70'],
     ['is dated years ahead', '2099-01-01, 22:15:08, 70, 70'],
   ])('a row that %s is left out and counted', async (_, row) => {
     const result = await readCsv(lines(contec(), (all) => [...all.slice(0, 9), row, ...all.slice(9)]));
     expect(result.sessions).toEqual((await readCsv(contec())).sessions);
-    expect(result.leftOut.backwardRows).toBe(1);
+    expect(result.leftOut.strayRows).toBe(1);
+  });
+
+  test.each(['21', '23'])('a row with the hour %s costs no other row, wherever it stands', async (hour) => {
+    for (let row = 0; row < 20; row++) {
+      const text = lines(contec(), (all) =>
+        all.map((line, at) => (at === row + 1 ? line.replace('22:', `${hour}:`) : line)),
+      );
+      expect([row, (await readCsv(text)).sessions.map(({ samples }) => samples.length)]).toEqual([row, [19]]);
+    }
+  });
+
+  test('a stray row in the hour that comes twice does not send the rest back to the first', async () => {
+    const start = iso(autumn - 600_000);
+    const text = contec({ start, rows: 400, step: 4, offsetAt: berlin }).replace('02:05:00', '00:05:00');
+    expect(spans(await readCsv(text, { zoneOffsetAt: berlin }))).toEqual([[start, 1600]]);
   });
 });
 
@@ -260,14 +324,14 @@ describe('sessions', () => {
     expect(await lengths(contec({ rows }) + rowsOf(contec({ start: later(rows - 1 + pause) })))).toEqual(expected);
   });
 
-  test('one ends at 24 hours', async () => {
+  test('one ends with the last whole row of its 24 hours', async () => {
     const values = (row) => (row === 1 ? {} : steadyValues(row));
     const text = lines(contec({ rows: 17_290, step: 5, values }), (all) => [
       all[0],
       all[1].replace(':00,', ':02,'),
       ...all.slice(2),
     ]);
-    expect(await lengths(text)).toEqual([86_400, 48]);
+    expect(await lengths(text)).toEqual([86_398, 50]);
   });
 
   test('the session column cuts, and what is too short is counted', async () => {
@@ -276,18 +340,70 @@ describe('sessions', () => {
     expect([sessions.map(({ seconds }) => seconds), leftOut.shortSessions]).toEqual([[8, 8], 1]);
   });
 
-  test('files that were joined with their headers can come in any order', async () => {
-    const text = contec({ start: later(7200) }) + contec();
-    expect(spans(await readCsv(text))).toEqual([
-      [later(7200), 20],
-      [START, 20],
+  test.each([
+    ['with', (text) => text],
+    ['without', rowsOf],
+  ])('files that were joined %s their headers can come in any order, each with its step', async (_, second) => {
+    expect(spans(await readCsv(contec({ start: later(7200), rows: 99 }) + second(contec({ step: 4 }))))).toEqual([
+      [later(7200), 99],
+      [START, 80],
     ]);
   });
 
-  test('one is left out once over half of it is covered, and the longest wins', () => {
-    const span = (from, to) => ({ startedAt: Date.parse('2026-01-15T23:59:00Z') + from * 1000, seconds: to - from });
-    expect(withoutCovered([span(0, 100)], [span(0, 30), span(10, 30), span(80, 200)])).toHaveLength(1);
-    expect(withoutCovered([span(0, 100)], [span(0, 30), span(79, 200)])).toEqual([]);
-    expect(withoutCovered([span(10, 20), span(0, 100), span(0, 100)], [])).toEqual([span(0, 100)]);
+  test('a step can change within a session', async () => {
+    const text = contec({ rows: 99 }) + contec({ start: later(99), step: 4 }) + contec({ start: later(179) });
+    expect((await readCsv(text)).sessions.map(({ samples }) => samples.length)).toEqual([199]);
+  });
+
+  test('our own file is cut by no gap, but where its elapsed time starts again', async () => {
+    const own = (time, elapsed) => rowsOf(sixRows(OWN, `2026-01-15T${time}:##Z,${elapsed}##,96,61,,,,,,true`));
+    expect(await lengths([OWN, own('07:00', ''), own('09:00', 72), own('09:01', '')].join('\n'))).toEqual([7206, 6]);
+  });
+});
+
+describe('overlaps', () => {
+  const ZERO = Date.parse('2026-01-15T23:55:00Z');
+  const span = ([from, to]) => ({ startedAt: ZERO + from * 1000, seconds: Math.round(to - from) });
+
+  function partsOf([from, to], stored, { isValid = () => true, ...facts } = {}) {
+    const sampleOf = (_, second) => ({ second, ...toReading({ spo2: 96, signalOk: isValid(from + second) }) });
+    const track = trackOf(Array.from({ length: to - from }, sampleOf));
+    return createOverlapFilter(stored.map(span))({ ...span([from, to]), utcOffset: 60, track, ...facts });
+  }
+  const endsOf = ({ startedAt, seconds }) => [0, seconds].map((second) => (startedAt - ZERO) / 1000 + second);
+
+  test.each([
+    ['all of it', '0-900', ''],
+    ['a recording of it, which began within a second', '0.7-900.7', ''],
+    ['its middle', '300-600', '0-300 600-900'],
+    ['all but under 5 minutes', '299-600', '600-900'],
+    ['sessions that overlap each other', '50-400 100-200 800-2000', '400-800'],
+    ['only its neighbours', '900-999 2000-3000', '0-900'],
+  ])('where the profile has %s', (_, stored, added) => {
+    const parts = partsOf(
+      [0, 900],
+      stored.split(' ').map((one) => one.split('-').map(Number)),
+    );
+    expect(parts.map((part) => endsOf(part).join('-')).join(' ')).toBe(added);
+  });
+
+  test('a short session is not lost to the second that it shares with the one before', () => {
+    expect(partsOf([0, 63], [[-600, 1]]).map(endsOf)).toEqual([[1, 63]]);
+    expect(partsOf([0, 63], [[-600, 3]])).toEqual([]);
+  });
+
+  test('a cut end moves in to a valid sample, and the others stay', () => {
+    const isValid = (second) => second % 100 >= 10 && second % 100 < 90;
+    expect(partsOf([0, 900], [[400, 500]], { isValid }).flatMap(endsOf)).toEqual([0, 390, 510, 900]);
+  });
+
+  test('each part has its own offset, and a clock change only if that lies within it', () => {
+    const clockChange = { at: ZERO + 500_000, offset: 120 };
+    const stored = [300, 700].map((from) => [from, from + 10]);
+    expect(partsOf([0, 1100], stored, { clockChange })).toMatchObject([
+      { utcOffset: 60, clockChange: null },
+      { utcOffset: 60, clockChange },
+      { utcOffset: 120, clockChange: null },
+    ]);
   });
 });

@@ -27,4 +27,12 @@ export default async function tour(app, inspect) {
   await app.press('Import');
   await app.offers('Undo');
   await inspect('Import done');
+  await app.press('Done');
+  await app.tab('Settings');
+  await app.press('Import readings');
+  await app.offers('Undo');
+  await inspect('Import, with the last one');
+  await app.press('Undo');
+  await app.sees('Undo this import?');
+  await inspect('Import undo');
 }
