@@ -47,8 +47,11 @@ export const backups = (connection) => ({
 
   hasSessions: async () => Boolean(await connection.first('SELECT 1 FROM sessions LIMIT 1')),
 
+  /** Whether a session came to this phone between two times. An imported one counts from its import. */
   async hasSessionBetween(profileId, from, to) {
-    const sql = 'SELECT 1 FROM sessions WHERE profile_id = ? AND started_at BETWEEN ? AND ? LIMIT 1';
-    return Boolean(await connection.first(sql, profileId, from, to));
+    const sql = `
+      SELECT 1 FROM sessions WHERE profile_id = ? AND imported_at BETWEEN ? AND ? UNION ALL
+      SELECT 1 FROM sessions WHERE profile_id = ? AND started_at BETWEEN ? AND ? AND imported_at ISNULL LIMIT 1`;
+    return Boolean(await connection.first(sql, profileId, from, to, profileId, from, to));
   },
 });

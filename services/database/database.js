@@ -6,6 +6,7 @@ import { erasing } from './erasing';
 import { exportQueries } from './exports';
 import { healthRemovals } from './healthRemovals';
 import { historyQueries } from './history';
+import { importQueries } from './imports';
 import { linkEventTable } from './linkEvents';
 import { noteTable } from './notes';
 import { profileTable } from './profiles';
@@ -34,6 +35,7 @@ export async function openDatabase(name, options) {
     exports: exportQueries(connection),
     healthRemovals: healthRemovals(connection),
     history: historyQueries(connection),
+    imports: importQueries(connection),
     linkEvents: linkEventTable(connection),
     notes: noteTable(connection, eraser),
     profiles: profileTable(connection),

@@ -28,13 +28,6 @@ export const sessionTable = (connection) => ({
     );
   },
 
-  /** When each of a profile's sessions was recorded, before any trim: `{ startedAt, seconds }`. */
-  spansOf: (profileId) =>
-    connection.all(
-      'SELECT recorded_at AS startedAt, recorded_seconds AS seconds FROM sessions WHERE profile_id = ?',
-      profileId,
-    ),
-
   /** Each is `{ facts, track }`. They share one transaction, since a browser takes long over each commit. */
   add: (sessions) =>
     connection.transaction(async (db) => {

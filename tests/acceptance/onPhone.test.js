@@ -120,6 +120,7 @@ test('files are imported from Settings, after a question about their dates, and 
   app.sees('Added 1 session to Sam');
   await app.wait(1000);
   await app.press('Undo');
+  await app.press('Delete');
   await app.notifies('Import undone');
   await app.press('Back');
   await app.tab('History');
