@@ -3,7 +3,7 @@ import { LAST_TEST_SECOND } from './recovery';
 
 export const LAST_SECOND = { spot: 24 * 3600 - 1, recovery: LAST_TEST_SECOND };
 export const MINUTE_SECONDS = 60;
-export const MINUTE_BREAK_SECONDS = 5;
+export const TIMED_BREAK_SECONDS = 5;
 /** Stop keeps the flagged samples after the last valid one only if they reach no further than this. */
 export const KEPT_TAIL_SECONDS = 60;
 
@@ -22,11 +22,11 @@ export const breakSecondsAfter = (lastValid) =>
  * Where a session must end, given the seconds of its first and last valid sample so far, or -1 for none: at its
  * `lastSecond`, or once `breakSeconds` have passed since the last valid one.
  */
-export function endOf({ type, isMinute }, { firstValid, lastValid }) {
-  if (!isMinute) return { lastSecond: LAST_SECOND[type], breakSeconds: breakSecondsAfter(lastValid) };
-  // A one-minute reading waits up to a minute for its first valid sample, and counts from there.
+export function endOf({ type, isTimed }, { firstValid, lastValid }) {
+  if (!isTimed) return { lastSecond: LAST_SECOND[type], breakSeconds: breakSecondsAfter(lastValid) };
+  // A timed reading waits up to a minute for its first valid sample, and counts from there.
   if (firstValid < 0) return { lastSecond: 2 * MINUTE_SECONDS, breakSeconds: MINUTE_SECONDS };
-  return { lastSecond: firstValid + MINUTE_SECONDS - 1, breakSeconds: MINUTE_BREAK_SECONDS };
+  return { lastSecond: firstValid + MINUTE_SECONDS - 1, breakSeconds: TIMED_BREAK_SECONDS };
 }
 
 export const canBeSaved = ({ validCount, recovery }) =>

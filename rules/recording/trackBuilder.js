@@ -57,7 +57,7 @@ export function createTrackBuilder(session) {
       const tally = { ...settled };
       for (const { reading, second } of sampler.rest()) keep(tally)(reading, second);
       const { firstValid, lastValid, lastKept, validCount } = tally;
-      const first = session.isMinute ? Math.max(0, firstValid) : 0;
+      const first = session.isTimed ? Math.max(0, firstValid) : 0;
       const last = keepsTail && lastKept - lastValid <= KEPT_TAIL_SECONDS ? lastKept : lastValid;
       const kept = sliceTrack(track, first, last + 1);
       const recovery = session.type === 'recovery' ? recoveryResult(samplesOf(kept)) : null;

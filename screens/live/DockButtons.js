@@ -26,7 +26,7 @@ function StartButtons() {
   return (
     <>
       <Button kind="quiet" title={isFull ? 'Start Recording' : 'Record'} {...button('spot')} />
-      <Button title={isFull ? '1-minute reading' : '1 min'} {...button('minute')} />
+      <Button title={isFull ? 'Timed Reading' : 'Timed'} {...button('timed')} />
     </>
   );
 }

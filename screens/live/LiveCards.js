@@ -14,8 +14,8 @@ import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
 import { useInView } from '../hooks/useInView';
 import LiveValue from './LiveValue';
-import MinuteRing, { RING_SIZE } from './MinuteRing';
-import { useIsMinute } from './recordingState';
+import { useIsTimed } from './recordingState';
+import TimedRing, { RING_SIZE } from './TimedRing';
 import { useLiveSizes } from './useLiveSizes';
 import ValuePair from './ValuePair';
 
@@ -31,21 +31,21 @@ function useOpenInfo() {
   );
 }
 
-/** While a recording runs, it has a frame. A one-minute reading counts down beside the pleth. */
+/** While a recording runs, it has a frame. A timed reading counts down beside the pleth. */
 export function HeroCard() {
   const { accent } = useColors();
   const { heroZoom, plethHeight } = useLiveSizes();
   const recording = useSelect('recorder', isRunning);
-  const isMinute = useIsMinute();
-  const plethWidth = useCardWidth() - (isMinute ? RING_SIZE + SPACE.gap : 0);
+  const isTimed = useIsTimed();
+  const plethWidth = useCardWidth() - (isTimed ? RING_SIZE + SPACE.gap : 0);
   return (
     <Card style={[styles.hero, recording && [styles.framed, { borderColor: accent }]]}>
       <ValuePair zoom={heroZoom} onPress={useOpenInfo()} />
       <Row style={styles.footer}>
         <PlethStrip feed={useActions('live').pleth} running={useInView()} width={plethWidth} height={plethHeight} />
-        {isMinute && (
+        {isTimed && (
           <View style={styles.ring}>
-            <MinuteRing />
+            <TimedRing />
           </View>
         )}
       </Row>

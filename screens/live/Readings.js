@@ -14,7 +14,7 @@ import SensorNotice from '../sensor/SensorNotice';
 import BannerSlot from './BannerSlot';
 import EntryPoints from './EntryPoints';
 import { HeroCard, Tiles } from './LiveCards';
-import { useIsInterrupted, useIsMinute } from './recordingState';
+import { useIsInterrupted, useIsTimed } from './recordingState';
 import { useLiveSizes } from './useLiveSizes';
 
 /** However much the dock has to say, SpO2 and pulse stay in view. */
@@ -28,7 +28,7 @@ function useLeastHeight() {
 /** Live while it follows the sensor. */
 export default function Readings() {
   const recording = useSelect('recorder', isRunning);
-  const isMinute = useIsMinute();
+  const isTimed = useIsTimed();
   const isLinkInDock = useIsInterrupted();
   const scroller = useRef(null);
 
@@ -39,7 +39,7 @@ export default function Readings() {
     <>
       <BannerSlot>
         <Text variant="title" tone="onPage" heading={1}>
-          {isMinute ? 'Keep still' : recording ? 'Recording' : 'Live'}
+          {isTimed ? 'Keep still' : recording ? 'Recording' : 'Live'}
         </Text>
       </BannerSlot>
       <ScrollView
@@ -54,7 +54,7 @@ export default function Readings() {
           {!isLinkInDock && <ConnectionBar style={styles.fill} />}
           <DemoButton />
         </Row>
-        {!isMinute && <EntryPoints />}
+        {!isTimed && <EntryPoints />}
       </ScrollView>
     </>
   );

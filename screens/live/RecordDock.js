@@ -13,13 +13,13 @@ import Elapsed from '../recording/Elapsed';
 import { useSessionOwnerName } from '../recording/useOpenSession';
 import DockButtons from './DockButtons';
 import DockMessage from './DockMessage';
-import { useIsMinute } from './recordingState';
+import { useIsTimed } from './recordingState';
 import { useIsRoomy } from './useLiveSizes';
 
 /** Whose session is open. While it runs, its time and the way to dim the screen are beside the name. */
 function OpenSession({ running, onDim }) {
   const roomy = useIsRoomy();
-  const isMinute = useIsMinute();
+  const isTimed = useIsTimed();
   const name = useSessionOwnerName();
   const tone = running ? 'onButton' : 'value';
   return (
@@ -32,7 +32,7 @@ function OpenSession({ running, onDim }) {
           {running && roomy ? `Recording for ${name}` : name}
         </Text>
       </Fill>
-      {running && !isMinute && <Elapsed variant={roomy ? 'section' : 'bar'} tone={tone} />}
+      {running && !isTimed && <Elapsed variant={roomy ? 'section' : 'bar'} tone={tone} />}
       {running && (
         <Touchable aria-label="Dim the screen" onPress={onDim} style={styles.dim}>
           <Icon name="moon" size={16} tone={tone} />

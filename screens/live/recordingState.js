@@ -1,7 +1,7 @@
 import { isRunning } from '../../state/recording/recorder';
 import { useSelect } from '../../state/storesContext';
 
-export const useIsMinute = () => useSelect('recorder', (state) => isRunning(state) && state.session.isMinute);
+export const useIsTimed = () => useSelect('recorder', (state) => isRunning(state) && state.session.isTimed);
 
 /** Whether a recording waits for the sensor to come back. */
 export const useIsInterrupted = () => useSelect('recorder', ({ phase }) => phase === 'interrupted');

@@ -1,4 +1,4 @@
-import { MINUTE_BREAK_SECONDS } from '../../rules/recording/sessionEnd';
+import { TIMED_BREAK_SECONDS } from '../../rules/recording/sessionEnd';
 import { MIN_VALID_SAMPLES } from '../../rules/samples/readings';
 import { formatDateAndTime, formatDuration } from '../../rules/text/time';
 
@@ -47,7 +47,7 @@ export function headlineOf({ phase, because, problem, session }) {
   if (phase === 'interrupted')
     return RADIO_PROBLEMS[because] ? 'Recording needs Bluetooth' : 'Sensor disconnected: save or wait';
   if (phase === 'ended') return 'A recording is waiting to be saved';
-  return session?.isMinute ? 'One-minute reading' : 'Recording';
+  return session?.isTimed ? 'Timed reading' : 'Recording';
 }
 
 const OUTCOMES = {
@@ -55,7 +55,7 @@ const OUTCOMES = {
     saved({ atLimit, cutShort, seconds }) {
       if (atLimit) return 'Stopped and saved at the 24-hour limit.';
       if (!cutShort) return `Saved: ${formatDuration(seconds)}.`;
-      return `Saved, but cut short at ${formatDuration(seconds)}: the signal was lost for over ${MINUTE_BREAK_SECONDS} seconds.`;
+      return `Saved, but cut short at ${formatDuration(seconds)}: the signal was lost for over ${TIMED_BREAK_SECONDS} seconds.`;
     },
     invalid: ({ gaveUp, validCount }) =>
       gaveUp

@@ -15,11 +15,11 @@ const ADD_ROWS = `
   SELECT ?, ${ARRIVAL_COLUMNS.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
 
 /** Gives the recording's key. */
-async function ensureRecording(db, { id, profileId, deviceId, type, isMinute = false, startedAt, utcOffset }) {
+async function ensureRecording(db, { id, profileId, deviceId, type, isTimed = false, startedAt, utcOffset }) {
   await db.runAsync(
     `INSERT INTO recordings (id, profile_id, device_id, type, is_timed, started_at, utc_offset)
      VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
-    [id, profileId, deviceId, type, isMinute, startedAt, utcOffset],
+    [id, profileId, deviceId, type, isTimed, startedAt, utcOffset],
   );
   return (await db.getFirstAsync('SELECT key FROM recordings WHERE id = ?', [id])).key;
 }
@@ -86,10 +86,10 @@ export const recordingTable = (connection) => ({
   /** What a killed app left behind, oldest first. */
   async unfinished() {
     const rows = await connection.all(`
-      SELECT id, profile_id AS profileId, device_id AS deviceId, type, is_timed AS isMinute, started_at AS startedAt,
+      SELECT id, profile_id AS profileId, device_id AS deviceId, type, is_timed AS isTimed, started_at AS startedAt,
         utc_offset AS utcOffset
       FROM recordings ORDER BY key`);
-    return rows.map((row) => ({ ...row, isMinute: row.isMinute === 1 }));
+    return rows.map((row) => ({ ...row, isTimed: row.isTimed === 1 }));
   },
 
   /** A recording's sound `arrivals` in order, and whether it `isDamaged`: others failed their check or are missing. */

@@ -20,7 +20,7 @@ const isLinked = ({ link }) => link === 'connected';
 export const isRunning = ({ phase }) => phase === 'recording' || phase === 'interrupted';
 
 /**
- * Makes recordings, one-minute readings and recovery tests. Its `phase` is
+ * Makes recordings, timed readings and recovery tests. Its `phase` is
  *
  * - 'idle', with the `outcome` of the last session: 'saved', 'invalid', 'discarded' or (a test) 'killed'
  * - 'recording', or 'interrupted' with Save on offer, `because` the sensor is 'disconnected', 'turnedOff' or 'silent',
@@ -29,7 +29,7 @@ export const isRunning = ({ phase }) => phase === 'recording' || phase === 'inte
  * - 'closing' while it saves or discards
  *
  * `problem` is the cause of a write that failed and is being tried again. The outcome of a recording that ended by
- * itself has `atLimit`; that of a one-minute reading may have `cutShort` or `gaveUp`.
+ * itself has `atLimit`; that of a timed reading may have `cutShort` or `gaveUp`.
  */
 export const createRecorderStore = ({
   database,
@@ -83,13 +83,13 @@ export const createRecorderStore = ({
     }
 
     function conclude(outcome) {
-      const { id: sessionId, type, isMinute } = get().session;
+      const { id: sessionId, type, isTimed } = get().session;
       unsaved = null;
       enter('idle', {
         session: null,
         because: null,
         problem: null,
-        outcome: { ...outcome, sessionId, type, isMinute },
+        outcome: { ...outcome, sessionId, type, isTimed },
       });
       offerNextLeftover();
     }
@@ -135,8 +135,8 @@ export const createRecorderStore = ({
     function endedByItself({ breakSeconds }) {
       const { session } = get();
       const finished = unsaved.finish();
-      if (session.isMinute || session.type === 'recovery') system.vibrate();
-      if (session.isMinute) saveUnlessHeld({ cutShort: Boolean(breakSeconds), gaveUp: finished.validCount === 0 });
+      if (session.isTimed || session.type === 'recovery') system.vibrate();
+      if (session.isTimed) saveUnlessHeld({ cutShort: Boolean(breakSeconds), gaveUp: finished.validCount === 0 });
       else if (!breakSeconds || !canBeSaved(finished)) saveUnlessHeld({ atLimit: !breakSeconds });
       else enter('ended', { because: 'break', session: { ...session, breakSeconds } });
     }
@@ -188,8 +188,8 @@ export const createRecorderStore = ({
       screenMustStayOn: false,
       isRunning: () => isRunning(get()),
       elapsedMs: () => unsaved?.elapsed() ?? 0,
-      /** Null until a one-minute reading has its first valid sample. */
-      minuteLeftMs: () => (get().session?.isMinute ? unsaved.minuteLeftMs() : null),
+      /** Null until a timed reading has its first valid sample. */
+      minuteLeftMs: () => (get().session?.isTimed ? unsaved.minuteLeftMs() : null),
       dismissOutcome: () => set({ outcome: null }),
       holdSave: saveHold.take,
       onNotificationTap: foregroundService.onOpen,
@@ -201,10 +201,10 @@ export const createRecorderStore = ({
         offerNextLeftover();
       },
 
-      /** `what` is 'spot', 'minute' or 'recovery'. A one-minute reading is a spot session that `isMinute`. */
+      /** `what` is 'spot', 'timed' or 'recovery'. A timed reading is a spot session that `isTimed`. */
       async start(what = 'spot') {
-        const isMinute = what === 'minute';
-        const type = isMinute ? 'spot' : what;
+        const isTimed = what === 'timed';
+        const type = isTimed ? 'spot' : what;
         if ((isRunning(get()) && get().session.type === type) || isRepeatedPress()) return;
         refuseIf(startProblem(type));
         pressedAt = clock.steady();
@@ -213,7 +213,7 @@ export const createRecorderStore = ({
           profileId: profiles.getState().activeId,
           deviceId: status.sensor.id,
           type,
-          isMinute,
+          isTimed,
           startedAt: clock.now(),
           utcOffset: clock.utcOffset(),
         };

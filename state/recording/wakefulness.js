@@ -1,7 +1,7 @@
 /** A prompt for notifications would cover a countdown. */
-function noticeOf({ type, isMinute, startedAt }) {
+function noticeOf({ type, isTimed, startedAt }) {
   if (type === 'recovery') return { title: 'Recovery test', startedAt, mayAsk: false };
-  return { title: isMinute ? 'One-minute reading' : 'Recording', startedAt, mayAsk: !isMinute };
+  return { title: isTimed ? 'Timed reading' : 'Recording', startedAt, mayAsk: !isTimed };
 }
 
 /**

@@ -32,8 +32,8 @@ test('a Stop, and a kill at the same moment, give the same samples up to the las
   const { toRow, fromRow } = arrivalRows('id');
   forAll(
     [fc.boolean(), fc.array(anySecond, { minLength: 8, maxLength: 120, size: 'max' })],
-    (isMinute, seconds) => {
-      const session = { type: 'spot', isMinute, startedAt: 0 };
+    (isTimed, seconds) => {
+      const session = { type: 'spot', isTimed, startedAt: 0 };
       const [running, reopened] = [createTrackBuilder(session), createTrackBuilder(session)];
       arrivalsOf(seconds).forEach((arrival, number) => {
         running.add(arrival);

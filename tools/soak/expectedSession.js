@@ -1,5 +1,5 @@
 // The rules of recording, stated again from what a sensor sent. Times are milliseconds from a session's start.
-// An expected session has its `type`, `isMinute` and `readings`, when the user or a kill `closedAt`, and after a kill what is `safeUpTo`.
+// An expected session has its `type`, `isTimed` and `readings`, when the user or a kill `closedAt`, and after a kill what is `safeUpTo`.
 import assert from 'node:assert/strict';
 import { numberOf } from './busySensor';
 
@@ -8,7 +8,7 @@ const TEST_MS = 62_000;
 const MINUTE_MS = 59_000;
 const KEPT_TAIL_MS = 60_000;
 
-const breakAfter = ({ isMinute }, ms) => (isMinute ? 5000 : ms >= 599_000 ? 3_600_000 : 300_000);
+const breakAfter = ({ isTimed }, ms) => (isTimed ? 5000 : ms >= 599_000 ? 3_600_000 : 300_000);
 const wasHeld = ({ arrived, measured }) => arrived - measured > 250;
 
 /**
@@ -38,18 +38,18 @@ function withBounds({ readings, safeUpTo = Infinity }) {
 export function endOf(expected) {
   if (expected.type === 'recovery') return { earliest: TEST_MS, latest: TEST_MS + 2000 };
   const valid = withBounds(expected).filter((one) => one.valid);
-  const firstWait = expected.isMinute ? 60_000 : breakAfter(expected, 0);
+  const firstWait = expected.isTimed ? 60_000 : breakAfter(expected, 0);
   const end = { earliest: firstWait - 1000, latest: firstWait };
   let isBroken = false;
   for (const [index, { earliest, latest }] of valid.entries()) {
     if (earliest > end.latest) break;
     isBroken ||= latest > end.earliest;
     const soonest = earliest + breakAfter(expected, earliest);
-    if (expected.isMinute && index === 0) end.earliest = Math.min(end.earliest, soonest);
+    if (expected.isTimed && index === 0) end.earliest = Math.min(end.earliest, soonest);
     else if (!isBroken) end.earliest = Math.max(end.earliest, soonest);
     end.latest = latest + breakAfter(expected, latest) + 1000;
   }
-  if (!expected.isMinute || valid.length === 0) return end;
+  if (!expected.isTimed || valid.length === 0) return end;
   return {
     earliest: Math.min(end.earliest, valid[0].earliest + MINUTE_MS),
     latest: Math.min(end.latest, valid[0].latest + MINUTE_MS + 2000),
@@ -68,22 +68,22 @@ function checkNotLost(expected, readings) {
 
 /**
  * Throws where a session's stored `samples` are wrong, or where there are none and it had to be saved. The session
- * `startsAt` its first valid sample if it is a one-minute reading, and otherwise at 0.
+ * `startsAt` its first valid sample if it is a timed reading, and otherwise at 0.
  */
 export function checkSession(expected, samples, startsAt) {
-  const { type, isMinute, closedAt, safeUpTo = Infinity } = expected;
+  const { type, isTimed, closedAt, safeUpTo = Infinity } = expected;
   const readings = withBounds(expected);
   if (!samples) return checkNotLost(expected, readings);
   assert.ok(!expected.mustBeGone, 'a session that was discarded is saved');
-  if (isMinute)
+  if (isTimed)
     readings.splice(
       0,
       readings.findIndex(({ valid }) => valid),
     );
-  assert.equal(isMinute ? samples[0].second : startsAt, 0, 'a session starts at the wrong time');
+  assert.equal(isTimed ? samples[0].second : startsAt, 0, 'a session starts at the wrong time');
 
   let lastValid = startsAt - 1000;
-  const limit = type === 'recovery' ? TEST_MS : isMinute ? startsAt + MINUTE_MS : Infinity;
+  const limit = type === 'recovery' ? TEST_MS : isTimed ? startsAt + MINUTE_MS : Infinity;
   const end = () => Math.min(limit, lastValid + breakAfter(expected, lastValid));
   samples.forEach((sample, at) => {
     const time = startsAt + sample.second * 1000;

@@ -5,7 +5,7 @@ import { disk } from '../../tests/fakes/sqliteNative';
 export const WEIGHTS = {
   waits: 26,
   starts: 14,
-  minutes: 3,
+  timedReadings: 3,
   stops: 6,
   discards: 1,
   recoveryTests: 1,
@@ -53,8 +53,8 @@ export function createSteps({ phone, sensor, ledger, random, wait, press, stop, 
     drops: () => awayFor(0, 20_000),
     longDrops: () => awayFor(280_000, 330_000),
 
-    async minutes() {
-      await press(() => recorder().start('minute'));
+    async timedReadings() {
+      await press(() => recorder().start('timed'));
       await wait(0, 50_000);
     },
 

@@ -93,10 +93,10 @@ export function createLedger(phone, sensor, trueTime) {
         if (!session || sessions.has(session.id)) return;
         check(!isSureToRun(), 'a session began during another');
         close();
-        const { type, isMinute, startedAt } = session;
+        const { type, isTimed, startedAt } = session;
         open = {
           type,
-          isMinute,
+          isTimed,
           startedAt,
           profileId: phone.state('profiles').activeId,
           origin: trueTime(),

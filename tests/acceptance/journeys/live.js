@@ -101,21 +101,21 @@ export default {
     await app.has('card-spo2', 1);
   },
 
-  async 'a one-minute reading takes one tap, waits for a finger, counts down and shows its result'(app) {
+  async 'a timed reading takes one tap, waits for a finger, counts down and shows its result'(app) {
     await getLive(app);
-    await app.press('1-minute reading');
+    await app.press('Timed Reading');
     await stream(app, 2, { signalOk: false });
-    await app.shows('minute-left', /^Waiting/);
+    await app.shows('timed-left', /^Waiting/);
     await stream(app, 20);
-    await app.shows('minute-left', /^(3\d|4[01])$/);
+    await app.shows('timed-left', /^(3\d|4[01])$/);
     await stream(app, 44);
     await app.sees(/^Saved: 1 min/);
     await app.shows('session-result', /Sam.*Reading.*97\.0.*64\.0/);
   },
 
-  async 'a one-minute reading that ends behind another tab says so there'(app) {
+  async 'a timed reading that ends behind another tab says so there'(app) {
     await getLive(app);
-    await app.press('1-minute reading');
+    await app.press('Timed Reading');
     await app.tab('Profiles');
     await stream(app, 7);
     await app.wait(25_000);

@@ -19,13 +19,13 @@ export default async function tour(app, inspect) {
     await app.press('Back');
   }
   await app.wait(600);
-  await app.press(/^1.min/);
-  await inspect('One minute, waiting');
+  await app.press(/^Timed/);
+  await inspect('Timed reading, waiting');
   await stream(app, 7);
-  await inspect('One minute');
+  await inspect('Timed reading');
   await app.wait(30_000);
   await app.has('session-result', 1);
-  await inspect('One minute, cut short');
+  await inspect('Timed reading, cut short');
   await app.press(/^(Start Recording|Record)$/);
   await send(app);
   await inspect('Live while recording');

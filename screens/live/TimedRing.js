@@ -26,8 +26,8 @@ function useSecondsLeft() {
   return left;
 }
 
-/** The countdown of a one-minute reading. */
-export default function MinuteRing() {
+/** The countdown of a timed reading. */
+export default function TimedRing() {
   const left = useSecondsLeft();
   const pause = left === null ? 'Waiting…' : left === 0 && 'Finishing…';
   return (
@@ -36,7 +36,7 @@ export default function MinuteRing() {
       share={(left ?? MINUTE_SECONDS) / MINUTE_SECONDS}
       label={pause || `${plural(left, 'second')} left`}
     >
-      <Text testID="minute-left" variant={pause ? 'bar' : 'tile'} bold digits>
+      <Text testID="timed-left" variant={pause ? 'bar' : 'tile'} bold digits>
         {pause || String(left)}
       </Text>
       {!pause && (

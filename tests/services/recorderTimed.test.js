@@ -11,7 +11,7 @@ const pulses = async () => (await saved()).summary.pr;
 
 beforeEach(async () => {
   phone = await createPhone().setUp();
-  await start('minute');
+  await start('timed');
   await phone.advance(300);
 });
 
@@ -22,7 +22,7 @@ test('it waits for a valid sample, starts there, counts down, saves itself and v
   await phone.stream(20);
   expect([recorder().minuteLeftMs(), phone.vibrations]).toEqual([39_700, 0]);
   await phone.stream(40);
-  expect(recorder().outcome).toMatchObject({ kind: 'saved', isMinute: true, cutShort: false });
+  expect(recorder().outcome).toMatchObject({ kind: 'saved', isTimed: true, cutShort: false });
   expect(await saved()).toMatchObject({ kind: 'reading', type: 'spot', startedAt: pressedAt + 12_000, seconds: 60 });
   expect([await secondsStored(), phone.vibrations]).toEqual([upTo(60), 1]);
 });
