@@ -7,7 +7,7 @@ import Card from '../components/Card';
 import Text from '../components/Text';
 import { useReducedMotion } from '../components/useReducedMotion';
 import { describeAlarm } from '../rules/limits/alarms';
-import { describeOutcome } from '../screens/recording/recorderWords';
+import { PVI_WAIT, describeOutcome } from '../screens/recording/recorderWords';
 import { useRecorderMessage } from '../screens/recording/useOpenSession';
 import { useSelect, useStores } from '../state/storesContext';
 import { HEADER_HEIGHT, SPACE } from '../theme/spacing';
@@ -59,11 +59,13 @@ export default function Announcements() {
   const { notices, alarms } = useStores();
   const notice = useSelect('notices', (state) => state.latest);
   const outcome = useSelect('recorder', (state) => state.outcome);
+  const isWaitingForPvi = useSelect('recorder', (state) => state.isWaitingForPvi);
 
   useEachNew(notice, show);
   useEachNew(useRecorderMessage(), announce);
+  useEachNew(isWaitingForPvi, () => announce(`${PVI_WAIT.title}. ${PVI_WAIT.text}`));
   useEachNew(outcome, ({ type }) => {
-    // A recording may stop by itself while another screen is open.
+    // A recording may stop by itself, or for a test, while another screen is open.
     if (type === 'spot' && navigationRef.getCurrentRoute()?.name !== 'Live')
       notices.getState().tell(describeOutcome(outcome));
     else announce(describeOutcome(outcome));

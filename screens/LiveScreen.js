@@ -9,17 +9,21 @@ import { savedOutcome } from './live/recordingState';
 import Result from './live/Result';
 import { useKeyboardShown } from './live/useKeyboardShown';
 
+// On Android the screen shrinks above the keyboard, and the dock makes way. On iOS the scroll view measures, once, how
+// much of it the keyboard covers. If the dock went then, the view would grow and its end would slide under the keyboard.
+const AVOIDS_KEYBOARD = Platform.OS === 'android';
+
 export default function LiveScreen() {
   const saved = useSelect('recorder', savedOutcome);
-  const isTyping = useKeyboardShown();
+  const isSqueezed = useKeyboardShown() && AVOIDS_KEYBOARD;
   const [dimmed, setDimmed] = useState(false);
 
   if (dimmed) return <DimmedScreen onEnd={() => setDimmed(false)} />;
   return (
     <Backdrop belowStatusBar>
-      <KeyboardAvoidingView style={styles.fill} behavior="padding" enabled={Platform.OS === 'android'}>
+      <KeyboardAvoidingView style={styles.fill} behavior="padding" enabled={AVOIDS_KEYBOARD}>
         {saved ? <Result key={saved.sessionId} outcome={saved} /> : <Readings />}
-        {!(saved && isTyping) && <RecordDock onDim={() => setDimmed(true)} />}
+        {!(saved && isSqueezed) && <RecordDock onDim={() => setDimmed(true)} />}
       </KeyboardAvoidingView>
     </Backdrop>
   );

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppState, Linking, Vibration } from 'react-native';
+import { AppState, Linking, Platform, Vibration } from 'react-native';
 
-const SHORT_VIBRATION_MS = 200;
+// Android takes up to a second of vibration for touch feedback, which many people turn off. These two buzzes and the
+// pause between them last longer. iOS has one length of buzz.
+const ANDROID_PATTERN_MS = [0, 400, 300, 400];
 
 /** The small things that the app asks of the phone. */
 export const phoneSystem = {
@@ -11,7 +13,7 @@ export const phoneSystem = {
 
   openAppSettings: () => Linking.openSettings(),
 
-  vibrate: () => Vibration.vibrate(SHORT_VIBRATION_MS),
+  vibrate: () => Vibration.vibrate(Platform.OS === 'android' ? ANDROID_PATTERN_MS : undefined),
 
   readActiveProfileId: () => AsyncStorage.getItem('activeProfileId'),
 

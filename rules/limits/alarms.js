@@ -1,4 +1,4 @@
-import { PARAMETERS, formatValue, withUnit } from '../parameters';
+import { PARAMETERS, formatAverage, formatValue, mapParameters, withUnit } from '../parameters';
 import { counts } from '../samples/readings';
 import { listed } from '../text/wording';
 import { SIDE_WORD, sidePassed } from './thresholds';
@@ -13,6 +13,15 @@ export function alarmsFor(reading, limits) {
   }
   return alarms;
 }
+
+const MARKS = { low: '▼ Low', high: '▲ High' };
+
+/** By parameter, the mark of each average that is outside a limit. One that is shown as equal to it is inside. */
+export const marksOf = (summary, limits) =>
+  mapParameters((parameter) => {
+    const [figures, limit] = [summary[parameter.key], limits[parameter.key]];
+    return figures && limit && MARKS[sidePassed(limit, Number(formatAverage(parameter, figures.avg)))];
+  });
 
 /** As "SpO2 85%, below your limit of 90". */
 export function describeAlarm({ parameter, value, side, limit }, units) {

@@ -1,41 +1,59 @@
 import { StyleSheet, View } from 'react-native';
 import AlarmBanner from '../../components/AlarmBanner';
 import Banner from '../../components/Banner';
+import Text from '../../components/Text';
 import { SPACE } from '../../theme/spacing';
 import { useUnits } from '../hooks/selections';
 import { useAlarms, useSignalHint } from './current';
-import { useLiveSizes } from './useLiveSizes';
+import { useIsRoomy, useLiveSizes } from './useLiveSizes';
 
 /**
- * The top of a screen that follows the sensor. Its height is fixed, and a banner takes the place of its children,
- * so nothing below it moves. With `alarmsOnly` it gives no advice on a missing signal. A `notice`
- * shows while there is no alarm.
+ * The top of a screen that follows the sensor. Its height is fixed, and a banner takes the place of its `title`, so
+ * nothing below it moves: an alarm, or else advice on a missing signal (not with `alarmsOnly`), or else a `notice`.
  */
-export default function BannerSlot({ alarmsOnly, notice, children }) {
+export default function BannerSlot({ title, isUnderHeader, alarmsOnly, notice }) {
   const alarms = useAlarms();
   const hint = useSignalHint();
   const units = useUnits();
   const height = useLiveSizes().bannerHeight;
-  const advice = alarms.length === 0 && (notice || (!alarmsOnly && hint));
+  const variant = useIsRoomy() ? 'bar' : 'barCaption';
+  const level = isUnderHeader ? 2 : 1;
+
+  function chooseBanner() {
+    if (alarms.length > 0) return <AlarmBanner alarms={alarms} units={units} height={height} />;
+    if (hint && !alarmsOnly)
+      return (
+        <Banner icon="finger-print" variant={variant} tone="onNotice" fill="notice">
+          {hint}
+        </Banner>
+      );
+    return (
+      notice && (
+        <Banner icon="hourglass-outline" variant={variant} tone="accent" fill="solidCard">
+          <Text variant="bar" bold>{`${notice.title}\n`}</Text>
+          <Text variant={variant}>{notice.text}</Text>
+        </Banner>
+      )
+    );
+  }
+  const banner = chooseBanner();
+
+  // VoiceOver skips what has no opacity, so under a banner the heading is an empty view.
+  const heading = banner ? (
+    <View accessible role="heading" aria-level={level} aria-label={title} style={StyleSheet.absoluteFill} />
+  ) : (
+    <Text variant={isUnderHeader ? 'section' : 'title'} tone="onPage" heading={level} center={isUnderHeader}>
+      {title}
+    </Text>
+  );
   return (
     <View style={[styles.slot, { height }]}>
-      <View style={(advice || alarms.length > 0) && styles.spokenOnly}>{children}</View>
-      {advice && (
-        <Banner
-          icon={notice ? 'information-circle-outline' : 'finger-print'}
-          variant="bar"
-          tone="onNotice"
-          fill="notice"
-        >
-          {advice}
-        </Banner>
-      )}
-      {alarms.length > 0 && <AlarmBanner alarms={alarms} units={units} height={height} />}
+      {title && heading}
+      {banner}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   slot: { justifyContent: 'center', marginHorizontal: SPACE.gutter, marginVertical: 6 },
-  spokenOnly: { opacity: 0 },
 });

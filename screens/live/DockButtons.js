@@ -8,6 +8,7 @@ import { useIsConnected } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
 import { useDiscard } from '../recording/useDiscard';
 import { useReturnToSession } from '../recording/useOpenSession';
+import { useIsTimed } from './recordingState';
 import { useIsRoomy } from './useLiveSizes';
 
 // The screen's width, at the usual text size, that both full titles need in each size of type.
@@ -43,12 +44,16 @@ export default function DockButtons({ running }) {
   const { stop } = useActions('recorder');
   const phase = useSelect('recorder', (state) => state.phase);
   const type = useSelect('recorder', ({ session }) => session?.type);
+  const isWaitingForPvi = useSelect('recorder', (state) => state.isWaitingForPvi);
   const connected = useIsConnected();
+  const isTimed = useIsTimed();
   const roomy = useIsRoomy();
 
   function mainAction() {
     if (type === 'recovery') return { title: 'Back to the test', icon: 'stopwatch-outline', onPress: returnToTest };
-    if (phase === 'recording') return { title: roomy ? 'Stop Recording' : 'Stop', icon: 'stop', onPress: stop };
+    if (phase === 'recording' && isWaitingForPvi) return { title: 'Finish', icon: 'checkmark', onPress: stop };
+    if (phase === 'recording')
+      return { title: roomy && !isTimed ? 'Stop Recording' : 'Stop', icon: 'stop', onPress: stop };
     if (phase === 'closing') return { title: 'Finishing…', disabled: true };
     if (phase !== 'idle') return { title: 'Save', icon: 'checkmark', onPress: stop };
     return { title: 'Connect', icon: 'bluetooth', onPress: () => navigation.navigate('Pairing') };

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Row from '../../components/Row';
-import Text, { useTypeStyle } from '../../components/Text';
+import { useTypeStyle } from '../../components/Text';
 import { isRunning } from '../../state/recording/recorder';
 import { useSelect } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
@@ -9,6 +9,7 @@ import { LARGE_TEXT } from '../../theme/type';
 import { useTextScale } from '../../theme/useTextScale';
 import DemoButton from '../demo/DemoButton';
 import { useEffectInView } from '../hooks/useEffectInView';
+import { PVI_WAIT } from '../recording/recorderWords';
 import ConnectionBar from '../sensor/ConnectionBar';
 import SensorNotice from '../sensor/SensorNotice';
 import BannerSlot from './BannerSlot';
@@ -29,6 +30,7 @@ function useLeastHeight() {
 export default function Readings() {
   const recording = useSelect('recorder', isRunning);
   const isTimed = useIsTimed();
+  const isWaitingForPvi = useSelect('recorder', (state) => state.phase === 'recording' && state.isWaitingForPvi);
   const isLinkInDock = useIsInterrupted();
   const scroller = useRef(null);
 
@@ -37,11 +39,10 @@ export default function Readings() {
 
   return (
     <>
-      <BannerSlot>
-        <Text variant="title" tone="onPage" heading={1}>
-          {isTimed ? 'Keep still' : recording ? 'Recording' : 'Live'}
-        </Text>
-      </BannerSlot>
+      <BannerSlot
+        title={isTimed ? 'Keep still' : recording ? 'Recording' : 'Live'}
+        notice={isWaitingForPvi && PVI_WAIT}
+      />
       <ScrollView
         ref={scroller}
         style={[styles.fill, { minHeight: useLeastHeight() }]}

@@ -1,30 +1,46 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import Text from '../../components/Text';
+import { Pending } from '../../components/Message';
 import { formatDuration } from '../../rules/text/time';
-import { useActions } from '../../state/storesContext';
+import { useActions, useStores } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
+import { useEffectInView } from '../hooks/useEffectInView';
+import { useQuery } from '../hooks/useQuery';
 import { describeOutcome } from '../recording/recorderWords';
-import SessionResult from '../session/SessionResult';
 import BannerSlot from './BannerSlot';
+import ResultCard from './ResultCard';
 
-/** Live after a recording. The result takes the place of the live values, and an alarm still shows above it. */
+/**
+ * Live after a recording. The result takes the place of the live values, and an alarm still shows above it. Once it is
+ * old, it gives way when Live next comes into view, and never while it is being read.
+ */
 export default function Result({ outcome }) {
-  const { dismissOutcome } = useActions('recorder');
-  const endedOddly = outcome.cutShort || outcome.atLimit;
+  const { dismissOutcome, isOutcomeOld } = useActions('recorder');
+  const { tell } = useActions('notices');
+  const { readSession } = useStores().sessions;
+  const query = useQuery(outcome.sessionId, () => readSession(outcome.sessionId));
+  const session = query.data ?? query.lastData;
+
+  useEffectInView(() => {
+    if (!isOutcomeOld()) return;
+    // Its owner believes that it is still recording.
+    if (outcome.atLimit) tell(describeOutcome(outcome));
+    dismissOutcome();
+  });
+
   return (
     <>
-      <BannerSlot alarmsOnly notice={endedOddly && describeOutcome(outcome)}>
-        <Text variant="title" tone="onPage" heading={1}>
-          {`Saved: ${formatDuration(outcome.seconds)}`}
-        </Text>
-      </BannerSlot>
+      <BannerSlot alarmsOnly title={`Saved: ${formatDuration((session ?? outcome).seconds)}`} />
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
         contentContainerStyle={styles.column}
       >
-        <SessionResult sessionId={outcome.sessionId} onDone={dismissOutcome} />
+        {session ? (
+          <ResultCard session={session} outcome={outcome} onDone={dismissOutcome} />
+        ) : (
+          <Pending what="this session" {...query} />
+        )}
       </ScrollView>
     </>
   );

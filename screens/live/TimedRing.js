@@ -1,47 +1,27 @@
-import { useEffect, useState } from 'react';
 import CountdownRing from '../../components/CountdownRing';
 import Text from '../../components/Text';
-import { MINUTE_SECONDS } from '../../rules/recording/sessionEnd';
-import { plural } from '../../rules/text/wording';
-import { useActions } from '../../state/storesContext';
-import { useInView } from '../hooks/useInView';
+import { TIMED_SECONDS } from '../../rules/recording/sessionEnd';
+import { useSelect } from '../../state/storesContext';
+import { useElapsedSeconds } from '../recording/Elapsed';
 
 export const RING_SIZE = 128;
-const LOOK_EVERY_MS = 200;
 
-const wholeSeconds = (ms) => (ms === null ? null : Math.ceil(ms / 1000));
-
-/** Null until the first valid sample starts the minute. */
-function useSecondsLeft() {
-  const { minuteLeftMs } = useActions('recorder');
-  const inView = useInView();
-  const [left, setLeft] = useState(() => wholeSeconds(minuteLeftMs()));
-
-  useEffect(() => {
-    if (!inView) return undefined;
-    const timer = setInterval(() => setLeft(wholeSeconds(minuteLeftMs())), LOOK_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [minuteLeftMs, inView]);
-
-  return left;
-}
-
-/** The countdown of a timed reading. */
+/** Counts down a timed reading's minute, and then the longest that it will wait for PVI. */
 export default function TimedRing() {
-  const left = useSecondsLeft();
-  const pause = left === null ? 'Waiting…' : left === 0 && 'Finishing…';
+  const end = useSelect('recorder', (state) => state.countsDownTo);
+  const isWaiting = useSelect('recorder', (state) => state.isWaitingForPvi);
+  const whole = isWaiting ? TIMED_SECONDS.most - TIMED_SECONDS.least : TIMED_SECONDS.least;
+  const left = Math.max(0, Math.min(whole, (end ?? Infinity) - useElapsedSeconds()));
+  const pause = end === null ? 'Waiting…' : left === 0 && 'Finishing…';
+  const caption = `${left === 1 ? 'second' : 'seconds'}${isWaiting ? '\nat most' : ''}`;
   return (
-    <CountdownRing
-      size={RING_SIZE}
-      share={(left ?? MINUTE_SECONDS) / MINUTE_SECONDS}
-      label={pause || `${plural(left, 'second')} left`}
-    >
+    <CountdownRing size={RING_SIZE} share={left / whole} label={pause || `${left} ${caption}`}>
       <Text testID="timed-left" variant={pause ? 'bar' : 'tile'} bold digits>
         {pause || String(left)}
       </Text>
       {!pause && (
-        <Text variant="barCaption" tone="label">
-          {left === 1 ? 'second' : 'seconds'}
+        <Text variant="barCaption" tone="label" center>
+          {caption}
         </Text>
       )}
     </CountdownRing>

@@ -1,19 +1,31 @@
-import { TIMED_BREAK_SECONDS } from '../../rules/recording/sessionEnd';
+import { PARAMETERS_WITH_CONFIDENCE } from '../../rules/parameters';
 import { MIN_VALID_SAMPLES } from '../../rules/samples/readings';
 import { formatDateAndTime, formatDuration } from '../../rules/text/time';
+import { listed } from '../../rules/text/wording';
 
 export const KEEP_SCREEN_ON = 'Keep the screen on and this app open, or the recording may pause.';
 
-const INTERRUPTIONS = {
+export const PVI_WAIT = { title: 'Waiting for PVI', text: 'Stay as you are, still and silent, and breathe steadily.' };
+
+// Why a session waits.
+const CAUSES = {
   disconnected: 'The sensor disconnected.',
   turnedOff: 'The sensor disconnected, as it does when the finger is out.',
   silent: 'The sensor stopped sending.',
+  bluetoothOff: 'Bluetooth is off.',
+  bluetoothDenied: 'This app may not use Bluetooth.',
 };
 
 // Waiting does not help with these.
-const RADIO_PROBLEMS = {
-  bluetoothOff: 'Bluetooth is off. Turn it on',
-  bluetoothDenied: 'This app may not use Bluetooth. Allow it',
+const REMEDIES = { bluetoothOff: 'Turn it on', bluetoothDenied: 'Allow it' };
+
+// Why a timed reading was cut short.
+const PAST_CAUSES = {
+  ...CAUSES,
+  bluetoothOff: 'Bluetooth was turned off.',
+  bluetoothDenied: 'The app lost its permission to use Bluetooth.',
+  poorSignal: 'The signal was poor, or the finger was out.',
+  killed: 'The app closed.',
 };
 
 const OFFERS = {
@@ -32,10 +44,10 @@ const OFFERS = {
 export function describeRecorder({ phase, because, problem, session }, name) {
   if (problem)
     return `Not stored yet. ${problem} Your readings are kept while the app stays open, and it keeps trying.`;
-  if (phase === 'interrupted' && RADIO_PROBLEMS[because])
-    return `${RADIO_PROBLEMS[because]} to go on recording, or save for ${name} now.`;
+  if (phase === 'interrupted' && REMEDIES[because])
+    return `${CAUSES[because]} ${REMEDIES[because]} to go on recording, or save for ${name} now.`;
   if (phase === 'interrupted')
-    return `${INTERRUPTIONS[because]} Save for ${name} now, or wait: recording goes on if it comes back.`;
+    return `${CAUSES[because]} Save for ${name} now, or wait: recording goes on if it comes back.`;
   if (phase !== 'ended' || !OFFERS[because]) return null;
   return `${OFFERS[because](session)} Save it for ${name}?`;
 }
@@ -45,22 +57,32 @@ export function headlineOf({ phase, because, problem, session }) {
   if (session?.type === 'recovery') return phase === 'recording' ? 'Recovery test running' : 'Recovery test';
   if (problem) return 'Recording not stored yet';
   if (phase === 'interrupted')
-    return RADIO_PROBLEMS[because] ? 'Recording needs Bluetooth' : 'Sensor disconnected: save or wait';
+    return REMEDIES[because] ? 'Recording needs Bluetooth' : 'Sensor disconnected: save or wait';
   if (phase === 'ended') return 'A recording is waiting to be saved';
   return session?.isTimed ? 'Timed reading' : 'Recording';
 }
 
+/** What is unusual about the end of a saved recording. Empty if there is nothing. */
+export function describeEnding({ atLimit, cutShort }) {
+  if (atLimit) return 'Stopped at the 24-hour limit.';
+  return cutShort ? `Cut short. ${PAST_CAUSES[cutShort]}` : '';
+}
+
+/** What a saved session lacks that its sensor can give. Empty if there is nothing. */
+export function describeUnsettled({ expectsPvi }, { summary }) {
+  const labels = PARAMETERS_WITH_CONFIDENCE.filter(({ key }) => !summary[key]).map(({ label }) => label);
+  return expectsPvi && labels.length > 0 ? `${listed(labels)} did not settle.` : '';
+}
+
 const OUTCOMES = {
   spot: {
-    saved({ atLimit, cutShort, seconds }) {
-      if (atLimit) return 'Stopped and saved at the 24-hour limit.';
-      if (!cutShort) return `Saved: ${formatDuration(seconds)}.`;
-      return `Saved, but cut short at ${formatDuration(seconds)}: the signal was lost for over ${TIMED_BREAK_SECONDS} seconds.`;
+    saved: (outcome) => `Recording saved: ${formatDuration(outcome.seconds)}. ${describeEnding(outcome)}`.trim(),
+    invalid({ gaveUp, cutShort, validCount }) {
+      const lack = gaveUp
+        ? 'no valid reading came for a minute'
+        : `a recording needs ${MIN_VALID_SAMPLES} valid readings, and this one had ${validCount}`;
+      return `Not saved: ${lack}. ${PAST_CAUSES[cutShort] ?? ''}`.trim();
     },
-    invalid: ({ gaveUp, validCount }) =>
-      gaveUp
-        ? 'Not saved: no valid reading came for a minute. Put your finger in, keep still and try again.'
-        : `Not saved: a recording needs ${MIN_VALID_SAMPLES} valid readings, and this one had ${validCount}.`,
     discarded: () => 'Recording discarded.',
   },
   recovery: {

@@ -1,16 +1,17 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { explain } from '../../rules/errors';
 import { PARAMETER } from '../../rules/parameters';
 import { counts } from '../../rules/samples/readings';
 import { useActions, useSelect } from '../../state/storesContext';
 import { RADIUS, SPACE } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
 import { useActiveProfile, useIsConnected } from '../hooks/selections';
-import { useAttempt } from '../hooks/useAttempt';
 import { useReading } from '../live/current';
 import ValuePair from '../live/ValuePair';
 import { describeOutcome } from '../recording/recorderWords';
@@ -40,20 +41,22 @@ function noticeBeforeTest({ outcome }) {
 }
 
 export default function BeforeTest() {
-  const attempt = useAttempt();
   const { start } = useActions('recorder');
   const { name } = useActiveProfile();
   const connected = useIsConnected();
   const hasPulse = useReading((reading) => counts(reading, PARAMETER.pr));
-  const occupied = useSelect('recorder', ({ session }) => session !== null);
-  const notice = useSelect('recorder', noticeBeforeTest);
-  const begin = () => attempt('Could not start', () => start('recovery'));
-  const obstacle = whyNotYet({ occupied, connected, hasPulse });
+  const phase = useSelect('recorder', (state) => state.phase);
+  const lastTest = useSelect('recorder', noticeBeforeTest);
+  const [failure, setFailure] = useState(null);
+  const notice = failure ?? lastTest;
+  const begin = () => start('recovery').catch((error) => setFailure(explain(error)));
+  const obstacle = whyNotYet({ occupied: phase === 'ended', connected, hasPulse });
+  const aboveStart = obstacle ?? (phase !== 'idle' && 'Start also stops and saves your recording.');
   const buttons = (
     <>
-      {obstacle && (
-        <Text variant="bar" center style={styles.obstacle}>
-          {obstacle}
+      {aboveStart && (
+        <Text variant="bar" center style={styles.aboveStart}>
+          {aboveStart}
         </Text>
       )}
       <StartButton disabled={Boolean(obstacle)} onPress={begin} />
@@ -62,7 +65,7 @@ export default function BeforeTest() {
 
   return (
     <RecoveryFrame title="Before you start" buttons={buttons}>
-      {notice && <Notice text={notice} />}
+      {notice && <Notice text={notice} spoken={notice === failure} />}
       <SensorNotice />
       {!connected && <ConnectionBar />}
       <Card>
@@ -76,7 +79,7 @@ export default function BeforeTest() {
 }
 
 const styles = StyleSheet.create({
-  obstacle: { paddingBottom: SPACE.tight },
+  aboveStart: { paddingBottom: SPACE.tight },
   start: {
     minHeight: 88,
     flexDirection: 'row',

@@ -2,7 +2,6 @@ import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Dock from '../../components/Dock';
 import { Backdrop } from '../../components/Page';
-import Text from '../../components/Text';
 import { useSelect } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import BannerSlot from '../live/BannerSlot';
@@ -14,11 +13,7 @@ export default function RecoveryFrame({ title, alarmsOnly, buttons, children }) 
   const inset = useSelect('recorder', ({ session }) => (session?.type === 'spot' ? 0 : bottom));
   return (
     <Backdrop>
-      <BannerSlot alarmsOnly={alarmsOnly}>
-        <Text variant="section" tone="onPage" heading={2} center>
-          {title}
-        </Text>
-      </BannerSlot>
+      <BannerSlot title={title} isUnderHeader alarmsOnly={alarmsOnly} />
       <ScrollView {...(Platform.OS === 'web' && { tabIndex: 0 })} contentContainerStyle={styles.column}>
         {children}
       </ScrollView>

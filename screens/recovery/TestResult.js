@@ -9,6 +9,7 @@ import { SPACE } from '../../theme/spacing';
 import RecoveryCurve from '../charts/RecoveryCurve';
 import { useSessionCharts } from '../charts/useSessionCharts';
 import { useQuery } from '../hooks/useQuery';
+import ResultHeading from '../recording/ResultHeading';
 import SessionOwner from '../session/SessionOwner';
 import EarlierTests from './EarlierTests';
 import RecoveryFrame from './RecoveryFrame';
@@ -17,9 +18,11 @@ import TestHeadline from './TestHeadline';
 function Result({ session }) {
   return (
     <Card style={{ paddingTop: SPACE.tight, gap: 6 }}>
-      <Chips>
-        <SessionOwner session={session} />
-      </Chips>
+      <ResultHeading session={session}>
+        <Chips>
+          <SessionOwner session={session} />
+        </Chips>
+      </ResultHeading>
       <TestHeadline session={session} />
       <RecoveryCurve charts={useSessionCharts(session)} withFigures={false} />
       <EarlierTests session={session} />

@@ -112,7 +112,9 @@ export function createForegroundService({ clock }) {
     wakeAfter,
 
     async start(notice) {
+      const isTakenOver = finishRunner && notice.title !== wanted.title;
       wanted = notice;
+      if (isTakenOver) show().catch(() => {});
       if (finishRunner) return true;
       const running = new Promise((resolve) => (onRunning = resolve));
       try {

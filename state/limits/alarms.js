@@ -18,8 +18,7 @@ export const createAlarmStore = ({ clock, appState, live, profiles, thresholds, 
 
     function limitsNow() {
       const limits = thresholds.getState().limitsFor(profiles.getState().activeId);
-      const { session } = recorder.getState();
-      return (session ? session.type === 'recovery' : aboutToTest) ? limitsAtEffort(limits) : limits;
+      return aboutToTest || recorder.getState().session?.type === 'recovery' ? limitsAtEffort(limits) : limits;
     }
 
     /**

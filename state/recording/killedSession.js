@@ -14,8 +14,7 @@ async function reopenSession(database, stored) {
     session: { ...session, seconds: finished.track.seconds, isDamaged },
     queue: NOTHING_TO_WRITE,
     elapsed: () => 0,
-    minuteLeftMs: () => null,
-    finish: () => finished,
+    finish: () => ({ ...finished, isBroken: finished.isOver }),
   };
 }
 

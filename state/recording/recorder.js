@@ -1,23 +1,38 @@
 import { createStore } from 'zustand/vanilla';
-import { explain, refuseIf } from '../../rules/errors';
+import { Refusal, explain, refuseIf } from '../../rules/errors';
 import { PARAMETER } from '../../rules/parameters';
-import { canBeSaved } from '../../rules/recording/sessionEnd';
+import { TIMED_SECONDS, canBeSaved } from '../../rules/recording/sessionEnd';
 import { counts, hasValues, toReading } from '../../rules/samples/readings';
 import { onReturn } from '../app/appState';
 import { isProfileChosen } from '../profiles/profiles';
 import { causeOfInterruption } from './interruption';
 import { recoverKilledSessions, removeUnusable } from './killedSession';
 import { startSession } from './runningSession';
-import { createSaveHold } from './saveHold';
 import { createWakefulness } from './wakefulness';
 
 const SAVE_RETRY_MS = 5000;
 // Start and Stop share a button, so the second half of a double press lands on the other.
 const DOUBLE_PRESS_MS = 500;
+// Once a session has saved itself, a finger that was on its way to Stop lands on Start.
+const LATE_STOP_MS = 1500;
+const FRESH_OUTCOME_MS = 10 * 60_000;
+
+const NO_SESSION = { session: null, because: null, problem: null, countsDownTo: null, isWaitingForPvi: false };
 
 const isLinked = ({ link }) => link === 'connected';
 
 export const isRunning = ({ phase }) => phase === 'recording' || phase === 'interrupted';
+
+/**
+ * For the outcome: whether a recording stopped `atLimit`, why a timed reading was `cutShort` if not by the user,
+ * whether it `gaveUp` with no valid sample, and whether its sensor gives PVI.
+ */
+function endingOf({ phase, because, session }, { track, validCount, expectsPvi, isBroken, isComplete, gapCause }) {
+  if (!session.isTimed) return { expectsPvi, atLimit: isComplete };
+  const cause = isBroken && phase !== 'interrupted' ? gapCause : because;
+  const cutShort = track.seconds < TIMED_SECONDS.least ? cause : null;
+  return { expectsPvi, cutShort, gaveUp: isBroken && validCount === 0 };
+}
 
 /**
  * Makes recordings, timed readings and recovery tests. Its `phase` is
@@ -28,8 +43,8 @@ export const isRunning = ({ phase }) => phase === 'recording' || phase === 'inte
  * - 'ended' and waiting, `because` of 'break', 'killed', 'unsaved', 'undiscarded' or 'asked' (whether to discard)
  * - 'closing' while it saves or discards
  *
- * `problem` is the cause of a write that failed and is being tried again. The outcome of a recording that ended by
- * itself has `atLimit`; that of a timed reading may have `cutShort` or `gaveUp`.
+ * `problem` is the cause of a write that failed and is being tried again. A timed reading `countsDownTo` an elapsed
+ * second, and after its minute `isWaitingForPvi`.
  */
 export const createRecorderStore = ({
   database,
@@ -43,15 +58,20 @@ export const createRecorderStore = ({
   appState,
   profiles,
   live,
+  sensor,
   healthSync,
 }) =>
   createStore((set, get) => {
-    const saveHold = createSaveHold();
+    const saveHolds = new Set();
     let leftovers = [];
     let unsaved = null;
+    let ending = null;
+    // A session whose Start has been pressed. A test waits here, with its first readings, while a recording is saved.
+    let starting = null;
     let cancelRetry = null;
     let status = sensorSource.getStatus();
     let pressedAt = -Infinity;
+    let savedItselfAt = -Infinity;
 
     const stayAwakeFor = createWakefulness({
       keepAwake,
@@ -69,7 +89,6 @@ export const createRecorderStore = ({
 
     function enter(phase, change) {
       cancelRetry?.();
-      saveHold.onRelease(null);
       set({ phase, ...change });
       stayAwake();
     }
@@ -82,16 +101,31 @@ export const createRecorderStore = ({
       if (unsaved) enter('ended', { session: unsaved.session, because: 'killed' });
     }
 
-    function conclude(outcome) {
-      const { id: sessionId, type, isTimed } = get().session;
-      unsaved = null;
-      enter('idle', {
-        session: null,
-        because: null,
-        problem: null,
-        outcome: { ...outcome, sessionId, type, isTimed },
-      });
+    function begin(outcome) {
+      const { session } = starting;
+      const { wakeAfter } = foregroundService;
+      unsaved = startSession({ ...starting, database, clock, wakeAfter, onWrite, onEnd: endedByItself });
+      starting = null;
+      sensorSource.stopScan();
+      enter('recording', { ...NO_SESSION, session, outcome });
+      if (!isLinked(status)) unsaved.setLinked(false);
+    }
+
+    /** A test that waits follows with no pause, in which Android could take the service away for good. */
+    function conclude(result) {
+      const { id: sessionId, type } = get().session;
+      const outcome = { ...ending, ...result, sessionId, type, at: clock.steady() };
+      unsaved = ending = null;
+      if (starting) return begin(outcome);
+      enter('idle', { ...NO_SESSION, outcome });
       offerNextLeftover();
+    }
+
+    /** How a session ended is noted once, so that it stays true however much later the session is saved. */
+    function finish() {
+      const finished = unsaved.finish();
+      ending ??= endingOf(get(), finished);
+      return finished;
     }
 
     /**
@@ -100,50 +134,54 @@ export const createRecorderStore = ({
      */
     function close() {
       unsaved.queue.pause();
-      const finished = unsaved.finish();
+      const finished = finish();
       enter('closing');
       return finished;
     }
 
-    /** `ending` goes into the outcome. */
-    async function save(ending) {
+    async function save() {
       const { session } = get();
       const { track, startedAt, validCount, recovery } = close();
       if (!canBeSaved({ validCount, recovery })) {
         await removeUnusable(database, session);
-        return conclude({ ...ending, kind: 'invalid', validCount, problem: recovery?.problem });
+        return conclude({ kind: 'invalid', validCount, problem: recovery?.problem });
       }
       try {
         await database.recordings.save({ ...session, startedAt }, track);
       } catch (error) {
         enter('ended', { because: 'unsaved', problem: explain(error) });
         unsaved.queue.resume();
-        cancelRetry = clock.after(SAVE_RETRY_MS, () => saveUnlessHeld(ending));
+        cancelRetry = clock.after(SAVE_RETRY_MS, saveUnlessHeld);
         return;
       }
-      conclude({ ...ending, kind: 'saved', seconds: track.seconds, recovery });
+      conclude({ kind: 'saved', seconds: track.seconds, recovery });
       healthSync.getState().sessionSaved(session);
     }
 
     /** For automatic saves. They wait while the user is being asked whether to discard. */
-    function saveUnlessHeld(ending) {
-      if (!saveHold.isHeld()) return save(ending);
-      if (isRunning(get())) enter('ended', { because: 'asked' });
-      saveHold.onRelease(() => save(ending));
+    async function saveUnlessHeld() {
+      if (saveHolds.size > 0) return isRunning(get()) && enter('ended', { because: 'asked' });
+      await save();
+      savedItselfAt = clock.steady();
     }
 
-    function endedByItself({ breakSeconds }) {
+    function endedByItself() {
       const { session } = get();
-      const finished = unsaved.finish();
-      if (session.isTimed || session.type === 'recovery') system.vibrate();
-      if (session.isTimed) saveUnlessHeld({ cutShort: Boolean(breakSeconds), gaveUp: finished.validCount === 0 });
-      else if (!breakSeconds || !canBeSaved(finished)) saveUnlessHeld({ atLimit: !breakSeconds });
+      const { isBroken, breakSeconds, ...finished } = finish();
+      const hasCountdown = session.isTimed || session.type === 'recovery';
+      if (hasCountdown) system.vibrate();
+      if (hasCountdown || !isBroken || !canBeSaved(finished)) saveUnlessHeld();
       else enter('ended', { because: 'break', session: { ...session, breakSeconds } });
     }
 
     sensorSource.onFrame((frame) => {
       if (get().phase === 'interrupted') enter('recording', { because: null });
-      if (get().phase === 'recording' && hasValues(frame)) unsaved.add(toReading(frame));
+      if (!hasValues(frame)) return;
+      starting?.arrivals.push({ at: clock.steady() - starting.origin, reading: toReading(frame) });
+      if (get().phase !== 'recording') return;
+      unsaved.add(toReading(frame));
+      const progress = get().session.isTimed && unsaved.progress();
+      if (progress && progress.countsDownTo !== get().countsDownTo) set(progress);
     });
 
     sensorSource.onStatus((now) => {
@@ -165,7 +203,8 @@ export const createRecorderStore = ({
     });
 
     function startProblem(type) {
-      if (get().phase !== 'idle') return 'Save or discard the open recording first.';
+      const takesOver = type === 'recovery' && isRunning(get());
+      if (get().phase !== 'idle' && !takesOver) return 'Save or discard the open recording first.';
       if (!isProfileChosen(profiles.getState())) return 'Choose a profile first.';
       if (!isLinked(status)) return 'Connect your sensor first.';
       if (type === 'spot') return null;
@@ -181,18 +220,24 @@ export const createRecorderStore = ({
 
     return {
       phase: 'idle',
-      session: null,
-      because: null,
-      problem: null,
+      ...NO_SESSION,
       outcome: null,
       screenMustStayOn: false,
       isRunning: () => isRunning(get()),
       elapsedMs: () => unsaved?.elapsed() ?? 0,
-      /** Null until a timed reading has its first valid sample. */
-      minuteLeftMs: () => (get().session?.isTimed ? unsaved.minuteLeftMs() : null),
+      isOutcomeOld: () => clock.steady() - get().outcome?.at >= FRESH_OUTCOME_MS,
       dismissOutcome: () => set({ outcome: null }),
-      holdSave: saveHold.take,
       onNotificationTap: foregroundService.onOpen,
+
+      /** Keeps the session from saving itself. Gives a function that lets go, and that can be called twice. */
+      holdSave() {
+        function release() {
+          if (saveHolds.delete(release) && get().phase === 'ended' && ['asked', 'unsaved'].includes(get().because))
+            saveUnlessHeld();
+        }
+        saveHolds.add(release);
+        return release;
+      },
 
       async load() {
         const found = await recoverKilledSessions(database);
@@ -201,11 +246,15 @@ export const createRecorderStore = ({
         offerNextLeftover();
       },
 
-      /** `what` is 'spot', 'timed' or 'recovery'. A timed reading is a spot session that `isTimed`. */
+      /**
+       * `what` is 'spot', 'timed' or 'recovery'. A timed reading is a spot session that `isTimed`. A test saves a
+       * running recording first, and its clock runs from this call all the same.
+       */
       async start(what = 'spot') {
         const isTimed = what === 'timed';
         const type = isTimed ? 'spot' : what;
-        if ((isRunning(get()) && get().session.type === type) || isRepeatedPress()) return;
+        if (starting || (isRunning(get()) && get().session.type === type) || isRepeatedPress()) return;
+        if (type === 'spot' && clock.steady() - savedItselfAt < LATE_STOP_MS) return;
         refuseIf(startProblem(type));
         pressedAt = clock.steady();
         const session = {
@@ -214,13 +263,16 @@ export const createRecorderStore = ({
           deviceId: status.sensor.id,
           type,
           isTimed,
+          expectsPvi: sensor.getState().device.reportsRrpOrPvi,
           startedAt: clock.now(),
           utcOffset: clock.utcOffset(),
         };
-        const { wakeAfter } = foregroundService;
-        unsaved = startSession({ session, database, clock, wakeAfter, onWrite, onEnd: endedByItself });
-        sensorSource.stopScan();
-        enter('recording', { session, outcome: null });
+        starting = { session, origin: pressedAt, arrivals: [] };
+        if (!isRunning(get())) return begin(null);
+        await save();
+        if (!starting) return;
+        starting = null;
+        throw new Refusal(`The recording could not be saved, so the test did not start. ${get().problem}`);
       },
 
       /** Stop, and Save in an offer. */

@@ -1,5 +1,6 @@
 import { BACKLOG_WAIT_MS, createBacklogWatch } from '../../rules/recording/backlogWatch';
-import { MINUTE_SECONDS } from '../../rules/recording/sessionEnd';
+import { JITTER_MS } from '../../rules/recording/pace';
+import { TIMED_SECONDS } from '../../rules/recording/sessionEnd';
 import { createTrackBuilder } from '../../rules/recording/trackBuilder';
 import { isValidSample } from '../../rules/samples/readings';
 import { createArrivalQueue } from './arrivalQueue';
@@ -10,15 +11,14 @@ const LAST_READING_MS = 2000;
 const WAKING_MS = 2000;
 
 /**
- * A session that is being recorded. It calls `onEnd` once when it has ended by itself: with `{}` at its last second, or
- * `{ breakSeconds }` after a break. A backlog could still change either ending, so the decision waits until no backlog
- * can be on its way.
+ * A session that is being recorded, from the moment `origin`, and with the `arrivals` that have come since then. It
+ * calls `onEnd` once when it has ended by itself, at its last second or after a break. A backlog could still change
+ * either ending, so the decision waits until no backlog can be on its way.
  *
  * While there is no link, only the passing of time can end it. `wakeAfter` is told how long that will take, or null
  * once the link is back.
  */
-export function startSession({ session, database, clock, wakeAfter, onWrite, onEnd }) {
-  const origin = clock.steady();
+export function startSession({ session, origin, arrivals, database, clock, wakeAfter, onWrite, onEnd }) {
   const builder = createTrackBuilder(session);
   const queue = createArrivalQueue({ append: database.recordings.appenderFor(session), clock, onWrite });
   const isUpToDate = createBacklogWatch();
@@ -35,25 +35,27 @@ export function startSession({ session, database, clock, wakeAfter, onWrite, onE
   const endsAt = () => Math.min(breakAt(), lastSecondAt() + (outlook.isOver ? 0 : LAST_READING_MS));
   const isBroken = () => breakAt() <= Math.min(lastSecondAt(), elapsed());
 
-  function arrive(reading) {
-    lastHeard = Math.round(elapsed());
+  function arrive(reading, at = elapsed()) {
+    lastHeard = Math.round(at);
     const arrival = { at: lastHeard, reading };
     builder.add(arrival);
     queue.add(arrival);
   }
 
+  /** What the builder gives, and whether the session `isBroken` off, or else `isComplete` to its last second. */
   function finish() {
     if (finished) return finished;
     cancelTimer?.();
     outlook = builder.outlook();
-    return (finished = builder.finish({ keepsTail: !isBroken() }));
+    const ending = { isBroken: isBroken(), isComplete: !isBroken() && elapsed() >= endsAt() };
+    return (finished = { ...outlook, ...ending, ...builder.finish({ keepsTail: !ending.isBroken }) });
   }
 
   function endIfDue() {
     outlook = builder.outlook();
     if (finished || elapsed() < endsAt()) return;
     finish();
-    onEnd(isBroken() ? { breakSeconds: outlook.breakSeconds } : {});
+    onEnd();
   }
 
   /** For when no reading comes. Timers do not count time asleep, so this one is set again whenever the phone wakes. */
@@ -69,6 +71,7 @@ export function startSession({ session, database, clock, wakeAfter, onWrite, onE
     cancelTimer = linked ? clock.afterBacklog(Math.max(left, WAKING_MS), onTimer) : clock.after(left, onTimer);
   }
 
+  for (const { reading, at } of arrivals) arrive(reading, at);
   watch();
 
   return {
@@ -76,13 +79,20 @@ export function startSession({ session, database, clock, wakeAfter, onWrite, onE
     elapsed,
     finish,
 
-    minuteLeftMs: () =>
-      outlook.firstValid < 0 ? null : Math.max(0, Math.min(MINUTE_SECONDS * 1000, lastSecondAt() + 1000 - elapsed())),
+    /** The elapsed second that a timed reading `countsDownTo`, once it has a valid sample. */
+    progress() {
+      const { firstValid, lastKept, lastSecond } = outlook;
+      if (firstValid < 0) return { countsDownTo: null, isWaitingForPvi: false };
+      const minuteEnd = firstValid + TIMED_SECONDS.least;
+      const isWaitingForPvi = lastSecond >= minuteEnd && lastKept >= minuteEnd - 1;
+      return { countsDownTo: isWaitingForPvi ? lastSecond + 1 : minuteEnd, isWaitingForPvi };
+    },
 
     add(reading) {
+      const isInBurst = elapsed() - lastHeard < JITTER_MS;
       arrive(reading);
-      // The first valid sample can bring the end forward. Later ones only put it off.
-      if (outlook.firstValid < 0 && isValidSample(reading)) {
+      // The first valid sample can bring the end forward, and so can a timed reading's PVI. Others only put it off.
+      if ((outlook.firstValid < 0 && isValidSample(reading)) || (session.isTimed && !isInBurst)) {
         outlook = builder.outlook();
         watch();
       }

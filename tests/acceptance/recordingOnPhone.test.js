@@ -1,7 +1,9 @@
-import { Linking, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { bluetooth } from '../fakes/blePlx';
 import { EventType, foregroundHost } from '../fakes/notifyKit';
-import { EMPTY_HISTORY, FRAME, getLive, onboard, stream } from './flows';
+import { feltVibrations } from '../fakes/vibrator';
+import { EMPTY_HISTORY, FRAME, getLive, onboard, record, stream } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
 import { startTest } from './recoveryFlows';
 
@@ -20,6 +22,33 @@ test('a test is not held for ever when the screens are rebuilt while its Cancel 
   await app.tab('History');
   app.doesNotSee(EMPTY_HISTORY);
   app.has('session-row', 1);
+});
+
+test('the end of a timed reading is felt with touch feedback turned off', async () => {
+  await getLive(app);
+  await app.press('Timed Reading');
+  await stream(app, 5);
+  await app.wait(20_000);
+  expect(feltVibrations()).toBe(1);
+});
+
+test('the dock makes way for the keyboard on Android, and on iOS leaves the result the size that was measured', async () => {
+  await getLive(app);
+  await record(app, [5]);
+  await app.press('Note');
+  const endCoordinates = { screenX: 0, screenY: 340, width: 360, height: 300 };
+  await app.perform(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+  expect(screen.queryAllByText('Start Recording')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  await app.perform(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+});
+
+test('yesterday’s result does not hide this morning’s values', async () => {
+  await getLive(app);
+  await record(app, [5]);
+  await app.setAppState('background');
+  jest.setSystemTime(app.now() + 86_400_000);
+  await app.setAppState('active');
+  app.has('card-spo2', 1);
 });
 
 onAndroid('a tap on the notification leads to Live', async () => {

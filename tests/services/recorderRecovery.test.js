@@ -1,6 +1,8 @@
 import { bluetooth } from '../fakes/blePlx';
 import { healthStore } from '../fakes/healthStore';
 import { display } from '../fakes/keepAwake';
+import { life } from '../fakes/life';
+import { foregroundHost } from '../fakes/notifyKit';
 import { disk } from '../fakes/sqliteNative';
 import { RESTING, createPhone } from '../support/phone';
 import { recorderOf, upTo } from '../support/recording';
@@ -114,5 +116,53 @@ describe('while Cancel is being asked', () => {
     await phone.advance(10_000);
     await phone.relaunch();
     expect([recorder().phase, phone.query('SELECT * FROM sessions')]).toEqual(['idle', []]);
+  });
+});
+
+describe('begun from a recording', () => {
+  const stored = () => phone.query('SELECT type, seconds, peak_pr AS peak, pr60 FROM sessions ORDER BY key');
+  const WORKOUT = { type: 'spot', seconds: 10, peak: null, pr60: null };
+
+  beforeEach(async () => {
+    await start();
+    await phone.stream(10, { pr: 180 });
+  });
+
+  test.each([0, 150])('it saves that, and counts from the tap, with %d ms for each native call', async (ms) => {
+    life.latency = () => ms;
+    const tappedAt = phone.time.forApp.wall();
+    recorder().start('recovery');
+    await phone.stream(1, falling);
+    recorder().start('recovery');
+    await phone.stream(9, (second) => falling(second + 1));
+    expect(recorder()).toMatchObject({ session: { startedAt: tappedAt }, outcome: { type: 'spot', kind: 'saved' } });
+    await phone.stream(60, (second) => falling(second + 10));
+    expect(stored()).toEqual([WORKOUT, { type: 'recovery', seconds: 63, peak: 170, pr60: 110 }]);
+  });
+
+  test('Android’s service goes on, under the test’s name, in a phone that is locked at once', async () => {
+    recorder().start('recovery');
+    phone.setForeground(false);
+    await phone.stream(7);
+    expect([foregroundHost.notification?.title, recorder().screenMustStayOn]).toEqual(['Recovery test', false]);
+    await phone.stream(57);
+    expect([stored().length, foregroundHost.running, foregroundHost.misuse]).toEqual([2, false, []]);
+  });
+
+  test('a link that is lost during the save still lets it end on time', async () => {
+    recorder().start('recovery');
+    bluetooth.leave(phone.sensor);
+    await phone.advance(65_000);
+    expect([recorder().outcome, stored()]).toMatchObject([{ type: 'recovery', kind: 'invalid' }, [WORKOUT]]);
+  });
+
+  test('if the save fails, the recording is kept, and no test begins then or later', async () => {
+    disk.full = true;
+    await expect(phone.until(recorder().start('recovery'))).rejects.toThrow(/test did not start.*storage is full/);
+    await phone.stream(1);
+    await expect(recorder().start('recovery')).rejects.toThrow('Save or discard');
+    disk.full = false;
+    await phone.stream(5);
+    expect([recorder().phase, stored()]).toEqual(['idle', [WORKOUT]]);
   });
 });

@@ -31,9 +31,9 @@ const named = (row) => Object.fromEntries(ARRIVAL_COLUMNS.map((name, index) => [
 test('a Stop, and a kill at the same moment, give the same samples up to the last valid one', () => {
   const { toRow, fromRow } = arrivalRows('id');
   forAll(
-    [fc.boolean(), fc.array(anySecond, { minLength: 8, maxLength: 120, size: 'max' })],
-    (isTimed, seconds) => {
-      const session = { type: 'spot', isTimed, startedAt: 0 };
+    [fc.boolean(), fc.boolean(), fc.array(anySecond, { minLength: 8, maxLength: 120, size: 'max' })],
+    (isTimed, expectsPvi, seconds) => {
+      const session = { type: 'spot', isTimed, expectsPvi, startedAt: 0 };
       const [running, reopened] = [createTrackBuilder(session), createTrackBuilder(session)];
       arrivalsOf(seconds).forEach((arrival, number) => {
         running.add(arrival);
@@ -47,6 +47,23 @@ test('a Stop, and a kill at the same moment, give the same samples up to the las
       expect([killed.startedAt, killed.validCount]).toEqual([stopped.startedAt, samples.filter(isValidSample).length]);
     },
     150,
+  );
+});
+
+test('a timed reading lasts its minute, and then until its fifteenth good PVI or its third minute', () => {
+  forAll(
+    [int(0, 50), int(0, 190), int(1, 9)],
+    (fingerIn, pviFrom, every) => {
+      const builder = createTrackBuilder({ type: 'spot', isTimed: true, expectsPvi: true, startedAt: 0 });
+      for (let second = -fingerIn; second < 200; second++) {
+        const pviConf = second >= pviFrom && (second - pviFrom) % every === 0 ? 'high' : 'low';
+        const reading = toReading({ spo2: 97, pvi: 0, pviConf: second < 0 ? 'high' : pviConf, signalOk: second >= 0 });
+        builder.add({ at: (fingerIn + second) * 1000 + 300, reading });
+      }
+      const expected = Math.min(180, Math.max(60, pviFrom + 14 * every + 1));
+      expect(builder.finish({ keepsTail: true }).track.seconds).toBe(expected);
+    },
+    60,
   );
 });
 

@@ -119,9 +119,36 @@ export default {
     await app.tab('Profiles');
     await stream(app, 7);
     await app.wait(25_000);
-    await app.notifies(/^Saved, but cut short/);
+    await app.notifies('Recording saved: 7 s. Cut short. The sensor stopped sending.');
     await app.tab('Live');
-    await app.has('session-result', 1);
+    await send(app, { spo2: 85 });
+    await app.shows('session-result', /Cut short\. The sensor stopped sending/);
+  },
+
+  async 'a timed reading says that it waits for PVI, and after Finish that it did not settle'(app) {
+    await getLive(app);
+    await app.demo('play', 'settling');
+    await app.press('Timed Reading');
+    await app.wait(65_000);
+    await app.sees(/still and silent, and breathe steadily/);
+    await app.shows('timed-left', /^1\d\d$/);
+    await app.press('Finish');
+    await app.sees('PVI did not settle.');
+  },
+
+  async 'a result has its date and time, and once it is ten minutes old gives way on coming back'(app) {
+    await getLive(app, { model: 'basic' });
+    await record(app, [5, { rrp: null, pvi: null }]);
+    await app.shows('result-when', /Jan 6, 2027\W+12:0\d\sPM/);
+    await app.doesNotSee(/did not settle/);
+    for (const isShown of [1, 0]) {
+      await app.wait(301_000);
+      await app.has('session-result', 1);
+      await app.tab('Profiles');
+      await app.tab('Live');
+      await app.has('session-result', isShown);
+    }
+    await app.has('card-spo2', 1);
   },
 
   async 'with Bluetooth off in a recording, the dock names it and leads to turning it on'(app) {

@@ -11,6 +11,20 @@ export default {
     await app.offers('Start');
   },
 
+  async 'one tap saves a workout and starts its recovery test'(app) {
+    await getLive(app);
+    await app.press('Start Recording');
+    await app.press('Recovery Test');
+    await stream(app, 6, { pr: 160 });
+    await send(app, { pr: 160 });
+    await app.sees('Start also stops and saves your recording.');
+    await app.doesNotSee(/your limit/);
+    await app.press('Start');
+    await app.notifies(/^Recording saved: /);
+    await app.sees('seconds until your pulse is taken again');
+    await app.has('recording-bar', 0);
+  },
+
   async 'a test that is cancelled after it would have ended is not saved, and the screen says so'(app) {
     await getLive(app);
     await startTest(app);

@@ -4,38 +4,44 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
-import { Pending } from '../../components/Message';
-import { useStores } from '../../state/storesContext';
-import { useQuery } from '../hooks/useQuery';
+import Text from '../../components/Text';
+import { marksOf } from '../../rules/limits/alarms';
+import { limitsOfSession } from '../../rules/limits/stretches';
+import { useLimits } from '../hooks/selections';
+import { describeEnding, describeUnsettled } from '../recording/recorderWords';
+import ResultHeading from '../recording/ResultHeading';
+import Headline from '../session/Headline';
+import NoteEditor from '../session/NoteEditor';
+import SessionChips from '../session/SessionChips';
 import TagPicker from '../tags/TagPicker';
 import { useUsual } from '../usual/useUsual';
-import Headline from './Headline';
-import NoteEditor from './NoteEditor';
-import SessionChips from './SessionChips';
 
 const TALL_PHONE = 780;
 
-const ResultHeadline = (props) => <Headline comparison={useUsual(props.session)} {...props} />;
-
 /** The result of a session that was just saved. The user need not do anything with it. */
-export default function SessionResult({ sessionId, onDone }) {
+export default function ResultCard({ session, outcome, onDone }) {
   const navigation = useNavigation();
-  const { readSession } = useStores().sessions;
-  const query = useQuery(sessionId, () => readSession(sessionId));
   const [isNoting, setNoting] = useState(false);
   const air = useWindowDimensions().height >= TALL_PHONE && styles.airy;
-  const session = query.data ?? query.lastData;
-  if (!session) return <Pending what="this session" {...query} />;
+  const marks = marksOf(session.summary, limitsOfSession(session, useLimits(session.profileId)));
+  const caveats = `${describeEnding(outcome)} ${describeUnsettled(outcome, session)}`.trim();
 
   function view() {
     onDone();
-    navigation.navigate('SessionDetail', { id: sessionId });
+    navigation.navigate('SessionDetail', { id: session.id });
   }
 
   return (
     <Card testID="session-result" style={air || styles.tight}>
-      <SessionChips session={session} />
-      <ResultHeadline session={session} style={air} />
+      <ResultHeading session={session}>
+        <SessionChips session={session} />
+      </ResultHeading>
+      <Headline session={session} comparison={useUsual(session)} marks={marks} style={air} />
+      {caveats !== '' && (
+        <Text variant="label" tone="onNotice">
+          {caveats}
+        </Text>
+      )}
       <TagPicker session={session}>
         {!isNoting && <Chip icon="create-outline" text="Note" onPress={() => setNoting(true)} />}
       </TagPicker>
