@@ -7,33 +7,22 @@ import { addSession } from './sessionWrites';
 // Under a minute's worth, which is the most that a loss of power may cost.
 const FLUSH_EVERY_ROWS = 50;
 
-// A reading that arrives this far into a second cannot be taken for a late one of the second before.
-const WELL_INTO_SECOND_MS = 300;
-
 const ADD_ROWS = `
   REPLACE INTO readings (recording, ${ARRIVAL_COLUMNS})
   SELECT ?, ${ARRIVAL_COLUMNS.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
 
 /** Gives the recording's key. */
-async function ensureRecording(db, { id, profileId, deviceId, type, isTimed = false, startedAt, utcOffset }) {
+async function ensureRecording(db, session) {
+  const { id, profileId, deviceId, type, isTimed = false, expectsPvi = false, startedAt, utcOffset } = session;
   await db.runAsync(
-    `INSERT INTO recordings (id, profile_id, device_id, type, is_timed, started_at, utc_offset)
-     VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
-    [id, profileId, deviceId, type, isTimed, startedAt, utcOffset],
+    `INSERT INTO recordings (id, profile_id, device_id, type, is_timed, expects_pvi, started_at, utc_offset)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
+    [id, profileId, deviceId, type, isTimed, expectsPvi, startedAt, utcOffset],
   );
   return (await db.getFirstAsync('SELECT key FROM recordings WHERE id = ?', [id])).key;
 }
 
 const addRows = (db, key, rows) => db.runAsync(ADD_ROWS, [key, JSON.stringify(rows)]);
-
-/** Stores a killed recording whose samples have their seconds already, so that it is offered with just those. */
-export async function addRecording(db, session, samples) {
-  const { toRow } = arrivalRows(session.id);
-  const rows = samples.map((reading, number) =>
-    toRow({ at: reading.second * 1000 + WELL_INTO_SECOND_MS, reading }, number),
-  );
-  await addRows(db, await ensureRecording(db, session), rows);
-}
 
 /** Sessions that are not saved yet, with what has arrived for each. They may use up the reserve. */
 export const recordingTable = (connection) => ({
@@ -86,10 +75,10 @@ export const recordingTable = (connection) => ({
   /** What a killed app left behind, oldest first. */
   async unfinished() {
     const rows = await connection.all(`
-      SELECT id, profile_id AS profileId, device_id AS deviceId, type, is_timed AS isTimed, started_at AS startedAt,
-        utc_offset AS utcOffset
+      SELECT id, profile_id AS profileId, device_id AS deviceId, type, is_timed AS isTimed, expects_pvi AS expectsPvi,
+        started_at AS startedAt, utc_offset AS utcOffset
       FROM recordings ORDER BY key`);
-    return rows.map((row) => ({ ...row, isTimed: row.isTimed === 1 }));
+    return rows.map((row) => ({ ...row, isTimed: row.isTimed === 1, expectsPvi: row.expectsPvi === 1 }));
   },
 
   /** A recording's sound `arrivals` in order, and whether it `isDamaged`: others failed their check or are missing. */
