@@ -28,7 +28,9 @@ export function runSensor(phone, random, counts, trueTime) {
     if (control.silent || !sensor.isStreaming()) return;
 
     const reading = { number: ++number, measured, valid: control.hasFinger && !random.chance(0.08) };
-    const bytes = sensor.wire.values({ ...RESTING, ...valuesOf(number), signalOk: reading.valid });
+    const pviConf = random.chance(control.confidentShare) ? 'high' : 'low';
+    reading.hasPvi = control.givesPvi && reading.valid && pviConf === 'high';
+    const bytes = sensor.wire.values({ ...RESTING, ...valuesOf(number), pviConf, signalOk: reading.valid });
     const corrupt = random.chance(0.04);
     if (corrupt) {
       counts.corruptFrames += 1;
@@ -43,7 +45,10 @@ export function runSensor(phone, random, counts, trueTime) {
   const control = {
     silent: false,
     hasFinger: true,
-    /** Both get each reading that reaches the phone whole, as `{ number, measured, valid }`. */
+    givesPvi: phone.state('sensor').device.model === 'extended',
+    /** The share of its PVI values that have high confidence. */
+    confidentShare: 1,
+    /** Both get each reading that reaches the phone whole, as `{ number, measured, valid, hasPvi }`. */
     beforeDelivery: () => {},
     afterDelivery: () => {},
     stop: time.systemAfter(due - time.awake, tick),

@@ -12,13 +12,16 @@ import { createLedger } from './ledger';
 
 const STEPS = 30;
 
-export const historyCounts = () =>
-  Object.fromEntries(
-    [...Object.keys(WEIGHTS), 'corruptFrames', 'doublePresses', 'sessionsSaved', 'samplesChecked'].map((key) => [
-      key,
-      0,
-    ]),
-  );
+const TALLIES = [
+  'corruptFrames',
+  'doublePresses',
+  'sessionsSaved',
+  'waitsForPviSaved',
+  'testsAfterRecordingsSaved',
+  'samplesChecked',
+];
+
+export const historyCounts = () => Object.fromEntries([...Object.keys(WEIGHTS), ...TALLIES].map((key) => [key, 0]));
 
 /** One random history of an app and its sensor. Throws where the app lets the user down. */
 export async function runHistory(seed, counts) {
@@ -97,7 +100,7 @@ export async function runHistory(seed, counts) {
     await wait(600, 600);
     assert.ok(time.awake < 10_000_000, 'the recorder is stuck');
   }
-  await wait(600, 600);
+  await wait(1600, 1600);
   await recorder().start();
   await wait(20_000, 20_000);
   await phone.until(stop());

@@ -9,6 +9,7 @@ export const WEIGHTS = {
   stops: 6,
   discards: 1,
   recoveryTests: 1,
+  workouts: 1.5,
   cancelsAsked: 1,
   bursts: 5,
   drops: 4,
@@ -53,14 +54,31 @@ export function createSteps({ phone, sensor, ledger, random, wait, press, stop, 
     drops: () => awayFor(0, 20_000),
     longDrops: () => awayFor(280_000, 330_000),
 
+    /** Often for so long that the next step falls in the wait for PVI, or near its end. */
     async timedReadings() {
+      if (random.chance(0.5)) await steps.stops().then(() => wait(0, 1500));
+      sensor.confidentShare = random.pick([0, 0.1, 0.2, 0.25, 1]);
       await press(() => recorder().start('timed'));
-      await wait(0, 50_000);
+      await wait(
+        ...random.pick([
+          [0, 50_000],
+          [50_000, 80_000],
+          [50_000, 180_000],
+        ]),
+      );
     },
 
     async recoveryTests() {
-      await press(() => recorder().start('recovery'));
+      await press(() => ledger.noteTest(() => recorder().start('recovery')));
       await wait(0, 70_000);
+    },
+
+    /** A test begun from a recording, perhaps with a fault that meets the save between the two. */
+    async workouts() {
+      await steps.starts();
+      await wait(0, 12_000);
+      await steps[random.pick(['waits', 'waits', 'bursts', 'fullDisks', 'kills'])]();
+      await steps.recoveryTests();
     },
 
     /** The user takes so long over the question that the test may end meanwhile. */

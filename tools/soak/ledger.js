@@ -23,6 +23,8 @@ export function createLedger(phone, sensor, trueTime) {
   const sessions = new Map();
   const faults = [];
   let open = null;
+  // A test whose Start has been pressed, while the recording before it is being saved.
+  let next = null;
   let sending = null;
   let newest = null;
   let storedUpTo = 0;
@@ -44,7 +46,8 @@ export function createLedger(phone, sensor, trueTime) {
   sensor.beforeDelivery = (reading) => {
     sending = reading;
     if (!disk.full && !phone.state('recorder').problem) storedUpTo = trueTime();
-    if (isRunning()) open.readings.push({ ...reading, measured: reading.measured - open.origin, arrived: elapsed() });
+    const { readings, origin } = next ?? (isRunning() ? open : {});
+    readings?.push({ ...reading, measured: reading.measured - origin, arrived: trueTime() - origin });
   };
   sensor.afterDelivery = ({ number }) => check(newest?.number === number, `reading ${number} was not decoded`);
 
@@ -97,11 +100,14 @@ export function createLedger(phone, sensor, trueTime) {
         open = {
           type,
           isTimed,
+          givesPvi: sensor.givesPvi,
           startedAt,
           profileId: phone.state('profiles').activeId,
           origin: trueTime(),
           readings: [],
+          ...next,
         };
+        next = null;
         sessions.set(session.id, open);
         changedAt = time.awake;
       });
@@ -109,6 +115,16 @@ export function createLedger(phone, sensor, trueTime) {
 
     noteStop() {
       if (isRunning() && elapsed() >= DOUBLE_PRESS_MS) close();
+    },
+
+    /** If a recording gives way to the test, it ends at this press, and the test's time runs from it. */
+    async noteTest(start) {
+      const wasRunning = phone.state('recorder').isRunning();
+      const started = start();
+      if (!wasRunning || phone.state('recorder').isRunning()) return started;
+      close();
+      if (life.alive) next = { origin: trueTime(), readings: [], followsRecording: true };
+      return started.finally(() => (next = null));
     },
 
     /** Gives a function for when the question has been answered. */
@@ -128,6 +144,7 @@ export function createLedger(phone, sensor, trueTime) {
     },
 
     noteKill() {
+      next = null;
       close();
       const session = sessions.get(phone.state('recorder').session?.id);
       if (!session) return;
@@ -162,6 +179,8 @@ export function createLedger(phone, sensor, trueTime) {
         const { summary } = await phone.until(phone.database.sessions.get(id));
         assert.equal(summary.spo2.count, samples.filter(({ signalOk }) => signalOk).length);
         counts.sessionsSaved += 1;
+        counts.waitsForPviSaved += Number(expected.isTimed && row.seconds > 60);
+        counts.testsAfterRecordingsSaved += Number(expected.followsRecording === true);
         counts.samplesChecked += samples.length;
       }
     },
