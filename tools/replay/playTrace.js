@@ -23,7 +23,7 @@ const ACTIONS = {
 
   press(phone, button) {
     if (button === 'stop') return phone.state('recorder').stop();
-    return phone.state('recorder').start(button === 'record' ? 'spot' : button);
+    return phone.state('recorder').start({ record: 'spot', minute: 'timed' }[button] ?? button);
   },
 
   async backup(phone, name) {
@@ -72,7 +72,7 @@ export async function playTrace([first, ...events], folder) {
     }
     await settle();
   }
-  const savesItself = ({ session }) => session?.type === 'recovery' || session?.isMinute;
+  const savesItself = ({ session }) => session?.type === 'recovery' || session?.isTimed;
   while (savesItself(phone.state('recorder'))) await phone.advance(1000);
 
   const answer = { ...(await readNewestSession(phone)), alarmsRaised, restores, imports };
