@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
 import Message, { Pending } from '../components/Message';
@@ -11,48 +11,55 @@ import RecoveryTestList from './recovery/RecoveryTestList';
 import Findings from './trends/Findings';
 import TrendCard from './trends/TrendCard';
 import TrendPickers from './trends/TrendPickers';
-import { useTrendView } from './trends/useTrendView';
+import { useToday, useTrendView } from './trends/useTrendView';
 
 // A choice leaves this as it is until its view has been read.
-const Shown = memo(function Shown({ profileId, navigation, view, onChoose, onChooseTag }) {
+const Shown = memo(function Shown({ profileId, navigation, view, tags, onChoose }) {
   const { kind, dates, reach, tag, measure, count } = view;
   const openDay = (date) => navigation.navigate('History', { filter: { kind, tag, from: date, to: date } });
   const share = () => navigation.navigate('Share', { ...dates, kind, measureKey: measure.key, tag });
   return (
     <>
       <View style={styles.top}>
-        <TrendPickers profileId={profileId} view={view} onChoose={onChoose} onChooseTag={onChooseTag} />
+        <TrendPickers view={view} tags={tags} onChoose={onChoose} />
         <TrendCard view={view} onChooseRange={(range) => onChoose({ range })} onOpenDay={openDay} />
       </View>
-      <Findings view={view} />
+      <Findings profileId={profileId} view={view} />
       {kind === 'recovery' && <RecoveryTestList profileId={profileId} dates={reach} tag={tag} />}
       {count > 0 && <Button kind="quiet" title="Share this range" icon="share-outline" onPress={share} />}
     </>
   );
 });
 
-function Trends({ profileId, navigation }) {
-  const { view, isEmpty, isBusy, choose, chooseTag, ...query } = useTrendView(profileId);
+function Trends({ profileId, today, show, navigation }) {
+  const { view, isEmpty, query, tags, choose } = useTrendView(profileId, today, show);
+  // It has been taken, and is not meant for the next profile or the next day.
+  useEffect(() => {
+    if (show) navigation.setParams({ show: null });
+  }, [show, navigation]);
+
   if (isEmpty) {
     const text = 'Record a session on Live, and see here how your readings go from day to day.';
     return <Message icon="analytics-outline" title="No trends yet" text={text} />;
   }
   if (!view) return <Pending what="your trends" {...query} />;
   return (
-    <View testID="trend-view" aria-busy={isBusy} style={styles.view}>
-      <Shown profileId={profileId} navigation={navigation} view={view} onChoose={choose} onChooseTag={chooseTag} />
+    <View testID="trend-view" aria-busy={!query.data} style={styles.view}>
+      <Shown profileId={profileId} navigation={navigation} view={view} tags={tags} onChoose={choose} />
     </View>
   );
 }
 
-export default function TrendsScreen({ navigation }) {
+/** It opens afresh for each profile and each day. The param `show` is `{ kind, from, to }`. */
+export default function TrendsScreen({ navigation, route }) {
+  const today = useToday();
   const { id, name } = useActiveProfile();
   return (
     <Page belowStatusBar aboveTabs>
       <PageTitle title="Trends" subtitle={name}>
         <DemoButton />
       </PageTitle>
-      <Trends key={id} profileId={id} navigation={navigation} />
+      <Trends key={`${id} ${today}`} profileId={id} today={today} show={route.params?.show} navigation={navigation} />
     </Page>
   );
 }

@@ -27,19 +27,19 @@ export function datesOfRange({ days, lastDate }, today) {
   return { from: days && addDays(to, 1 - days), to };
 }
 
-const endingOn = (days, date, today) => ({ days, lastDate: date < today ? date : null });
+export const rangeEndingOn = (days, date, today) => ({ days, lastDate: date < today ? date : null });
 
 /** The range between two dates, in either order. It is kept between 1970 and today. */
 export function rangeBetween(dates, today) {
   const [from, to] = dates.map((date) => (date < EARLIEST ? EARLIEST : date < today ? date : today)).sort();
-  return endingOn(countDays({ from, to }), to, today);
+  return rangeEndingOn(countDays({ from, to }), to, today);
 }
 
 /** The range before (-1) or after (1), or null where there is none. */
 export function stepRange({ days, lastDate }, direction, today) {
   if (!days || (direction > 0 && !lastDate)) return null;
   const last = addDays(lastDate ?? today, direction * days);
-  return last < EARLIEST ? null : endingOn(days, last, today);
+  return last < EARLIEST ? null : rangeEndingOn(days, last, today);
 }
 
 /**

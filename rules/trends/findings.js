@@ -1,45 +1,48 @@
 import { sortTags } from '../sessions/tags';
-import { measuresOf } from './measures';
-import { clearDifference, comparer } from './statistics';
+import { MEASURE } from './measures';
+import { nearDayComparer } from './nearDays';
+import { criticalT } from './statistics';
 
-/** For each tag, compares the sessions that have it with those that do not. A tag with too few of either is skipped. */
-function compareTagsOn(measure, sessions, limits) {
-  const values = [];
-  const groups = new Map();
-  for (const session of sessions) {
-    const value = measure.valueIn(session, limits);
-    if (value === null) continue;
-    for (const tag of session.tags) {
-      if (!groups.has(tag)) groups.set(tag, []);
-      groups.get(tag).push(values.length);
+/** The chance of a false finding that one look at a range is allowed. It is divided among that look's comparisons. */
+const CHANCE_OF_A_LOOK = 0.05;
+const CHANCE_OUTSIDE_LIKELY = 0.05;
+
+/**
+ * Takes the `days`, `tags` and each measure's `values` of a range's sessions, in time order. Yields each `tag` with each
+ * `measure`, and what `nearDayComparer` gives for them if there are enough occasions.
+ */
+export function* compareTags({ days, tags, values }) {
+  const marks = new Map();
+  tags.forEach((names, place) => {
+    for (const tag of names) {
+      if (!marks.has(tag)) marks.set(tag, new Uint8Array(days.length));
+      marks.get(tag)[place] = 1;
     }
-    values.push(value);
-  }
-  const compare = comparer(values, measure.minSpread);
-  return [...groups].flatMap(([tag, group]) => {
-    const comparison = compare(group);
-    return comparison
-      ? { comparison, tag, measure, withCount: group.length, withoutCount: values.length - group.length }
-      : [];
   });
+  for (const key in values) {
+    const compare = nearDayComparer(days, values[key], MEASURE[key].minSpread);
+    for (const [tag, hasTag] of marks) yield { tag, measure: MEASURE[key], ...compare(hasTag) };
+  }
 }
 
 /**
- * What goes with a tag, in a range as `sumUpRange` gives it. `found` has each clear difference, strongest first. A
- * difference is the mean with the tag minus the mean without it. `unclear` names the other tags. When the range is
- * filtered by one tag, the other tags still count as `tries`, so that filtering cannot create a finding.
+ * `found` has each difference that is too large for chance, strongest first, with its likely range from `low` to `high`.
+ * The other tags were either `compared`, or have `tooFew` occasions. With `onlyTag`, the other tags' comparisons still
+ * count as tried, so that choosing a tag cannot create a finding.
  */
-export function findingsOf({ sessions, kind, limits, tag: onlyTag }) {
-  const tried = measuresOf(kind, limits).flatMap((measure) => compareTagsOn(measure, sessions, limits));
-  const isAsked = (tag) => !onlyTag || tag === onlyTag;
+export function findingsAmong(comparisons, onlyTag) {
+  const tried = comparisons.filter(({ error }) => error);
+  const isAsked = ({ tag }) => !onlyTag || tag === onlyTag;
+  const strengthOf = ({ difference, error }) => Math.abs(difference) / error;
   const found = tried
-    .flatMap(({ comparison, ...subject }) => {
-      const clear = isAsked(subject.tag) && clearDifference(comparison, tried.length);
-      return clear ? { ...subject, ...clear } : [];
-    })
-    .sort((a, b) => b.strength - a.strength);
+    .filter((one) => isAsked(one) && strengthOf(one) > criticalT(CHANCE_OF_A_LOOK / tried.length, one.freedom))
+    .sort((a, b) => strengthOf(b) - strengthOf(a))
+    .map(({ error, freedom, ...finding }) => {
+      const margin = criticalT(CHANCE_OUTSIDE_LIKELY, freedom) * error;
+      return { ...finding, low: finding.difference - margin, high: finding.difference + margin };
+    });
 
-  const unclear = new Set(sessions.flatMap(({ tags }) => tags));
-  for (const { tag } of found) unclear.delete(tag);
-  return { found, tries: tried.length, unclear: sortTags(unclear).filter(isAsked) };
+  const tagsOf = (some) => new Set(some.filter(isAsked).map(({ tag }) => tag));
+  const tagsBeyond = (some, known) => sortTags(tagsOf(some)).filter((tag) => !known.has(tag));
+  return { found, compared: tagsBeyond(tried, tagsOf(found)), tooFew: tagsBeyond(comparisons, tagsOf(tried)) };
 }

@@ -1,12 +1,11 @@
 import { nightMeasures } from '../limits/timeBelow';
 import { PARAMETER, PARAMETERS, formatAverage, roundTo, withUnit } from '../parameters';
-import { formatDrop } from '../recording/recovery';
 import { formatDuration } from '../text/time';
 
 // A measure is one figure of a session that can be followed over time. Beside what a parameter has for its chart:
 //   noun      its name in a sentence
 //   valueIn   a session's value by today's limits, or null
-//   ofDay     how a day's sessions become one value: 'mean' (by `weightOf`), 'min' or 'sum'
+//   ofDay     how a day's sessions become one value: 'avg', 'min' or 'sum'. A parameter's is weighted by samples
 //   minSpread the least spread that a comparison assumes, so that a tiny difference in very steady values is no finding
 //   format    a value as text, without its unit
 
@@ -15,8 +14,7 @@ const average = (key, noun, minSpread) => ({
   noun,
   minSpread,
   valueIn: ({ summary }) => summary[key]?.avg ?? null,
-  ofDay: 'mean',
-  weightOf: ({ summary }) => summary[key].count,
+  ofDay: 'avg',
   format: (value) => formatAverage(PARAMETER[key], value),
 });
 
@@ -67,9 +65,9 @@ const MEASURES = [
     chartSpan: 10,
     minSpread: 1,
     valueIn: ({ recovery }) => recovery?.drop ?? null,
-    ofDay: 'mean',
-    weightOf: () => 1,
-    format: (value) => formatDrop(roundTo(value, 1)),
+    ofDay: 'avg',
+    // After "Recovery drop", a bare "rose 3" would say that the drop had grown.
+    format: (value) => (roundTo(value, 1) < 0 ? `pulse rose ${-roundTo(value, 1)}` : toTenths(value)),
   },
 ].map((measure) => ({ ...measure, axisUnit: (units) => measure.axis?.unit ?? measure.units[units] }));
 
@@ -77,6 +75,9 @@ export const MEASURE = Object.fromEntries(MEASURES.map((measure) => [measure.key
 
 const AVERAGES = PARAMETERS.map(({ key }) => MEASURE[key]);
 const BY_LIMIT = [MEASURE.timeBelow, MEASURE.timesBelow];
+
+/** Wherever nights are summed up, the lowest value and the time below come with the average. */
+export const NIGHT_SUMMARY = [MEASURE.spo2, MEASURE.lowest, MEASURE.timeBelow];
 
 /** `limits` are those in force. */
 export function measuresOf(kind, limits) {

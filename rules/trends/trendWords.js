@@ -1,9 +1,10 @@
+import { nightMeasures } from '../limits/timeBelow';
 import { MISSING, withUnit } from '../parameters';
 import { nounOfKind } from '../sessions/sessionKinds';
 import { isolate } from '../text/textDirection';
-import { formatDate, formatDayAndMonth, formatDuration } from '../text/time';
+import { formatDate, formatDateRange, formatDuration } from '../text/time';
 import { listed, plural } from '../text/wording';
-import { MEASURE, formatMeasure, nameOf, nounOf } from './measures';
+import { MEASURE, NIGHT_SUMMARY, formatMeasure, nameOf, nounOf } from './measures';
 
 /**
  * The size of a difference and the two ends of its likely range, with only as many decimals as the end nearer to zero
@@ -27,61 +28,86 @@ function directionInWords({ difference }, measure) {
 
 const likely = (from, to) => (from === to ? `(likely ${from})` : `(likely ${from} to ${to})`);
 
-/** The three parts of "With Poor sleep, pulse is about 6 higher (likely 4 to 8)". */
-export function findingInParts(finding, limits) {
-  const { tag, measure } = finding;
-  const [size, from, to] = sizesInWords(finding, measure);
-  const subject = `With ${isolate(tag)}, ${nounOf(measure, limits)} is`;
-  return [subject, `about ${size} ${directionInWords(finding, measure)}`, likely(from, to)];
+/** A difference between two percentages is not itself one. */
+function withUnitOfDifference(size, measure, units) {
+  if (measure.units[units] !== '%') return withUnit(size, measure, units).trim();
+  return `${size} percentage ${size === '1' ? 'point' : 'points'}`;
 }
 
-export const describeFinding = (finding, limits) => findingInParts(finding, limits).join(' ');
+/** The three parts of "With Poor sleep, pulse is about 6 bpm higher (likely 4 to 8)". */
+export function findingInParts(finding, limits, units) {
+  const { tag, measure } = finding;
+  const [size, from, to] = sizesInWords(finding, measure);
+  const difference = `about ${withUnitOfDifference(size, measure, units)} ${directionInWords(finding, measure)}`;
+  return [`With ${isolate(tag)}, ${nounOf(measure, limits)} is`, difference, likely(from, to)];
+}
 
-export const describeCounts = ({ withCount, withoutCount }, kind) =>
-  `${plural(withCount, nounOfKind(kind))} with it, ${withoutCount} without`;
+export const describeFinding = (finding, limits, units) => findingInParts(finding, limits, units).join(' ');
 
-export const describeUnclear = (tags) =>
-  tags.length > 0 ? `No clear difference yet with ${listed(tags.map(isolate), 'or')}.` : null;
+export const describeCounts = ({ count, occasions }, kind) =>
+  `${plural(count, nounOfKind(kind))} on ${plural(occasions, 'occasion')}`;
 
-const OF_DAY = { mean: 'Each day’s average', min: 'Each day’s lowest', sum: 'Each day’s total' };
+/** The tags without a finding, as a sentence for each of their two groups that has any. */
+export const describeOtherTags = ({ compared, tooFew }) =>
+  [
+    ['Compared, with no finding', compared],
+    ['Too few occasions to compare', tooFew],
+  ].flatMap(([words, tags]) => (tags.length > 0 ? `${words}: ${listed(tags.map(isolate))}.` : []));
+
+const OF_DAY = { avg: 'Each day’s average', min: 'Each day’s lowest', sum: 'Each day’s total' };
 
 /** What a point of a trend's chart stands for. */
 export const describeDaily = ({ ofDay, axis }) => OF_DAY[ofDay] + (axis ? `, in ${axis.name}` : '');
 
-/** A trend beside the range before it. Null if there is nothing to set it beside. */
-export function describeChange({ change }, measure, units) {
-  if (!change) return null;
-  const before = change.days === 1 ? 'the day before' : `the ${change.days} days before`;
-  if (!change.hasEnough) return 'No clear change: too few days to compare';
-  if (!change.clear) return `No clear change from ${before}`;
-  const [size, from, to] = sizesInWords(change.clear, measure);
-  // A difference between two percentages is not itself one.
-  const amount = measure.units[units] === '%' ? size : withUnit(size, measure, units).trim();
-  return `About ${amount} ${directionInWords(change.clear, measure)} than ${before} ${likely(from, to)}`;
+/** As "61.0 in the 7 days before", to stand beside the range's own average. Null if those days have no data. */
+export function describeBefore({ before }, measure) {
+  if (!before) return null;
+  return `${measure.format(before.avg)} ${before.days === 1 ? 'on the day' : `in the ${before.days} days`} before`;
 }
+
+/** A measure's average with the range's tag and without it, each as `{ label, text, count }`. Empty if it has no tag. */
+export function tagFigures({ kind, tag, trends }, measure, units) {
+  const figure = (label, { figures, count }) => ({
+    label,
+    text: figures ? formatMeasure(measure, figures.avg, units) : MISSING,
+    count: plural(count, nounOfKind(kind)),
+  });
+  const trend = trends[measure.key];
+  return tag ? [figure(`With ${isolate(tag)}`, trend), figure('Without', trend.without)] : [];
+}
+
+/** The same as text, or null. */
+export const describeTagFigures = (range, measure, units) =>
+  tagFigures(range, measure, units)
+    .map(({ label, text, count }) => `${label}: ${text} (${count}).`)
+    .join(' ') || null;
 
 /** What sums up the nights of a range, or of one `day` in it, each as `{ key, label, text }`. */
-export function nightFigures({ trends, limits }, units, day) {
-  const parts = [
-    [MEASURE.spo2, 'avg', 'Average SpO2'],
-    [MEASURE.lowest, 'min', 'Lowest SpO2'],
-    [MEASURE.timeBelow, 'avg'],
-  ];
-  return parts.flatMap(([measure, figure, label]) => {
-    const trend = trends[measure.key];
-    if (!trend?.figures) return [];
-    const value = day == null ? trend.figures[figure] : trend.days.find((one) => one.day === day)?.value;
+export const nightFigures = ({ trends, limits }, units, day) =>
+  NIGHT_SUMMARY.filter(({ key }) => trends[key]?.figures).map((measure) => {
+    const { figures, days } = trends[measure.key];
+    const ofRange = measure === MEASURE.lowest ? figures.min : figures.avg;
+    const value = day == null ? ofRange : days.find((one) => one.day === day)?.value;
     const text = value === undefined ? MISSING : formatMeasure(measure, value, units);
-    const each = day == null && !label ? ' a night' : '';
-    return { key: measure.key, label: label ?? nameOf(measure, limits), text: text + each };
+    return {
+      key: measure.key,
+      label: measure === MEASURE.spo2 ? 'Average SpO2' : nameOf(measure, limits),
+      text: day == null && measure === MEASURE.timeBelow ? `${text} a night` : text,
+    };
   });
+
+/** For a part of a night. Null if the night has only one. */
+export function describeWholeNight(night, limits) {
+  if (!(night?.parts.length > 1)) return null;
+  const { lowest, timeBelow } = nightMeasures(night, limits);
+  const figures = [
+    formatDuration(night.seconds),
+    lowest !== null && `lowest SpO2 ${lowest}%`,
+    timeBelow !== null && `${formatDuration(timeBelow)} below ${limits.spo2.low}%`,
+  ];
+  return `The whole night, in ${night.parts.length} parts: ${figures.filter(Boolean).join(', ')}.`;
 }
 
-/** As "Dec 8, 2026 – Jan 6, 2027", with the year once if it is the same. */
-export function datesInWords({ from, to }) {
-  const last = formatDate(Date.parse(to));
-  if (!from) return `Up to ${last}`;
-  if (from === to) return last;
-  const format = from.slice(0, 4) === to.slice(0, 4) ? formatDayAndMonth : formatDate;
-  return `${format(Date.parse(from))} – ${last}`;
-}
+/** As "Dec 8, 2026 – Jan 6, 2027". */
+export const datesInWords = ({ from, to }) =>
+  from ? formatDateRange([Date.parse(from)], [Date.parse(to)]) : `Up to ${formatDate(Date.parse(to))}`;

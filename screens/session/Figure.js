@@ -1,27 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import { SPACE } from '../../theme/spacing';
 
 const NUMBER = /(\d[\d.]*)/;
 
 /** A `value` in words, such as "12 min 5 s", with its numbers large and its units small. Its children go below. */
-export default function Figure({ label, value, variant = 'tile', children, ...props }) {
+export default function Figure({ label, value, mark, variant = 'tile', labelVariant = 'label', children, ...props }) {
   return (
     <View {...props}>
       <View accessible>
-        <Text variant="label" tone="label">
+        <Text variant={labelVariant} tone="label">
           {label}
+          {mark && <Text variant={labelVariant} bold tone="alarm">{` ${mark}`}</Text>}
         </Text>
-        <Text variant={variant}>
-          {value.split(NUMBER).map((part, place) =>
-            place % 2 === 1 ? (
-              part
-            ) : (
-              <Text key={place} variant="label" tone="label">
-                {part}
-              </Text>
-            ),
-          )}
+        <Text variant={variant} tone={mark && 'alarm'}>
+          {value.split(NUMBER).map((part, place) => (place % 2 === 1 ? part : <Hint key={place}>{part}</Hint>))}
         </Text>
       </View>
       {children}

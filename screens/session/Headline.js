@@ -1,79 +1,88 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../components/Field';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import { useCardWidth } from '../../components/useCardWidth';
 import { nightMeasures } from '../../rules/limits/timeBelow';
 import { PARAMETERS, formatAverage, withUnit } from '../../rules/parameters';
-import { MEASURE, formatMeasure } from '../../rules/trends/measures';
+import { formatDuration } from '../../rules/text/time';
+import { MEASURE, formatMeasure, nameOf } from '../../rules/trends/measures';
 import { describeRemark } from '../../rules/trends/usualRange';
 import { useLimits, useUnits } from '../hooks/selections';
+import WhyNoTimeBelow from '../trends/WhyNoTimeBelow';
 import Figure, { FigureRow } from './Figure';
 import Usual from './Usual';
 
-export const LEADING = { spo2: 'SpO2', pr: 'Pulse' };
+export const LEADING = { spo2: MEASURE.spo2, pr: MEASURE.pr };
 
 // What two large figures take: so much for each character of a number, and so much for their units and the gap.
 const LARGE = { character: 27, rest: 64 };
 
 /** SpO2 and pulse, each on the band of what is usual, and as large as there is room for. */
-function LeadingAverages({ session: { summary }, usual }) {
+function LeadingAverages({ session: { summary }, usual, marks }) {
   const units = useUnits();
   const numbers = Object.keys(LEADING).map((key) => formatAverage(MEASURE[key], summary[key]?.avg));
   const fitsLarge = numbers.join('').length * LARGE.character + LARGE.rest <= useCardWidth();
   return (
     <FigureRow>
-      {Object.entries(LEADING).map(([key, label], place) => (
+      {Object.entries(LEADING).map(([key, { label }], place) => (
         <Figure
           key={key}
           testID={`usual-${key}`}
           label={label}
+          mark={marks[key]}
           value={summary[key] ? withUnit(numbers[place], MEASURE[key], units) : numbers[place]}
           variant={fitsLarge ? 'result' : 'tile'}
           style={styles.share}
         >
-          <Usual measureKey={key} usual={usual} />
+          <Usual measureKey={key} usual={usual} inline={false} />
         </Figure>
       ))}
     </FigureRow>
   );
 }
 
-/** Time below, times below and the lowest value, each beside what is usual. */
-function NightFigures({ session, usual }) {
+/** A whole night's time below, times below and lowest value, each beside what is usual. */
+function NightFigures({ night, usual }) {
   const units = useUnits();
-  const limits = useLimits(session.profileId);
-  const values = nightMeasures(session, limits);
-  const labels = { timeBelow: `Below ${limits.spo2?.low}%`, timesBelow: 'Times', lowest: 'Lowest' };
+  const limits = useLimits(night.profileId);
+  const values = nightMeasures(night, limits);
+  const keys = ['timeBelow', 'timesBelow', 'lowest'].filter((key) => values[key] !== null);
   return (
-    <FigureRow>
-      {Object.keys(labels)
-        .filter((key) => values[key] !== null)
-        .map((key) => (
+    <>
+      {night.parts?.length > 1 && (
+        <Text variant="label" bold>
+          {`The whole night: ${formatDuration(night.seconds)}, in ${night.parts.length} parts`}
+        </Text>
+      )}
+      <FigureRow style={styles.night}>
+        {keys.map((key) => (
           <Figure
             key={key}
             testID={`usual-${key}`}
-            label={labels[key]}
+            label={nameOf(MEASURE[key], limits)}
+            labelVariant="caption"
             value={formatMeasure(MEASURE[key], values[key], units)}
-            style={styles.share}
           >
-            <Usual measureKey={key} usual={usual} isNight />
+            <Usual measureKey={key} usual={usual} />
           </Figure>
         ))}
-    </FigureRow>
+      </FigureRow>
+      <WhyNoTimeBelow limits={limits} />
+    </>
   );
 }
 
-function SmallAverages({ session: { summary }, parameters }) {
+function SmallAverages({ session: { summary }, parameters, marks }) {
   const units = useUnits();
   return (
     <FigureRow style={styles.small}>
       {parameters.map(({ key, label }) => (
-        <Text key={key} testID={`usual-${key}`} variant="label" tone="label">
-          {`${LEADING[key] ?? label} `}
-          <Text variant="label" bold>
-            {formatMeasure(MEASURE[key], summary[key].avg, units)}
+        <Hint key={key} testID={`usual-${key}`}>
+          {`${label} `}
+          <Text variant="label" bold tone={marks[key] && 'alarm'}>
+            {`${formatMeasure(MEASURE[key], summary[key].avg, units)} ${marks[key] ?? ''}`.trim()}
           </Text>
-        </Text>
+        </Hint>
       ))}
     </FigureRow>
   );
@@ -81,9 +90,11 @@ function SmallAverages({ session: { summary }, parameters }) {
 
 /**
  * The main figures of a session that is not a test. `comparison` is what `useUsual` gives for it. A night that stands
- * `overCharts` leaves its averages to them.
+ * `overCharts` leaves its averages to them. `marks` has a word for each average that is outside a limit.
  */
-export default function Headline({ session, comparison: { usual, note, error }, overCharts, style }) {
+export default function Headline({ session: part, comparison, marks = {}, overCharts, style }) {
+  const { usual, night, note, error } = comparison;
+  const session = night ?? part;
   const isNight = session.kind === 'night' && Boolean(session.summary.spo2);
   const isSmall = ({ key }) => (isNight ? !overCharts : !LEADING[key]);
   const small = PARAMETERS.filter((parameter) => session.summary[parameter.key] && isSmall(parameter));
@@ -93,13 +104,17 @@ export default function Headline({ session, comparison: { usual, note, error }, 
 
   return (
     <View testID="session-headline" style={[styles.column, style]}>
-      {isNight ? <NightFigures session={session} usual={usual} /> : <LeadingAverages session={session} usual={usual} />}
+      {isNight ? (
+        <NightFigures night={session} usual={usual} />
+      ) : (
+        <LeadingAverages session={session} usual={usual} marks={marks} />
+      )}
       {remarks.length > 0 && (
         <Text variant="label" bold>
           {remarks.join(' ')}
         </Text>
       )}
-      {small.length > 0 && <SmallAverages session={session} parameters={small} />}
+      {small.length > 0 && <SmallAverages session={session} parameters={small} marks={marks} />}
       {note && !isNight && (
         <Text variant="caption" tone="label">
           {`${note}.`}
@@ -113,5 +128,6 @@ export default function Headline({ session, comparison: { usual, note, error }, 
 const styles = StyleSheet.create({
   column: { gap: 8 },
   share: { flexGrow: 1 },
+  night: { columnGap: 6 },
   small: { justifyContent: 'flex-start', columnGap: 12, rowGap: 2 },
 });

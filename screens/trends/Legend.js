@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import { passableLimits } from '../../rules/charts/valueScale';
 import { formatValue } from '../../rules/parameters';
 import { listed, plural } from '../../rules/text/wording';
 import { formatMeasure, limitOf } from '../../rules/trends/measures';
 import { describeDaily } from '../../rules/trends/trendWords';
-import { describeNeeds, formatBand } from '../../rules/trends/usualRange';
+import { describeNeeds } from '../../rules/trends/usualRange';
 import { SPACE } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
 import { useUnits } from '../hooks/selections';
@@ -24,10 +24,11 @@ function Key({ text, tone = 'accent', d = 'M2 10H26', ...pen }) {
 }
 
 /** Names what the chart draws, and only that. */
-export default function Legend({ view: { kind, measure, limits, trends }, usual }) {
+export default function Legend({ view: { kind, measure, limits, trends, usual } }) {
   const units = useUnits();
   const { days, weekly, dayCount, figures } = trends[measure.key];
   const drawnLimits = passableLimits(measure, limitOf(measure, limits)).map(({ value }) => formatValue(measure, value));
+  const band = usual?.band && [usual.band.low, usual.band.high].map(measure.format);
   const daily = describeDaily(measure);
   const [least, most] = [measure.format(figures.min), formatMeasure(measure, figures.max, units)];
   const notes = [
@@ -47,9 +48,7 @@ export default function Legend({ view: { kind, measure, limits, trends }, usual 
       ) : (
         <Key text={daily} d="M14 10h0.01" strokeWidth={7} strokeLinecap="round" />
       )}
-      {usual?.band && (
-        <Key text={`Your usual range, ${formatBand(measure, usual.band)}`} strokeWidth={16} strokeOpacity={0.15} />
-      )}
+      {band && <Key text={`Your usual range, ${band.join(' to ')}`} strokeWidth={16} strokeOpacity={0.15} />}
       {drawnLimits.length > 0 && (
         <Key
           text={`Your ${drawnLimits.length > 1 ? 'limits' : 'limit'}, ${listed(drawnLimits)}`}
@@ -57,9 +56,7 @@ export default function Legend({ view: { kind, measure, limits, trends }, usual 
           strokeDasharray="5 4"
         />
       )}
-      <Text variant="label" tone="label">
-        {notes.filter(Boolean).join(' ')}
-      </Text>
+      <Hint>{notes.filter(Boolean).join(' ')}</Hint>
     </View>
   );
 }

@@ -1,71 +1,71 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import TrendChart from '../../components/charts/TrendChart';
 import Choices from '../../components/Choices';
 import Icon from '../../components/Icon';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import { pluralOfKind } from '../../rules/sessions/sessionKinds';
 import { isolate } from '../../rules/text/textDirection';
-import { RANGES } from '../../rules/trends/dateRanges';
+import { RANGES, rangeEndingOn } from '../../rules/trends/dateRanges';
 import { limitOf } from '../../rules/trends/measures';
-import { usualRange } from '../../rules/trends/usualRange';
+import { nightFigures, tagFigures } from '../../rules/trends/trendWords';
 import { SPACE } from '../../theme/spacing';
-import NightFigures from './NightFigures';
+import { useUnits } from '../hooks/selections';
+import RangeFigures from './RangeFigures';
 import RangeStepper from './RangeStepper';
 import TrendHeadline from './TrendHeadline';
+import WhyNoTimeBelow from './WhyNoTimeBelow';
 
-/** The title and text for a range with no value, naming the reason. */
+/** The title for a range with no value, and the reason if it is not plain. */
 function describeEmpty({ kind, tag, count, measure }) {
   const sessions = pluralOfKind(kind);
-  if (count > 0) {
-    const lacking = measure.confidence ? `${measure.label} with high confidence` : measure.label;
-    return [`No ${measure.label} in this range`, `None of these ${sessions} has ${lacking}.`];
-  }
-  const text = tag
-    ? `None is tagged ${isolate(tag)}. Pick another tag or range.`
-    : 'Go to an earlier range, or pick a longer one.';
-  return [`No ${sessions} in this range`, text];
+  if (count === 0) return [`No ${sessions} in this range`, tag && `None is tagged ${isolate(tag)}.`];
+  const lacking = measure.confidence ? `${measure.label} with high confidence` : measure.label;
+  return [`No ${measure.label} in this range`, `None of these ${sessions} has ${lacking}.`];
 }
 
-function Empty({ view }) {
-  const [title, text] = describeEmpty(view);
+function Empty({ view, onChooseRange }) {
+  const { range, latestDate, today } = view;
+  const [title, reason] = describeEmpty(view);
+  const showLatest = () => onChooseRange(rangeEndingOn(range.days, latestDate, today));
   return (
     <View style={styles.empty}>
       <Icon name="analytics-outline" size={48} />
       <Text variant="section" heading={2} center>
         {title}
       </Text>
-      <Text tone="label" center>
-        {text}
-      </Text>
+      {reason && <Hint center>{reason}</Hint>}
+      {latestDate && <Button title="Show the latest" onPress={showLatest} />}
     </View>
   );
 }
 
 function Plot({ view, trend, onOpenDay }) {
-  const { measure, limits, recent, kind } = view;
+  const { measure, limits, usual, kind } = view;
+  const units = useUnits();
   const [day, setDay] = useState(null);
-  const usual = useMemo(
-    () => (kind === 'recovery' ? null : usualRange(recent, measure, limits)),
-    [kind, recent, measure, limits],
-  );
   const limit = limitOf(measure, limits);
+  // The headline has the average of the nights' lowest values, which is not the lowest of all.
+  const isNews = ({ key }) => key !== measure.key || key === 'lowest';
   return (
     <>
-      <TrendHeadline view={view} usual={usual} day={day} onOpenDay={onOpenDay} onCloseDay={() => setDay(null)} />
+      <TrendHeadline view={view} day={day} onOpenDay={onOpenDay} onCloseDay={() => setDay(null)} />
       {measure.axis && (
         <Text variant="caption" tone="label" aria-hidden>
           {measure.axis.name}
         </Text>
       )}
       <TrendChart trend={trend} measure={measure} limit={limit} band={usual?.band} selected={day} onSelect={setDay} />
-      {kind === 'night' && <NightFigures view={view} day={day} />}
+      <RangeFigures testID="tag-figures" figures={tagFigures(view, measure, units)} />
+      {kind === 'night' && <RangeFigures figures={nightFigures(view, units, day).filter(isNews)} />}
+      {kind === 'night' && <WhyNoTimeBelow limits={limits} center />}
     </>
   );
 }
 
-/** The range, and the measure in view over it. */
+/** The range, and the measure in view over it. The four named ranges end today, so an earlier one is none of them. */
 export default function TrendCard({ view, onChooseRange, onOpenDay }) {
   const { kind, dates, tag, range, measure, trends } = view;
   const trend = trends[measure.key];
@@ -76,7 +76,7 @@ export default function TrendCard({ view, onChooseRange, onOpenDay }) {
           strip
           label="Range"
           options={RANGES}
-          value={range.days}
+          value={range.lastDate ? undefined : range.days}
           onChange={(days) => onChooseRange({ days, lastDate: null })}
         />
         <RangeStepper view={view} onChoose={onChooseRange} />
@@ -89,7 +89,7 @@ export default function TrendCard({ view, onChooseRange, onOpenDay }) {
           onOpenDay={onOpenDay}
         />
       ) : (
-        <Empty view={view} />
+        <Empty view={view} onChooseRange={onChooseRange} />
       )}
     </Card>
   );

@@ -1,32 +1,17 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { useChoose } from '../../components/Dialog';
-import Icon from '../../components/Icon';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { dateInWords } from '../../rules/text/dateWords';
+import { capitalised } from '../../rules/text/wording';
 import { dateOfDay } from '../../rules/trends/dateRanges';
 import { nameOf } from '../../rules/trends/measures';
-import { describeChange } from '../../rules/trends/trendWords';
+import { describeBefore } from '../../rules/trends/trendWords';
 import { TOUCH } from '../../theme/spacing';
 import { useUnits } from '../hooks/selections';
 import Legend from './Legend';
-
-/** One line that sets the range beside the one before. */
-function Change({ trend, measure }) {
-  const words = describeChange(trend, measure, useUnits());
-  const clear = trend.change?.clear;
-  if (!words) return null;
-  return (
-    <Row testID="trend-change">
-      {clear && <Icon name={clear.difference > 0 ? 'trending-up' : 'trending-down'} />}
-      <Text variant="label" tone={clear ? 'value' : 'label'}>
-        {words}
-      </Text>
-    </Row>
-  );
-}
 
 function Value({ measure, value }) {
   const unit = measure.units[useUnits()];
@@ -38,16 +23,26 @@ function Value({ measure, value }) {
   );
 }
 
+/** The range's average, beside that of the range before. */
+function Average({ trend, measure, limits, onLayout }) {
+  const before = describeBefore(trend, measure);
+  return (
+    <View accessible testID="trend-figure" onLayout={onLayout}>
+      <Hint>{`${nameOf(measure, limits)}, average`}</Hint>
+      <Value measure={measure} value={trend.figures.avg} />
+      {before && <Text variant="label">{capitalised(before)}</Text>}
+    </View>
+  );
+}
+
 /** The day that was touched. One with data leads to its sessions. */
 function Day({ day, trend, measure, onOpen }) {
   const date = dateOfDay(day);
   const point = trend.days.find((one) => one.day === day);
   if (!point) {
     return (
-      <View accessible testID="trend-day" style={styles.day}>
-        <Text variant="label" tone="label">
-          {dateInWords(date)}
-        </Text>
+      <View accessible testID="trend-day">
+        <Hint>{dateInWords(date)}</Hint>
         <Text variant="tile" tone="dim">
           No data
         </Text>
@@ -55,37 +50,29 @@ function Day({ day, trend, measure, onOpen }) {
     );
   }
   return (
-    <Touchable
-      testID="trend-day"
-      accessibilityHint="Lists its sessions"
-      style={styles.day}
-      onPress={() => onOpen(date)}
-    >
+    <Touchable testID="trend-day" accessibilityHint="Lists its sessions" onPress={() => onOpen(date)}>
       <Text variant="label" bold tone="accent">{`${dateInWords(date)} ›`}</Text>
       <Value measure={measure} value={point.value} />
     </Touchable>
   );
 }
 
-/** The range's average and its change. A `day` lies over them, so that touching the plot does not move it. */
-export default function TrendHeadline({ view, usual, day, onOpenDay, onCloseDay }) {
+/** A `day` takes the average's place and keeps its height, so that touching the plot does not move it. */
+export default function TrendHeadline({ view, day, onOpenDay, onCloseDay }) {
   const { measure, limits, trends } = view;
   const show = useChoose();
-  const trend = trends[measure.key];
+  const [height, setHeight] = useState(0);
+  const shown = { trend: trends[measure.key], measure };
   const hasDay = day !== null;
-  const explain = () =>
-    show({ title: 'About this chart', no: 'Close', body: () => <Legend view={view} usual={usual} /> });
+  const explain = () => show({ title: 'About this chart', no: 'Close', body: () => <Legend view={view} /> });
 
   return (
-    <View>
-      <View aria-hidden={hasDay} style={hasDay && styles.hidden}>
-        <View accessible testID="trend-figure" style={styles.figure}>
-          <Text variant="label" tone="label">{`${nameOf(measure, limits)}, average`}</Text>
-          <Value measure={measure} value={trend.figures.avg} />
-        </View>
-        <Change trend={trend} measure={measure} />
-      </View>
-      {hasDay && <Day day={day} trend={trend} measure={measure} onOpen={onOpenDay} />}
+    <View style={[styles.headline, hasDay && { minHeight: height }]}>
+      {hasDay ? (
+        <Day {...shown} day={day} onOpen={onOpenDay} />
+      ) : (
+        <Average {...shown} limits={limits} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />
+      )}
       <IconButton
         icon={hasDay ? 'close-circle-outline' : 'information-circle-outline'}
         label={hasDay ? 'Show the whole range' : 'About this chart'}
@@ -97,8 +84,6 @@ export default function TrendHeadline({ view, usual, day, onOpenDay, onCloseDay 
 }
 
 const styles = StyleSheet.create({
-  figure: { marginEnd: TOUCH },
-  day: { position: 'absolute', top: 0, start: 0, end: TOUCH },
+  headline: { paddingEnd: TOUCH },
   corner: { position: 'absolute', top: 0, end: 0 },
-  hidden: { opacity: 0 },
 });

@@ -3,7 +3,6 @@ import Chip, { Chips } from '../../components/Chip';
 import { useChoose } from '../../components/Dialog';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 import { fullNameOf, measuresOf } from '../../rules/trends/measures';
-import { useTags } from '../tags/useTags';
 
 const ANY_TAG = { key: null, label: 'Any tag' };
 
@@ -19,9 +18,8 @@ function Picker({ title, options, chosen, onChoose, ...chip }) {
 }
 
 /** The kind and the measure in view, and the tag that they are narrowed to. */
-export default function TrendPickers({ profileId, view, onChoose, onChooseTag }) {
+export default function TrendPickers({ view, tags, onChoose }) {
   const { kinds, kind, measure, limits, tag, count } = view;
-  const { tags } = useTags(profileId);
   const isOffered = (one) => count === 0 || one === measure || view.measures.includes(one);
   const measures = measuresOf(kind, limits).filter(isOffered);
 
@@ -52,7 +50,7 @@ export default function TrendPickers({ profileId, view, onChoose, onChooseTag })
           on={Boolean(tag)}
           options={[ANY_TAG, ...tags.map((name) => ({ key: name, label: name }))]}
           chosen={tag}
-          onChoose={onChooseTag}
+          onChoose={(name) => onChoose({ tag: name })}
         />
       </View>
     </Chips>

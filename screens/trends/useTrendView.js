@@ -1,16 +1,17 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { datesOfRange, queryDatesOf } from '../../rules/trends/dateRanges';
-import { measuresOf } from '../../rules/trends/measures';
+import { useCallback, useEffect, useState } from 'react';
+import { datesOfRange, rangeBetween } from '../../rules/trends/dateRanges';
+import { NIGHT_SUMMARY, measuresOf } from '../../rules/trends/measures';
 import { useStores } from '../../state/storesContext';
 import { useLimits } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
 import { useEffectInView } from '../hooks/useEffectInView';
 import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';
+import { useTags, withKnownTag } from '../tags/useTags';
 
-const AT_FIRST = { range: { days: 7, lastDate: null } };
+const DAYS_AT_FIRST = 7;
 
-function useToday() {
+export function useToday() {
   const { today, atMidnight } = useStores().trends;
   const [date, setDate] = useState(today);
   useEffectInView(() => {
@@ -25,59 +26,63 @@ function useToday() {
   return date;
 }
 
-/**
- * What Trends shows of one profile. The `view` is the range as the trends store sums it up, with the `measure` in view,
- * the `recent` sessions behind its usual range, and what was chosen. It stays until the next is read, so that the page
- * does not jump. `choose` takes a `kind`, `measureKey` or `range`.
- */
-export function useTrendView(profileId) {
-  const { readOpening, readTrends, readRecent, saveChoice, saveTag } = useStores().trends;
-  const attempt = useAttempt();
-  const today = useToday();
-  const limits = useLimits(profileId);
-  const [changes, setChanges] = useState({});
-  const { measureKey: chosenKey, ...chosen } = changes;
+/** What has not been `chosen` since Trends opened is as the profile left it, but ending today and with no tag. */
+async function readView(trends, profileId, chosen, { today, limits }) {
+  const { kinds, choice } = await trends.readOpening(profileId);
+  if (kinds.length === 0) return { kinds };
+  const { days = DAYS_AT_FIRST } = choice.range ?? {};
+  const { kind: wanted, measureKey, range, tag } = { ...choice, range: { days, lastDate: null }, ...chosen };
+  const kind = kinds.includes(wanted) ? wanted : kinds[0];
+  const measures = measuresOf(kind, limits);
+  const measure = measures.find(({ key }) => key === measureKey) ?? measures[0];
 
-  // The tag is always read back, since it can be renamed or removed elsewhere.
-  const query = useQuery(JSON.stringify([chosen, today, limits]), async () => {
-    const { kinds, choice } = await readOpening(profileId);
-    if (kinds.length === 0) return { kinds };
-    const { kind: wanted, measureKey, range, tag } = { ...AT_FIRST, ...choice, ...chosen };
-    const kind = kinds.includes(wanted) ? wanted : kinds[0];
-    const dates = datesOfRange(range, today);
-    const [summed, recent] = await Promise.all([
-      readTrends(profileId, { kind, tag, ...dates }),
-      readRecent(profileId, kind, dates.to),
-    ]);
-    return { ...summed, kinds, measureKey, range, recent, today, reach: queryDatesOf(dates, today) };
-  });
+  const filter = { kind, tag, ...datesOfRange(range, today) };
+  const isShown = (one) => one === measure || (kind === 'night' && NIGHT_SUMMARY.includes(one));
+  const [summed, usual] = await Promise.all([
+    trends.readTrends(profileId, filter, isShown),
+    trends.readUsualRange(profileId, filter, measure),
+  ]);
+  const latestDate = summed.trends[measure.key].figures
+    ? null
+    : await trends.readLatestDate(profileId, filter, measure);
+  return { ...summed, kinds, measure, range, usual, latestDate, today, reach: trends.reach(filter) };
+}
+
+/**
+ * What Trends shows of one profile. The `view` is the range as the trends store sums it up, with the `measure` in view
+ * and its `usual` range. It stays until the next is read, so that the page does not jump. `choose` takes a `kind`,
+ * `measureKey`, `range` or `tag`. Another screen can ask it to `show` a kind between two dates.
+ */
+export function useTrendView(profileId, today, show) {
+  const { trends } = useStores();
+  const attempt = useAttempt();
+  const limits = useLimits(profileId);
+  const knownTags = useTags(profileId);
+  const [{ shown, ...changes }, setChanges] = useState({});
+  if (show && show !== shown) {
+    setChanges({ shown: show, kind: show.kind, measureKey: null, range: rangeBetween([show.from, show.to], today) });
+  }
+
+  const chosen = withKnownTag(changes, knownTags);
+  const query = useQuery(JSON.stringify([chosen, limits]), () =>
+    readView(trends, profileId, chosen, { today, limits }),
+  );
   const read = useLatest(query.data);
 
-  const view = useMemo(() => {
-    if (!read?.kind) return null;
-    const measures = measuresOf(read.kind, read.limits);
-    return { ...read, measure: measures.find(({ key }) => key === (chosenKey ?? read.measureKey)) ?? measures[0] };
-  }, [read, chosenKey]);
-
   // It is stored once it is on screen, so that the write holds up no read.
-  const toStore =
-    view && Object.keys(changes).length > 0 && query.data === read
-      ? JSON.stringify({ kind: view.kind, measureKey: view.measure.key, range: view.range })
-      : null;
+  const { kind, measure, range } = query.data ?? {};
+  const [days, isChanged] = [range?.days, Object.keys(changes).length > 0];
   useEffect(() => {
-    if (toStore) attempt('Could not remember this view', () => saveChoice(profileId, JSON.parse(toStore)));
-  }, [attempt, saveChoice, profileId, toStore]);
+    if (!kind || !isChanged) return;
+    const choice = { kind, measureKey: measure.key, range: { days } };
+    attempt('Could not remember this view', () => trends.saveChoice(profileId, choice));
+  }, [attempt, trends, profileId, isChanged, kind, measure, days]);
 
   return {
-    view: query.error ? null : view,
+    view: !query.error && read?.kind ? read : null,
     isEmpty: !query.error && read?.kinds.length === 0,
-    isBusy: !query.data,
-    error: query.error,
-    retry: query.retry,
+    query,
+    tags: knownTags.tags,
     choose: useCallback((change) => setChanges((before) => ({ ...before, ...change })), []),
-    chooseTag: useCallback(
-      (tag) => attempt('Could not filter by that tag', () => saveTag(profileId, tag)),
-      [attempt, saveTag, profileId],
-    ),
   };
 }

@@ -1,52 +1,55 @@
 import { StyleSheet, View } from 'react-native';
 import Text from '../../components/Text';
 import { formatMeasure } from '../../rules/trends/measures';
-import { formatBand } from '../../rules/trends/usualRange';
 import { useColors } from '../../theme/useColors';
 
 const DOT = 14;
-const TRACK = 8;
+const BAND = 8;
 
-/** The band lies in the middle. A value far outside it makes it narrower, so that the dot stays on the track. */
-function placesOf(value, { low, high }, minSpread) {
-  const middle = (low + high) / 2;
-  const reach = Math.max(high - low, Math.abs(value - middle), 4 * minSpread);
-  const percent = (length) => `${(50 * length) / reach}%`;
-  return { band: percent(high - low), dot: percent(reach + value - middle) };
-}
+const caption = (words) => (
+  <Text variant="barCaption" tone="label" center>
+    {words}
+  </Text>
+);
 
-/** A session's value as a dot on its usual range. The picture gives no verdict: one ordinary value in five lies outside. */
-export default function UsualBand({ measure, value, band, compact }) {
-  const { divider, accent, value: ink, solidCard } = useColors();
-  if (!band) return null;
-  const places = placesOf(value, band, measure.minSpread);
-  const range = formatBand(measure, band);
+/**
+ * The usual range as a band between its two numbers, and a session's value as a dot. A value outside the range lies
+ * beyond the number that it has passed. `inline`, it all takes one line.
+ */
+export default function UsualBand({ measure, value, band: { low, high }, remark, inline }) {
+  const { accent, value: ink, solidCard } = useColors();
+  const [from, to] = [low, high].map(measure.format);
+  const dot = <View style={[styles.dot, { backgroundColor: ink, borderColor: solidCard }]} />;
   return (
     <View
       accessible
       role="img"
-      aria-label={`${measure.name} ${formatMeasure(measure, value, 'spoken')}. Your usual range is ${range}.`}
+      aria-label={`${measure.name} ${formatMeasure(measure, value, 'spoken')}. Your usual range is ${from} to ${to}.`}
       testID={`band-${measure.key}`}
       style={styles.whole}
     >
-      <View style={styles.picture}>
-        <View style={[styles.track, { backgroundColor: divider }]} />
-        <View style={[styles.band, { width: places.band, backgroundColor: accent }]} />
-        <View style={[styles.dot, { start: places.dot, backgroundColor: ink, borderColor: solidCard }]} />
+      <View style={styles.line}>
+        {inline && caption('Usual')}
+        {remark === 'below' && dot}
+        {caption(from)}
+        <View style={styles.track}>
+          <View style={[styles.band, { backgroundColor: accent }]} />
+          {!remark && <View style={{ flexGrow: value - low }} />}
+          {!remark && dot}
+          {!remark && <View style={{ flexGrow: high - value }} />}
+        </View>
+        {caption(to)}
+        {remark === 'above' && dot}
       </View>
-      {!compact && (
-        <Text variant="caption" tone="label" center>
-          {`Usual ${range}`}
-        </Text>
-      )}
+      {!inline && caption('Usual')}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  whole: { alignSelf: 'stretch', gap: 2 },
-  picture: { height: 16, marginHorizontal: DOT / 2, alignItems: 'center', justifyContent: 'center' },
-  track: { position: 'absolute', start: -DOT / 2, end: -DOT / 2, height: 2, borderRadius: 1 },
-  band: { minWidth: DOT + TRACK, height: TRACK, borderRadius: TRACK / 2, opacity: 0.45 },
-  dot: { position: 'absolute', marginStart: -DOT / 2, width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 2 },
+  whole: { alignSelf: 'stretch' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  track: { flexGrow: 1, minWidth: 2 * DOT, height: DOT, flexDirection: 'row', alignItems: 'center' },
+  band: { position: 'absolute', start: 0, end: 0, height: BAND, borderRadius: BAND / 2, opacity: 0.45 },
+  dot: { width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 2 },
 });

@@ -1,36 +1,53 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { placeOfLimit } from '../../rules/limits/timeBelow';
-import { PARAMETERS } from '../../rules/parameters';
+import { PARAMETER } from '../../rules/parameters';
 import { KINDS } from '../../rules/sessions/sessionKinds';
+import { addDays } from '../../rules/trends/dateRanges';
 import { USUAL } from '../../rules/trends/usualRange';
+import { SELECT_SESSIONS, toSession } from './sessionRows';
 
-// The index sessions_for_trends holds all of these, so a long range does not read the table.
-const STORED = `key, local_date, pr_drop, spo2_min, spo2_below, ${PARAMETERS.map(({ key }) => `${key}_avg, ${key}_count`)}`;
+// A *selection* is a `profileId`, a `kind`, the `limits` in force and the `measures` to read. Most have the dates `from`
+// and `to`, and some a `tag` that the sessions have, or with `isWithout`, lack. The index sessions_for_trends holds
+// every column that is read, so a long range does not read the table.
+
+const DAY = 'unixepoch(local_date) / 86400';
+const TAGS = '(SELECT json_group_array(tag) FROM session_tags WHERE session = key)';
+const HAS_TAG = 'EXISTS (SELECT 1 FROM session_tags WHERE session = key AND tag = ?)';
 
 // SQLite writes a whole number as text several times faster than a fraction.
 const SCALE = 1e9;
-const AVERAGES = PARAMETERS.flatMap(({ key }) => [`CAST(round(${key}_avg * ${SCALE}) AS INTEGER)`, `${key}_count`]);
 
-/** Of a night's figures below each limit, only those at `place` are read. */
-const columnsFor = (place) => [
-  'unixepoch(local_date) / 86400',
-  'json((SELECT json_group_array(tag) FROM session_tags WHERE session = key))',
-  'pr_drop',
-  'CAST(spo2_min AS INTEGER)',
-  place === null ? 'NULL' : `spo2_below -> ${place}`,
-  ...AVERAGES,
-];
+function valueOfSession({ key }, limits) {
+  if (PARAMETER[key]) return `${key}_avg`;
+  if (key === 'lowest') return 'spo2_min';
+  if (key === 'drop') return 'pr_drop';
+  const path = `$[${placeOfLimit(limits.spo2.low)}][${key === 'timeBelow' ? 0 : 1}]`;
+  return `iif(spo2_count > 0, ifnull(spo2_below ->> '${path}', 0), NULL)`;
+}
 
-/** As much of a session as its measures need, and its date as a `day`. */
-function toOutline(row, place) {
-  const [day, tags, drop, lowest, below] = row;
-  const summary = {};
-  let at = row.length - AVERAGES.length;
-  for (const { key } of PARAMETERS) {
-    summary[key] = row[at + 1] > 0 ? { avg: row[at] / SCALE, count: row[at + 1] } : null;
-    at += 2;
-  }
-  if (summary.spo2) summary.spo2.min = lowest;
-  return { day, tags, summary, spo2Below: below ? { [place]: below } : [], recovery: drop === null ? null : { drop } };
+function valueOfDay(measure, limits) {
+  const { key, ofDay } = measure;
+  if (PARAMETER[key]) return `sum(${key}_avg * ${key}_count) / sum(${key}_count)`;
+  return `${ofDay}(${valueOfSession(measure, limits)})`;
+}
+
+const valueColumns = ({ measures, limits }, byDay) =>
+  measures.map((measure) => `${(byDay ? valueOfDay : valueOfSession)(measure, limits)} AS "${measure.key}"`);
+
+/** A query and its values, for a row for each session, or `byDay` for each date. A date's nights are always one. */
+function rowsOf(selection, byDay = selection.kind === 'night') {
+  const { profileId, kind, from, to, tag, isWithout } = selection;
+  const columns = [
+    `${DAY} AS day`,
+    `${byDay ? `json_group_array(json(${TAGS}))` : TAGS} AS tags`,
+    ...valueColumns(selection, byDay),
+  ];
+  const wanted = isWithout ? 0 : 1;
+  const sql = `SELECT ${columns} FROM sessions WHERE profile_id = ? AND kind = ? AND local_date BETWEEN ? AND ?
+    ${tag && kind !== 'night' ? `AND ${HAS_TAG} = ${wanted}` : ''} ${byDay ? 'GROUP BY local_date' : ''}
+    ${tag && kind === 'night' ? `HAVING max(${HAS_TAG}) = ${wanted}` : ''}
+    ORDER BY ${byDay ? 'local_date' : 'local_date, started_at'}`;
+  return [sql, profileId, kind, from, to, ...(tag ? [tag] : [])];
 }
 
 /** Trends' filter follows a tag that is renamed, and goes when the tag does. */
@@ -39,39 +56,67 @@ export const replaceTrendTag = (db, profileId, name, newName = null) =>
 
 /** Reads many sessions' stored figures, and never a sample. */
 export function trendQueries(connection) {
-  /** They come as one JSON value, which crosses from the native side much faster than rows. */
-  async function outlines(profileId, kind, limits, rest, ...values) {
-    const place = kind === 'night' && limits.spo2 ? placeOfLimit(limits.spo2.low) : null;
-    const { rows } = await connection.first(
-      `SELECT json_group_array(json_array(${columnsFor(place)})) AS rows
-       FROM (SELECT ${STORED} FROM sessions WHERE profile_id = ? AND kind = ? AND ${rest})`,
-      profileId,
-      kind,
-      ...values,
-    );
-    return JSON.parse(rows).map((row) => toOutline(row, place));
+  /**
+   * Rows as one list for each column: each measure's `values` by its key, and those that `others` names. As JSON they
+   * cross from the native side much faster than rows do.
+   */
+  async function readLists([sql, ...bound], measures, others = {}) {
+    const scaled = measures.map(({ key }) => [key, `CAST(round("${key}" * ${SCALE}) AS INTEGER)`]);
+    const lists = [...scaled, ...Object.entries(others)].map(([name, one]) => `json_group_array(${one}) AS "${name}"`);
+    const row = await connection.first(`SELECT ${lists} FROM (${sql})`, ...bound);
+    const read = { values: {} };
+    for (const name in others) read[name] = JSON.parse(row[name]);
+    for (const { key } of measures) read.values[key] = JSON.parse(row[key]).map((value) => value && value / SCALE);
+    return read;
   }
 
   return {
-    /** In time order. */
-    between: (profileId, kind, limits, { from, to }) =>
-      outlines(profileId, kind, limits, 'local_date BETWEEN ? AND ? ORDER BY local_date, started_at', from, to),
+    /** The `days` that have a session, and each one's `values`. */
+    daily: (selection) => readLists(rowsOf(selection, true), selection.measures, { days: 'day' }),
 
-    /** The sessions that make what is usual for one of this kind that starts `at` that time. */
-    earlier: (profileId, kind, limits, at) =>
-      outlines(
-        profileId,
-        kind,
-        limits,
-        `started_at >= ? AND started_at < ? ORDER BY started_at DESC, key DESC LIMIT ${USUAL.sessions}`,
-        at - USUAL.withinMs,
-        at,
-      ),
+    /** The `days`, `tags` and `values` of the sessions or whole nights, in time order. */
+    async tagged(selection) {
+      const read = await readLists(rowsOf(selection), selection.measures, { days: 'day', tags: 'json(tags)' });
+      return selection.kind === 'night' ? { ...read, tags: read.tags.map((ofParts) => ofParts.flat()) } : read;
+    },
+
+    /** How many sessions or whole nights there are in `all`, and how many have each measure, by its key. */
+    counts(selection) {
+      const [sql, ...bound] = rowsOf(selection);
+      const counts = selection.measures.map(({ key }) => `count("${key}") AS "${key}"`);
+      return connection.first(`SELECT count(*) AS "all", ${counts} FROM (${sql})`, ...bound);
+    },
+
+    /** Each measure's values in what is usual for a session that starts `at` that time, or for the night of `date`. */
+    async earlier(selection, { at, date }) {
+      const { profileId, kind, measures } = selection;
+      const [rest, ...bounds] =
+        kind === 'night'
+          ? [
+              'local_date >= ? AND local_date < ? GROUP BY local_date ORDER BY local_date',
+              addDays(date, -USUAL.days),
+              date,
+            ]
+          : [
+              'started_at >= ? AND started_at < ? ORDER BY started_at DESC, key',
+              at - USUAL.days * millisecondsInDay,
+              at,
+            ];
+      const sql = `SELECT ${valueColumns(selection, kind === 'night')} FROM sessions
+        WHERE profile_id = ? AND kind = ? AND ${rest} DESC LIMIT ${USUAL.sessions}`;
+      return (await readLists([sql, profileId, kind, ...bounds], measures)).values;
+    },
+
+    /** The other Night sessions of this one's date. */
+    async otherParts({ profileId, localDate, key }) {
+      const sql = `${SELECT_SESSIONS} WHERE profile_id = ? AND kind = 'night' AND local_date = ? AND key != ?`;
+      return (await connection.all(sql, profileId, localDate, key)).map(toSession);
+    },
 
     /** The `kinds` that a profile has, and its `choice` as it last left Trends. At first that is its commonest kind. */
     async opening(profileId) {
-      const { kinds, json, kind, tag } = await connection.first(
-        `SELECT json, tag,
+      const { kinds, json, kind } = await connection.first(
+        `SELECT json,
            (SELECT json_group_array(value) FROM json_each(?2)
             WHERE EXISTS (SELECT 1 FROM sessions WHERE profile_id = ?1 AND kind = value)) AS kinds,
            coalesce(json ->> 'kind',
@@ -80,7 +125,7 @@ export function trendQueries(connection) {
         profileId,
         JSON.stringify(Object.keys(KINDS)),
       );
-      return { kinds: JSON.parse(kinds), choice: { ...JSON.parse(json), kind, tag } };
+      return { kinds: JSON.parse(kinds), choice: { ...JSON.parse(json), kind } };
     },
 
     /** No screen needs to hear of this: Trends is showing it already. */
@@ -89,13 +134,6 @@ export function trendQueries(connection) {
         'INSERT INTO trend_choices (profile_id, json) VALUES (?, ?) ON CONFLICT DO UPDATE SET json = excluded.json',
         profileId,
         JSON.stringify({ kind, measureKey, range }),
-      ),
-
-    saveTag: (profileId, tag) =>
-      connection.run(
-        'INSERT INTO trend_choices (profile_id, tag) VALUES (?, ?) ON CONFLICT DO UPDATE SET tag = excluded.tag',
-        profileId,
-        tag,
       ),
   };
 }

@@ -1,8 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { navigationRef } from '../../navigation/navigationRef';
 import datePicker from '../fakes/datePicker';
 import { addDays, getLive } from './flows';
+import { samplesOf } from './nights';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
 
 withPhoneApp();
@@ -46,6 +48,30 @@ test('the range takes any two dates, and its legend names what is drawn', async 
   app.offers(/Nov 20.* – .*Nov 29, 2026/);
   await app.press('About this chart');
   app.shows('legend', /^Each day’s averageYour limit, 90There is data on 2 of 10 days\..*needs 4 more readings\.$/);
+});
+
+test('an empty range offers the latest one that has data', async () => {
+  await openTrends([40, 41, 60]);
+  await app.press('Show the latest');
+  app.offers(/Nov 21.* – .*Nov 27, 2026/);
+  app.has('trend-chart', 1);
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+test('another screen can open a kind on given dates, and nights say why they lack a time below', async () => {
+  await openTrends([0, 1]);
+  const night = { type: 'spot', chosenKind: 'night', startedAt: Date.UTC(2026, 8, 3, 2), utcOffset: 0 };
+  await app.demo('addSessions', [{ ...night, samples: samplesOf(5, () => ({})) }]);
+  await app.tab('Settings');
+  await app.press(/^Thresholds/);
+  await app.toggle('SpO2 alarm');
+  const show = { kind: 'night', from: '2026-09-01', to: '2026-09-30' };
+  await app.perform(() => navigationRef.navigate('Tabs', { screen: 'Trends', params: { show } }, { pop: true }));
+  app.offers('Kind: Nights');
+  app.offers(/Sep 1.* – .*Sep 30, 2026/);
+  app.sees('Time below needs the SpO2 alarm, which is off.');
+  await app.choose('7 days');
+  app.sees('No nights in this range');
 });
 
 test('left open over midnight, the range moves on', async () => {

@@ -7,7 +7,7 @@ test('a touch gives the day under it, with data or without, and moves nothing', 
   await getLive(app);
   await addDays(app, [0, 2, 4, 6, 6, 8]);
   await app.tab('Trends');
-  await app.sees(/^No clear change/);
+  await app.sees(/in the 7 days before$/);
   const chart = page.getByTestId('trend-chart');
   await chart.scrollIntoViewIfNeeded();
   const before = await chart.boundingBox();

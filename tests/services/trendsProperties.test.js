@@ -4,6 +4,8 @@ import * as fc from 'fast-check';
 import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
 import { datesOfRange } from '../../rules/trends/dateRanges';
+import { MEASURE } from '../../rules/trends/measures';
+import { usualOf } from '../../rules/trends/usualRange';
 import { createPhone } from '../support/phone';
 import { anyFrame, shouldCount } from '../unit/properties';
 
@@ -52,7 +54,7 @@ async function store(phone, history) {
     const recovery = kind === 'recovery' ? { peakPr: 160, pr60: 160 - drop, drop } : null;
     const facts = { id, type, profileId: profileIds[owner], deviceId: 'sensor', startedAt, utcOffset, recovery, tags };
     await phone.database.sessions.add([{ facts, track: trackOf(samples) }]);
-    if (kind === 'workout') await phone.database.sessions.setKind(id, kind);
+    if (kind === 'workout' || kind === 'night') await phone.database.sessions.setKind(id, kind);
     if (movedTo !== null && movedTo !== owner) await phone.commands.moveSession(id, profileIds[movedTo]);
     if (deleted) await phone.until(phone.commands.deleteSession(id));
 
@@ -63,7 +65,7 @@ async function store(phone, history) {
       ]),
     );
     values.drop = recovery ? [drop] : [];
-    const day = dayOf(kind === 'night' ? endedAt : startedAt, utcOffset);
+    const day = dayOf(kind === 'night' ? endedAt + 3 * HOUR : startedAt, utcOffset);
     if (!deleted) kept.push({ id, profileId: profileIds[movedTo ?? owner], kind, startedAt, day, tags, values });
   }
   return profileIds.map((profileId) => ({
@@ -77,11 +79,25 @@ const passes =
   (session) =>
     (!kind || session.kind === kind) && (!tag || session.tags.includes(tag));
 
+/** A date's nights as one session, with all their values and tags. */
+function joinNights(sessions) {
+  const nights = sessions.filter(({ kind }) => kind === 'night');
+  const whole = [...new Set(nights.map(({ day }) => day))]
+    .sort((a, b) => a - b)
+    .map((day) => {
+      const parts = nights.filter((night) => night.day === day);
+      const values = Object.fromEntries(KEYS.map((key) => [key, parts.flatMap((part) => part.values[key])]));
+      return { kind: 'night', day, values, tags: parts.flatMap(({ tags }) => tags) };
+    });
+  return [...sessions.filter(({ kind }) => kind !== 'night'), ...whole];
+}
+
 function plainTrend(sessions, key) {
   const counted = sessions.filter(({ values }) => values[key].length > 0);
   const days = [...new Set(counted.map(({ day }) => day))].sort((a, b) => a - b);
   const means = days.map((day) => mean(counted.filter((one) => one.day === day).flatMap(({ values }) => values[key])));
   return {
+    count: counted.length,
     days: days.map((day, at) => ({ day, value: close(means[at]) })),
     figures: days.length
       ? { min: close(Math.min(...means)), avg: close(mean(means)), max: close(Math.max(...means)) }
@@ -92,11 +108,15 @@ function plainTrend(sessions, key) {
 const averagesOf = (sessions, key) =>
   sessions.filter(({ values }) => values[key].length).map(({ values }) => mean(values[key]));
 
-function plainBand(sessions, key, kind, at) {
-  const earlier = sessions.filter((one) => one.kind === kind && one.startedAt < at && at - one.startedAt <= 90 * DAY);
-  const averages = averagesOf(earlier.slice(-30), key).sort((a, b) => a - b);
-  const reaching = (tenths) => averages.find((_, place) => (place + 1) * 10 >= tenths * averages.length);
-  return averages.length < 7 ? null : { low: close(reaching(1)), high: close(reaching(9)) };
+function plainUsual(sessions, key, session) {
+  const { kind, day, startedAt } = session;
+  const ofKind = joinNights(sessions).filter(passes({ kind }));
+  const [value] = averagesOf(kind === 'night' ? ofKind.filter((one) => one.day === day) : [session], key);
+  if (value === undefined || kind === 'workout') return undefined;
+  const ago = (one) => (kind === 'night' ? day - one.day : (startedAt - one.startedAt) / DAY);
+  const earlier = ofKind.filter((one) => ago(one) > 0 && ago(one) <= 90).slice(-30);
+  const { median } = usualOf(MEASURE[key], averagesOf(earlier, key));
+  return expect.objectContaining({ value: close(value), median: median && close(median) });
 }
 
 const KINDS = ['reading', 'night', 'workout', 'recovery'];
@@ -129,21 +149,22 @@ describe.each(HISTORIES)('history $#', ({ history, utcOffset }) => {
       for (const days of [7, 30, 90, null]) {
         for (const filter of FILTERS) {
           const read = await trends.readRange(profileId, { ...filter, ...datesOfRange({ days }, trends.today()) });
-          const sessions = within(days).filter(passes(filter));
+          const sessions = joinNights(within(days)).filter(passes(filter));
+          const others = joinNights(within(days)).filter((one) => one.kind === filter.kind && !passes(filter)(one));
           expect(read.count).toBe(sessions.length);
           for (const key of filter.kind === 'recovery' ? ['drop'] : KEYS) {
             expect(read.trends[key]).toMatchObject(plainTrend(sessions, key));
+            if (filter.tag) expect(read.trends[key].without).toMatchObject(plainTrend(others, key));
           }
         }
       }
     }));
 
-  test('the usual range of each session', () =>
+  test('the earlier sessions that each one is set beside', () =>
     forEachProfile(async ({ sessions }) => {
-      for (const { id, kind, startedAt, values } of sessions) {
-        const { usual } = await trends.readUsual(await phone.stores.sessions.readSession(id));
-        const plain = (key) => (values[key].length > 0 ? plainBand(sessions, key, kind, startedAt) : undefined);
-        expect(KEYS.map((key) => usual[key]?.band)).toEqual(KEYS.map(plain));
+      for (const session of sessions) {
+        const { usual } = await trends.readUsual(await phone.stores.sessions.readSession(session.id));
+        expect(KEYS.map((key) => usual[key])).toEqual(KEYS.map((key) => plainUsual(sessions, key, session)));
       }
     }));
 

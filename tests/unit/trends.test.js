@@ -1,20 +1,21 @@
+import * as fc from 'fast-check';
 import { layOutChart } from '../../rules/charts/layout';
 import { trendChart } from '../../rules/charts/trendChart';
 import { datesBefore, datesOfRange, dayOfDate, rangeBetween, stepRange } from '../../rules/trends/dateRanges';
-import { findingsOf } from '../../rules/trends/findings';
 import { MEASURE, formatMeasure, measuresOf } from '../../rules/trends/measures';
-import { sumUpRange } from '../../rules/trends/trends';
+import { trendOf } from '../../rules/trends/trends';
 import {
-  describeChange,
+  describeBefore,
   describeCounts,
   describeFinding,
-  describeUnclear,
+  describeOtherTags,
   nightFigures,
 } from '../../rules/trends/trendWords';
 import { besideUsual, describeNoRange } from '../../rules/trends/usualRange';
+import { LIMITS, findingsOf, valuesOf } from '../support/generatedPeople';
+import { forAll } from './properties';
 
 const TODAY = '2027-01-06';
-const LIMITS = { spo2: { low: 90, high: 100 } };
 const plain = (text) => text.replace(/[\u2068\u2069]/g, '');
 
 /** One session for each of `count` days up to today, unless `change(daysAgo)` gives null. */
@@ -28,14 +29,13 @@ function daily(count, change = () => ({})) {
   });
 }
 
-function sumUp(sessions, days, more) {
-  const range = sumUpRange(sessions, {
-    kind: 'reading',
-    dates: datesOfRange({ days }, TODAY),
-    limits: LIMITS,
-    ...more,
-  });
-  return { ...range, findings: findingsOf(range) };
+function sumUp(sessions, days, limits = LIMITS) {
+  const [sessionDays, dates] = [sessions.map(({ day }) => day), datesOfRange({ days }, TODAY)];
+  const trends = Object.entries(valuesOf(sessions, limits)).map(([key, values]) => [
+    key,
+    trendOf(sessionDays, values, dates),
+  ]);
+  return { limits, trends: Object.fromEntries(trends) };
 }
 
 describe('a range', () => {
@@ -112,75 +112,81 @@ describe('a trend’s chart', () => {
   });
 });
 
-describe('a range against the one before', () => {
-  const words = (sessions, days) => describeChange(sumUp(sessions, days).trends.pr, MEASURE.pr, 'named');
-
-  test('is told with its likely range if it is clear', () => {
-    const sessions = daily(60, (daysAgo) => ({ pr: daysAgo < 30 ? 60 : 66 }));
-    expect(words(sessions, 30)).toBe('About 6 bpm lower than the 30 days before (likely 5 to 7)');
-    expect(sumUp(sessions, 30).trends.pr.change.before.avg).toBe(66);
-  });
-
-  test('is otherwise no clear change, or nothing where there is none before', () => {
-    expect(words(daily(60), 30)).toBe('No clear change from the 30 days before');
-    expect(
-      words(
-        daily(11, (daysAgo) => ({ pr: daysAgo < 7 ? 60 : 99 })),
-        7,
-      ),
-    ).toMatch(/^No clear change: too few/);
-    expect([words(daily(7), 7), words(daily(60), null)]).toEqual([null, null]);
-  });
+test('a range stands beside the one before as a plain figure, however few its days', () => {
+  const words = (sessions, days) => describeBefore(sumUp(sessions, days).trends.pr, MEASURE.pr);
+  expect(
+    words(
+      daily(10, (daysAgo) => ({ pr: daysAgo < 6 ? 96 : 61 })),
+      7,
+    ),
+  ).toBe('61.0 in the 7 days before');
+  expect(words(daily(2), 1)).toBe('60.0 on the day before');
+  expect([words(daily(7), 7), words(daily(60), null)]).toEqual([null, null]);
 });
+
+const inWords = (finding) => plain(describeFinding(finding, LIMITS, 'named'));
 
 describe('findings', () => {
   const tagged = (daysAgo) => {
-    const tags = [daysAgo % 4 === 0 && 'Poor sleep', daysAgo % 5 === 1 && 'Sauna', daysAgo === 3 && 'Stress'];
+    const tags = [daysAgo % 8 < 2 && 'Poor sleep', daysAgo % 5 === 1 && 'Sauna', daysAgo === 3 && 'Stress'];
     const isPoor = Boolean(tags[0]);
     return { tags: tags.filter(Boolean), pr: isPoor ? 66 : 60, spo2: isPoor ? 95.5 : 96 };
   };
 
-  test('come strongest first, with their likely range and both counts, and the other tags are named', () => {
-    const { found, unclear } = sumUp(daily(60, tagged), null).findings;
-    expect(found.map((finding) => plain(describeFinding(finding, LIMITS)))).toEqual([
-      'With Poor sleep, pulse is about 6 higher (likely 5 to 7)',
-      'With Poor sleep, SpO2 is about 0.5 lower (likely 0.4 to 0.6)',
+  test('come strongest first, with their unit, likely range and count, and the other tags in two groups', () => {
+    const findings = findingsOf(daily(60, tagged));
+    expect(findings.found.map(inWords)).toEqual([
+      'With Poor sleep, pulse is about 6 bpm higher (likely 5 to 7)',
+      'With Poor sleep, SpO2 is about 0.5 percentage points lower (likely 0.4 to 0.6)',
     ]);
-    expect(describeCounts(found[0], 'reading')).toBe('15 readings with it, 45 without');
-    expect(plain(describeUnclear(unclear))).toBe('No clear difference yet with Stress or Sauna.');
+    expect(describeCounts(findings.found[0], 'reading')).toBe('16 readings on 8 occasions');
+    expect(describeOtherTags(findings).map(plain)).toEqual([
+      'Compared, with no finding: Sauna.',
+      'Too few occasions to compare: Stress.',
+    ]);
   });
 
-  test('need five sessions on each side, within the range', () => {
-    const count = (days) => sumUp(daily(60, tagged), days).findings.found.length;
-    expect([count(16), count(17)]).toEqual([0, 2]);
+  test('need five occasions', () => {
+    expect([32, 33].map((days) => findingsOf(daily(days, tagged)).found.length)).toEqual([0, 2]);
+  });
+
+  test('take a tag from one date on as one occasion, whatever changed then', () => {
+    const sessions = daily(120, (daysAgo) => (daysAgo < 60 ? { pr: 80, tags: ['Diet'] } : {}));
+    expect(findingsOf(sessions)).toEqual({ found: [], compared: [], tooFew: ['Diet'] });
+  });
+
+  test('do not take a level that wanders for the effect of a tag that is commoner at one time', () => {
+    const sessions = daily(200, (daysAgo) => ({
+      pr: 80 - daysAgo / 10,
+      tags: daysAgo < 60 && daysAgo % 4 === 2 ? ['Diet'] : [],
+    }));
+    expect(findingsOf(sessions)).toEqual({ found: [], compared: ['Diet'], tooFew: [] });
   });
 
   test('under a tag filter are that tag’s, and no different for it', () => {
-    const under = (tag) => sumUp(daily(60, tagged), null, { tag }).findings;
-    expect(under('Poor sleep')).toEqual({ ...under(null), unclear: [] });
-    expect(under('Sauna')).toMatchObject({ found: [], unclear: ['Sauna'] });
+    const under = (tag) => findingsOf(daily(60, tagged), tag);
+    expect(under('Poor sleep')).toEqual({ found: under(null).found, compared: [], tooFew: [] });
+    expect(under('Sauna')).toEqual({ found: [], compared: ['Sauna'], tooFew: [] });
   });
 
   test('make nothing of a trifle between values that never vary', () => {
     const sessions = daily(60, (daysAgo) => (daysAgo % 2 ? { spo2: 96.02, tags: ['Stress'] } : {}));
-    expect(sumUp(sessions, null).findings.found).toEqual([]);
+    expect(findingsOf(sessions).found).toEqual([]);
   });
 });
 
 describe('nights', () => {
   const nights = daily(24, (daysAgo) =>
-    daysAgo < 12
-      ? { below: [100, 5], lowest: 88, tags: ['Pillow'] }
-      : { below: [560 + 20 * (daysAgo % 5), 30], lowest: 82 },
+    daysAgo % 4 < 2
+      ? { kind: 'night', below: [100, 5], lowest: 88, tags: ['Pillow'] }
+      : { kind: 'night', below: [560 + 20 * (daysAgo % 5), 30], lowest: 82 },
   );
 
   test('are told by their time below, where the average is the same', () => {
-    const range = sumUp(nights, null, { kind: 'night' });
-    const finding = range.findings.found.find(({ measure }) => measure.key === 'timeBelow');
-    expect(plain(describeFinding(finding, LIMITS))).toBe(
+    expect(findingsOf(nights).found.map(inWords)).toContain(
       'With Pillow, the time below 90% is about 8 min shorter (likely 8 min to 9 min)',
     );
-    expect(nightFigures(range, 'named').map(({ label, text }) => `${label} ${text}`)).toEqual([
+    expect(nightFigures(sumUp(nights, null), 'named').map(({ label, text }) => `${label} ${text}`)).toEqual([
       'Average SpO2 96.0%',
       'Lowest SpO2 82%',
       'Time below 90% 5 min 51 s a night',
@@ -189,28 +195,47 @@ describe('nights', () => {
 
   test('have no time or times below while no SpO2 limit is in force', () => {
     expect(measuresOf('night', {}).map(({ key }) => key)).toEqual(['spo2', 'lowest', 'pr', 'pi', 'rrp', 'pvi']);
-    expect(nightFigures(sumUp(nights, null, { kind: 'night', limits: {} }), 'named')).toHaveLength(2);
+    expect(nightFigures(sumUp(nights, null, {}), 'named')).toHaveLength(2);
   });
 });
 
 test('a pulse that rose is said to have risen', () => {
   expect([-3, -0.04, 33.25].map((drop) => formatMeasure(MEASURE.drop, drop, 'named')).join()).toBe(
-    'rose 3 bpm,0 bpm,33.3 bpm',
+    'pulse rose 3 bpm,0 bpm,33.3 bpm',
   );
 });
 
 describe('a session beside what is usual', () => {
-  const beside = (change, earlier = daily(30)) => besideUsual(daily(1, () => change)[0], earlier, LIMITS);
+  const beside = (change, earlier) => besideUsual(daily(1, () => change)[0], valuesOf(earlier), LIMITS);
 
-  test('gets no remark for lying outside the band, and one for lying far from it', () => {
-    expect(beside({ pr: 66 }).pr).toEqual({ value: 65, band: { low: 59, high: 61 }, median: 60, remark: null });
-    expect([beside({ pr: 76 }).pr.remark, beside({ spo2: 93 }).spo2.remark]).toEqual(['above', 'below']);
+  test('gets a remark exactly when it is outside its band, which stays within the valid range', () => {
+    const any = fc.record({ pr: fc.integer({ min: 26, max: 239 }), spo2: fc.integer({ min: 85, max: 100 }) });
+    const anyEarlier = fc.array(fc.oneof({ arbitrary: fc.constant({ spo2: 99 }), weight: 4 }, any), { minLength: 7 });
+    forAll(
+      [any, anyEarlier],
+      (change, earlier) => {
+        const usual = beside(
+          change,
+          daily(earlier.length, (daysAgo) => earlier[daysAgo]),
+        );
+        for (const { value, band, remark } of [usual.spo2, usual.pr]) {
+          expect(remark).toBe(value < band.low ? 'below' : value > band.high ? 'above' : null);
+        }
+        expect(usual.spo2.band.high <= 100 && usual.pr.band.low >= 25).toBe(true);
+      },
+      100,
+    );
   });
 
-  test('gets none as a workout, or with fewer than seven before it', () => {
-    expect(beside({ pr: 160, kind: 'workout' }).pr).toMatchObject({ band: { low: 59 }, remark: null });
-    expect(beside({ pr: 160 }, daily(6)).pr).toMatchObject({ band: null, remark: null });
-    expect(beside({ pr: 160 }, daily(7)).pr.remark).toBe('above');
+  test('has no band, median or remark until there are seven before it, and a band only for SpO2 and pulse', () => {
+    const after = (count) =>
+      beside(
+        { kind: 'night', pr: 160 },
+        daily(count, () => ({ kind: 'night', below: [60, 2] })),
+      );
+    const none = { band: null, median: null, remark: null };
+    expect(after(6)).toMatchObject({ pr: none, timeBelow: none });
+    expect(after(7)).toMatchObject({ pr: { remark: 'above' }, timeBelow: { ...none, median: 60 } });
   });
 
   test('is told why it has no usual range', () => {

@@ -1,5 +1,7 @@
 import { limitsOfSession, stretchesOf } from '../../rules/limits/stretches';
+import { nightMeasures } from '../../rules/limits/timeBelow';
 import { mapParameters } from '../../rules/parameters';
+import { dateOfDay } from '../../rules/trends/dateRanges';
 
 const samplesOf = async (phone, { id }) =>
   (await phone.samplesOf(id)).map(({ second, ...values }) => ({ t: second * 1000, ...values }));
@@ -23,26 +25,29 @@ export async function readNewestSession(phone) {
   };
 }
 
-/** What the session's own screen concludes. */
+/** What the session's own screen concludes, and a Night's own time below. */
 async function conclusionsOf(phone, session) {
   const { usual } = await phone.stores.trends.readUsual(session);
-  const remarks = Object.entries(usual).flatMap(([key, { remark }]) => (remark ? [[key, remark]] : []));
-  return {
-    remarks: Object.fromEntries(remarks),
-    timeBelow: usual.timeBelow?.value,
-    timesBelow: usual.timesBelow?.value,
-  };
+  const each = (name) =>
+    Object.fromEntries(Object.entries(usual).flatMap(([key, one]) => (one[name] ? [[key, one[name]]] : [])));
+  const { timeBelow, timesBelow } = nightMeasures(session, phone.state('thresholds').limitsFor(session.profileId));
+  return { usual: each('band'), remarks: each('remark'), ...(session.kind === 'night' && { timeBelow, timesBelow }) };
 }
 
-/** What Trends finds in the range All, for each kind. */
-async function findingsOf(phone, profileId) {
+/** What Trends has in the range All: the `findings` of every kind, and the `nights`. */
+async function trendsOf(phone, profileId) {
   const { readOpening, readRange, today } = phone.stores.trends;
-  const findings = [];
+  const [findings, nights] = [[], []];
   for (const kind of (await readOpening(profileId)).kinds) {
-    const { found } = (await readRange(profileId, { kind, from: null, to: today() })).findings;
-    findings.push(...found.map(({ measure, ...finding }) => ({ kind, measure: measure.key, ...finding })));
+    const { trends, ...range } = await readRange(profileId, { kind, from: null, to: today() });
+    findings.push(
+      ...range.findings.found.map(({ measure, ...finding }) => ({ kind, measure: measure.key, ...finding })),
+    );
+    trends.lowest?.days.forEach(({ day, value }, place) =>
+      nights.push({ date: dateOfDay(day), lowest: value, timeBelow: trends.timeBelow?.days[place].value }),
+    );
   }
-  return findings;
+  return { findings, nights };
 }
 
 /** Every profile, with its sessions from the oldest on. */
@@ -56,7 +61,7 @@ export async function readProfiles(phone) {
       const stored = { id, type, kind, startedAt, utcOffset, localDate, note, tags, syncState, recovery, summary };
       sessions.push({ ...stored, samples, ...(await conclusionsOf(phone, session)) });
     }
-    profiles.push({ name: profile.name, sessions, findings: await findingsOf(phone, profile.id) });
+    profiles.push({ name: profile.name, sessions, ...(await trendsOf(phone, profile.id)) });
   }
   return profiles;
 }

@@ -26,28 +26,30 @@ export default {
     const morning = (daysAgo) => (daysAgo % 2 ? { pr: 66, tags: ['Poor sleep'] } : { tags: daysAgo ? [] : ['Stress'] });
     await addSessions(app, [...days(14, morning), NIGHT, TEST]);
     await app.tab('Trends');
-    await app.shows('findings', /A tag is compared once the range has 5 readings/);
+    await app.shows('findings', /Too few occasions to compare: .?Poor sleep.? and .?Stress/);
     await pick(app, 'Measure', 'Pulse');
-    await app.shows('trend-figure', /62\.6 bpm/);
-    await app.sees('No clear change from the 7 days before');
+    await app.shows('trend-figure', /62\.6 bpm63\.4 in the 7 days before/);
     await app.press('Earlier range');
     await app.shows('trend-figure', /63\.4 bpm/);
     await app.choose('30 days');
     await app.shows(
       'findings',
-      /pulse is about 6 higher \(likely 5 to 7\)7 readings with it, 7 without.*yet with .?Stress/,
+      /pulse is about 6 bpm higher \(likely 5 to 7\)7 readings on 7 occasionsToo few occasions to compare: .?Stress/,
     );
+    await pick(app, 'Tag', 'Poor sleep');
+    await app.shows('tag-figures', /^With .?Poor sleep.?66\.0 bpm7 readingsWithout60\.0 bpm7 readings$/);
+    await pick(app, 'Tag', 'Any tag');
 
     await pick(app, 'Kind', 'Nights');
     await app.shows('trend-figure', /50\.0 bpm/);
     await app.shows('trend-view', /Average SpO294\.0%Lowest SpO286%Time below 90%1 s a night/);
     await app.has('findings', 0);
     await pick(app, 'Kind', 'Recovery tests');
-    await app.shows('trend-figure', /rose 3 bpm/);
+    await app.shows('trend-figure', /pulse rose 3 bpm/);
     await app.shows('recovery-tests', /160.*163.*rose 3/);
   },
 
-  async 'each profile finds Trends as they left it, after a launch too'(app) {
+  async 'each profile finds Trends on their last kind, measure and length of range, ending today'(app) {
     await getLive(app);
     await addSessions(app, [...days(2, () => ({})), { ...NIGHT, tags: ['Sauna'] }]);
     await app.tab('Trends');
@@ -56,6 +58,8 @@ export default {
     await app.choose('90 days');
     await pick(app, 'Tag', 'Sauna');
     await app.offers('Tag: Sauna');
+    await app.press('Earlier range');
+    await app.sees('No nights in this range');
 
     await addProfile(app, 'Bo');
     await app.press('Switch to Bo');
@@ -69,7 +73,7 @@ export default {
     await app.sees('Readings go to the active profile');
     await app.relaunch();
     await app.tab('Trends');
-    for (const name of ['Kind: Nights', /^Measure: Times below/, 'Tag: Sauna', /Oct 9, 2026/]) await app.offers(name);
+    for (const name of ['Kind: Nights', /^Measure: Times below/, 'Tag: Any tag', /Oct 9, 2026/]) await app.offers(name);
   },
 
   async 'under the region flag, Trends names no limit or recovery'(app) {
@@ -86,7 +90,7 @@ export default {
     ]) {
       await app.press(name);
       await app.offers(close);
-      await app.doesNotSee(/recovery|limit|below/i);
+      await app.doesNotSee(/recovery|limit|below|alarm/i);
       await app.press(close);
     }
   },

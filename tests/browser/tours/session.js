@@ -31,7 +31,7 @@ export default async function tour(app, inspect) {
   await app.press('Back');
 
   await openOfKind(app, 'Night', '11:00');
-  await app.sees(/^Usually/);
+  await app.sees(/^Usual \d/);
   await app.has('chart-spo2', 1);
   await inspect('Night');
   await app.press('Night, change kind');

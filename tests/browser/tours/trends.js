@@ -25,17 +25,23 @@ export default async function tour(app, inspect) {
   await pick(app, 'Kind', 'Nights');
   await pick(app, 'Measure', 'Time below 90%');
   await app.choose('30 days');
-  await app.sees(/New pillow.*, the time below 90% is about/);
+  await app.sees(/Too few occasions to compare: .?New pillow/);
   await inspect('Trends, nights');
   await app.tap(app.page.getByTestId('trend-chart'));
   await app.offers('Show the whole range');
   await inspect('Trends, one night');
   await app.page.getByTestId('findings').scrollIntoViewIfNeeded();
   await inspect('Trends, findings');
+  await pick(app, 'Tag', 'New pillow');
+  await app.has('tag-figures', 1);
+  await inspect('Trends, with a tag');
   await pick(app, 'Tag', 'Stress');
   await app.sees('No nights in this range');
   await inspect('Trends, no match');
   await pick(app, 'Tag', 'Any tag');
+  await app.press('Earlier range');
+  await app.offers('Show the latest');
+  await inspect('Trends, an empty range');
 
   await pick(app, 'Kind', 'Recovery tests');
   await app.choose('All');
