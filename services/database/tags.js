@@ -2,7 +2,6 @@ import { refuseIf } from '../../rules/errors';
 import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, tagProblem } from '../../rules/sessions/tags';
 import { findSession } from './sessionRows';
 import { attachTags, listTags } from './tagRows';
-import { replaceTrendTag } from './trends';
 import { wipeOldTags } from './wiping';
 
 const RECENT_SESSIONS = 100;
@@ -22,12 +21,11 @@ export async function moveTags(db, { key, profileId: oldOwner, tags }, profileId
   await db.runAsync('DELETE FROM session_tags WHERE session = ?', [key]);
   await attachWithinLimit(db, key, profileId, tags);
   for (const name of tags) {
-    const { changes } = await db.runAsync(
+    await db.runAsync(
       `DELETE FROM tags WHERE profile_id = ? AND name = ?
        AND NOT EXISTS (SELECT 1 FROM session_tags WHERE tag = ? AND ${OF_PROFILE})`,
       [oldOwner, name, name, oldOwner],
     );
-    if (changes > 0) await replaceTrendTag(db, oldOwner, name);
   }
 }
 
@@ -56,7 +54,6 @@ export function tagTable(connection, { erase }) {
       await db.runAsync('INSERT INTO tags (profile_id, name) VALUES (?, ?)', [profileId, newName]);
       await db.runAsync(`UPDATE session_tags SET tag = ? WHERE tag = ? AND ${OF_PROFILE}`, [newName, name, profileId]);
     } else await db.runAsync(`DELETE FROM session_tags WHERE tag = ? AND ${OF_PROFILE}`, [name, profileId]);
-    await replaceTrendTag(db, profileId, name, newName);
     await wipeOldTags(db);
   }
 

@@ -13,5 +13,5 @@ async function refill(db, table) {
 export const wipeOldNotes = (db) => refill(db, 'notes');
 
 export async function wipeOldTags(db) {
-  for (const table of ['tags', 'session_tags', 'trend_choices']) await refill(db, table);
+  for (const table of ['tags', 'session_tags']) await refill(db, table);
 }

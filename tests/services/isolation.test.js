@@ -1,5 +1,7 @@
 // One profile never sees, or changes, another's data: shown for every query that takes a profile.
 import fs from 'node:fs';
+import { localDate } from '../../rules/text/time';
+import { MEASURE } from '../../rules/trends/measures';
 import { createPhone } from '../support/phone';
 import { storeSession } from '../support/storedSessions';
 
@@ -13,6 +15,8 @@ const FILTERS = [{}, { kind: 'reading' }, { tag: 'Stress' }, { tag: 'Hike' }].ma
 }));
 
 const byFilter = (read) => (query, profileId) => Promise.all(FILTERS.map((filter) => read(query, profileId, filter)));
+
+const readingsOf = (profileId) => ({ profileId, kind: 'reading', measures: [MEASURE.pr], tag: 'Hike', ...DATES });
 
 const READS = {
   'backups.hasSessionBetween': (query, id) =>
@@ -33,8 +37,11 @@ const READS = {
   'tags.list': (query, id) => query(id),
   'tags.listByUse': (query, profileId) => query({ profileId, key: 0 }),
   'thresholds.list': async (query, id) => (await query()).filter(({ profileId }) => profileId === id),
-  'trends.between': (query, id) => query(id, 'reading', {}, DATES),
-  'trends.earlier': (query, id) => query(id, 'reading', {}, LATER.startedAt),
+  'trends.counts': (query, id) => query(readingsOf(id)),
+  'trends.daily': (query, id) => query(readingsOf(id)),
+  'trends.earlier': (query, id) => query(readingsOf(id), { at: LATER.startedAt }),
+  'trends.otherParts': (query, profileId) => query({ profileId, localDate: localDate(START + 4 * DAY_MS, 0), key: 0 }),
+  'trends.tagged': (query, id) => query(readingsOf(id)),
   'trends.opening': (query, id) => query(id),
 };
 
@@ -47,7 +54,6 @@ const WRITES = {
   'tags.rename': (query, id) => query(id, 'Hike', 'Walk'),
   'thresholds.save': (query, id) => query(id, 'pr', { low: 30, high: 200, enabled: false }),
   'trends.saveChoice': (query, id) => query(id, { kind: 'recovery', measureKey: 'pr' }),
-  'trends.saveTag': (query, id) => query(id, 'Hike'),
 };
 
 // These go by a session's id, or change its owner on purpose.
@@ -66,6 +72,7 @@ async function fill(profileId, { days, pr, longest, tags }) {
     id = await storeSession(phone, {
       profileId,
       type,
+      chosenKind: day === 4 ? 'night' : null,
       startedAt: START + day * DAY_MS + pr,
       seconds: day === 1 ? longest : 63,
       frameAt: () => ({ pr: pr + day }),

@@ -16,7 +16,11 @@ const WELL_INTO_SECOND_MS = 300;
 const SETTINGS = {
   config: { since: 1, isSound: ({ name, json }) => isText(name) && parseJson(json) !== undefined },
   devices: { since: 1, isSound: ({ id, model, name }) => [id, model, name].every(isText) },
-  trend_choices: { since: 3, isSound: (row, ids) => ids.includes(row.profile_id) && parseJson(row.json) },
+  trend_choices: {
+    since: 3,
+    columns: 'profile_id, json',
+    isSound: (row, ids) => ids.includes(row.profile_id) && parseJson(row.json),
+  },
   health_removals: { since: 2, isSound: (row) => isText(row.session_id) && parameterList(row.tried_parameters) },
 };
 
@@ -62,9 +66,9 @@ async function copyRecording(source, db, recording) {
 
 export async function copyPhoneTables(source, db, { profiles, unsaved, loss }) {
   const ids = profiles.map(({ id }) => id);
-  for (const [table, { since, isSound }] of Object.entries(SETTINGS)) {
+  for (const [table, { since, columns = '*', isSound }] of Object.entries(SETTINGS)) {
     if (source.format < since) continue;
-    const rows = await ifReadable(source.db.getAllAsync(`SELECT * FROM ${table}`));
+    const rows = await ifReadable(source.db.getAllAsync(`SELECT ${columns} FROM ${table}`));
     const { changes } = await insertRows(
       db,
       table,

@@ -1,6 +1,7 @@
 export const FORMAT_4 = `
   ALTER TABLE profiles DROP COLUMN limits_changed_at;
   ALTER TABLE sessions DROP COLUMN changed_at;
+  ALTER TABLE trend_choices DROP COLUMN tag;
 
   -- When a session was imported on this phone, and whether undoing its profile's last import takes it away.
   ALTER TABLE sessions ADD COLUMN imported_at INTEGER;
