@@ -10,7 +10,8 @@ import { createPacedJob } from '../storage/pacedJob';
 import { readTrackOrGap, subjectReaders } from './shareSubjects';
 
 const CAPTURE_MS = 10_000;
-const PRINT_MS = 60_000;
+// Android's printing can hang for good, so there is a second try. That one is long enough for a slow phone.
+const PRINT_TRIES_MS = [15_000, 45_000];
 const SECONDS_PER_PIECE = 3600;
 const SESSIONS_PER_PIECE = 200;
 
@@ -31,6 +32,7 @@ export const createShareStore = ({
 }) =>
   createStore((set, get) => {
     let job = null;
+    let stopWaiting = null;
 
     /** Gives a function that counts work as done, and lets the screen draw. Only one piece is ever in memory. */
     function progressOver(total) {
@@ -73,11 +75,25 @@ export const createShareStore = ({
       },
     };
 
+    async function print({ fileName: name, html, paper }) {
+      for (const ms of PRINT_TRIES_MS) {
+        const printing = shareSheet.createPdf({ id: newId(), name, html, paper });
+        const file = await new Promise((resolve, reject) => {
+          stopWaiting = resolve;
+          printing.then(resolve, reject).finally(clock.after(ms, resolve));
+        });
+        if (file) return file;
+        printing.then((late) => late.discard()).catch(() => {});
+        if (job.isCancelled) throw new Cancelled();
+      }
+      throw new Refusal('The phone did not finish the PDF. Try again, or share the image.');
+    }
+
     async function makeFile(draft) {
-      const { attachment, fileName: name, bytes, html, paper } = draft;
+      const { attachment, fileName: name, bytes } = draft;
       refuseIfNoRoom(bytes, await phoneFiles.freeBytes());
       const file = await (attachment === 'pdf'
-        ? clock.within(PRINT_MS, shareSheet.createPdf({ id: newId(), name, html, paper }))
+        ? print(draft)
         : shareSheet.createFile({ id: newId(), name, type: ATTACHMENTS[attachment].type }));
       try {
         await WRITERS[attachment]?.(file, draft);
@@ -97,6 +113,7 @@ export const createShareStore = ({
 
       cancel() {
         if (job) job.isCancelled = true;
+        stopWaiting?.();
         set({ damaged: [] });
       },
 

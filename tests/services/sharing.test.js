@@ -123,7 +123,32 @@ describe('a report', () => {
     life.latency = (name) => (name === 'print' ? DAY_MS : 0);
     const sharing = phone.state('share').share(one).catch(explain);
     await phone.advance(61_000);
-    expect([await sharing, phone.state('share').percent]).toEqual([expect.stringMatching('No answer came'), null]);
+    expect([await sharing, phone.state('share').percent]).toEqual([
+      expect.stringMatching('did not finish the PDF'),
+      null,
+    ]);
+  });
+
+  test('that hangs is printed again, and goes once though the first try ends after all', async () => {
+    const one = await draft();
+    const waits = [20_000];
+    life.latency = (name) => (name === 'print' && waits.shift()) || 0;
+    expect(JSON.parse((await send(phone, one)).file).html).toMatch('Oximeter report');
+    expect(waits).toEqual([]);
+    expect(fileSystem.cachedFiles()).toHaveLength(2);
+    await phone.advance(6000);
+    expect([Share.open.mock.calls.length, fileSystem.cachedFiles().length]).toEqual([1, 1]);
+  });
+
+  test('that hangs can be cancelled at once, and is then not tried again', async () => {
+    const one = await draft();
+    life.latency = (name) => (name === 'print' ? DAY_MS : 0);
+    const sharing = phone.state('share').share(one);
+    await phone.advance(1000);
+    phone.state('share').cancel();
+    expect([await phone.until(sharing, 100), phone.state('share').percent]).toEqual([false, null]);
+    await phone.advance(20_000);
+    expect([Share.open.mock.calls.length, fileSystem.cachedFiles().length]).toEqual([0, 1]);
   });
 });
 
