@@ -1,6 +1,6 @@
 import { ATTACHMENTS, fileNameOf } from './attachments';
 import { paperOf } from './paper';
-import { reportOf, chosenSessions } from './report';
+import { reportOf } from './report';
 import { textOf } from './text';
 
 /** Where Share starts: a session on its CSV, and a range on the report, with every kind. Nothing private is ticked. */
@@ -23,21 +23,15 @@ export function draftOf(subject, choices, settings) {
   const { units, demo, regionFeaturesDisabled, decimalComma } = settings;
   const attachment = { pdf: 'pdf', csv: rows, image: 'image', text: null }[format];
   const kinds = format === 'image' && !subject.session ? [subject.kindInView] : choices.kinds;
-  const sessions = chosenSessions(subject, { kinds });
+  const sessions = subject.sessions.filter(({ kind }) => !kinds || kinds.includes(kind));
   const offered = {
     withName: true,
     withTags: sessions.some(({ tags }) => tags.length > 0),
     withNote: (Boolean(subject.session) || attachment === 'sessions') && sessions.some(({ note }) => note),
   };
   const [withTags, withNote] = ['withTags', 'withNote'].map((tick) => offered[tick] && choices[tick]);
-  const report = reportOf(subject, {
-    kinds,
-    name: choices.withName && settings.name,
-    withTags,
-    withNote,
-    units,
-    demo,
-  });
+  const name = choices.withName && settings.name;
+  const report = reportOf({ ...subject, sessions, units }, { name, withTags, withNote, demo });
   const draft = { offered, sessions, report, text: textOf(report), attachment };
   if (!attachment) return draft;
 

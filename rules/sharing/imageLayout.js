@@ -1,8 +1,10 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
+import { keepUnits } from '../text/wording';
+import { sum } from '../trends/statistics';
 import { headingsOf, legendOf } from './reportParts';
-import { openingOf } from './text';
+import { figureInWords, openingOf } from './text';
 
 /** The image is laid out this wide, and each of those units is `PIXELS_PER_UNIT` pixels. */
 export const IMAGE_WIDTH = 400;
@@ -11,7 +13,7 @@ export const PIXELS_PER_UNIT = 3;
 const MARGIN = 18;
 const INNER_WIDTH = IMAGE_WIDTH - 2 * MARGIN;
 const CHART = { width: INNER_WIDTH, height: 104, fontSize: 10.5 };
-const COLUMN_WIDTH = 68;
+const NARROWEST_COLUMN = 50;
 const STYLES = {
   title: { size: 16, bold: true, tone: 'value' },
   heading: { size: 14, bold: true, tone: 'accent' },
@@ -24,7 +26,7 @@ const STYLES = {
 /** SVG text does not wrap, and XML cannot hold control characters. A word longer than a line is cut anywhere. */
 function wrap(text, size) {
   const fits = (line) => textWidth(line.trimEnd(), size) <= INNER_WIDTH;
-  const words = text.replace(/[\s\p{Cc}\p{Cs}\ufffe\uffff]+/gu, ' ').split(/(?<= )/);
+  const words = keepUnits(text.replace(/[\s\p{Cc}\p{Cs}\ufffe\uffff]+/gu, ' ')).split(/(?<= )/);
   const lines = [''];
   for (const piece of words.flatMap((word) => (fits(word) ? word : [...splitGraphemes(word)]))) {
     if (fits(lines.at(-1) + piece)) lines[lines.length - 1] += piece;
@@ -35,7 +37,7 @@ function wrap(text, size) {
 
 /** Places a report from top to bottom: its `texts`, its `charts`, the `rules` between its parts, and its `height`. */
 export function layOutImage(report) {
-  const { title, when, summaries, findings, footer } = report;
+  const { title, when, summaries, footer } = report;
   const [texts, charts, rules] = [[], [], []];
   let y = MARGIN;
 
@@ -47,22 +49,23 @@ export function layOutImage(report) {
     }
   }
 
-  /** The first cell is at the left, and each of the others ends its column. */
-  function row([label, ...cells], styleName) {
-    const style = STYLES[styleName];
-    y += style.size * 1.6;
-    texts.push({ ...style, text: label, x: MARGIN, y, width: INNER_WIDTH });
-    cells.forEach((text, place) => {
-      const x = MARGIN + INNER_WIDTH - (cells.length - 1 - place) * COLUMN_WIDTH;
-      texts.push({ ...style, text, x, y, width: COLUMN_WIDTH, anchor: 'end' });
-    });
-  }
-
+  /** A row's label is at the left, and each cell ends its column. A heading's last word has a line of its own. */
   function tabulate(table) {
-    const [corner, ...headings] = headingsOf(table);
-    const filled = (cells) => cells.filter((_, place) => table.rows.some((one) => one.cells[place]));
-    row([corner, ...filled(headings)], 'small');
-    for (const { label, cells } of table.rows) row([label, ...filled(cells)], 'cell');
+    const words = headingsOf(table).map((heading) => heading.split(' '));
+    const head = [words.map((some) => some.slice(0, -1).join(' ')), words.map((some) => some.at(-1))];
+    const rows = [...head, ...table.rows.map(({ label, cells }) => [label, ...cells])];
+    const widthOf = (place) =>
+      Math.max(NARROWEST_COLUMN, ...rows.map((row) => textWidth(row[place], STYLES.cell.size)));
+    const widths = table.columns.map((_, place) => widthOf(place + 1));
+    for (const row of rows.filter((cells) => cells.some(Boolean))) {
+      const style = head.includes(row) ? STYLES.small : STYLES.cell;
+      y += style.size * 1.5;
+      texts.push({ ...style, text: row[0], x: MARGIN, y, width: INNER_WIDTH });
+      widths.forEach((width, place) => {
+        const x = MARGIN + INNER_WIDTH - sum(widths.slice(place + 1));
+        texts.push({ ...style, text: row[place + 1], x, y, width, anchor: 'end' });
+      });
+    }
     y += 3;
   }
 
@@ -76,9 +79,10 @@ export function layOutImage(report) {
   say([title], 'title');
   say(when, 'strong');
   say(openingOf(report), 'body');
-  for (const { heading, table, lines = [] } of [...summaries, ...findings]) {
+  for (const { heading, figures = [], table, lines = [] } of summaries) {
     rule();
     if (heading) say([heading], 'heading');
+    say(figures.map(figureInWords), 'strong');
     if (table) tabulate(table);
     say(lines, 'body');
   }

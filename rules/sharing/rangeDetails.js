@@ -2,110 +2,116 @@ import { nightMeasures } from '../limits/timeBelow';
 import { PARAMETER } from '../parameters';
 import { KINDS } from '../sessions/sessionKinds';
 import { describeDamage, describeWhen, formatShare } from '../sessions/sessionWords';
-import { dateInWords } from '../text/dateWords';
-import { formatDuration, formatTime } from '../text/time';
-import { capitalised } from '../text/wording';
+import { formatDateAndTime, formatDuration, offsetAt } from '../text/time';
 import { MEASURE, measuresOf } from '../trends/measures';
-import { chartOfSession, chartOfTrend, measureColumn, pulseColumn, testColumns } from './reportParts';
+import { chartOfTrend, measureColumn, pulseColumn, stackedCharts, testColumns } from './reportParts';
 
-// The pages of a range's report that follow the first.
+// What follows the summary of a range, on paper alone.
 
 const MOST_WORKOUTS = 8;
 // This many tests are printed as two tables side by side. With more, those tables would not fit on one page.
 const TESTS_IN_HALVES = { from: 12, to: 60 };
+const HEIGHT = { trend: 105, night: 210 };
 
 /**
- * The worst of the nights and the middle one, by their time below the limit and then their lowest value. Each is
- * `{ role, session }`. These are the only sessions of a range whose samples its report reads.
+ * The worst of the whole `nights` and the middle one, by their time below the limit and then their lowest value. Each is
+ * `{ heading, night }`. These are the only sessions of a range whose samples its report reads.
  */
-export function nightsToDraw(sessions, limits) {
-  const ranked = sessions
-    .filter(({ kind, summary }) => kind === 'night' && summary.spo2)
-    .map((session) => ({ session, ...nightMeasures(session, limits) }))
-    .sort((a, b) => b.timeBelow - a.timeBelow || a.lowest - b.lowest || b.session.startedAt - a.session.startedAt);
-  const roles = ranked.length > 1 ? { worst: 0, typical: ranked.length >> 1 } : { only: 0 };
-  return Object.entries(roles).flatMap(([role, rank]) => (ranked[rank] ? { role, session: ranked[rank].session } : []));
+export function nightsToDraw(nights, limits) {
+  const ranked = nights
+    .filter(({ summary }) => summary.spo2)
+    .map((night) => ({ night, ...nightMeasures(night, limits) }))
+    .sort((a, b) => b.timeBelow - a.timeBelow || a.lowest - b.lowest || b.night.startedAt - a.night.startedAt)
+    .map(({ night }) => night);
+  if (ranked.length < 2) return ranked.map((night) => ({ heading: 'The night', night }));
+  const by = limits.spo2 ? 'time below' : 'lowest SpO2';
+  return [
+    { heading: `The worst night, by ${by}`, night: ranked[0] },
+    { heading: `A typical night: the middle one, by ${by}`, night: ranked[ranked.length >> 1] },
+  ];
+}
+
+export const startInWords = ({ startedAt, utcOffset }) => formatDateAndTime(startedAt, utcOffset);
+
+function rowLabel(session) {
+  const marks = [session.parts?.length > 1 && `${session.parts.length} parts`, session.isTrimmed && 'trimmed'];
+  return startInWords(session) + (marks.some(Boolean) ? ` (${marks.filter(Boolean).join(', ')})` : '');
 }
 
 const sessionTable = (sessions, columns) => ({
   isList: true,
-  corner: 'Date',
-  columns: ['began', ...columns.map(([heading]) => heading)],
-  rows: sessions.map((session) => ({
-    label: dateInWords(session.localDate) + (session.isTrimmed ? ' (trimmed)' : ''),
-    cells: [formatTime(session.startedAt, session.utcOffset), ...columns.map(([, cellOf]) => cellOf(session))],
-  })),
+  corner: 'Began',
+  columns: columns.map(([heading]) => heading),
+  rows: sessions.map((session) => ({ label: rowLabel(session), cells: columns.map(([, cellOf]) => cellOf(session)) })),
 });
 
-const LENGTH = ['length', ({ seconds }) => formatDuration(seconds)];
-const GOOD_SIGNAL = ['good signal', ({ validCount, seconds }) => formatShare(validCount, seconds)];
+const ENDED = ['Ended', ({ endedAt, parts }) => formatDateAndTime(endedAt, offsetAt(parts.at(-1), endedAt))];
+const LENGTH = ['Length', ({ seconds }) => formatDuration(seconds)];
+const GOOD_SIGNAL = ['Good signal', ({ validCount, seconds }) => formatShare(validCount, seconds)];
 
-const averageSpo2 = (context) => measureColumn(MEASURE.spo2, context, 'average SpO2');
-const averagePulse = (context) => measureColumn(MEASURE.pr, context, 'average pulse');
+const averageSpo2 = (range) => measureColumn(MEASURE.spo2, range, 'Average SpO2');
+const averagePulse = (range) => measureColumn(MEASURE.pr, range, 'Average pulse');
 
 /** The average SpO2, and beside it the lowest value and the time below, which an average hides. */
-function nightColumns(context) {
-  const own = measuresOf('night', context.limits).filter(({ key }) => !PARAMETER[key]);
-  return [averageSpo2(context), ...own.map((measure) => measureColumn(measure, context))];
+function nightColumns(range) {
+  const own = measuresOf('night', range.limits).filter(({ key }) => !PARAMETER[key]);
+  return [averageSpo2(range), ...own.map((measure) => measureColumn(measure, range))];
 }
 
-function nightPart({ role, session, track }, context) {
-  const { limits, units } = context;
-  const by = limits.spo2 ? 'time below' : 'lowest SpO2';
-  const heading = { worst: `The worst night, by ${by}`, typical: `A typical night: the middle one, by ${by}` }[role];
-  const { dates, times } = describeWhen(session);
-  const figures = nightColumns(context).map(([name, cellOf]) => `${capitalised(name)}: ${cellOf(session)}.`);
-  const charts = [MEASURE.spo2, MEASURE.pr].filter(({ key }) => session.summary[key]);
-  return {
-    subheading: heading ?? 'The night',
-    lines: [
-      `${dates}, ${times}${session.isTrimmed ? ', trimmed' : ''}.`,
-      figures.join(' '),
-      describeDamage(session, track),
-    ].filter(Boolean),
-    charts: charts.map((measure) => chartOfSession({ session, track, limits }, measure, units)),
-  };
+function drawnNight({ heading, night, tracks }, range) {
+  const rows = night.parts.flatMap((session, place) => {
+    const track = tracks[place];
+    const { dates, times } = describeWhen(session);
+    const measures = [MEASURE.spo2, MEASURE.pr].filter(({ key }) => session.summary[key]);
+    return [
+      [{ lines: [`${dates}, ${times}${session.isTrimmed ? ', trimmed' : ''}. ${describeDamage(session, track)}`] }],
+      [{ charts: stackedCharts({ ...range, session, track }, measures, HEIGHT.night) }],
+    ];
+  });
+  const figures = nightColumns(range).map(([name, cellOf]) => `${name}: ${cellOf(night)}.`);
+  return { subheading: heading, rows: [[{ lines: [figures.join(' ')] }], ...rows] };
 }
 
-const trendCharts = ({ range, units }, measures = range.measures) =>
-  measures.filter((measure) => range.measures.includes(measure)).map((measure) => chartOfTrend(range, measure, units));
+/** Two to a row. Of an odd number, the first has a row to itself. */
+function trendRows(range, measures = range.measures) {
+  const parts = measures
+    .filter((measure) => range.measures.includes(measure))
+    .map((measure) => ({ charts: [{ ...chartOfTrend(range, measure), height: HEIGHT.trend }] }));
+  const rows = [];
+  while (parts.length > 0) rows.unshift(parts.splice(-2));
+  return rows;
+}
 
 const PARTS_OF_KIND = {
-  night(sessions, context) {
-    return [
-      {
-        charts: trendCharts(context, [MEASURE.spo2, MEASURE.lowest, MEASURE.timeBelow]),
-        table: sessionTable(sessions, [LENGTH, GOOD_SIGNAL, ...nightColumns(context), averagePulse(context)]),
-      },
-      ...context.nights.map((night) => nightPart(night, context)),
-    ];
+  night: (range, drawnNights) => [
+    { rows: trendRows(range, [MEASURE.lowest, MEASURE.spo2, MEASURE.timeBelow]) },
+    { table: sessionTable(range.entries, [ENDED, LENGTH, GOOD_SIGNAL, ...nightColumns(range), averagePulse(range)]) },
+    ...drawnNights.map((night) => drawnNight(night, range)),
+  ],
+
+  reading: (range) => [{ rows: trendRows(range) }],
+
+  recovery(range) {
+    const { entries, units } = range;
+    const half = Math.ceil(entries.length / 2);
+    const isHalved = entries.length >= TESTS_IN_HALVES.from && entries.length <= TESTS_IN_HALVES.to;
+    const list = (...ends) => ({ table: sessionTable(entries.slice(...ends), testColumns(units)) });
+    return [{ rows: trendRows(range) }, isHalved ? { rows: [[list(0, half), list(half)]] } : list(0)];
   },
 
-  reading: (sessions, context) => [{ charts: trendCharts(context) }],
-
-  recovery(sessions, context) {
-    const { length } = sessions;
-    const half = Math.ceil(length / 2);
-    const isHalved = length >= TESTS_IN_HALVES.from && length <= TESTS_IN_HALVES.to;
-    const lists = isHalved ? [sessions.slice(0, half), sessions.slice(half)] : [sessions];
-    const [table, aside] = lists.map((some) => sessionTable(some, testColumns(context.units)));
-    return [{ charts: trendCharts(context), table, aside }];
-  },
-
-  workout(sessions, context) {
-    const highest = pulseColumn('highest pulse', ({ summary }) => summary.pr?.max, context.units);
-    const columns = [LENGTH, averagePulse(context), highest, averageSpo2(context)];
-    const lines = sessions.length > MOST_WORKOUTS ? [`These are the last ${MOST_WORKOUTS} of ${sessions.length}.`] : [];
-    return [{ table: sessionTable(sessions.slice(-MOST_WORKOUTS), columns), lines }];
+  workout(range) {
+    const { entries, units } = range;
+    const highest = pulseColumn('Highest pulse', ({ summary }) => summary.pr?.max, units);
+    const columns = [LENGTH, averagePulse(range), highest, averageSpo2(range), measureColumn(MEASURE.lowest, range)];
+    const lines = entries.length > MOST_WORKOUTS ? [`These are the last ${MOST_WORKOUTS} of ${entries.length}.`] : [];
+    return [{ table: sessionTable(entries.slice(-MOST_WORKOUTS), columns), lines }];
   },
 };
 
 /** The kinds, in the order in which a report has them. */
 export const REPORT_KINDS = Object.keys(PARTS_OF_KIND);
 
-export const rangeDetails = ({ sessions, nights, limits }, ranges, units) =>
-  ranges.flatMap((range) => {
-    const ofKind = sessions.filter(({ kind }) => kind === range.kind);
-    const [first, ...others] = PARTS_OF_KIND[range.kind](ofKind, { range, nights, limits, units });
-    return [{ ...first, heading: KINDS[range.kind].plural }, ...others];
-  });
+export function rangeDetails(range, drawnNights) {
+  const [first, ...others] = PARTS_OF_KIND[range.kind](range, drawnNights);
+  return [{ ...first, heading: KINDS[range.kind].plural }, ...others];
+}

@@ -1,45 +1,74 @@
+import { SIDE_WORD, sidePassed } from '../limits/thresholds';
 import { nounOfKind, pluralOfKind } from '../sessions/sessionKinds';
 import { isolate } from '../text/textDirection';
+import { formatDateRange } from '../text/time';
 import { listed, plural } from '../text/wording';
-import { MEASURE, formatMeasure } from '../trends/measures';
-import { datesInWords, describeChange, describeCounts, describeFinding, describeUnclear } from '../trends/trendWords';
-import { rangeDetails } from './rangeDetails';
-import { chartOfTrend, measureRow } from './reportParts';
+import { MEASURE, formatMeasure, fullNameOf } from '../trends/measures';
+import { datesInWords, describeBefore, describeCounts, describeFinding, describeOtherTags } from '../trends/trendWords';
+import { rangeDetails, startInWords } from './rangeDetails';
+import { chartOfTrend, tableOf } from './reportParts';
 
-function figureRow({ trends, limits }, measure, units) {
-  const { figures, days, change } = trends[measure.key];
-  const extremes = ['min', 'max'].map((end) => (days.length > 1 ? measure.format(figures[end]) : ''));
-  const before = change ? formatMeasure(measure, change.before.avg, units) : '';
-  return measureRow(measure, limits, [formatMeasure(measure, figures.avg, units), ...extremes, before]);
+const MOST_OUTSIDE = 20;
+
+/** The lowest single value of all, which no average shows. */
+function lowestOf({ entries, kind }) {
+  const sessions = entries.filter(({ summary }) => summary.spo2);
+  if (sessions.length === 0) return [];
+  const lowest = sessions.reduce((least, one) => (one.summary.spo2.min <= least.summary.spo2.min ? one : least));
+  const dates = formatDateRange([lowest.startedAt, lowest.utcOffset], [Date.parse(lowest.localDate)]);
+  const when = kind === 'night' ? `in the night of ${dates}` : `on ${startInWords(lowest)}`;
+  return [{ label: MEASURE.lowest.label, value: `${lowest.summary.spo2.min}%`, notes: [when] }];
 }
 
-/** Measures that have changed come first. Those with the same wording share a line. */
-function changeLines({ measures, trends, limits }, units) {
-  const isClear = ({ key }) => Boolean(trends[key].change?.clear);
-  const labels = new Map();
-  for (const measure of [...measures].sort((a, b) => isClear(b) - isClear(a))) {
-    const words = describeChange(trends[measure.key], measure, units);
-    if (words) labels.set(words, [...(labels.get(words) ?? []), measureRow(measure, limits).label]);
-  }
-  return [...labels].map(([words, some]) =>
-    some.length === measures.length ? `${words}.` : `${listed(some)}: ${words}.`,
-  );
+function summaryOf(range) {
+  const { kind, count, measures, trends, limits, units } = range;
+  const rows = measures.map((measure) => {
+    const { figures, days, before } = trends[measure.key];
+    const name = measure === MEASURE.lowest ? 'Nightly lows of SpO2' : fullNameOf(measure, limits);
+    const averages = [figures, before].map((some) => (some ? formatMeasure(measure, some.avg, units) : ''));
+    const extremes = [figures.min, figures.max].map((value) => (days.length > 1 ? measure.format(value) : ''));
+    const label = measure.name === measure.label ? name : measure.label;
+    return { label, name, cells: [...averages, ...extremes], phrases: [null, describeBefore({ before }, measure)] };
+  });
+  const days = measures.map(({ key }) => trends[key].before?.days).find(Boolean);
+  const each = kind === 'night' ? 'night' : 'day';
+  const columns = ['average', `the ${days === 1 ? 'day' : `${days} days`} before`, `lowest ${each}`, `highest ${each}`];
+  return { heading: plural(count, nounOfKind(kind)), figures: lowestOf(range), table: tableOf(columns, rows) };
 }
 
-const summaryOf = (range, units) => ({
-  heading: plural(range.count, nounOfKind(range.kind)),
-  table: {
-    columns: ['average', 'lowest day', 'highest day', 'range before'],
-    rows: range.measures.map((measure) => figureRow(range, measure, units)),
-  },
-  lines: changeLines(range, units),
-});
+/**
+ * The readings whose average, as it is shown, is outside a limit. Distances in different units cannot be compared, so
+ * the measures take turns to name their furthest, and many of one never crowd out another.
+ */
+function readingsOutside({ entries, measures, limits, units }) {
+  const passes = measures.flatMap((measure) => {
+    const limit = limits[measure.key];
+    const outside = entries.flatMap((reading) => {
+      if (!limit || !reading.summary[measure.key]) return [];
+      const value = Number(measure.format(measure.valueIn(reading)));
+      const side = sidePassed(limit, value);
+      if (!side) return [];
+      const words = `${measure.label} ${formatMeasure(measure, value, units)}, ${SIDE_WORD[side]} ${limit[side]}`;
+      return { reading, words, distance: Math.abs(value - limit[side]) };
+    });
+    return outside.sort((a, b) => b.distance - a.distance).map((pass, rank) => ({ ...pass, rank }));
+  });
+  if (passes.length === 0) return [];
 
-function findingsOf({ kind, limits, findings: { found, unclear } }) {
+  const ranked = new Set(passes.sort((a, b) => a.rank - b.rank).map(({ reading }) => reading));
+  const lines = [...ranked].slice(0, MOST_OUTSIDE).map((reading) => {
+    const words = passes.flatMap((pass) => (pass.reading === reading ? pass.words : []));
+    return `${startInWords(reading)}: ${words.join('; ')}`;
+  });
+  if (ranked.size > MOST_OUTSIDE) lines.push(`And ${ranked.size - MOST_OUTSIDE} more, no further outside than these.`);
+  return { heading: `${plural(ranked.size, 'reading')} with an average outside a limit`, lines };
+}
+
+function findingsOf({ kind, limits, findings, units }) {
   const lines = [
-    ...found.map((finding) => `${describeFinding(finding, limits)}: ${describeCounts(finding, kind)}.`),
-    describeUnclear(unclear),
-  ].filter(Boolean);
+    ...findings.found.map((one) => `${describeFinding(one, limits, units)}: ${describeCounts(one, kind)}.`),
+    ...describeOtherTags(findings),
+  ];
   return lines.length > 0 ? { heading: `Findings for ${pluralOfKind(kind)}`, lines } : [];
 }
 
@@ -55,18 +84,26 @@ function selectionInWords({ tag, ranges }, shown, withTags) {
 /**
  * The chart that Trends was showing, and the kind's first measure. Nights also get the lowest SpO2 and the time below.
  */
-function chartsInView(range, measureKey, units) {
-  const [first] = range.measures;
-  const wanted = [MEASURE[measureKey], first, MEASURE.lowest, MEASURE.timeBelow];
-  const measures = [...new Set(wanted)].filter((measure) => range.measures.includes(measure));
-  return measures.map((measure) => chartOfTrend(range, measure, units));
+function chartsInView(range, measureKey) {
+  const wanted = new Set([MEASURE[measureKey], range.measures[0], MEASURE.lowest, MEASURE.timeBelow]);
+  return [...wanted].filter((one) => range.measures.includes(one)).map((measure) => chartOfTrend(range, measure));
 }
 
+/** On paper, a kind's lowest value stands beside its table. */
+const sideBySide = ({ figures, table, ...part }) =>
+  table ? { ...part, rows: [[{ figures }, { table, weight: 3 }]] } : part;
+
 /** See report.js. The subject's `sessions` are those of the chosen kinds. */
-export function rangeReport(subject, { units, withTags }) {
-  const { dates, sessions, measureKey } = subject;
-  const shown = subject.ranges.filter(({ kind }) => sessions.some((session) => session.kind === kind));
+export function rangeReport(subject, { withTags }) {
+  const { dates, sessions, drawnNights, measureKey, units } = subject;
+  const shown = subject.ranges
+    .filter(({ kind }) => sessions.some((session) => session.kind === kind))
+    .map((range) => ({ ...range, units }));
   const trimmedCount = sessions.filter(({ isTrimmed }) => isTrimmed).length;
+  const ofKinds = shown.flatMap((range) =>
+    [summaryOf(range), range.kind === 'reading' ? readingsOutside(range) : []].flat(),
+  );
+  const findings = withTags ? shown.flatMap(findingsOf) : [];
   return {
     title: 'Oximeter report',
     when: [datesInWords(dates)],
@@ -76,12 +113,12 @@ export function rangeReport(subject, { units, withTags }) {
       trimmedCount > 0 && `${plural(trimmedCount, 'session')} ${trimmedCount === 1 ? 'is' : 'are'} trimmed.`,
       'Each day counts equally in an average.',
     ],
-    summaries: shown.map((range) => summaryOf(range, units)),
-    findings: withTags ? shown.flatMap(findingsOf) : [],
-    charts: () => shown.flatMap((range) => chartsInView(range, measureKey, units)),
-    details: () => rangeDetails(subject, shown, units),
-    terms: shown.flatMap(({ measures, trends }) =>
-      measures.flatMap(({ key }) => [key, trends[key].change && 'before']),
-    ),
+    summaries: [...ofKinds, ...findings],
+    charts: () => shown.flatMap((range) => chartsInView(range, measureKey)),
+    printed: () => ({
+      opening: ofKinds.map(sideBySide),
+      details: [...shown.flatMap((range) => rangeDetails(range, drawnNights)), ...findings],
+    }),
+    terms: shown.flatMap(({ measures }) => measures.map(({ key }) => key)),
   };
 }

@@ -1,7 +1,12 @@
+import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
 import { chartSvg, escaped } from '../charts/svg';
+import { keepUnits } from '../text/wording';
+import { sum } from '../trends/statistics';
+import { PAPER_MARGIN } from './paper';
 import { headingsOf, legendOf } from './reportParts';
-import { PAGE_WIDTH, PREVIEW_WIDTH, reportStyle } from './reportStyle';
+import { GAP, PAGE_WIDTH, PREVIEW_WIDTH, reportStyle } from './reportStyle';
+import { openingOf } from './text';
 
 /** What the words of the first page mean, to someone who has never seen the app. */
 const MEANINGS = {
@@ -12,18 +17,25 @@ const MEANINGS = {
   rrp: 'RRp is inferred from the pulse wave.',
   pvi: 'PVI is how much PI varies over a breath.',
   drop: 'The recovery drop is how far the pulse falls in the first minute after an effort.',
-  before: '“Range before” is the average over the same number of days just before these dates.',
 };
 
-/** How many charts stand in each row, by how many there are. A session's line needs more width than a trend. */
-const SESSION_ROWS = { 1: [1], 2: [1, 1], 3: [1, 1, 1], 4: [1, 1, 2], 5: [1, 1, 3] };
-const TREND_ROWS = { 1: [1], 2: [2], 3: [3], 4: [2, 2], 5: [2, 3] };
-const CHART = { gap: 14, firstHeight: 112, height: 92, fontSize: 9 };
+const CHART_FONT_SIZE = 9;
+// A session's page as an iPhone prints it, whose text is the largest: a `line` of words, all `else` but the charts, and
+// the least that those may have.
+const HEIGHT = { line: 17, else: 440, charts: 280 };
+
+/** The height that is left for a session's charts, so that they fill the page and a long note does not overfill it. */
+function roomForCharts(report, { width, height }) {
+  const paragraphs = [...openingOf(report), ...report.summaries.flatMap(({ lines = [] }) => lines)];
+  const lineCount = sum(paragraphs.map((words) => Math.ceil(textWidth(words, 11) / PAGE_WIDTH)));
+  const pageHeight = (PAGE_WIDTH * (height - 2 * PAPER_MARGIN)) / (width - 2 * PAPER_MARGIN);
+  return Math.max(HEIGHT.charts, pageHeight - HEIGHT.else - lineCount * HEIGHT.line);
+}
 
 // All text goes through `text`. `element` takes only what is already HTML.
 const element = (name, children, attributes = '') =>
-  `<${name}${attributes && ` ${attributes}`}>${[children].flat(2).filter(Boolean).join('')}</${name}>`;
-const text = (name, words, attributes) => element(name, escaped(words), attributes);
+  `<${name}${attributes && ` ${attributes}`}>${[children].flat(3).filter(Boolean).join('')}</${name}>`;
+const text = (name, words, attributes) => element(name, escaped(keepUnits(words)), attributes);
 
 const barHtml = (share) =>
   element('td', element('div', '', `style="width: ${(share * 100).toFixed(1)}%"`), 'class="bar"');
@@ -33,62 +45,53 @@ const rowHtml = ({ label, name = label, cells, bar }) =>
 
 function tableHtml(table) {
   const headings = [...headingsOf(table), ...(table.rows.some((row) => 'bar' in row) ? [''] : [])];
-  const head = element(
-    'tr',
-    headings.map((words) => text(words ? 'th' : 'td', words)),
-  );
-  return element(
-    'table',
-    [element('thead', head), element('tbody', table.rows.map(rowHtml))],
-    table.isList ? 'class="list"' : '',
-  );
+  const head = headings.map((words) => text(words ? 'th' : 'td', words));
+  const children = [element('thead', element('tr', head)), element('tbody', table.rows.map(rowHtml))];
+  return element('table', children, table.isList ? 'class="list"' : '');
 }
 
-function chartsHtml(charts, colors) {
+const figureHtml = ({ label, value, notes = [] }) =>
+  element('div', [text('div', label), text('strong', value), notes.map((note) => text('div', note))]);
+
+/** A part as a section, with one legend for all its charts. */
+function sectionHtml(section, colors) {
   const layouts = [];
-  const rows = (charts[0].daily ? TREND_ROWS : SESSION_ROWS)[charts.length].map((count, row) => {
-    const width = Math.floor((PAGE_WIDTH - (count - 1) * CHART.gap) / count);
-    const size = { width, height: row === 0 ? CHART.firstHeight : CHART.height, fontSize: CHART.fontSize };
-    const figures = charts.slice(layouts.length, layouts.length + count).map((chart) => {
-      layouts.push(layOutChart({ ...chart, ...size }));
-      const caption = [text('b', chart.heading), chart.daily && text('small', chart.daily)];
-      return element('figure', [element('figcaption', caption), chartSvg(layouts.at(-1), colors)]);
-    });
-    return element('div', figures, 'class="row"');
-  });
-  return [...rows, text('small', legendOf(layouts))];
-}
 
-function partHtml({ heading, subheading, table, aside, lines = [], charts = [] }, colors) {
-  const title = [heading && text('h2', heading), subheading && text('h3', subheading)];
-  const tables = table && (aside ? element('div', [table, aside].map(tableHtml), 'class="row"') : tableHtml(table));
-  const [words, pictures] = [lines.map((line) => text('p', line)), charts.length > 0 && chartsHtml(charts, colors)];
-  // A table under charts may run on for pages. All else is kept in one piece.
-  if (table && pictures) return element('section', [title, pictures]) + tables;
-  return element('section', [title, tables, words, pictures]);
-}
+  function chartHtml(chart, width) {
+    layouts.push(layOutChart({ ...chart, width, fontSize: CHART_FONT_SIZE }));
+    const caption = [text('b', chart.heading), chart.daily && text('small', chart.daily)];
+    return element('figure', [element('figcaption', caption), chartSvg(layouts.at(-1), colors)]);
+  }
 
-/** A report as one HTML document that needs nothing from outside itself, in the palette `colors`. */
-export function reportPage(report, colors) {
-  const { title, when, facts, caveats, summaries, findings, terms, isOnePage, footer } = report;
-  const parts = (some) => some.map((part) => partHtml(part, colors));
-  const meanings = Object.keys(MEANINGS).flatMap((key) => (terms.includes(key) ? MEANINGS[key] : []));
-  const details = parts([...report.details(), ...findings]);
+  function besideHtml(parts) {
+    const width = Math.floor((PAGE_WIDTH + GAP) / parts.length - GAP);
+    const columns = parts.map((part) => element('div', partHtml(part, width), `style="flex: ${part.weight ?? 1}"`));
+    return element('div', columns, 'class="row"');
+  }
 
-  const first = [
-    element('header', [text('h1', title), text('p', when.join(', '))]),
-    element(
-      'dl',
-      facts.map(([label, words]) => element('div', [text('dt', label), text('dd', words)])),
-    ),
-    text('p', caveats.join(' '), 'class="caveats"'),
-    parts(summaries),
-    isOnePage && details,
-    element('footer', [
-      text('p', meanings.join(' ')),
-      element('p', [text('b', footer.join(' ')), ' Made with Pulse Oximeter Companion.']),
-    ]),
+  const partHtml = ({ heading, subheading, figures, table, charts, rows, lines }, width) => [
+    heading && text('h2', heading),
+    subheading && text('h3', subheading),
+    figures && element('div', figures.map(figureHtml), 'class="figures"'),
+    table && tableHtml(table),
+    charts?.map((chart) => chartHtml(chart, width)),
+    rows?.map(besideHtml),
+    lines?.map((line) => text('p', line)),
   ];
+
+  // A list may run on for pages. All else is kept in one piece.
+  const style = section.startsPage ? 'break-before: page' : section.table?.isList ? '' : 'break-inside: avoid';
+  return element('section', [partHtml(section, PAGE_WIDTH), text('small', legendOf(layouts))], `style="${style}"`);
+}
+
+/** A draft's report as one HTML document that needs nothing from outside itself, in the palette `colors`. */
+export function reportPage({ report, paper }, colors) {
+  const { title, when, facts, caveats, terms, footer } = report;
+  const { opening, details } = report.printed(roomForCharts(report, paper));
+  const sections = (parts) => parts.map((part) => part && sectionHtml(part, colors));
+  const meanings = Object.keys(MEANINGS).flatMap((key) => (terms.includes(key) ? MEANINGS[key] : []));
+  const factsHtml = facts.map(([label, words]) => element('div', [text('dt', label), element('dd', escaped(words))]));
+
   const head = [
     '<meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
@@ -96,6 +99,16 @@ export function reportPage(report, colors) {
     text('title', [title, when[0]].join(', ')),
     element('style', reportStyle(colors)),
   ];
-  const body = [...first, !isOnePage && element('div', details, 'class="later-pages"')];
-  return `<!DOCTYPE html>${element('html', [element('head', head), element('body', body, isOnePage ? '' : 'class="roomy"')], 'lang="en"')}`;
+  const body = [
+    element('header', [text('h1', title), text('p', when.join(', '))]),
+    element('dl', factsHtml),
+    text('p', caveats.join(' ')),
+    sections(opening),
+    element('footer', [
+      text('p', meanings.join(' ')),
+      element('p', [text('b', footer.join(' ')), ' Made with Pulse Oximeter Companion.']),
+    ]),
+    sections(details),
+  ];
+  return `<!DOCTYPE html>${element('html', [element('head', head), element('body', body)], 'lang="en"')}`;
 }

@@ -1,56 +1,73 @@
+import { secondOfExtreme } from '../charts/cursorPlacement';
 import { hasLine } from '../charts/thinning';
 import { formatMoment } from '../charts/ticks';
+import { viewAround } from '../charts/view';
 import { describeTimeOutside, stretchesOf, worstFirst } from '../limits/stretches';
 import { SIDE_WORD } from '../limits/thresholds';
 import { belowLimit, nightMeasures } from '../limits/timeBelow';
-import { PARAMETER, PARAMETERS, formatValue } from '../parameters';
+import { PARAMETERS, formatValue } from '../parameters';
 import { kindLabel } from '../sessions/sessionKinds';
 import { describeCaveats, describeDamage, describeWhen, formatShare } from '../sessions/sessionWords';
 import { isolate } from '../text/textDirection';
 import { formatDuration } from '../text/time';
-import { capitalised } from '../text/wording';
-import { MEASURE, formatMeasure } from '../trends/measures';
-import { chartOfSession, measureRow, testColumns } from './reportParts';
+import { MEASURE, formatMeasure, fullNameOf, nameOf } from '../trends/measures';
+import { describeWholeNight } from '../trends/trendWords';
+import { chartOfSession, stackedCharts, testColumns } from './reportParts';
 
 /** Each band of SpO2 runs from one of these up to the one before. */
 const BAND_FLOORS = [95, 90, 85, 80, 0];
+const ENLARGED_SECONDS = 600;
+const TALLEST_CHART = 110;
 
-function figureRow({ summary }, measure, units) {
-  const figures = summary[measure.key];
-  const extremes = (end) => formatValue(measure, figures[end]);
-  return measureRow(measure, {}, [formatMeasure(measure, figures.avg, units), extremes('min'), extremes('max')]);
-}
+// With no chart beside it, "at 0:45" reads as a time of day.
+const momentInWords = (session, second) =>
+  session.isLong ? `at ${formatMoment(session, second)}` : `${formatDuration(second)} after the start`;
 
-function nightTable({ session, limits, usual }, units) {
-  const rows = Object.entries(nightMeasures(session, limits)).flatMap(([key, value]) => {
-    const inWords = (one) => (Number.isFinite(one) ? formatMeasure(MEASURE[key], one, units) : '');
-    return value === null ? [] : measureRow(MEASURE[key], limits, [value, usual[key]?.median].map(inWords));
-  });
-  return { corner: 'This night', columns: ['', 'usually'], rows };
-}
-
-const testTable = (session, units) => ({
-  corner: 'This test',
-  columns: [''],
-  rows: testColumns(units).map(([heading, cellOf]) => ({ label: capitalised(heading), cells: [cellOf(session)] })),
-});
-
-function outsideInWords(session, parameter, stretches, limit) {
+function outsideInWords({ session, limits }, parameter, stretches) {
+  const limit = limits[parameter.key];
   const [{ side, seconds, extreme, extremeAt }] = worstFirst(stretches, limit);
   const count = stretches.length === 1 ? '1 stretch' : `${stretches.length} stretches`;
-  const depth = `${formatDuration(seconds)} ${SIDE_WORD[side]} ${formatValue(parameter, limit[side])}`;
-  // With no chart beside it, "at 0:45" reads as a time of day.
-  const when = session.isLong
-    ? `at ${formatMoment(session, extremeAt)}`
-    : `${formatDuration(extremeAt)} after the start`;
-  const worst = `${depth}, ${side === 'low' ? 'down' : 'up'} to ${formatValue(parameter, extreme)}, ${when}`;
+  const worst = [
+    `${formatDuration(seconds)} ${SIDE_WORD[side]} ${formatValue(parameter, limit[side])}`,
+    `${side === 'low' ? 'down' : 'up'} to ${formatValue(parameter, extreme)}`,
+    momentInWords(session, extremeAt),
+  ].join(', ');
   return `${parameter.label}: ${describeTimeOutside(parameter, stretches, limit)}, in ${count}. Worst: ${worst}.`;
 }
 
-function outsideLines({ session, track, limits }) {
-  return Object.entries(stretchesOf(track, limits))
-    .filter(([, stretches]) => stretches.length > 0)
-    .map(([key, stretches]) => outsideInWords(session, PARAMETER[key], stretches, limits[key]));
+function parameterSummary(subject, drawn, stretches) {
+  const { summary } = subject.session;
+  const rows = drawn.flatMap((measure) => {
+    if (!summary[measure.key]) return [];
+    const { avg, min, max } = summary[measure.key];
+    const cells = [formatMeasure(measure, avg, subject.units), formatValue(measure, min), formatValue(measure, max)];
+    return { label: measure.label, name: fullNameOf(measure), cells };
+  });
+  const lines = drawn.flatMap((measure) => {
+    if (!summary[measure.key]) return `${measure.label}: low confidence throughout, so no average.`;
+    return stretches[measure.key]?.length > 0 ? outsideInWords(subject, measure, stretches[measure.key]) : [];
+  });
+  return { table: { columns: ['average', 'min', 'max'], rows }, lines };
+}
+
+/** How low a night went, for how long, and when. `dips` are its stretches below the SpO2 limit. */
+function nightFigures({ session, night, limits, usual, units }, dips, lowestAt) {
+  const deepest = dips.find(({ extremeAt }) => extremeAt === lowestAt);
+  const [longest] = [...dips].sort((a, b) => b.seconds - a.seconds);
+  const during = deepest ? `, during ${formatDuration(deepest.seconds)} below ${limits.spo2.low}%` : '';
+  const when = {
+    lowest: lowestAt !== null && momentInWords(session, lowestAt) + during,
+    timesBelow:
+      dips.length > 1 && `the longest for ${formatDuration(longest.seconds)}, ${momentInWords(session, longest.from)}`,
+  };
+  return Object.entries(nightMeasures(session, limits)).flatMap(([key, value]) => {
+    if (value === null) return [];
+    const inWords = (one) => formatMeasure(MEASURE[key], one, units);
+    // What is usual for a whole night says nothing of a part.
+    const median = night.parts.length === 1 ? usual[key]?.median : null;
+    const notes = [when[key], median != null && `usual ${inWords(median)}`].filter(Boolean);
+    return { label: nameOf(MEASURE[key], limits), value: inWords(value), notes };
+  });
 }
 
 function bandsTable({ summary, spo2Below }) {
@@ -65,28 +82,63 @@ function bandsTable({ summary, spo2Below }) {
       bar: seconds / total,
     };
   });
-  return { corner: 'Time in bands of SpO2', columns: ['time', 'share'], rows };
+  return { corner: 'SpO2', columns: ['time', 'share'], rows };
+}
+
+function nightContents(subject, drawn, { spo2: outside = [], ...stretches }) {
+  const { session, track } = subject;
+  // Null if that sample is damaged.
+  const lowestAt = secondOfExtreme(track, MEASURE.spo2, session.summary.spo2, 'min');
+  const [dips, peaks] = ['low', 'high'].map((wanted) => outside.filter(({ side }) => side === wanted));
+  const lead = { figures: nightFigures(subject, dips, lowestAt) };
+  const { table, lines } = parameterSummary(subject, drawn, { ...stretches, spo2: peaks });
+
+  function printed(room) {
+    const main = drawn.filter(({ key }) => key === 'spo2' || key === 'pr');
+    // PI alone is not worth a second page.
+    const first = drawn.length > main.length + 1 ? main : drawn;
+    const later = drawn.slice(first.length);
+    const view =
+      lowestAt !== null && session.seconds > ENLARGED_SECONDS && viewAround(session, lowestAt, ENLARGED_SECONDS);
+    const whole = stackedCharts(subject, first, room * 0.6);
+    if (view) whole[0].chart.spans = [{ ...view, label: 'Enlarged' }];
+    return {
+      opening: [
+        lead,
+        { charts: whole },
+        view && {
+          subheading: 'The ten minutes around the lowest SpO2',
+          charts: stackedCharts(subject, main, room * 0.4, view),
+        },
+        { rows: [[{ table }, { table: bandsTable(session) }]], lines },
+      ],
+      details: [
+        later.length > 0 && {
+          startsPage: true,
+          heading: `The night of ${describeWhen(session).dates}, continued`,
+          charts: stackedCharts(subject, later, 800),
+        },
+      ],
+    };
+  }
+  return { summaries: [lead, { table, lines }], printed };
+}
+
+function otherContents(subject, drawn, stretches) {
+  const { session, units } = subject;
+  const figures = session.recovery && testColumns(units).map(([label, cellOf]) => ({ label, value: cellOf(session) }));
+  const summaries = [figures && { figures }, parameterSummary(subject, drawn, stretches)].filter(Boolean);
+  const charts = (room) => stackedCharts(subject, drawn, Math.min(room, (drawn.length + 1) * TALLEST_CHART));
+  return { summaries, printed: (room) => ({ opening: [...summaries, { charts: charts(room) }], details: [] }) };
 }
 
 /** See report.js. */
-export function sessionReport(subject, { units, withTags, withNote }) {
-  const { session, track } = subject;
+export function sessionReport(subject, { withTags, withNote }) {
+  const { session, night, track, limits } = subject;
   const { summary, recovery, tags, note } = session;
   const { dates, times, duration } = describeWhen(session);
-  const measures = PARAMETERS.map(({ key }) => MEASURE[key]);
-  const counted = measures.filter(({ key }) => summary[key]);
-  const drawn = measures.filter((measure) => hasLine(track, measure));
-  const uncounted = drawn.filter(({ key }) => !summary[key]);
+  const drawn = PARAMETERS.filter((one) => summary[one.key] || hasLine(track, one)).map(({ key }) => MEASURE[key]);
   const isNight = session.kind === 'night' && Boolean(summary.spo2);
-  const charts = () => drawn.map((measure) => chartOfSession(subject, measure, units));
-
-  const figures = {
-    table: { columns: ['average', 'min', 'max'], rows: counted.map((measure) => figureRow(session, measure, units)) },
-    lines: [
-      ...uncounted.map(({ label }) => `${label}: low confidence throughout, so no average.`),
-      ...outsideLines(subject),
-    ],
-  };
   return {
     title: kindLabel(session),
     when: [dates, `${times}, ${duration}`],
@@ -94,17 +146,14 @@ export function sessionReport(subject, { units, withTags, withNote }) {
       ['Tags', withTags && tags.map(isolate).join(', ')],
       ['Note', withNote && note && isolate(note)],
     ],
-    // An import is named as the sensor.
-    caveats: [describeCaveats({ ...session, source: null }), describeDamage(session, track)],
-    summaries: [
-      isNight && { table: nightTable(subject, units), aside: bandsTable(session) },
-      recovery && { table: testTable(session, units) },
-      figures,
-    ].filter(Boolean),
-    findings: [],
-    charts,
-    details: () => [{ charts: charts() }],
-    isOnePage: true,
-    terms: [...counted.map(({ key }) => key), recovery && 'drop', isNight && subject.limits.spo2 && 'timeBelow'],
+    caveats: [
+      night && describeWholeNight(night, limits),
+      // An import is named among the facts.
+      describeCaveats({ ...session, source: null }),
+      describeDamage(session, track),
+    ],
+    ...(isNight ? nightContents : otherContents)(subject, drawn, stretchesOf(track, limits)),
+    charts: () => drawn.map((measure) => chartOfSession(subject, measure)),
+    terms: [...drawn.map(({ key }) => key), recovery && 'drop', isNight && limits.spo2 && 'timeBelow'],
   };
 }

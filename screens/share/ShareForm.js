@@ -32,7 +32,7 @@ export default function ShareForm({ subject }) {
   const settings = useSettings(subject.profileId);
   const [choices, setChoices] = useState(() => firstChoices(subject));
   const draft = useMemo(() => draftOf(subject, choices, settings), [subject, choices, settings]);
-  const html = useMemo(() => draft.attachment === 'pdf' && reportPage(draft.report, PRINT), [draft]);
+  const html = useMemo(() => draft.attachment === 'pdf' && reportPage(draft, PRINT), [draft]);
   const image = useRef(null);
   // A file that is still being made for other choices is no longer what the preview shows.
   useEffect(() => cancel, [cancel, draft]);

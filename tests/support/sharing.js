@@ -25,7 +25,7 @@ export function draftFor(subject, choices, settings) {
   const imageText = () => layOutImage(draft.report).texts.map(({ text }) => `${text}\n`);
   return {
     ...draft,
-    html: draft.attachment === 'pdf' && reportPage(draft.report, PRINT),
+    html: draft.attachment === 'pdf' && reportPage(draft, PRINT),
     captureImage: async () => Buffer.from(imageText().join('')).toString('base64'),
   };
 }
