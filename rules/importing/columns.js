@@ -1,12 +1,15 @@
 import { PARAMETERS_WITH_CONFIDENCE, mapParameters } from '../parameters';
+import { median } from '../trends/statistics';
 
-/** A column's name in lower case, without spaces, punctuation or a unit in brackets. */
-const plain = (name) =>
-  name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[([](?!utc[)\]])[^()[\]]*[)\]]/g, '')
-    .replace(/[^\p{L}\d]/gu, '');
+const LONGEST_CELL = 80;
+
+export const quoted = (cell) => `“${cell.trim().slice(0, LONGEST_CELL)}”`;
+
+/** A cell in lower case, with full-width and other odd forms of its characters made plain. */
+export const tidy = (cell) => cell.trim().slice(0, LONGEST_CELL).normalize('NFKC').toLowerCase();
+
+/** A column's name without spaces, punctuation or a unit in brackets. */
+const plain = (name) => tidy(name).replace(/[([](?!utc[)\]])[^()[\]]*[)\]]|[^\p{L}\d]/gu, '');
 
 const MAKERS_NAMES = {
   spo2: ['SpO2', 'Oxygen Level', 'O2 Saturation', 'Oxygen Saturation', 'Уровень кислорода'],
@@ -25,8 +28,7 @@ const COLUMNS = Object.entries({
   utc: ['Timestamp UTC', 'Time UTC', 'Date Time UTC', 'UTC Time'],
   session: ['Session', 'session_id'],
   elapsed: ['elapsed_s'],
-  type: ['session_type'],
-  kind: ['session_kind'],
+  kind: ['session_kind', 'session_type'],
   signalOk: ['signal_ok'],
   ...mapParameters(({ key }) => MAKERS_NAMES[key].flatMap(withUnits)),
   ...Object.fromEntries(
@@ -55,28 +57,19 @@ const NEEDED = {
 
 // ViHealth translates its header, so there the columns are known by their places, and by what the rows hold.
 const VIHEALTH_PLACES = { time: 0, spo2: 1, pr: 2 };
-const VIHEALTH_WIDTH = 4;
 const VIHEALTH_TIME = /^\s*\d\d?:\d\d:\d\d.*\d{4}/;
-const VIHEALTH_VALUE = /^\s*\d+([.,]0+)?\s*$|^\D*$/;
-const USUAL_SPO2 = [80, 100];
+const WHOLE_OR_MISSING = /^\s*\d+([.,]0+)?\s*$|^\D*$/;
 const NO_SPO2 = 255;
 
-function holdsViHealthRows(rows) {
-  const timed = rows.filter(([time]) => VIHEALTH_TIME.test(time));
+/** At least four names, none out of its place, over rows with its kind of time and then what can only be SpO2. */
+function hasViHealthShape(names, places, rowsBelow) {
+  const isInPlace = Object.entries(places).every(([column, place]) => VIHEALTH_PLACES[column] === place);
+  if (!isInPlace || names.length < 4 || names.some((name) => /^\d|^$/.test(name.trim()))) return false;
+  const timed = rowsBelow().filter(([time]) => VIHEALTH_TIME.test(time));
+  const areWhole = timed.every((row) => row.slice(1, 4).every((cell) => WHOLE_OR_MISSING.test(cell)));
   const spo2 = timed.map((row) => Number(row[1])).filter((value) => value > 0 && value !== NO_SPO2);
-  return (
-    timed.length > 0 &&
-    timed.every((row) => row.slice(1, VIHEALTH_WIDTH).every((cell) => VIHEALTH_VALUE.test(cell))) &&
-    spo2.every((value) => value <= USUAL_SPO2[1]) &&
-    spo2.filter((value) => value >= USUAL_SPO2[0]).length >= spo2.length / 2
-  );
+  return timed.length > 0 && areWhole && Math.max(...spo2) <= 100 && (spo2.length === 0 || median(spo2) >= 80);
 }
-
-const hasViHealthShape = (names, places, rowsBelow) =>
-  names.length >= VIHEALTH_WIDTH &&
-  names.every((name) => !/^\d|^$/.test(name.trim())) &&
-  Object.entries(places).every(([column, place]) => VIHEALTH_PLACES[column] === place) &&
-  holdsViHealthRows(rowsBelow());
 
 /**
  * Reads a row as a header, into a *layout*. `places` has each column's index. It is a header of readings only if nothing
@@ -90,7 +83,7 @@ export function layoutOf(cells, rowsBelow = () => []) {
   for (const [column, known] of COLUMNS) {
     const name = known.find((one) => names.includes(one));
     if (name) places[column] = names.indexOf(name);
-    if (names.lastIndexOf(name) > places[column]) doubled = named[places[column]].trim();
+    if (names.lastIndexOf(name) > places[column]) doubled = quoted(named[places[column]]);
   }
   const isUtc = 'utc' in places;
   if (isUtc) Object.assign(places, { time: places.utc, timestamp: places.utc });

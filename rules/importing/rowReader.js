@@ -1,6 +1,6 @@
 import { refuseIf } from '../errors';
-import { layoutOf } from './columns';
-import { createStampReader, createUnixReader, whyNoStamp } from './stamps';
+import { layoutOf, tidy } from './columns';
+import { createStampReader, whyNoStamp } from './stamps';
 import { createValueReader } from './values';
 
 // The order of a file's day and month is known only at its end, so its rows are first gathered in *runs*. A run's rows
@@ -17,25 +17,22 @@ const isEmptyCell = (cell) => cell.trim() === '';
 /** Reads the rows below a header, chunk by chunk. `finish` gives `{ layout, runs, ungraded, unreadRows }`. */
 export function createRowReader(layout, zoneOffsetAt) {
   const { places, width, doubled, isUtc } = layout;
-  refuseIf(doubled && `It has more than one column for “${doubled}”.`);
+  refuseIf(doubled && `It has more than one column for ${doubled}.`);
   const { timestamp, date, time = timestamp ?? date } = places;
   const [runs, faults, ungraded] = [[], [], new Set()];
-  const readStamp = createStampReader();
-  const readUnix = createUnixReader(zoneOffsetAt);
+  const readStamp = createStampReader(zoneOffsetAt);
   const readValues = createValueReader(places, ungraded);
   let [run, firstWidth] = [null, null];
   let [session, lastName, lastElapsed] = [0, '', 0];
 
-  /** If a row has a Unix time, only that is used. When it cannot be read, the clock time beside it is no fallback. */
-  const hasUnixTime = (row) => timestamp !== undefined && Boolean(row[timestamp]) && !row[timestamp].includes(':');
+  const withTimeCells = (row, read) => read(cellAt(row, time), cellAt(row, date), cellAt(row, timestamp));
 
   /** Whether it has a figure for SpO2 or the pulse, as a title or a row of units does not. */
   const hasFigures = (row) => [places.spo2, places.pr].some((place) => /^\s*[\d.,]/.test(cellAt(row, place)));
 
   /** Files that were joined by hand repeat their header. Another app's may have its day and month the other way. */
   function whyUntimed(row, number) {
-    if (hasFigures(row))
-      return hasUnixTime(row) ? whyNoStamp(row[timestamp], '') : whyNoStamp(cellAt(row, time), cellAt(row, date));
+    if (hasFigures(row)) return withTimeCells(row, whyNoStamp);
     const other = !row.every(isEmptyCell) && layoutOf(row);
     const isOtherHeader = other.lacking?.length === 0 && JSON.stringify(other.places) !== JSON.stringify(places);
     refuseIf(isOtherHeader && `Row ${number} begins a file with other columns. Import the two files separately.`);
@@ -53,17 +50,15 @@ export function createRowReader(layout, zoneOffsetAt) {
 
   /** Our own file of one session has no session column. Where two were joined, the elapsed time starts again. */
   function followSession(row) {
-    const name = cellAt(row, places.session).trim();
+    const name = cellAt(row, places.session);
     const elapsed = Number(cellAt(row, places.elapsed));
-    if (name !== lastName || elapsed < lastElapsed) session += 1;
+    if ((name !== lastName && tidy(name) !== tidy(lastName)) || elapsed < lastElapsed) session += 1;
     lastName = name;
     lastElapsed = elapsed;
   }
 
   function addRow(row, number, taken) {
-    const stamp = hasUnixTime(row)
-      ? readUnix(row[timestamp], cellAt(row, time), cellAt(row, date))
-      : readStamp(cellAt(row, time), cellAt(row, date));
+    const stamp = withTimeCells(row, readStamp);
     const fault = stamp ? whyMisshapen(row) : whyUntimed(row, number);
     if (fault) faults.push(`Row ${number} ${fault}`);
     if (fault || !stamp) return refuseIf(faults.length > MOST_UNREAD_AT_END && faults[0]);
@@ -73,8 +68,8 @@ export function createRowReader(layout, zoneOffsetAt) {
     const offset = stamp.offset ?? (isUtc ? 0 : null);
     const isSameDate = run?.date.dmy === stamp.date.dmy && run.date.mdy === stamp.date.mdy;
     if (!isSameDate || run.offset !== offset || run.session !== session) {
-      const [type, kind] = [places.type, places.kind].map((place) => cellAt(row, place).trim().toLowerCase());
-      run = { date: stamp.date, offset, session, kind: kind || type, number, from: taken.length, clocks: [] };
+      const kind = tidy(cellAt(row, places.kind));
+      run = { date: stamp.date, offset, session, kind, number, from: taken.length, clocks: [] };
       runs.push(run);
     }
     run.clocks.push(stamp.clock);

@@ -1,16 +1,18 @@
 import { secondsInDay } from 'date-fns/constants';
+import { twoDigits } from '../text/time';
+import { quoted, tidy } from './columns';
 import { parseDate } from './dates';
 
-// A row's *stamp* is its date and time, as the file spells them. A `clock` is the seconds since midnight.
+// A row's *stamp* is its date and time, as `{ date, clock, offset }`. A `clock` is the seconds since midnight. The offset is
+// null where the file gives none.
 
-const LONGEST_STAMP = 80;
 const FARTHEST_OFFSET = 14 * 60;
 const MORNING = /a\.? ?m\.?(?!\p{L})|上午|午前|오전/u;
 const AFTERNOON = /p\.? ?m\.?(?!\p{L})|下午|午後|오후/u;
 const CLOCK = /(?:t|\b)(\d\d?):(\d\d):(\d\d)(?:\.\d+)?/;
 const OFFSET = /^\s*(?:z|utc|gmt|(?:utc|gmt)?([+-])(\d\d?):?([0-5]\d)?)\s*$/;
 
-const tidy = (cell) => cell.slice(0, LONGEST_STAMP).normalize('NFKC').toLowerCase();
+const isUnixTime = (cell) => cell !== '' && !cell.includes(':');
 
 function hourOf(hour, text) {
   if (AFTERNOON.test(text)) return hour < 12 ? hour + 12 : hour;
@@ -39,7 +41,7 @@ function readClock(text, pattern = CLOCK) {
   };
 }
 
-/** Reads a time's cell, and the date's if the first has no date. Gives `{ date, clock, offset }`, or null. */
+/** Reads a time's cell, and the date's if the first has no date. Null if they make no stamp. */
 function readStamp(timeCell, dateCell, pattern) {
   const time = readClock(tidy(timeCell), pattern);
   if (!time) return null;
@@ -55,80 +57,55 @@ export const LOST_SECONDS =
   'Its times have lost their seconds, as a spreadsheet can do. Use the file as it was exported.';
 
 /** Why a row's time cannot be read, as the rest of a sentence that starts "Row 12". */
-export function whyNoStamp(timeCell, dateCell) {
+export function whyNoStamp(timeCell, dateCell, unixCell = '') {
+  if (isUnixTime(unixCell)) return whyNoStamp(unixCell, '');
   const text = [...new Set([dateCell.trim(), timeCell.trim()])].join(' ').trim();
   if (text === '') return 'has no time.';
-  const quoted = `“${text.slice(0, LONGEST_STAMP)}”`;
-  if (readToMinute(timeCell, dateCell) || /^\s*\d\d:\d\d[.,]\d\s*$/.test(timeCell)) {
-    return `has the time ${quoted}. ${LOST_SECONDS}`;
-  }
-  if ([timeCell, dateCell].some((cell) => /^\s*\d+([.,]\d+)?(e\+?\d+)?\s*$/i.test(cell))) {
-    return `has a plain number for its date or time, ${quoted}. Use the file as it was exported.`;
-  }
-  return `has ${quoted}, which is not a whole date and time.`;
+  // A spreadsheet shows a time with a fraction as minutes and seconds.
+  const lacksSeconds = readToMinute(timeCell, dateCell) || /^\s*\d\d:\d\d[.,]\d\s*$/.test(timeCell);
+  if (lacksSeconds) return `has the time ${quoted(text)}. ${LOST_SECONDS}`;
+  const isNumber = [timeCell, dateCell].some((cell) => /^\s*\d+([.,]\d+)?(e\+?\d+)?\s*$/i.test(cell));
+  if (isNumber) return `has a plain number for its date or time, ${quoted(text)}. Use the file as it was exported.`;
+  return `has ${quoted(text)}, which is not a whole date and time.`;
 }
 
-// Both readers below are called for every row, so each reuses one object, and parses the whole text only when the
-// minute changes.
-
-/** Gives a function from a row's time and date to `{ date, clock, offset }`, or null. The offset may be null. */
-export function createStampReader() {
-  let stamp = null;
-  let [start, end, lastDateCell, minute] = ['', '', null, 0];
-
-  return (timeCell, dateCell) => {
-    const place = start.length;
-    const fits = timeCell.length === place + 2 + end.length && timeCell.startsWith(start) && timeCell.endsWith(end);
-    if (stamp && fits && dateCell === lastDateCell) {
-      const tens = timeCell.charCodeAt(place) - 48;
-      const ones = timeCell.charCodeAt(place + 1) - 48;
-      if (tens >= 0 && tens < 6 && ones >= 0 && ones < 10) {
-        stamp.clock = minute + tens * 10 + ones;
-        return stamp;
-      }
-    }
-    stamp = readStamp(timeCell, dateCell);
-    const seconds = timeCell.search(/:\d\d:\d\d/) + 4;
-    [start, end] = [timeCell.slice(0, seconds), timeCell.slice(seconds + 2)];
-    lastDateCell = seconds > 3 ? dateCell : null;
-    minute = stamp && stamp.clock - (stamp.clock % 60);
-    return stamp;
-  };
-}
-
-/** Unix seconds or milliseconds, as seconds. Null for anything else, such as a spreadsheet's count of days. */
+/** Unix seconds or milliseconds, as seconds. NaN for anything else, such as a spreadsheet's count of days. */
 function unixSecondsOf(cell) {
   const number = Number(cell);
   if (number >= 1e11 && number < 1e13) return Math.floor(number / 1000);
-  return (number >= 1e6 && number < 1e10) || cell === '0' ? Math.floor(number) : null;
+  return (number >= 1e6 && number < 1e10) || cell === '0' ? Math.floor(number) : NaN;
 }
+
+/** The time and date beside a Unix time give only its offset, in whichever order of day and month makes that possible. */
+function stampOfUnix(unix, shown, zoneOffsetAt) {
+  const offsetOn = (day) => Math.round((day * secondsInDay + shown.clock - unix) / 900) * 15 + 0;
+  const offsets = shown ? [shown.date.dmy, shown.date.mdy].map(offsetOn) : [];
+  const offset = offsets.find((one) => Math.abs(one) <= FARTHEST_OFFSET) ?? zoneOffsetAt(unix * 1000);
+  const day = Math.floor((unix + offset * 60) / secondsInDay);
+  return { date: { dmy: day, mdy: day }, clock: unix + offset * 60 - day * secondsInDay, offset };
+}
+
+const SECONDS = new Map(Array.from({ length: 60 }, (_, second) => [`:${twoDigits(second)}`, second]));
 
 /**
- * A row's UTC offset, from its Unix time and the clock time beside it. Of the two ways to read the date, it takes the
- * one that gives a possible offset.
+ * Gives a function from a row's cells to its stamp, or to null. If the row has a Unix time, only that counts, even if it
+ * cannot be read. It is called for every row, so within a minute it only moves the last stamp's clock.
  */
-function offsetBetween(unix, { date, clock }) {
-  const offsets = [date.dmy, date.mdy].map((day) => Math.round((day * secondsInDay + clock - unix) / 900) * 15 + 0);
-  return offsets.find((offset) => Math.abs(offset) <= FARTHEST_OFFSET);
-}
+export function createStampReader(zoneOffsetAt) {
+  let [stamp, lastMinute] = [null, null];
 
-/** The same for rows with a Unix time. Their time and date give only the offset, which is otherwise the phone's. */
-export function createUnixReader(zoneOffsetAt) {
-  let stamp = null;
-  let [minute, midnight] = [null, 0];
+  return (timeCell, dateCell, unixCell) => {
+    const unix = isUnixTime(unixCell) ? unixSecondsOf(unixCell) : null;
+    if (Number.isNaN(unix)) return null;
+    const place = timeCell.indexOf(':') + 3;
+    const second = unix === null ? SECONDS.get(timeCell.slice(place, place + 3)) : unix % 60;
+    if (second === undefined) return readStamp(timeCell, dateCell);
 
-  return (unixCell, timeCell, dateCell) => {
-    const unix = unixSecondsOf(unixCell);
-    if (unix === null) return null;
-    if (Math.floor(unix / 60) !== minute) {
-      minute = Math.floor(unix / 60);
-      const shown = readToMinute(timeCell, dateCell);
-      const offset = (shown && offsetBetween(unix, shown)) ?? zoneOffsetAt(unix * 1000);
-      const day = Math.floor((unix + offset * 60) / secondsInDay);
-      midnight = day * secondsInDay - offset * 60;
-      stamp = { date: { dmy: day, mdy: day }, offset };
-    }
-    stamp.clock = unix - midnight;
+    const minute = unix === null ? timeCell.slice(0, place) + timeCell.slice(place + 3) + dateCell : unix - second;
+    if (stamp && minute === lastMinute) stamp.clock += second - (stamp.clock % 60);
+    else if (unix === null) stamp = readStamp(timeCell, dateCell);
+    else stamp = stampOfUnix(unix, readToMinute(timeCell, dateCell), zoneOffsetAt);
+    lastMinute = minute;
     return stamp;
   };
 }

@@ -2,6 +2,7 @@ import { refuseIf } from '../errors';
 import { PARAMETERS } from '../parameters';
 import { toReading } from '../samples/readings';
 import { createTrack, setSample } from '../samples/track';
+import { quoted, tidy } from './columns';
 
 const MOST_REMEMBERED = 5000;
 const NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?(?=\s*(%|bpm|[a-z ]*\/? ?min)?$)/;
@@ -14,8 +15,6 @@ const TRUE = ['true', '1', 'wahr', 'vrai', 'verdadero', 'vero', 'verdadeiro', 'w
 const FALSE = ['false', '0', 'falsch', 'faux', 'falso', 'onwaar', 'falskt', 'fałsz', 'ложь'];
 const CONFIDENCES = ['high', 'low', ''];
 
-const tidy = (cell) => cell.slice(0, 40).normalize('NFKC').trim().toLowerCase();
-
 /** Null for a cell that marks a missing value, and NaN for one that has digits but is no number. */
 function numberOf(cell) {
   const text = tidy(cell);
@@ -23,7 +22,7 @@ function numberOf(cell) {
   return Number(NUMBER.exec(text)?.[0].replace(',', '.'));
 }
 
-const fault = (cell, what) => ({ fault: `has “${cell.trim().slice(0, 40)}” for ${what}.` });
+const fault = (cell, what) => ({ fault: `has ${quoted(cell)} for ${what}.` });
 
 /** What a track holds for a frame: the `code` in one of its arrays, and its `flags`. */
 function encoded(frame, name) {
@@ -32,7 +31,7 @@ function encoded(frame, name) {
   return { code: track[name][0], flags: track.flags[0] };
 }
 
-function readValue(parameter, ungraded, cell = '', gradeCell = '') {
+function readValue(cell = '', gradeCell = '', parameter, ungraded) {
   const { key, label, confidence } = parameter;
   const [number, grade] = [numberOf(cell), tidy(gradeCell)];
   if (Number.isNaN(number)) return fault(cell, `${label}, which is not a number`);
@@ -51,41 +50,33 @@ function readSignal(cell = 'true') {
   return encoded({ signalOk }, 'flags');
 }
 
-/** A column has few different cells, so each is read only once. `gradePlace` is where its confidence is, if anywhere. */
-function createColumnReader(name, place, gradePlace, read) {
-  const known = new Map();
-  return (rows, { [name]: codes, flags }, numberOfRow) => {
-    for (let index = 0; index < rows.length; index++) {
-      const row = rows[index];
-      const text =
-        place === undefined ? '' : gradePlace === undefined ? row[place] : `${row[place]}\n${row[gradePlace]}`;
-      let value = known.get(text);
-      if (value === undefined) {
-        value = read(row[place], row[gradePlace]);
-        refuseIf(value.fault && `Row ${numberOfRow(row)} ${value.fault}`);
-        if (known.size < MOST_REMEMBERED) known.set(text, value);
-      }
-      codes[index] = value.code;
-      flags[index] |= value.flags;
-    }
-  };
-}
-
 /**
- * Gives a function from rows to a track that has a sample for each. It goes column by column, which is much faster than
- * row by row. Each parameter that has a value without a confidence is added to the set `ungraded`.
+ * Gives a function from rows to a track that has a sample for each. Each parameter that has a value without a confidence
+ * is added to the set `ungraded`. A column has few different cells, so each is read only once.
  */
 export function createValueReader(places, ungraded) {
-  const readerOf = (parameter) =>
-    createColumnReader(parameter.key, places[parameter.key], places[parameter.confidence?.frame], (cell, gradeCell) =>
-      readValue(parameter, ungraded, cell, gradeCell),
-    );
-  const readSignals = createColumnReader('flags', places.signalOk, undefined, readSignal);
-  const readers = [readSignals, ...PARAMETERS.filter(({ key }) => key in places).map(readerOf)];
+  const columns = [{ name: 'flags', place: places.signalOk, read: readSignal, known: new Map() }];
+  for (const parameter of PARAMETERS.filter(({ key }) => key in places)) {
+    const [name, gradePlace] = [parameter.key, places[parameter.confidence?.frame]];
+    columns.push({ name, place: places[name], gradePlace, parameter, read: readValue, known: new Map() });
+  }
 
   return (rows, numberOfRow) => {
     const track = createTrack(rows.length);
-    for (const read of readers) read(rows, track, numberOfRow);
+    for (const { name, place, gradePlace, parameter, read, known } of columns) {
+      const { flags, [name]: codes } = track;
+      rows.forEach((row, index) => {
+        const text = gradePlace === undefined ? row[place] : `${row[place]}\n${row[gradePlace]}`;
+        let value = known.get(text);
+        if (value === undefined) {
+          value = read(row[place], row[gradePlace], parameter, ungraded);
+          refuseIf(value.fault && `Row ${numberOfRow(row)} ${value.fault}`);
+          if (known.size < MOST_REMEMBERED) known.set(text, value);
+        }
+        codes[index] = value.code;
+        flags[index] |= value.flags;
+      });
+    }
     return track;
   };
 }

@@ -15,17 +15,13 @@ import ShortList from './ShortList';
 export default function ImportPreview({ preview, name, problem, confirm, cancel }) {
   const { sessions, leftOut, ungraded, problems } = preview;
   const hasNew = sessions.length > 0;
+  const to = `to ${isolate(name)}`;
+  const title = hasNew ? `Add ${plural(sessions.length, 'session')} ${to}?` : `Nothing to add ${to}`;
   const lines = leftOutLines(leftOut);
   return (
     <>
       <Card>
-        <StepTitle
-          title={
-            hasNew
-              ? `Add ${plural(sessions.length, 'session')} to ${isolate(name)}?`
-              : `Nothing to add to ${isolate(name)}`
-          }
-        />
+        <StepTitle title={title} />
         {hasNew && <Text>{describeDates(sessions)}</Text>}
         {lines.length > 0 && <Notice text={['Left out:', ...lines].join('\n')} />}
         {ungraded.length > 0 && <Hint>{ungraded.map(ungradedLine).join(' ')}</Hint>}
