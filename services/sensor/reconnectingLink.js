@@ -1,4 +1,5 @@
 import { hasValues } from '../../rules/samples/readings';
+import { sensorOfModel } from '../../rules/sensors/catalogue';
 import { openWatchedLink } from './watchedLink';
 
 const BACK_OFF_MS = [500, 1000, 2000, 4000];
@@ -139,7 +140,10 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
       if (getStatus().radio !== 'on') return Promise.resolve('failed');
       follow(sensor);
       return new Promise((resolve) => {
-        settlePairing = resolve;
+        settlePairing = (outcome) => {
+          note(`pairing ${sensorOfModel(sensor.model).product}`, outcome);
+          resolve(outcome);
+        };
       });
     },
 

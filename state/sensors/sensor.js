@@ -1,10 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { hasRrpOrPvi } from '../../rules/samples/readings';
 
-/**
- * The source's status, `device`: the sensor that the app remembers, and `failedModel`: that of the last pairing, if it
- * failed.
- */
+/** The source's status, and `device`: the sensor that the app remembers. */
 export const createSensorStore = ({ database, clock, sensorSource, system, appState, notices, preferences, live }) =>
   createStore((set, get) => {
     const known = new Map();
@@ -23,16 +20,9 @@ export const createSensorStore = ({ database, clock, sensorSource, system, appSt
       const before = get();
       set(status);
       if (status.link !== 'connected' || (before.link === 'connected' && before.firmware === status.firmware)) return;
-      const { id, name, model } = status.sensor;
-      const { firmware = null, reportsRrpOrPvi = false } = known.get(id) ?? {};
-      remember({
-        id,
-        name,
-        model,
-        lastConnectedAt: clock.now(),
-        firmware: status.firmware ?? firmware,
-        reportsRrpOrPvi,
-      });
+      const { firmware = null, reportsRrpOrPvi = false } = known.get(status.sensor.id) ?? {};
+      const lastConnectedAt = clock.now();
+      remember({ ...status.sensor, lastConnectedAt, firmware: status.firmware ?? firmware, reportsRrpOrPvi });
     });
 
     // The RRp and PVI cards come with the first such value, and then stay for that sensor.
@@ -50,7 +40,6 @@ export const createSensorStore = ({ database, clock, sensorSource, system, appSt
       ...sensorSource.getStatus(),
       device: null,
       pairingId: null,
-      failedModel: null,
 
       /** After the preferences, which say which sensor is remembered. */
       async load() {
@@ -75,9 +64,8 @@ export const createSensorStore = ({ database, clock, sensorSource, system, appSt
       async pair(id) {
         if (get().pairingId) return 'cancelled';
         set({ pairingId: id });
-        const model = get().found.find((sensor) => sensor.id === id)?.model;
         const outcome = await sensorSource.connect(id);
-        set({ pairingId: null, failedModel: outcome === 'connected' ? null : model });
+        set({ pairingId: null });
         if (get().link === 'idle') get().followRemembered();
         return outcome;
       },

@@ -29,22 +29,14 @@ export const createSensorReportStore = ({ clock, newId, sensorSource, shareSheet
     // They hold one person's readings.
     profiles.subscribe(({ activeId }, before) => activeId !== before.activeId && clear());
 
-    /** After a pairing that failed, the report is about that sensor. */
-    function describeSensor() {
-      const { device, failedModel } = sensor.getState();
-      const productOf = (model) => sensorOfModel(model)?.product;
-      if (!failedModel) return { sensor: productOf(device?.model ?? sender?.model), firmware: device?.firmware };
-      const paired = device && { 'still paired with': productOf(device.model) };
-      return { sensor: `${productOf(failedModel)} (did not pair)`, ...paired };
-    }
-
     return {
       hasRaw: false,
 
       /** `app` and `system` are their versions. */
       async share({ app, system, withRaw }) {
+        const { model, firmware } = sensor.getState().device ?? {};
         const text = sensorReportText({
-          versions: { app, system, ...describeSensor() },
+          versions: { app, system, sensor: sensorOfModel(model)?.product ?? 'none paired', firmware },
           raw: withRaw && get().hasRaw && { sensor: sender, notifications: lastMinutes() },
           events: await eventLog.read(),
         });

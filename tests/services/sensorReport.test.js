@@ -152,12 +152,16 @@ test('events that a full disk refused are in the report, and are written once th
   expect((await logOf()).match(/while full|with room/g)).toEqual(['while full', 'with room']);
 });
 
-test('after a failed pairing it names the sensor that failed, until one pairs', async () => {
+test('its heading names the sensor that is paired, and each pairing is an event that outlives a launch', async () => {
   phone = await createPhone().setUp({ model: 'basic' });
   const other = Object.assign(bluetooth.add({ name: 'MightySat' }), { connectsToFail: 2 });
   expect(await phone.pair(other)).toBe('failed');
   await phone.stream(3);
-  expect(await logOf()).toMatch(/"sensor: Masimo MightySat \(did not pair\)".*\n.*still paired with: Wellue/);
+  expect(await logOf()).toMatch(/"sensor: Wellue PC-60FW".*TIME pairing Masimo MightySat: failed/s);
   expect(await phone.pair(other)).toBe('connected');
-  expect(await logOf()).toContain('"sensor: Masimo MightySat"');
+  await phone.advance(100);
+  await phone.relaunch();
+  expect(await logOf()).toMatch(/"sensor: Masimo MightySat".*MightySat: failed.*MightySat: connected/s);
+  await phone.until(phone.commands.forgetSensor());
+  expect(await logOf()).toContain('"sensor: none paired"');
 });
