@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import Message, { Spinner } from '../components/Message';
@@ -14,12 +14,13 @@ import { useAttempt } from './hooks/useAttempt';
 import SensorCard from './sensor/SensorCard';
 import { describeStrength, linkInBrief } from './sensor/sensorWords';
 
+const INVITATION = `Then tap it below. The app works with the ${SENSORS.map(({ product }) => product).join(' and the ')}.`;
+
 const BLOCKED = {
   off: { title: 'Turn on Bluetooth', text: 'The search starts as soon as it is on.' },
   denied: {
     title: 'Bluetooth is not allowed',
     text: 'Allow this app to use Bluetooth (on Android: nearby devices, or location).',
-    settings: true,
   },
   unsupported: { title: 'No Bluetooth', text: 'This phone has no Bluetooth LE, so it cannot reach a sensor.' },
   locationOff: {
@@ -52,6 +53,7 @@ export default function PairingScreen({ navigation, route }) {
   const searching = scan === 'scanning' || (scan === 'waiting' && !BLOCKED[radio]);
   const empty = scan === 'done' && found.length === 0 && !current;
   const blocked = BLOCKED[radio] ?? (recording ? BLOCKED.recording : BLOCKED[empty ? 'empty' : scan]);
+  const { title, text } = blocked ?? { title: `Put ${current ? 'another' : 'your'} sensor on`, text: INVITATION };
 
   // A failure is about the list that it was tapped in, and about a sensor that has not connected since.
   if (failed && (searching || failed.sensor.id === current?.id)) setFailed(null);
@@ -76,19 +78,11 @@ export default function PairingScreen({ navigation, route }) {
   return (
     <Page>
       {current && <SensorCard sensor={current} status={linkInBrief(state)} onPress={leave} />}
-      {blocked ? (
-        <Message icon="bluetooth" title={blocked.title} text={blocked.text}>
-          {blocked.settings && (
-            <Button title="Open settings" onPress={() => attempt('Could not open settings', state.openSettings)} />
-          )}
-        </Message>
-      ) : (
-        <Message
-          icon="bluetooth"
-          title={current ? 'Put another sensor on' : 'Put your sensor on'}
-          text={`Then tap it below. The app works with the ${SENSORS.map(({ product }) => product).join(' and the ')}.`}
-        />
-      )}
+      <Message icon="bluetooth" title={title} text={text}>
+        {radio === 'denied' && (
+          <Button title="Open settings" onPress={() => attempt('Could not open settings', state.openSettings)} />
+        )}
+      </Message>
       {failed && <Notice spoken text={failed.text} />}
       {!blocked &&
         found.map((one) => (
@@ -101,11 +95,9 @@ export default function PairingScreen({ navigation, route }) {
           />
         ))}
       {searching && (
-        <Card>
-          <View style={styles.searching}>
-            <Spinner label="Searching" />
-            <Text>Searching…</Text>
-          </View>
+        <Card style={styles.searching}>
+          <Spinner label="Searching" />
+          <Text>Searching…</Text>
         </Card>
       )}
       {!searching && !recording && !pairingId && radio !== 'off' && radio !== 'unsupported' && (
@@ -117,5 +109,5 @@ export default function PairingScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  searching: { flexDirection: 'row', justifyContent: 'center', gap: 10 },
+  searching: { flexDirection: 'row', justifyContent: 'center' },
 });

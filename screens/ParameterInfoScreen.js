@@ -7,62 +7,49 @@ import Text from '../components/Text';
 import { PARAMETER } from '../rules/parameters';
 import { counts } from '../rules/samples/readings';
 import { useSelect, useStores } from '../state/storesContext';
-import { DISCLAIMER, PVI_GUIDANCE, TOPICS } from './info/infoText';
+import { DISCLAIMER, TOPICS } from './info/infoText';
 import { useReading } from './live/current';
 import LiveValue from './live/LiveValue';
 
-const Points = ({ items }) =>
-  items.map((item) => (
-    <Row key={item} style={styles.point}>
-      <Text tone="accent" aria-hidden style={styles.bullet}>
-        •
-      </Text>
-      <Text>{item}</Text>
-    </Row>
-  ));
-
-function Guidance() {
+function LivePvi() {
   const reported = useSelect('sensor', ({ device }) => device?.reportsRrpOrPvi);
   const settled = useReading((reading) => counts(reading, PARAMETER.pvi));
+  if (!reported) return null;
   return (
-    <Card title="Getting a steady PVI">
-      {reported && (
-        <>
-          <LiveValue parameter={PARAMETER.pvi} />
-          <Text bold center aria-live="polite" tone={settled ? 'accent' : 'label'}>
-            {settled ? 'High confidence' : 'Not steady yet'}
-          </Text>
-        </>
-      )}
-      <Points items={PVI_GUIDANCE} />
-    </Card>
+    <>
+      <LiveValue parameter={PARAMETER.pvi} />
+      <Text bold center aria-live="polite" tone={settled ? 'accent' : 'label'}>
+        {settled ? 'High confidence' : 'Not steady yet'}
+      </Text>
+    </>
   );
 }
 
-function Topic({ title, paragraphs, list = [] }) {
-  return (
-    <Card title={title}>
-      {paragraphs.map((paragraph) => (
-        <Text key={paragraph}>{paragraph}</Text>
-      ))}
-      <Points items={list} />
-    </Card>
-  );
-}
+const topicCard = ({ key, title, text, note, list }) => (
+  <Card key={key} title={title}>
+    {key === 'guidance' && <LivePvi />}
+    <Text>{text}</Text>
+    {note && <Text>{note}</Text>}
+    {list?.map((item) => (
+      <Row key={item} style={styles.point}>
+        <Text tone="accent" aria-hidden style={styles.bullet}>
+          •
+        </Text>
+        <Text>{item}</Text>
+      </Row>
+    ))}
+  </Card>
+);
 
 export default function ParameterInfoScreen({ route }) {
   const { regionFeaturesDisabled } = useStores().config;
-  const cards = TOPICS.filter(({ regional }) => !(regional && regionFeaturesDisabled)).flatMap(({ key, ...topic }) => [
-    <Topic key={key} {...topic} />,
-    ...(key === 'pvi' ? [<Guidance key="guidance" />] : []),
-  ]);
-  const isAskedFor = ({ key }) => key === route.params?.topic;
-
+  const topics = TOPICS.filter(({ regional }) => !(regional && regionFeaturesDisabled));
+  const askedFor = route.params?.topic;
   return (
     <Page>
-      {cards.filter(isAskedFor)}
+      {topics.filter(({ key }) => key === askedFor).map(topicCard)}
       <Notice text={DISCLAIMER} />
-      {cards.filter((card) => !isAskedFor(card))}
+      {topics.filter(({ key }) => key !== askedFor).map(topicCard)}
     </Page>
   );
 }

@@ -10,8 +10,7 @@ import { useDeleteDamagedFiles } from './backup/useDeleteDamagedFiles';
 import DemoButton from './demo/DemoButton';
 import { useAttempt } from './hooks/useAttempt';
 import { useQuery } from './hooks/useQuery';
-import ProfileCard from './profiles/ProfileCard';
-import { describeActivity } from './profiles/ProfileRow';
+import ProfileCard, { describeActivity } from './profiles/ProfileCard';
 
 export default function ProfilesScreen({ navigation }) {
   const confirm = useConfirm();

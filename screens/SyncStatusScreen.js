@@ -6,7 +6,7 @@ import { Pending } from '../components/Message';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
 import { Fact } from '../components/Row';
-import Text from '../components/Text';
+import { Hint } from '../components/Text';
 import { grantedKeys } from '../rules/health/healthAccess';
 import { SYNCED_PARAMETERS } from '../rules/parameters';
 import { formatDateAndTime } from '../rules/text/time';
@@ -78,9 +78,7 @@ export default function SyncStatusScreen({ navigation }) {
             <Fact key={parameter.key} label={parameter.name} value={PERMISSIONS[access.permissions[parameter.key]]} />
           ))}
         <HealthAccessHint />
-        <Text variant="label" tone="label">
-          Only each session’s averages are written, and nothing is read.
-        </Text>
+        <Hint>Only each session’s averages are written, and nothing is read.</Hint>
       </Card>
     </Page>
   );

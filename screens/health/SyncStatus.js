@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import { Divider } from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import { isWaiting, isWorthSending, mayBeInStore, standingOf } from '../../rules/health/healthSync';
 import { findProfile } from '../../state/profiles/profiles';
 import { useSelect } from '../../state/storesContext';
@@ -34,11 +34,7 @@ export default function SyncStatus({ session }) {
         <Icon name={icon} tone={tone} />
         <Text>{text(storeName)}</Text>
       </Row>
-      {Boolean(remark) && (
-        <Text variant="label" tone="label">
-          {remark}
-        </Text>
-      )}
+      {Boolean(remark) && <Hint>{remark}</Hint>}
       {(standing === 'removing' || (syncs && standing !== 'synced')) && <HealthAccessHint />}
       {canSend && (
         <Button kind="quiet" title={sendTitle} onPress={() => attempt('Could not send', () => send(session.id))} />

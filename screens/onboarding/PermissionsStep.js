@@ -3,8 +3,8 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
-import { grantedParameters } from '../../rules/health/healthAccess';
+import Text, { Hint } from '../../components/Text';
+import { grantedKeys } from '../../rules/health/healthAccess';
 import { useActions, useSelect } from '../../state/storesContext';
 import HealthAccessHint from '../health/HealthAccessHint';
 
@@ -31,7 +31,7 @@ export default function PermissionsStep({ isRestored, onDone }) {
   const radio = useSelect('sensor', (state) => state.radio);
   const access = useSelect('healthSync', (state) => state.access);
   const [askedHealth, setAskedHealth] = useState(false);
-  const healthSync = askedHealth && grantedParameters(access).length > 0;
+  const healthSync = askedHealth && grantedKeys(access).length > 0;
 
   async function askHealth() {
     await health.requestAccess();
@@ -53,9 +53,7 @@ export default function PermissionsStep({ isRestored, onDone }) {
         {!healthSync && <Button title={`Allow ${health.storeName}`} icon="heart" onPress={askHealth} />}
         {healthSync && <Answer granted text="Allowed" />}
         {healthSync && isRestored && (
-          <Text variant="label" tone="label">
-            Sync stays off for a restored profile until you turn it on in Profiles.
-          </Text>
+          <Hint>Sync stays off for a restored profile until you turn it on in Profiles.</Hint>
         )}
         {askedHealth && <HealthAccessHint />}
       </Card>

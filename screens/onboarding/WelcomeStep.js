@@ -2,7 +2,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Message from '../../components/Message';
 import Notice from '../../components/Notice';
-import Text from '../../components/Text';
+import { Hint } from '../../components/Text';
 import { isUnderWay } from '../../state/backup/restore';
 import { useSelect } from '../../state/storesContext';
 import RestoreButton from '../backup/RestoreButton';
@@ -21,9 +21,7 @@ export default function WelcomeStep({ onDone }) {
       <Notice text={DISCLAIMER} />
       <Button title="Get started" onPress={onDone} />
       <Card>
-        <Text variant="label" tone="label" center>
-          Used this app on another phone?
-        </Text>
+        <Hint center>Used this app on another phone?</Hint>
         <RestoreButton />
       </Card>
     </>

@@ -1,12 +1,13 @@
-import { Fragment } from 'react';
-import Card, { Divider } from '../../components/Card';
+import Card from '../../components/Card';
+import ListRow, { Ruled } from '../../components/ListRow';
 import Page from '../../components/Page';
 import PageTitle from '../../components/PageTitle';
 import Text from '../../components/Text';
 import { useActions, useCommands, useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useQuery } from '../hooks/useQuery';
-import ProfileRow, { describeActivity } from './ProfileRow';
+import { describeActivity } from './ProfileCard';
+import { profileOptions } from './profileOptions';
 
 /** Asks which profile is the active one, and calls `onChosen` once it is. */
 export default function WhoseReadings({ text = 'New readings go to the profile that you choose.', onChosen }) {
@@ -22,16 +23,11 @@ export default function WhoseReadings({ text = 'New readings go to the profile t
   return (
     <Card title="Whose readings are these?">
       <Text tone="label">{text}</Text>
-      {profiles.map((profile) => (
-        <Fragment key={profile.id}>
-          <Divider />
-          <ProfileRow
-            profile={profile}
-            detail={describeActivity(activity.data?.[profile.id])}
-            onPress={() => choose(profile.id)}
-          />
-        </Fragment>
-      ))}
+      <Ruled>
+        {profileOptions(profiles).map(({ key, label }) => (
+          <ListRow key={key} title={label} value={describeActivity(activity.data?.[key])} onPress={() => choose(key)} />
+        ))}
+      </Ruled>
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import Touchable from '../../components/Touchable';
 import { useActions, useSelect } from '../../state/storesContext';
 import { RADIUS, SHADOW, SPACE } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
-import BatteryGauge from './BatteryGauge';
 import { describeBattery, describeLink } from './sensorWords';
 
 // While all is well the bar is quieter than the readings.
@@ -24,7 +23,7 @@ export default function ConnectionBar({ style }) {
   const colors = useColors();
   const { followRemembered } = useActions('sensor');
   const lost = useSelect('sensor', ({ link }) => link === 'lost');
-  const battery = useSelect('sensor', (state) => state.battery);
+  const battery = useSelect('sensor', (state) => describeBattery(state.battery));
   const text = useSelect('sensor', describeLink);
   const health = useSelect('sensor', healthOf);
   const { fill, edge, tone, mark } = LOOKS[health];
@@ -32,7 +31,7 @@ export default function ConnectionBar({ style }) {
   return (
     <Touchable
       testID="connection"
-      aria-label={battery === null ? text : `${text}, battery ${describeBattery(battery)}`}
+      aria-label={battery ? `${text}, battery ${battery.level}` : text}
       onPress={() => (lost ? followRemembered({ ask: true }) : navigation.navigate('Pairing', { from }))}
       style={[styles.bar, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]}
     >
@@ -40,7 +39,7 @@ export default function ConnectionBar({ style }) {
       <Text variant="bar" bold={health !== 'well'} tone={tone}>
         {text}
       </Text>
-      {battery !== null && <BatteryGauge battery={battery} tone={tone} />}
+      {battery && <Icon name={battery.icon} tone={tone} size={22} />}
     </Touchable>
   );
 }

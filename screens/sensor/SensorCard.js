@@ -2,7 +2,7 @@ import { useCardStyle } from '../../components/Card';
 import Icon from '../../components/Icon';
 import { Spinner } from '../../components/Message';
 import Row, { Fill } from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { sensorOfModel } from '../../rules/sensors/catalogue';
 
@@ -13,9 +13,7 @@ export default function SensorCard({ sensor, status, connecting, onPress }) {
         <Icon name="pulse" size={28} />
         <Fill>
           <Text bold>{sensor.name}</Text>
-          <Text variant="label" tone="label">
-            {sensorOfModel(sensor.model).product}
-          </Text>
+          <Hint>{sensorOfModel(sensor.model).product}</Hint>
           <Text variant="label" tone="accent">
             {connecting ? 'Connecting…' : status}
           </Text>

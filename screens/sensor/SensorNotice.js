@@ -1,11 +1,13 @@
 import Notice from '../../components/Notice';
 import { useSelect } from '../../state/storesContext';
-import { batteryWarning, spotCheckWarning } from './sensorWords';
+import { describeBattery } from './sensorWords';
 
-const warnings = (status) => [spotCheckWarning(status), batteryWarning(status)].filter(Boolean).join('\n');
+const SPOT_CHECK = 'The sensor is in spot-check mode. To keep it measuring, choose Continuous in its menu.';
+
+const warnings = ({ spotCheck, battery }) => [spotCheck && SPOT_CHECK, describeBattery(battery)?.warning];
 
 /** What the sensor says of itself that would cut a recording or a test short. Nothing while all is well. */
 export default function SensorNotice() {
-  const text = useSelect('sensor', warnings);
+  const text = useSelect('sensor', (status) => warnings(status).filter(Boolean).join('\n'));
   return text ? <Notice testID="sensor-notice" text={text} /> : null;
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Text from '../../components/Text';
+import { Hint } from '../../components/Text';
 import Toggle from '../../components/Toggle';
 import { useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
@@ -24,10 +24,10 @@ export default function SensorReport() {
 
   return (
     <Card>
-      <Text variant="label" tone="label">
+      <Hint>
         Trouble with the sensor? A report lists recent connections and their errors, with the app, system and firmware
         versions. It holds no names.
-      </Text>
+      </Hint>
       {hasRaw && (
         <Toggle
           label="Add raw data"

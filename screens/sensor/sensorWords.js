@@ -7,7 +7,13 @@ const LINK_STATES = {
   lost: 'Reconnect',
   idle: 'Connect a sensor',
 };
-export const BATTERY_BARS = 3;
+// By the bars on the sensor's own display.
+const BATTERY = [
+  { level: '0 of 3 bars', icon: 'battery-dead', warning: 'The sensor’s battery is almost empty.' },
+  { level: '1 of 3 bars', icon: 'battery-dead', warning: 'The sensor’s battery is low.' },
+  { level: '2 of 3 bars', icon: 'battery-half' },
+  { level: '3 of 3 bars', icon: 'battery-full' },
+];
 
 /** What keeps the phone from reaching any sensor, or undefined. */
 export const radioProblem = ({ radio }) => RADIO_PROBLEMS[radio];
@@ -32,14 +38,4 @@ export function describeStrength(rssi) {
   return `${rssi > -65 ? 'Strong' : rssi > -80 ? 'Fair' : 'Weak'} signal (${rssi} dBm)`;
 }
 
-export const batteryBars = (battery) => Math.round(battery * BATTERY_BARS);
-
-export const describeBattery = (battery) => `${batteryBars(battery)} of ${BATTERY_BARS} bars`;
-
-export function batteryWarning({ battery }) {
-  if (battery === null) return undefined;
-  return ['The sensor’s battery is almost empty.', 'The sensor’s battery is low.'][batteryBars(battery)];
-}
-
-export const spotCheckWarning = ({ spotCheck }) =>
-  spotCheck ? 'The sensor is in spot-check mode. To keep it measuring, choose Continuous in its menu.' : undefined;
+export const describeBattery = (battery) => (battery === null ? null : BATTERY[Math.round(battery * 3)]);

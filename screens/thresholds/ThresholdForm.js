@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import { FieldError, Input } from '../../components/Field';
 import RepeatButton from '../../components/RepeatButton';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import Toggle from '../../components/Toggle';
 import { stepThreshold } from '../../rules/limits/thresholds';
 import { SIDES } from '../../rules/limits/typedLimits';
@@ -67,7 +67,7 @@ export default function ThresholdForm({ form, parameter, threshold, units }) {
       ))}
       <FieldError message={form.errors.root?.[key]?.message} />
       <Row spread>
-        <Text variant="label" tone="label">{`Default ${defaults.join(' to ')}`}</Text>
+        <Hint>{`Default ${defaults.join(' to ')}`}</Hint>
         <Button kind="quiet" title="Reset" aria-label={`Reset ${label}`} onPress={() => form.reset(parameter)} />
       </Row>
     </Card>
