@@ -14,10 +14,9 @@ const HASTY_ATTEMPTS = 100;
 export const UNTOLD = { battery: null, spotCheck: false };
 
 /** The link half of a `SensorSource`: one state machine, with at most one link or one wait for the next. */
-export function createReconnectingLink({ radio, clock, getStatus, update, note, onFrame, onNotification }) {
+export function createReconnectingLink({ radio, clock, getStatus, inForeground, update, note }, listeners) {
   let release = null;
   let settlePairing = null;
-  let foreground = true;
   let needed = false;
   let attempts = 0;
   let failures = 0;
@@ -27,7 +26,7 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
   let mayHoldResult = false;
 
   const isSeeking = () => ['connecting', 'reconnecting'].includes(getStatus().link);
-  const isWanted = () => foreground || needed;
+  const isWanted = () => inForeground() || needed;
 
   function stop() {
     release?.();
@@ -48,8 +47,8 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
     if (frame.spotCheck !== undefined) mayHoldResult = false;
     if (mayHoldResult && hasValues(frame)) {
       mayHoldResult = false;
-      onFrame({ ...frame, signalOk: false });
-    } else if (frame.pleth || hasValues(frame)) onFrame(frame);
+      listeners.onFrame({ ...frame, signalOk: false });
+    } else if (frame.pleth || hasValues(frame)) listeners.onFrame(frame);
   }
 
   function attempt() {
@@ -61,14 +60,14 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
     const link = ++attempts;
     const begunAt = clock.steady();
     release = openWatchedLink(
-      { radio, clock, sensor, inBackground: !foreground },
+      { radio, clock, sensor, inBackground: !inForeground() },
       {
         onReady() {
           update({ link: 'connected' });
           endPairing('connected');
         },
         onFrame: received,
-        onNotification: (value) => onNotification({ value, link }),
+        onNotification: (value) => listeners.onNotification({ value, link }),
         onFirmware: (firmware) => update({ firmware }),
         onQuiet: () => update({ silent: true }),
         // Only a link that delivered something resets the count of failures. So if links keep being made and lost, the
@@ -87,7 +86,7 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
     const wasConnected = getStatus().link === 'connected';
     if (wasConnected) update({ link: 'reconnecting', ...UNTOLD });
     // A timer may never run in the background, so there the next connect is made at once.
-    if (foreground ? wasConnected && failures === 1 : hastyFailures < HASTY_ATTEMPTS) return attempt();
+    if (inForeground() ? wasConnected && failures === 1 : hastyFailures < HASTY_ATTEMPTS) return attempt();
     stop();
     release = clock.after(BACK_OFF_MS[Math.min(failures, BACK_OFF_MS.length) - 1], attempt);
   }
@@ -170,8 +169,7 @@ export function createReconnectingLink({ radio, clock, getStatus, update, note, 
       else if (!wasWanted || (needed && getStatus().link === 'lost')) seekAgain();
     },
 
-    setForeground(value) {
-      foreground = value;
+    foregroundChanged() {
       if (!isWanted()) letGo();
       else if (!settlePairing && getStatus().link !== 'connected') seekAgain();
     },

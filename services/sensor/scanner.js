@@ -5,10 +5,9 @@ const SCAN_MS = 15_000;
 const RSSI_STEP = 5;
 
 /** The scan half of a `SensorSource`. A scan and a connection attempt cannot share the radio, so `link` pauses. */
-export function createScanner({ radio, clock, getStatus, update, link }) {
+export function createScanner({ radio, clock, getStatus, inForeground, update, link }) {
   let release = null;
   let checking = null;
-  let foreground = true;
   let hadToWait = false;
 
   function end(scan) {
@@ -33,9 +32,10 @@ export function createScanner({ radio, clock, getStatus, update, link }) {
     }
   }
 
+  // In the background a scan waits, as the timer that ends it may not run there.
   function beginIfPossible() {
     const { scan, radio: state } = getStatus();
-    if (scan !== 'waiting' || state !== 'on' || checking || !foreground) return;
+    if (scan !== 'waiting' || state !== 'on' || checking || !inForeground()) return;
     update({ scan: 'scanning', found: [] });
     link.pause();
     const stopScan = radio.startScan(sighted, end);
@@ -44,12 +44,6 @@ export function createScanner({ radio, clock, getStatus, update, link }) {
       cancelTimer();
       stopScan();
     };
-  }
-
-  function conditionsChanged() {
-    hadToWait = true;
-    if (release) end('waiting');
-    beginIfPossible();
   }
 
   return {
@@ -66,12 +60,11 @@ export function createScanner({ radio, clock, getStatus, update, link }) {
 
     stop: () => end('idle'),
 
-    radioChanged: conditionsChanged,
-
-    /** In the background a scan waits, as the timer that ends it may not run there. */
-    setForeground(value) {
-      foreground = value;
-      conditionsChanged();
+    /** The radio's state has changed, or the app has gone to the background or come back. */
+    conditionsChanged() {
+      hadToWait = true;
+      if (release) end('waiting');
+      beginIfPossible();
     },
   };
 }

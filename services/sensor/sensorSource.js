@@ -46,15 +46,15 @@ export function createSensorSource({ radio, clock }) {
     statuses.emit(status);
   }
 
-  const shared = { radio, clock, getStatus: () => status, update };
-  const link = createReconnectingLink({ ...shared, note, onFrame: frames.emit, onNotification: notifications.emit });
+  const shared = { radio, clock, getStatus: () => status, inForeground: () => inForeground, update, note };
+  const link = createReconnectingLink(shared, { onFrame: frames.emit, onNotification: notifications.emit });
   const scanner = createScanner({ ...shared, link });
 
   radio.onEvent(events.emit);
   radio.onState((state) => {
     if (state === status.radio) return;
     update({ radio: state });
-    scanner.radioChanged();
+    scanner.conditionsChanged();
     link.radioChanged();
   });
 
@@ -102,8 +102,8 @@ export function createSensorSource({ radio, clock }) {
       if (foreground === inForeground) return;
       inForeground = foreground;
       if (radioInUse) note('app', foreground ? 'foreground' : 'background');
-      link.setForeground(foreground);
-      scanner.setForeground(foreground);
+      link.foregroundChanged();
+      scanner.conditionsChanged();
       // Android sends no event when a permission is granted in Settings.
       if (foreground && radioInUse) checkRadio(false);
     },
