@@ -4,27 +4,19 @@ import { createQueue } from '../../rules/queue';
 
 export const thresholdsOf = ({ byProfile }, profileId) => byProfile[profileId] ?? DEFAULT_THRESHOLDS;
 
+const withThreshold = (state, { profileId, parameter, ...threshold }) => ({
+  byProfile: { ...state.byProfile, [profileId]: { ...thresholdsOf(state, profileId), [parameter]: threshold } },
+});
+
 export const createThresholdStore = ({ database, config }) =>
   createStore((set, get) => {
     const inTurn = createQueue();
-
-    const hold = (profileId, key, threshold) =>
-      set((state) => ({
-        byProfile: { ...state.byProfile, [profileId]: { ...thresholdsOf(state, profileId), [key]: threshold } },
-      }));
 
     return {
       byProfile: {},
 
       /** Replaces all that is in memory with what is stored. */
-      load: () =>
-        inTurn(async () => {
-          const byProfile = {};
-          for (const { profileId, parameter, ...threshold } of await database.thresholds.list()) {
-            byProfile[profileId] = { ...thresholdsOf({ byProfile }, profileId), [parameter]: threshold };
-          }
-          set({ byProfile });
-        }),
+      load: () => inTurn(async () => set((await database.thresholds.list()).reduce(withThreshold, { byProfile: {} }))),
 
       limitsFor: (profileId) => limitsInForce(thresholdsOf(get(), profileId), config),
 
@@ -33,7 +25,7 @@ export const createThresholdStore = ({ database, config }) =>
         inTurn(async () => {
           const threshold = { ...thresholdsOf(get(), profileId)[key], ...change };
           await database.thresholds.save(profileId, key, threshold);
-          hold(profileId, key, threshold);
+          set(withThreshold(get(), { profileId, parameter: key, ...threshold }));
         }),
     };
   });
