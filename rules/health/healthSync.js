@@ -1,36 +1,22 @@
-import { PARAMETER, SYNCED_PARAMETERS, inRange, roundTo } from '../parameters';
-import { grantedParameters } from './healthAccess';
+import { PARAMETER, inRange } from '../parameters';
+import { SYNCED_KEYS, grantedKeys } from './healthAccess';
 
 // What a session has for the health store, and where it stands there.
 
-/** The averages of a session that may be written. */
-export function writableAverages(summary, access) {
-  const present = grantedParameters(access).filter(({ key }) => summary[key]);
-  return Object.fromEntries(present.map(({ key }) => [key, roundTo(summary[key].avg, 1)]));
-}
+/** The keys of the averages that a session has for the store. */
+export const presentKeys = ({ summary }) => SYNCED_KEYS.filter((key) => summary[key]);
 
-export const hasWritableAverage = (summary, access) => Object.keys(writableAverages(summary, access)).length > 0;
+/** Those of them that the app has permission to write. */
+export const writableKeys = ({ summary }, access) => grantedKeys(access).filter((key) => summary[key]);
 
 export const isWaiting = ({ syncState }) => syncState === 'pending' || syncState === 'failed';
 
 /** Whether the store has, or is about to get, any record of this session. */
 export const mayBeInStore = (session) => session.syncState !== 'off' || session.triedParameters.length > 0;
 
-/** The averages that a session has for the store. */
-export const presentParameters = ({ summary }) => SYNCED_PARAMETERS.filter(({ key }) => summary[key]);
-
-/**
- * Which of a session's averages were sent, and which are `leftOut`. Null for one from a release that did not note it.
- */
-export function storedAverages(session) {
-  const { syncedParameters } = session;
-  if (!syncedParameters) return null;
-  const present = presentParameters(session);
-  return {
-    held: present.filter(({ key }) => syncedParameters.includes(key)),
-    leftOut: present.filter(({ key }) => !syncedParameters.includes(key)),
-  };
-}
+/** The keys of the averages that were not sent. None for a session from a release that did not note what it sent. */
+export const leftOutKeys = (session, sent = session.syncedParameters) =>
+  presentKeys(session).filter((key) => sent && !sent.includes(key));
 
 /** The keys of the averages that this phone's store is known to hold as they are now. */
 const knownKeys = ({ syncCaveat, syncedParameters }) => (syncCaveat !== 'restored' && syncedParameters) || [];
@@ -38,15 +24,14 @@ const knownKeys = ({ syncCaveat, syncedParameters }) => (syncCaveat !== 'restore
 /** Whether sending a session that is not waiting could add anything to the store. */
 export function isWorthSending(session, access) {
   const held = session.syncState === 'synced' ? knownKeys(session) : [];
-  return Object.keys(writableAverages(session.summary, access)).some((key) => !held.includes(key));
+  return writableKeys(session, access).some((key) => !held.includes(key));
 }
 
 /** What is known of a session once the store has taken its averages for `keys`. */
 export function afterWrite(session, keys) {
   const held = [...new Set([...knownKeys(session), ...keys])];
-  const leftOut = presentParameters(session).filter(({ key }) => !held.includes(key));
-  const isOutdated =
-    session.syncCaveat === 'outdated' && leftOut.some(({ key }) => session.triedParameters.includes(key));
+  const leftOut = leftOutKeys(session, held);
+  const isOutdated = session.syncCaveat === 'outdated' && leftOut.some((key) => session.triedParameters.includes(key));
   return { held, isPartial: leftOut.length > 0, caveat: isOutdated ? 'outdated' : null };
 }
 
@@ -58,7 +43,7 @@ export function standingOf(session, isBeingRemoved) {
   if (isWaiting(session)) return session.syncState;
   if (session.syncState === 'off') return isBeingRemoved ? 'removing' : 'off';
   if (isBeingRemoved) return 'outdated';
-  return session.syncCaveat ?? (storedAverages(session)?.leftOut.length ? 'partly' : 'synced');
+  return session.syncCaveat ?? (leftOutKeys(session).length > 0 ? 'partly' : 'synced');
 }
 
 // A call that the store has been handed can still take effect for this long, even if the app was killed meanwhile.

@@ -1,5 +1,6 @@
-import { listLabels } from '../../rules/health/healthAccess';
-import { storedAverages } from '../../rules/health/healthSync';
+import { labelsOf } from '../../rules/health/healthAccess';
+import { leftOutKeys, presentKeys } from '../../rules/health/healthSync';
+import { listed } from '../../rules/text/wording';
 
 const TRIES_AGAIN = 'The app tries again each time you open it.';
 
@@ -19,12 +20,10 @@ export const STANDINGS = {
 };
 
 function describeLeftOut(session) {
-  const { held, leftOut } = storedAverages(session) ?? {};
-  return (
-    held?.length > 0 &&
-    leftOut.length > 0 &&
-    `Sent: ${listLabels(held, 'and')}. Left out: ${listLabels(leftOut, 'and')}.`
-  );
+  const leftOut = leftOutKeys(session);
+  const sent = presentKeys(session).filter((key) => !leftOut.includes(key));
+  if (sent.length === 0 || leftOut.length === 0) return null;
+  return `Sent: ${listed(labelsOf(sent))}. Left out: ${listed(labelsOf(leftOut))}.`;
 }
 
 /** What there is to add to a standing's own words, or an empty text. `syncs` is whether the session's profile does. */

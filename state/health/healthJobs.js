@@ -1,11 +1,6 @@
 import { UNREACHABLE, grantedKeys, isStoreDown } from '../../rules/health/healthAccess';
-import {
-  afterWrite,
-  hasWritableAverage,
-  mayStillLand,
-  presentParameters,
-  writableAverages,
-} from '../../rules/health/healthSync';
+import { afterWrite, mayStillLand, presentKeys, writableKeys } from '../../rules/health/healthSync';
+import { roundTo } from '../../rules/parameters';
 
 const ANSWER_MS = 30_000;
 
@@ -13,16 +8,10 @@ const ANSWER_MS = 30_000;
  * One try at a write or a removal. Each is given the `access` that was just read, and an `attempt` that is called off
  * by making it no longer `wanted`. `onLateAnswer(kind, id)` tells of a call that was answered after its time was up.
  */
-export function createHealthJobs({
-  database,
-  clock,
-  healthWriter,
-  eventLog,
-  onAccess,
-  onLateAnswer,
-  runAgain,
-  runLater,
-}) {
+export function createHealthJobs(
+  { database, clock, healthWriter, eventLog },
+  { onAccess, onLateAnswer, runAgain, runLater },
+) {
   const unansweredWrites = new Set();
 
   const noteFailure = ({ step, cause }) => eventLog.note(`health ${step} failed`, cause);
@@ -67,18 +56,17 @@ export function createHealthJobs({
       if (mayStillLand(await database.healthRemovals.calledAt(id), clock.now())) return runLater();
       const session = await database.sessions.get(id);
       if (!session || !attempt.wanted) return undefined;
-      const averages = writableAverages(session.summary, access);
-      const keys = Object.keys(averages);
-      const present = presentParameters(session).map(({ key }) => key);
+      const keys = writableKeys(session, access);
+      const averages = Object.fromEntries(keys.map((key) => [key, roundTo(session.summary[key].avg, 1)]));
 
-      const begun = await database.syncQueue.beginWrite(id, { keys, present, now: clock.now() });
+      const begun = await database.syncQueue.beginWrite(id, { keys, present: presentKeys(session), now: clock.now() });
       if (!begun) return undefined;
       const request = { sessionId: id, at: session.startedAt, version: begun.version, averages };
       const outcome = keys.length > 0 ? await call('write', request, attempt) : null;
       if (outcome === 'throttled') return { outcome };
       const after = outcome === 'ok' || !outcome ? access : await readAccess();
       if (!attempt.wanted) return undefined;
-      if (outcome !== 'ok' && (isStoreDown(after) || hasWritableAverage(session.summary, after)))
+      if (outcome !== 'ok' && (isStoreDown(after) || writableKeys(session, after).length > 0))
         return settle(id, 'failed', outcome);
 
       if (begun.hasRemoval) runAgain();

@@ -40,26 +40,17 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
       }
     }
 
-    const jobs = createHealthJobs({
-      database,
-      clock,
-      healthWriter,
-      eventLog,
-      onAccess: (access) => set({ access }),
-      runAgain: () => void loop.run(),
-      runLater,
+    const noteProblem = (error) => set({ problem: explain(error) });
 
-      async onLateAnswer(kind, id) {
-        if (kind === 'remove') await loop.holdDuring(() => database.syncQueue.sendAgain(id)).catch(noteProblem);
-        loop.run();
-      },
-    });
-
-    const { readAccess } = jobs;
-
-    function noteProblem(error) {
-      set({ problem: explain(error) });
+    async function onLateAnswer(kind, id) {
+      if (kind === 'remove') await loop.holdDuring(() => database.syncQueue.sendAgain(id)).catch(noteProblem);
+      loop.run();
     }
+
+    const { readAccess, write, remove } = createHealthJobs(
+      { database, clock, healthWriter, eventLog },
+      { onAccess: (access) => set({ access }), onLateAnswer, runAgain: () => void loop.run(), runLater },
+    );
 
     const loop = createWorkLoop({
       onStart: () => set({ busy: true, problem: null, isThrottled: false }),
@@ -70,9 +61,8 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
       async listJobs() {
         const [removals, writes] = await Promise.all([database.healthRemovals.waiting(), database.syncQueue.waiting()]);
         const rank = ({ id, attempts }) => (awaited.has(id) ? -1 : attempts);
-        return [...removals.map((removal) => ({ ...removal, isRemoval: true })), ...writes].sort(
-          (one, other) => rank(one) - rank(other),
-        );
+        const jobs = [...removals.map((removal) => ({ ...removal, isRemoval: true })), ...writes];
+        return jobs.sort((one, other) => rank(one) - rank(other));
       },
 
       async doJob(job, attempt) {
@@ -83,7 +73,7 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
           for (const id of awaited.keys()) tellOutcome(id, 'failed');
           return false;
         }
-        const { state, outcome } = (await jobs[job.isRemoval ? 'remove' : 'write'](job, access, attempt)) ?? {};
+        const { state, outcome } = (await (job.isRemoval ? remove : write)(job, access, attempt)) ?? {};
         if (outcome === 'throttled') {
           set({ isThrottled: true });
           runLater();
@@ -98,11 +88,8 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
     onReturn(appState, loop.run);
 
     async function readFigures(profileId) {
-      const [figures, removals] = await Promise.all([
-        database.syncQueue.figures(profileId),
-        database.healthRemovals.count(),
-      ]);
-      return { ...figures, waiting: figures.pending + figures.failed, removals };
+      const figures = await database.syncQueue.figures(profileId);
+      return { ...figures, waiting: figures.pending + figures.failed, removals: await database.healthRemovals.count() };
     }
 
     /** Tries all that waits, and says so if some of it failed. */
@@ -142,9 +129,7 @@ export const createHealthSyncStore = ({ database, clock, healthWriter, appState,
         awaited.delete(id);
       },
 
-      /**
-       * With `restored` it sends those that were sent before a backup, and without, all others that the store lacks.
-       */
+      /** Sends the sessions that were sent before a backup if `restored`, or else all others that the store lacks. */
       async sendAll(profileId, { restored = false } = {}) {
         await database.syncQueue.sendAll(profileId, grantedKeys(await readAccess()), restored);
         await retry(profileId);
