@@ -1,5 +1,8 @@
 import { inRange, mapParameters, roundTo } from '../parameters';
 
+export const SIDES = ['low', 'high'];
+export const SIDE_WORD = { low: 'below', high: 'above' };
+
 export const defaultThreshold = ({ defaults: [low, high] }) => ({ low, high, enabled: true });
 
 export const DEFAULT_THRESHOLDS = mapParameters(defaultThreshold);
@@ -14,7 +17,7 @@ function limitProblem(parameter, value) {
 
 /** The first rule that a pair breaks, as `{ side, message }`, or null. Forms, steppers and storage all ask this. */
 export function thresholdProblem(parameter, pair) {
-  for (const side of ['low', 'high']) {
+  for (const side of SIDES) {
     const message = limitProblem(parameter, pair[side]);
     if (message) return { side, message };
   }
@@ -43,7 +46,5 @@ export function limitsInForce(thresholds, { regionFeaturesDisabled }) {
   return Object.fromEntries(Object.entries(thresholds).filter(([, { enabled }]) => enabled));
 }
 
-/** Pulse and breathing are meant to be high after effort, so a recovery test has no limit for them. */
+/** Pulse and breathing are meant to be high at effort, so a recovery test or a workout has no limit for them. */
 export const limitsAtEffort = ({ pr, rrp, ...others }) => others;
-
-export const SIDE_WORD = { low: 'below', high: 'above' };

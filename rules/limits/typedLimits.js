@@ -1,7 +1,5 @@
 import { parseNumber } from '../text/typedInput';
-import { thresholdProblem } from './thresholds';
-
-export const SIDES = ['low', 'high'];
+import { SIDES, thresholdProblem } from './thresholds';
 
 /**
  * Reads a typed low and high limit, and keeps whichever of them is valid. Gives the `pair` to store, and `problems`: a

@@ -7,15 +7,14 @@ import RepeatButton from '../../components/RepeatButton';
 import Row from '../../components/Row';
 import Text, { Hint } from '../../components/Text';
 import Toggle from '../../components/Toggle';
-import { stepThreshold } from '../../rules/limits/thresholds';
-import { SIDES } from '../../rules/limits/typedLimits';
+import { SIDES, stepThreshold } from '../../rules/limits/thresholds';
 import { formatValue } from '../../rules/parameters';
-
-const SIDE_NAMES = { low: 'Low', high: 'High' };
+import { capitalised } from '../../rules/text/wording';
 
 /** One parameter's card. `form` comes from `useLimitsForm`. */
-export default function ThresholdForm({ form, parameter, threshold, units }) {
+export default function ThresholdForm({ form, parameter, units }) {
   const { key, label } = parameter;
+  const threshold = form.thresholds[key];
   const errors = form.errors[key] ?? {};
   const defaults = parameter.defaults.map((value) => formatValue(parameter, value));
 
@@ -39,7 +38,7 @@ export default function ThresholdForm({ form, parameter, threshold, units }) {
       {SIDES.map((side) => (
         <View key={side} style={styles.side}>
           <Row spread>
-            <Text>{SIDE_NAMES[side]}</Text>
+            <Text>{capitalised(side)}</Text>
             <Row style={styles.stepper}>
               {stepper(side, -1)}
               <Controller

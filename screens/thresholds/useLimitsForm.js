@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '../../components/Dialog';
 import { explainUnsaved } from '../../rules/errors';
-import { defaultThreshold, stepThreshold } from '../../rules/limits/thresholds';
-import { SIDES, readTypedLimits } from '../../rules/limits/typedLimits';
+import { SIDES, defaultThreshold, stepThreshold } from '../../rules/limits/thresholds';
+import { readTypedLimits } from '../../rules/limits/typedLimits';
 import { PARAMETERS, formatValue, mapParameters } from '../../rules/parameters';
 import { thresholdsOf } from '../../state/limits/thresholds';
-import { useActions, useStores } from '../../state/storesContext';
+import { useActions, useSelect, useStores } from '../../state/storesContext';
 import { useInView } from '../hooks/useInView';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
@@ -72,6 +72,7 @@ export function useLimitsForm(profileId) {
   });
 
   return {
+    thresholds: useSelect('thresholds', (state) => thresholdsOf(state, profileId)),
     control,
     errors: formState.errors,
     commit,
