@@ -29,9 +29,10 @@ export default function ProfilesScreen({ navigation }) {
     if (problem) return warn('Could not delete', problem);
     const count = activity.data?.[id]?.sessionCount;
     const sessions = count === undefined ? 'all its sessions' : `its ${plural(count, 'session')}`;
+    const lost = count === 0 ? 'This profile' : `This profile and ${sessions}`;
     const agreed = await confirm({
       title: `Delete ${name}?`,
-      text: `This profile and ${sessions} will be gone for good. Anything already sent to ${storeName} stays there.`,
+      text: `${lost} will be gone for good. Anything already sent to ${storeName} stays there.`,
       yes: 'Delete',
       staleWhen: { store: recorder, why: () => profileDeletionProblem(id) },
     });

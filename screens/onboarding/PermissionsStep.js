@@ -32,6 +32,8 @@ export default function PermissionsStep({ isRestored, onDone }) {
   const access = useSelect('healthSync', (state) => state.access);
   const [askedHealth, setAskedHealth] = useState(false);
   const healthSync = askedHealth && grantedKeys(access).length > 0;
+  // Once the store has answered, the hint has the buttons that can still help.
+  const mayAsk = !askedHealth || access.store === 'unreachable';
 
   async function askHealth() {
     await health.requestAccess();
@@ -50,7 +52,7 @@ export default function PermissionsStep({ isRestored, onDone }) {
       </Card>
       <Card title={health.storeName}>
         <Text tone="label">Adds each session’s average blood oxygen, pulse and breathing rate. Nothing is read.</Text>
-        {!healthSync && <Button title={`Allow ${health.storeName}`} icon="heart" onPress={askHealth} />}
+        {mayAsk && <Button title={`Allow ${health.storeName}`} icon="heart" onPress={askHealth} />}
         {healthSync && <Answer granted text="Allowed" />}
         {healthSync && isRestored && (
           <Hint>Sync stays off for a restored profile until you turn it on in Profiles.</Hint>

@@ -33,6 +33,7 @@ test('a permission that is given in the system’s settings during onboarding co
   await app.press('Get started');
   await app.press(`Allow ${STORE}`);
   await app.sees(/not allowed to write anything/);
+  await app.doesNotSee(`Allow ${STORE}`);
   await app.setAppState('background');
   healthStore.grant('spo2', 'pr', 'rrp');
   await app.setAppState('active');
