@@ -10,8 +10,8 @@ export function createBleConnection({ manager, scans, id, service, inBackground 
   let asked = false;
   let pending = false;
   let cancelled = false;
-  let stopLooking = null;
-  let hangingUp = null;
+  let stopScan = null;
+  let disconnecting = null;
 
   // Timers may stand still in the background, so there the system is left to finish the connect whenever it can.
   async function connect(options = inBackground ? PENDING : { timeout: CONNECT_TIMEOUT_MS }) {
@@ -24,7 +24,7 @@ export function createBleConnection({ manager, scans, id, service, inBackground 
 
   // On Android the library makes another call before it connects, so a cancel can come too early to take effect.
   // Only one that is made after the connect has ended is sure to be the last.
-  async function hangUp() {
+  async function disconnect() {
     for (let tries = 0, sure = !asked; !sure && tries < MAX_CANCELS; tries++) {
       sure = !pending;
       // It rejects whenever there is nothing to cancel.
@@ -35,19 +35,19 @@ export function createBleConnection({ manager, scans, id, service, inBackground 
 
   const sighting = () =>
     new Promise((resolve) => {
-      stopLooking = scans.lookFor({ id, service, inBackground }, resolve);
+      stopScan = scans.scanFor({ id, service, inBackground }, resolve);
     });
 
   /** On Android, connects and scans at once. If the scan sees the sensor first, the connect is made again. */
-  async function connectWhileLooking() {
-    const connected = await Promise.race([connect(PENDING).then(() => true), sighting()]).finally(() => stopLooking());
+  async function connectWhileScanning() {
+    const connected = await Promise.race([connect(PENDING).then(() => true), sighting()]).finally(() => stopScan());
     if (connected || cancelled) return;
-    await (hangingUp = hangUp());
+    await (disconnecting = disconnect());
     await connect();
   }
 
   /** iOS says when it no longer knows a peripheral, and knows it again once a scan has seen it. */
-  async function connectOrLook() {
+  async function connectOrScan() {
     try {
       await connect();
     } catch (error) {
@@ -59,15 +59,15 @@ export function createBleConnection({ manager, scans, id, service, inBackground 
 
   return {
     async make() {
-      await (scans.mayMisaim(id) ? connectWhileLooking() : connectOrLook());
+      await (scans.needsScanToConnect(id) ? connectWhileScanning() : connectOrScan());
       if (!cancelled) scans.markSeen(id);
     },
 
     async cancel() {
       cancelled = true;
-      stopLooking?.();
-      await hangingUp;
-      await hangUp();
+      stopScan?.();
+      await disconnecting;
+      await disconnect();
     },
   };
 }

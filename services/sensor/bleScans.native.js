@@ -6,17 +6,17 @@ const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
 // Android refuses a sixth start within 30 seconds. The app's own searches stop at three, which leaves two for the user.
 const RATE_WINDOW_MS = 30_000;
 const STARTS_ALLOWED = 5;
-const STARTS_FOR_LOOKS = 3;
+const STARTS_FOR_OWN_SCANS = 3;
 
-const OPEN_LOOK_MS = 10_000;
-const FILTERED_LOOK_MS = 20_000;
+const UNFILTERED_SCAN_MS = 10_000;
+const FILTERED_SCAN_MS = 20_000;
 
 /** The scans of a ble-plx manager, one at a time. Each begins once `released()` says that no link is closing. */
 export function createBleScans({ manager, clock, note, released }) {
   const isAndroid = Platform.OS === 'android';
   const seen = new Set();
   let starts = [];
-  let lastLookWasOpen = false;
+  let lastWasUnfiltered = false;
 
   function recentStarts() {
     starts = starts.filter((at) => isAndroid && clock.steady() - at <= RATE_WINDOW_MS);
@@ -65,7 +65,7 @@ export function createBleScans({ manager, clock, note, released }) {
    * Scans until one sensor is seen, or the returned function is called. With the screen off only a scan for the
    * sensor's service finds anything, and only if the sensor advertises it, so in the background both take turns.
    */
-  function lookFor({ id, service, inBackground }, onSeen) {
+  function scanFor({ id, service, inBackground }, onSeen) {
     let stopScan = null;
     let cancelTimer = null;
 
@@ -81,40 +81,40 @@ export function createBleScans({ manager, clock, note, released }) {
       onSeen();
     }
 
-    function look() {
+    function scanNext() {
       stop();
-      const blocking = recentStarts().at(-STARTS_FOR_LOOKS);
+      const blocking = recentStarts().at(-STARTS_FOR_OWN_SCANS);
       if (blocking !== undefined) {
-        cancelTimer = clock.after(blocking + RATE_WINDOW_MS + 1 - clock.steady(), look);
+        cancelTimer = clock.after(blocking + RATE_WINDOW_MS + 1 - clock.steady(), scanNext);
         return;
       }
-      const filtered = inBackground && lastLookWasOpen;
-      lastLookWasOpen = !filtered;
+      const filtered = inBackground && lastWasUnfiltered;
+      lastWasUnfiltered = !filtered;
       stopScan = start(sighted, () => stopScan(), filtered ? [service] : null);
-      if (inBackground) cancelTimer = clock.after(filtered ? FILTERED_LOOK_MS : OPEN_LOOK_MS, look);
+      if (inBackground) cancelTimer = clock.after(filtered ? FILTERED_SCAN_MS : UNFILTERED_SCAN_MS, scanNext);
     }
 
-    look();
+    scanNext();
     return stop;
   }
 
   return {
     start,
-    lookFor,
+    scanFor,
     markSeen: (id) => seen.add(id),
 
     /**
      * Until a scan has seen a sensor, Android treats its random address as a public one. A connect may then never
      * finish, with no error.
      */
-    mayMisaim: (id) => isAndroid && !seen.has(id),
+    needsScanToConnect: (id) => isAndroid && !seen.has(id),
 
     /**
      * For when Bluetooth was turned off or on. Someone did that with the screen on, so the next scan needs no filter.
      */
     forget() {
       seen.clear();
-      lastLookWasOpen = false;
+      lastWasUnfiltered = false;
     },
   };
 }

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 
 const CLIENT_CONFIGURATION = '00002902-0000-1000-8000-00805f9b34fb';
-const AGAIN_MS = 1000;
+const RESEND_MS = 1000;
 const GIVE_UP_MS = 15_000;
 
 /**
@@ -48,7 +48,7 @@ export function createStartUp({ manager, clock, id, model }, { onReady, onWriteF
   const roundTrip = () =>
     manager
       .readDescriptorForDevice(id, service, notifyOn, CLIENT_CONFIGURATION)
-      .catch(() => stopped || new Promise((resolve) => (cancelTimer = clock.after(AGAIN_MS, resolve))));
+      .catch(() => stopped || new Promise((resolve) => (cancelTimer = clock.after(RESEND_MS, resolve))));
 
   return {
     async run() {
@@ -59,7 +59,7 @@ export function createStartUp({ manager, clock, id, model }, { onReady, onWriteF
 
       for (await roundTrip(); !stopped; await roundTrip()) {
         if (clock.steady() >= giveUpAt) return onTimeout();
-        if (clock.steady() - sentAt >= AGAIN_MS) send();
+        if (clock.steady() - sentAt >= RESEND_MS) send();
       }
     },
 

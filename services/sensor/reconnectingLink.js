@@ -7,11 +7,11 @@ const GIVE_UP_MS = 5 * 60_000;
 const PAIRING_ATTEMPTS = 2;
 // In the background, a failed connect is tried again at once. Only after very many instant failures in a row does the
 // next try wait for a timer.
-const HASTY_MS = 50;
-const HASTY_ATTEMPTS = 100;
+const INSTANT_FAILURE_MS = 50;
+const MAX_INSTANT_FAILURES = 100;
 
 /** A sensor's battery level and mode are forgotten when its link ends. */
-export const UNTOLD = { battery: null, spotCheck: false };
+export const NO_DETAILS = { battery: null, spotCheck: false };
 
 /** The link half of a `SensorSource`: one state machine, with at most one link or one wait for the next. */
 export function createReconnectingLink({ radio, clock, getStatus, inForeground, update, note }, listeners) {
@@ -20,7 +20,7 @@ export function createReconnectingLink({ radio, clock, getStatus, inForeground, 
   let needed = false;
   let attempts = 0;
   let failures = 0;
-  let hastyFailures = 0;
+  let instantFailures = 0;
   let seekingSince = 0;
   let wasInSpotCheck = false;
   let mayHoldResult = false;
@@ -79,22 +79,22 @@ export function createReconnectingLink({ radio, clock, getStatus, inForeground, 
 
   function retry(reason, tookMs) {
     failures += 1;
-    hastyFailures = tookMs < HASTY_MS ? hastyFailures + 1 : 0;
+    instantFailures = tookMs < INSTANT_FAILURE_MS ? instantFailures + 1 : 0;
     if (settlePairing && (reason === 'wrongService' || failures >= PAIRING_ATTEMPTS)) return drop(reason);
-    if (!needed && clock.steady() - seekingSince >= GIVE_UP_MS) return update({ link: 'lost', ...UNTOLD });
+    if (!needed && clock.steady() - seekingSince >= GIVE_UP_MS) return update({ link: 'lost', ...NO_DETAILS });
 
     const wasConnected = getStatus().link === 'connected';
-    if (wasConnected) update({ link: 'reconnecting', ...UNTOLD });
+    if (wasConnected) update({ link: 'reconnecting', ...NO_DETAILS });
     // A timer may never run in the background, so there the next connect is made at once.
-    if (inForeground() ? wasConnected && failures === 1 : hastyFailures < HASTY_ATTEMPTS) return attempt();
+    if (inForeground() ? wasConnected && failures === 1 : instantFailures < MAX_INSTANT_FAILURES) return attempt();
     stop();
     release = clock.after(BACK_OFF_MS[Math.min(failures, BACK_OFF_MS.length) - 1], attempt);
   }
 
   function seek(link, change) {
-    failures = hastyFailures = 0;
+    failures = instantFailures = 0;
     seekingSince = clock.steady();
-    update({ link, ...UNTOLD, ...change });
+    update({ link, ...NO_DETAILS, ...change });
     attempt();
   }
 
@@ -105,7 +105,7 @@ export function createReconnectingLink({ radio, clock, getStatus, inForeground, 
 
   function drop(pairingOutcome = 'cancelled') {
     stop();
-    update({ link: 'idle', sensor: null, firmware: null, silent: false, ...UNTOLD });
+    update({ link: 'idle', sensor: null, firmware: null, silent: false, ...NO_DETAILS });
     endPairing(pairingOutcome);
   }
 

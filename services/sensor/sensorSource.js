@@ -1,5 +1,5 @@
 import { createEmitter } from '../emitter';
-import { UNTOLD, createReconnectingLink } from './reconnectingLink';
+import { NO_DETAILS, createReconnectingLink } from './reconnectingLink';
 import { createScanner } from './scanner';
 
 const LOGGED = ['radio', 'scan', 'link', 'silent', 'spotCheck'];
@@ -32,7 +32,7 @@ export function createSensorSource({ radio, clock }) {
     sensor: null,
     firmware: null,
     silent: false,
-    ...UNTOLD,
+    ...NO_DETAILS,
   };
   let radioInUse = false;
   let inForeground = true;
