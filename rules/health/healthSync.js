@@ -39,7 +39,7 @@ export function afterWrite(session, keys) {
  * One word for where a session stands with the health store. It is the sync state, unless the store lacks part of a
  * synced session: then it says why.
  */
-export function standingOf(session, isBeingRemoved) {
+export function syncStatusOf(session, isBeingRemoved) {
   if (isWaiting(session)) return session.syncState;
   if (session.syncState === 'off') return isBeingRemoved ? 'removing' : 'off';
   if (isBeingRemoved) return 'outdated';

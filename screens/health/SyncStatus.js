@@ -4,13 +4,13 @@ import { Divider } from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text, { Hint } from '../../components/Text';
-import { isWaiting, isWorthSending, mayBeInStore, standingOf } from '../../rules/health/healthSync';
+import { isWaiting, isWorthSending, mayBeInStore, syncStatusOf } from '../../rules/health/healthSync';
 import { findProfile } from '../../state/profiles/profiles';
 import { useSelect } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useQuery } from '../hooks/useQuery';
 import HealthAccessHint from './HealthAccessHint';
-import { STANDINGS, describeQuota, remarkOn } from './syncWords';
+import { SYNC_STATUSES, describeQuota, remarkOn } from './syncWords';
 import { useHealthSync } from './useHealthSync';
 
 /** Where one session stands with the health store, if it has to do with it at all. It goes at the foot of a card. */
@@ -21,10 +21,10 @@ export default function SyncStatus({ session }) {
   const removal = useQuery(session.id, () => isBeingRemoved(session.id));
   if (!syncs && !removal.data && !mayBeInStore(session)) return null;
 
-  const standing = standingOf(session, removal.data);
-  const { icon, tone = 'label', text, send: sendTitle } = STANDINGS[standing];
-  const remark = isThrottled && isWaiting(session) ? describeQuota(storeName) : remarkOn(standing, session, syncs);
-  const isBeingSent = standing === 'pending' && busy;
+  const status = syncStatusOf(session, removal.data);
+  const { icon, tone = 'label', text, send: sendTitle } = SYNC_STATUSES[status];
+  const remark = isThrottled && isWaiting(session) ? describeQuota(storeName) : remarkOn(status, session, syncs);
+  const isBeingSent = status === 'pending' && busy;
   const canSend = syncs && !isBeingSent && (isWaiting(session) || (access && isWorthSending(session, access)));
 
   return (
@@ -35,7 +35,7 @@ export default function SyncStatus({ session }) {
         <Text>{text(storeName)}</Text>
       </Row>
       {Boolean(remark) && <Hint>{remark}</Hint>}
-      {(standing === 'removing' || (syncs && standing !== 'synced')) && <HealthAccessHint />}
+      {(status === 'removing' || (syncs && status !== 'synced')) && <HealthAccessHint />}
       {canSend && (
         <Button kind="quiet" title={sendTitle} onPress={() => attempt('Could not send', () => send(session.id))} />
       )}

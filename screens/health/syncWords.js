@@ -7,8 +7,8 @@ const TRIES_AGAIN = 'The app tries again each time you open it.';
 export const describeQuota = (storeName) =>
   `${storeName} takes only so many readings at a time. The rest will be sent later, while the app is open.`;
 
-/** For each of `standingOf`'s answers: its look, its words, and the title of the button that sends. */
-export const STANDINGS = {
+/** For each of `syncStatusOf`'s answers: its look, its words, and the title of the button that sends. */
+export const SYNC_STATUSES = {
   synced: { icon: 'checkmark-circle', tone: 'connected', text: (store) => `Synced to ${store}`, send: 'Send again' },
   restored: { icon: 'archive-outline', text: (store) => `Sent to ${store} before the backup`, send: 'Send again' },
   outdated: { icon: 'contrast', text: (store) => `${store} holds the earlier averages`, send: 'Send again' },
@@ -26,8 +26,8 @@ function describeLeftOut(session) {
   return `Sent: ${listed(labelsOf(sent))}. Left out: ${listed(labelsOf(leftOut))}.`;
 }
 
-/** What there is to add to a standing's own words, or an empty text. `syncs` is whether the session's profile does. */
-export function remarkOn(standing, session, syncs) {
+/** What there is to add to a status's own words, or an empty text. `syncs` is whether the session's profile does. */
+export function remarkOn(status, session, syncs) {
   const turnOn = !syncs && 'To send it again, turn on sync for this profile.';
   const remarks = {
     synced: [!session.syncedParameters && 'If any of it is missing there, send it again. That makes no duplicates.'],
@@ -41,5 +41,5 @@ export function remarkOn(standing, session, syncs) {
       !session.syncCaveat && session.syncedParameters?.length > 0 && 'What was sent earlier is still there.',
     ],
   };
-  return (remarks[standing] ?? []).filter(Boolean).join(' ');
+  return (remarks[status] ?? []).filter(Boolean).join(' ');
 }

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { standingOf } from '../../rules/health/healthSync';
+import { syncStatusOf } from '../../rules/health/healthSync';
 import { healthStore } from '../fakes/healthStore';
 import { backUpTo, restoreFrom } from '../support/backups';
 import { createPhone } from '../support/phone';
@@ -15,7 +15,7 @@ let phone, folder, file;
 const sync = () => phone.state('healthSync');
 const figures = () => sync().readFigures(phone.profileId);
 const read = (id) => phone.stores.sessions.readSession(id);
-const standing = async (id) => standingOf(await read(id), await sync().isBeingRemoved(id));
+const status = async (id) => syncStatusOf(await read(id), await sync().isBeingRemoved(id));
 const inStore = () => Object.fromEntries(healthStore.records.map(({ key, value }) => [key, value]));
 const setSync = (healthSync) => phone.until(phone.commands.updateProfile(phone.profileId, { name: 'Sam', healthSync }));
 
@@ -46,10 +46,10 @@ afterEach(() => fs.rmSync(folder, { recursive: true }));
 test('a trim rewrites the records and removes one with no average left, and its undo brings that back', async () => {
   const id = await addSynced();
   await trim(id, SECOND_HALF);
-  expect([await standing(id), inStore()]).toEqual(['synced', { spo2: 94, pr: 64 }]);
+  expect([await status(id), inStore()]).toEqual(['synced', { spo2: 94, pr: 64 }]);
   await trim(id, null);
   await phone.advance(5 * 60_000);
-  expect([await standing(id), inStore()]).toEqual(['synced', { spo2: 96, pr: 64, rrp: 15 }]);
+  expect([await status(id), inStore()]).toEqual(['synced', { spo2: 96, pr: 64, rrp: 15 }]);
 });
 
 test('deleting a session just after a trim leaves the records that it still has', async () => {
@@ -66,23 +66,23 @@ test('with sync off, a trimmed session says that the store holds the earlier ave
   await trim(id, SECOND_HALF);
   await setSync(true);
   await phone.relaunch();
-  expect([await standing(id), inStore(), (await figures()).outdated]).toEqual([
+  expect([await status(id), inStore(), (await figures()).outdated]).toEqual([
     'outdated',
     { spo2: 96, pr: 64, rrp: 15 },
     1,
   ]);
   await settled(sync().sendAll(phone.profileId));
-  expect([await standing(id), inStore()]).toEqual(['synced', { spo2: 94, pr: 64 }]);
+  expect([await status(id), inStore()]).toEqual(['synced', { spo2: 94, pr: 64 }]);
 });
 
 test('it goes on saying so while one of the earlier averages may not be rewritten', async () => {
   const id = await addSynced();
   healthStore.grant('pr', 'rrp');
   await trim(id, SECOND_HALF);
-  expect([await standing(id), inStore()]).toEqual(['outdated', { spo2: 96, pr: 64 }]);
+  expect([await status(id), inStore()]).toEqual(['outdated', { spo2: 96, pr: 64 }]);
 });
 
-test('a restore that changes a trim sends nothing, and says that the store holds the earlier averages', async () => {
+test('a backup with another trim changes neither the session nor the store', async () => {
   const id = await addSynced();
   const older = path.join(folder, 'older.db');
   await backUpTo(phone, older);
@@ -94,7 +94,7 @@ test('a restore that changes a trim sends nothing, and says that the store holds
   await restoreFrom(phone, file);
   await phone.relaunch();
   await phone.advance(10);
-  expect([(await read(id)).isTrimmed, await standing(id), inStore().spo2]).toEqual([true, 'outdated', 96]);
+  expect([(await read(id)).isTrimmed, await status(id), inStore().spo2]).toEqual([false, 'synced', 96]);
 });
 
 test('a restored session was sent before the backup, keeps what was left out, and is sent again when asked', async () => {
@@ -106,11 +106,11 @@ test('a restored session was sent before the backup, keeps what was left out, an
   await restoreFrom(phone, file);
   healthStore.grant(...ALL);
   await phone.relaunch();
-  expect([await standing(id), (await read(id)).syncedParameters, inStore()]).toEqual(['restored', ['pr'], {}]);
+  expect([await status(id), (await read(id)).syncedParameters, inStore()]).toEqual(['restored', ['pr'], {}]);
   expect(await figures()).toMatchObject({ restored: 1, off: 1 });
 
   await settled(sync().sendAll(phone.profileId, { restored: true }));
-  expect([await standing(id), await standing(unsent), healthStore.records.length]).toEqual(['synced', 'off', 3]);
+  expect([await status(id), await status(unsent), healthStore.records.length]).toEqual(['synced', 'off', 3]);
 });
 
 test('a session that is restored while its removal waits is not called sent, and the removal goes on', async () => {
@@ -119,8 +119,8 @@ test('a session that is restored while its removal waits is not called sent, and
   healthStore.removalFaultFor = () => 'throw';
   await settled(phone.commands.deleteSession(id, { fromHealthStore: true }));
   await restoreFrom(phone, file);
-  expect(await standing(id)).toBe('removing');
+  expect(await status(id)).toBe('removing');
   healthStore.removalFaultFor = () => null;
   await settled(sync().run());
-  expect([await standing(id), inStore()]).toEqual(['off', {}]);
+  expect([await status(id), inStore()]).toEqual(['off', {}]);
 });
