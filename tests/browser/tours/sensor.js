@@ -22,4 +22,10 @@ export default async function tour(app, inspect) {
   await inspect('Settings');
   await app.press(/^Sensor,/);
   await inspect('Sensor');
+  await app.press('Back');
+  await app.press('Privacy policy');
+  await inspect('Privacy Policy');
+  await app.press('Back');
+  await app.page.getByText(/^This app is for wellness/).evaluate((text) => text.scrollIntoView());
+  await inspect('About');
 }
