@@ -1,9 +1,9 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
-import { keepUnits } from '../text/wording';
+import { capitalised, keepUnits } from '../text/wording';
 import { sum } from '../trends/statistics';
-import { headingsOf, legendOf } from './reportParts';
+import { legendOf } from './reportParts';
 import { figureInWords, openingOf } from './text';
 
 /** The image is laid out this wide, and each of those units is `PIXELS_PER_UNIT` pixels. */
@@ -51,7 +51,7 @@ export function layOutImage(report) {
 
   /** A row's label is at the left, and each cell ends its column. A heading's last word has a line of its own. */
   function tabulate(table) {
-    const words = headingsOf(table).map((heading) => heading.split(' '));
+    const words = ['', ...table.columns.map(capitalised)].map((heading) => heading.split(' '));
     const head = [words.map((some) => some.slice(0, -1).join(' ')), words.map((some) => some.at(-1))];
     const rows = [...head, ...table.rows.map(({ label, cells }) => [label, ...cells])];
     const widthOf = (place) =>

@@ -1,17 +1,16 @@
 import { nightMeasures } from '../limits/timeBelow';
-import { PARAMETER } from '../parameters';
 import { KINDS } from '../sessions/sessionKinds';
 import { describeDamage, describeWhen, formatShare } from '../sessions/sessionWords';
 import { formatDateAndTime, formatDuration, offsetAt } from '../text/time';
-import { MEASURE, measuresOf } from '../trends/measures';
-import { chartOfTrend, measureColumn, pulseColumn, stackedCharts, testColumns } from './reportParts';
+import { MEASURE, NIGHT_SUMMARY } from '../trends/measures';
+import { chartOfTrend, measureCells, pulseInWords, stackedCharts, testCells } from './reportParts';
 
 // What follows the summary of a range, on paper alone.
 
 const MOST_WORKOUTS = 8;
 // This many tests are printed as two tables side by side. With more, those tables would not fit on one page.
 const TESTS_IN_HALVES = { from: 12, to: 60 };
-const HEIGHT = { trend: 105, night: 210 };
+const HEIGHT = { trend: 105, night: 200 };
 
 /**
  * The worst of the whole `nights` and the middle one, by their time below the limit and then their lowest value. Each is
@@ -31,87 +30,79 @@ export function nightsToDraw(nights, limits) {
   ];
 }
 
+/** Those of the `wanted` measures that a range has. */
+export const among = ({ measures }, wanted) => wanted.filter((measure) => measures.includes(measure));
+
 export const startInWords = ({ startedAt, utcOffset }) => formatDateAndTime(startedAt, utcOffset);
 
-function rowLabel(session) {
-  const marks = [session.parts?.length > 1 && `${session.parts.length} parts`, session.isTrimmed && 'trimmed'];
-  return startInWords(session) + (marks.some(Boolean) ? ` (${marks.filter(Boolean).join(', ')})` : '');
+/** A part with a row for each session. `cellsOf` gives a row's cells, by their headings. */
+function listOf(sessions, cellsOf) {
+  const rows = sessions.map((session) => {
+    const { parts, isTrimmed } = session;
+    const marks = [parts?.length > 1 && `${parts.length}\u00a0parts`, isTrimmed && 'trimmed']
+      .filter(Boolean)
+      .join(', ');
+    return { label: startInWords(session) + (marks && ` (${marks})`), cells: Object.values(cellsOf(session)) };
+  });
+  return { table: { isList: true, corner: 'Began', columns: Object.keys(cellsOf(sessions[0])), rows } };
 }
 
-const sessionTable = (sessions, columns) => ({
-  isList: true,
-  corner: 'Began',
-  columns: columns.map(([heading]) => heading),
-  rows: sessions.map((session) => ({ label: rowLabel(session), cells: columns.map(([, cellOf]) => cellOf(session)) })),
-});
-
-const ENDED = ['Ended', ({ endedAt, parts }) => formatDateAndTime(endedAt, offsetAt(parts.at(-1), endedAt))];
-const LENGTH = ['Length', ({ seconds }) => formatDuration(seconds)];
-const GOOD_SIGNAL = ['Good signal', ({ validCount, seconds }) => formatShare(validCount, seconds)];
-
-const averageSpo2 = (range) => measureColumn(MEASURE.spo2, range, 'Average SpO2');
-const averagePulse = (range) => measureColumn(MEASURE.pr, range, 'Average pulse');
-
-/** The average SpO2, and beside it the lowest value and the time below, which an average hides. */
-function nightColumns(range) {
-  const own = measuresOf('night', range.limits).filter(({ key }) => !PARAMETER[key]);
-  return [averageSpo2(range), ...own.map((measure) => measureColumn(measure, range))];
-}
+const nightCells = (night, range) =>
+  measureCells(night, among(range, [...NIGHT_SUMMARY, MEASURE.timesBelow, MEASURE.pr]), range);
 
 function drawnNight({ heading, night, tracks }, range) {
-  const rows = night.parts.flatMap((session, place) => {
+  const rows = night.parts.map((session, place) => {
     const track = tracks[place];
     const { dates, times } = describeWhen(session);
     const measures = [MEASURE.spo2, MEASURE.pr].filter(({ key }) => session.summary[key]);
-    return [
-      [{ lines: [`${dates}, ${times}${session.isTrimmed ? ', trimmed' : ''}. ${describeDamage(session, track)}`] }],
-      [{ charts: stackedCharts({ ...range, session, track }, measures, HEIGHT.night) }],
-    ];
+    const lines = [`${dates}, ${times}${session.isTrimmed ? ', trimmed' : ''}. ${describeDamage(session, track)}`];
+    return [{ lines, charts: stackedCharts({ ...range, session, track }, measures, HEIGHT.night) }];
   });
-  const figures = nightColumns(range).map(([name, cellOf]) => `${name}: ${cellOf(night)}.`);
-  return { subheading: heading, rows: [[{ lines: [figures.join(' ')] }], ...rows] };
+  const figures = Object.entries(nightCells(night, range)).map(([name, cell]) => `${name}: ${cell}.`);
+  return { subheading: heading, lines: [figures.join(' ')], rows };
 }
 
-/** Two to a row. Of an odd number, the first has a row to itself. */
 function trendRows(range, measures = range.measures) {
-  const parts = measures
-    .filter((measure) => range.measures.includes(measure))
-    .map((measure) => ({ charts: [{ ...chartOfTrend(range, measure), height: HEIGHT.trend }] }));
-  const rows = [];
-  while (parts.length > 0) rows.unshift(parts.splice(-2));
-  return rows;
+  const parts = measures.map((measure) => ({ charts: [{ ...chartOfTrend(range, measure), height: HEIGHT.trend }] }));
+  return { rows: parts.length > 3 ? [parts.slice(0, 2), parts.slice(2)] : [parts] };
 }
 
 const PARTS_OF_KIND = {
-  night: (range, drawnNights) => [
-    { rows: trendRows(range, [MEASURE.lowest, MEASURE.spo2, MEASURE.timeBelow]) },
-    { table: sessionTable(range.entries, [ENDED, LENGTH, GOOD_SIGNAL, ...nightColumns(range), averagePulse(range)]) },
-    ...drawnNights.map((night) => drawnNight(night, range)),
+  night: (nights, range) => [
+    trendRows(range, among(range, NIGHT_SUMMARY)),
+    listOf(nights, (night) => ({
+      Ended: formatDateAndTime(night.endedAt, offsetAt(night.parts.at(-1), night.endedAt)),
+      Length: formatDuration(night.seconds),
+      'Good signal': formatShare(night.validCount, night.seconds),
+      ...nightCells(night, range),
+    })),
+    ...range.drawnNights.map((night) => drawnNight(night, range)),
   ],
 
-  reading: (range) => [{ rows: trendRows(range) }],
+  reading: (readings, range) => [trendRows(range)],
 
-  recovery(range) {
-    const { entries, units } = range;
-    const half = Math.ceil(entries.length / 2);
-    const isHalved = entries.length >= TESTS_IN_HALVES.from && entries.length <= TESTS_IN_HALVES.to;
-    const list = (...ends) => ({ table: sessionTable(entries.slice(...ends), testColumns(units)) });
-    return [{ rows: trendRows(range) }, isHalved ? { rows: [[list(0, half), list(half)]] } : list(0)];
+  recovery(tests, range) {
+    const half = Math.ceil(tests.length / 2);
+    const isHalved = tests.length >= TESTS_IN_HALVES.from && tests.length <= TESTS_IN_HALVES.to;
+    const list = (...ends) => listOf(tests.slice(...ends), (test) => testCells(test, range));
+    return [trendRows(range), isHalved ? { rows: [[list(0, half), list(half)]] } : list(0)];
   },
 
-  workout(range) {
-    const { entries, units } = range;
-    const highest = pulseColumn('Highest pulse', ({ summary }) => summary.pr?.max, units);
-    const columns = [LENGTH, averagePulse(range), highest, averageSpo2(range), measureColumn(MEASURE.lowest, range)];
-    const lines = entries.length > MOST_WORKOUTS ? [`These are the last ${MOST_WORKOUTS} of ${entries.length}.`] : [];
-    return [{ table: sessionTable(entries.slice(-MOST_WORKOUTS), columns), lines }];
+  workout(workouts, range) {
+    const list = listOf(workouts.slice(-MOST_WORKOUTS), (workout) => ({
+      Length: formatDuration(workout.seconds),
+      ...measureCells(workout, [MEASURE.spo2, MEASURE.lowest, MEASURE.pr], range),
+      'Highest pulse': pulseInWords(workout.summary.pr?.max, range),
+    }));
+    const lines = workouts.length > MOST_WORKOUTS ? [`These are the last ${MOST_WORKOUTS} of ${workouts.length}.`] : [];
+    return [{ ...list, lines }];
   },
 };
 
 /** The kinds, in the order in which a report has them. */
 export const REPORT_KINDS = Object.keys(PARTS_OF_KIND);
 
-export function rangeDetails(range, drawnNights) {
-  const [first, ...others] = PARTS_OF_KIND[range.kind](range, drawnNights);
+export function rangeDetails(range) {
+  const [first, ...others] = PARTS_OF_KIND[range.kind](range.entries, range);
   return [{ ...first, heading: KINDS[range.kind].plural }, ...others];
 }

@@ -3,10 +3,10 @@ import { nounOfKind, pluralOfKind } from '../sessions/sessionKinds';
 import { isolate } from '../text/textDirection';
 import { formatDateRange } from '../text/time';
 import { listed, plural } from '../text/wording';
-import { MEASURE, formatMeasure, fullNameOf } from '../trends/measures';
+import { MEASURE, NIGHT_SUMMARY, formatMeasure, fullNameOf } from '../trends/measures';
 import { datesInWords, describeBefore, describeCounts, describeFinding, describeOtherTags } from '../trends/trendWords';
-import { rangeDetails, startInWords } from './rangeDetails';
-import { chartOfTrend, tableOf } from './reportParts';
+import { among, rangeDetails, startInWords } from './rangeDetails';
+import { chartOfTrend } from './reportParts';
 
 const MOST_OUTSIDE = 20;
 
@@ -16,8 +16,8 @@ function lowestOf({ entries, kind }) {
   if (sessions.length === 0) return [];
   const lowest = sessions.reduce((least, one) => (one.summary.spo2.min <= least.summary.spo2.min ? one : least));
   const dates = formatDateRange([lowest.startedAt, lowest.utcOffset], [Date.parse(lowest.localDate)]);
-  const when = kind === 'night' ? `in the night of ${dates}` : `on ${startInWords(lowest)}`;
-  return [{ label: MEASURE.lowest.label, value: `${lowest.summary.spo2.min}%`, notes: [when] }];
+  const when = `on ${kind === 'night' ? dates : startInWords(lowest)}`;
+  return [{ label: MEASURE.lowest.label, value: `${lowest.summary.spo2.min}%`, when }];
 }
 
 function summaryOf(range) {
@@ -33,14 +33,17 @@ function summaryOf(range) {
   const days = measures.map(({ key }) => trends[key].before?.days).find(Boolean);
   const each = kind === 'night' ? 'night' : 'day';
   const columns = ['average', `the ${days === 1 ? 'day' : `${days} days`} before`, `lowest ${each}`, `highest ${each}`];
-  return { heading: plural(count, nounOfKind(kind)), figures: lowestOf(range), table: tableOf(columns, rows) };
+  const filled = (cells) => cells.filter((_, place) => rows.some((row) => row.cells[place]));
+  const table = { columns: filled(columns), rows: rows.map((row) => ({ ...row, cells: filled(row.cells) })) };
+  return { heading: plural(count, nounOfKind(kind)), figures: lowestOf(range), table };
 }
 
 /**
  * The readings whose average, as it is shown, is outside a limit. Distances in different units cannot be compared, so
  * the measures take turns to name their furthest, and many of one never crowd out another.
  */
-function readingsOutside({ entries, measures, limits, units }) {
+function readingsOutside({ kind, entries, measures, limits, units }) {
+  if (kind !== 'reading') return [];
   const passes = measures.flatMap((measure) => {
     const limit = limits[measure.key];
     const outside = entries.flatMap((reading) => {
@@ -81,28 +84,20 @@ function selectionInWords({ tag, ranges }, shown, withTags) {
   return `A selection: only ${[kinds, tagged].filter(Boolean).join(' ')}.`;
 }
 
-/**
- * The chart that Trends was showing, and the kind's first measure. Nights also get the lowest SpO2 and the time below.
- */
+/** The chart that Trends was showing, and the kind's first. Nights also get the lowest SpO2 and the time below. */
 function chartsInView(range, measureKey) {
-  const wanted = new Set([MEASURE[measureKey], range.measures[0], MEASURE.lowest, MEASURE.timeBelow]);
-  return [...wanted].filter((one) => range.measures.includes(one)).map((measure) => chartOfTrend(range, measure));
+  const wanted = new Set([MEASURE[measureKey], range.measures[0], ...NIGHT_SUMMARY]);
+  return among(range, [...wanted]).map((measure) => chartOfTrend(range, measure));
 }
-
-/** On paper, a kind's lowest value stands beside its table. */
-const sideBySide = ({ figures, table, ...part }) =>
-  table ? { ...part, rows: [[{ figures }, { table, weight: 3 }]] } : part;
 
 /** See report.js. The subject's `sessions` are those of the chosen kinds. */
 export function rangeReport(subject, { withTags }) {
   const { dates, sessions, drawnNights, measureKey, units } = subject;
   const shown = subject.ranges
     .filter(({ kind }) => sessions.some((session) => session.kind === kind))
-    .map((range) => ({ ...range, units }));
+    .map((range) => ({ ...range, units, drawnNights }));
   const trimmedCount = sessions.filter(({ isTrimmed }) => isTrimmed).length;
-  const ofKinds = shown.flatMap((range) =>
-    [summaryOf(range), range.kind === 'reading' ? readingsOutside(range) : []].flat(),
-  );
+  const ofKinds = shown.flatMap((range) => [summaryOf(range), readingsOutside(range)].flat());
   const findings = withTags ? shown.flatMap(findingsOf) : [];
   return {
     title: 'Oximeter report',
@@ -115,10 +110,7 @@ export function rangeReport(subject, { withTags }) {
     ],
     summaries: [...ofKinds, ...findings],
     charts: () => shown.flatMap((range) => chartsInView(range, measureKey)),
-    printed: () => ({
-      opening: ofKinds.map(sideBySide),
-      details: [...shown.flatMap((range) => rangeDetails(range, drawnNights)), ...findings],
-    }),
+    printed: () => ({ opening: ofKinds, details: [...shown.flatMap(rangeDetails), ...findings] }),
     terms: shown.flatMap(({ measures }) => measures.map(({ key }) => key)),
   };
 }

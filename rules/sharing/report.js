@@ -15,8 +15,8 @@ import { sessionReport } from './sessionReport';
 //                  a session's charts may take of its first page
 //   terms          the keys of the measures that it gives
 //   footer         sentences that close it
-// A *part* may have a `heading`, `figures` that lead it, each `{ label, value, notes }`, a `table` and `lines`. On paper
-// it may also have a `subheading`, `charts`, `rows` of parts that stand side by side, and `startsPage`.
+// A *part* may have a `heading`, `figures` that lead it, each `{ label, value, usual, when }`, a `table` and `lines`.
+// On paper it may also have a `subheading`, `charts`, `rows` of parts that stand side by side, and `startsPage`.
 // A table is `{ corner, columns, rows }`, with `isList` if its rows are sessions. A row is `{ label, name, cells }`,
 // where `name` is the label in full. It may have a share to draw as a `bar`, and `phrases` that word its cells in a text.
 

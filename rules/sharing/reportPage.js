@@ -1,10 +1,10 @@
 import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
 import { chartSvg, escaped } from '../charts/svg';
-import { keepUnits } from '../text/wording';
+import { capitalised, keepUnits } from '../text/wording';
 import { sum } from '../trends/statistics';
 import { PAPER_MARGIN } from './paper';
-import { headingsOf, legendOf } from './reportParts';
+import { legendOf } from './reportParts';
 import { GAP, PAGE_WIDTH, PREVIEW_WIDTH, reportStyle } from './reportStyle';
 import { openingOf } from './text';
 
@@ -22,7 +22,7 @@ const MEANINGS = {
 const CHART_FONT_SIZE = 9;
 // A session's page as an iPhone prints it, whose text is the largest: a `line` of words, all `else` but the charts, and
 // the least that those may have.
-const HEIGHT = { line: 17, else: 440, charts: 280 };
+const HEIGHT = { line: 17, else: 450, charts: 280 };
 
 /** The height that is left for a session's charts, so that they fill the page and a long note does not overfill it. */
 function roomForCharts(report, { width, height }) {
@@ -43,15 +43,15 @@ const barHtml = (share) =>
 const rowHtml = ({ label, name = label, cells, bar }) =>
   element('tr', [text('th', name), cells.map((cell) => text('td', cell)), bar !== undefined && barHtml(bar)]);
 
-function tableHtml(table) {
-  const headings = [...headingsOf(table), ...(table.rows.some((row) => 'bar' in row) ? [''] : [])];
+function tableHtml({ corner = '', columns, rows, isList }) {
+  const headings = [corner, ...columns.map(capitalised), ...(rows.some((row) => 'bar' in row) ? [''] : [])];
   const head = headings.map((words) => text(words ? 'th' : 'td', words));
-  const children = [element('thead', element('tr', head)), element('tbody', table.rows.map(rowHtml))];
-  return element('table', children, table.isList ? 'class="list"' : '');
+  const children = [element('thead', element('tr', head)), element('tbody', rows.map(rowHtml))];
+  return element('table', children, `class="${isList ? 'list' : 'summary'}"`);
 }
 
-const figureHtml = ({ label, value, notes = [] }) =>
-  element('div', [text('div', label), text('strong', value), notes.map((note) => text('div', note))]);
+const figureHtml = ({ label, value, usual = '', when = '' }) =>
+  element('div', [text('div', label), text('strong', value), text('span', usual), text('div', when)]);
 
 /** A part as a section, with one legend for all its charts. */
 function sectionHtml(section, colors) {
@@ -65,7 +65,7 @@ function sectionHtml(section, colors) {
 
   function besideHtml(parts) {
     const width = Math.floor((PAGE_WIDTH + GAP) / parts.length - GAP);
-    const columns = parts.map((part) => element('div', partHtml(part, width), `style="flex: ${part.weight ?? 1}"`));
+    const columns = parts.map((part) => element('div', partHtml(part, width)));
     return element('div', columns, 'class="row"');
   }
 
@@ -74,9 +74,9 @@ function sectionHtml(section, colors) {
     subheading && text('h3', subheading),
     figures && element('div', figures.map(figureHtml), 'class="figures"'),
     table && tableHtml(table),
+    lines?.map((line) => text('p', line)),
     charts?.map((chart) => chartHtml(chart, width)),
     rows?.map(besideHtml),
-    lines?.map((line) => text('p', line)),
   ];
 
   // A list may run on for pages. All else is kept in one piece.
@@ -87,8 +87,8 @@ function sectionHtml(section, colors) {
 /** A draft's report as one HTML document that needs nothing from outside itself, in the palette `colors`. */
 export function reportPage({ report, paper }, colors) {
   const { title, when, facts, caveats, terms, footer } = report;
-  const { opening, details } = report.printed(roomForCharts(report, paper));
-  const sections = (parts) => parts.map((part) => part && sectionHtml(part, colors));
+  const { opening, details = [] } = report.printed(roomForCharts(report, paper));
+  const sections = (parts) => parts.map((part) => sectionHtml(part, colors));
   const meanings = Object.keys(MEANINGS).flatMap((key) => (terms.includes(key) ? MEANINGS[key] : []));
   const factsHtml = facts.map(([label, words]) => element('div', [text('dt', label), element('dd', escaped(words))]));
 

@@ -1,31 +1,29 @@
 import { sessionChart } from '../charts/chartData';
 import { trendChart } from '../charts/trendChart';
-import { wholeView } from '../charts/view';
-import { MISSING, withUnit } from '../parameters';
-import { capitalised } from '../text/wording';
+import { MISSING, PARAMETER, withUnit } from '../parameters';
 import { MEASURE, formatMeasure, fullNameOf, limitOf, nameOf } from '../trends/measures';
 import { describeDaily } from '../trends/trendWords';
 
 // What the reports of a session and of a range have in common. A chart is `{ heading, chart, measure, limit }`,
-// and a trend's also says what its `daily` value is. A column is its heading, and a function that gives a session's cell.
+// and a trend's also says what its `daily` value is.
 
-const orMissing = (value, inWords) => (value == null ? MISSING : inWords(value));
+/** A session's `measures` in words, by their names. */
+export function measureCells(session, measures, { limits, units }) {
+  const cells = measures.map((measure) => {
+    const value = measure.valueIn(session, limits);
+    const name = PARAMETER[measure.key] ? `Average ${measure.noun}` : nameOf(measure, limits);
+    return [name, value === null ? MISSING : formatMeasure(measure, value, units)];
+  });
+  return Object.fromEntries(cells);
+}
 
-export const measureColumn = (measure, { limits, units }, heading = nameOf(measure, limits)) => [
-  heading,
-  (session) => orMissing(measure.valueIn(session, limits), (value) => formatMeasure(measure, value, units)),
-];
+export const pulseInWords = (pulse, { units }) => (pulse ? withUnit(pulse, MEASURE.pr, units) : MISSING);
 
-export const pulseColumn = (heading, valueOf, units) => [
-  heading,
-  (session) => orMissing(valueOf(session), (pulse) => withUnit(String(pulse), MEASURE.pr, units)),
-];
-
-export const testColumns = (units) => [
-  pulseColumn('Peak pulse', ({ recovery }) => recovery.peakPr, units),
-  pulseColumn('Pulse at 60 s', ({ recovery }) => recovery.pr60, units),
-  measureColumn(MEASURE.drop, { units }),
-];
+export const testCells = (test, context) => ({
+  'Peak pulse': pulseInWords(test.recovery.peakPr, context),
+  'Pulse at 60 s': pulseInWords(test.recovery.pr60, context),
+  ...measureCells(test, [MEASURE.drop], context),
+});
 
 const headingOf = (measure, limits, units) =>
   [fullNameOf(measure, limits), measure.axisUnit(units)].filter(Boolean).join(', ');
@@ -37,12 +35,12 @@ export const chartOfSession = ({ session, track, limits, units }, measure, ...op
   limit: limits[measure.key],
 });
 
-/** For paper: a session's `measures` on one time axis, `height` tall together. SpO2 gets twice the room of another. */
-export function stackedCharts(subject, measures, height, view = wholeView(subject.track)) {
-  const each = height / (measures.length + 1);
+/** For paper: a session's `measures` on one time axis, `height` tall together. SpO2 gets the most room. */
+export function stackedCharts(subject, measures, height, view) {
+  const each = height / (measures.length + 0.5);
   return measures.map((measure) => ({
     ...chartOfSession(subject, measure, view, { isWide: true }),
-    height: Math.round(measure === MEASURE.spo2 ? 2 * each : each),
+    height: Math.round(measure === MEASURE.spo2 ? 1.5 * each : each),
     isStacked: measure !== measures.at(-1),
   }));
 }
@@ -67,11 +65,3 @@ const KEYS = [
 
 /** Names what some charts draw, once they have been laid out. */
 export const legendOf = (layouts) => KEYS.flatMap(([draws, words]) => (layouts.some(draws) ? words : [])).join(' ');
-
-/** A table without the columns that no row fills. */
-export function tableOf(columns, rows) {
-  const filled = (cells) => cells.filter((_, place) => rows.some((row) => row.cells[place]));
-  return { columns: filled(columns), rows: rows.map((row) => ({ ...row, cells: filled(row.cells) })) };
-}
-
-export const headingsOf = ({ corner = '', columns }) => [corner, ...columns.map(capitalised)];

@@ -5,6 +5,7 @@ export const GAP = 24;
 
 const PREVIEW_MARGIN = 25;
 export const PREVIEW_WIDTH = PAGE_WIDTH + 2 * PREVIEW_MARGIN;
+export const PREVIEW_SHAPE = Math.SQRT2;
 
 /**
  * The printed report's CSS. Nothing in it relies on colour or on a background, which printers leave out. The font is
@@ -23,26 +24,31 @@ export const reportStyle = (colors) => `
   p { margin-top: 2px }
   dl div { display: flex }
   dt { flex: none; width: 52px; color: ${colors.label} }
-  dd, .row > * { min-width: 0 }
-  section, footer { margin-top: 10px }
+  dd, .row > * { flex: 1; min-width: 0 }
+  section, footer { display: flow-root; margin-top: 10px }
   tr, .row, footer { break-inside: avoid }
   .row, .figures { display: flex; gap: ${GAP}px; margin-top: 2px }
   .figures > * { flex: auto; border-left: 2px solid ${colors.accent}; padding-left: 8px }
-  strong { font-size: 24px; line-height: 1.15 }
+  h2 + .figures { float: left; width: 26% }
+  .figures + table { width: 74% }
+  strong { margin-right: 6px; font-size: 24px; line-height: 1.15 }
   table { width: 100%; border-collapse: collapse; overflow-wrap: normal }
-  table:not(.list) tbody td { width: 17% }
-  table:not(.list) td:nth-child(2) { font-weight: bold }
+  .summary tbody td { width: 17% }
+  .summary td:nth-child(2) { font-weight: bold }
+  section > .list tbody th { width: 25% }
+  .row .list th + th { width: 0 }
   .list { font-size: 10px; line-height: 1.2 }
-  th, td { padding: 1px 0 1px 6px; text-align: right; font-weight: normal; border-bottom: 1px solid ${colors.divider} }
-  td, table:not(.list) th { white-space: nowrap }
+  th, td { padding: 1px 0 1px 14px; text-align: right; font-weight: normal; border-bottom: 1px solid ${colors.divider} }
+  td, .summary th { white-space: nowrap }
   tr > :first-child { padding-left: 0; text-align: left }
   thead tr > * { font-size: 10px; color: ${colors.label}; vertical-align: bottom; border-color: ${colors.dim} }
-  table tbody td.bar { width: 34% }
+  .summary tbody .bar { width: 26% }
   .bar div { border-top: 7px solid ${colors.accent} }
-  figcaption { font-size: 10px; line-height: 1.2 }
-  figcaption small { margin-left: 6px }
-  section > small { display: block }
+  figcaption { margin-top: 3px; font-size: 10px; line-height: 1.2 }
+  small { display: block }
   small, footer { font-size: 9px; color: ${colors.label} }
   svg { display: block; width: 100%; height: auto }
   footer b { font-size: 11px; color: ${colors.value} }
-  @media screen { body { padding: ${PREVIEW_MARGIN}px; background: ${colors.solidCard} } }`;
+  @media screen {
+    body { padding: ${PREVIEW_MARGIN}px; border: 2px solid ${colors.divider}; background: ${colors.solidCard} }
+  }`;

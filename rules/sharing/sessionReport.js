@@ -12,12 +12,13 @@ import { isolate } from '../text/textDirection';
 import { formatDuration } from '../text/time';
 import { MEASURE, formatMeasure, fullNameOf, nameOf } from '../trends/measures';
 import { describeWholeNight } from '../trends/trendWords';
-import { chartOfSession, stackedCharts, testColumns } from './reportParts';
+import { chartOfSession, stackedCharts, testCells } from './reportParts';
 
 /** Each band of SpO2 runs from one of these up to the one before. */
 const BAND_FLOORS = [95, 90, 85, 80, 0];
 const ENLARGED_SECONDS = 600;
-const TALLEST_CHART = 110;
+const SECOND_PAGE_HEIGHT = 800;
+const TALLEST_CHART = 130;
 
 // With no chart beside it, "at 0:45" reads as a time of day.
 const momentInWords = (session, second) =>
@@ -65,8 +66,13 @@ function nightFigures({ session, night, limits, usual, units }, dips, lowestAt) 
     const inWords = (one) => formatMeasure(MEASURE[key], one, units);
     // What is usual for a whole night says nothing of a part.
     const median = night.parts.length === 1 ? usual[key]?.median : null;
-    const notes = [when[key], median != null && `usual ${inWords(median)}`].filter(Boolean);
-    return { label: nameOf(MEASURE[key], limits), value: inWords(value), notes };
+    const label = nameOf(MEASURE[key], limits);
+    return {
+      label,
+      value: inWords(value),
+      usual: median == null ? '' : `usual ${inWords(median)}`,
+      when: when[key] || '',
+    };
   });
 }
 
@@ -85,7 +91,9 @@ function bandsTable({ summary, spo2Below }) {
   return { corner: 'SpO2', columns: ['time', 'share'], rows };
 }
 
-function nightContents(subject, drawn, { spo2: outside = [], ...stretches }) {
+function nightContents(stored, drawn, { spo2: outside = [], ...stretches }) {
+  // However short a night is, a reader takes its "2:00" for a time of day, so it is told by the clock.
+  const subject = { ...stored, session: { ...stored.session, isLong: true } };
   const { session, track } = subject;
   // Null if that sample is damaged.
   const lowestAt = secondOfExtreme(track, MEASURE.spo2, session.summary.spo2, 'min');
@@ -95,41 +103,30 @@ function nightContents(subject, drawn, { spo2: outside = [], ...stretches }) {
 
   function printed(room) {
     const main = drawn.filter(({ key }) => key === 'spo2' || key === 'pr');
+    const whole = stackedCharts(subject, main, room * 0.6);
+    const opening = [lead, { charts: whole }];
+    if (lowestAt !== null && session.seconds > ENLARGED_SECONDS) {
+      const view = viewAround(session, lowestAt, ENLARGED_SECONDS);
+      whole[0].chart.spans = [{ ...view, label: 'Enlarged' }];
+      const charts = stackedCharts(subject, main, room * 0.4, view);
+      opening.push({ subheading: 'The ten minutes around the lowest SpO2', charts });
+    }
+    opening.push({ lines, rows: [[{ table }, { table: bandsTable(session) }]] });
+
     // PI alone is not worth a second page.
-    const first = drawn.length > main.length + 1 ? main : drawn;
-    const later = drawn.slice(first.length);
-    const view =
-      lowestAt !== null && session.seconds > ENLARGED_SECONDS && viewAround(session, lowestAt, ENLARGED_SECONDS);
-    const whole = stackedCharts(subject, first, room * 0.6);
-    if (view) whole[0].chart.spans = [{ ...view, label: 'Enlarged' }];
-    return {
-      opening: [
-        lead,
-        { charts: whole },
-        view && {
-          subheading: 'The ten minutes around the lowest SpO2',
-          charts: stackedCharts(subject, main, room * 0.4, view),
-        },
-        { rows: [[{ table }, { table: bandsTable(session) }]], lines },
-      ],
-      details: [
-        later.length > 0 && {
-          startsPage: true,
-          heading: `The night of ${describeWhen(session).dates}, continued`,
-          charts: stackedCharts(subject, later, 800),
-        },
-      ],
-    };
+    if (!drawn.some(({ confidence }) => confidence)) return { opening };
+    const charts = stackedCharts(subject, drawn.slice(main.length), SECOND_PAGE_HEIGHT);
+    return { opening, details: [{ startsPage: true, heading: `The night of ${describeWhen(session).dates}`, charts }] };
   }
   return { summaries: [lead, { table, lines }], printed };
 }
 
 function otherContents(subject, drawn, stretches) {
-  const { session, units } = subject;
-  const figures = session.recovery && testColumns(units).map(([label, cellOf]) => ({ label, value: cellOf(session) }));
-  const summaries = [figures && { figures }, parameterSummary(subject, drawn, stretches)].filter(Boolean);
-  const charts = (room) => stackedCharts(subject, drawn, Math.min(room, (drawn.length + 1) * TALLEST_CHART));
-  return { summaries, printed: (room) => ({ opening: [...summaries, { charts: charts(room) }], details: [] }) };
+  const summaries = [parameterSummary(subject, drawn, stretches)];
+  const result = subject.session.recovery && Object.entries(testCells(subject.session, subject));
+  if (result) summaries.unshift({ figures: result.map(([label, value]) => ({ label, value })) });
+  const charts = (room) => stackedCharts(subject, drawn, Math.min(room, drawn.length * TALLEST_CHART));
+  return { summaries, printed: (room) => ({ opening: [...summaries, { charts: charts(room) }] }) };
 }
 
 /** See report.js. */
@@ -147,7 +144,7 @@ export function sessionReport(subject, { withTags, withNote }) {
       ['Note', withNote && note && isolate(note)],
     ],
     caveats: [
-      night && describeWholeNight(night, limits),
+      describeWholeNight(night, limits),
       // An import is named among the facts.
       describeCaveats({ ...session, source: null }),
       describeDamage(session, track),

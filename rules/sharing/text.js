@@ -1,5 +1,6 @@
-/** As "Lowest SpO2: 84%, at 2:01:00 AM". */
-export const figureInWords = ({ label, value, notes = [] }) => `${label}: ${[value, ...notes].join(', ')}`;
+/** As "Lowest SpO2: 84% (usual 88%), at 2:01:00 AM". */
+export const figureInWords = ({ label, value, usual, when }) =>
+  `${label}: ${value}${usual ? ` (${usual})` : ''}${when ? `, ${when}` : ''}`;
 
 /** As "SpO2: average 97.0%, min 97, max 97". */
 function rowInWords({ label, cells, phrases = [] }, columns) {

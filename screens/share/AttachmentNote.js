@@ -1,5 +1,5 @@
 import Notice from '../../components/Notice';
-import Text from '../../components/Text';
+import { Hint } from '../../components/Text';
 import Toggle from '../../components/Toggle';
 import { MOST_SHEET_ROWS, sampleCountOf } from '../../rules/sharing/samplesCsv';
 import { formatBytes } from '../../rules/storage/diskSpace';
@@ -7,7 +7,7 @@ import { plural } from '../../rules/text/wording';
 import { useActions } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 
-const NoteText = (props) => <Text testID="share-file" variant="label" tone="label" {...props} />;
+const NoteText = (props) => <Hint testID="share-file" {...props} />;
 
 function CsvNote({ attachment, sessions, bytes, csv: { decimalComma } }) {
   const attempt = useAttempt();

@@ -1,17 +1,15 @@
-import { View } from 'react-native';
 import { useCardWidth } from '../../components/useCardWidth';
-import { useColors } from '../../theme/useColors';
-import HtmlView from './HtmlView';
+import { PREVIEW_SHAPE, PREVIEW_WIDTH } from '../../rules/sharing/reportStyle';
 
-const PAGE_SHAPE = 1.35;
+const PAGE = { width: PREVIEW_WIDTH, height: PREVIEW_WIDTH * PREVIEW_SHAPE, border: 0, transformOrigin: '0 0' };
 
-/** The very page that will be printed, in a window that scrolls. */
+/** A frame ignores the width that a page asks for, so it is given that width and then scaled. */
 export default function PagePreview({ html }) {
-  const width = useCardWidth() - 2;
-  const frame = { borderWidth: 1, borderColor: useColors().divider, overflow: 'hidden' };
+  const width = useCardWidth();
   return (
-    <View testID="report-page" style={frame}>
-      <HtmlView html={html} label="The report" width={width} height={Math.round(width * PAGE_SHAPE)} />
-    </View>
+    <div data-testid="report-page" style={{ width, height: width * PREVIEW_SHAPE, overflow: 'hidden' }}>
+      {/* A new frame for each page, since a change of page would be a step in the browser's history. */}
+      <iframe key={html} title="The report" srcDoc={html} style={{ ...PAGE, scale: width / PREVIEW_WIDTH }} />
+    </div>
   );
 }

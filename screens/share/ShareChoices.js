@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Chip, { Chips } from '../../components/Chip';
 import Choices from '../../components/Choices';
-import Text from '../../components/Text';
+import { Hint } from '../../components/Text';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 
 const FORMATS = [
@@ -15,51 +15,51 @@ const ROWS = [
   { key: 'samples', label: 'Each sample' },
 ];
 
-const Tick = ({ on, ...props }) => (
-  <Chip role="switch" aria-checked={on} on={on} icon={on ? 'checkbox' : 'square-outline'} {...props} />
-);
-
 const Labelled = ({ label, children }) => (
   <View style={styles.labelled}>
-    <Text variant="label" tone="label">
-      {label}
-    </Text>
+    <Hint>{label}</Hint>
     {children}
   </View>
 );
 
-const Ticks = ({ label, children }) => (
+/** Each of the `ticks` is a Chip's props. */
+const Ticks = ({ label, ticks }) => (
   <Labelled label={label}>
-    <Chips>{children}</Chips>
+    <Chips>
+      {ticks.map(({ on, ...rest }) => (
+        <Chip
+          key={rest.text}
+          role="switch"
+          aria-checked={on}
+          on={on}
+          icon={on ? 'checkbox' : 'square-outline'}
+          {...rest}
+        />
+      ))}
+    </Chips>
   </Labelled>
 );
-
-/** The last kind cannot be unticked, since nothing would be left. */
-function Kinds({ ranges, kinds, onChange }) {
-  return (
-    <Ticks label="Kinds">
-      {ranges.map(({ kind }) => {
-        const on = kinds.includes(kind);
-        const others = kinds.filter((other) => other !== kind);
-        return (
-          <Tick
-            key={kind}
-            text={KINDS[kind].plural}
-            aria-label={KINDS[kind].plural}
-            on={on}
-            onPress={() => others.length > 0 && onChange(on ? others : [...others, kind])}
-          />
-        );
-      })}
-    </Ticks>
-  );
-}
 
 /** What goes, and in which form. A choice that would change nothing is not shown. */
 export default function ShareChoices({ subject: { session, ranges }, offered, choices, onChange }) {
   const set = (name) => (value) => onChange({ ...choices, [name]: value });
   const { format, rows, kinds } = choices;
-  const ticks = { withName: 'Name', withTags: 'Tags', withNote: session ? 'Note' : 'Notes' };
+
+  /** The last kind cannot be unticked, since nothing would be left. */
+  function kindTick({ kind }) {
+    const [text, on] = [KINDS[kind].plural, kinds.includes(kind)];
+    const next = on ? kinds.filter((other) => other !== kind) : [...kinds, kind];
+    return { text, 'aria-label': text, on, onPress: () => next.length > 0 && set('kinds')(next) };
+  }
+
+  function includeTick(name) {
+    const [text, on] = [
+      { withName: 'Name', withTags: 'Tags', withNote: session ? 'Note' : 'Notes' }[name],
+      choices[name],
+    ];
+    return { text, 'aria-label': `Include ${text.toLowerCase()}`, on, onPress: () => set(name)(!on) };
+  }
+
   return (
     <>
       <Choices strip label="Share as" options={FORMATS} value={format} onChange={set('format')} />
@@ -68,20 +68,8 @@ export default function ShareChoices({ subject: { session, ranges }, offered, ch
           <Choices label="One row for" options={ROWS} value={rows} onChange={set('rows')} />
         </Labelled>
       )}
-      {ranges?.length > 1 && format !== 'image' && <Kinds ranges={ranges} kinds={kinds} onChange={set('kinds')} />}
-      <Ticks label="Include">
-        {Object.entries(ticks)
-          .filter(([tick]) => offered[tick])
-          .map(([tick, text]) => (
-            <Tick
-              key={tick}
-              text={text}
-              aria-label={`Include ${text.toLowerCase()}`}
-              on={choices[tick]}
-              onPress={() => set(tick)(!choices[tick])}
-            />
-          ))}
-      </Ticks>
+      {ranges?.length > 1 && format !== 'image' && <Ticks label="Kinds" ticks={ranges.map(kindTick)} />}
+      <Ticks label="Include" ticks={offered.map(includeTick)} />
     </>
   );
 }

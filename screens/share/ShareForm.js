@@ -14,24 +14,19 @@ import ReportImage from './ReportImage';
 import ShareButtons from './ShareButtons';
 import ShareChoices from './ShareChoices';
 
-function useSettings(profileId) {
-  const { demo, regionFeaturesDisabled } = useStores().config;
-  const name = useSelect('profiles', (state) => findProfile(state, profileId)?.name);
+/** The choices, the button and the preview, for a subject of the share store. */
+export default function ShareForm({ subject }) {
+  const { config } = useStores();
+  const { cancel } = useActions('share');
+  const name = useSelect('profiles', (state) => findProfile(state, subject.profileId)?.name);
   const units = useUnits();
   const [{ regionCode, decimalSeparator }] = useLocales();
   const decimalComma = useSelect('preferences', (state) => state.csvDecimalComma) ?? decimalSeparator === ',';
-  return useMemo(
-    () => ({ name, units, demo, regionFeaturesDisabled, regionCode, decimalComma }),
-    [name, units, demo, regionFeaturesDisabled, regionCode, decimalComma],
-  );
-}
-
-/** The choices, the button and the preview, for a subject of the share store. */
-export default function ShareForm({ subject }) {
-  const { cancel } = useActions('share');
-  const settings = useSettings(subject.profileId);
   const [choices, setChoices] = useState(() => firstChoices(subject));
-  const draft = useMemo(() => draftOf(subject, choices, settings), [subject, choices, settings]);
+  const draft = useMemo(
+    () => draftOf(subject, choices, { ...config, name, units, regionCode, decimalComma }),
+    [subject, choices, config, name, units, regionCode, decimalComma],
+  );
   const html = useMemo(() => draft.attachment === 'pdf' && reportPage(draft, PRINT), [draft]);
   const image = useRef(null);
   // A file that is still being made for other choices is no longer what the preview shows.

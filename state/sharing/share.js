@@ -1,7 +1,6 @@
 import { toByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 import { Cancelled, Refusal } from '../../rules/errors';
-import { ATTACHMENTS } from '../../rules/sharing/attachments';
 import { samplesCsv } from '../../rules/sharing/samplesCsv';
 import { sessionsCsv } from '../../rules/sharing/sessionsCsv';
 import { refuseIfNoRoom } from '../../rules/storage/diskSpace';
@@ -34,16 +33,12 @@ export const createShareStore = ({
     let job = null;
     let stopWaiting = null;
 
-    /** Gives a function that counts work as done, and lets the screen draw. Only one piece is ever in memory. */
-    function progressOver(total) {
-      let done = 0;
-      return (more) => job.between((done += more) / total);
-    }
-
+    // Only one piece of a CSV is ever in memory, and the screen draws between them.
     const WRITERS = {
       async samples(file, { sessions: all, csv }) {
         const { header, rows } = samplesCsv(csv);
-        const advance = progressOver(sum(all.map(({ seconds }) => seconds)));
+        const total = sum(all.map(({ seconds }) => seconds));
+        let done = 0;
         file.append(header);
         for (const session of all) {
           const track = await readTrackOrGap(database, session);
@@ -51,19 +46,17 @@ export const createShareStore = ({
           for (let from = 0; from < track.seconds; from += SECONDS_PER_PIECE) {
             const to = Math.min(from + SECONDS_PER_PIECE, track.seconds);
             file.append(rows(session, track, from, to));
-            await advance(to - from);
+            await job.between((done += to - from) / total);
           }
         }
       },
 
       async sessions(file, { sessions: all, csv }) {
         const { header, rows } = sessionsCsv(csv);
-        const advance = progressOver(all.length);
         file.append(header);
         for (let from = 0; from < all.length; from += SESSIONS_PER_PIECE) {
-          const some = all.slice(from, from + SESSIONS_PER_PIECE);
-          file.append(rows(some));
-          await advance(some.length);
+          file.append(rows(all.slice(from, from + SESSIONS_PER_PIECE)));
+          await job.between(from / all.length);
         }
       },
 
@@ -90,11 +83,9 @@ export const createShareStore = ({
     }
 
     async function makeFile(draft) {
-      const { attachment, fileName: name, bytes } = draft;
+      const { attachment, fileName: name, type, bytes } = draft;
       refuseIfNoRoom(bytes, await phoneFiles.freeBytes());
-      const file = await (attachment === 'pdf'
-        ? print(draft)
-        : shareSheet.createFile({ id: newId(), name, type: ATTACHMENTS[attachment].type }));
+      const file = await (attachment === 'pdf' ? print(draft) : shareSheet.createFile({ id: newId(), name, type }));
       try {
         await WRITERS[attachment]?.(file, draft);
         if (job.isCancelled) throw new Cancelled();

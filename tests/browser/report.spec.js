@@ -30,7 +30,7 @@ async function print({ page, press }, name) {
   return { pages, size: (await pdf.getPage(1)).view.slice(2).map(Math.round) };
 }
 
-test('a night is one page of Letter, with the app’s figures, and what was typed only if ticked', async ({ app }) => {
+test('a night’s first page of Letter has all its figures, and what was typed only if ticked', async ({ app }) => {
   await getLive(app, { name: 'Ottoline' });
   const note = `${AWKWARD} ${'Woke twice.\n'.repeat(35)}`;
   await addEachDay(app, { ...NIGHTS, days: 1, tags: ['Alcohol'], note });
@@ -39,11 +39,14 @@ test('a night is one page of Letter, with the app’s figures, and what was type
 
   const plain = await print(app, 'A night');
   expect(plain.size).toEqual([612, 792]);
-  expect(plain.pages).toEqual([expect.not.stringMatching(/Ottoline|Alcohol|Woke/)]);
+  const otherCharts = expect.stringMatching(/^2 of 2 The night of Jan 6, 2027 .*\(PI\).*\(RRp\).*\(PVI\)/);
+  expect(plain.pages).toEqual([expect.stringMatching(/^1 of 2 Night/), otherCharts]);
+  expect(plain.pages.join()).not.toMatch(/Ottoline|Alcohol|Woke/);
   for (const words of [
     'Night Jan 6, 2027, 1:00 AM – 1:30 AM, 30 min',
     'Sensor Masimo MightySat Limits SpO2 at least 90%',
-    'Lowest SpO2 85% Time below 90% 1 min 30 s Times below 90% 1',
+    'Lowest SpO2 85% at 1:00:05 AM, during 1 min 30 s below 90% Time below 90% 1 min 30 s Times below 90% 1',
+    'The ten minutes around the lowest SpO2',
     '95 to 100% 28 min 30 s 95% 90 to 94% 0 s 0% 85 to 89% 1 min 30 s 5%',
     'Blood oxygen (SpO2) 95.5% 85 96 Pulse 58.0 bpm 58 58',
     'For wellness use, not for diagnosis.',
@@ -53,7 +56,10 @@ test('a night is one page of Letter, with the app’s figures, and what was type
 
   for (const tick of ['name', 'tags', 'note']) await app.toggle(`Include ${tick}`);
   const { pages } = await print(app, 'A night with all ticked');
-  expect(pages).toEqual([expect.stringMatching(/Name Ottoline.*Tags Alcohol.*Woke twice/)]);
+  expect(pages).toEqual([
+    expect.stringMatching(/Name Ottoline.*Tags Alcohol.*Woke twice.*not for diagnosis/),
+    otherCharts,
+  ]);
   expect(pages[0]).toContain(AWKWARD.slice(0, -5));
   expect(pages[0]).toMatch(/\p{Script=Arabic}{4}/u);
 });
@@ -80,14 +86,19 @@ for (const [locale, size] of [
       expect(first).toMatch(
         /2026 – .*2027 Sensor .*Limits .*30 nights.*30 readings.*30 recovery tests.*30 workouts.*diagnosis/,
       );
-      expect(first).toContain('Time below 90% 2 min 51 s 0 s 10 min 3 min');
+      expect(first).toContain('Time below 90% 2 min 51 s 3 min 0 s 10 min');
       expect(later.join(' ').match(/30 min 100% 92.3% 85% 10 min 1 58.0 bpm/g)).toHaveLength(7);
       expect(later.join(' ').match(/160 bpm 125 bpm 35 bpm/g)).toHaveLength(30);
-      expect(later.join(' ')).toMatch(/The worst night.*A typical night.*Readings.*the last 8 of 30.*with Morning/);
+      expect(later.join(' ')).toMatch(
+        /The worst night.*A typical night.*Readings.*the last 8 of 30.*to compare: Morning/,
+      );
       expect(report.pages.join()).not.toMatch(/Ottoline|Woke/);
 
       // The text has the same figures, and so has Trends.
-      await app.shows('share-text', /Time below 90%: average 2 min 51 s, lowest day 0 s, highest day 10 min/);
+      await app.shows(
+        'share-text',
+        /Time below 90%: average 2 min 51 s, 3 min in the 30 days before, lowest night 0 s, highest night 10 min/,
+      );
       await app.press('Back');
       await pick(app, 'Kind', 'Nights');
       await app.shows('trend-view', /2 min 51 s/);

@@ -189,7 +189,7 @@ describe('a range', () => {
     const [, nights, readings, tests, workouts] = (await textFor(WEEK)).split('\n\n');
     expect(nights.split('\n').slice(0, 5)).toEqual([
       '7 nights',
-      'Lowest SpO2: 70%, in the night of Jan 2, 2027',
+      'Lowest SpO2: 70%, on Jan 2, 2027',
       'SpO2: average 95.4%, 95.4 in the 7 days before, lowest night 93.3, highest night 96.0',
       'Nightly lows of SpO2: average 86.6%, 89.1 in the 7 days before, lowest night 70, highest night 96',
       'Time below 90%: average 2 min 10 s, 2 min 10 s in the 7 days before, lowest night 0 s, highest night 10 min',
@@ -258,7 +258,7 @@ describe('a range hides no low value', () => {
     await night(0, { seconds: 30, to: 88 }, { tags: ['Alcohol'] });
     for (const filter of [{}, { tag: 'Alcohol' }]) {
       const report = await reportFor(filter);
-      expect(report).toMatch('1 night Lowest SpO2 81% in the night of Jan 5 – Jan 6, 2027');
+      expect(report).toMatch('1 night Lowest SpO2 81% on Jan 5 – Jan 6, 2027');
       expect(report).toMatch('Jan 5, 2027, 11:10 PM (2 parts) Jan 6, 2027, 2:30 AM 1 h 100% 95.7% 81% 1 min 30 s 2 ');
       expect(report).toMatch(/The night .*11:10 PM – 11:40 PM.*2:00 AM – 2:30 AM/);
     }

@@ -21,7 +21,7 @@ const idsIn = (sent) => new Set(rowsOf(sent).map((row) => row.session_id));
 beforeEach(async () => {
   jest.clearAllMocks();
   phone = await createPhone().setUp();
-  long = await storeSession(phone, { seconds: 8000 });
+  long = await storeSession(phone, { seconds: 8000, chosenKind: 'night' });
   short = await storeSession(phone, { seconds: 5 });
 });
 
