@@ -9,12 +9,12 @@ export const PROFILE_SYNCS = '(SELECT health_sync FROM profiles WHERE profiles.i
 const QUEUED = `${WAITING} AND ${PROFILE_SYNCS}`;
 const UNSENT_OF_PROFILE = `sessions INDEXED BY sessions_unsent WHERE profile_id = ? AND ${UNSENT}`;
 
-// An unsent session's standing, as `standingOf` has it.
-const STANDING = "iif(sync_state = 'synced', coalesce(sync_caveat, 'partly'), sync_state)";
+// An unsent session's status, as `syncStatusOf` has it.
+const STATUS = "iif(sync_state = 'synced', coalesce(sync_caveat, 'partly'), sync_state)";
 
 /** Whether sending a session that is not waiting would add its average for the parameter `key`. */
 const lacks = (key) =>
-  `(${key}_count > 0 AND (${STANDING} IN ('off', 'restored') OR NOT instr(synced_parameters, '"${key}"')))`;
+  `(${key}_count > 0 AND (${STATUS} IN ('off', 'restored') OR NOT instr(synced_parameters, '"${key}"')))`;
 
 const KEYS = SYNCED_PARAMETERS.map(({ key }) => key);
 
@@ -25,19 +25,19 @@ export const syncQueue = (connection) => ({
       ORDER BY sync_attempts, key`),
 
   /**
-   * One profile's `lastSync`, and how many of its sessions have each standing. `lacking` has the keys of the parameters
+   * One profile's `lastSync`, and how many of its sessions have each status. `lacking` has the keys of the parameters
    * for which `sendAll` would find a session.
    */
   async figures(profileId) {
     const groups = await connection.all(
-      `SELECT ${STANDING} AS standing, count(*) AS count, ${KEYS.map((key) => `max(${lacks(key)}) AS ${key}`)}
-       FROM ${UNSENT_OF_PROFILE} GROUP BY standing`,
+      `SELECT ${STATUS} AS status, count(*) AS count, ${KEYS.map((key) => `max(${lacks(key)}) AS ${key}`)}
+       FROM ${UNSENT_OF_PROFILE} GROUP BY status`,
       profileId,
     );
     const profile = await connection.first('SELECT last_sync FROM profiles WHERE id = ?', profileId);
     const counts = { pending: 0, failed: 0, off: 0, partly: 0, outdated: 0, restored: 0 };
-    for (const { standing, count } of groups) counts[standing] = count;
-    const sendable = groups.filter(({ standing }) => ['off', 'partly', 'outdated'].includes(standing));
+    for (const { status, count } of groups) counts[status] = count;
+    const sendable = groups.filter(({ status }) => ['off', 'partly', 'outdated'].includes(status));
     const lacking = KEYS.filter((key) => sendable.some((group) => group[key]));
     return { ...counts, lacking, lastSync: JSON.parse(profile?.last_sync ?? null) };
   },
@@ -101,7 +101,7 @@ export const syncQueue = (connection) => ({
   sendAll: (profileId, granted, restored) =>
     connection.run(
       `UPDATE sessions SET sync_state = 'pending' WHERE ${PROFILE_SYNCS} AND key IN (
-         SELECT key FROM ${UNSENT_OF_PROFILE} AND NOT ${WAITING} AND (${STANDING} = 'restored') = ?
+         SELECT key FROM ${UNSENT_OF_PROFILE} AND NOT ${WAITING} AND (${STATUS} = 'restored') = ?
            AND (${granted.map(lacks).join(' OR ') || 'false'}))`,
       profileId,
       restored,
