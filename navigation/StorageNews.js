@@ -26,7 +26,7 @@ const UNFINISHED = {
 export default function StorageNews() {
   const confirm = useConfirm();
   const navigation = useNavigation();
-  const { unfinished, damage, profiles, notices } = useStores();
+  const { unfinished, restore, damage, profiles, notices } = useStores();
   // Compared as text, since each load of the preferences makes a new object.
   const repair = useSelect('preferences', ({ lastRepair }) => lastRepair && JSON.stringify(lastRepair));
 
@@ -40,6 +40,7 @@ export default function StorageNews() {
 
   const tellOfJob = useEffectEvent(() => {
     const words = UNFINISHED[unfinished.leftOver()];
+    if (words === UNFINISHED.restore) restore.getState().noteInterrupted();
     if (words) offer(words, unfinished.dismiss);
   });
 

@@ -9,9 +9,6 @@ export class NewerData extends Refusal {
   }
 }
 
-/** Stored data that is known to be lost to damage. */
-export class Damage extends Error {}
-
 /** Stops a job that is no longer wanted. It is not a failure. */
 export class Cancelled extends Error {}
 
@@ -19,19 +16,29 @@ export function refuseIf(message) {
   if (message) throw new Refusal(message);
 }
 
-// Errors are told apart by their text, since the phones' libraries give no usable code.
-const causeOf = (error) => String(error?.message ?? error);
+const messageOf = (error) => String(error?.message ?? error);
+
+// A quoted name, or a path or address up to the cause that follows it.
+const NAMES = /“.*”|(^|[\s'"])(\w+:\/)?\/.*?(?=: | \(|$)/gm;
+
+/**
+ * Errors are told apart by their text, since the phones' libraries give no usable code. This leaves out all that a user
+ * may have written: a file's name, and a refusal, which can quote a name or a tag.
+ */
+export const systemWords = (error) =>
+  error instanceof Refusal ? '' : `${error?.name} ${messageOf(error).replace(NAMES, ' ')}`;
 
 // The last three are caused by a damaged header. Nothing else makes one of the app's files read-only.
-const DAMAGE = /is malformed|malformed (database|JSON)|is not a database|unsupported file format|readonly database/;
+const DAMAGE =
+  /image is malformed|malformed (database|JSON)|cannot hold BLOB|is not a database|unsupported file format|readonly database/;
 
-export const isDamage = (error) => error instanceof Damage || DAMAGE.test(causeOf(error));
+export const isDamage = (error) => DAMAGE.test(systemWords(error));
 
 /** What `reading` gives, or null if it meets damage. */
 export const unlessDamaged = (reading) => reading.catch((error) => (isDamage(error) ? null : Promise.reject(error)));
 
 export const isDiskFull = (error) =>
-  /disk is full|(no|out of|enough) space|ENOSPC|QuotaExceeded|storage quota/i.test(`${error?.name} ${causeOf(error)}`);
+  /disk is full|(no|out of|enough) space|ENOSPC|QuotaExceeded|storage quota/i.test(systemWords(error));
 
 const KNOWN_CAUSES = [
   [/NoModificationAllowed|Access Handle/, 'The app is open in another tab. Close that one first.'],
@@ -54,8 +61,8 @@ export function explain(error) {
   if (error instanceof Refusal) return error.message;
   if (isDiskFull(error)) return 'The phone’s storage is full. Free some space.';
   if (isDamage(error)) return 'Some of the data stored on this phone is damaged and cannot be read.';
-  const cause = causeOf(error);
-  return KNOWN_CAUSES.find(([pattern]) => pattern.test(cause))?.[1] ?? `The phone reported: ${unwrapped(cause)}`;
+  const known = KNOWN_CAUSES.find(([pattern]) => pattern.test(systemWords(error)));
+  return known?.[1] ?? `The phone reported: ${unwrapped(messageOf(error))}`;
 }
 
 export const explainUnsaved = (error) => `Not saved. ${explain(error)}`;

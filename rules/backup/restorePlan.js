@@ -1,136 +1,122 @@
-import { freeName, sameName } from '../profiles/profileNames';
+// A restore adds what the phone lacks, and overwrites nothing.
+import { millisecondsInDay } from 'date-fns/constants';
+import { groupBy } from '../groupBy';
 import { OWN_TAG_COUNT, STANDARD_TAGS, findTag } from '../sessions/tags';
+import { planProfiles } from './profilePlan';
 
-/** The name of a profile whose own was lost to damage. */
-export const NAMELESS = 'Restored profile';
-
-/**
- * For each profile of a backup: its `home`, the profile on this phone that it goes into, and any `namesake`, a profile
- * with the same name that the user is asked about.
- */
-function findHomes(inBackup, onPhone, strangers) {
-  const known = inBackup.map(
-    ({ id, joinedIds }) =>
-      onPhone.find((own) => own.id === id) ??
-      onPhone.find((own) => own.joinedIds.includes(id) || joinedIds.includes(own.id)),
-  );
-  const free = new Set(onPhone.filter((own) => !known.includes(own)));
-  return inBackup.map(({ id, name }, place) => {
-    if (known[place]) return { home: known[place] };
-    const namesake = [...free].find((own) => sameName(own.name, name));
-    free.delete(namesake);
-    return { namesake, home: strangers.includes(id) ? undefined : namesake };
+/** Gives each of `profiles` a `field` with the `count`, the `first` and the `last` of its `sessions`. */
+function withSessions(profiles, sessions, field) {
+  const ownedBy = groupBy(sessions, ({ profileId }) => profileId);
+  return profiles.map((profile) => {
+    const inOrder = (ownedBy.get(profile.id) ?? []).sort((a, b) => a.startedAt - b.startedAt);
+    return { ...profile, [field]: { count: inOrder.length, first: inOrder[0], last: inOrder.at(-1) } };
   });
 }
 
-const limitsText = (thresholds) =>
-  thresholds
-    .map(({ parameter, low, high, enabled }) => [parameter, low, high, enabled].join())
-    .sort()
-    .join();
-
-/**
- * The limits that were changed later win. But when two profiles are joined, the limits that were set on this phone
- * stay, and the backup fills in the rest.
- */
-function limitsAfter(home, theirs, isJoining) {
-  const limitsChangedAt = Math.max(home.limitsChangedAt, theirs.limitsChangedAt);
-  const isSetHere = ({ parameter }) => home.thresholds.some((own) => own.parameter === parameter);
-  const joined = [...home.thresholds, ...theirs.thresholds.filter((threshold) => !isSetHere(threshold))];
-  const later = theirs.limitsChangedAt > home.limitsChangedAt ? theirs.thresholds : null;
-  const thresholds = isJoining ? joined : later;
-  const hasNewLimits = thresholds !== null && limitsText(thresholds) !== limitsText(home.thresholds);
-  return { thresholds, limitsChangedAt, hasNewLimits };
-}
-
-/**
- * Each of the backup's profiles as it will be written on this phone. `inBackup` is the id that it has in the backup.
- */
-function planProfiles(inBackup, onPhone, strangers) {
-  const homes = findHomes(inBackup, onPhone, strangers);
-  const taken = onPhone.map(({ name }) => name);
-  const claim = (name) => !taken.some((other) => sameName(other, name)) && taken.push(name) > 0;
-  const wantsName = ({ name }, home) => !home || (home.name.startsWith(NAMELESS) && !name.startsWith(NAMELESS));
-  // Free names are claimed first, so that a numbered name such as "Sam 2" cannot take one of them.
-  const keepsName = inBackup.map((profile, place) => wantsName(profile, homes[place].home) && claim(profile.name));
-
-  return inBackup.map((profile, place) => {
-    const { home, namesake } = homes[place];
-    const common = { ...profile, inBackup: profile.id, namesake, lastSync: null, tagsHere: home?.tags ?? [] };
-    if (!home) {
-      const name = keepsName[place] ? profile.name : freeName(profile.name, taken);
-      taken.push(name);
-      return { ...common, name, isNew: true, isNumbered: !keepsName[place], healthSync: false };
-    }
-    const isJoining = home === namesake;
-    return {
-      ...common,
-      ...limitsAfter(home, profile, isJoining),
-      id: home.id,
-      name: keepsName[place] ? profile.name : home.name,
-      birthYear: home.birthYear ?? (isJoining || keepsName[place] ? profile.birthYear : null),
-      healthSync: Boolean(home.healthSync),
-      isJoining,
-      isRenamed: keepsName[place],
-      tags: isJoining ? profile.tags : [],
-      joinedIds: [profile.id, ...profile.joinedIds].filter((id) => id !== home.id),
-    };
-  });
-}
-
-/** `spell` gives a tag as the profile spells it. A new tag is added if there is room, and otherwise gives null. */
-function createSpeller(tagsHere) {
-  const own = [...tagsHere];
-  const spellings = new Map();
-  function spell(name) {
-    if (!spellings.has(name)) {
-      const known = findTag([...STANDARD_TAGS, ...own], name);
-      const hasRoom = own.length < OWN_TAG_COUNT;
-      if (!known && hasRoom) own.push(name);
-      spellings.set(name, known ?? (hasRoom ? name : null));
-    }
-    return spellings.get(name);
+/** `spell` gives tags as a profile spells them. Those that it lacks are `added` while there is room, and then left out. */
+function createSpeller(tagsHere = []) {
+  const [added, leftOut] = [[], new Set()];
+  const known = [...STANDARD_TAGS, ...tagsHere];
+  function spellOne(name) {
+    const found = !leftOut.has(name) && findTag(known, name);
+    if (found) return found;
+    const hasRoom = tagsHere.length + added.length < OWN_TAG_COUNT;
+    if (hasRoom) for (const list of [known, added]) list.push(name);
+    else leftOut.add(name);
+    return hasRoom && name;
   }
-  return { spell, own, countLeftOut: () => [...spellings.values()].filter((name) => !name).length };
+  return { added, leftOut, spell: (names) => [...new Set(names.map(spellOne))].filter(Boolean) };
 }
 
-const differs = (theirs, ours) =>
-  theirs.profileId !== ours.profileId ||
-  (theirs.note ?? ours.note) !== ours.note ||
-  [...theirs.tags].sort().join('\n') !== [...ours.tags].sort().join('\n') ||
-  theirs.chosenKind !== (ours.isKindChosen && ours.type === 'spot' ? ours.kind : null) ||
-  theirs.kept.from !== ours.kept.from ||
-  theirs.kept.to !== ours.kept.to;
+/**
+ * Gives a function that finds a backup's session among those `here`. Two phones that import one file give it different
+ * ids, so an imported session is also here if it lies within one of its profile's, to the second.
+ */
+function createFinder(here) {
+  const byId = new Map(here.map((session) => [session.id, session]));
+  const dayOf = (at) => Math.floor(at / millisecondsInDay);
+  const byDay = groupBy(here, ({ recordedAt }) => dayOf(recordedAt));
+  const endOf = ({ recordedAt, recordedSeconds }) => recordedAt + recordedSeconds * 1000;
+
+  return (session, profileId) => {
+    if (byId.has(session.id) || !session.source) return byId.get(session.id);
+    const [from, to] = [session.recordedAt + 999, endOf(session) - 999];
+    // No session lasts over a day.
+    const near = [dayOf(from) - 1, dayOf(from)].flatMap((day) => byDay.get(day) ?? []);
+    return near.find((own) => own.profileId === profileId && own.recordedAt <= from && to <= endOf(own));
+  };
+}
+
+/** Whether two copies of a session have another owner, trim or kind. Releases guess kinds differently, so one must be chosen. */
+const isFiledOtherwise = (ours, theirs, profileId) =>
+  ours.profileId !== profileId ||
+  (ours.id === theirs.id && (ours.startedAt !== Math.round(theirs.startedAt) || ours.seconds !== theirs.seconds)) ||
+  (Boolean(theirs.kind && (ours.isKindChosen || theirs.isKindChosen)) && ours.kind !== theirs.kind);
 
 /**
- * What a restore writes: every one of the backup's `profiles`, and each of its `sessions` that `isNew`, `isMended` or
- * `isLater` than the copy `onPhone`. `strangers` are the ids of the profiles that are not their namesakes here.
+ * What a restore writes: the backup's `profiles`, the `ownTags` that each profile gains, the `sessions` that are new or
+ * `isMended`, and the notes and tags that sessions here gain, as `gains`. What differs and stays is in `keptCount` and
+ * `keptNotes`. `answers` has the user's answer to "Who is this?" by a profile's id in the backup.
  */
-export function planRestore(backup, onPhone, strangers = []) {
-  const profiles = planProfiles(backup.profiles, onPhone.profiles, strangers);
-  const homeIds = new Map(profiles.map(({ inBackup, id }) => [inBackup, id]));
-  const spellers = new Map(profiles.map(({ id, tagsHere }) => [id, createSpeller(tagsHere)]));
-  const copies = new Map(onPhone.sessions.map((session) => [session.id, session]));
+export function planRestore(backup, onPhone, answers) {
+  const [inBackup, here] = [backup, onPhone].map((side) => withSessions(side.profiles, side.sessions, 'owned'));
+  const profiles = planProfiles(inBackup, here, answers);
+  const homeIds = new Map(profiles.map((profile) => [profile.inBackup.id, profile.id]));
+  const spellers = new Map(profiles.map(({ id }) => [id, createSpeller()]));
+  for (const { id, tags } of here) spellers.set(id, createSpeller(tags));
+  const findHere = createFinder(onPhone.sessions);
+  const plan = { profiles, sessions: [], gains: [], keptNotes: [], keptCount: 0, alreadyHere: 0 };
+  // Several imported sessions can lie within one here, and each sees what it has gained from those before.
+  const asGained = new Map();
 
-  const sessions = backup.sessions.flatMap((session) => {
-    const ours = copies.get(session.id);
-    const isLater = session.changedAt > ours?.changedAt;
-    const isMended = Boolean(ours) && backup.mends.has(session.id);
-    if (ours && !isLater) return isMended ? { ...session, profileId: ours.profileId, isMended } : [];
+  function compare(ours, theirs, profileId) {
+    const before = asGained.get(ours) ?? ours;
+    const note = before.note ? null : theirs.note;
+    const spelled = spellers.get(ours.profileId)?.spell(theirs.tags) ?? [];
+    const tags = spelled.filter((tag) => !before.tags.includes(tag));
+    const hasOtherNote = Boolean(before.note && theirs.note) && before.note !== theirs.note;
+    if (note || tags.length > 0) {
+      plan.gains.push({ ...ours, note, tags });
+      asGained.set(ours, { note: before.note ?? note, tags: [...before.tags, ...tags] });
+    }
+    if (backup.mends.has(theirs.id)) plan.sessions.push({ ...theirs, isMended: true });
+    if (hasOtherNote) plan.keptNotes.push({ ...ours, note: theirs.note, tags: [] });
+    if (hasOtherNote || isFiledOtherwise(ours, theirs, profileId)) plan.keptCount += 1;
+    plan.alreadyHere += 1;
+  }
+
+  for (const session of backup.sessions) {
     const profileId = homeIds.get(session.profileId);
-    const tags = [...new Set(session.tags.map(spellers.get(profileId).spell).filter(Boolean))];
-    const theirs = { ...session, profileId, tags };
-    return { ...theirs, isNew: !ours, isLater, isMended, isUpdated: isLater && differs(theirs, ours) };
-  });
+    const ours = findHere(session, profileId);
+    if (ours) compare(ours, session, profileId);
+    else plan.sessions.push({ ...session, profileId, tags: spellers.get(profileId).spell(session.tags) });
+  }
   // Unused tags come last, so that those in use get in first if the profile runs out of room.
-  for (const { id, tags } of profiles) tags.forEach(spellers.get(id).spell);
+  for (const { id, tags } of profiles) spellers.get(id).spell(tags);
 
-  const isHere = ({ id }) => copies.has(id);
+  const named = (lost) => ({ ...lost, name: profiles.find((one) => one.inBackup.id === lost.profileId)?.name });
   return {
-    profiles: profiles.map((profile) => ({ ...profile, tags: spellers.get(profile.id).own })),
-    sessions,
-    alreadyHere: backup.sessions.filter(isHere).length,
-    lostSessions: backup.loss.sessions.filter((session) => !isHere(session)),
-    beyondLimits: [...spellers.values()].reduce((sum, one) => sum + one.countLeftOut(), backup.loss.beyondLimits),
+    ...plan,
+    isAnswered: profiles.every(({ answer }) => answer !== null),
+    ownTags: new Map([...spellers].map(([id, { added }]) => [id, added])),
+    unreadable: backup.loss.sessions.filter((lost) => !findHere(lost)).map(named),
+    lostParts: backup.loss.parts,
+    beyondLimits: [...spellers.values()].reduce((sum, { leftOut }) => sum + leftOut.size, backup.loss.beyondLimits),
+  };
+}
+
+/** What the user is shown of a plan. A build with the region flag restores limits, and does not speak of them. */
+export function describeRestore({ profiles, sessions, ownTags, ...rest }, { regionFeaturesDisabled }) {
+  const added = sessions.filter(({ isMended }) => !isMended);
+  const describe = (profile) => ({
+    ...profile,
+    ...(regionFeaturesDisabled && { gainedLimits: [], keptLimits: [] }),
+    gainedTags: profile.isNew ? [] : ownTags.get(profile.id),
+  });
+  return {
+    ...rest,
+    profiles: withSessions(profiles, added, 'added').map(describe),
+    sessionCount: added.length,
+    mendedCount: sessions.length - added.length,
   };
 }

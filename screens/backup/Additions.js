@@ -1,84 +1,76 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../../components/Card';
-import Choices from '../../components/Choices';
-import Text from '../../components/Text';
+import FirstFew from '../../components/FirstFew';
+import Text, { Hint } from '../../components/Text';
 import { isolate } from '../../rules/text/textDirection';
+import { formatDateAndTime } from '../../rules/text/time';
 import { plural } from '../../rules/text/wording';
-import { useActions } from '../../state/storesContext';
-import { describeProfileChange, describeSessions } from './backupWords';
+import { describeKept, describePerson, describeProfileChange, describeSessions } from './backupWords';
 import LeftOut from './LeftOut';
+import WhoIsThis from './WhoIsThis';
 
-const ANSWERS = [
-  { key: 'same', label: 'Same person' },
-  { key: 'other', label: 'Someone else' },
-];
+const SHOWN_AT_FIRST = 3;
 
-const Hint = ({ text }) =>
-  text ? (
-    <Text variant="label" tone="label">
-      {text}
-    </Text>
-  ) : null;
-
-function Namesake({ inBackup, name, namesake, owned, isJoining }) {
-  const { setSamePerson } = useActions('restore');
-  const question = `Is this ${isolate(namesake.name)} the same person?`;
+function Profile({ profile, isPreview }) {
+  const { inBackup, name, candidates, isNew, added } = profile;
+  const isAsked = isPreview && candidates.length > 0;
+  const change = isPreview && describeProfileChange(profile);
   return (
     <>
       <View accessible>
-        <Text bold>{question}</Text>
-        <Text variant="label">{`On this phone: ${describeSessions(namesake)}`}</Text>
-        <Text variant="label">{`In the backup: ${describeSessions(owned)}`}</Text>
+        <Text bold>{isAsked ? inBackup.name : name}</Text>
+        {isAsked && <Text variant="label">{describePerson(inBackup.birthYear, inBackup.owned)}</Text>}
+        {!isAsked && (isNew || added.count > 0) && <Text variant="label">{describeSessions(added)}</Text>}
       </View>
-      <Choices
-        label={question}
-        options={ANSWERS}
-        value={isJoining ? 'same' : 'other'}
-        onChange={(answer) => setSamePerson(inBackup, answer === 'same')}
-      />
-      <Hint
-        text={
-          isJoining
-            ? 'They become one profile, which keeps the settings that it has on this phone.'
-            : `The backup’s profile is added as ${isolate(name)}.`
-        }
-      />
+      {isAsked && <WhoIsThis {...profile} />}
+      {change && <Hint>{change}</Hint>}
     </>
   );
 }
 
-const Gains = ({ profile, isPreview }) => (
-  <View accessible>
-    <Text bold>{profile.name}</Text>
-    {(profile.isNew || profile.added.count > 0) && <Text variant="label">{describeSessions(profile.added)}</Text>}
-    {isPreview && <Hint text={describeProfileChange(profile)} />}
-  </View>
-);
-
-/** What a restore brings to each profile, and what it leaves out. */
-export default function Additions({ profiles, updatedCount, unchangedCount, isPreview, ...loss }) {
-  const shown = profiles.filter((profile) => isPreview || profile.isNew || profile.added.count > 0);
+/** Some `lines`, and then each of `sessions` by its date, with a `note` and `tags` of the backup's. */
+function Section({ title, lines, sessions }) {
+  if (lines.length + sessions.length === 0) return null;
   return (
     <>
-      {shown.map((profile) => (
-        <Fragment key={profile.inBackup}>
+      <Divider />
+      <Text bold>{title}</Text>
+      {lines.length > 0 && <Text variant="label">{lines.join('\n')}</Text>}
+      <FirstFew items={sessions} count={SHOWN_AT_FIRST}>
+        {({ startedAt, utcOffset, note, tags }, place) => (
+          <View key={place} accessible>
+            <Hint>{formatDateAndTime(startedAt, utcOffset)}</Hint>
+            <Text variant="label" selectable>
+              {[note && `“${isolate(note)}”`, ...tags.map(isolate)].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+        )}
+      </FirstFew>
+    </>
+  );
+}
+
+/** What a restore brings to each profile and what it leaves out, and in its preview, what it does to what is here. */
+export default function Additions({ isPreview, ...restore }) {
+  const { profiles, gains, mendedCount, keptNotes, alreadyHere } = restore;
+  const isShown = (one) =>
+    one.isNew || one.added.count > 0 || (isPreview && (one.candidates.length > 0 || describeProfileChange(one)));
+  const mended = mendedCount > 0 ? [`The samples that ${plural(mendedCount, 'session')} lost to damage.`] : [];
+  return (
+    <>
+      {isPreview && alreadyHere > 0 && <Hint>{`Already on this phone: ${plural(alreadyHere, 'session')}.`}</Hint>}
+      {profiles.filter(isShown).map((profile) => (
+        <Fragment key={profile.inBackup.id}>
           <Divider />
-          {isPreview && profile.namesake ? (
-            <Namesake {...profile} />
-          ) : (
-            <Gains profile={profile} isPreview={isPreview} />
-          )}
+          <Profile profile={profile} isPreview={isPreview} />
         </Fragment>
       ))}
-      {shown.length > 0 && <Divider />}
-      {isPreview && updatedCount > 0 && (
-        <Hint text={`The backup has a later or more complete copy of ${plural(updatedCount, 'session')}.`} />
+      {isPreview && <Section title="Added to sessions on this phone" lines={mended} sessions={gains} />}
+      {isPreview && (
+        <Section title="Differs, and stays as it is here" lines={describeKept(restore)} sessions={keptNotes} />
       )}
-      {isPreview && unchangedCount > 0 && (
-        <Hint text={`It also holds ${plural(unchangedCount, 'session')} that this phone has already.`} />
-      )}
-      <LeftOut sessions={loss.unreadable} parts={loss.lostParts} beyondLimits={loss.beyondLimits} />
+      <LeftOut sessions={restore.unreadable} parts={restore.lostParts} beyondLimits={restore.beyondLimits} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { FieldError } from '../../components/Field';
 import { Fact } from '../../components/Row';
-import Text from '../../components/Text';
+import { Hint } from '../../components/Text';
 import { formatDateAndTime } from '../../rules/text/time';
 import { isUnderWay } from '../../state/backup/restore';
 import { useActions, useSelect } from '../../state/storesContext';
@@ -22,6 +22,7 @@ export default function BackupSettings() {
   const { begin } = useActions('backup');
   const isBackingUp = useSelect('backup', ({ step }) => step !== 'idle');
   const isRestoring = useSelect('restore', isUnderWay);
+  const isRestoreDue = useSelect('restore', (state) => state.wasInterrupted);
   const problem = useSelect('backup', (state) => state.problem);
   const last = useSelect('preferences', (state) => state.lastBackup);
   useForgettingProblem('backup');
@@ -31,11 +32,11 @@ export default function BackupSettings() {
   return (
     <Card>
       <Fact label="Last backup" value={last ? formatDateAndTime(last.at, last.offset) : 'Never'} />
-      <Text variant="label" tone="label">
+      <Hint>
         Your data is left out of this phone’s cloud backup. A backup is one file with every profile in it, and it is not
-        encrypted. A restore never deletes a session.
-      </Text>
-      <Button title="Back up now" icon="archive-outline" onPress={begin} />
+        encrypted. A restore only adds, and overwrites nothing.
+      </Hint>
+      <Button kind={isRestoreDue ? 'quiet' : 'primary'} title="Back up now" icon="archive-outline" onPress={begin} />
       <FieldError message={problem} />
       <RestoreButton />
     </Card>

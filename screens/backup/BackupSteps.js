@@ -5,7 +5,7 @@ import { Spinner } from '../../components/Message';
 import Notice from '../../components/Notice';
 import Progress from '../../components/Progress';
 import StepTitle from '../../components/StepTitle';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import { useSelect } from '../../state/storesContext';
 import LeftOut from './LeftOut';
 
@@ -15,11 +15,7 @@ const Choosing = ({ problem, canShare, folderHint, save, share, close }) => (
     <Notice text="The file is not encrypted: anyone who has it can read every profile’s names, notes and readings. Keep it somewhere private, away from this phone." />
     <FieldError message={problem} />
     <Button title={canShare ? 'Save to a folder' : 'Download backup'} icon="download-outline" onPress={save} />
-    {folderHint && (
-      <Text variant="label" tone="label">
-        {folderHint}
-      </Text>
-    )}
+    {folderHint && <Hint>{folderHint}</Hint>}
     {canShare && <Button kind="quiet" title="Share backup" icon="share-outline" onPress={share} />}
     <Button kind="quiet" title="Cancel" onPress={close} />
   </>

@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { useConfirm } from '../../components/Dialog';
-import Text from '../../components/Text';
+import { Hint } from '../../components/Text';
 import { formatBytes } from '../../rules/storage/diskSpace';
 import { isUnderWay } from '../../state/backup/restore';
 import { useActions, useSelect } from '../../state/storesContext';
@@ -34,9 +34,7 @@ export default function DamagedFiles() {
 
   return (
     <Card title={isOne ? 'Damaged file' : 'Damaged files'}>
-      <Text variant="label" tone="label">
-        The app could not read all of its data, so it kept the file. A recovery tool may get more out of it.
-      </Text>
+      <Hint>The app could not read all of its data, so it kept the file. A recovery tool may get more out of it.</Hint>
       {kept.map((file, place) => (
         <Button
           key={file.name}

@@ -27,13 +27,12 @@ function OfferToImport() {
 
 /** Opens the file picker, and says why the last file was refused. It belongs in a card. */
 export default function RestoreButton() {
-  const { pick } = useActions('restore');
-  const problem = useSelect('restore', (state) => state.problem);
-  const hasReadings = useSelect('restore', ({ readings }) => readings !== null);
+  const { pick, problem, readings, wasInterrupted } = useSelect('restore', (state) => state);
+  const kind = wasInterrupted ? 'primary' : 'quiet';
   return (
     <>
-      <Button kind="quiet" title="Restore a backup" icon="folder-open-outline" onPress={pick} />
-      {hasReadings ? <OfferToImport /> : <FieldError message={problem} />}
+      <Button kind={kind} title="Restore a backup" icon="folder-open-outline" onPress={pick} />
+      {readings ? <OfferToImport /> : <FieldError message={problem} />}
     </>
   );
 }

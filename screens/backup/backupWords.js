@@ -1,6 +1,7 @@
+import { PARAMETER } from '../../rules/parameters';
 import { isolate } from '../../rules/text/textDirection';
 import { formatDate, formatDateAndTime } from '../../rules/text/time';
-import { capitalised, listed, plural } from '../../rules/text/wording';
+import { listed, plural } from '../../rules/text/wording';
 
 const PART_NAMES = {
   sessions: 'an unknown number of sessions',
@@ -27,36 +28,48 @@ export function describeSessions({ count, first, last }) {
   return `${plural(count, 'session')}, ${[...dates].join(' to ')}`;
 }
 
-/** Null where a profile that is here only gains sessions. */
-export function describeProfileChange({ isNew, isNumbered, isRenamed, hasNewLimits }) {
-  if (isNumbered) return 'New profile, with a number because its name is taken';
-  if (isNew) return 'New profile';
-  if (isRenamed) return 'Gets its name back';
-  return hasNewLimits ? 'Gets the limits that were set in the backup' : null;
+export const describePerson = (birthYear, sessions) =>
+  `${birthYear ? `Born ${birthYear}` : 'No birth year'}\n${describeSessions(sessions)}`;
+
+const nameLimits = (keys) => `${listed(keys.map((key) => PARAMETER[key].label))} limits`;
+
+/** Null where a profile gains nothing but sessions, or the question about it says it all. */
+export function describeProfileChange(profile) {
+  const { name, inBackup, answer, isNew, isJoining, gainedLimits, gainedTags } = profile;
+  if (answer === null) return null;
+  if (isNew && name !== inBackup.name) return `Added as ${isolate(name)}, since the name is taken.`;
+  if (isNew) return profile.candidates.length > 0 ? null : 'New profile';
+  const gains = [
+    profile.gainsName && 'name',
+    profile.gainsBirthYear && 'birth year',
+    gainedTags.length > 0 && plural(gainedTags.length, 'own tag'),
+    gainedLimits.length > 0 && nameLimits(gainedLimits),
+  ].filter(Boolean);
+  const sentences = [
+    isJoining && 'The two become one profile. This cannot be undone.',
+    gains.length > 0 && `Gets the backup’s ${listed(gains)}.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }
 
-/**
- * As "Add 1 profile and 3 sessions, and update 2 sessions", in the words `add` and `update`. Empty if nothing changes.
- */
-export function describeChanges({ profiles, sessionCount, updatedCount }, [add, update]) {
-  const count = (test) => profiles.filter(test).length;
-  const phrase = (verb, profileCount, sessions) => {
-    const parts = [profileCount > 0 && plural(profileCount, 'profile'), sessions > 0 && plural(sessions, 'session')];
-    return parts.some(Boolean) && `${verb} ${listed(parts.filter(Boolean))}`;
+/** As "1 profile, 3 sessions and 2 notes". Null if a restore adds nothing. */
+export function describeAdditions({ profiles, sessionCount, gains, mendedCount }) {
+  const counts = {
+    profile: profiles.filter(({ isNew }) => isNew).length,
+    session: sessionCount,
+    note: gains.filter(({ note }) => note).length,
+    tag: gains.flatMap(({ tags }) => tags).length,
   };
-  // A profile that gains sessions is not also counted as updated.
-  const isOnlyUpdated = (one) => !one.isNew && !one.added.count && (one.isJoining || one.isRenamed || one.hasNewLimits);
-  const text = [
-    phrase(
-      add,
-      count(({ isNew }) => isNew),
-      sessionCount,
-    ),
-    phrase(update, count(isOnlyUpdated), updatedCount),
-  ]
-    .filter(Boolean)
-    .join(', and ');
-  return text && capitalised(text);
+  const parts = Object.entries(counts).flatMap(([noun, count]) => (count > 0 ? plural(count, noun) : []));
+  return listed(parts) ?? (mendedCount > 0 || profiles.some(describeProfileChange) ? 'missing details' : null);
 }
+
+/** What differs from the backup and stays. The last sentence leads to the notes. */
+export const describeKept = ({ profiles, keptCount, keptNotes }) =>
+  [
+    ...profiles.map(({ name, keptLimits }) => keptLimits.length > 0 && `${isolate(name)}’s ${nameLimits(keptLimits)}.`),
+    keptCount > 0 && `The note, owner, kind or trim of ${plural(keptCount, 'session')}.`,
+    keptNotes.length > 0 && `The backup’s ${keptNotes.length === 1 ? 'note says' : 'notes say'}:`,
+  ].filter(Boolean);
 
 export const listNames = (profiles) => profiles.map(({ name }) => isolate(name)).join(', ');

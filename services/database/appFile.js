@@ -64,17 +64,20 @@ async function openIfUsable(name) {
  */
 export async function openAppFile(name, { clock, onProgress = () => {}, isDamaged = false }) {
   const repairs = createEmitter();
+  let isRepairUntold = false;
 
   async function open({ isDamaged = false } = {}) {
-    if (!(await hasFileAside(name))) {
-      const db = !isDamaged && (await unlessDamaged(withRoom(() => openIfUsable(name))));
-      if (db) return db;
-      await setAside(name);
+    const isAside = await hasFileAside(name);
+    let db = !isAside && !isDamaged && (await unlessDamaged(withRoom(() => openIfUsable(name))));
+    if (!db) {
+      if (!isAside) await setAside(name);
+      // If only the last step fails, the next try finds a sound file, and must still tell of the repair.
+      isRepairUntold = true;
+      await rebuildFromAside(name, { clock, onProgress });
+      db = await openIfUsable(name);
     }
-    await rebuildFromAside(name, { clock, onProgress });
-    repairs.emit();
-    const db = await openFile({ name });
-    await configure(db);
+    if (isRepairUntold) repairs.emit();
+    isRepairUntold = false;
     return db;
   }
 

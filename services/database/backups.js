@@ -1,8 +1,10 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import { isDamage } from '../../rules/errors';
+import { isDamage, refuseIf } from '../../rules/errors';
 import { inTransaction, withFile } from './connection';
-import { applicationId } from './fileHeader';
-import { lossesOf } from './restores';
+import { forEachBatch } from './copying/batches';
+import { readContents, withDamaged } from './copying/readContents';
+import { withSourceFile } from './copying/sourceFile';
+import { TOO_DAMAGED, applicationId } from './fileHeader';
 import { wipeOldNotes, wipeOldTags } from './wiping';
 
 /** With a WAL, a second connection can read for as long as it takes while the first goes on writing. */
@@ -22,6 +24,15 @@ async function finish(db, { demo }) {
     await wipeOldTags(db);
   });
 }
+
+/** All that a restore of a backup would lack, or null. Each of its `sessions` has its owner's `name`. */
+const lossesOf = (file, { clock, onProgress }) =>
+  withSourceFile({ ...file, checkTables: (format) => refuseIf(!format && TOO_DAMAGED) }, async (source) => {
+    const { profiles, sessions, loss } = await readContents(source, clock);
+    const losses = withDamaged(loss, await forEachBatch(source, sessions, onProgress, () => {}));
+    const named = (lost) => ({ ...lost, name: profiles.find(({ id }) => id === lost.profileId)?.name });
+    return losses.hasLoss ? { ...losses, sessions: losses.sessions.map(named) } : null;
+  });
 
 export const backups = (connection) => ({
   expectedBytes: async () =>

@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import { isDamage, unlessDamaged } from '../../rules/errors';
+import { isDamage, systemWords, unlessDamaged } from '../../rules/errors';
 import { createQueue } from '../../rules/queue';
 import { createEmitter } from '../emitter';
 
@@ -30,8 +30,8 @@ export async function withFile(file, task) {
 }
 
 export async function inTransaction(db, task) {
-  await db.execAsync('BEGIN IMMEDIATE');
   try {
+    await db.execAsync('BEGIN IMMEDIATE');
     const result = await task(db);
     await db.execAsync('COMMIT');
     return result;
@@ -50,7 +50,7 @@ export const flush = (db) => db.getFirstAsync('PRAGMA main.wal_checkpoint(PASSIV
 
 /** Damage can also show as a constraint error: a page whose rows are out of order makes a valid write fail. */
 async function isDueToDamage(db, error) {
-  if (!/constraint failed/.test(error?.message)) return isDamage(error);
+  if (!/constraint failed/.test(systemWords(error))) return isDamage(error);
   return (await unlessDamaged(db.getFirstAsync('PRAGMA quick_check(1)')))?.quick_check !== 'ok';
 }
 

@@ -71,17 +71,16 @@ export function erasing(connection) {
         return changes > 0;
       }),
 
-    async removeProfile(id) {
-      await step(connection.unannounced.transaction, async (db) => {
+    /** Takes the profile away at once. `resume` then erases what it had. */
+    removeProfile: (id) =>
+      step(connection.unannounced.transaction, async (db) => {
         const other = await db.getFirstAsync('SELECT 1 FROM profiles WHERE id != ? AND NOT is_being_deleted', [id]);
         refuseIf(!other && 'The last profile cannot be deleted.');
         await db.runAsync("UPDATE profiles SET is_being_deleted = 1, name = '', health_sync = 0 WHERE id = ?", [id]);
         await db.runAsync('DELETE FROM recordings WHERE profile_id = ?', [id]);
-      });
-      await finishDeleting(id);
-    },
+      }),
 
-    /** Finishes what a kill or a failure cut off, and sets the reserve aside. */
+    /** Erases what deleted profiles still have, finishes what a kill cut off, and sets the reserve aside. */
     async resume() {
       for (const { id } of await connection.all('SELECT id FROM profiles WHERE is_being_deleted')) {
         await finishDeleting(id);

@@ -54,14 +54,13 @@ export function readHeader(bytes, size) {
   refuseIf((format === 0 || (id !== 0 && !isMarked)) && FOREIGN);
   refuseIf(size < pages * pageBytes && CUT_SHORT);
   refuseIf(isMarked && format > FORMAT && NEWER);
-  return { format, size, isMarked, isDemo: id === applicationId({ demo: true }) };
-}
+  return {
+    isDemo: id === applicationId({ demo: true }),
 
-/** Judges a file with this header by the format that its tables show, which is null if they are not the app's. */
-export const formatOfBackup =
-  ({ format, isMarked }) =>
-  (ofTables) => {
-    refuseIf(!ofTables && (isMarked ? TOO_DAMAGED : FOREIGN));
-    refuseIf(format > FORMAT && NEWER);
-    return ofTables;
+    /** Judges the file by the format that its tables show, which is null if they are not the app's. */
+    checkTables(ofTables) {
+      refuseIf(!ofTables && (isMarked ? TOO_DAMAGED : FOREIGN));
+      refuseIf(format > FORMAT && NEWER);
+    },
   };
+}

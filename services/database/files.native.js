@@ -24,12 +24,16 @@ export const files = {
   remove: async (name) => removeDatabase(name),
   copy: (name, { file }) => fileNamed(name).copy(file),
 
-  /** Closing a database empties its journal into it, so that is nearly always one file, which moves in one step. */
+  /**
+   * The journal may hold the newest sessions, and two files cannot move in one step. So it is copied first: whichever
+   * step fails, the database has its journal beside it.
+   */
   async move(name, newName) {
     removeDatabase(newName);
-    for (const suffix of ['', '-wal', '-journal']) {
-      if (fileNamed(name + suffix).exists) await fileNamed(name + suffix).move(fileNamed(newName + suffix));
+    for (const suffix of ['-wal', '-journal']) {
+      if (fileNamed(name + suffix).exists) await fileNamed(name + suffix).copy(fileNamed(newName + suffix));
     }
+    await fileNamed(name).move(fileNamed(newName));
     removeDatabase(name);
   },
 

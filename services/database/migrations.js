@@ -4,14 +4,14 @@ import { recordingOf } from '../../rules/sessions/trim';
 import { bytesToStore, refuseIfNoRoom } from '../../rules/storage/diskSpace';
 import { phoneFiles } from '../files/phoneFiles';
 import { inTransaction } from './connection';
-import { readTrack } from './samples';
+import { readTrack } from './pieces';
 import { FORMAT, stepsBetween } from './schema';
 import { SELECT_SESSIONS, toSession, updateSession } from './sessionRows';
 
 /** A session's row says all that its kind depends on, unless its pulse was ever fast. */
 async function guessAgain(db, session) {
   const wasFast = session.summary.pr?.max > FAST_PULSE;
-  const fastShare = wasFast ? summarise(await readTrack(db, session, { whole: true })).fastShare : 0;
+  const fastShare = wasFast ? summarise(await readTrack(db, session)).fastShare : 0;
   return guessKind(recordingOf(session), { validSeconds: session.recordedSeconds, fastShare });
 }
 
@@ -26,10 +26,10 @@ async function reviseNights(db, firstKey) {
 
 /**
  * What SQL alone cannot do for sessions that were stored in an earlier `format`. Those that a restore or a repair has
- * just added are the ones from `firstKey` on.
+ * just added are the ones from `firstKey` on. Those of formats 1 and 2 are worked out anew from their samples.
  */
 export async function upgradeSessions(db, format, firstKey = 0) {
-  if (format < 4) await reviseNights(db, firstKey);
+  if (format === 3) await reviseNights(db, firstKey);
 }
 
 /** Brings the app's file from a packed `format` to today's, where it lies, in one transaction. */

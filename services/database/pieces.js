@@ -1,22 +1,30 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { unlessDamaged } from '../../rules/errors';
-import { PIECE_SECONDS, packPiece, pieceBytes, pieceCount } from '../../rules/samples/pieces';
+import { groupBy } from '../../rules/groupBy';
+import { PIECE_SECONDS, lostSpans, packPiece, pieceBytes, pieceCount, unpackPieces } from '../../rules/samples/pieces';
+import { sliceTrack } from '../../rules/samples/track';
 import { blobOf, selectBlob } from './blobs';
+
+const SELECT_PIECES = `SELECT session, position, ${['checksum', 'bytes'].map(selectBlob)} FROM pieces`;
+const encoder = new TextEncoder();
 
 /** The checksum covers the session's id and the position too, so that a good piece in the wrong place fails it. */
 async function checksumOf(sessionId, position, bytes) {
-  const place = new TextEncoder().encode(`${sessionId}/${position}/`);
+  const place = encoder.encode(`${sessionId}/${position}/`);
   const covered = new Uint8Array(place.length + bytes.length);
   covered.set(place);
   covered.set(bytes, place.length);
   return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, covered));
 }
 
-const positionsOf = (seconds) => Array.from({ length: pieceCount(seconds) }, (_, position) => position);
+const positionsOf = (seconds) => [...Array(pieceCount(seconds)).keys()];
 
-/**
- * A piece that is damaged in the track is not written, so that it still shows as damaged and not as an ordinary gap.
- */
+/** Each row is `[session's key, position, checksum, bytes]`. */
+export async function insertPieces(db, rows) {
+  if (rows.length > 0) await db.runAsync(`REPLACE INTO pieces VALUES ${rows.map(() => '(?, ?, ?, ?)')}`, rows.flat());
+}
+
+/** A piece that is damaged in the track is not written, so that it still shows as damaged and not as a mere gap. */
 export async function writePieces(db, { key, id }, track) {
   const rowOf = async (position) => {
     const bytes = packPiece(track, position);
@@ -24,30 +32,45 @@ export async function writePieces(db, { key, id }, track) {
   };
   const isLost = (second) => track.damaged?.some(({ from, to }) => from <= second && second < to);
   const kept = positionsOf(track.seconds).filter((position) => !isLost(position * PIECE_SECONDS));
-  if (kept.length === 0) return;
-  const rows = await Promise.all(kept.map(rowOf));
-  const places = rows.map(() => '(?, ?, ?, ?)');
-  await db.runAsync(`REPLACE INTO pieces (session, position, checksum, bytes) VALUES ${places}`, rows.flat());
+  await insertPieces(db, await Promise.all(kept.map(rowOf)));
 }
 
-/** The bytes of each of a session's pieces in turn, with null for one that is missing or damaged. */
-export async function readPieces(db, { key, id, recordedSeconds }) {
-  const select = `SELECT position, ${['checksum', 'bytes'].map(selectBlob)} FROM pieces WHERE session = ?`;
-  // A damaged page stops a query, so each piece is then asked for by itself.
-  const rows = await unlessDamaged(db.getAllAsync(select, [key]));
-  const rowAt = (position) =>
-    rows
-      ? rows.find((row) => row.position === position)
-      : unlessDamaged(db.getFirstAsync(`${select} AND position = ?`, [key, position]));
-
-  async function soundBytes(row, position) {
-    const [bytes, checksum] = row ? [row.bytes, row.checksum].map((selected) => blobOf(selected)) : [];
-    if (!(bytes instanceof Uint8Array) || bytes.length !== pieceBytes(position, recordedSeconds)) return null;
-    const expected = await checksumOf(id, position, bytes);
-    return expected.every((byte, at) => byte === checksum?.[at]) ? bytes : null;
+async function selectPieces(db, sessions) {
+  const keys = JSON.stringify(sessions.map(({ key }) => key));
+  const together = db.getAllAsync(`${SELECT_PIECES} WHERE session IN (SELECT value FROM json_each(?))`, [keys]);
+  if (await unlessDamaged(together)) return together;
+  // A damaged page stops a query, so each piece is now asked for by itself.
+  const rows = [];
+  for (const { key, recordedSeconds } of sessions) {
+    for (const position of positionsOf(recordedSeconds)) {
+      const reading = db.getFirstAsync(`${SELECT_PIECES} WHERE session = ? AND position = ?`, [key, position]);
+      rows.push(await unlessDamaged(reading));
+    }
   }
-
-  const found = [];
-  for (const position of positionsOf(recordedSeconds)) found.push(await rowAt(position));
-  return Promise.all(found.map(soundBytes));
+  return rows.filter(Boolean);
 }
+
+async function ifSound({ id, recordedSeconds }, position, rows) {
+  const row = rows?.find((piece) => piece.position === position);
+  const bytes = row && blobOf(row.bytes);
+  if (!(bytes instanceof Uint8Array) || bytes.length !== pieceBytes(position, recordedSeconds)) return null;
+  const stored = blobOf(row.checksum);
+  const checksum = await checksumOf(id, position, bytes);
+  return checksum.every((byte, at) => byte === stored?.[at]) ? { position, checksum, bytes } : null;
+}
+
+/** For each of `sessions`, its pieces in turn, with null for one that is missing or damaged. */
+export async function readPieces(db, sessions) {
+  const rowsOf = groupBy(await selectPieces(db, sessions), (row) => row.session);
+  const check = (session) =>
+    Promise.all(positionsOf(session.recordedSeconds).map((at) => ifSound(session, at, rowsOf.get(session.key))));
+  return Promise.all(sessions.map(check));
+}
+
+/** The track of all that was recorded, or of a `part` of it. What is `damaged` in it is a gap. */
+export function toTrack({ recordedSeconds }, pieces, part = { from: 0, to: recordedSeconds }) {
+  const bytes = pieces.map((piece) => piece?.bytes);
+  return { ...sliceTrack(unpackPieces(bytes, recordedSeconds), part.from, part.to), damaged: lostSpans(bytes, part) };
+}
+
+export const readTrack = async (db, session, part) => toTrack(session, (await readPieces(db, [session]))[0], part);

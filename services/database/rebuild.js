@@ -5,14 +5,14 @@ import { phoneFiles } from '../files/phoneFiles';
 import { inTransaction, withFile } from './connection';
 import { forEachBatch } from './copying/batches';
 import { copyPhoneTables } from './copying/phoneTables';
-import { hasLoss, readContents } from './copying/readContents';
+import { readContents, withDamaged } from './copying/readContents';
 import { ifReadable } from './copying/salvage';
 import { readAnySchema, withSourceFile } from './copying/sourceFile';
-import { copySession, writeProfile } from './copying/writes';
+import { addProfiles, copySessions } from './copying/writes';
 import { keepDamagedFile } from './damagedFiles';
 import { EMPTY_START, SOUND_HEADER } from './fileHeader';
 import { files } from './files';
-import { FORMAT, configure, createTables, formatOfTables } from './schema';
+import { configure, createTables, formatOfTables } from './schema';
 
 const asideOf = (name) => `${name}.aside`;
 // Release 2.0 replaced its file with this copy in two steps, and could be killed between them.
@@ -35,7 +35,10 @@ async function checkRoom(name, { isToBeMoved }) {
 export async function hasFileAside(name) {
   const exists = async (file) => (await files.sizeOf(file)) > 0;
   if (!(await exists(name)) && (await exists(draftOf(name)))) await files.move(draftOf(name), asideOf(name));
-  return exists(asideOf(name));
+  if (await exists(asideOf(name))) return true;
+  // Its journal stays behind if letting it go is cut short.
+  await files.remove(asideOf(name));
+  return false;
 }
 
 export async function setAside(name) {
@@ -57,36 +60,30 @@ async function mendHeader(name) {
 
 /** Gives what was lost. */
 async function copyAll(source, db, { clock, onProgress }) {
-  const contents = await readContents(source, { clock });
+  const contents = await readContents(source, clock);
   const { profiles, sessions, loss } = contents;
-  await inTransaction(db, async () => {
-    for (const profile of profiles) await writeProfile(db, profile);
-  });
+  const ownTags = profiles.map(({ id, tags }) => [id, tags]);
+  await inTransaction(db, () => addProfiles(db, profiles, ownTags));
   const damaged = await forEachBatch(source, sessions, onProgress, (batch) =>
-    inTransaction(db, async () => {
-      for (const [session, track] of batch) await copySession(db, session, track);
-    }),
+    inTransaction(db, () => copySessions(db, source, batch)),
   );
   await inTransaction(db, () => copyPhoneTables(source, db, contents));
-  return { ...loss, sessions: [...loss.sessions, ...damaged], parts: [...loss.parts] };
+  return withDamaged(loss, damaged);
 }
 
-/**
- * Gives whether anything was lost. What the user is to be told is left in the new file, as the setting `lastRepair`.
- */
+/** Gives whether anything was lost. What the user is to be told is left in the new file, as the setting `lastRepair`. */
 async function fill(db, source, { clock, onProgress }) {
-  const isUpgrade = source.format < 3;
+  const isUpgrade = !source.isPacked;
   const tell = (share) => onProgress({ isUpgrade, share });
   tell(0);
   await createTables(db);
   await configure(db);
   const loss = await copyAll(source, db, { clock, onProgress: tell });
-  const report = { ...loss, hasLoss: hasLoss(loss) };
-  if (report.hasLoss || !isUpgrade)
-    await db.runAsync("REPLACE INTO config VALUES ('lastRepair', ?)", [JSON.stringify(report)]);
+  const isToBeTold = loss.hasLoss || !isUpgrade;
+  if (isToBeTold) await db.runAsync("REPLACE INTO config VALUES ('lastRepair', ?)", [JSON.stringify(loss)]);
   // All of it is on the drive before the old file goes.
   await db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
-  return report.hasLoss;
+  return loss.hasLoss;
 }
 
 export async function rebuildFromAside(name, options) {
@@ -94,8 +91,7 @@ export async function rebuildFromAside(name, options) {
   await files.remove(name);
   await checkRoom(aside, { isToBeMoved: false });
   await mendHeader(aside);
-  const orToday = (format) => format ?? FORMAT;
-  const isToBeKept = await withSourceFile({ name: aside }, orToday, (source) =>
+  const isToBeKept = await withSourceFile({ name: aside }, (source) =>
     withFile({ name }, (db) => fill(db, source, options)),
   );
   await (isToBeKept ? keepDamagedFile(name, aside) : files.remove(aside));

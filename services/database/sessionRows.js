@@ -1,11 +1,12 @@
 import { refuseIf } from '../../rules/errors';
 import { mapParameters } from '../../rules/parameters';
+import { ALL_COLUMNS, passes } from './sessionChecks';
 
-/** Goes on with WHERE. SQLite reads the JSON first, so that damage in it starts a repair. */
+/** Goes on with WHERE. For an impossible row, `checked` raises SQLite's error for damaged JSON, which starts a repair. */
 export const SELECT_SESSIONS = `
-  SELECT *, (SELECT note FROM notes WHERE session = key) AS note,
+  SELECT *, (SELECT CAST(note AS TEXT) FROM notes WHERE session = key) AS note,
     (SELECT json_group_array(tag) FROM session_tags WHERE session = key) AS tags,
-    json_type(ifnull(spo2_below, '')) || json_type(tried_parameters) || json_type(synced_parameters) AS checked
+    json(iif(${passes(ALL_COLUMNS)}, '1', '')) AS checked
   FROM sessions`;
 
 const figuresOf = (row, key) =>
@@ -53,11 +54,10 @@ export async function findSession(db, id) {
   return toSession(row);
 }
 
-/** `row` has a value for each column, by its name. With `orIgnore`, a row that breaks a rule of the table is left out. */
-export function insertSession(db, row, { orIgnore = false } = {}) {
+/** `row` has a value for each column, by its name. */
+export function insertSession(db, row) {
   const names = Object.keys(row);
-  const sql = `INSERT ${orIgnore ? 'OR IGNORE' : ''} INTO sessions (${names}) VALUES (${names.map(() => '?')})`;
-  return db.runAsync(sql, Object.values(row));
+  return db.runAsync(`INSERT INTO sessions (${names}) VALUES (${names.map(() => '?')})`, Object.values(row));
 }
 
 export function updateSession(db, key, row) {

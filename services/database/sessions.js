@@ -2,7 +2,7 @@ import { isSameView, wholeView } from '../../rules/charts/view';
 import { refuseIf } from '../../rules/errors';
 import { CHOOSABLE_KINDS, sessionDate } from '../../rules/sessions/sessionKinds';
 import { keepablePart, partOf, trimProblem } from '../../rules/sessions/trim';
-import { readTrack } from './samples';
+import { readTrack } from './pieces';
 import { SELECT_SESSIONS, findSession, toSession, updateSession } from './sessionRows';
 import { addSession, keepPart, applyRegionFlag } from './sessionWrites';
 import { followTrim, removeRecords } from './syncChanges';
@@ -51,7 +51,7 @@ export const sessionTable = (connection) => ({
     connection.transaction(async (db) => {
       const session = await findSession(db, id);
       refuseIf(session.type === 'recovery' && 'A recovery test cannot be trimmed.');
-      const track = await readTrack(db, session, { whole: true });
+      const track = await readTrack(db, session);
       const part = keepablePart(track, wanted ?? wholeView(track));
       refuseIf(trimProblem(track, part));
       if (isSameView(part, partOf(session))) return;

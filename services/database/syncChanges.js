@@ -31,17 +31,18 @@ export const followTrim = (db, id) =>
 /** A restore, which sends nothing, has changed the session's averages or its owner. */
 export const markOutdated = (db, id) => outdate(db, id, `iif(${WAITING}, 'off', sync_state)`);
 
-/** A restore has added the session, with its sync columns as the backup had them. This phone's store may lack it. */
-export async function noteRestored(db, id) {
-  const isBeingRemoved = await db.getFirstAsync('SELECT 1 FROM health_removals WHERE session_id = ? AND is_whole', [
-    id,
-  ]);
-  if (isBeingRemoved) return removeRecords(db, id);
+/**
+ * A restore has added the sessions from `firstKey` on, as the backup had them. This phone's store may lack them, and
+ * none was imported here.
+ */
+export async function noteRestored(db, firstKey) {
   await db.runAsync(
     `UPDATE sessions SET sync_state = iif(sync_state = 'synced', 'synced', 'off'),
        sync_caveat = iif(sync_state = 'synced', coalesce(sync_caveat, 'restored'), nullif(sync_caveat, 'restored')),
-       synced_parameters = iif(sync_state = 'synced', synced_parameters, '[]')
-     WHERE id = ?`,
-    [id],
+       synced_parameters = iif(sync_state = 'synced', synced_parameters, '[]'), imported_at = NULL, in_last_import = 0
+     WHERE key >= ?`,
+    [firstKey],
   );
+  const beingRemoved = 'SELECT id FROM health_removals JOIN sessions ON id = session_id WHERE is_whole AND key >= ?';
+  for (const { id } of await db.getAllAsync(beingRemoved, [firstKey])) await removeRecords(db, id);
 }

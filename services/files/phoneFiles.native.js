@@ -13,6 +13,13 @@ function newCopy() {
   return new File(pickedFolder(), randomUUID());
 }
 
+/** A copy that stays is cleared at the next launch, so this never fails the job that it ends. */
+function discard(copy) {
+  try {
+    removeIfThere(copy);
+  } catch {}
+}
+
 function reader(file, onClose) {
   const handle = file.open(FileMode.ReadOnly);
   return {
@@ -25,16 +32,19 @@ function reader(file, onClose) {
   };
 }
 
-/** What iOS gives is already a copy, in a folder of the app's that nothing else would clear. */
+/** What iOS gives is already a copy, in a folder of the app's that nothing would clear after a kill. */
 async function ownCopy({ uri }) {
   const copy = new File(uri);
-  await copy.move(newCopy());
+  // One that cannot be moved is read, and released, where it lies.
+  try {
+    await copy.move(newCopy());
+  } catch {}
   return {
     bytesToCopy: 0,
     peek: async (length) => readStart(copy, length),
     open: async () => reader(copy),
     copyTo: (file) => new File(copy.uri).move(file),
-    release: () => removeIfThere(copy),
+    release: () => discard(copy),
   };
 }
 
@@ -56,7 +66,7 @@ function provided({ uri, size }) {
     async open() {
       const copy = newCopy();
       await copyTo(copy);
-      return reader(copy, () => removeIfThere(copy));
+      return reader(copy, () => discard(copy));
     },
     copyTo,
     release() {},

@@ -1,17 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { refuseIfNoRoom } from '../../rules/storage/diskSpace';
+import { keepTrying } from '../storage/keepTrying';
 
 /** The damaged files that repairs have `kept`. What the last repair lost is the preference `lastRepair`. */
-export const createDamageStore = ({ database, backupFiles, phoneFiles, fileJobs, preferences, reloadStored }) =>
+export const createDamageStore = ({ database, clock, backupFiles, phoneFiles, fileJobs, preferences, reloadStored }) =>
   createStore((set) => {
     const { damagedFiles } = database;
     const load = async () => set({ kept: await damagedFiles.list() });
 
-    // If this fails, the next launch reads it all again.
+    // The user is told last, once the profiles and the files that the news names are known.
     database.onRepair(() =>
-      Promise.all([load(), reloadStored()])
-        .then(preferences.getState().load)
-        .catch(() => {}),
+      reloadStored().then(() => keepTrying(clock, () => load().then(preferences.getState().load))),
     );
 
     return {
@@ -35,9 +34,8 @@ export const createDamageStore = ({ database, backupFiles, phoneFiles, fileJobs,
 
       /** A copy that was shared goes too. */
       async removeKept() {
-        await damagedFiles.removeAll();
         await database.erasing.erase(() => true);
-        await load();
+        await damagedFiles.removeAll().finally(load);
       },
     };
   });

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { describeRestore } from '../../rules/backup/restoreSummary';
-import { explain } from '../../rules/errors';
+import { describeRestore } from '../../rules/backup/restorePlan';
+import { explain, refuseIf } from '../../rules/errors';
 import { bytesToStore, refuseIfNoRoom } from '../../rules/storage/diskSpace';
-import { sum } from '../../rules/trends/statistics';
 
 export const isUnderWay = ({ step }) => step !== 'idle' && step !== 'picking';
 
@@ -11,9 +10,11 @@ export const isUnderWay = ({ step }) => step !== 'idle' && step !== 'picking';
  *
  * - 'idle', with the `problem` of the last try, and the picked file as `readings` if it is one for Import
  * - 'picking' a file, and 'checking' it
- * - 'preview', in which `strangers` are the backup's profiles that are not their namesakes here
+ * - 'preview', with the user's `answers` to "Who is this?"
  * - 'adding', and 'stopping' that
  * - 'done', with an `outcome` that is shaped as the preview is, and the `problem` if it stopped early
+ *
+ * It `wasInterrupted` from when one stops early, or a kill cuts it off, until one finishes.
  */
 export const createRestoreStore = ({
   database,
@@ -62,26 +63,22 @@ export const createRestoreStore = ({
       set({ step: 'preview', readings: null });
     }
 
-    async function refuseUnlessReady(backup) {
-      const { sessions } = await restores.plan(backup, get().strangers);
-      const lengths = sessions.filter(({ isNew }) => isNew).map(({ recordedSeconds }) => recordedSeconds);
-      const needed = bytesToStore({ count: lengths.length, seconds: sum(lengths) });
-      refuseIfNoRoom(needed, await phoneFiles.freeBytes());
-      fileJobs.refuseIfBusy('restore');
+    async function refuseUnlessReady({ sessions, isAnswered }) {
+      refuseIf(!isAnswered && 'Say who each profile is first.');
+      const seconds = sessions.reduce((total, { recordedSeconds }) => total + recordedSeconds, 0);
+      refuseIfNoRoom(bytesToStore({ count: sessions.length, seconds }), await phoneFiles.freeBytes());
     }
 
     /** Fills in `done` as it goes, so that what was added is known however it ends. */
     async function add(own, backup, file, done) {
-      // On an empty phone, everything that is restored is already backed up, so the reminder counts from now.
-      if (!(await database.backups.hasSessions())) await preferences.getState().save('backupReminderFrom', clock.now());
       own.stopIfEnded();
-      done.plan = await restores.addProfiles(backup, get().strangers);
+      done.plan = await restores.begin(backup, get().answers, refuseUnlessReady);
       // A recording may start meanwhile, and its alarms go by the limits that are stored.
       await reloadStored();
+      // On an empty phone, everything that is restored is already backed up, so the reminder counts from now.
+      if (!(await database.backups.hasSessions())) await preferences.getState().save('backupReminderFrom', clock.now());
       const onDone = (batch) => done.sessions.push(...batch);
-      await restores
-        .addSessions(file, backup, done.plan, { config, onProgress: progressOf(own), onDone })
-        .finally(reloadStored);
+      await restores.addSessions(file, done.plan, { config, onProgress: progressOf(own), onDone });
     }
 
     function forgetProblem() {
@@ -94,7 +91,8 @@ export const createRestoreStore = ({
       percent: 0,
       problem: null,
       readings: null,
-      strangers: [],
+      answers: {},
+      wasInterrupted: false,
       outcome: null,
 
       cancel: () => job?.end(),
@@ -116,7 +114,7 @@ export const createRestoreStore = ({
         let picked = null;
         try {
           fileJobs.refuseIfBusy('restore');
-          set({ step: 'picking', outcome: null, strangers: [] });
+          set({ step: 'picking', outcome: null, answers: {} });
           [picked] = await phoneFiles.pickFiles();
           if (!picked) return own.end();
           own.stopIfEnded();
@@ -129,16 +127,11 @@ export const createRestoreStore = ({
         }
       },
 
-      setSamePerson(id, isSame) {
-        const others = get().strangers.filter((other) => other !== id);
-        set({ strangers: isSame ? others : [...others, id] });
-      },
+      answer: (id, answer) => set({ answers: { ...get().answers, [id]: answer }, problem: null }),
+      noteInterrupted: () => set({ wasInterrupted: true }),
 
-      /** What the picked file would change on the phone as it now stands. */
-      async readPreview() {
-        const backup = found;
-        return backup && describeRestore(backup, await restores.plan(backup, get().strangers), config);
-      },
+      /** What the picked file would add to the phone as it now stands. */
+      readPreview: async () => found && describeRestore(await restores.plan(found, get().answers), config),
 
       async confirm() {
         if (get().step !== 'preview') return;
@@ -147,7 +140,7 @@ export const createRestoreStore = ({
         set({ step: 'adding', percent: 0, problem: null });
         try {
           await own.work(async (file) => {
-            await refuseUnlessReady(backup);
+            fileJobs.refuseIfBusy('restore');
             const adding = () => healthSync.getState().holdDuring(() => add(own, backup, file, done));
             await unfinished.during('restore', adding);
           });
@@ -159,10 +152,9 @@ export const createRestoreStore = ({
         }
         if (!done.plan) return set({ step: 'idle' });
         const remaining = done.plan.sessions.length - done.sessions.length;
-        set({
-          step: 'done',
-          outcome: { ...describeRestore(backup, { ...done.plan, sessions: done.sessions }, config), remaining },
-        });
+        const outcome = { ...describeRestore({ ...done.plan, sessions: done.sessions }, config), remaining };
+        // A failure after the last session, such as in closing the file, has cost nothing.
+        set({ step: 'done', outcome, wasInterrupted: remaining > 0, problem: remaining > 0 ? get().problem : null });
       },
     };
   });

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { refuseIf } from '../../rules/errors';
 import { localDate } from '../../rules/text/time';
 import { birthYearProblem, cleanName, nameProblem } from '../../rules/text/typedInput';
+import { keepTrying } from '../storage/keepTrying';
 
 const FLAG_ANSWER_MS = 3000;
 
@@ -69,6 +70,9 @@ export const createProfileStore = ({ database, clock, newId, system, notices }) 
         set({ beingDeleted: [...get().beingDeleted, id] });
         try {
           await database.erasing.removeProfile(id);
+          // From here on the profile is gone, whatever becomes of the rest.
+          const error = await keepTrying(clock, database.erasing.resume);
+          if (error) notices.getState().report('The deleted profile’s data is not erased yet', error);
           adopt(get().profiles.filter((profile) => profile.id !== id));
         } finally {
           set({ beingDeleted: get().beingDeleted.filter((other) => other !== id) });

@@ -114,10 +114,11 @@ test('a namesake is asked about, a killed restore is told of, and a CSV is offer
   const file = writeOldFile(carried('old.db'));
   await pick(app, file);
   await app.sees('Add 1 profile and 2 sessions?');
-  await app.sees('On this phone: No sessions');
-  await app.choose('Someone else');
+  await app.sees(/No birth year\sNo sessions/);
+  await app.choose('Someone new');
   await app.sees('Add 2 profiles and 2 sessions?');
-  await app.choose('Same person');
+  await app.press('Cancel');
+  await pick(app, file);
 
   disk.statements = [];
   life.onCall = () => disk.statements.at(-1)?.sql.includes('INTO pieces') && (life.alive = false);

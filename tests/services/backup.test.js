@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import Database from 'better-sqlite3';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { FORMAT } from '../../services/database/schema';
 import { disk } from '../fakes/disk';
 import { fileSystem, readFile } from '../fakes/fileSystem';
 import { life } from '../fakes/life';
@@ -56,7 +57,7 @@ beforeEach(async () => {
 test('a backup is one sound file with no journal, and its time is kept', async () => {
   expect(await backUpTo(phone, carried('backup'))).toEqual({ losses: null });
   const asked = ['PRAGMA integrity_check', 'PRAGMA journal_mode', 'PRAGMA user_version', 'SELECT count(*) FROM pieces'];
-  expect(asked.flatMap((sql) => read(carried('backup'), sql))).toEqual(['ok', 'delete', 3, 4]);
+  expect(asked.flatMap((sql) => read(carried('backup'), sql))).toEqual(['ok', 'delete', FORMAT, 4]);
   await phone.advance(10);
   expect(fileSystem.cachedFiles()).toEqual([]);
   await phone.relaunch();

@@ -62,7 +62,7 @@ test.each([
   ['lacks its last byte', () => write(bytes.subarray(0, -1)), 'incomplete'],
   ['is another app’s', () => change('PRAGMA application_id = 7'), 'not a backup'],
   ['has other tables', () => change('PRAGMA application_id = 0; DROP TABLE pieces'), 'not a backup'],
-  ['is newer', () => change('DROP TABLE pieces; PRAGMA user_version = 4'), 'newer version'],
+  ['is newer', () => change('DROP TABLE pieces; PRAGMA user_version = 99'), 'newer version'],
   ['is the demo’s', () => change(`PRAGMA application_id = ${0x4f584944}`), 'demo'],
   ['holds the demo’s readings', () => change("UPDATE sessions SET device_id = 'demo-basic'"), 'demo'],
   ['has lost its list of tables', () => write(Buffer.from(bytes).fill(0, 100, 4096)), 'too damaged'],
@@ -133,7 +133,7 @@ test.each([
   expect((await restore()).outcome.unreadable).toMatchObject([{ id: 'night', name: 'Sam', isPartial: true }]);
   expect(await countRightSamples(phone, 'night')).toBe(7.5 * HOUR);
   expect((await phone.database.samples.read('night')).damaged).toHaveLength(1);
-  expect(await restoreGoodCopy()).toMatchObject({ sessionCount: 0, updatedCount: 1 });
+  expect(await restoreGoodCopy()).toMatchObject({ sessionCount: 0, mendedCount: 1 });
   expect(contentsOf(phone)).toEqual(before);
 });
 
@@ -259,7 +259,7 @@ describe('a backup of format 2', () => {
     expect(await countRightSamples(phone, 'night 0')).toBeGreaterThan(28_550);
     phone.query("UPDATE sessions SET sync_state = 'synced' WHERE id = 'night 0' RETURNING id");
     write(oldBytes);
-    expect((await restore()).outcome.updatedCount).toBe(1);
+    expect((await restore()).outcome.mendedCount).toBe(1);
     // What was sent meanwhile were the averages without those samples.
     expect(await phone.database.sessions.get('night 0')).toMatchObject({
       sampleCount: 8 * HOUR,

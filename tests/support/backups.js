@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { SOMEONE_NEW } from '../../rules/backup/profilePlan';
+import { sameName } from '../../rules/profiles/profileNames';
 import { withScratchFolder } from '../../tools/node/scratch';
 import { fileSystem } from '../fakes/fileSystem';
 
@@ -22,9 +24,15 @@ export async function previewOf(phone, file) {
   return phone.until(phone.state('restore').readPreview());
 }
 
-/** The user picks `file` and agrees. Gives the number of sessions `added`, the `outcome` and any `problem`. */
-export async function restoreFrom(phone, file) {
-  await previewOf(phone, file);
+/**
+ * The user picks `file` and agrees. Asked about a namesake, they say that it is someone new, or with `join`, the same
+ * person. Gives the number of sessions `added`, the `outcome` and any `problem`.
+ */
+export async function restoreFrom(phone, file, { join = false } = {}) {
+  for (const { inBackup, candidates, answer } of (await previewOf(phone, file))?.profiles ?? []) {
+    const namesake = candidates.find(({ name }) => sameName(name, inBackup.name));
+    if (answer === null) phone.state('restore').answer(inBackup.id, join ? namesake.id : SOMEONE_NEW);
+  }
   await phone.until(phone.state('restore').confirm());
   const { outcome, problem, cancel, dismiss } = phone.state('restore');
   cancel();

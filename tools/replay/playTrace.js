@@ -32,9 +32,9 @@ const ACTIONS = {
     refuseIf((await backUpTo(phone, file)).problem);
   },
 
-  async restore(phone, name, { restores }) {
+  async restore(phone, name, { restores, join }) {
     refuseIf(!isFile(fromCaller(name)) && `there is no file ${name}.`);
-    const { added, problem, outcome } = await restoreFrom(phone, fromCaller(name));
+    const { added, problem, outcome } = await restoreFrom(phone, fromCaller(name), { join });
     restores.push({ added, ...(problem && { problem }), ...(outcome && { unreadable: outcome.unreadable.length }) });
   },
 
@@ -66,7 +66,7 @@ export async function playTrace([first, ...events], folder) {
   for (const event of events) {
     await phone.advance(Math.max(0, event.at - phone.time.awake), { settled: true });
     try {
-      await ACTIONS[event.kind](phone, event[event.kind], { restores, imports, dateOrder: event.dateOrder });
+      await ACTIONS[event.kind](phone, event[event.kind], { ...event, restores, imports });
     } catch (error) {
       throw traceError(event.line, explain(error));
     }

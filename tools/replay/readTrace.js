@@ -46,7 +46,8 @@ function problemOf(event, kinds, previous) {
   if (kinds.length !== 1) return `a line needs exactly one of ${Object.keys(KINDS).join(', ')}.`;
   if ((kind === 'sensor') !== !previous) return 'the first line, and no other, names the "sensor".';
   if (previous?.app) return 'nothing can follow "killed".';
-  if (![undefined, true, false].includes(event.regionFlag)) return '"regionFlag" must be true or false.';
+  const notAFlag = ['regionFlag', 'join'].find((name) => ![undefined, true, false].includes(event[name]));
+  if (notAFlag) return `"${notAFlag}" must be true or false.`;
   if (event.zone !== undefined && !isZone(event.zone)) return '"zone" must be a time zone, such as "Europe/Berlin".';
   if (![undefined, 'dmy', 'mdy'].includes(event.dateOrder)) return '"dateOrder" must be "dmy" or "mdy".';
   return KINDS[kind].test(event[kind]) ? null : `"${kind}" must be ${KINDS[kind].wanted}.`;

@@ -1,17 +1,21 @@
-// What belongs to this phone alone. The upgrade and a repair take it over, and a restore does not.
+// What belongs to this phone alone. The upgrade and a repair copy it, and a restore does not.
+import { SYNCED_PARAMETERS } from '../../../rules/parameters';
 import { LAST_SECOND } from '../../../rules/recording/sessionEnd';
 import { ARRIVAL_COLUMNS, arrivalRows } from '../../../rules/samples/arrivalRows';
 import { samplesOf } from '../../../rules/samples/track';
 import { WAITING } from '../healthRemovals';
 import { PROFILE_SYNCS } from '../syncQueue';
-import { ifReadable, salvageRange, readRows } from './salvage';
-import { isText, parameterList, parseJson } from './sessionFacts';
+import { readOldTrack } from './oldSamples';
+import { ifReadable, isText, parseJson, readRows, salvageRange } from './salvage';
 import { insertRows, insertValues } from './writes';
 
 // Far more readings than a day brings.
 const BEYOND_LAST_READING = 2 ** 22;
 // A reading that arrives this far into a second cannot be taken for a late one of the second before.
 const WELL_INTO_SECOND_MS = 300;
+
+const isSynced = (key) => SYNCED_PARAMETERS.some((synced) => synced.key === key);
+const isRemoval = (row) => isText(row.session_id) && parseJson(row.tried_parameters)?.every?.(isSynced);
 
 const SETTINGS = {
   config: { since: 1, isSound: ({ name, json }) => isText(name) && parseJson(json) !== undefined },
@@ -21,7 +25,7 @@ const SETTINGS = {
     columns: 'profile_id, json',
     isSound: (row, ids) => ids.includes(row.profile_id) && parseJson(row.json),
   },
-  health_removals: { since: 2, isSound: (row) => isText(row.session_id) && parameterList(row.tried_parameters) },
+  health_removals: { since: 2, isSound: isRemoval },
 };
 
 const RENAMED = { reports_graded: 'reports_rrp_or_pvi', is_minute: 'is_timed' };
@@ -35,29 +39,24 @@ const MOVE_LAST_SYNC = `
   DELETE FROM config WHERE name = 'lastSync'`;
 
 /** In formats 1 and 2 a recording's samples have their seconds already. They become readings that give just those. */
-async function copyOldRecording(source, db, { key, id, profileId, deviceId, type, startedAt, utcOffset }) {
-  const track = await source.readTrack({ key, recordedSeconds: LAST_SECOND.spot + 1 });
+async function copyOldReadings(source, db, { key, id }) {
+  const track = await readOldTrack(source.db, { key, recordedSeconds: LAST_SECOND.spot + 1 });
   const { toRow } = arrivalRows(id);
-  const rows = samplesOf(track).map((reading, number) => {
-    return [key, ...toRow({ at: reading.second * 1000 + WELL_INTO_SECOND_MS, reading }, number)];
-  });
-  await insertRows(db, 'recordings', [
-    { key, id, profile_id: profileId, device_id: deviceId, type, started_at: startedAt, utc_offset: utcOffset },
-  ]);
-  await insertValues(db, 'readings', ['recording', ...ARRIVAL_COLUMNS], rows);
+  const rowOf = (reading, number) => [
+    key,
+    ...toRow({ at: reading.second * 1000 + WELL_INTO_SECOND_MS, reading }, number),
+  ];
+  await insertValues(db, 'readings', ['recording', ...ARRIVAL_COLUMNS], samplesOf(track).map(rowOf));
   return track.isWhole;
 }
 
 /** Gives whether all of its readings could be read. */
 async function copyRecording(source, db, recording) {
-  if (source.format < 3) return copyOldRecording(source, db, recording);
-  if ((await insertRows(db, 'recordings', [withTodaysNames(recording.row)])).changes === 0) return false;
+  if ((await insertRows(db, 'recordings', [withTodaysNames(recording)])).changes === 0) return false;
+  if (!source.isPacked) return copyOldReadings(source, db, recording);
+  const select = 'SELECT * FROM readings WHERE recording = ? AND number >= ? AND number < ?';
   const { parts, isWhole } = await salvageRange(0, BEYOND_LAST_READING, (from, to) =>
-    source.db.getAllAsync('SELECT * FROM readings WHERE recording = ? AND number >= ? AND number < ?', [
-      recording.key,
-      from,
-      to,
-    ]),
+    source.db.getAllAsync(select, [recording.key, from, to]),
   );
   const readings = parts.flat().filter((row) => row.recording === recording.key);
   await insertRows(db, 'readings', readings);
@@ -69,12 +68,8 @@ export async function copyPhoneTables(source, db, { profiles, unsaved, loss }) {
   for (const [table, { since, columns = '*', isSound }] of Object.entries(SETTINGS)) {
     if (source.format < since) continue;
     const rows = await ifReadable(source.db.getAllAsync(`SELECT ${columns} FROM ${table}`));
-    const { changes } = await insertRows(
-      db,
-      table,
-      rows?.filter((row) => isSound(row, ids)).map(withTodaysNames) ?? [],
-    );
-    if (changes !== rows?.length) loss.parts.add('settings');
+    const sound = rows?.filter((row) => isSound(row, ids)).map(withTodaysNames) ?? [];
+    if ((await insertRows(db, table, sound)).changes !== rows?.length) loss.parts.add('settings');
   }
   // The user need not be told of a gap in the sensor report.
   await insertRows(db, 'link_events', (await readRows(source.db, 'link_events')).rows);

@@ -1,13 +1,14 @@
-import { NAMELESS } from '../../../rules/backup/restorePlan';
+import { NAMELESS } from '../../../rules/backup/profilePlan';
 import { groupBy } from '../../../rules/groupBy';
 import { thresholdProblem } from '../../../rules/limits/thresholds';
 import { PARAMETER } from '../../../rules/parameters';
 import { TAG_LIMIT, isStandardTag } from '../../../rules/sessions/tags';
 import { NAME_LIMIT, characterCount, cleanName } from '../../../rules/text/typedInput';
+import { IDENTITY, LAST_MOMENT, passes } from '../sessionChecks';
 import { MOST_TAGS_READ, readSessions } from './readSessions';
-import { ifReadable, readRows } from './salvage';
-import { isMoment, isText, parseJson } from './sessionFacts';
+import { ifReadable, isText, parseJson, readRows } from './salvage';
 
+const isMoment = (value) => typeof value === 'number' && Math.abs(value) <= LAST_MOMENT;
 /** Only the length counts, since earlier releases accepted names and tags in which nothing can be seen. */
 const fits = (text, limit) => cleanName(text) !== '' && characterCount(cleanName(text)) <= limit;
 const hasName = ({ name }) => isText(name) && fits(name, NAME_LIMIT);
@@ -32,12 +33,12 @@ async function readTags({ db, format }, id, sessions, loss) {
 }
 
 async function readProfile(source, row, { sessions, loss }) {
-  const { db, format } = source;
+  const { db, isPacked } = source;
   const read = (sql) => ifReadable(db.getAllAsync(`${sql} WHERE profile_id = ?`, [row.id]));
   const stored = await read('SELECT parameter, low, high, enabled != 0 AS enabled FROM thresholds');
   const thresholds = stored?.filter(isThreshold) ?? [];
   const hasLostLimits = thresholds.length !== stored?.length;
-  const joins = format >= 3 ? await read('SELECT other_id FROM profile_joins') : null;
+  const joins = isPacked ? await read('SELECT other_id FROM profile_joins') : null;
   if (hasLostLimits) loss.parts.add('limits');
   if (!hasName(row)) loss.parts.add('profiles');
   return {
@@ -53,26 +54,38 @@ async function readProfile(source, row, { sessions, loss }) {
   };
 }
 
+/** The rows of the recordings that were never saved. Formats 1 and 2 keep those among the sessions. */
+async function readUnsaved({ db, isPacked }, loss) {
+  const columns = isPacked ? '*' : `key, state, ${Object.keys(IDENTITY)}`;
+  const select = (range) => `SELECT ${columns}, ${passes(IDENTITY)} AS isSound FROM ${range}`;
+  const { rows, isWhole } = await readRows(db, isPacked ? 'recordings' : 'sessions', select);
+  const unsaved = rows.filter(({ state }) => isPacked || state === 'recording');
+  if ((isPacked && !isWhole) || unsaved.some(({ isSound }) => !isSound)) loss.parts.add('recording');
+  return unsaved.flatMap(({ isSound, state, ...row }) => (isSound ? row : []));
+}
+
 /**
- * All that another file holds but its samples, in one shape for every format, and only what the app could have stored:
+ * All that a source holds but its samples, in one shape for every format, and only what the app could have stored:
  * `profiles`, `sessions` and `unsaved`. `loss` has the `sessions` that cannot be taken, the other `parts` that are
  * damaged, and a count of the notes and tags that are `beyondLimits`.
  */
-export async function readContents(source, options) {
+export async function readContents(source, clock) {
   const loss = { sessions: [], parts: new Set(), beyondLimits: 0 };
   const { rows, isWhole } = await readRows(source.db, 'profiles');
   const isDeleted = (row) => (row.is_being_deleted ?? row.is_erased) === 1 && row.name === '';
-  const deletedProfiles = new Set(rows.filter(isDeleted).map(({ id }) => id));
-  const { sessions, unsaved } = await readSessions(source, loss, { ...options, deletedProfiles });
+  const deleted = rows.filter(isDeleted).map(({ id }) => id);
+  const isWanted = (profileId) => !deleted.includes(profileId);
+  const sessions = await readSessions(source, loss, { clock, isWanted });
+  const unsaved = (await readUnsaved(source, loss)).filter((row) => isWanted(row.profile_id));
 
   const kept = rows.filter((row) => !isDeleted(row));
   const owners = new Map(kept.filter((row) => isText(row.id) && hasName(row)).map((row) => [row.id, row]));
   if (!isWhole || owners.size < kept.length) loss.parts.add('profiles');
   // A profile whose own row is lost still gets its sessions, under a name that the user can change.
-  for (const { profileId: id, startedAt } of [...sessions, ...unsaved]) {
-    if (!owners.has(id)) owners.set(id, { id, created_at: startedAt });
-  }
   const sessionsOf = groupBy(sessions, ({ profileId }) => profileId);
+  for (const id of [...sessionsOf.keys(), ...unsaved.map((row) => row.profile_id)]) {
+    if (!owners.has(id)) owners.set(id, { id, created_at: sessionsOf.get(id)?.[0].startedAt });
+  }
   const profiles = [];
   for (const row of owners.values()) {
     profiles.push(await readProfile(source, row, { sessions: sessionsOf.get(row.id) ?? [], loss }));
@@ -80,4 +93,8 @@ export async function readContents(source, options) {
   return { profiles, sessions, unsaved, loss };
 }
 
-export const hasLoss = ({ sessions, parts, beyondLimits }) => sessions.length + parts.length + beyondLimits > 0;
+/** The whole of a `loss`, once the samples have been read and have shown which sessions are `damaged`. */
+export function withDamaged({ sessions, parts, beyondLimits }, damaged) {
+  const hasLoss = sessions.length + damaged.length + parts.size + beyondLimits > 0;
+  return { sessions: [...sessions, ...damaged], parts: [...parts], beyondLimits, hasLoss };
+}

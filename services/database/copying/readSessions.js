@@ -1,115 +1,120 @@
 import { SYNCED_PARAMETERS } from '../../../rules/parameters';
 import { findClockChange } from '../../../rules/text/time';
-import { noteProblem } from '../../../rules/text/typedInput';
-import { ifReadable, readForEach, readRows } from './salvage';
-import { hasIdentity, identityOf, isMoment, isOffset, isText, recoveryOf, sessionFrom } from './sessionFacts';
+import { NOTE_LIMIT, characterCount } from '../../../rules/text/typedInput';
+import * as checks from '../sessionChecks';
+import { describeLost, ifReadable, isText, readForEach, readRows } from './salvage';
+
+const { ALL_COLUMNS, DETAILS, FIGURES, HAS_RESULT, PLACE, SYNCED_KEYS, ifPossible, passes } = checks;
 
 // Ten times what a profile can have, so that a file with a million tags is still read quickly.
 export const MOST_TAGS_READ = 1000;
 
-// An older row, under the names of format 3. Its note can reach into other pages, and is read apart.
+// What stands in for a column that the file's format lacks. Any other is null. Formats 1 and 2 keep unsaved recordings
+// among the sessions, and tell them apart by `state`.
 const OLD_SECONDS = 'CAST(round((ended_at - started_at) / 1000.0) AS INTEGER)';
-const OLD_COLUMNS = `
-  key, id, profile_id, device_id, type, state, started_at, utc_offset, sample_count, sync_state, sync_attempts,
-  started_at AS recorded_at, utc_offset AS recorded_offset, ${OLD_SECONDS} AS seconds, ${OLD_SECONDS} AS recorded_seconds`;
-const COLUMNS = {
-  1: OLD_COLUMNS,
-  2: `${OLD_COLUMNS}, sync_version, synced_parameters, partly_synced, tried_parameters`,
-  3: '*',
+const IF_ABSENT = {
+  recorded_at: 'started_at',
+  recorded_offset: 'utc_offset',
+  recorded_seconds: OLD_SECONDS,
+  seconds: OLD_SECONDS,
+  in_last_import: 0,
 };
+
+// JSON would round an average to 15 digits. As a quoted text it keeps them all, and its column makes it a number again.
+const exactly = (column) => (column.endsWith('_avg') ? `nullif(quote(${column}), 'NULL')` : column);
+
+// A sound row is carried as one text, `cells`, since an object of its fifty columns takes ten times the memory and time.
+// Of any other row, the `details` that are possible are kept.
+const selectSessions = (columns) => (rows) => `
+  SELECT key, id, profile_id AS profileId, ${ifPossible('started_at')} AS startedAt,
+    ${ifPossible('utc_offset')} AS utcOffset, device_id AS deviceId, type, recorded_at AS recordedAt,
+    recorded_offset AS recordedOffset, recorded_seconds AS recordedSeconds, seconds, sample_count AS sampleCount,
+    source, kind, is_kind_chosen AS isKindChosen, isPlaced,
+    iif(isPlaced AND isSound, json_array(${Object.keys(ALL_COLUMNS).map(exactly)}), NULL) AS cells,
+    iif(isSound, NULL, json_object(${Object.keys(DETAILS).map((name) => `'${name}', ${ifPossible(name)}`)})) AS details
+  FROM (
+    SELECT *, iif(${passes(PLACE)}, 1, 0) AS isPlaced, iif(${passes({ ...FIGURES, ...DETAILS })}, 1, 0) AS isSound
+    FROM (SELECT ${columns} FROM ${rows}))
+  WHERE state IS NOT 'recording'`;
+
+async function readSessionRows(db) {
+  const present = (await ifReadable(db.getAllAsync("SELECT name FROM pragma_table_info('sessions')"))) ?? [];
+  const columns = ['key', 'state', ...Object.keys(ALL_COLUMNS)].map((column) =>
+    present.some(({ name }) => name === column) ? column : `${IF_ABSENT[column] ?? null} AS ${column}`,
+  );
+  return readRows(db, 'sessions', present.length > 0 ? selectSessions(columns) : undefined);
+}
 
 // A note that is not text is damaged. In format 2, its padding shows that a page of it was overwritten.
 const TEXT = "iif(instr(CAST(note AS BLOB), x'00'), 0, note)";
-const NOTE = {
+const NOTE = `SELECT ${TEXT} FROM notes WHERE session = owner.value`;
+const OLD_NOTE = {
   1: `SELECT ${TEXT} FROM sessions WHERE key = owner.value`,
   2: `SELECT iif(note NOTNULL AND note_padding != zeroblob(4096), 0, ${TEXT}) FROM sessions WHERE key = owner.value`,
-  3: `SELECT ${TEXT} FROM notes WHERE session = owner.value`,
 };
 const TAGS = `
   SELECT json_group_array(tag) FROM (
     SELECT tag FROM session_tags WHERE session = owner.value AND typeof(tag) = 'text' LIMIT ${MOST_TAGS_READ})`;
-const RECOVERY = `
-  SELECT json_object('peak_pr', peak_pr + 0, 'pr60', pr60 + 0, 'pr_drop', pr_drop + 0)
-  FROM recoveries WHERE session = owner.value`;
+const RESULT = `
+  SELECT json_object('peak_pr', peak_pr, 'pr60', pr60, 'pr_drop', pr_drop)
+  FROM recoveries WHERE session = owner.value AND ${HAS_RESULT}`;
 const SYNCED_AVERAGES = `
-  SELECT json_group_array(parameter) FROM summaries
-  WHERE session = owner.value AND parameter IN (${SYNCED_PARAMETERS.map(({ key }) => `'${key}'`)})`;
+  SELECT json_group_array(parameter) FROM summaries WHERE session = owner.value AND parameter IN (${SYNCED_KEYS})`;
 
-const keysOf = (sessions) => sessions.map(({ key }) => key);
-
-/** What formats 1 and 2 keep in other tables, or do not keep. */
-async function completeOld({ db, format }, sessions, { clock }) {
-  const tests = sessions.filter(({ type }) => type === 'recovery');
-  const results = await readForEach(db, keysOf(tests), RECOVERY);
-  for (const test of tests) test.recovery = recoveryOf(JSON.parse(results.get(test.key) ?? '{}'));
-
+/** Adds the details that formats 1 and 2 keep in other tables, or do not keep. */
+async function completeOld({ db, format }, sessions, clock) {
+  const results = await readForEach(db, sessions, RESULT);
   // Format 1 does not note which records it wrote, so each that it could have written may be in the store.
-  const tried = format === 1 ? sessions.filter(({ health }) => health.sync_attempts > 0) : [];
-  const averages = await readForEach(db, keysOf(tried), SYNCED_AVERAGES);
+  const averages = format === 1 && (await readForEach(db, sessions, SYNCED_AVERAGES));
   const all = JSON.stringify(SYNCED_PARAMETERS.map(({ key }) => key));
-  for (const { key, health } of tried) health.tried_parameters = averages.get(key) ?? all;
-
   for (const session of sessions) {
-    session.clockChange = findClockChange(session, clock.utcOffset);
+    const { key, details } = session;
+    const { at = null, offset = null } = findClockChange(session, clock.utcOffset) ?? {};
+    Object.assign(details, JSON.parse(results.get(key) ?? '{}'), { clock_changed_at: at, offset_after_change: offset });
+    if (averages && details.sync_attempts > 0) details.tried_parameters = averages.get(key) ?? all;
   }
 }
 
 async function addNotesAndTags({ db, format }, sessions, loss) {
-  const notes = await readForEach(db, keysOf(sessions), NOTE[Math.min(format, 3)]);
-  const tags = format > 1 && (await readForEach(db, keysOf(sessions), TAGS));
+  const notes = await readForEach(db, sessions, OLD_NOTE[format] ?? NOTE);
+  const tags = format > 1 && (await readForEach(db, sessions, TAGS));
   for (const session of sessions) {
-    const [note, names] = [notes.get(session.key), tags ? tags.get(session.key) : '[]'];
-    const hasLostNote = note !== null && !isText(note);
-    const isTooLong = isText(note) && Boolean(noteProblem(note));
-    session.note = hasLostNote || isTooLong ? null : note;
+    const note = notes.get(session.key);
+    const names = tags ? tags.get(session.key) : '[]';
+    const isTooLong = isText(note) && note.length > NOTE_LIMIT && characterCount(note) > NOTE_LIMIT;
+    session.note = isText(note) && !isTooLong ? note : null;
     session.tags = JSON.parse(names ?? '[]');
-    if (hasLostNote) loss.parts.add('notes');
+    if (note !== null && !isText(note)) loss.parts.add('notes');
     if (!names) loss.parts.add('tags');
     if (isTooLong) loss.beyondLimits += 1;
   }
 }
 
-const nameOf = (row) => ({
-  id: row.id,
-  profileId: row.profile_id,
-  startedAt: isMoment(row.started_at) ? row.started_at : null,
-  utcOffset: isOffset(row.utc_offset) ? row.utc_offset : null,
-});
-
 /** For sessions whose rows are lost, an index may still say whose they were and when they began. */
-async function findLostRows({ db, format }, rows) {
-  const saved = format < 3 ? "WHERE state = 'saved'" : '';
-  const indexed = await ifReadable(db.getAllAsync(`SELECT key, profile_id, started_at FROM sessions ${saved}`));
-  const read = new Set(keysOf(rows));
-  return (indexed ?? []).filter(({ key }) => !read.has(key));
+async function findLostRows({ db, isPacked }, rows) {
+  const sql = `SELECT key, profile_id AS profileId, ${ifPossible('started_at')} AS startedAt FROM sessions`;
+  const indexed = await ifReadable(
+    db.getAllAsync(
+      `${sql} WHERE +key NOT IN (SELECT value FROM json_each(?)) ${isPacked ? '' : "AND state = 'saved'"}`,
+      [JSON.stringify(rows.map(({ key }) => key))],
+    ),
+  );
+  return indexed ?? [];
 }
 
-/**
- * The `sessions` of another file, and its `unsaved` recordings. What cannot be taken goes into `loss`.
- */
-export async function readSessions(source, loss, { clock, deletedProfiles }) {
-  const { rows, isWhole } = await readRows(source.db, 'sessions', COLUMNS[Math.min(source.format, 3)]);
-  const isKept = (row) => !deletedProfiles.has(row.profile_id);
-  const byId = new Map();
-  const unsaved = [];
-  for (const row of rows.filter(isKept)) {
-    const session = row.state !== 'recording' && !byId.has(row.id) && sessionFrom(row);
-    if (session) byId.set(row.id, session);
-    else if (row.state === 'recording' && hasIdentity(row)) unsaved.push(identityOf(row));
-    else loss.sessions.push(nameOf(row));
-  }
-  if (source.format >= 3) {
-    const recordings = await readRows(source.db, 'recordings');
-    const known = recordings.rows.filter(hasIdentity);
-    if (!recordings.isWhole || known.length < recordings.rows.length) loss.parts.add('recording');
-    unsaved.push(...known.filter(isKept).map((row) => ({ ...identityOf(row), row })));
-  }
+/** The saved sessions of a source that pass `isWanted`. What cannot be taken goes into `loss`. */
+export async function readSessions(source, loss, { clock, isWanted }) {
+  const { rows, isWhole } = await readSessionRows(source.db);
   const lost = await findLostRows(source, rows);
   if (!isWhole && lost.length === 0) loss.parts.add('sessions');
-  for (const row of lost.filter(isKept)) loss.sessions.push(nameOf(row));
-
+  const byId = new Map();
+  for (const session of [...rows, ...lost].filter(({ profileId }) => isWanted(profileId))) {
+    session.details &&= JSON.parse(session.details);
+    if (session.isPlaced && !byId.has(session.id)) byId.set(session.id, session);
+    else loss.sessions.push(describeLost(session));
+  }
   const sessions = [...byId.values()];
-  if (source.format < 3) await completeOld(source, sessions, { clock });
+  if (!source.isPacked) await completeOld(source, sessions, clock);
   await addNotesAndTags(source, sessions, loss);
-  return { sessions, unsaved };
+  return sessions;
 }

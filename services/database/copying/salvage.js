@@ -6,6 +6,20 @@ const UNREADABLE = /no such table|too big/;
 const PATIENCE = 256;
 const BEYOND_LAST_ROW = 2 ** 32;
 
+export const isText = (value) => typeof value === 'string' && !value.includes('\0');
+
+/** Undefined for anything but JSON. */
+export function parseJson(text) {
+  try {
+    return typeof text === 'string' ? JSON.parse(text) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** What the user is told of a session that is lost, or a part of which is. */
+export const describeLost = ({ id, profileId, startedAt, utcOffset }) => ({ id, profileId, startedAt, utcOffset });
+
 /** What `reading` gives, or null if the file cannot give it. A full disk or an I/O error is thrown. */
 export const ifReadable = (reading) =>
   reading.catch((error) => (isDamage(error) || UNREADABLE.test(error.message) ? null : Promise.reject(error)));
@@ -48,16 +62,15 @@ export const rowRange = (table, from, to) => `
 
 export const readRowRanges = (read) => salvageRange(0, BEYOND_LAST_ROW, read);
 
-/** The `rows` of a table that can be read, and whether that `isWhole`. */
-export async function readRows(db, table, columns = '*') {
-  const { parts, isWhole } = await readRowRanges((from, to) =>
-    db.getAllAsync(`SELECT ${columns} FROM ${rowRange(table, from, to)}`),
-  );
+/** The `rows` of a table that can be read, and whether that `isWhole`. `select` makes the query for a range of them. */
+export async function readRows(db, table, select = (range) => `SELECT * FROM ${range}`) {
+  const { parts, isWhole } = await readRowRanges((from, to) => db.getAllAsync(select(rowRange(table, from, to))));
   return { rows: parts.flat(), isWhole };
 }
 
-/** A map from each of `keys` to what the subquery `select` gives for `owner.value`. One that is lost has no entry. */
-export async function readForEach(db, keys, select) {
+/** By each session's key, what the subquery `select` gives for it as `owner.value`. One that is lost has no entry. */
+export async function readForEach(db, sessions, select) {
+  const keys = sessions.map(({ key }) => key);
   const { parts } = await salvageRange(0, keys.length, (from, to) =>
     db.getAllAsync(`SELECT owner.value AS owner, (${select}) AS found FROM json_each(?) AS owner`, [
       JSON.stringify(keys.slice(from, to)),

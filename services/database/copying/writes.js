@@ -1,80 +1,109 @@
-// Each of these is a step within a transaction on the app's file.
+// Each of these is a step within a transaction on the app's file. None of them overwrites what is there.
 import { mendTrack } from '../../../rules/samples/mending';
-import { writePieces } from '../pieces';
-import { keptPart, readTrack } from '../samples';
-import { findSession, insertSession, updateSession } from '../sessionRows';
+import { partOf } from '../../../rules/sessions/trim';
+import { upgradeSessions } from '../migrations';
+import { insertPieces, readTrack, writePieces } from '../pieces';
+import { ALL_COLUMNS } from '../sessionChecks';
+import { findSession, updateSession } from '../sessionRows';
 import { addSession, keepPart } from '../sessionWrites';
 import { markOutdated } from '../syncChanges';
+
+const cellsOf = (columns) => columns.map((_, at) => `value ->> ${at}`);
 
 /** A row that is there already, or that breaks one of the table's rules, is left out. */
 export async function insertValues(db, table, columns, rows) {
   if (rows.length === 0) return { changes: 0 };
-  const cells = columns.map((_, at) => `value ->> ${at}`);
-  const sql = `INSERT OR IGNORE INTO ${table} (${columns}) SELECT ${cells} FROM json_each(?)`;
+  const sql = `INSERT OR IGNORE INTO ${table} (${columns}) SELECT ${cellsOf(columns)} FROM json_each(?)`;
   return db.runAsync(sql, [JSON.stringify(rows)]);
 }
 
 export const insertRows = (db, table, rows) =>
   insertValues(db, table, Object.keys(rows[0] ?? {}), rows.map(Object.values));
 
-/** `table` names two columns: that of the owner, and that of each of its `names`. */
-async function addNames(db, table, owner, names) {
-  if (names.length === 0) return;
-  await db.runAsync(`INSERT OR IGNORE INTO ${table} SELECT ?, value FROM json_each(?)`, [owner, JSON.stringify(names)]);
+/** For a table of two `columns`: each of `owners` is `[owner, names]`. */
+function insertNames(db, table, columns, owners) {
+  const rows = owners.flatMap(([owner, names]) => names.map((name) => [owner, name]));
+  return insertValues(db, table, columns, rows);
 }
 
-/** Makes the profile, or brings it up to date. With `thresholds` of null, it keeps those that it has. */
-export async function writeProfile(db, profile) {
-  const { id, name, birthYear, healthSync, createdAt, lastSync, thresholds, tags } = profile;
-  await db.runAsync(
-    `INSERT INTO profiles (id, name, birth_year, health_sync, created_at, last_sync) VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET name = excluded.name, birth_year = excluded.birth_year`,
-    [id, name, birthYear, healthSync, createdAt, lastSync],
-  );
-  await addNames(db, 'tags (profile_id, name)', id, tags);
-  await addNames(db, 'profile_joins (profile_id, other_id)', id, profile.joinedIds);
-  if (!thresholds) return;
-  const rows = thresholds.map((threshold) => ({ profile_id: id, ...threshold }));
-  await db.runAsync('DELETE FROM thresholds WHERE profile_id = ?', [id]);
-  await insertRows(db, 'thresholds', rows);
+/** `ownTags` has `[profile's id, names]`. A profile that is here can get back a name that it lost to damage. */
+export async function addProfiles(db, profiles, ownTags) {
+  for (const { id, name, birthYear, healthSync, createdAt, lastSync, thresholds, joinedIds } of profiles) {
+    await db.runAsync(
+      `INSERT INTO profiles (id, name, birth_year, health_sync, created_at, last_sync) VALUES (?, ?, ?, ?, ?, ?)
+       ON CONFLICT (id) DO UPDATE SET name = excluded.name, birth_year = ifnull(birth_year, excluded.birth_year)`,
+      [id, name, birthYear, healthSync, createdAt, lastSync],
+    );
+    const limits = thresholds.map((threshold) => ({ profile_id: id, ...threshold }));
+    await insertRows(db, 'thresholds', limits);
+    await insertNames(db, 'profile_joins', ['profile_id', 'other_id'], [[id, joinedIds]]);
+  }
+  await insertNames(db, 'tags', ['profile_id', 'name'], ownTags);
 }
 
-async function writeNoteAndTags(db, key, { note, tags }) {
-  if (note) await db.runAsync('REPLACE INTO notes VALUES (?, ?)', [key, note]);
-  await addNames(db, 'session_tags (session, tag)', key, tags);
+/** Each of `sessions` has its `key` here, and the `note` and `tags` to add. */
+export async function addNotesAndTags(db, sessions) {
+  const notes = sessions.filter(({ note }) => note).map(({ key, note }) => [key, note]);
+  const tags = sessions.map((session) => [session.key, session.tags]);
+  await insertValues(db, 'notes', ['session', 'note'], notes);
+  await insertNames(db, 'session_tags', ['session', 'tag'], tags);
 }
 
-async function addWithItsFigures(db, { row: { key, changed_at, ...row }, id, profileId, health }, track) {
-  const changed = { ...row, ...health, profile_id: profileId };
-  // Not `insertRows`, since a figure could lose its last digit on the way through JSON.
-  const { changes, lastInsertRowId } = await insertSession(db, changed, { orIgnore: true });
-  if (changes === 0) return null;
-  await writePieces(db, { key: lastInsertRowId, id }, track);
-  return lastInsertRowId;
+const COLUMNS = Object.keys(ALL_COLUMNS);
+// The first column is the owner, who may have another id here.
+const COPY_ROWS = `INSERT INTO sessions (${COLUMNS}) SELECT ? ->> key, ${cellsOf(COLUMNS).slice(1)} FROM json_each(?)`;
+
+/** Copies rows and their sound pieces as they are, and gives their keys here. */
+async function copyAsStored(db, batch) {
+  if (batch.length === 0) return [];
+  const owners = JSON.stringify(batch.map(({ session }) => session.profileId));
+  const { lastInsertRowId } = await db.runAsync(COPY_ROWS, [owners, `[${batch.map(({ session }) => session.cells)}]`]);
+  const keys = batch.map((_, place) => lastInsertRowId - batch.length + 1 + place);
+  const rowsOf = ({ pieces }, place) =>
+    pieces.filter(Boolean).map(({ position, checksum, bytes }) => [keys[place], position, checksum, bytes]);
+  await insertPieces(db, batch.flatMap(rowsOf));
+  return keys;
 }
 
+/** For a session of format 1 or 2, or one whose row is damaged. Gives its key. */
 async function addFromSamples(db, session, track) {
-  const { id, recordedAt, recordedOffset, kept, health } = session;
-  const facts = { ...session, startedAt: recordedAt, utcOffset: recordedOffset, note: null, tags: [] };
+  const { id, profileId, deviceId, type, recordedAt: startedAt, recordedOffset: utcOffset } = session;
+  const { kind, is_kind_chosen: isChosen, peak_pr: peakPr, pr60, pr_drop: drop, ...others } = session.details;
+  const { clock_changed_at: at, offset_after_change: offset, ...asTheyAre } = others;
+  const facts = { id, profileId, deviceId, type, startedAt, utcOffset };
+  if (kind) facts[isChosen ? 'chosenKind' : 'guessedKind'] = kind;
+  if (peakPr) facts.recovery = { peakPr, pr60, drop };
+  if (at !== null && offset !== null) facts.clockChange = { at, offset };
   const key = await addSession(db, facts, track);
-  await updateSession(db, key, health);
+  await updateSession(db, key, Object.fromEntries(Object.entries({ id, ...asTheyAre }).filter(([, cell]) => cell)));
+
+  const kept = partOf(session);
+  // More samples than seconds: this is no trim, but a damaged length.
+  if (session.sampleCount > session.seconds) kept.to = track.seconds;
   if (kept.to - kept.from < track.seconds) await keepPart(db, await findSession(db, id), track, kept);
   return key;
 }
 
-export async function copySession(db, session, track) {
-  const key =
-    (session.row && (await addWithItsFigures(db, session, track))) ?? (await addFromSamples(db, session, track));
-  await writeNoteAndTags(db, key, session);
+/** Adds a batch of a source's sessions, in today's format. Gives the first of their keys. */
+export async function copySessions(db, { format }, batch) {
+  const sound = batch.filter(({ session }) => session.cells);
+  const others = batch.filter(({ session }) => !session.cells);
+  const keys = await copyAsStored(db, sound);
+  for (const { session, track } of others) keys.push(await addFromSamples(db, session, track()));
+  const added = [...sound, ...others].map(({ session: { note, tags } }, place) => ({ key: keys[place], note, tags }));
+  await addNotesAndTags(db, added);
+  const firstKey = keys[0] ?? Number.MAX_SAFE_INTEGER;
+  await upgradeSessions(db, format, firstKey);
+  return firstKey;
 }
 
 /** Fills what a session here has lost from the `track` of another copy. */
-export async function mendSession(db, { id }, track) {
+export async function mendSession(db, id, track) {
   const ours = await findSession(db, id);
-  const mended = mendTrack(await readTrack(db, ours, { whole: true }), track);
+  const mended = mendTrack(await readTrack(db, ours), track);
   if (!mended) return;
   await writePieces(db, ours, mended);
   if (mended.damaged.length > 0) return;
-  await keepPart(db, ours, mended, keptPart(ours));
+  await keepPart(db, ours, mended, partOf(ours));
   if ((await findSession(db, id)).validCount !== ours.validCount) await markOutdated(db, id);
 }
