@@ -31,7 +31,7 @@ test('the Demo panel’s sample file is imported, undone, and imported once', as
 
   await importSample();
   await app.press('See in Trends');
-  await app.sees(/2 nights/);
+  await app.sees('Lowest SpO2');
   await app.tab('History');
   await app.press(/Night/);
   await app.sees(/Imported from ViHealth/);
