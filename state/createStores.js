@@ -51,7 +51,7 @@ function wire({
   const appState = createAppStateStore({ system });
   const revision = createRevisionStore({ database, clock });
   const preferences = createPreferenceStore({ database });
-  const unfinished = createUnfinished({ database, preferences });
+  const unfinished = createUnfinished({ database, clock, preferences });
   const thresholds = createThresholdStore({ database, config });
   const sessions = createSessions({ database });
   const notes = createNoteStore({ database });
@@ -100,7 +100,7 @@ function wire({
     thresholds,
     trends,
   });
-  const reloadStored = createReload({ database, config, profiles, thresholds, notes, recorder });
+  const reloadStored = createReload({ database, clock, config, profiles, thresholds, notes, recorder });
   const fileJobs = createFileJobs({ database, backupFiles, phoneFiles, recorder, unfinished });
   const forFiles = { database, clock, config, backupFiles, phoneFiles, fileJobs, preferences };
   const backup = createBackupStore({ ...forFiles, notices });
