@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
-import Button, { IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import Notice from '../../components/Notice';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { useActions, useSelect } from '../../state/storesContext';
-import { SPACE, TOUCH } from '../../theme/spacing';
+import { SPACE } from '../../theme/spacing';
 import BatteryHint from '../recording/BatteryHint';
 import { KEEP_SCREEN_ON, describeOutcome } from '../recording/recorderWords';
 import { useRecorderMessage } from '../recording/useOpenSession';
@@ -13,14 +12,7 @@ import ConnectionBar from '../sensor/ConnectionBar';
 import { savedOutcome, useIsInterrupted } from './recordingState';
 
 function Outcome({ outcome }) {
-  const navigation = useNavigation();
   const { dismissOutcome } = useActions('recorder');
-
-  function view() {
-    dismissOutcome();
-    navigation.navigate('SessionDetail', { id: outcome.sessionId });
-  }
-
   return (
     <Row style={styles.outcome}>
       <Fill>
@@ -28,7 +20,6 @@ function Outcome({ outcome }) {
           {describeOutcome(outcome)}
         </Text>
       </Fill>
-      {outcome.kind === 'saved' && <Button kind="quiet" title="View" style={styles.view} onPress={view} />}
       <IconButton icon="close" label="Dismiss" tone="label" onPress={dismissOutcome} />
     </Row>
   );
@@ -67,5 +58,4 @@ const styles = StyleSheet.create({
   sheetContent: { paddingHorizontal: SPACE.gutter, paddingVertical: 6, gap: 6 },
   link: { marginVertical: 2 },
   outcome: { paddingTop: 6 },
-  view: { minHeight: TOUCH, paddingVertical: 0 },
 });

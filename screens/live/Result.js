@@ -29,7 +29,7 @@ export default function Result({ outcome }) {
 
   return (
     <>
-      <BannerSlot alarmsOnly title={`Saved: ${formatDuration((session ?? outcome).seconds)}`} />
+      <BannerSlot alarmsOnly dated={session} title={`Saved: ${formatDuration((session ?? outcome).seconds)}`} />
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

@@ -9,7 +9,6 @@ import { marksOf } from '../../rules/limits/alarms';
 import { limitsOfSession } from '../../rules/limits/stretches';
 import { useLimits } from '../hooks/selections';
 import { describeEnding, describeUnsettled } from '../recording/recorderWords';
-import ResultHeading from '../recording/ResultHeading';
 import Headline from '../session/Headline';
 import NoteEditor from '../session/NoteEditor';
 import SessionChips from '../session/SessionChips';
@@ -33,9 +32,8 @@ export default function ResultCard({ session, outcome, onDone }) {
 
   return (
     <Card testID="session-result" style={air || styles.tight}>
-      <ResultHeading session={session}>
-        <SessionChips session={session} />
-      </ResultHeading>
+      <SessionChips session={session} />
+
       <Headline session={session} comparison={useUsual(session)} marks={marks} style={air} />
       {caveats !== '' && (
         <Text variant="label" tone="onNotice">

@@ -22,15 +22,16 @@ import RecoveryFrame from './RecoveryFrame';
 /** Large, for someone who is out of breath. */
 const StartButton = (props) => (
   <Touchable style={[styles.start, { backgroundColor: useColors().button }]} {...props}>
-    <Icon name="play" size={28} tone="onFill" />
-    <Text variant="title" tone="onFill">
+    <Icon name="play" size={28} tone="onButton" />
+    <Text variant="title" tone="onButton">
       Start
     </Text>
   </Touchable>
 );
 
-function whyNotYet({ occupied, connected, hasPulse }) {
-  if (occupied) return 'Save or discard the open recording first.';
+function whyNotYet({ phase, connected, hasPulse }) {
+  if (phase === 'closing') return 'Saving your recording…';
+  if (phase === 'ended') return 'Save or discard the open recording first.';
   if (!connected) return 'Connect the sensor to start.';
   return hasPulse ? null : 'Start needs a pulse. Put a finger in and keep still.';
 }
@@ -50,7 +51,7 @@ export default function BeforeTest() {
   const [failure, setFailure] = useState(null);
   const notice = failure ?? lastTest;
   const begin = () => start('recovery').catch((error) => setFailure(explain(error)));
-  const obstacle = whyNotYet({ occupied: phase === 'ended', connected, hasPulse });
+  const obstacle = whyNotYet({ phase, connected, hasPulse });
   const aboveStart = obstacle ?? (phase !== 'idle' && 'Start also stops and saves your recording.');
   const buttons = (
     <>

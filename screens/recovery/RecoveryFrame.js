@@ -7,13 +7,13 @@ import { SPACE } from '../../theme/spacing';
 import BannerSlot from '../live/BannerSlot';
 
 /** Each step of a test: its `title` or an alarm at the top, and its `buttons` at the foot, where no alarm moves them. */
-export default function RecoveryFrame({ title, alarmsOnly, buttons, children }) {
+export default function RecoveryFrame({ buttons, children, ...top }) {
   const { bottom } = useSafeAreaInsets();
   // An open recording has its own bar below this, which keeps clear of the home bar.
   const inset = useSelect('recorder', ({ session }) => (session?.type === 'spot' ? 0 : bottom));
   return (
     <Backdrop>
-      <BannerSlot title={title} isUnderHeader alarmsOnly={alarmsOnly} />
+      <BannerSlot isUnderHeader {...top} />
       <ScrollView {...(Platform.OS === 'web' && { tabIndex: 0 })} contentContainerStyle={styles.column}>
         {children}
       </ScrollView>

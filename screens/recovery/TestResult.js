@@ -9,7 +9,6 @@ import { SPACE } from '../../theme/spacing';
 import RecoveryCurve from '../charts/RecoveryCurve';
 import { useSessionCharts } from '../charts/useSessionCharts';
 import { useQuery } from '../hooks/useQuery';
-import ResultHeading from '../recording/ResultHeading';
 import SessionOwner from '../session/SessionOwner';
 import EarlierTests from './EarlierTests';
 import RecoveryFrame from './RecoveryFrame';
@@ -18,11 +17,10 @@ import TestHeadline from './TestHeadline';
 function Result({ session }) {
   return (
     <Card style={{ paddingTop: SPACE.tight, gap: 6 }}>
-      <ResultHeading session={session}>
-        <Chips>
-          <SessionOwner session={session} />
-        </Chips>
-      </ResultHeading>
+      <Chips>
+        <SessionOwner session={session} />
+      </Chips>
+
       <TestHeadline session={session} />
       <RecoveryCurve charts={useSessionCharts(session)} withFigures={false} />
       <EarlierTests session={session} />
@@ -43,7 +41,7 @@ function Saved({ sessionId, onAgain }) {
     </ButtonRow>
   );
   return (
-    <RecoveryFrame title="Saved to History" alarmsOnly buttons={buttons}>
+    <RecoveryFrame title="Saved to History" dated={query.data} alarmsOnly buttons={buttons}>
       {query.data ? <Result session={query.data} /> : <Pending what="the result" {...query} />}
     </RecoveryFrame>
   );

@@ -4,8 +4,7 @@ import { createTrackBuilder } from '../../rules/recording/trackBuilder';
 const NOTHING_TO_WRITE = { isEmpty: () => true, pause() {}, resume() {} };
 
 /** A recording that a killed app left in the database, up to its last valid sample. */
-async function reopenSession(database, stored) {
-  const session = { ...stored, type: 'spot' };
+async function reopenSession(database, session) {
   const { arrivals, isDamaged } = await database.recordings.read(session.id);
   const builder = createTrackBuilder(session);
   arrivals.forEach(builder.add);

@@ -4,7 +4,7 @@ const FIVE_ALARMS = { spo2: 88, pr: 230, pi: 0.25, rrp: 30, pvi: 100 };
 
 export default async function tour(app, inspect) {
   await getLive(app, { name: LONG_NAME });
-  await record(app, [4], [3, { spo2: 86, pviConf: 'low' }]);
+  await record(app, [4, { rrp: 30 }], [3, { spo2: 76, rrp: 30, pviConf: 'low' }]);
   await app.has('session-result', 1);
   await send(app);
   await inspect('Live after Stop');
@@ -26,6 +26,16 @@ export default async function tour(app, inspect) {
   await app.wait(30_000);
   await app.has('session-result', 1);
   await inspect('Timed reading, cut short');
+  await app.demo('play', 'lowConfidence');
+  await app.wait(1500);
+  await app.press(/^Timed/);
+  await app.wait(63_000);
+  await app.offers('Finish');
+  await inspect('Timed reading, waiting for PVI');
+  await app.press('Finish');
+  await app.sees('RRp and PVI did not settle.');
+  await app.demo('play', 'manual');
+  await app.wait(600);
   await app.press(/^(Start Recording|Record)$/);
   await send(app);
   await inspect('Live while recording');

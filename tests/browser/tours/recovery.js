@@ -8,8 +8,9 @@ export default async function tour(app, inspect) {
     [158, 131],
     [110, 122],
   ]);
+  await app.press(/^(Start Recording|Record)$/);
   await app.press('Recovery Test');
-  await send(app, { pr: 160 });
+  await stream(app, 6, { pr: 160 });
   await inspect('Before a recovery test');
   await send(app, { pr: 160 });
   await app.press('Start');
