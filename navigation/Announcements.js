@@ -9,7 +9,7 @@ import { useReducedMotion } from '../components/useReducedMotion';
 import { describeAlarm } from '../rules/limits/alarms';
 import { PVI_WAIT, describeOutcome } from '../screens/recording/recorderWords';
 import { useRecorderMessage } from '../screens/recording/useOpenSession';
-import { useSelect, useStores } from '../state/storesContext';
+import { useActions, useSelect } from '../state/storesContext';
 import { HEADER_HEIGHT, SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
 import { navigationRef } from './navigationRef';
@@ -56,28 +56,21 @@ function useEachNew(value, listener) {
  * while the app is not in front waits until it is.
  */
 export default function Announcements() {
-  const { notices, alarms } = useStores();
+  const { tell } = useActions('notices');
   const notice = useSelect('notices', (state) => state.latest);
   const outcome = useSelect('recorder', (state) => state.outcome);
   const isWaitingForPvi = useSelect('recorder', (state) => state.isWaitingForPvi);
+  const toSpeak = useSelect('alarms', (state) => state.toSpeak);
 
   useEachNew(notice, show);
+  useEachNew(toSpeak, () => announce(toSpeak.map((alarm) => describeAlarm(alarm, 'spoken')).join('. ')));
   useEachNew(useRecorderMessage(), announce);
   useEachNew(isWaitingForPvi, () => announce(`${PVI_WAIT.title}. ${PVI_WAIT.text}`));
   useEachNew(outcome, ({ type }) => {
     // A recording may stop by itself, or for a test, while another screen is open.
-    if (type === 'spot' && navigationRef.getCurrentRoute()?.name !== 'Live')
-      notices.getState().tell(describeOutcome(outcome));
+    if (type === 'spot' && navigationRef.getCurrentRoute()?.name !== 'Live') tell(describeOutcome(outcome));
     else announce(describeOutcome(outcome));
   });
-
-  useEffect(
-    () =>
-      alarms.subscribe(({ toSpeak }, before) => {
-        if (toSpeak !== before.toSpeak) announce(toSpeak.map((alarm) => describeAlarm(alarm, 'spoken')).join('. '));
-      }),
-    [alarms],
-  );
 
   const { top, bottom } = useSafeAreaInsets();
   return (

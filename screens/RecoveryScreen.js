@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 import { useActions, useSelect } from '../state/storesContext';
 import { useLeaveGuard } from './hooks/useLeaveGuard';
 import { useDiscard } from './recording/useDiscard';
@@ -15,7 +15,6 @@ export default function RecoveryScreen() {
   const cancel = useDiscard();
   const testing = useSelect('recorder', ({ session }) => session?.type === 'recovery');
   const outcome = useSelect('recorder', (state) => state.outcome);
-  const [earlierOutcome] = useState(outcome);
 
   useLayoutEffect(() => {
     setAboutToTest(focused);
@@ -24,5 +23,5 @@ export default function RecoveryScreen() {
   useLeaveGuard(testing, cancel);
 
   if (testing) return <RunningTest onCancel={cancel} />;
-  return outcome !== earlierOutcome && ranToItsEnd(outcome) ? <TestResult outcome={outcome} /> : <BeforeTest />;
+  return ranToItsEnd(outcome) ? <TestResult outcome={outcome} /> : <BeforeTest />;
 }

@@ -11,19 +11,14 @@ import { useReturnToSession } from '../recording/useOpenSession';
 import { useIsTimed } from './recordingState';
 import { useIsRoomy } from './useLiveSizes';
 
-// The screen's width, at the usual text size, that both full titles need in each size of type.
-const TITLES_FIT = { body: 356, compact: 320 };
+// The screen's width that both full titles need, at the usual text size.
+const FULL_TITLES_WIDTH = 320;
 
 function StartButtons() {
   const attempt = useAttempt();
   const { start } = useActions('recorder');
-  const width = useWindowDimensions().width / useTextScale();
-  const isFull = width >= TITLES_FIT.compact;
-  const button = (what) => ({
-    compact: width < TITLES_FIT.body,
-    style: styles.start,
-    onPress: () => attempt('Could not start', () => start(what)),
-  });
+  const isFull = useWindowDimensions().width / useTextScale() >= FULL_TITLES_WIDTH;
+  const button = (what) => ({ style: styles.start, onPress: () => attempt('Could not start', () => start(what)) });
   return (
     <>
       <Button kind="quiet" title={isFull ? 'Start Recording' : 'Record'} {...button('spot')} />

@@ -6,7 +6,7 @@ import Text from '../../components/Text';
 import { useActions, useSelect } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import BatteryHint from '../recording/BatteryHint';
-import { KEEP_SCREEN_ON, describeOutcome } from '../recording/recorderWords';
+import { describeOutcome } from '../recording/recorderWords';
 import { useRecorderMessage } from '../recording/useOpenSession';
 import ConnectionBar from '../sensor/ConnectionBar';
 import { savedOutcome, useIsInterrupted } from './recordingState';
@@ -31,11 +31,9 @@ function Outcome({ outcome }) {
  * the dock cannot cover it.
  */
 export default function DockMessage() {
-  const message = useRecorderMessage();
+  const notice = useRecorderMessage();
   const isInterrupted = useIsInterrupted();
-  const mustStayOn = useSelect('recorder', (state) => state.screenMustStayOn);
   const outcome = useSelect('recorder', (state) => !savedOutcome(state) && state.outcome);
-  const notice = message ?? (mustStayOn && KEEP_SCREEN_ON);
   if (!notice) return outcome && <Outcome outcome={outcome} />;
   return (
     <>

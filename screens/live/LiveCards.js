@@ -6,6 +6,7 @@ import PlethStrip from '../../components/PlethStrip';
 import Row from '../../components/Row';
 import { useCardWidth } from '../../components/useCardWidth';
 import { PARAMETERS_WITH_CONFIDENCE, PARAMETER } from '../../rules/parameters';
+import { TIMED_SECONDS } from '../../rules/recording/sessionEnd';
 import { counts } from '../../rules/samples/readings';
 import { isRunning } from '../../state/recording/recorder';
 import { useActions, useSelect, useStores } from '../../state/storesContext';
@@ -13,11 +14,21 @@ import { RADIUS, SPACE } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
 import { useTextScale } from '../../theme/useTextScale';
 import { useInView } from '../hooks/useInView';
+import Countdown from '../recording/Countdown';
 import LiveValue from './LiveValue';
 import { useIsTimed } from './recordingState';
-import TimedRing, { RING_SIZE } from './TimedRing';
 import { useLiveSizes } from './useLiveSizes';
 import ValuePair from './ValuePair';
+
+const RING_SIZE = 128;
+
+/** Counts down a timed reading's minute, and then the longest that it will wait for PVI. */
+function TimedCountdown() {
+  const { countsDownTo, isWaitingForPvi } = useSelect('recorder', (state) => state);
+  const { least, most } = TIMED_SECONDS;
+  const part = isWaitingForPvi ? { length: most - least, until: 'at\u00a0most' } : { length: least };
+  return <Countdown end={countsDownTo} {...part} atZero="Finishing…" size={RING_SIZE} variant="tile" />;
+}
 
 function useOpenInfo() {
   const navigation = useNavigation();
@@ -43,11 +54,7 @@ export function HeroCard() {
       <ValuePair zoom={heroZoom} onPress={useOpenInfo()} />
       <Row style={styles.footer}>
         <PlethStrip feed={useActions('live').pleth} running={useInView()} width={plethWidth} height={plethHeight} />
-        {isTimed && (
-          <View style={styles.ring}>
-            <TimedRing />
-          </View>
-        )}
+        {isTimed && <TimedCountdown />}
       </Row>
     </Card>
   );
@@ -80,7 +87,6 @@ const styles = StyleSheet.create({
   hero: { borderRadius: RADIUS.hero, padding: SPACE.tight, gap: 4 },
   framed: { borderWidth: 4, padding: SPACE.tight - 3 },
   footer: { justifyContent: 'center', columnGap: SPACE.gap },
-  ring: { paddingBottom: 4 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: { flexGrow: 1, flexShrink: 1, padding: 2 },
 });

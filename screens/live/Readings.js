@@ -41,7 +41,7 @@ export default function Readings() {
     <>
       <BannerSlot
         title={isTimed ? 'Keep still' : recording ? 'Recording' : 'Live'}
-        notice={isWaitingForPvi && PVI_WAIT}
+        guidance={isWaitingForPvi && PVI_WAIT}
       />
       <ScrollView
         ref={scroller}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { Pending } from '../../components/Message';
 import { formatDuration } from '../../rules/text/time';
 import { useActions, useStores } from '../../state/storesContext';
@@ -28,7 +28,9 @@ export default function Result({ outcome }) {
   });
 
   return (
-    <>
+    // The dock stays, under the keyboard. iOS measures only once how much of the scroll view is covered, so if that grew
+    // into the dock's place, its end would be out of reach.
+    <KeyboardAvoidingView style={styles.fill} behavior="padding" enabled={Platform.OS === 'android'}>
       <BannerSlot alarmsOnly dated={session} title={`Saved: ${formatDuration((session ?? outcome).seconds)}`} />
       <ScrollView
         automaticallyAdjustKeyboardInsets
@@ -42,7 +44,7 @@ export default function Result({ outcome }) {
           <Pending what="this session" {...query} />
         )}
       </ScrollView>
-    </>
+    </KeyboardAvoidingView>
   );
 }
 

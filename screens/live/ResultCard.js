@@ -22,7 +22,8 @@ export default function ResultCard({ session, outcome, onDone }) {
   const navigation = useNavigation();
   const [isNoting, setNoting] = useState(false);
   const air = useWindowDimensions().height >= TALL_PHONE && styles.airy;
-  const marks = marksOf(session.summary, limitsOfSession(session, useLimits(session.profileId)));
+  const comparison = useUsual(session);
+  const marks = marksOf((comparison.night ?? session).summary, limitsOfSession(session, useLimits(session.profileId)));
   const caveats = `${describeEnding(outcome)} ${describeUnsettled(outcome, session)}`.trim();
 
   function view() {
@@ -34,7 +35,7 @@ export default function ResultCard({ session, outcome, onDone }) {
     <Card testID="session-result" style={air || styles.tight}>
       <SessionChips session={session} />
 
-      <Headline session={session} comparison={useUsual(session)} marks={marks} style={air} />
+      <Headline session={session} comparison={comparison} marks={marks} style={air} />
       {caveats !== '' && (
         <Text variant="label" tone="onNotice">
           {caveats}

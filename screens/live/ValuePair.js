@@ -1,7 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Fill } from '../../components/Row';
+import Row, { Fill } from '../../components/Row';
 import { PARAMETER } from '../../rules/parameters';
-import { SPACE } from '../../theme/spacing';
 import { useTextScale } from '../../theme/useTextScale';
 import LiveValue from './LiveValue';
 
@@ -9,16 +7,12 @@ import LiveValue from './LiveValue';
 export default function ValuePair(props) {
   const statusLines = useTextScale() > 1.15 ? 2 : 1;
   return (
-    <View style={styles.pair}>
+    <Row style={{ alignItems: 'stretch' }}>
       {[PARAMETER.spo2, PARAMETER.pr].map((parameter) => (
         <Fill key={parameter.key}>
           <LiveValue parameter={parameter} statusLines={statusLines} {...props} />
         </Fill>
       ))}
-    </View>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: SPACE.tight },
-});

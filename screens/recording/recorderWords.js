@@ -3,8 +3,6 @@ import { MIN_VALID_SAMPLES } from '../../rules/samples/readings';
 import { formatDateAndTime, formatDuration } from '../../rules/text/time';
 import { listed } from '../../rules/text/wording';
 
-export const KEEP_SCREEN_ON = 'Keep the screen on and this app open, or the recording may pause.';
-
 export const PVI_WAIT = { title: 'Waiting for PVI', text: 'Stay as you are, still and silent, and breathe steadily.' };
 
 // Why a session waits.
@@ -41,13 +39,14 @@ const OFFERS = {
 };
 
 /** What the user must know or answer about the open recording, or null. `name` is that of its profile. */
-export function describeRecorder({ phase, because, problem, session }, name) {
+export function describeRecorder({ phase, because, problem, session, screenMustStayOn }, name) {
   if (problem)
     return `Not stored yet. ${problem} Your readings are kept while the app stays open, and it keeps trying.`;
   if (phase === 'interrupted' && REMEDIES[because])
     return `${CAUSES[because]} ${REMEDIES[because]} to go on recording, or save for ${name} now.`;
   if (phase === 'interrupted')
     return `${CAUSES[because]} Save for ${name} now, or wait: recording goes on if it comes back.`;
+  if (screenMustStayOn) return 'Keep the screen on and this app open, or the recording may pause.';
   if (phase !== 'ended' || !OFFERS[because]) return null;
   return `${OFFERS[because](session)} Save it for ${name}?`;
 }

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
 import { explain } from '../../rules/errors';
 import { PARAMETER } from '../../rules/parameters';
 import { counts } from '../../rules/samples/readings';
 import { useActions, useSelect } from '../../state/storesContext';
 import { RADIUS, SPACE } from '../../theme/spacing';
-import { useColors } from '../../theme/useColors';
 import { useActiveProfile, useIsConnected } from '../hooks/selections';
 import { useReading } from '../live/current';
 import ValuePair from '../live/ValuePair';
@@ -18,16 +16,6 @@ import { describeOutcome } from '../recording/recorderWords';
 import ConnectionBar from '../sensor/ConnectionBar';
 import SensorNotice from '../sensor/SensorNotice';
 import RecoveryFrame from './RecoveryFrame';
-
-/** Large, for someone who is out of breath. */
-const StartButton = (props) => (
-  <Touchable style={[styles.start, { backgroundColor: useColors().button }]} {...props}>
-    <Icon name="play" size={28} tone="onButton" />
-    <Text variant="title" tone="onButton">
-      Start
-    </Text>
-  </Touchable>
-);
 
 function whyNotYet({ phase, connected, hasPulse }) {
   if (phase === 'closing') return 'Saving your recording…';
@@ -60,7 +48,14 @@ export default function BeforeTest() {
           {aboveStart}
         </Text>
       )}
-      <StartButton disabled={Boolean(obstacle)} onPress={begin} />
+      <Button
+        title="Start"
+        icon="play"
+        variant="title"
+        style={styles.start}
+        disabled={Boolean(obstacle)}
+        onPress={begin}
+      />
     </>
   );
 
@@ -81,12 +76,6 @@ export default function BeforeTest() {
 
 const styles = StyleSheet.create({
   aboveStart: { paddingBottom: SPACE.tight },
-  start: {
-    minHeight: 88,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.tight,
-    borderRadius: RADIUS.hero,
-  },
+  // Large, for someone who is out of breath.
+  start: { minHeight: 88, borderRadius: RADIUS.hero },
 });

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Pill from '../../components/Pill';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
-import { PARAMETER } from '../../rules/parameters';
+import { PARAMETER, withUnit } from '../../rules/parameters';
 import { useUnits } from '../hooks/selections';
 import Figure, { FigureRow } from '../session/Figure';
 import { useComparison } from './useComparison';
@@ -10,21 +8,12 @@ import { useComparison } from './useComparison';
 /** A saved test's drop, and the two pulses that it comes from. */
 export default function TestHeadline({ session }) {
   const { drop, peakPr, pr60 } = session.recovery;
-  const unit = PARAMETER.pr.units[useUnits()];
+  const label = drop < 0 ? 'In one minute your pulse rose' : 'Drop in one minute';
+  const value = withUnit(Math.abs(drop), PARAMETER.pr, useUnits());
   const isNewBest = useComparison(session).data?.isNewBest;
   return (
     <FigureRow style={styles.row}>
-      <View accessible style={styles.drop}>
-        <Text variant="label" tone="label">
-          {drop < 0 ? 'In one minute your pulse rose' : 'Drop in one minute'}
-        </Text>
-        <Row style={styles.number}>
-          <Text testID="recovery-drop" variant="hero">
-            {String(Math.abs(drop))}
-          </Text>
-          <Text tone="label">{unit}</Text>
-        </Row>
-      </View>
+      <Figure testID="recovery-drop" label={label} value={value} variant="hero" style={styles.drop} />
       <View style={styles.beside}>
         {isNewBest && <Pill text="New best" />}
         <FigureRow>
@@ -39,6 +28,5 @@ export default function TestHeadline({ session }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
   drop: { maxWidth: '100%' },
-  number: { alignItems: 'baseline', columnGap: 4 },
   beside: { alignItems: 'flex-end', gap: 4, paddingBottom: 6 },
 });

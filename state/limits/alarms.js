@@ -6,10 +6,7 @@ const SPEAK_EVERY_MS = 60_000;
 
 const nameOf = ({ parameter, side }) => `${parameter.key} ${side}`;
 
-/**
- * The `alarms` that are on. `raised` holds those that came on with the latest change to raise any, and `toSpeak` the
- * latest for a screen reader to say.
- */
+/** The `alarms` that are on, and as `toSpeak` the latest for a screen reader to say. */
 export const createAlarmStore = ({ clock, appState, live, profiles, thresholds, recorder }) =>
   createStore((set, get) => {
     const spokenAt = new Map();
@@ -39,19 +36,16 @@ export const createAlarmStore = ({ clock, appState, live, profiles, thresholds, 
     }
 
     function judge() {
-      const before = get().alarms;
       const alarms = alarmsFor(live.getState().reading, limitsNow());
-      if (alarms.length + before.length === 0) return;
-      const raised = alarms.filter(({ parameter }) => !before.some((old) => old.parameter === parameter));
+      if (alarms.length + get().alarms.length === 0) return;
       const toSpeak = takeDueSpeech(alarms);
-      set({ alarms, ...(raised.length > 0 && { raised }), ...(toSpeak.length > 0 && { toSpeak }) });
+      set({ alarms, ...(toSpeak.length > 0 && { toSpeak }) });
     }
 
     for (const store of [live, profiles, thresholds, recorder]) store.subscribe(judge);
 
     return {
       alarms: [],
-      raised: [],
       toSpeak: [],
 
       /** A running test mutes pulse and RRp by itself. This extends that to the effort before it and the rest after. */

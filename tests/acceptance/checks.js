@@ -87,7 +87,7 @@ export const CHECKS = {
     await app.press('Start');
     await stream(app, 5, { pr: 160 });
     await stream(app, 60, { pr: 120 });
-    await app.shows('recovery-drop', /^40$/);
+    await app.shows('recovery-drop', /^Drop in one minute40 bpm$/);
     await app.press('Back');
     await app.tab('History');
     await app.shows('session-row', /Recovery test.*Drop 40 bpm/);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform, StyleSheet } from 'react-native';
 import { bluetooth } from '../fakes/blePlx';
 import { EventType, foregroundHost } from '../fakes/notifyKit';
 import { feltVibrations } from '../fakes/vibrator';
@@ -32,13 +32,18 @@ test('the end of a timed reading is felt with touch feedback turned off', async 
   expect(feltVibrations()).toBe(1);
 });
 
-test('the dock makes way for the keyboard on Android, and on iOS leaves the result the size that was measured', async () => {
+test('the result ends above the keyboard on Android, and on iOS keeps the size that was measured', async () => {
   await getLive(app);
   await record(app, [5]);
   await app.press('Note');
+  const frame = () => screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View').props;
+  const layout = { x: 0, y: 20, width: 360, height: 460 };
   const endCoordinates = { screenX: 0, screenY: 340, width: 360, height: 300 };
-  await app.perform(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
-  expect(screen.queryAllByText('Start Recording')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  await app.perform(() => frame().onLayout({ persist() {}, nativeEvent: { layout } }));
+  for (const event of ['keyboardWillShow', 'keyboardDidShow'])
+    await app.perform(() => DeviceEventEmitter.emit(event, { endCoordinates }));
+  expect(StyleSheet.flatten(frame().style).paddingBottom).toBe(Platform.OS === 'android' ? 140 : 0);
+  app.offers('Start Recording');
   await app.perform(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
 });
 

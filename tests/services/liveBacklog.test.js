@@ -31,6 +31,8 @@ test.each([
   }
   for (let n = 0; n < 40; n++) await sendNext();
   await sleep(2 * MINUTE);
+  const onAlarm = jest.fn();
+  phone.stores.alarms.subscribe(onAlarm);
 
   // Until a few more have come, the first cannot be told from a reading that is on time.
   for (let n = 1; phone.time.awake - measuredAt > 4000; n++) {
@@ -38,7 +40,7 @@ test.each([
     if (n % partSize === 0) await phone.advance(apartMs);
   }
   expect(shown.filter(({ spo2 }) => spo2 === 80)).toEqual([]);
-  expect(phone.state('alarms').raised).toEqual([]);
+  expect(onAlarm).not.toHaveBeenCalled();
 
   const caughtUpAt = phone.time.awake + 1000;
   while (measuredAt < caughtUpAt) await sendNext({ spo2: 95 });

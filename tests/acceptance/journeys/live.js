@@ -69,6 +69,7 @@ export default {
     await app.press('Brighten the screen');
     await app.has('dimmed', 0);
     await app.press('Stop Recording');
+    await send(app);
     await app.sees(/^Saved: /);
   },
 
@@ -105,9 +106,9 @@ export default {
     await getLive(app);
     await app.press('Timed Reading');
     await stream(app, 2, { signalOk: false });
-    await app.shows('timed-left', /^Waiting/);
+    await app.shows('countdown', /^Waiting/);
     await stream(app, 20);
-    await app.shows('timed-left', /^(3\d|4[01])$/);
+    await app.shows('countdown', /^(3\d|4[01])$/);
     await stream(app, 44);
     await app.sees(/^Saved: 1 min/);
     await app.shows('session-result', /Sam.*Reading.*97\.0.*64\.0/);
@@ -131,7 +132,7 @@ export default {
     await app.press('Timed Reading');
     await app.wait(65_000);
     await app.sees(/still and silent, and breathe steadily/);
-    await app.shows('timed-left', /^1\d\d$/);
+    await app.shows('countdown', /^1\d\d$/);
     await app.press('Finish');
     await app.sees('PVI did not settle.');
   },

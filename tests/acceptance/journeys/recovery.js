@@ -84,8 +84,7 @@ export default {
     ]);
     await startTest(app, 100);
     await stream(app, 60, { pr: 104 });
-    await app.shows('recovery-drop', /^4$/);
-    await app.sees(/your pulse rose/);
+    await app.shows('recovery-drop', /^In one minute your pulse rose4 bpm$/);
     await app.doesNotSee('New best');
     await app.shows('test-table', /Previous.*15013020Earlier best.*17012050Averageof the last 216012535$/);
     await app.press('Back');

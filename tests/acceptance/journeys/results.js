@@ -11,13 +11,21 @@ export default {
     await app.press('Done');
 
     await record(app, [6, { pr: 65 }]);
-    await app.shows('usual-pr', /^Pulse65\.0 bpmUsual 60.*64/);
+    await app.shows('usual-pr', /^Pulse65\.0 bpm[45]\d\.\d[67]\d\.\dUsual$/);
     await app.doesNotSee(/well (above|below)/);
     await app.press('Done');
     await record(app, [6, { pr: 90 }]);
     await app.sees('Pulse is well above your usual.');
     await app.press('View');
     await app.shows('session-headline', /Pulse is well above your usual/);
+  },
+
+  async 'a result marks each average that is outside a limit, and none that equals one'(app) {
+    await getLive(app);
+    await record(app, [6, { spo2: 88, pr: 120, rrp: 26 }]);
+    await app.shows('usual-spo2', /^SpO2 ▼ Low88\.0%$/);
+    await app.shows('usual-pr', /^Pulse120\.0 bpm$/);
+    await app.shows('usual-rrp', /▲ High$/);
   },
 
   async 'a result is given to someone else right there, and then offers their tags'(app) {
@@ -74,26 +82,23 @@ export default {
 
   async 'a night leads with its time below beside what is usual, and its arrows pass over other kinds'(app) {
     await getLive(app);
-    await addStored(app, [night(4, 2, 88), night(3, 4, 86), night(2, 3, 87), night(1, 9, 82), ...mornings(4)]);
-    await openOfKind(app, 'Night');
-    await app.shows('usual-timeBelow', /^Below 90%40 s$/);
-    for (const date of [/Jan 3/, /Jan 4/, /Jan 5/]) {
-      await app.press('Next night');
-      await app.shows('session-summary', date);
-    }
-    await app.shows('usual-timeBelow', /^Below 90%3 minUsually 1 min$/);
-    await app.shows('usual-timesBelow', /^Times9Usually 3$/);
-    await app.shows('usual-lowest', /^Lowest82%Usually 87%$/);
-    await app.sees('Usually 64.0 bpm');
+    const earlier = [2, 3, 4, 5, 6, 7, 8].map((daysAgo) => night(daysAgo, 2 + (daysAgo % 3), 86 + (daysAgo % 3)));
+    await addStored(app, [...earlier, { ...night(1, 9, 82), hour: 2 }, ...mornings(4)]);
+    await openOfKind(app, 'Night', '2:00');
+    await app.shows('usual-timeBelow', /^Time below 90%3 minUsual 1 min$/);
+    await app.shows('usual-timesBelow', /^Times below 90%9Usual 3$/);
+    await app.shows('usual-lowest', /^Lowest SpO282%Usual 87%$/);
+    await app.has('band-pr', 1);
     await app.press('Previous night');
-    await app.shows('usual-lowest', /^Lowest87%/);
+    await app.shows('session-summary', /Jan 4/);
+    await app.shows('usual-lowest', /^Lowest SpO288%$/);
   },
 
   async 'under the region flag a night leads with its lowest value alone'(app) {
     await getLive(app, { region: true });
     await addStored(app, [night(1, 2, 88)]);
     await openOfKind(app, 'Night');
-    await app.shows('session-headline', /^Lowest88%$/);
+    await app.shows('session-headline', /^Lowest SpO288%$/);
     await app.doesNotSee(/below|limit/i);
   },
 
