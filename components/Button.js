@@ -13,7 +13,7 @@ const KINDS = {
   quietDanger: { fill: 'solidCard', edge: 'divider', tone: 'alarm' },
 };
 
-export default function Button({ title, icon, kind = 'primary', compact, style, ...props }) {
+export default function Button({ title, icon, kind = 'primary', variant = 'body', style, ...props }) {
   const colors = useColors();
   const { fill, edge, tone } = KINDS[kind];
   return (
@@ -23,7 +23,7 @@ export default function Button({ title, icon, kind = 'primary', compact, style, 
       {...props}
     >
       {icon && <Icon name={icon} tone={tone} />}
-      <Text variant={compact ? 'label' : 'body'} bold center tone={tone}>
+      <Text variant={variant} bold center tone={tone}>
         {title}
       </Text>
     </Touchable>

@@ -10,7 +10,7 @@ export default function FirstFew({ items, count, children }) {
     <>
       {items.slice(0, shown).map(children)}
       {items.length > shown && (
-        <Button compact kind="quiet" title="Show more" onPress={() => setShown(shown + SHOWN_PER_PRESS)} />
+        <Button variant="label" kind="quiet" title="Show more" onPress={() => setShown(shown + SHOWN_PER_PRESS)} />
       )}
     </>
   );

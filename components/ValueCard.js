@@ -11,7 +11,7 @@ const ALARM = { low: { word: 'Low', icon: '▼' }, high: { word: 'High', icon: '
 
 /** It has no colour of its own, so it follows its heading's without rendering again. */
 const Unit = memo(function Unit({ unit }) {
-  return <NativeText allowFontScaling={false} style={useTypeStyle('caption')}>{` ${unit}`}</NativeText>;
+  return <NativeText allowFontScaling={false} style={useTypeStyle('barCaption')}>{` ${unit}`}</NativeText>;
 });
 
 const Heading = memo(function Heading({ label, unit, tone }) {

@@ -14,7 +14,7 @@ export default function TrimButton({ charts: { session, store } }) {
     navigation.navigate('Trim', { id: session.id, second: cursor && partOf(session).from + cursor.second });
   }
 
-  return <Button kind="quiet" compact title="Trim" icon="cut-outline" style={styles.button} onPress={open} />;
+  return <Button kind="quiet" variant="label" title="Trim" icon="cut-outline" style={styles.button} onPress={open} />;
 }
 
 const styles = StyleSheet.create({

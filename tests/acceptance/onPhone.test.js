@@ -148,7 +148,7 @@ test('a recovery test is back on its screen, with no pulse alarm, when the scree
   app.paints('card-pr', 'backgroundColor', null);
   app.doesNotSee('Stop Recording');
   await stream(app, 55, { pr: 120 });
-  app.shows('recovery-drop', /^40$/);
+  app.shows('recovery-drop', /^Drop in one minute40 bpm$/);
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(expect.stringMatching(/Pulse/));
 });
 

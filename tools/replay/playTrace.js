@@ -58,8 +58,9 @@ export async function playTrace([first, ...events], folder) {
   if (phone.pairing !== 'connected') throw traceError(first.line, `"${first.sensor}" is not a supported sensor.`);
 
   const alarmsRaised = mapParameters(() => 0);
-  phone.stores.alarms.subscribe(({ raised }, before) => {
-    if (raised !== before.raised) for (const { parameter } of raised) alarmsRaised[parameter.key] += 1;
+  phone.stores.alarms.subscribe(({ alarms }, before) => {
+    for (const { parameter } of alarms)
+      if (!before.alarms.some((old) => old.parameter === parameter)) alarmsRaised[parameter.key] += 1;
   });
 
   const [restores, imports] = [[], []];
