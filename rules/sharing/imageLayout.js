@@ -12,7 +12,7 @@ export const PIXELS_PER_UNIT = 3;
 
 const MARGIN = 18;
 const INNER_WIDTH = IMAGE_WIDTH - 2 * MARGIN;
-const CHART = { width: INNER_WIDTH, height: 104, fontSize: 10.5 };
+const CHART = { width: INNER_WIDTH, height: 124, fontSize: 10.5 };
 const NARROWEST_COLUMN = 50;
 const STYLES = {
   title: { size: 16, bold: true, tone: 'value' },
@@ -91,7 +91,7 @@ export function layOutImage(report) {
     say([chart.heading], 'heading');
     if (chart.daily) say([chart.daily], 'small');
     charts.push({ x: MARGIN, y: y + 8, layout: layOutChart({ ...chart, ...CHART }) });
-    y += CHART.height + 2;
+    y += CHART.height + 6;
   }
   say([legendOf(charts.map(({ layout }) => layout))], 'small');
   rule();

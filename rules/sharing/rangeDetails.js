@@ -1,5 +1,5 @@
 import { nightMeasures } from '../limits/timeBelow';
-import { KINDS } from '../sessions/sessionKinds';
+import { KINDS, kindLabel } from '../sessions/sessionKinds';
 import { describeDamage, describeWhen, formatShare } from '../sessions/sessionWords';
 import { formatDateAndTime, formatDuration, offsetAt } from '../text/time';
 import { MEASURE, NIGHT_SUMMARY } from '../trends/measures';
@@ -8,8 +8,6 @@ import { chartOfTrend, measureCells, pulseInWords, stackedCharts, testCells } fr
 // What follows the summary of a range, on paper alone.
 
 const MOST_WORKOUTS = 8;
-// This many tests are printed as two tables side by side. With more, those tables would not fit on one page.
-const TESTS_IN_HALVES = { from: 12, to: 60 };
 const HEIGHT = { trend: 105, night: 200 };
 
 /**
@@ -44,7 +42,8 @@ function listOf(sessions, cellsOf) {
       .join(', ');
     return { label: startInWords(session) + (marks && ` (${marks})`), cells: Object.values(cellsOf(session)) };
   });
-  return { table: { isList: true, corner: 'Began', columns: Object.keys(cellsOf(sessions[0])), rows } };
+  const [first] = sessions;
+  return { table: { isList: true, corner: `${kindLabel(first)} began`, columns: Object.keys(cellsOf(first)), rows } };
 }
 
 const nightCells = (night, range) =>
@@ -81,12 +80,7 @@ const PARTS_OF_KIND = {
 
   reading: (readings, range) => [trendRows(range)],
 
-  recovery(tests, range) {
-    const half = Math.ceil(tests.length / 2);
-    const isHalved = tests.length >= TESTS_IN_HALVES.from && tests.length <= TESTS_IN_HALVES.to;
-    const list = (...ends) => listOf(tests.slice(...ends), (test) => testCells(test, range));
-    return [trendRows(range), isHalved ? { rows: [[list(0, half), list(half)]] } : list(0)];
-  },
+  recovery: (tests, range) => [trendRows(range), listOf(tests, (test) => testCells(test, range))],
 
   workout(workouts, range) {
     const list = listOf(workouts.slice(-MOST_WORKOUTS), (workout) => ({

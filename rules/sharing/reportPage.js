@@ -20,16 +20,15 @@ const MEANINGS = {
 };
 
 const CHART_FONT_SIZE = 9;
-// A session's page as an iPhone prints it, whose text is the largest: a `line` of words, all `else` but the charts, and
-// the least that those may have.
-const HEIGHT = { line: 17, else: 450, charts: 280 };
+// A session's page as an iPhone prints it, whose text is the largest: a `line` of words, and all `else` but the charts.
+const HEIGHT = { line: 17, else: 435 };
 
 /** The height that is left for a session's charts, so that they fill the page and a long note does not overfill it. */
 function roomForCharts(report, { width, height }) {
   const paragraphs = [...openingOf(report), ...report.summaries.flatMap(({ lines = [] }) => lines)];
   const lineCount = sum(paragraphs.map((words) => Math.ceil(textWidth(words, 11) / PAGE_WIDTH)));
   const pageHeight = (PAGE_WIDTH * (height - 2 * PAPER_MARGIN)) / (width - 2 * PAPER_MARGIN);
-  return Math.max(HEIGHT.charts, pageHeight - HEIGHT.else - lineCount * HEIGHT.line);
+  return pageHeight - HEIGHT.else - lineCount * HEIGHT.line;
 }
 
 // All text goes through `text`. `element` takes only what is already HTML.

@@ -35,9 +35,12 @@ export const chartOfSession = ({ session, track, limits, units }, measure, ...op
   limit: limits[measure.key],
 });
 
+// Its times and two far-off limits take 51 of this.
+const LEAST_CHART_HEIGHT = 72;
+
 /** For paper: a session's `measures` on one time axis, `height` tall together. SpO2 gets the most room. */
 export function stackedCharts(subject, measures, height, view) {
-  const each = height / (measures.length + 0.5);
+  const each = Math.max(LEAST_CHART_HEIGHT, height / (measures.length + 0.5));
   return measures.map((measure) => ({
     ...chartOfSession(subject, measure, view, { isWide: true }),
     height: Math.round(measure === MEASURE.spo2 ? 1.5 * each : each),

@@ -19,7 +19,7 @@ export const reportStyle = (colors) => `
     border-bottom: 2px solid ${colors.accent}; padding-bottom: 4px; margin-bottom: 8px }
   header p { font-size: 14px; font-weight: bold }
   h1 { font-size: 22px }
-  h2 { font-size: 14px; color: ${colors.accent} }
+  h2 { break-after: avoid; font-size: 14px; color: ${colors.accent} }
   h3 { font-size: 12px; color: ${colors.accent} }
   p { margin-top: 2px }
   dl div { display: flex }
@@ -35,8 +35,7 @@ export const reportStyle = (colors) => `
   table { width: 100%; border-collapse: collapse; overflow-wrap: normal }
   .summary tbody td { width: 17% }
   .summary td:nth-child(2) { font-weight: bold }
-  section > .list tbody th { width: 25% }
-  .row .list th + th { width: 0 }
+  .list tbody th { width: 25% }
   .list { font-size: 10px; line-height: 1.2 }
   th, td { padding: 1px 0 1px 14px; text-align: right; font-weight: normal; border-bottom: 1px solid ${colors.divider} }
   td, .summary th { white-space: nowrap }

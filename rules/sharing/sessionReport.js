@@ -59,7 +59,8 @@ function nightFigures({ session, night, limits, usual, units }, dips, lowestAt) 
   const when = {
     lowest: lowestAt !== null && momentInWords(session, lowestAt) + during,
     timesBelow:
-      dips.length > 1 && `the longest for ${formatDuration(longest.seconds)}, ${momentInWords(session, longest.from)}`,
+      dips.length > 1 &&
+      `the longest for ${formatDuration(longest.seconds)}, from ${formatMoment(session, longest.from)}`,
   };
   return Object.entries(nightMeasures(session, limits)).flatMap(([key, value]) => {
     if (value === null) return [];
@@ -103,12 +104,12 @@ function nightContents(stored, drawn, { spo2: outside = [], ...stretches }) {
 
   function printed(room) {
     const main = drawn.filter(({ key }) => key === 'spo2' || key === 'pr');
-    const whole = stackedCharts(subject, main, room * 0.6);
+    const whole = stackedCharts(subject, main, room * 0.7);
     const opening = [lead, { charts: whole }];
     if (lowestAt !== null && session.seconds > ENLARGED_SECONDS) {
       const view = viewAround(session, lowestAt, ENLARGED_SECONDS);
       whole[0].chart.spans = [{ ...view, label: 'Enlarged' }];
-      const charts = stackedCharts(subject, main, room * 0.4, view);
+      const charts = stackedCharts(subject, [MEASURE.spo2], room * 0.3, view);
       opening.push({ subheading: 'The ten minutes around the lowest SpO2', charts });
     }
     opening.push({ lines, rows: [[{ table }, { table: bandsTable(session) }]] });

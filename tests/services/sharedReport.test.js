@@ -119,13 +119,26 @@ describe('a session', () => {
     const drawn = ({ charts }) => charts.map(({ measure, chart }) => `${measure.key} ${chart.first}-${chart.last}`);
     expect(opening.filter(({ charts }) => charts).map(drawn)).toEqual([
       ['spo2 0-1799', 'pr 0-1799'],
-      ['spo2 900-1499', 'pr 900-1499'],
+      ['spo2 900-1499'],
     ]);
     expect(details.map(drawn)).toEqual([['pi 0-1799', 'rrp 0-1799', 'pvi 0-1799']]);
     expect(await reportFor(id)).toMatch(
       'Lowest SpO2 79% at 2:20:00 AM, during 10 s below 90% Time below 90% 2 min 10 s ' +
-        'Times below 90% 2 the longest for 2 min, at 2:01:00 AM',
+        'Times below 90% 2 the longest for 2 min, from 2:01:00 AM',
     );
+  });
+
+  test('leaves each printed chart room for its values, however many words share its page', async () => {
+    for (const id of [await night(0, { seconds: 90, to: 84 }), await reading(0, 60)]) {
+      const subject = await subjectFor(phone, id);
+      for (let words = 0; words <= 100; words += 10) {
+        const session = { ...subject.session, note: 'WOKE '.repeat(words) };
+        const choices = { format: 'pdf', withNote: true };
+        const { html } = draftFor({ ...subject, session, sessions: [session] }, choices, { regionCode: 'US' });
+        const heights = [...html.matchAll(/viewBox="0 0 \d+ (\d+)"/g)].map(([, height]) => Number(height));
+        expect([heights.length >= 5, Math.min(...heights) >= 70, html.includes('NaN')]).toEqual([true, true, false]);
+      }
+    }
   });
 
   test('has one rounding in its text, its report and the CSV of sessions', async () => {
