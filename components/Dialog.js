@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard } from 'react-native';
 import DialogCard from './DialogCard';
+import Overlay from './Overlay';
 
 const AskContext = createContext(null);
 
@@ -55,21 +56,15 @@ export function DialogProvider({ onStale, children }) {
   useEffect(() => () => open.current.forEach(({ answer }) => answer(false)), []);
 
   const [first] = questions;
-  const dismiss = () => first?.answer(false);
+  const dismiss = () => first.answer(false);
   return (
     <AskContext value={ask}>
       {children}
-      {/* Always the same Modal: iOS may refuse to show one while another is going. */}
-      <Modal
-        visible={Boolean(first)}
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label={first?.title}
-        onRequestClose={dismiss}
-      >
-        {first && <DialogCard key={first.number} question={first} onAnswer={first.answer} onDismiss={dismiss} />}
-      </Modal>
+      {first && (
+        <Overlay label={first.title} onClose={dismiss}>
+          <DialogCard key={first.number} question={first} onAnswer={first.answer} onDismiss={dismiss} />
+        </Overlay>
+      )}
     </AskContext>
   );
 }

@@ -9,6 +9,7 @@ import { healthStore } from '../fakes/healthStore';
 import { display } from '../fakes/keepAwake';
 import { life } from '../fakes/life';
 import { foregroundHost } from '../fakes/notifyKit';
+import { presenter } from '../fakes/presenter';
 import { disk } from '../fakes/sqliteNative';
 import { settle } from '../fakes/virtualTime';
 
@@ -34,8 +35,15 @@ function last(nodes) {
   return nodes.at(-1);
 }
 
+const isCovered = (node) =>
+  node !== null &&
+  (node.props['aria-hidden'] || StyleSheet.flatten(node.props.style)?.display === 'none' || isCovered(node.parent));
+
+/** What the eye finds. Unlike a finger or a screen reader, it also reaches what lies behind a dialog. */
+const inSight = (query, what) => query(what, { includeHiddenElements: true }).filter((node) => !isCovered(node));
+
 const byRole = (role, name) => last(screen.getAllByRole(role, { name }));
-const byId = (id) => last(screen.getAllByTestId(id));
+const byId = (id) => last(inSight(screen.getAllByTestId, id));
 const tap = (node) => perform(() => void fireEvent.press(node)).then(expectNoLooseText);
 
 /** Gives each test fake timers, and fails it on any console error. */
@@ -60,6 +68,7 @@ async function kill() {
   jest.clearAllTimers();
   disk.dropConnections();
   display.reset();
+  presenter.reset();
   foregroundHost.appDied();
   if (bluetooth.peripherals) bluetooth.appDied();
 }
@@ -138,12 +147,12 @@ export function createPhoneApp(look = 'day') {
       if (!stay) await perform(() => void fireEvent(field(), 'blur'));
     },
 
-    sees: (text) => last(screen.getAllByText(text)),
-    doesNotSee: (text) => expect(screen.queryAllByText(text)).toHaveLength(0),
+    sees: (text) => last(inSight(screen.getAllByText, text)),
+    doesNotSee: (text) => expect(inSight(screen.queryAllByText, text)).toHaveLength(0),
     notifies: (text) => last(screen.getAllByText(text, { includeHiddenElements: true })),
     offers: (name) => byRole('button', name),
     offersSwitch: (name, checked) => screen.getByRole('switch', { name, checked }),
-    has: (id, count) => expect(screen.queryAllByTestId(id)).toHaveLength(count),
+    has: (id, count) => expect(inSight(screen.queryAllByTestId, id)).toHaveLength(count),
     shows: (id, pattern) => expect(textOf(byId(id))).toMatch(pattern),
     holds: (label, value) => expect(last(screen.getAllByLabelText(label)).props.value).toBe(value),
     paints: (id, property, colour) => expect(StyleSheet.flatten(byId(id).props.style)[property] ?? null).toBe(colour),

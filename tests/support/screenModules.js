@@ -5,6 +5,7 @@ jest.mock('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', () => 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('../fakes/modal'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => require('../fakes/svgCapture'));
 // jest-expo puts a mock of its own over this fake.
