@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { APP_WIDTH, SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
@@ -7,12 +7,15 @@ import Card from './Card';
 import ListRow, { Ruled } from './ListRow';
 import Text from './Text';
 import Toggle from './Toggle';
+import { pauseTaps } from './useTapGuard';
 
 /** One question, over everything else. It has `options` to choose from, or a `yes` with perhaps an `option` to tick. */
 export default function DialogCard({ question, onAnswer, onDismiss }) {
   const { title, text, yes, no = 'Cancel', kind = 'danger', option, options, chosen, body } = question;
   const colors = useColors();
   const [ticked, setTicked] = useState(false);
+  // Its going uncovers whatever lay under the finger.
+  useLayoutEffect(() => pauseTaps, []);
 
   return (
     <ScrollView
@@ -31,7 +34,7 @@ export default function DialogCard({ question, onAnswer, onDismiss }) {
                 title={label}
                 icon={icon}
                 endIcon={key === chosen ? 'checkmark' : null}
-                aria-current={key === chosen}
+                selected={key === chosen}
                 onPress={() => onAnswer(key)}
               />
             ))}

@@ -7,10 +7,9 @@ import { useTapGuard } from './useTapGuard';
  * Large enough for a thumb, and shows the press. It ignores presses while a promise from `onPress` is open, and the
  * second tap of a double tap if it has only just come under the finger, or taken on another `meaning`.
  */
-export default function Touchable({ onPress, meaning, disabled, style, role = 'button', ...props }) {
+export default function Touchable({ onPress, meaning, selected, disabled, style, role = 'button', ...props }) {
   const busy = useRef(false);
-  const view = useRef(null);
-  const isStray = useTapGuard(view, meaning);
+  const isStray = useTapGuard(meaning);
 
   function press(event) {
     if (isStray(event) || busy.current) return;
@@ -24,11 +23,12 @@ export default function Touchable({ onPress, meaning, disabled, style, role = 'b
 
   return (
     <Pressable
-      ref={view}
       role={role}
       onPress={press}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      // A browser allows only the first on a button, and a phone hears only the second.
+      {...(selected && { 'aria-current': true, accessibilityState: { selected } })}
       {...props}
     />
   );

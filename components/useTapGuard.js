@@ -1,40 +1,39 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useLayoutEffect, useRef } from 'react';
-import { createTapJudge } from './doubleTap';
+import { useLayoutEffect, useRef } from 'react';
 
-const judge = createTapJudge();
+export const DOUBLE_TAP_MS = 350;
+
+// Touches carry times of their own, but nothing promises that a phone counts those from the same start as this clock.
+const isRecent = (at) => performance.now() - at < DOUBLE_TAP_MS;
+
+let pausedAt = -Infinity;
+
+/** To be called when something else may have come under the finger, which the second tap of a double tap would hit. */
+export function pauseTaps() {
+  pausedAt = performance.now();
+}
+
+export const areTapsPaused = () => isRecent(pausedAt);
 
 /**
- * Gives a function that says whether a touch on `view` is a stray second tap. It uses the touches' own times, so two
- * quick taps still count as quick when the thread is busy. A press from a keyboard or a screen reader has no place, and
- * always acts.
+ * Gives a function that says whether a control should ignore a press: while taps are paused, and just after it has
+ * appeared or taken on another `meaning`. One that was pressed and then goes or changes pauses them all, since another
+ * may move into its place. A press from a keyboard or a screen reader has no place, and always acts.
  */
-export function useTapGuard(view, meaning) {
-  const screen = useContext(NavigationContext);
-  const control = useRef({});
+export function useTapGuard(meaning) {
+  const control = useRef(null);
 
   useLayoutEffect(() => {
-    const box = () => (screen?.isFocused() === false ? null : view.current?.getBoundingClientRect());
-    return judge.add(Object.assign(control.current, { meaning, box }));
-  }, [view, meaning, screen]);
+    const shown = { at: performance.now(), wasPressed: false };
+    control.current = shown;
+    return () => void (shown.wasPressed && pauseTaps());
+  }, [meaning]);
 
   return (event) => {
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    return Boolean(x || y) && judge.isStray(control.current, { at: event.timeStamp, x, y });
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if ((pageX || pageY) && (areTapsPaused() || isRecent(control.current.at))) return true;
+    control.current.wasPressed = true;
+    return false;
   };
 }
 
-/** The same for a View that takes its taps through gestures. It gets `viewProps`, and a gesture asks `isStray()`. */
-export function useGestureGuard() {
-  const view = useRef(null);
-  const stray = useRef(false);
-  const judgeTouch = useTapGuard(view);
-
-  function onStartShouldSetResponder(event) {
-    stray.current = judgeTouch(event);
-    return false;
-  }
-
-  const isStray = useCallback(() => stray.current, []);
-  return { viewProps: { ref: view, collapsable: false, onStartShouldSetResponder }, isStray };
-}
+export const useGestureGuard = () => ({ viewProps: { ref: useRef(null), collapsable: false }, isStray: areTapsPaused });

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../components/useReducedMotion';
+import { pauseTaps } from '../components/useTapGuard';
 import BackupScreen from '../screens/BackupScreen';
 import DemoScreen from '../screens/DemoScreen';
 import ImportScreen from '../screens/ImportScreen';
@@ -54,7 +55,10 @@ export default function RootNavigator() {
       documentTitle={DOCUMENT_TITLE}
       initialState={firstScreens(profiles.getState(), recorder.getState())}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}>
+      <Stack.Navigator
+        screenListeners={{ focus: pauseTaps }}
+        screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}
+      >
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenLayout={pushedLayout} screenOptions={pushedOptions(colors, config, top)}>

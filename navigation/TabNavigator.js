@@ -2,6 +2,7 @@ import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
+import { pauseTaps } from '../components/useTapGuard';
 import HistoryScreen from '../screens/HistoryScreen';
 import LiveScreen from '../screens/LiveScreen';
 import { WhoseReadingsPage } from '../screens/profiles/WhoseReadings';
@@ -43,6 +44,7 @@ export default function TabNavigator() {
   return (
     <Tab.Navigator
       detachInactiveScreens
+      screenListeners={{ focus: pauseTaps }}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         headerShown: false,

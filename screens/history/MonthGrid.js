@@ -21,6 +21,7 @@ export default function MonthGrid({ months, chosen, onChoose }) {
               text={formatMonth(Date.parse(month))}
               aria-label={formatMonthAndYear(Date.parse(month))}
               on={month === chosen}
+              selected={month === chosen}
               onPress={() => onChoose(month)}
             />
           ))}

@@ -1,68 +1,103 @@
 import fs from 'node:fs';
 import { expect } from '@playwright/test';
-import { DOUBLE_TAP } from '../../components/doubleTap';
+import { DOUBLE_TAP_MS } from '../../components/useTapGuard';
+import { installSteppedTime } from './steppedTime';
+
+const START = Date.UTC(2027, 0, 6, 12);
 
 const toCss = (hex) =>
   hex ? `rgb(${[1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(', ')})` : 'rgba(0, 0, 0, 0)';
 
-/** Drives the web build. With `realTime`, waiting takes as long as it says; otherwise the page's clock is moved on. */
+/** Runs in the page. A toast goes by itself, so its lines are kept for a test that looks too late. */
+function keepToasts() {
+  globalThis.toastLines = new Set();
+  new MutationObserver(() => {
+    for (const line of document.querySelectorAll('[data-testid=toast] > *'))
+      globalThis.toastLines.add(line.textContent);
+  }).observe(document, { childList: true, characterData: true, subtree: true });
+}
+
+/** Drives the web build. The app's time moves only in `wait`, unless it runs in `realTime`. */
 export function createBrowserApp({ page, urls, look = 'day', realTime = false }) {
   const shown = (locator) => locator.filter({ visible: true });
   const byRole = (role, name) => shown(page.getByRole(role, { name, exact: true })).last();
   const byText = (text) => shown(page.getByRole('main').or(page.getByRole('dialog')).getByText(text, { exact: true }));
   const byId = (id) => shown(page.getByTestId(id));
-  let clockInstalled = realTime;
-  let lastTap = null;
+  const started = () => page.getByRole('heading', { level: 1 }).first().waitFor();
+  const settle = () => page.evaluate(() => globalThis.oximeterTime?.settle());
+  let prepared = null;
 
-  async function started() {
-    await page.getByRole('heading', { level: 1 }).first().waitFor();
-    await page.evaluate(() =>
-      document.addEventListener('click', ({ x, y }) => (globalThis.lastClick = { x, y }), { capture: true }),
-    );
+  async function prepare() {
+    if (realTime) return;
+    await page.clock.install({ time: START });
+    await page.addInitScript(installSteppedTime, START);
+    await page.addInitScript(keepToasts);
   }
 
-  /** A person reads a control before tapping it, so two taps in one place do not make a double tap. */
+  /** Waits until a touch cannot be the second tap of a double tap. That costs none of the app's own time. */
+  async function pause() {
+    await settle();
+    await (realTime ? page.waitForTimeout(DOUBLE_TAP_MS) : page.clock.fastForward(DOUBLE_TAP_MS));
+  }
+
   async function tap(control) {
-    if (Date.now() - lastTap?.at < DOUBLE_TAP.ms) {
-      // This scrolls it to where the tap will land, which may be out from under a toast.
-      await control.hover();
-      const { x, y, width, height } = (await control.boundingBox()) ?? {};
-      const isFar = Math.hypot(x + width / 2 - lastTap.x, y + height / 2 - lastTap.y) > 2 * DOUBLE_TAP.points;
-      if (!isFar) await page.waitForTimeout(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
-    }
+    await control.waitFor();
+    await pause();
+    await page.evaluate(() => globalThis.toastLines?.clear());
     await control.click();
-    lastTap = { ...(await page.evaluate(() => globalThis.lastClick)), at: Date.now() };
+    await settle();
+  }
+
+  async function notifies(text) {
+    const isIt = (line) => (text instanceof RegExp ? text.test(line) : line === text);
+    const wasToast = async () => (await page.evaluate(() => [...(globalThis.toastLines ?? [])])).some(isIt);
+    const isTold = async () => (await byText(text).count()) > 0 || wasToast();
+    await expect.poll(isTold, `a notice of ${text}`).toBe(true);
   }
 
   return {
     page,
     look,
+    pause,
     tap,
+
+    /** For double taps. While `steps(after)` runs, the time between taps is only what it passes to `after`. */
+    async quickly(steps) {
+      const after = (ms) =>
+        page.evaluate((step) => {
+          globalThis.flowingNow ??= performance.now;
+          const now = performance.now() + step;
+          performance.now = () => now;
+        }, ms);
+      await pause();
+      await after(0);
+      await steps((ms) => settle().then(() => Promise.all([after(ms), page.clock.fastForward(ms)])));
+      await settle();
+      await page.evaluate(() => void (performance.now = globalThis.flowingNow));
+    },
 
     /** The two builds have two origins, so each has its own database. */
     async launch({ region = false } = {}) {
-      if (!clockInstalled) await page.clock.install({ time: Date.UTC(2027, 0, 6, 12) });
-      clockInstalled = true;
+      await (prepared ??= prepare());
       await page.goto(region ? urls.region : urls.usual);
       await started();
     },
 
     async relaunch() {
-      // Nobody closes an app within milliseconds of a tap. Adding no sessions waits behind the writes under way.
-      if (!realTime)
-        for (let turn = 0; turn < 3; turn++)
-          await page.evaluate(() => globalThis.oximeterDemo?.addSessions([]).catch(() => {}));
+      // Nobody closes an app within milliseconds of a tap.
+      await settle();
       await page.reload();
       await started();
     },
 
-    now: () => page.evaluate(() => Date.now()),
+    now: () => page.evaluate(() => globalThis.oximeterTime?.wall() ?? Date.now()),
     demo: (action, value) =>
       page.evaluate(([name, argument]) => globalThis.oximeterDemo[name](argument), [action, value]),
 
     async wait(ms) {
       if (realTime) return page.waitForTimeout(ms);
-      await page.clock.runFor(ms);
+      await page.evaluate((step) => globalThis.oximeterTime.advance(step), ms);
+      await page.clock.fastForward(ms);
     },
 
     press: (name) => tap(byRole('button', name)),
@@ -77,7 +112,7 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
 
     sees: (text) => expect(byText(text).last()).toBeVisible(),
     doesNotSee: (text) => expect(byText(text)).toHaveCount(0),
-    notifies: (text) => expect(byText(text).last()).toBeVisible(),
+    notifies,
     offers: (name) => expect(byRole('button', name)).toBeVisible(),
     offersSwitch: (name, checked) => expect(byRole('switch', name)).toBeChecked({ checked }),
     // A level line has no height, so it is what holds it that must be visible.

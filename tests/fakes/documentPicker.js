@@ -4,6 +4,7 @@ import path from 'node:path';
 import { Platform } from 'react-native';
 import { appFolder, fileSystem, providedUriOf, uriOf } from './fileSystem';
 import { life } from './life';
+import { presenter } from './presenter';
 
 const MIME_TYPES = { '.csv': 'text/csv', '.txt': 'text/plain', '.mp4': 'video/mp4' };
 
@@ -19,6 +20,7 @@ function assetOf(file) {
 
 export const getDocumentAsync = ({ multiple = false } = {}) =>
   life.answer('pick', () => {
+    if (!presenter.isFree()) return new Promise(() => {});
     const files = [fileSystem.picks ?? []].flat().slice(0, multiple ? Infinity : 1);
     return files.length === 0 ? { canceled: true, assets: null } : { canceled: false, assets: files.map(assetOf) };
   });
