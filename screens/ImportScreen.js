@@ -13,7 +13,7 @@ import { useQuery } from './hooks/useQuery';
 import DateQuestion from './importing/DateQuestion';
 import ImportOutcome from './importing/ImportOutcome';
 import ImportPreview from './importing/ImportPreview';
-import LastImport from './importing/LastImport';
+import LastImport from './importing/LastImportButtons';
 
 const WORK = { reading: 'Reading the files', adding: 'Importing', undoing: 'Undoing the import' };
 

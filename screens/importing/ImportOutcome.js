@@ -5,8 +5,8 @@ import Notice from '../../components/Notice';
 import StepTitle from '../../components/StepTitle';
 import { isolate } from '../../rules/text/textDirection';
 import { plural } from '../../rules/text/wording';
-import FileProblems from './FileProblems';
-import LastImport from './LastImport';
+import FileProblems from './ImportCard';
+import LastImport from './LastImportButtons';
 
 export default function ImportOutcome({ outcome, last, name, problem, onDone }) {
   const { added, planned, problems } = outcome;

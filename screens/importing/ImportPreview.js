@@ -8,7 +8,7 @@ import Text, { Hint } from '../../components/Text';
 import { isolate } from '../../rules/text/textDirection';
 import { formatDateAndTime, formatDuration } from '../../rules/text/time';
 import { plural } from '../../rules/text/wording';
-import FileProblems from './FileProblems';
+import FileProblems from './ImportCard';
 import { describeDates, leftOutLines, ungradedLine } from './importWords';
 import ShortList from './ShortList';
 
