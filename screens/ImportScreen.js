@@ -11,9 +11,10 @@ import { findProfile } from '../state/profiles/profiles';
 import { useSelect } from '../state/storesContext';
 import { useQuery } from './hooks/useQuery';
 import DateQuestion from './importing/DateQuestion';
+import ImportCard from './importing/ImportCard';
 import ImportOutcome from './importing/ImportOutcome';
 import ImportPreview from './importing/ImportPreview';
-import LastImport from './importing/LastImportButtons';
+import LastImportButtons from './importing/LastImportButtons';
 
 const WORK = { reading: 'Reading the files', adding: 'Importing', undoing: 'Undoing the import' };
 
@@ -36,26 +37,24 @@ export default function ImportScreen({ navigation }) {
   const isAtStart = step === 'idle' || step === 'picking';
   const offersUndo = isAtStart || step === 'done';
   const { data: last = [], error } = useQuery(`${id} ${offersUndo}`, async () => (offersUndo ? readLast(id) : []));
-  const problem = importing.problem ?? error;
+  const shown = { ...importing, name, last, problem: importing.problem ?? error };
   useEffect(show, [show]);
   return (
     <Page>
-      {isAtStart && <Start {...importing} problem={problem} />}
+      {isAtStart && <Start {...shown} />}
       {isAtStart && last.length > 0 && (
-        <Card title={`Last import: ${plural(last.length, 'session')}`}>
-          <LastImport sessions={last} />
-        </Card>
+        <ImportCard title={`Last import: ${plural(last.length, 'session')}`} sessions={last}>
+          <LastImportButtons sessions={last} />
+        </ImportCard>
       )}
       {step in WORK && (
         <Card>
           <Progress label={WORK[step]} percent={percent} onCancel={cancel} />
         </Card>
       )}
-      {step === 'asking' && <DateQuestion {...importing} />}
-      {step === 'preview' && <ImportPreview {...importing} name={name} />}
-      {step === 'done' && (
-        <ImportOutcome {...importing} name={name} last={last} problem={problem} onDone={navigation.goBack} />
-      )}
+      {step === 'asking' && <DateQuestion {...shown} />}
+      {step === 'preview' && <ImportPreview {...shown} />}
+      {step === 'done' && <ImportOutcome {...shown} onDone={navigation.goBack} />}
     </Page>
   );
 }

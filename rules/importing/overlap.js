@@ -33,8 +33,8 @@ function partOf(session, from, to) {
 }
 
 /**
- * Gives a function from a session to its parts that are worth adding, in time that is spanned neither by the `stored`
- * sessions, each `{ startedAt, seconds }`, nor by a part that it gave before.
+ * Gives a function from a session to its `parts` that are worth adding, in time that is spanned neither by the `stored`
+ * sessions, each `{ startedAt, seconds }`, nor by a part that it gave before. It also counts what is `leftOut`.
  */
 export function createOverlapFilter(stored) {
   const byDay = groupBy(stored, dayOf);
@@ -52,8 +52,11 @@ export function createOverlapFilter(stored) {
     if (from < session.seconds) free.push(partOf(session, from, session.seconds));
 
     const shortest = Math.min(SHORTEST_REMAINDER_SECONDS, session.seconds - SEAM_SECONDS);
-    const parts = free.filter((part) => part.seconds >= shortest && hasEnoughSamples(part));
+    const remainders = free.filter(hasEnoughSamples);
+    const parts = remainders.filter(({ seconds }) => seconds >= shortest);
     for (const { track, ...span } of parts) byDay.set(dayOf(span), [...(byDay.get(dayOf(span)) ?? []), span]);
-    return parts;
+    if (remainders.length === 0) return { parts, leftOut: { coveredSessions: 1 } };
+    const cutSessions = remainders[0].seconds < session.seconds ? 1 : 0;
+    return { parts, leftOut: { cutSessions, shortRemainders: remainders.length - parts.length } };
   };
 }

@@ -1,43 +1,30 @@
 import Button, { ButtonRow } from '../../components/Button';
-import Card from '../../components/Card';
-import { FieldError } from '../../components/Field';
-import Notice from '../../components/Notice';
-import Row from '../../components/Row';
-import StepTitle from '../../components/StepTitle';
-import Text, { Hint } from '../../components/Text';
+import { Fact } from '../../components/Row';
+import { Hint } from '../../components/Text';
 import { isolate } from '../../rules/text/textDirection';
 import { formatDateAndTime, formatDuration } from '../../rules/text/time';
 import { plural } from '../../rules/text/wording';
-import FileProblems from './ImportCard';
-import { describeDates, leftOutLines, ungradedLine } from './importWords';
+import ImportCard from './ImportCard';
+import { describeLeftOut, describeUngraded } from './importWords';
 import ShortList from './ShortList';
 
 export default function ImportPreview({ preview, name, problem, confirm, cancel }) {
-  const { sessions, leftOut, ungraded, problems } = preview;
+  const { sessions, leftOut, ungraded } = preview;
   const hasNew = sessions.length > 0;
   const to = `to ${isolate(name)}`;
   const title = hasNew ? `Add ${plural(sessions.length, 'session')} ${to}?` : `Nothing to add ${to}`;
-  const lines = leftOutLines(leftOut);
   return (
     <>
-      <Card>
-        <StepTitle title={title} />
-        {hasNew && <Text>{describeDates(sessions)}</Text>}
-        {lines.length > 0 && <Notice text={['Left out:', ...lines].join('\n')} />}
-        {ungraded.length > 0 && <Hint>{ungraded.map(ungradedLine).join(' ')}</Hint>}
-        <FieldError message={problem} />
+      <ImportCard {...preview} title={title} notice={describeLeftOut(leftOut)} problem={problem}>
+        {ungraded.length > 0 && <Hint>{describeUngraded(ungraded)}</Hint>}
         <ButtonRow>
           <Button kind="quiet" title={hasNew ? 'Cancel' : 'Close'} onPress={cancel} />
           {hasNew && <Button title="Import" onPress={confirm} />}
         </ButtonRow>
-      </Card>
-      <FileProblems problems={problems} />
+      </ImportCard>
       <ShortList title="Sessions" items={sessions}>
-        {({ startedAt, utcOffset, seconds }, place) => (
-          <Row key={place} spread accessible>
-            <Text>{formatDateAndTime(startedAt, utcOffset)}</Text>
-            <Text tone="label">{formatDuration(seconds)}</Text>
-          </Row>
+        {({ startedAt, utcOffset, seconds }) => (
+          <Fact key={startedAt} label={formatDateAndTime(startedAt, utcOffset)} value={formatDuration(seconds)} />
         )}
       </ShortList>
     </>

@@ -6,29 +6,33 @@ import { useActions, useCommands } from '../../state/storesContext';
 import { useDeleteDamagedFiles } from '../backup/useDeleteDamagedFiles';
 import { useAttempt } from '../hooks/useAttempt';
 
-/** Asks, deletes, and resolves to whether the session is gone. */
-export function useDeleteSession() {
+/** Asks about `sessions`, and then calls `remove({ fromHealthStore })`. Both resolve to whether they are gone. */
+export function useAskToDelete() {
   const confirm = useConfirm();
-  const attempt = useAttempt();
-  const { deleteSession } = useCommands();
   const { storeName } = useActions('healthSync');
   const askAboutDamagedFiles = useDeleteDamagedFiles();
   return useCallback(
-    async (session) => {
-      const answer = await confirm({
-        title: 'Delete this session?',
-        text: `The session of ${formatDateAndTime(session.startedAt, session.utcOffset)} will be gone for good.`,
-        option: mayBeInStore(session) && {
-          label: `Remove from ${storeName} too`,
-          hint: 'Otherwise anything already sent stays there.',
-        },
-        yes: 'Delete',
-      });
-      const remove = () => deleteSession(session.id, { fromHealthStore: answer.ticked });
-      const isGone = answer && (await attempt('Could not delete', remove));
-      if (isGone) askAboutDamagedFiles('session');
+    async (sessions, { what, ...question }, remove) => {
+      const option = { label: `Remove from ${storeName} too`, hint: 'Otherwise anything already sent stays there.' };
+      const answer = await confirm({ ...question, option: sessions.some(mayBeInStore) && option, yes: 'Delete' });
+      const isGone = answer && (await remove({ fromHealthStore: answer.ticked }));
+      if (isGone) askAboutDamagedFiles(what);
       return isGone;
     },
-    [confirm, attempt, deleteSession, storeName, askAboutDamagedFiles],
+    [confirm, storeName, askAboutDamagedFiles],
+  );
+}
+
+export function useDeleteSession() {
+  const askToDelete = useAskToDelete();
+  const attempt = useAttempt();
+  const { deleteSession } = useCommands();
+  return useCallback(
+    (session) => {
+      const text = `The session of ${formatDateAndTime(session.startedAt, session.utcOffset)} will be gone for good.`;
+      const remove = (options) => attempt('Could not delete', () => deleteSession(session.id, options));
+      return askToDelete([session], { what: 'session', title: 'Delete this session?', text }, remove);
+    },
+    [askToDelete, attempt, deleteSession],
   );
 }

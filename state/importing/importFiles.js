@@ -11,9 +11,10 @@ import { dayOfDate } from '../../rules/trends/dateRanges';
 const BATCH = { seconds: 6 * 3600, leastPerSession: 1800 };
 
 /** A part has the kind of the whole. A workout that the app would guess stays a guess, and so keeps its pulse limits. */
-function kindOf(whole, isCut) {
+function kindOf(whole, part) {
   const named = whole.kind === 'recovery' ? 'workout' : CHOOSABLE_KINDS.find((kind) => kind === whole.kind);
-  const guessedKind = isCut || named === 'workout' ? guessKind(whole, summarise(whole.track)) : null;
+  const needsGuess = named === 'workout' || part.seconds < whole.seconds;
+  const guessedKind = needsGuess ? guessKind(whole, summarise(whole.track)) : null;
   return { guessedKind, chosenKind: named === guessedKind ? null : named };
 }
 
@@ -53,8 +54,7 @@ export function createImportFiles(picked, { database, clock, newId, profileId, a
       if (causes.has(file)) continue;
       onFile?.(content);
       for (const session of content.sessions.sort((a, b) => b.seconds - a.seconds)) {
-        const parts = newPartsOf(session);
-        await onSession({ ...content, session, parts, isCut: parts[0]?.seconds < session.seconds });
+        await onSession({ ...content, session, ...newPartsOf(session) });
         await between(1);
       }
     }
@@ -65,14 +65,13 @@ export function createImportFiles(picked, { database, clock, newId, profileId, a
     /** The `sessions` that would be added, what is `leftOut`, the parameters that are `ungraded`, and the `problems`. */
     async preview(job) {
       const [sessions, leftOut, ungraded] = [[], {}, new Set()];
-      const count = ([what, more = 1]) => (leftOut[what] = (leftOut[what] ?? 0) + more);
+      const count = (more) => Object.keys(more).forEach((what) => (leftOut[what] = (leftOut[what] ?? 0) + more[what]));
       const problems = await goThrough(job, [], {
-        onFile: (content) => Object.entries(content.leftOut).forEach(count),
-        onSession({ parts, isCut, ungraded: parameters }) {
-          if (parts.length === 0) return count(['coveredSessions']);
-          if (isCut) count(['cutSessions']);
-          sessions.push(...parts.map(({ track, ...span }) => span));
-          parameters.forEach((parameter) => ungraded.add(parameter));
+        onFile: (content) => count(content.leftOut),
+        onSession(found) {
+          count(found.leftOut);
+          sessions.push(...found.parts.map(({ track, ...span }) => span));
+          if (found.parts.length > 0) found.ungraded.forEach((parameter) => ungraded.add(parameter));
         },
       });
       sessions.sort((a, b) => b.startedAt - a.startedAt);
@@ -88,9 +87,9 @@ export function createImportFiles(picked, { database, clock, newId, profileId, a
         [batch, seconds] = [[], 0];
       }
       outcome.problems = await goThrough(job, outcome.problems, {
-        async onSession({ session, parts, isCut, source }) {
+        async onSession({ session, parts, source }) {
           for (const part of parts) {
-            batch.push({ ...part, ...kindOf(session, isCut), id: newId(), source });
+            batch.push({ ...part, ...kindOf(session, part), id: newId(), source });
             seconds += Math.max(part.seconds, BATCH.leastPerSession);
           }
           if (seconds >= BATCH.seconds) await store();

@@ -24,7 +24,7 @@ test('the Demo panel’s sample file is imported, undone, and imported once', as
   await app.press('Import readings');
   await app.sees('Last import: 2 sessions');
   await app.press('Undo');
-  await app.sees(/2 sessions of .* will be deleted/);
+  await app.sees(/^This deletes 2 sessions, dated /);
   await app.press('Delete');
   await app.notifies('Import undone');
   await app.doesNotSee(/Last import/);

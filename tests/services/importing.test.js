@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { toReading } from '../../rules/samples/readings';
 import { trackOf } from '../../rules/samples/track';
 import { samplesCsv } from '../../rules/sharing/samplesCsv';
+import { undoWarning } from '../../screens/importing/importWords';
 import { generateExport } from '../../services/sensor/standInExport';
 import { disk } from '../fakes/disk';
 import { fileSystem } from '../fakes/fileSystem';
@@ -178,9 +179,13 @@ test('a night in overlapping files arrives once, but for remainders of under 5 m
   }
 });
 
-test('the rest of a night is a Night, and the preview says that a part is here', async () => {
+test('the rest of a night is a Night, and the preview counts what is left out of it', async () => {
   const night = (rows) => reading(14, 'masimo', { start: '2026-03-14T23:30:00Z', rows, step: 5 });
   await importFrom(phone, [night(400)]);
+  const tooShort = await pickToImport(phone, [night(459)]);
+  expect(tooShort.preview).toMatchObject({ sessions: [], leftOut: { cutSessions: 1, shortRemainders: 1 } });
+  tooShort.cancel();
+
   const { preview, confirm } = await pickToImport(phone, [night(460)]);
   expect(preview).toMatchObject({ sessions: [{ seconds: 300 }], leftOut: { cutSessions: 1 } });
   await phone.until(confirm());
@@ -230,6 +235,14 @@ describe('Undo', () => {
     expect(days()).toEqual([13, 31, 6]);
     await undo(ada);
     expect(days()).toEqual([13, 6]);
+  });
+
+  test('asks with the count and dates, and says how many have since got a note or tag', async () => {
+    await importFrom(phone, [reading(14), reading(15)]);
+    const warning = async () => undoWarning(await importing().readLast(phone.profileId));
+    expect(await warning()).toMatch(/^This deletes 2 sessions, dated Mar 14.*15, 2026\.$/);
+    await phone.until(phone.stores.tags.attach(stored('id')[0].id, 'Stress'));
+    expect(await warning()).toContain('a note or tag to 1 of them');
   });
 
   test('leaves a session that has been moved, even back, or while it asks', async () => {

@@ -368,7 +368,7 @@ describe('overlaps', () => {
   function partsOf([from, to], stored, { isValid = () => true, ...facts } = {}) {
     const sampleOf = (_, second) => ({ second, ...toReading({ spo2: 96, signalOk: isValid(from + second) }) });
     const track = trackOf(Array.from({ length: to - from }, sampleOf));
-    return createOverlapFilter(stored.map(span))({ ...span([from, to]), utcOffset: 60, track, ...facts });
+    return createOverlapFilter(stored.map(span))({ ...span([from, to]), utcOffset: 60, track, ...facts }).parts;
   }
   const endsOf = ({ startedAt, seconds }) => [0, seconds].map((second) => (startedAt - ZERO) / 1000 + second);
 
