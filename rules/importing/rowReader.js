@@ -4,8 +4,8 @@ import { createStampReader, whyNoStamp } from './stamps';
 import { createValueReader } from './values';
 
 // The order of a file's day and month is known only at its end, so its rows are first gathered in *runs*. A run's rows
-// follow one another from row `number`, and share a `date`, an `offset`, a `session` and its `kind`. It has their
-// `clocks`, and their values lie in its `track`, `from` that index on.
+// follow one another, and share a `date`, an `offset`, a `session` and its `kind`. It has the first one's `number` and
+// `elapsed` seconds, and the `clocks` of all. Their values lie in its `track`, `from` that index on.
 
 // A total, or a row that was cut short, can end a file. Anywhere else, a row that cannot be read makes the whole file
 // doubtful.
@@ -69,7 +69,7 @@ export function createRowReader(layout, zoneOffsetAt) {
     const isSameDate = run?.date.dmy === stamp.date.dmy && run.date.mdy === stamp.date.mdy;
     if (!isSameDate || run.offset !== offset || run.session !== session) {
       const kind = tidy(cellAt(row, places.kind));
-      run = { date: stamp.date, offset, session, kind, number, from: taken.length, clocks: [] };
+      run = { date: stamp.date, offset, session, kind, number, elapsed: lastElapsed, from: taken.length, clocks: [] };
       runs.push(run);
     }
     run.clocks.push(stamp.clock);

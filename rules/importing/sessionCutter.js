@@ -22,11 +22,10 @@ const isValidRow = ({ run, index }) => isValidAt(run.track, index);
 const isFlaggedRow = ({ run, index }) => !sampleAt(run.track, index).signalOk;
 
 /** The row that stands for each of a session's seconds, with none in a gap. No row reaches past `until`. */
-function rowsBySecond(rows, until, longestStep) {
+function rowsBySecond(rows, start, until, longestStep) {
   const usual = longestStep > 1 ? stepOf(rows) : 1;
   refuseIf(rows.length >= ROWS_FOR_STEP && whyTooSlow(usual));
   let step = usual >= 1 && usual <= longestStep ? usual : 1;
-  const start = rows[0].at;
   const bySecond = [];
   rows.forEach((row, i) => {
     const distance = (rows[i + 1]?.at ?? until) - row.at;
@@ -47,14 +46,17 @@ function trackOfRows(bySecond, { places }) {
 }
 
 /** The file's own offsets win. UTC is no local time, so a column that is named for it is shown by the phone's zone. */
-function timesOf(rows, seconds, { isUtc }, zoneOffsetAt) {
+function timesOf(rows, { startedAt, seconds }, { isUtc }, zoneOffsetAt) {
   const offsetOf = ({ run }) => (isUtc ? null : run.offset);
-  const startedAt = rows[0].at * 1000;
   const span = { startedAt, seconds, utcOffset: offsetOf(rows[0]) ?? zoneOffsetAt(startedAt) };
   const changed = rows.find((row) => (offsetOf(row) ?? span.utcOffset) !== span.utcOffset);
-  const inFile = changed?.at < rows[0].at + seconds && { at: changed.at * 1000, offset: changed.run.offset };
+  const inFile = changed?.at < startedAt / 1000 + seconds && { at: changed.at * 1000, offset: changed.run.offset };
   return { ...span, clockChange: inFile || findClockChange(span, zoneOffsetAt) };
 }
+
+/** A recording can begin with a gap. One too long to have been waited for means that rows were cut from the file. */
+const gapBefore = ({ run, index }) =>
+  index === run.from && run.elapsed > 0 && run.elapsed < breakSecondsAfter(0) ? Math.floor(run.elapsed) : 0;
 
 /**
  * Cuts the rows that it is given into sessions, as `{ startedAt, seconds, utcOffset, clockChange, kind, track }`. Our own
@@ -76,11 +78,13 @@ export function createSessionCutter(layout, zoneOffsetAt) {
   }
 
   function close(nextAt) {
-    const until = Math.min(nextAt > rows.at(-1).at ? nextAt : Infinity, rows[0].at + LAST_SECOND.spot + 1);
-    const bySecond = rowsBySecond(rows, until, longestStep);
+    const start = rows[0].at - (isOwn ? gapBefore(rows[0]) : 0);
+    const until = Math.min(nextAt > rows.at(-1).at ? nextAt : Infinity, start + LAST_SECOND.spot + 1);
+    const bySecond = rowsBySecond(rows, start, until, longestStep);
     if (!isOwn) bySecond.length = bySecond.findLastIndex((row) => row && isValidRow(row)) + 1;
     const track = trackOfRows(bySecond, layout);
-    sessions.push({ ...timesOf(rows, track.seconds, layout, zoneOffsetAt), kind: rows[0].run.kind, track });
+    const times = timesOf(rows, { startedAt: start * 1000, seconds: track.seconds }, layout, zoneOffsetAt);
+    sessions.push({ ...times, kind: rows[0].run.kind, track });
     rows = [];
   }
 

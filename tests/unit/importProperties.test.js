@@ -30,8 +30,8 @@ function randomReading(random) {
 function randomSession(random, place) {
   const usualGap = random.pick([1, 1, 2, 7]);
   let second = -1;
-  const samples = times(random.int(30, 90), () => {
-    second += random.chance(0.03) ? random.int(2, 4000) : usualGap;
+  const samples = times(random.int(30, 90), (at) => {
+    second += at > 0 && random.chance(0.03) ? random.int(2, 4000) : usualGap;
     return { second, ...randomReading(random) };
   });
   const startedAt = Date.UTC(2026, random.int(0, 11), 1 + place * 5, random.pick([11, 23]), 59, random.int(0, 59));
@@ -61,7 +61,7 @@ test.each([false, true])('our own CSV comes back as it went, with decimalComma %
     const withSession = sessions.length > 1;
     const read = await readCsv(ownCsv(sessions, { withSession, decimalComma }), { zoneOffsetAt: () => -300 });
 
-    const told = (one) => [one.kind, timed(one, one.samples)];
+    const told = (one) => [one.kind, one.startedAt, timed(one, one.samples)];
     expect(read.sessions.map(told)).toEqual(sessions.map(told));
   }
 });
@@ -120,9 +120,10 @@ test('a mangled file is refused with a message, or gives sound sessions', async 
     });
     seen[result ? 'read' : 'refused'] += 1;
     for (const { samples, startedAt, seconds, utcOffset } of result?.sessions ?? []) {
-      const isWhole = samples[0].second === 0 && samples.at(-1).second === seconds - 1;
+      const isOwn = result.source === THIS_APP;
+      const isWhole = (isOwn || samples[0].second === 0) && samples.at(-1).second === seconds - 1;
       const isTimed = Number.isInteger(startedAt) && Math.abs(utcOffset) <= 14 * 60;
-      const hasValidEnds = result.source === THIS_APP || [samples[0], samples.at(-1)].every(isValidSample);
+      const hasValidEnds = isOwn || [samples[0], samples.at(-1)].every(isValidSample);
       expect([seed, isWhole, isTimed, hasValidEnds, samples.every(isSound)]).toEqual([seed, true, true, true, true]);
     }
   }

@@ -355,9 +355,9 @@ describe('sessions', () => {
     expect((await readCsv(text)).sessions.map(({ samples }) => samples.length)).toEqual([199]);
   });
 
-  test('our own file is cut by no gap, but where its elapsed time starts again', async () => {
+  test('our own file keeps its gaps, at the start too, and is cut where its elapsed time starts again', async () => {
     const own = (time, elapsed) => rowsOf(sixRows(OWN, `2026-01-15T${time}:##Z,${elapsed}##,96,61,,,,,,true`));
-    expect(await lengths([OWN, own('07:00', ''), own('09:00', 72), own('09:01', '')].join('\n'))).toEqual([7206, 6]);
+    expect(await lengths([OWN, own('07:00', ''), own('09:00', 72), own('09:01', '')].join('\n'))).toEqual([7216, 16]);
   });
 });
 
