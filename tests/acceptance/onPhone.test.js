@@ -1,5 +1,6 @@
 // What only the phone's build has: the real adapters behind the screens, and failures of the disk.
 import fs from 'node:fs';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 import { bluetooth } from '../fakes/blePlx';
 import { fileSystem } from '../fakes/fileSystem';
@@ -214,6 +215,7 @@ test('Share warns of a CSV that has more rows, with its header, than a spreadshe
   for (const rows of [1_048_575, 1_048_576]) {
     disk.open('demo.db').exec(`UPDATE sessions SET sample_count = ${rows}`).close();
     await app.press('Share this range');
+    expect(screen.getByLabelText('The report').props.source.html).toMatch('Oximeter report');
     await app.choose('CSV');
     await app.choose('Each sample');
     (rows === 1_048_576 ? app.sees : app.doesNotSee)(/^A spreadsheet holds 1048576 rows/);
