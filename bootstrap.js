@@ -19,7 +19,8 @@ import { createStores } from './state/createStores';
 /** Picks real or stand-in services, and wires them to the stores. `opening` is for an upgrade or a repair of the database. */
 export async function startApp(appConfig, opening) {
   const demo = appConfig.demo || !hardware;
-  const clock = createClock();
+  // A browser test brings a time of its own.
+  const clock = createClock(demo ? globalThis.oximeterTime : undefined);
   follow24HourSwitch();
   // Demo data has a file of its own, so a real build installed over a demo one never syncs or shows it.
   const database = await openDatabase(demo ? 'demo.db' : 'oximeter.db', { clock, ...opening });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { pauseTaps } from '../../components/useTapGuard';
 import { SPACE } from '../../theme/spacing';
 
 // For what may appear under a chart once it is in view.
@@ -23,7 +24,9 @@ function createPlaces() {
     reveal: (name) =>
       views[name]?.measureLayout(page.getInnerViewRef(), (x, top, width, height) => {
         const y = Math.min(top - SPACE.tight, Math.max(sight.top, top + height + ROOM_BELOW - sight.height));
-        if (y !== sight.top) page.scrollTo({ y, animated: false });
+        if (y === sight.top) return;
+        pauseTaps();
+        page.scrollTo({ y, animated: false });
       }),
   };
 }

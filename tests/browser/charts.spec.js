@@ -1,4 +1,3 @@
-import { DOUBLE_TAP } from '../../components/doubleTap';
 import { generateNight } from '../../services/sensor/standInNight';
 import { getLive, onboard } from '../acceptance/flows';
 import { openStored, samplesOf } from '../acceptance/nights';
@@ -23,7 +22,7 @@ async function openNight(app, samples) {
   await openStored(app, { samples });
   await app.has('chart-pvi', 1);
   await app.page.getByTestId('session-charts').evaluate((card) => card.scrollIntoView());
-  await app.page.waitForTimeout(DOUBLE_TAP.ms);
+  await app.pause();
   await expect(app.page.getByTestId('chart-spo2')).toBeInViewport({ ratio: 1 });
 }
 
@@ -93,44 +92,30 @@ test.describe('by touch', () => {
   test('a tapped stretch brings its chart into view', async ({ app, page }) => {
     await openNight(app, samples);
     await page.getByRole('button', { name: 'Delete' }).scrollIntoViewIfNeeded();
-    await page.waitForTimeout(DOUBLE_TAP.ms);
+    await app.pause();
     await page.getByTestId('stretch').tap();
     await expect(page.getByTestId('chart-spo2')).toBeInViewport({ ratio: 1 });
     await expect(page.getByTestId('stretch-stepper')).toBeInViewport({ ratio: 1 });
   });
 
-  test.describe('in real time', () => {
-    // The taps carry their own times, so a slow machine does not part them.
-    test.use({ realTime: true });
-
-    test('the second tap of a double tap on a stretch does not land on the chart that scrolls in', async ({
-      app,
-      page,
-    }) => {
-      await openNight(app, samples);
-      await page.getByTestId('stretch').evaluate((row) => row.scrollIntoView());
-      await page.waitForTimeout(DOUBLE_TAP.ms);
-      const browser = await page.context().newCDPSession(page);
-      const [begun, y] = [Date.now(), await middleOf(page, 'stretch')];
-      async function tap(ms) {
-        const timestamp = (begun + ms) / 1000;
-        await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 110, y }], timestamp });
-        await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
-        await page.waitForTimeout(300);
-      }
-      await tap(0);
-      await app.has('stretch-stepper', 1);
-      await page.getByTestId('chart-spo2').evaluate((chart, at) => {
-        const { top, height } = chart.getBoundingClientRect();
-        chart.closest('[tabindex="0"]:not([role])').scrollBy(0, top + height / 2 - at);
-      }, y);
-      const at = await page.evaluate((at) => document.elementFromPoint(110, at).closest('[role=slider]')?.ariaLabel, y);
-      expect(at).toMatch(/^Chart of/);
-      await tap(200);
+  test('the second tap of a double tap on a stretch does not land on the chart that scrolls in', async ({
+    app,
+    page,
+  }) => {
+    await openNight(app, samples);
+    await page.getByRole('button', { name: 'Delete' }).scrollIntoViewIfNeeded();
+    const tapChart = async () => page.touchscreen.tap(110, await middleOf(page, 'chart-spo2'));
+    await app.quickly(async (after) => {
+      await page.getByTestId('stretch').tap();
+      await expect(page.getByTestId('chart-spo2')).toBeInViewport({ ratio: 1 });
+      await after(200);
+      await tapChart();
+      await after(150);
       await app.shows('readout-spo2', /80%/);
-      await tap(1000);
-      await app.shows('readout-spo2', /97%/);
+      await after(1);
+      await tapChart();
     });
+    await app.shows('readout-spo2', /97%/);
   });
 
   test('a drag in the trim moves its end', async ({ app, page }) => {

@@ -50,7 +50,7 @@ test('a held stepper repeats, and stops short of the other limit', async ({ app,
 
 test('a double click on Start records', async ({ app, page }) => {
   await getLive(app);
-  await page.getByRole('button', { name: 'Start Recording' }).dblclick();
+  await app.quickly(() => page.getByRole('button', { name: 'Start Recording' }).dblclick());
   await app.offers('Stop Recording');
 });
 

@@ -4,9 +4,11 @@ import path from 'node:path';
 import { Platform } from 'react-native';
 import { fileSystem, pathOf } from './fileSystem';
 import { life } from './life';
+import { presenter } from './presenter';
 
 const open = ({ url, saveToFiles, failOnCancel = true }) =>
   life.answer('share', () => {
+    if (!presenter.isFree()) return new Promise(() => {});
     if (saveToFiles) {
       if (!fileSystem.picks) throw Object.assign(new Error('CANCELLED'), { code: 'CANCELLED' });
       fs.copyFileSync(pathOf(url), path.join(fileSystem.picks, path.basename(pathOf(url))));
