@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Button, { IconButton } from '../components/Button';
-import Card, { Divider } from '../components/Card';
+import Card from '../components/Card';
 import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import Row, { Fact, Fill } from '../components/Row';
 import Text from '../components/Text';
 import { describeCaveats } from '../rules/sessions/sessionWords';
-import { useStores } from '../state/storesContext';
+import { useSessionCharts } from './charts/useSessionCharts';
 import SyncStatus from './health/SyncStatus';
-import { useLatest } from './hooks/useLatest';
-import { useQuery } from './hooks/useQuery';
 import TestHeadline from './recovery/TestHeadline';
 import Headline from './session/Headline';
 import SessionBody from './session/SessionBody';
@@ -20,7 +18,7 @@ import { useDeleteSession } from './session/useDeleteSession';
 import { usePlaces } from './session/usePlaces';
 import { useUsual } from './usual/useUsual';
 
-function Detail({ session, places }) {
+function Detail({ session, charts, places }) {
   const navigation = useNavigation();
   const deleteSession = useDeleteSession();
   const comparison = useUsual(session);
@@ -35,7 +33,6 @@ function Detail({ session, places }) {
     <>
       <Card style={styles.top}>
         <SessionStepper session={session} onOpen={(id) => navigation.setParams({ id })} />
-        <Divider />
         <Row>
           <Fill>
             <SessionChips session={session} />
@@ -53,7 +50,7 @@ function Detail({ session, places }) {
           </Text>
         )}
       </Card>
-      <SessionBody key={session.id} session={session} usual={comparison.usual} places={places}>
+      <SessionBody key={session.id} session={session} charts={charts} usual={comparison.usual} places={places}>
         <Card testID="session-facts">
           <Fact label="Samples" value={String(session.sampleCount)} />
           <SyncStatus session={session} />
@@ -66,23 +63,21 @@ function Detail({ session, places }) {
 
 export default function SessionDetailScreen({ route }) {
   const { id } = route.params;
-  const { readSession } = useStores().sessions;
   const places = usePlaces();
-  const query = useQuery(id, () => readSession(id));
+  const { session, charts, error, retry } = useSessionCharts(id);
   // A session stays until its neighbour is read, so that the arrows stay under the finger. A later read of it that fails
   // must not take a half-typed note off the screen.
-  const session = useLatest(query.data);
-  const isShown = session !== null && (session.id === id || !query.error);
+  const isShown = session && (session.id === id || !error);
 
   return (
     <Page {...places.pageProps}>
-      {(query.error || !isShown) && <Pending what="this session" {...query} />}
-      {isShown && <Detail session={session} places={places} />}
+      {(error || !isShown) && <Pending what="this session" error={error} retry={retry} />}
+      {isShown && <Detail session={session} charts={charts} places={places} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { paddingTop: 8, gap: 6 },
+  top: { paddingTop: 6, paddingBottom: 10, gap: 2 },
   share: { marginRight: -10 },
 });

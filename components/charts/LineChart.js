@@ -16,11 +16,13 @@ export default function LineChart({ layout, shapesOf, children, ...props }) {
   );
 }
 
-/** What lies from the chart's pixel `left` to `right`. */
-export const Picture = memo(function Picture({ layout, shapesOf, left = 0, right = layout.width }) {
-  const [width, height] = [right - left, layout.height];
+/** What lies within these of the chart's pixels. On Android it is a bitmap, so it should be no larger than it must. */
+export const Picture = memo(function Picture({ layout, shapesOf, ...edges }) {
+  const { left = 0, top = 0, right = layout.width, bottom = layout.height } = edges;
+  const [width, height] = [right - left, bottom - top];
+  const viewBox = `${left} ${top} ${width} ${height}`;
   return (
-    <Svg width={width} height={height} viewBox={`${left} 0 ${width} ${height}`} style={[styles.picture, { left }]}>
+    <Svg width={width} height={height} viewBox={viewBox} style={[styles.picture, { left, top }]}>
       <ChartDrawing layout={layout} shapesOf={shapesOf} colors={useColors()} />
     </Svg>
   );
@@ -31,22 +33,11 @@ export function ChartCursor({ layout, x, value, tone = 'accent' }) {
   const colors = useColors();
   const { top, bottom } = layout.plot;
   const y = value == null ? null : layout.toY?.(value);
+  const line = { top, height: bottom - top, backgroundColor: colors.label, transform: [{ translateX: layout.toX(x) }] };
+  const dot = { backgroundColor: colors[tone], borderColor: colors.solidCard, transform: [{ translateY: y - top }] };
   return (
-    <View
-      testID="cursor"
-      style={[
-        styles.cursor,
-        { top, height: bottom - top, backgroundColor: colors.label, transform: [{ translateX: layout.toX(x) }] },
-      ]}
-    >
-      {y >= top && y <= bottom && (
-        <View
-          style={[
-            styles.dot,
-            { backgroundColor: colors[tone], borderColor: colors.solidCard, transform: [{ translateY: y - top }] },
-          ]}
-        />
-      )}
+    <View testID="cursor" style={[styles.cursor, line]}>
+      {y >= top && y <= bottom && <View style={[styles.dot, dot]} />}
     </View>
   );
 }

@@ -1,77 +1,64 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { dataShapes, timeShapes } from '../../rules/charts/shapes';
 import { movePicture } from '../../rules/charts/view';
 import { Picture } from './LineChart';
 
-// For the thickness of a line that runs along an edge of the plot.
-const BLEED = 3;
-// Text that is stretched by more than this is hidden until the chart is drawn again.
-const MAX_STRETCH = 0.2;
+// For a line, a dot or a gap's bar that lies on an edge of the plot.
+const BLEED = 4;
+// Times are never stretched. Past this change of scale they are hidden, until the chart is drawn again.
+const MAX_STRETCH = 0.03;
 
-/** A sheet that is seen through the window `clip`, and is moved to show the view that `live` holds. */
-function Sheet({ layout, drawn, reach, live, clip, hasText, testID, children }) {
-  const { left, right } = layout.plot;
-  const width = right - left;
-  const motion = useAnimatedStyle(() => {
-    const { scale, shift } = movePicture(drawn, reach, live.get(), width);
-    const isHidden = hasText && Math.abs(Math.log(scale)) > MAX_STRETCH;
-    return { opacity: isHidden ? 0 : 1, transform: [{ translateX: shift }, { scaleX: scale }] };
+/** A layer that is seen from `left` to `right`, and is moved to show the `live` view. It has the chart's own pixels. */
+function Layer({ layout, picture, motion: { live, jumps }, left, right, stretches, ...props }) {
+  const { plot, height } = layout;
+  const plotWidth = plot.right - plot.left;
+  const moved = useAnimatedStyle(() => {
+    // A picture can be on screen before the UI thread has heard of the jump that it was drawn for.
+    const wanted = jumps.get() < picture.jumps ? picture.drawn : live.get();
+    const { scale, shift } = movePicture(picture.drawn, picture.reach, wanted, plotWidth);
+    if (stretches) return { transform: [{ translateX: shift }, { scaleX: scale }] };
+    return { transform: [{ translateX: shift }], opacity: Math.abs(scale - 1) > MAX_STRETCH ? 0 : 1 };
   });
-  // It is as wide as the plot, so that it is scaled about the plot's middle. Within it, the chart's own pixels hold.
+  // Its width puts its middle, about which it is scaled, on the plot's.
+  const box = { left: -left, width: plot.left + plot.right, height };
   return (
-    <View style={[styles.window, clip]}>
-      <Animated.View
-        testID={testID}
-        style={[styles.sheet, { left: left - clip.left, top: -clip.top, width, height: layout.height }, motion]}
-      >
-        <View style={[styles.sheet, { left: -left }]}>{children}</View>
-      </Animated.View>
+    <View style={[styles.window, { left, width: right - left, height }]}>
+      <Animated.View style={[styles.layer, box, moved]} {...props} />
     </View>
   );
 }
 
 /**
- * The lines and times of a chart that was laid out for the view `drawn` and its `reach`. They follow `live`, a shared
- * value that holds a view, by a transform alone: on a phone that needs no JavaScript. `over` lies on the lines and is
- * stretched with them, and `marks` moves with the times.
+ * The lines and times of a chart. Its `picture` was laid out for the view `drawn` and its `reach`, after so many
+ * `jumps`. They follow `motion` by a transform alone: on a phone that needs no JavaScript. `over` lies on the lines and
+ * is stretched with them, and the children move with the times.
  */
-function MovingPlot({ layout, drawn, reach, live, over, marks }) {
-  const { left, right, top, bottom } = layout.plot;
-  const plot = {
-    left: left - BLEED,
-    top: top - BLEED,
-    width: right - left + 2 * BLEED,
-    height: bottom - top + 2 * BLEED,
-  };
-  const all = { left: 0, top: 0, width: layout.width, height: layout.height };
-  const edges = {
-    left: Math.floor(layout.reach.left) - left,
-    right: Math.ceil(layout.reach.right) + layout.width - right,
-  };
-  const sheet = { layout, drawn, reach, live };
-  // New sheets for a new picture, since a style that is changed follows a frame late, and the picture would jump.
-  const key = `${drawn.from} ${drawn.to}`;
+export default function MovingPlot({ over, children, ...layer }) {
+  const { layout, picture } = layer;
+  const { plot, width } = layout;
+  const [from, to] = [Math.floor(layout.reach.left) - BLEED, Math.ceil(layout.reach.right) + BLEED];
+  const [left, right, bottom] = [plot.left - BLEED, plot.right + BLEED, plot.bottom + BLEED];
+  // New layers for a new picture, since a style that is changed follows a frame late, and the picture would jump.
+  const key = `${picture.drawn.from} ${picture.drawn.to}`;
   return (
     <>
-      <Sheet key={`lines ${key}`} testID="moving-lines" clip={plot} {...sheet}>
-        <Picture layout={layout} shapesOf={dataShapes} {...edges} />
+      <Layer key={`lines ${key}`} testID="moving-lines" left={left} right={right} stretches {...layer}>
+        <Picture layout={layout} shapesOf={dataShapes} left={from} right={to} bottom={bottom} />
         {over}
-      </Sheet>
-      <Sheet key={`times ${key}`} clip={all} hasText {...sheet}>
+      </Layer>
+      <Layer key={`times ${key}`} left={0} right={width} {...layer}>
         <View aria-hidden>
-          <Picture layout={layout} shapesOf={timeShapes} {...edges} />
+          <Picture layout={layout} shapesOf={timeShapes} left={from - left} right={to} top={bottom} />
         </View>
-        {marks}
-      </Sheet>
+        {children}
+      </Layer>
     </>
   );
 }
 
-export default memo(MovingPlot);
-
 const styles = StyleSheet.create({
-  window: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
-  sheet: { position: 'absolute', top: 0 },
+  window: { position: 'absolute', top: 0, overflow: 'hidden', pointerEvents: 'none' },
+  // A browser too then moves what it has painted, and does not paint it again.
+  layer: Platform.select({ web: { willChange: 'transform' }, default: {} }),
 });

@@ -6,7 +6,7 @@ import { dateInWords } from '../../rules/text/dateWords';
 import { plural } from '../../rules/text/wording';
 import { dateOfDay } from '../../rules/trends/dateRanges';
 import { formatMeasure } from '../../rules/trends/measures';
-import { TOUCH_ACTION, dragGesture, tapGesture } from './gestures';
+import { TOUCH_ACTION, sidewaysGesture, tapGesture } from './gestures';
 import LineChart, { ChartCursor } from './LineChart';
 import { steppingProps } from './stepping';
 import { useChartSize } from './useChartSize';
@@ -35,7 +35,9 @@ export default function TrendChart({ trend, measure, limit, band, selected, onSe
   const point = days.find(({ day }) => day === selected);
 
   const pick = (pixel) => onSelect(dayAt(pixel, days, layout));
-  const drag = dragGesture().onUpdate(({ x }) => pick(x));
+  const drag = sidewaysGesture()
+    .runOnJS(true)
+    .onUpdate(({ x }) => pick(x));
 
   /** A screen reader goes from one day with data to the next. */
   function onStep(direction) {

@@ -16,6 +16,3 @@ export const tapGesture = (onTap) =>
 /** One finger that moves sideways. One that moves up or down is left to the page. Its callbacks are worklets. */
 export const sidewaysGesture = () =>
   Gesture.Pan().maxPointers(1).activeOffsetX([-SIDEWAYS, SIDEWAYS]).failOffsetY([-UPRIGHT, UPRIGHT]);
-
-/** The same, with callbacks that run in JavaScript. */
-export const dragGesture = () => sidewaysGesture().runOnJS(true);

@@ -1,7 +1,7 @@
 import { PARAMETER } from '../parameters';
 import { columnWidthFor, columnsOf, gapsOf, runsOf } from './thinning';
 import { sessionTicks } from './ticks';
-import { isSameView, spanOf, wholeView } from './view';
+import { spanOf, wholeView } from './view';
 
 // What a chart shows, with no size yet: `{ first, last, lines, gaps, tickSets }`. Along x it runs from `first` to
 // `last`, in seconds or days. `lines` maps a tone to its runs, and a run is an unbroken list of columns (see
@@ -15,33 +15,24 @@ import { isSameView, spanOf, wholeView } from './view';
 // A night's SpO2 axis always covers this range, so that nights can be compared by eye.
 const NIGHT_SPO2 = { low: 85, high: 100 };
 
-// All of a session's charts show the same view, so its time labels are made once and shared.
-const ticksByView = new WeakMap();
-
-function sharedTicks(session, view, span, reach) {
-  const known = ticksByView.get(view);
-  if (known?.session === session && known.span === span && isSameView(known.reach, reach)) return known.tickSets;
-  const tickSets = sessionTicks(session, span, reach);
-  ticksByView.set(view, { session, span, reach, tickSets });
-  return tickSets;
-}
-
-/** One parameter of a session, over the seconds of `view`. One that `isWide`, for a page, has twice the detail. */
-export function sessionChart(session, track, key, view = wholeView(track), { reach = view, isWide } = {}) {
+/**
+ * One parameter of a session, over the seconds of `view`, and in front of an `earlier` track if there is one. A chart
+ * that `isWide`, for a page, has twice the detail.
+ */
+export function sessionChart(session, track, key, view = wholeView(track), { reach = view, earlier, isWide } = {}) {
   const span = spanOf(view) / (isWide ? 2 : 1);
   const width = columnWidthFor(span);
   // No column lies across an edge of the view, so what is shown depends on the view's own seconds alone.
   const parts = [{ from: reach.from, to: view.from }, view, { from: view.to, to: reach.to }];
-  const [low, good] = ['low', 'good'].map((grade) =>
-    parts.flatMap((part) => columnsOf(track, PARAMETER[key], grade, part, width)),
-  );
+  const columns = (source, grade) => parts.flatMap((part) => columnsOf(source, PARAMETER[key], grade, part, width));
+  const [low, good] = [columns(track, 'low'), columns(track, 'good')];
   return {
     first: view.from,
     last: view.to - 1,
     reach,
-    lines: { low: runsOf(low), good: runsOf(good) },
+    lines: { ...(earlier && { earlier: runsOf(columns(earlier, 'good')) }), low: runsOf(low), good: runsOf(good) },
     gaps: gapsOf([...low, ...good], reach),
-    tickSets: sharedTicks(session, view, span, reach),
+    tickSets: sessionTicks(session, span, reach),
     takesIn: session.kind === 'night' && key === 'spo2' ? NIGHT_SPO2 : null,
   };
 }

@@ -15,8 +15,11 @@ const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 const drawn = (shapes) => shapes.filter(({ d }) => d !== '');
 
-/** The value axis, with the limits and a band. It stays where it is while the chart is moved. */
-export function frameShapes({ plot, fontSize, usual, grid, axis, limitLines, yLabels }, colors) {
+const centred = (row, labels, y, fill) =>
+  labels.map(({ middle: x, label: text }, at) => ({ name: `${row}-${at}`, text, x, y, fill, textAnchor: 'middle' }));
+
+/** What stays where it is while a chart is moved: the value axis, the limits, the usual range and the spans' names. */
+export function frameShapes({ plot, fontSize, usual, grid, axis, limitLines, yLabels, spanLabels }, colors) {
   return drawn([
     { name: 'usual-range', d: usual, fill: colors.accent, fillOpacity: 0.15 },
     { name: 'grid', d: grid, stroke: colors.divider },
@@ -30,6 +33,7 @@ export function frameShapes({ plot, fontSize, usual, grid, axis, limitLines, yLa
       fill: side ? colors.alarm : colors.label,
       textAnchor: 'end',
     })),
+    ...centred('span', spanLabels, plot.top - fontSize * 0.5, colors.label),
   ]);
 }
 
@@ -58,22 +62,9 @@ export function dataShapes({ lines, timeGrid, gaps, spans, outside, hasBand, dot
   ]);
 }
 
-/** The times or dates under the plot, and the names of its spans above it. */
-export function timeShapes({ plot, fontSize, xLabels, spanLabels }, colors) {
-  const centred = (labels, row, y) =>
-    labels.map(({ middle, label }, place) => ({
-      name: `${row}-${place}`,
-      text: label,
-      x: middle,
-      y,
-      fill: colors.label,
-      textAnchor: 'middle',
-    }));
-  return drawn([
-    ...centred(xLabels, 'time', plot.bottom + fontSize * 1.6),
-    ...centred(spanLabels, 'span', plot.top - fontSize * 0.5),
-  ]);
-}
+/** The times or dates under the plot. */
+export const timeShapes = ({ plot, fontSize, xLabels }, colors) =>
+  centred('time', xLabels, plot.bottom + fontSize * 1.6, colors.label);
 
 export const chartShapes = (layout, colors) =>
   [frameShapes, dataShapes, timeShapes].flatMap((shapesOf) => shapesOf(layout, colors));

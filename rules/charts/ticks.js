@@ -53,16 +53,11 @@ function clockTicks(session, step, { from, to }) {
 const elapsedTicks = (session, step, { from, to }) =>
   multiples(step, from, to - 1).map((x) => ({ x, label: formatElapsed(x) }));
 
-function once(make) {
-  let made;
-  return () => (made ??= make());
-}
-
 /** A session's tick sets. The ticks are spaced to suit a chart of `span` seconds, and cover all of `reach`. */
 export function sessionTicks(session, span, reach) {
   const ticksOf = session.isLong ? clockTicks : elapsedTicks;
   const steps = TIME_STEPS.filter((step) => (span - 1) / step < MAX_TICKS);
-  return steps.map((step) => once(() => ticksOf(session, step, reach)));
+  return steps.map((step) => () => ticksOf(session, step, reach));
 }
 
 /** The tick sets for a range of days. Each has a tick on the last day. */

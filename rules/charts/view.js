@@ -14,6 +14,8 @@ export const holds = ({ from, to }, second) => second >= from && second < to;
 
 export const canZoomIn = (view) => spanOf(view) > NARROWEST;
 
+export const canZoom = (session) => session.type !== 'recovery' && canZoomIn(wholeView(session));
+
 /**
  * The view of `span` seconds that has `second` at `share` of its width, as far as the session allows. It follows a
  * finger, so its ends are not whole seconds.

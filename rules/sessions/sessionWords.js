@@ -1,22 +1,17 @@
 import { formatMoment } from '../charts/ticks';
-import { formatDate, formatDayAndMonth, formatDuration, formatTime, localDate, offsetAt } from '../text/time';
+import { formatDateRange, formatDuration, formatTime, offsetAt } from '../text/time';
 
 /** A session's `dates` and `times`, as the phone's clock read at each end, and the `duration` that passed. */
 export function describeWhen(session) {
   const [start, end] = [session.startedAt, session.endedAt].map((at) => [at, offsetAt(session, at)]);
-  const isOneDay = localDate(...start) === localDate(...end);
   const times = session.seconds <= 60 ? formatTime(...start) : `${formatTime(...start)} – ${formatTime(...end)}`;
-  return {
-    dates: isOneDay ? formatDate(...end) : `${formatDayAndMonth(...start)} – ${formatDate(...end)}`,
-    times,
-    duration: formatDuration(session.seconds),
-  };
+  return { dates: formatDateRange(start, end), times, duration: formatDuration(session.seconds) };
 }
 
 /** What a reader should know before trusting a session's figures. Empty if there is nothing. */
 export function describeCaveats({ isTrimmed, recordedSeconds, source, validCount, seconds }) {
   return [
-    isTrimmed && `Trimmed from ${formatDuration(recordedSeconds)}.`,
+    isTrimmed && `Trimmed by ${formatDuration(recordedSeconds - seconds)}.`,
     source && `Imported from ${source}.`,
     validCount < seconds && `Good signal for ${formatShare(validCount, seconds)} of the time.`,
   ]

@@ -1,21 +1,26 @@
 import { Fragment, memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import Card, { Divider } from '../../components/Card';
-import { TOUCH_ACTION } from '../../components/charts/gestures';
 import { FieldError } from '../../components/Field';
 import { Pending } from '../../components/Message';
 import { hasLowConfidence } from '../../rules/charts/thinning';
-import { canZoomIn, wholeView } from '../../rules/charts/view';
+import { canZoom } from '../../rules/charts/view';
 import { PARAMETERS } from '../../rules/parameters';
 import { describeDamage } from '../../rules/sessions/sessionWords';
 import { SPACE } from '../../theme/spacing';
-import { useAfterPaint } from '../hooks/useAfterPaint';
+import { useTextScale } from '../../theme/useTextScale';
+import { LEADING } from '../session/Headline';
+import Usual from '../session/Usual';
 import TrimButton from '../trim/TrimButton';
+import ChartGroup from './ChartGroup';
 import ChartHeading from './ChartHeading';
+import { captionOf } from './chartWords';
 import ParameterChart from './ParameterChart';
-import { useChartMotion } from './useChartMotion';
 import ZoomBar from './ZoomBar';
+
+// Its plot is 160 of these.
+const NIGHT_SPO2_HEIGHT = 192;
+const USUAL_WIDTH = 170;
 
 /** Those that the sensor gave. A recovery test's pulse has its own curve. */
 const chartedParameters = (session, track) =>
@@ -23,45 +28,51 @@ const chartedParameters = (session, track) =>
     ({ key }) => !(session.kind === 'recovery' && key === 'pr'),
   );
 
-function Charts({ charts, places, underAverage }) {
+function Charts({ charts, stretches, usual, places }) {
   const { session, track } = charts;
-  const motion = useChartMotion(charts);
-  // The first frame has one chart. The rest follow, and give way to a touch.
-  const isComplete = useAfterPaint(true, false);
-  const parameters = useMemo(
-    () => (isComplete ? chartedParameters(session, track) : chartedParameters(session).slice(0, 1)),
-    [session, track, isComplete],
-  );
-  const zooms = session.type !== 'recovery' && canZoomIn(wholeView(session));
+  const parts = useMemo(() => {
+    if (!stretches)
+      return chartedParameters(session)
+        .slice(0, 1)
+        .map((parameter) => [parameter]);
+    return chartedParameters(session, track).map((one) => [one, captionOf(charts, one, stretches[one.key])]);
+  }, [charts, session, track, stretches]);
+  const isNight = session.kind === 'night';
+  const usualStyle = { maxWidth: USUAL_WIDTH * useTextScale() };
   const trim = <TrimButton charts={charts} />;
   return (
-    <Card testID="session-charts">
+    <Card testID="session-charts" style={{ paddingTop: SPACE.tight }}>
       <FieldError message={describeDamage(session, track)} />
-      <GestureDetector gesture={motion.forAll} touchAction={TOUCH_ACTION}>
-        <View collapsable={false} style={styles.charts}>
-          {parameters.map((parameter, place) => (
-            <Fragment key={parameter.key}>
-              {place > 0 && <Divider />}
-              <ParameterChart
-                charts={charts}
-                parameter={parameter}
-                motion={motion}
-                places={places}
-                underAverage={underAverage}
-              />
-              {place === 0 && zooms && <ZoomBar charts={charts}>{trim}</ZoomBar>}
-            </Fragment>
-          ))}
-        </View>
-      </GestureDetector>
-      {!zooms && isComplete && trim}
+      <ChartGroup charts={charts} gap={SPACE.tight}>
+        {parts.map(([parameter, caption], place) => (
+          <Fragment key={parameter.key}>
+            {place > 0 && <Divider />}
+            <ParameterChart
+              charts={charts}
+              parameter={parameter}
+              places={places}
+              caption={caption}
+              height={isNight && parameter.key === 'spo2' ? NIGHT_SPO2_HEIGHT : undefined}
+            >
+              {/* Other kinds have the usual SpO2 and pulse in their headline. */}
+              {(isNight || !LEADING[parameter.key]) && (
+                <View style={usualStyle}>
+                  <Usual measureKey={parameter.key} usual={usual} />
+                </View>
+              )}
+            </ParameterChart>
+            {stretches && place === 0 && canZoom(session) && <ZoomBar charts={charts}>{trim}</ZoomBar>}
+          </Fragment>
+        ))}
+      </ChartGroup>
+      {stretches && !canZoom(session) && trim}
     </Card>
   );
 }
 
 /**
- * Each parameter's figures and chart, one under the other and moving together. `charts` is from `useSessionCharts`, and
- * `underAverage(parameter)` may give more to show there. The figures do not need the samples, so a failed read leaves them.
+ * Each parameter's figures and chart, one under the other and moving together. Until it has the session's `stretches`
+ * it shows the first chart alone. The figures do not need the samples, so a failed read leaves them.
  */
 function ChartsCard(props) {
   const { session, store, error, retry } = props.charts;
@@ -69,19 +80,13 @@ function ChartsCard(props) {
   return (
     <>
       <Pending what="the charts" error={error} retry={retry} />
-      {error && (
-        <Card>
-          {chartedParameters(session).map((parameter) => (
-            <ChartHeading key={parameter.key} parameter={parameter} figures={session.summary[parameter.key]} />
-          ))}
-        </Card>
-      )}
+      <Card>
+        {chartedParameters(session).map((parameter) => (
+          <ChartHeading key={parameter.key} parameter={parameter} figures={session.summary[parameter.key]} />
+        ))}
+      </Card>
     </>
   );
 }
 
 export default memo(ChartsCard);
-
-const styles = StyleSheet.create({
-  charts: { gap: SPACE.tight },
-});

@@ -1,38 +1,32 @@
-import { memo, useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import Text from '../../components/Text';
 import ChartHeading from './ChartHeading';
-import { remarksOn } from './chartWords';
 import SessionChart from './SessionChart';
 import StretchStepper from './StretchStepper';
 
-/** A parameter's figures and chart, with what there is to say about them. `places` can bring it into sight. */
-function ParameterChart({ places, withFigures = true, underAverage, ...props }) {
+/** A parameter's figures, its children, its chart and a `caption`. `places` can bring it into sight. */
+export default function ParameterChart({ places, caption, children, ...props }) {
   const { charts, parameter } = props;
   const { store, session } = charts;
-  const remarks = useMemo(() => remarksOn(charts, parameter), [charts, parameter]);
   const showExtreme = useCallback(
     (figure) => {
       store.getState().showExtreme(parameter, figure);
-      places?.reveal(parameter.key);
+      places.reveal(parameter.key);
     },
     [store, parameter, places],
   );
   return (
-    <View ref={places?.refFor(parameter.key)} collapsable={false} testID={`series-${parameter.key}`}>
-      {withFigures && (
-        <ChartHeading parameter={parameter} figures={session.summary[parameter.key]} onExtreme={showExtreme} />
-      )}
-      {underAverage?.(parameter)}
+    <View ref={places.refFor(parameter.key)} collapsable={false} testID={`series-${parameter.key}`}>
+      <ChartHeading parameter={parameter} figures={session.summary[parameter.key]} onExtreme={showExtreme} />
+      {children}
       <SessionChart {...props} />
       <StretchStepper charts={charts} parameter={parameter} />
-      {remarks !== '' && (
+      {Boolean(caption) && (
         <Text variant="caption" tone="label">
-          {remarks}
+          {caption}
         </Text>
       )}
     </View>
   );
 }
-
-export default memo(ParameterChart);

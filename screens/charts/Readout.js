@@ -1,58 +1,34 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Text, { useTypeStyle } from '../../components/Text';
-import { formatValue, withUnit } from '../../rules/parameters';
-import { counts, shownValue } from '../../rules/samples/readings';
+import { useCardWidth } from '../../components/useCardWidth';
+import { counts } from '../../rules/samples/readings';
 import { useUnits } from '../hooks/selections';
-import { trustInWords } from './chartWords';
+import { cursorInWords } from './chartWords';
 
-// Each of these is drawn again only when its own words change.
+const COUNTED = { variant: 'bar', bold: true };
+const QUIET = { variant: 'barCaption', tone: 'label' };
 
-function Moment({ store, parameter }) {
-  const caption = `${parameter.name}, ${parameter.units[useUnits()]}`;
-  return (
-    <Text variant="barCaption" tone="label" digits numberOfLines={1} style={styles.left}>
-      {useStore(store, ({ cursor }) => cursor?.time ?? caption)}
-    </Text>
-  );
-}
-
-function Value({ store, track, parameter }) {
+/** What the cursor stands on, or else what the chart shows. Its size is fixed, so a new text lays out nothing else. */
+export default function Readout({ shown, track, parameter }) {
   const units = useUnits();
-  const isGood = useStore(store, ({ cursor }) => counts(cursor?.sample, parameter));
-  const text = useStore(store, ({ cursor }) => {
-    if (!cursor) return '';
-    const value = shownValue(cursor.sample, parameter);
-    const amount = value !== null && withUnit(formatValue(parameter, value), parameter, units);
-    return [amount, trustInWords(track, parameter, cursor)].filter(Boolean).join(', ');
-  });
+  const cursor = useStore(shown, (state) => state.cursor);
+  const size = { width: useCardWidth(), height: useTypeStyle('bar').lineHeight };
   return (
-    <Text
-      variant={isGood ? 'bar' : 'barCaption'}
-      bold={isGood}
-      digits
-      tone={isGood ? 'value' : 'label'}
-      style={styles.right}
-    >
-      {text}
-    </Text>
-  );
-}
-
-/** What the cursor stands on, or else what the chart shows. Its height is fixed, so nothing moves under the finger. */
-function Readout({ charts: { store, track }, parameter }) {
-  return (
-    <View accessible testID={`readout-${parameter.key}`} style={{ height: useTypeStyle('bar').lineHeight }}>
-      <Moment store={store} parameter={parameter} />
-      <Value store={store} track={track} parameter={parameter} />
+    <View accessible testID={`readout-${parameter.key}`} style={[styles.row, size]}>
+      <Text digits numberOfLines={1} {...QUIET}>
+        {cursor?.time ?? `${parameter.name}, ${parameter.units[units]}`}
+      </Text>
+      {cursor && (
+        <Text digits style={styles.amount} {...(counts(cursor.sample, parameter) ? COUNTED : QUIET)}>
+          {cursorInWords(track, parameter, cursor, units)}
+        </Text>
+      )}
     </View>
   );
 }
 
-export default memo(Readout);
-
 const styles = StyleSheet.create({
-  left: { position: 'absolute', bottom: 0, left: 0, right: 0 },
-  right: { position: 'absolute', bottom: 0, right: 0 },
+  row: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'flex-end', columnGap: 6 },
+  amount: { flexShrink: 0 },
 });

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useContext, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -12,87 +12,69 @@ import { sessionChart } from '../../rules/charts/chartData';
 import { layOutChart } from '../../rules/charts/layout';
 import { frameShapes } from '../../rules/charts/shapes';
 import { drawnPartOf } from '../../rules/charts/view';
-import { quality, shownValue } from '../../rules/samples/readings';
+import { counts, shownValue } from '../../rules/samples/readings';
+import { MotionContext } from './ChartGroup';
 import { cursorInWords, figuresInWords } from './chartWords';
 import Readout from './Readout';
-import { useDrawnView } from './useDrawnView';
+import { useShownState } from './useShownState';
 
-const CHART_HEIGHT = 124;
-
-function Cursor({ store, parameter, layout }) {
-  const cursor = useStore(store, (state) => state.cursor);
+function Cursor({ shown, parameter, layout }) {
+  const cursor = useStore(shown, (state) => state.cursor);
   if (!cursor) return null;
-  return (
-    <ChartCursor
-      layout={layout}
-      x={cursor.second}
-      value={shownValue(cursor.sample, parameter)}
-      tone={quality(cursor.sample, parameter) === 'good' ? 'accent' : 'dim'}
-    />
-  );
+  const tone = counts(cursor.sample, parameter) ? 'accent' : 'dim';
+  return <ChartCursor layout={layout} x={cursor.second} value={shownValue(cursor.sample, parameter)} tone={tone} />;
 }
 
 /** The value axis, on the view that a screen reader steps through. */
-function Frame({ charts: { store, session, track }, parameter, layout, children }) {
-  const cursor = useStore(store, (state) => state.cursor);
-  const stepping = steppingProps({
-    first: 0,
-    last: session.seconds - 1,
-    now: cursor?.second,
-    text: cursor ? cursorInWords(track, parameter, cursor) : figuresInWords(session, parameter),
-    onStep: store.getState().step,
-  });
+function Frame({ charts: { store, session, track }, shown, parameter, ...props }) {
+  const cursor = useStore(shown, (state) => state.cursor);
+  const text = cursor
+    ? `${cursor.time}, ${cursorInWords(track, parameter, cursor, 'spoken')}`
+    : figuresInWords(session, parameter);
+  const onStep = store.getState().step;
   return (
     <LineChart
       testID={`chart-${parameter.key}`}
       aria-label={`Chart of ${parameter.name}`}
-      layout={layout}
       shapesOf={frameShapes}
-      {...stepping}
-    >
-      {children}
-    </LineChart>
+      {...steppingProps({ first: 0, last: session.seconds - 1, now: cursor?.second, text, onStep })}
+      {...props}
+    />
   );
 }
 
-function Drawn({ charts, parameter, holder, live, adorn, over, height: wanted }) {
-  const { store, session, track, limits } = charts;
-  const drawn = useDrawnView(store, parameter.key, holder);
-  const { width, height, fontSize } = useChartSize(wanted);
-  const limit = limits[parameter.key];
-  const reach = useMemo(() => drawnPartOf(session, drawn), [session, drawn]);
-  const layout = useMemo(() => {
-    const chart = sessionChart(session, track, parameter.key, drawn, { reach });
-    return layOutChart({ chart: adorn?.(chart, drawn) ?? chart, measure: parameter, limit, width, height, fontSize });
-  }, [session, track, parameter, drawn, reach, adorn, limit, width, height, fontSize]);
+function Plot({ charts, shown, parameter, earlier, spans, over, height: wanted = 124 }) {
+  const { session, track, limits } = charts;
+  const drawn = useStore(shown, (state) => state.drawn);
+  const reach = drawnPartOf(session, drawn);
+  const chart = { ...sessionChart(session, track, parameter.key, drawn, { reach, earlier }), spans };
+  const layout = layOutChart({ chart, measure: parameter, limit: limits[parameter.key], ...useChartSize(wanted) });
+  const picture = { drawn, reach, jumps: shown.getState().jumps };
   return (
-    <Frame charts={charts} parameter={parameter} layout={layout}>
-      <MovingPlot
-        layout={layout}
-        drawn={drawn}
-        reach={reach}
-        live={live}
-        over={over?.(layout)}
-        marks={<Cursor store={store} parameter={parameter} layout={layout} />}
-      />
+    <Frame charts={charts} shown={shown} parameter={parameter} layout={layout}>
+      <MovingPlot layout={layout} picture={picture} motion={useContext(MotionContext)} over={over?.(layout)}>
+        <Cursor shown={shown} parameter={parameter} layout={layout} />
+      </MovingPlot>
     </Frame>
   );
 }
 
 /**
- * One parameter of a session, under what its cursor stands on. `motion` is from `useChartMotion`.
- * `adorn(chart, view)` may give a chart with more on it, and `over(layout)` views to lay over its lines.
+ * One parameter of a session, under what its cursor stands on. It goes in a ChartGroup. It may have an `earlier` track
+ * behind its own, `spans` to point out, and `over(layout)`, which gives views to lay over its lines.
  */
-function SessionChart({ motion, height = CHART_HEIGHT, ...props }) {
+function SessionChart(props) {
   const { charts, parameter } = props;
   const { viewProps, isStray } = useGestureGuard();
-  const gesture = useMemo(() => motion.forChart(parameter, isStray), [motion, parameter, isStray]);
+  const shown = useShownState(charts.store, parameter.key, viewProps.ref);
+  const { forChart } = useContext(MotionContext);
+  const gesture = useMemo(() => forChart(parameter, isStray), [forChart, parameter, isStray]);
   return (
     <View {...viewProps}>
-      <Readout charts={charts} parameter={parameter} />
+      <Readout shown={shown} track={charts.track} parameter={parameter} />
       <GestureDetector gesture={gesture} touchAction={TOUCH_ACTION}>
         <View collapsable={false}>
-          <Drawn holder={viewProps.ref} live={motion.live} height={height} {...props} />
+          <Plot shown={shown} {...props} />
         </View>
       </GestureDetector>
     </View>

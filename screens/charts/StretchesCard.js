@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -12,7 +12,6 @@ import { PARAMETERS } from '../../rules/parameters';
 import { plural } from '../../rules/text/wording';
 import { useColors } from '../../theme/useColors';
 import { useUnits } from '../hooks/selections';
-import { useAfterPaint } from '../hooks/useAfterPaint';
 import { describeStretch } from './chartWords';
 
 const FIRST_ROWS = 5;
@@ -39,13 +38,10 @@ function StretchRow({ session, parameter, stretch, onPress }) {
   );
 }
 
-function StretchList({ charts, parameter, order, places }) {
+function StretchList({ charts, parameter, inTime, order, places }) {
   const { key } = parameter;
   const [count, setCount] = useState(FIRST_ROWS);
-  const stretches = useMemo(() => {
-    const inTime = charts.stretchesOf(parameter);
-    return order === 'worst' ? worstFirst(inTime, charts.limits[parameter.key]) : inTime;
-  }, [charts, parameter, order]);
+  const stretches = order === 'worst' ? worstFirst(inTime, charts.limits[key]) : inTime;
   const left = stretches.length - count;
 
   function pick(place) {
@@ -74,13 +70,11 @@ function StretchList({ charts, parameter, order, places }) {
 }
 
 /** Lists each stretch outside a limit. With none it is not there. */
-function StretchesCard({ charts, places }) {
+function StretchesCard({ charts, stretches, places }) {
   const [chosen, choose] = useState(null);
   const [order, setOrder] = useState('time');
-  // The first chart does not wait for this.
-  const isDue = useAfterPaint(Boolean(charts.track), false) && charts.track;
-  const countOf = (one) => charts.stretchesOf(one).length;
-  const parameters = isDue ? PARAMETERS.filter((one) => countOf(one) > 0) : [];
+  const countOf = ({ key }) => stretches[key]?.length;
+  const parameters = PARAMETERS.filter(countOf);
   const parameter = parameters.find(({ key }) => key === chosen) ?? parameters[0];
   if (!parameter) return null;
 
@@ -97,6 +91,7 @@ function StretchesCard({ charts, places }) {
         key={`${parameter.key} ${order}`}
         charts={charts}
         parameter={parameter}
+        inTime={stretches[parameter.key]}
         order={order}
         places={places}
       />

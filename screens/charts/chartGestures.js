@@ -1,8 +1,9 @@
 import { Gesture } from 'react-native-gesture-handler';
+import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { sidewaysGesture, tapGesture } from '../../components/charts/gestures';
 import { xScale } from '../../rules/charts/layout';
-import { roundView, slideView, spanOf } from '../../rules/charts/view';
+import { canZoom, roundView, slideView, spanOf } from '../../rules/charts/view';
 import { TOUCH } from '../../theme/spacing';
 
 // How far from a dip a finger may be, in points, and still mean it.
@@ -19,13 +20,15 @@ function spreadOf([a, b]) {
 }
 
 /**
- * `forAll` goes around a session's charts, and `forChart(parameter, isStray)` around each. What moves the charts runs on
+ * `pinch` goes around a session's charts, and `forChart(parameter, isStray)` around each. What moves the charts runs on
  * the UI thread, and so works on shared values: the `live` view, the second of the `cursor`, and the `grip` of the
  * fingers that are down. With `exact`, the cursor is not drawn to a dip.
  */
-export function createChartGestures({ store, seconds, plot, live, cursor, grip, exact }) {
+export function createChartGestures({ store, session, plot, live, cursor, exact }) {
   const { left, right } = plot;
-  const follow = (view) => store.getState().show(view, { byFinger: true });
+  const { seconds } = session;
+  const grip = makeMutable(null);
+  const { follow } = store.getState();
 
   function shareAt(pixel) {
     'worklet';
@@ -58,6 +61,7 @@ export function createChartGestures({ store, seconds, plot, live, cursor, grip, 
   // own events ignore fingers that only slide, and in a browser give their middle in other coordinates.
   const pinch = Gesture.Pinch()
     .withTestId('pinch')
+    .enabled(canZoom(session))
     .onTouchesDown(({ allTouches }) => {
       'worklet';
       if (allTouches.length === 2) takeHold(2, middleOf(allTouches), spreadOf(allTouches));
@@ -67,6 +71,7 @@ export function createChartGestures({ store, seconds, plot, live, cursor, grip, 
       if (allTouches.length === 2 && grip.get()?.fingers === 2) moveTo(middleOf(allTouches), spreadOf(allTouches));
     })
     .onTouchesUp(letGo(2))
+    .onTouchesCancelled(letGo(2))
     .onFinalize(letGo(2));
 
   /** One finger moves the cursor. On a zoomed chart it moves the chart, unless it took hold of the cursor. */
@@ -100,5 +105,5 @@ export function createChartGestures({ store, seconds, plot, live, cursor, grip, 
     return Gesture.Race(drag, tap);
   }
 
-  return { forAll: pinch, forChart };
+  return { pinch, forChart };
 }

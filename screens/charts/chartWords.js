@@ -20,17 +20,17 @@ export function describeStretch(session, parameter, stretch, units) {
 }
 
 /** Why the cursor has no value, or how far its value can be trusted, where that needs saying. */
-export function trustInWords(track, parameter, { second, sample }) {
+function trustInWords(track, parameter, { second, sample }) {
   const grade = quality(sample, parameter);
   if (grade !== 'missing') return grade === 'low' ? 'low confidence' : '';
   if (track.damaged.some((part) => holds(part, second))) return 'damaged';
   return sample && !sample.signalOk ? 'poor signal' : 'no reading';
 }
 
-export function cursorInWords(track, parameter, cursor) {
+export function cursorInWords(track, parameter, cursor, units) {
   const value = shownValue(cursor.sample, parameter);
-  const amount = value !== null && `${formatValue(parameter, value)} ${parameter.units.spoken}`;
-  return [cursor.time, amount, trustInWords(track, parameter, cursor)].filter(Boolean).join(', ');
+  const amount = value !== null && withUnit(formatValue(parameter, value), parameter, units);
+  return [amount, trustInWords(track, parameter, cursor)].filter(Boolean).join(', ');
 }
 
 export function figuresInWords({ summary }, parameter) {
@@ -48,10 +48,11 @@ function confidenceInWords({ summary, seconds }, track, parameter) {
 }
 
 /** What there is to say under a parameter's chart, which is often nothing. */
-export function remarksOn({ session, track, limits, stretchesOf }, parameter) {
+export function captionOf({ session, track, limits }, parameter, allStretches = []) {
   // A night's headline has its time below the SpO2 limit.
   const isInHeadline = ({ side }) => session.kind === 'night' && parameter.key === 'spo2' && side === 'low';
-  const stretches = stretchesOf(parameter).filter((stretch) => !isInHeadline(stretch));
+  const stretches = allStretches.filter((stretch) => !isInHeadline(stretch));
   const outside = stretches.length > 0 && `${describeTimeOutside(parameter, stretches, limits[parameter.key])}.`;
-  return [outside, confidenceInWords(session, track, parameter)].filter(Boolean).join(' ');
+  const legend = parameter.key === 'spo2' && session.isLong && 'Band: lowest to highest, around the average.';
+  return [legend, outside, confidenceInWords(session, track, parameter)].filter(Boolean).join(' ');
 }

@@ -1,53 +1,44 @@
-import { useMemo, useState } from 'react';
-import { findStretches, limitsOfSession } from '../../rules/limits/stretches';
+import { useMemo } from 'react';
+import { explain } from '../../rules/errors';
+import { limitsOfSession } from '../../rules/limits/stretches';
+import { recordingOf } from '../../rules/sessions/trim';
 import { createSessionView } from '../../state/charts/sessionView';
 import { useStores } from '../../state/storesContext';
 import { useLimits } from '../hooks/selections';
+import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';
 
-/** `value` as it was when `key` last changed. */
-function useUntilChanged(value, key) {
-  const [held, hold] = useState({ value, key });
-  if (held.key === key) return held.value;
-  hold({ value, key });
-  return value;
-}
-
-/** Finds a parameter's stretches when they are first asked for, so that the first chart does not wait for the others'. */
-function lazyStretches(track, limits) {
-  const found = {};
-  return (parameter) => {
-    const limit = limits[parameter.key];
-    return (found[parameter.key] ??= limit ? findStretches(track, parameter, limit) : []);
-  };
-}
+const CHARTED_FACTS = ['profileId', 'startedAt', 'seconds', 'kind', 'isKindChosen'];
 
 /**
- * What a session's charts share: `{ session, profileId, limits, error, retry }`, and once its samples are read their `track`, the
- * `store` of what is in view, and `stretchesOf(parameter)`. A note, a tag or a sync changes none of it, so they draw
- * nothing again. With `whole` the charts show the recording as it was before any trim.
+ * Reads a session and its samples together, and gives `{ session, charts, error, retry }`. A session stays until the
+ * next one is read. `charts` is what its charts share: `{ session, limits }`, and either its `track` and the `store` of
+ * what is in view, or the `error` of reading the samples. A note, a tag or a sync leaves it the same object, so they
+ * draw nothing again. With `whole` it is the recording as it was before any trim, and is read only once.
  */
-export function useSessionCharts(latest, { whole = false } = {}) {
-  const { readTrack } = useStores().sessions;
-  const part = `${latest.id} ${latest.startedAt} ${latest.seconds}`;
-  const session = useUntilChanged(latest, `${part} ${latest.kind} ${latest.isKindChosen}`);
-  const { data: track, error, retry } = useQuery(part, () => readTrack(session.id, { whole }), { fixed: true });
-  const { profileId } = latest;
-  const profileLimits = useLimits(profileId);
-  const store = useMemo(() => track && createSessionView(session, track), [session, track]);
-  const retryIfFailed = error && retry;
+export function useSessionCharts(id, { whole = false } = {}) {
+  const { readSession, readTrack } = useStores().sessions;
+  const { data, error, retry } = useQuery(id, read, { fixed: whole });
+  const { session, source } = useLatest(data) ?? {};
+  const profileLimits = useLimits(session?.profileId);
 
-  return useMemo(() => {
-    const limits = limitsOfSession(session, profileLimits);
-    return {
-      session,
-      profileId,
-      limits,
-      error,
-      retry: retryIfFailed,
-      track,
-      store,
-      stretchesOf: lazyStretches(track, limits),
-    };
-  }, [session, profileId, profileLimits, error, retryIfFailed, track, store]);
+  const readSamples = () =>
+    readTrack(id, { whole }).then(
+      (track) => ({ track }),
+      (failure) => ({ error: explain(failure) }),
+    );
+
+  async function read() {
+    const samples = session?.id === id && source.track ? null : readSamples();
+    const now = await readSession(id);
+    if (!samples && CHARTED_FACTS.every((name) => now[name] === session[name])) return { session: now, source };
+    return { session: now, source: { session: whole ? recordingOf(now) : now, ...(await (samples ?? readSamples())) } };
+  }
+
+  const store = useMemo(() => source?.track && createSessionView(source.session, source.track), [source]);
+  const charts = useMemo(
+    () => source && { ...source, store, retry, limits: limitsOfSession(source.session, profileLimits) },
+    [source, store, retry, profileLimits],
+  );
+  return { session, charts, error, retry };
 }

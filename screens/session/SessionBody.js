@@ -1,36 +1,25 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 import Card from '../../components/Card';
+import { stretchesOf } from '../../rules/limits/stretches';
 import ChartsCard from '../charts/ChartsCard';
 import RecoveryCurve from '../charts/RecoveryCurve';
 import StretchesCard from '../charts/StretchesCard';
-import { useSessionCharts } from '../charts/useSessionCharts';
 import { useAfterPaint } from '../hooks/useAfterPaint';
 import EarlierTests from '../recovery/EarlierTests';
 import TagPicker from '../tags/TagPicker';
-import { LEADING } from './Headline';
 import NoteEditor from './NoteEditor';
-import Usual from './Usual';
 
 /**
  * What follows a session's headline. A night's charts come before its tags and note; any other's come after. Its children
  * close the page.
  */
-export default function SessionBody({ session, usual, places, children }) {
-  const charts = useSessionCharts(session);
-  // What lies under the charts waits for the first of them, which would push it away. It then stays, as it may hold a
-  // half-typed note.
-  const [isRead, setRead] = useState(false);
-  if (!isRead && (charts.track || charts.error)) setRead(true);
-  const isComplete = useAfterPaint(isRead);
-  const isNight = session.kind === 'night';
-  // Other kinds have the bands of SpO2 and pulse in their headline.
-  const underAverage = ({ key }) =>
-    (isNight || !LEADING[key]) && (
-      <View style={styles.usual}>
-        <Usual measureKey={key} usual={usual} isNight={isNight} />
-      </View>
-    );
+export default function SessionBody({ session, charts, usual, places, children }) {
+  // The first frame ends with the first chart. The rest follows, and gives way to a touch.
+  const isComplete = useAfterPaint(true, false);
+  const stretches = useMemo(
+    () => isComplete && charts.track && stretchesOf(charts.track, charts.limits),
+    [isComplete, charts],
+  );
   const words = (
     <Card key="words" testID="session-words">
       <TagPicker session={session} />
@@ -38,8 +27,8 @@ export default function SessionBody({ session, usual, places, children }) {
     </Card>
   );
   const pictures = [
-    <ChartsCard key="charts" charts={charts} places={places} underAverage={underAverage} />,
-    <StretchesCard key="stretches" charts={charts} places={places} />,
+    <ChartsCard key="charts" charts={charts} stretches={stretches} usual={usual} places={places} />,
+    stretches && <StretchesCard key="stretches" charts={charts} stretches={stretches} places={places} />,
   ];
 
   return (
@@ -50,13 +39,8 @@ export default function SessionBody({ session, usual, places, children }) {
           <EarlierTests session={session} />
         </Card>
       )}
-      {isNight ? [...pictures, isComplete && words] : [words, ...pictures]}
+      {session.kind === 'night' ? [...pictures, isComplete && words] : [words, ...pictures]}
       {isComplete && children}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // As wide as the three figures above it.
-  usual: { width: 178, alignSelf: 'flex-end', alignItems: 'center' },
-});

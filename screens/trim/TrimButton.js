@@ -4,14 +4,14 @@ import Button from '../../components/Button';
 import { canTrim, partOf } from '../../rules/sessions/trim';
 import { TOUCH } from '../../theme/spacing';
 
-/** Leads to the trim of a session that can have one. It opens at the charts' cursor, if they have one. */
+/** Leads to the trim of a session that can have one. It opens with the charts' cursor in view. */
 export default function TrimButton({ charts: { session, store } }) {
   const navigation = useNavigation();
   if (!canTrim(session)) return null;
 
   function open() {
     const { cursor } = store.getState();
-    navigation.navigate('Trim', { id: session.id, second: cursor && partOf(session).from + cursor.second });
+    navigation.navigate('Trim', { id: session.id, ...(cursor && { second: partOf(session).from + cursor.second }) });
   }
 
   return <Button kind="quiet" variant="label" title="Trim" icon="cut-outline" style={styles.button} onPress={open} />;

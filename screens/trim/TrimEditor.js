@@ -10,7 +10,7 @@ import Text from '../../components/Text';
 import { formatMoment } from '../../rules/charts/ticks';
 import { isSameView, spanOf } from '../../rules/charts/view';
 import { PARAMETER } from '../../rules/parameters';
-import { figuresOf, sliceTrack } from '../../rules/samples/track';
+import { figuresOf } from '../../rules/samples/track';
 import { describeDamage } from '../../rules/sessions/sessionWords';
 import { keepablePart, partOf, trimProblem } from '../../rules/sessions/trim';
 import { formatDuration } from '../../rules/text/time';
@@ -24,7 +24,7 @@ const SIDES = [
 
 /** How long the session would be, and its lowest SpO2, which a few bad seconds change most. */
 function describeOutcome(session, track, part) {
-  const lowest = figuresOf(sliceTrack(track, part.from, part.to), PARAMETER.spo2)?.min;
+  const lowest = figuresOf(track, PARAMETER.spo2, 'good', part.from, part.to)?.min;
   const before = session.summary.spo2?.min;
   const length =
     spanOf(part) === track.seconds
@@ -40,7 +40,7 @@ export default function TrimEditor({ session, charts, second, problem, onKeep })
   const [trim] = useState(() => createTrimEnds({ view, seconds: track.seconds, kept: partOf(session), second }));
   const { side, choose, nudge, ...ends } = useStore(trim);
   const part = keepablePart(track, { from: ends.start, to: ends.end + 1 });
-  const refusal = trimProblem(track, part);
+  const refusal = ends.start > ends.end ? 'The start must come before the end.' : trimProblem(track, part);
 
   return (
     <>

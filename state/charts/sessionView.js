@@ -14,7 +14,7 @@ import {
 } from '../../rules/charts/view';
 import { sampleAt } from '../../rules/samples/track';
 
-const AROUND_AN_EXTREME = 300;
+const AROUND_A_MOMENT = 300;
 // So that a screen reader crosses any view in this many steps, and goes by seconds in the narrowest.
 const STEPS_ACROSS = 60;
 
@@ -22,27 +22,28 @@ const STEPS_ACROSS = 60;
  * What one open session's charts show. They were drawn for the view `drawn`, and their pictures are moved to show `view`
  * until `redraw` is called. `cursor` is `{ second, time, sample }`, with no sample in a gap, and `picked` is
  * `{ key, stretches, place }`: one of a parameter's stretches, in their list. Both go when they leave the view.
+ * `jumps` counts the changes of view that no finger made, and `jumpedTo` is the key of the chart that the last led to.
  */
 export const createSessionView = (session, track) =>
   createStore((set, get) => {
     const whole = wholeView(session);
     const cursorAt = (second) => ({ second, time: formatMoment(session, second), sample: sampleAt(track, second) });
 
-    function show(view, { byFinger = false } = {}) {
+    function follow(view, jumps = get().jumps) {
       const { drawn, cursor, picked } = get();
       set({
         view,
-        byFinger,
+        jumps,
         drawn: covers(drawnPartOf(session, drawn), view) ? drawn : view,
         cursor: holds(view, cursor?.second) ? cursor : null,
         picked: holds(view, picked?.stretches[picked.place].extremeAt) ? picked : null,
       });
     }
 
-    const jump = (view, second, picked = null) =>
-      set({ view, byFinger: false, drawn: view, cursor: cursorAt(second), picked });
+    const show = (view) => follow(view, get().jumps + 1);
 
-    const showMoment = (second) => jump(viewAround(session, second, AROUND_AN_EXTREME), second);
+    const jump = (view, second, jumpedTo, picked = null) =>
+      set({ view, jumps: get().jumps + 1, jumpedTo, drawn: view, cursor: cursorAt(second), picked });
 
     function placeCursor(second) {
       const { view, cursor } = get();
@@ -52,26 +53,29 @@ export const createSessionView = (session, track) =>
 
     return {
       view: whole,
-      byFinger: false,
+      jumps: 0,
       drawn: whole,
       cursor: null,
       picked: null,
       show,
-      showMoment,
+      follow,
       placeCursor,
-      dropCursor: () => set({ cursor: null }),
       redraw: () => isSameView(get().view, get().drawn) || set({ drawn: get().view }),
       showWhole: () => show(whole),
 
+      /** Puts the cursor on `second`, in a view that holds the `other` second too. */
+      showMoment: (second, other = second) =>
+        jump(viewAround(session, (second + other) / 2, Math.abs(second - other) * 1.2 + AROUND_A_MOMENT), second),
+
       showStretch(picked) {
         const stretch = picked.stretches[picked.place];
-        jump(viewOfStretch(session, stretch), stretch.extremeAt, picked);
+        jump(viewOfStretch(session, stretch), stretch.extremeAt, picked.key, picked);
       },
 
       /** `figure` is 'min' or 'max'. */
       showExtreme(parameter, figure) {
         const second = secondOfExtreme(track, parameter, session.summary[parameter.key], figure);
-        if (second !== null) showMoment(second);
+        if (second !== null) jump(viewAround(session, second, AROUND_A_MOMENT), second, parameter.key);
       },
 
       /** About the cursor, if there is one. `direction` is 1 for in and -1 for out. */

@@ -4,11 +4,11 @@ import { createStore } from 'zustand/vanilla';
  * A trim that is being chosen on the charts of a whole recording, whose store is `view`. `start` and `end` are the
  * first and the last second to keep, and the charts' cursor moves the one that is the chosen `side`.
  *
- * It opens on the end, since that is where the sensor comes off. If a `second` is given, it opens there instead, with
- * the nearer side chosen.
+ * It opens on the end, since that is where the sensor comes off. If a `second` is given, it opens on the nearer side,
+ * with that second in view too.
  */
 export function createTrimEnds({ view, seconds, kept, second }) {
-  const { placeCursor, showMoment, dropCursor } = view.getState();
+  const { placeCursor, showMoment } = view.getState();
   const store = createStore((set, get) => ({
     start: kept.from,
     end: kept.to - 1,
@@ -28,10 +28,7 @@ export function createTrimEnds({ view, seconds, kept, second }) {
     },
   }));
 
-  const opening = store.getState()[store.getState().side];
-  showMoment(second ?? opening);
-  // Only the user moves an end.
-  if (view.getState().cursor.second !== opening) dropCursor();
+  showMoment(store.getState()[store.getState().side], second);
   view.subscribe(({ cursor }) => cursor && store.setState(({ side }) => ({ [side]: cursor.second })));
   return store;
 }

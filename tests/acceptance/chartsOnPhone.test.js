@@ -50,6 +50,19 @@ test('a pinch and a pan move the picture on the UI thread, and a pause draws it 
   expect(motion()).toEqual({ translateX: 0, scaleX: 1 });
 });
 
+test('a jump is drawn at its own zoom from the first frame, and a cancelled pinch lets go', async () => {
+  await getLive(app);
+  await openStored(app, NIGHT);
+  await app.press(/^Min 50/);
+  expect(motion()).toEqual({ translateX: 0, scaleX: 1 });
+
+  await fire('pinch', 'onTouchesDown', fingers(143, 183));
+  await fire('pinch', 'onTouchesCancelled', fingers());
+  await fire('drag-pr', 'onBegin', { x: 284 });
+  await fire('drag-pr', 'onUpdate', { x: 163 });
+  expect(Math.round(motion().translateX)).toBe(-121);
+});
+
 test('a damaged half hour is named and is a gap, and the rest of the night is there', async () => {
   await getLive(app);
   await openStored(app, NIGHT);

@@ -105,6 +105,7 @@ export function onUiRuntime(value) {
   return remote;
 }
 
+export const makeMutable = (value) => new SharedValue(value);
 export const useSharedValue = (value) => useState(() => new SharedValue(value))[0];
 
 /** The first style comes with the render. A later `styleOf` takes over only when the UI runtime has got it. */

@@ -19,7 +19,8 @@ test.each([
   [{}, ''],
   [{ validCount: 999 }, 'Good signal for 99% of the time.'],
   [{ validCount: 5 }, 'Good signal for under 1% of the time.'],
-  [{ isTrimmed: true, recordedSeconds: 1200, source: 'ViHealth' }, 'Trimmed from 20 min. Imported from ViHealth.'],
+  [{ isTrimmed: true, recordedSeconds: 1200, source: 'ViHealth' }, 'Trimmed by 3 min 20 s. Imported from ViHealth.'],
+  [{ isTrimmed: true, recordedSeconds: 22_290, seconds: 22_270, validCount: 22_270 }, 'Trimmed by 20 s.'],
 ])('the caveats of %j are "%s"', (change, words) => {
   expect(describeCaveats({ seconds: 1000, validCount: 1000, ...change })).toBe(words);
 });

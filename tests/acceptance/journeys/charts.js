@@ -76,7 +76,7 @@ export default {
     await app.press('A second later');
     await app.shows('trim-outcome', /^Cuts 4 s and keeps 39 min 56 s\. Lowest SpO2: 95%, instead of 71%\.$/);
     await app.press('Save trim');
-    await app.sees(/^Trimmed from 40 min/);
+    await app.sees(/^Trimmed by 4 s/);
     await app.shows('series-spo2', /Min95/);
     await app.shows('chart-span', /^39 min 56 s$/);
     await app.has('stretches', 0);
@@ -88,16 +88,31 @@ export default {
     await app.doesNotSee(/Trimmed/);
   },
 
-  async 'a trim keeps five good seconds'(app) {
+  async 'a trim that is opened at the lowest value shows it and the nearer end'(app) {
+    await getLive(app);
+    await openStored(app, { samples: samplesOf(2400, (second) => ({ spo2: second === 1500 ? 71 : 95 })) });
+    await app.press(/^Min 71/);
+    await app.press('Trim');
+    await app.shows('trim-moment', /11:29:59.PM/);
+    await app.shows('readout-spo2', /11:29:59.PM95%/);
+    await app.has('dots-outside', 1);
+  },
+
+  async 'a trim keeps five good seconds, and its ends in order'(app) {
     await getLive(app);
     await record(app, [6]);
     await app.press('View');
     await app.press('Trim');
     for (let press = 0; press < 2; press++) await app.press('A second earlier');
     await app.sees('Keep at least 5 seconds with a good signal.');
+    await app.choose('Start');
+    for (let press = 0; press < 4; press++) await app.press('A second later');
+    await app.sees('The start must come before the end.');
+    for (let press = 0; press < 4; press++) await app.press('A second earlier');
+    await app.choose('End');
     await app.press('A second later');
     await app.press('Save trim');
-    await app.sees(/^Trimmed from 6 s/);
+    await app.sees(/^Trimmed by 1 s/);
   },
 
   async 'under the region flag a night has no stretches, and still has its cursor and zoom'(app) {
@@ -107,7 +122,7 @@ export default {
     await app.shows('readout-spo2', /11:30:10.PM81%/);
     await app.press('Zoom in');
     await app.shows('chart-span', /^2 min$/);
-    for (const id of ['stretches', 'limit-lines', 'line-outside']) await app.has(id, 0);
+    for (const id of ['stretches', 'limit-lines', 'line-outside', 'dots-outside']) await app.has(id, 0);
     await app.doesNotSee(/limit|outside/i);
   },
 
