@@ -42,7 +42,8 @@ const signalOf = (seconds) => (second) => ({
   pr: second < seconds / 4 ? 150 : 50 + (second % 23),
   pi: 1 + (second % 17) / 10,
   rrpConf: second < seconds / 3 ? 'high' : 'low',
-  signalOk: second % 11 < 8 || second === seconds - 1,
+  // Every part has some, so every report has a line of caveats, and as much room for its charts.
+  signalOk: second % 7 < 5 || second === seconds - 1,
 });
 
 /** The part that a trim keeps, by the signal itself: its ends move inwards to good seconds. */
@@ -52,7 +53,7 @@ function keptOf(frameAt, { from, to }) {
   return { from, to };
 }
 
-/** All that the app says of a session, but for its id, when it was changed, and whatever tells of a trim. */
+/** All that the app says of a session, but for its id and whatever tells of a trim. */
 async function snapshotOf(phone, id) {
   const { key, id: _, profileId, deviceId, ...session } = await phone.stores.sessions.readSession(id);
   const { recordedAt, recordedOffset, recordedSeconds, isTrimmed, clockChange, ...rest } = session;
@@ -83,7 +84,7 @@ const healthRecords = () =>
 
 const marked = (snapshot) => ({ ...snapshot, marks: [true, true, true, true] });
 
-/** `make(phone, from, to)` gives the id of a session of those seconds of one signal. The phone's clock begins at `start`. */
+/** `make(phone, from, to, kind)` gives the id of a session of those seconds of one signal. The clock begins at `start`. */
 async function expectTrimToEqualItsPart({ start, seconds, wanted, make }) {
   const file = path.join(folder, 'backup.db');
   let phone = await newPhone(start);
@@ -98,7 +99,7 @@ async function expectTrimToEqualItsPart({ start, seconds, wanted, make }) {
 
   const { from, to } = keptOf(signalOf(seconds), wanted);
   phone = await newPhone(start + from * 1000);
-  const twin = await make(phone, from, to);
+  const twin = await make(phone, from, to, original[0].figures.kind);
   await settled(phone, phone.state('healthSync').run());
   expect(trimmed).toEqual([marked(await snapshotOf(phone, twin)), healthRecords()]);
   expect(trimmed[1].length).toBeGreaterThan(1);
@@ -129,9 +130,9 @@ test('a trimmed recording equals one made of just that part, through a backup to
     4,
   ));
 
-test('so does one of hours, whose trim changes its kind, its date and the clock that it began by', async () => {
+test('so does one of hours, whose trim keeps its kind, and changes its date and the clock that it began by', async () => {
   async function holds({ seconds, wanted }) {
-    async function make(phone, from, to) {
+    async function make(phone, from, to, guessedKind) {
       const startedAt = EVENING + from * 1000;
       const facts = { id: `from-${from}`, profileId: phone.profileId, deviceId: 'sensor', type: 'spot', startedAt };
       const samples = Array.from({ length: to - from }, (_, second) => ({
@@ -139,7 +140,7 @@ test('so does one of hours, whose trim changes its kind, its date and the clock 
         second,
       }));
       await phone.database.recordings.save(
-        { ...facts, utcOffset: phone.time.forApp.utcOffset(startedAt) },
+        { ...facts, guessedKind, utcOffset: phone.time.forApp.utcOffset(startedAt) },
         trackOf(samples),
       );
       return facts.id;
