@@ -1,4 +1,5 @@
 import { Gesture } from 'react-native-gesture-handler';
+import { areTapsPaused } from '../useTapGuard';
 
 const SIDEWAYS = 6;
 const UPRIGHT = 12;
@@ -11,7 +12,7 @@ export const tapGesture = (onTap) =>
     .runOnJS(true)
     .maxDistance(UPRIGHT)
     .maxDuration(10_000)
-    .onEnd(({ x }, finished) => finished && onTap(x));
+    .onEnd(({ x }, finished) => finished && !areTapsPaused() && onTap(x));
 
 /** One finger that moves sideways. One that moves up or down is left to the page. Its callbacks are worklets. */
 export const sidewaysGesture = () =>

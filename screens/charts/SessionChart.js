@@ -1,4 +1,4 @@
-import { memo, useContext, useMemo } from 'react';
+import { memo, useContext, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -7,7 +7,6 @@ import LineChart, { ChartCursor } from '../../components/charts/LineChart';
 import MovingPlot from '../../components/charts/MovingPlot';
 import { steppingProps } from '../../components/charts/stepping';
 import { useChartSize } from '../../components/charts/useChartSize';
-import { useGestureGuard } from '../../components/useTapGuard';
 import { sessionChart } from '../../rules/charts/chartData';
 import { layOutChart } from '../../rules/charts/layout';
 import { frameShapes } from '../../rules/charts/shapes';
@@ -43,7 +42,7 @@ function Frame({ charts: { store, session, track }, shown, parameter, ...props }
   );
 }
 
-function Plot({ charts, shown, parameter, earlier, spans, over, height: wanted = 124 }) {
+function Plot({ charts, shown, parameter, earlier, spans, over, height: wanted = 148 }) {
   const { session, track, limits } = charts;
   const drawn = useStore(shown, (state) => state.drawn);
   const reach = drawnPartOf(session, drawn);
@@ -65,12 +64,12 @@ function Plot({ charts, shown, parameter, earlier, spans, over, height: wanted =
  */
 function SessionChart(props) {
   const { charts, parameter } = props;
-  const { viewProps, isStray } = useGestureGuard();
-  const shown = useShownState(charts.store, parameter.key, viewProps.ref);
+  const holder = useRef(null);
+  const shown = useShownState(charts.store, parameter.key, holder);
   const { forChart } = useContext(MotionContext);
-  const gesture = useMemo(() => forChart(parameter, isStray), [forChart, parameter, isStray]);
+  const gesture = useMemo(() => forChart(parameter), [forChart, parameter]);
   return (
-    <View {...viewProps}>
+    <View ref={holder} collapsable={false}>
       <Readout shown={shown} track={charts.track} parameter={parameter} />
       <GestureDetector gesture={gesture} touchAction={TOUCH_ACTION}>
         <View collapsable={false}>

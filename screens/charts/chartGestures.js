@@ -20,7 +20,7 @@ function spreadOf([a, b]) {
 }
 
 /**
- * `pinch` goes around a session's charts, and `forChart(parameter, isStray)` around each. What moves the charts runs on
+ * `pinch` goes around a session's charts, and `forChart(parameter)` around each. What moves the charts runs on
  * the UI thread, and so works on shared values: the `live` view, the second of the `cursor`, and the `grip` of the
  * fingers that are down. With `exact`, the cursor is not drawn to a dip.
  */
@@ -75,7 +75,7 @@ export function createChartGestures({ store, session, plot, live, cursor, exact 
     .onFinalize(letGo(2));
 
   /** One finger moves the cursor. On a zoomed chart it moves the chart, unless it took hold of the cursor. */
-  function forChart(parameter, isStray) {
+  function forChart(parameter) {
     function point(pixel, slack) {
       const { view, pointAt } = store.getState();
       const second = xScale({ first: view.from, last: view.to - 1 }, plot).xAt(pixel);
@@ -101,7 +101,7 @@ export function createChartGestures({ store, session, plot, live, cursor, exact 
         else if (held?.fingers === 1) moveTo(x, 1);
       })
       .onFinalize(letGo(1));
-    const tap = tapGesture((x) => isStray() || point(x, SLACK.tap)).withTestId(`tap-${parameter.key}`);
+    const tap = tapGesture((x) => point(x, SLACK.tap)).withTestId(`tap-${parameter.key}`);
     return Gesture.Race(drag, tap);
   }
 

@@ -3,6 +3,8 @@ import { Dimensions } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { PAUSE_MS } from './ChartGroup';
 
+const FRAME_MS = 16;
+
 function isInSight(view) {
   const box = view?.getBoundingClientRect();
   return !box || (box.bottom > 0 && box.top < Dimensions.get('window').height);
@@ -22,7 +24,8 @@ export function useShownState(store, key, holder) {
       const isNew = now.drawn !== before.drawn || now.cursor !== before.cursor;
       clearTimeout(wait);
       if (isNew && (now.jumpedTo === key || isInSight(holder.current))) catchUp();
-      else wait = setTimeout(catchUp, 1.5 * PAUSE_MS);
+      // A jump may scroll this chart into sight.
+      else wait = setTimeout(catchUp, isNew && now.jumps !== before.jumps ? FRAME_MS : 1.5 * PAUSE_MS);
     });
     catchUp();
     return () => {

@@ -38,7 +38,7 @@ test.describe('by touch', () => {
     pr: 50 + Math.floor(second / 60),
     ...(second === 3600 && { spo2: 80 }),
   }));
-  const pulse = async (page) => Number((await page.getByTestId('readout-pr').textContent()).match(/(\d+) bpm/)?.[1]);
+  const pulse = async (page) => Number((await page.getByTestId('readout-pr').textContent()).match(/(\d+)\sbpm/)?.[1]);
 
   test('a tap beside a dip finds it, and a drag moves one cursor on every chart', async ({ app, page }) => {
     await openNight(app, samples);
