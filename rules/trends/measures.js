@@ -7,6 +7,7 @@ import { formatDuration } from '../text/time';
 //   valueIn   a session's value by today's limits, or null
 //   ofDay     how a day's sessions become one value: 'avg', 'min' or 'sum'. A parameter's is weighted by samples
 //   minSpread the least spread that a comparison assumes, so that a tiny difference in very steady values is no finding
+//   comesWith the parameter whose samples it is worked out from, if it is not an average
 //   format    a value as text, without its unit
 
 const average = (key, noun, minSpread) => ({
@@ -25,6 +26,7 @@ const ofNight = (key, label, rest) => ({
   label,
   name: label,
   decimals: 0,
+  comesWith: 'spo2',
   valueIn: (session, limits) => nightMeasures(session, limits)[key],
   format: toTenths,
   ...rest,
