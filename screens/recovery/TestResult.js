@@ -4,17 +4,16 @@ import Button, { ButtonRow } from '../../components/Button';
 import Card from '../../components/Card';
 import { Chips } from '../../components/Chip';
 import Message, { Pending } from '../../components/Message';
-import { useActions, useStores } from '../../state/storesContext';
+import { useActions } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import RecoveryCurve from '../charts/RecoveryCurve';
 import { useSessionCharts } from '../charts/useSessionCharts';
-import { useQuery } from '../hooks/useQuery';
 import SessionOwner from '../session/SessionOwner';
 import EarlierTests from './EarlierTests';
 import RecoveryFrame from './RecoveryFrame';
 import TestHeadline from './TestHeadline';
 
-function Result({ session }) {
+function Result({ session, charts }) {
   return (
     <Card style={{ paddingTop: SPACE.tight, gap: 6 }}>
       <Chips>
@@ -22,7 +21,7 @@ function Result({ session }) {
       </Chips>
 
       <TestHeadline session={session} />
-      <RecoveryCurve charts={useSessionCharts(session)} withFigures={false} />
+      <RecoveryCurve charts={charts} />
       <EarlierTests session={session} />
     </Card>
   );
@@ -30,8 +29,7 @@ function Result({ session }) {
 
 function Saved({ sessionId, onAgain }) {
   const navigation = useNavigation();
-  const { readSession } = useStores().sessions;
-  const query = useQuery(sessionId, () => readSession(sessionId));
+  const { session, charts, ...query } = useSessionCharts(sessionId);
   // The session can be deleted from its own screen, so this result is not there to come back to.
   const view = () => navigation.replace('SessionDetail', { id: sessionId });
   const buttons = (
@@ -41,8 +39,8 @@ function Saved({ sessionId, onAgain }) {
     </ButtonRow>
   );
   return (
-    <RecoveryFrame title="Saved to History" dated={query.data} alarmsOnly buttons={buttons}>
-      {query.data ? <Result session={query.data} /> : <Pending what="the result" {...query} />}
+    <RecoveryFrame title="Saved to History" dated={session} alarmsOnly buttons={buttons}>
+      {session ? <Result session={session} charts={charts} /> : <Pending what="the result" {...query} />}
     </RecoveryFrame>
   );
 }

@@ -171,7 +171,7 @@ describe('a session', () => {
   test('says that it was trimmed or imported, alone and in a range', async () => {
     const id = await night(0, { seconds: 0 }, { source: 'ViHealth' });
     await phone.until(phone.commands.trimSession(id, { from: 0, to: 1700 }));
-    expect(await textFor(id)).toMatch(/Source: imported from ViHealth[^]*Trimmed from 30 min\./);
+    expect(await textFor(id)).toMatch(/Source: imported from ViHealth[^]*Trimmed by 1 min 40 s\./);
     await phone.until(phone.database.sessions.setKind(id, 'night'));
     expect(await reportFor({})).toMatch(
       /imported from ViHealth.*1 session is trimmed\..*Jan 6, 2027, 2:00 AM \(trimmed\)/,
