@@ -13,7 +13,7 @@ import { capitalised } from '../../rules/text/wording';
 
 /** One parameter's card. `form` comes from `useLimitsForm`. */
 export default function ThresholdForm({ form, parameter, units }) {
-  const { key, label } = parameter;
+  const { key, label, name } = parameter;
   const threshold = form.thresholds[key];
   const errors = form.errors[key] ?? {};
   const defaults = parameter.defaults.map((value) => formatValue(parameter, value));
@@ -31,7 +31,7 @@ export default function ThresholdForm({ form, parameter, units }) {
     <Card testID={`threshold-${key}`}>
       <Toggle
         label={`${label} alarm`}
-        hint={`${parameter.name}, ${parameter.units[units]}`}
+        hint={name === label ? parameter.units[units] : `${name}, ${parameter.units[units]}`}
         value={threshold.enabled}
         onChange={(enabled) => form.commit(parameter, { enabled })}
       />

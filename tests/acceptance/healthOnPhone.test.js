@@ -122,6 +122,7 @@ test('one failed read of the active profile asks, and is not remembered', async 
   AsyncStorage.getItem.mockRejectedValueOnce(new Error('Failed to read the manifest.'));
   await app.relaunch();
   await app.sees('Whose readings are these?');
+  await app.offers('Alex, No readings yet');
   await app.doesNotSee(/Record/);
   await app.relaunch();
   await app.shows('recording-for', /^Alex$/);
