@@ -14,14 +14,14 @@ import TrendPickers from './trends/TrendPickers';
 import { useToday, useTrendView } from './trends/useTrendView';
 
 // A choice leaves this as it is until its view has been read.
-const Shown = memo(function Shown({ profileId, navigation, view, tags, onChoose }) {
+const Shown = memo(function Shown({ profileId, navigation, view, onChoose }) {
   const { kind, dates, reach, tag, measure, count } = view;
   const openDay = (date) => navigation.navigate('History', { filter: { kind, tag, from: date, to: date } });
   const share = () => navigation.navigate('Share', { ...dates, kind, measureKey: measure.key, tag });
   return (
     <>
       <View style={styles.top}>
-        <TrendPickers view={view} tags={tags} onChoose={onChoose} />
+        <TrendPickers profileId={profileId} view={view} onChoose={onChoose} />
         <TrendCard view={view} onChooseRange={(range) => onChoose({ range })} onOpenDay={openDay} />
       </View>
       <Findings profileId={profileId} view={view} />
@@ -45,7 +45,7 @@ function Trends({ profileId, today, show, navigation }) {
   if (!view) return <Pending what="your trends" {...query} />;
   return (
     <View testID="trend-view" aria-busy={!query.data} style={styles.view}>
-      <Shown profileId={profileId} navigation={navigation} view={view} tags={tags} onChoose={choose} />
+      <Shown profileId={profileId} navigation={navigation} view={view} onChoose={choose} />
     </View>
   );
 }

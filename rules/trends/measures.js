@@ -92,7 +92,7 @@ export function measuresOf(kind, limits) {
 const withLimit = (words, measure, limits) => (BY_LIMIT.includes(measure) ? `${words} ${limits.spo2.low}%` : words);
 
 /** As "Pulse" or "Time below 90%". */
-export const nameOf = (measure, limits) => withLimit(measure.name, measure, limits);
+export const nameOf = (measure, limits) => withLimit(measure.label, measure, limits);
 
 /** For a reader who may not know the short name: "Blood oxygen (SpO2)". */
 export const fullNameOf = (measure, limits) =>

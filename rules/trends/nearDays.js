@@ -47,7 +47,8 @@ function sharingFactor(occasions, untaggedCount) {
  * each, and gives the mean `difference` over the occasions, its standard `error` and degrees of `freedom`, and the
  * `count` of the sessions in those `occasions`. With too few it gives null. Running totals keep its cost linear.
  */
-export function nearDayComparer(days, values, minSpread) {
+export function nearDayComparer(days, valuesOrNull, minSpread) {
+  const values = new Float64Array(valuesOrNull.map((value) => value ?? NaN));
   const { start, end } = nearPlaces(days);
   const untaggedBefore = new Int32Array(days.length + 1);
   const totalOfFirst = new Float64Array(days.length + 1);
@@ -55,22 +56,22 @@ export function nearDayComparer(days, values, minSpread) {
   return function compare(hasTag) {
     let untagged = 0;
     for (let place = 0; place < days.length; place++) {
-      if (!hasTag[place] && values[place] !== null)
+      if (!hasTag[place] && !Number.isNaN(values[place]))
         totalOfFirst[untagged + 1] = totalOfFirst[untagged++] + values[place];
       untaggedBefore[place + 1] = untagged;
     }
 
     const occasions = [];
-    let [plainSquares, plainCount, lastTagged] = [0, 0, -1];
+    let [plainSquares, plainCount, lastTagged] = [0, 0, 0];
     for (let place = 0; place < days.length; place++) {
       const value = values[place];
       const from = untaggedBefore[start[place]];
       const to = untaggedBefore[end[place]];
-      if (value === null || to - from < NEEDED_NEIGHBOURS) continue;
+      if (Number.isNaN(value) || to - from < NEEDED_NEIGHBOURS) continue;
       const total = totalOfFirst[to] - totalOfFirst[from];
       if (hasTag[place]) {
         const goesOn = untaggedBefore[place] === untaggedBefore[lastTagged] || days[place] === days[lastTagged];
-        if (!goesOn) occasions.push([]);
+        if (!goesOn || occasions.length === 0) occasions.push([]);
         occasions[occasions.length - 1].push({ difference: value - total / (to - from), from, to });
         lastTagged = place;
       } else if (to - from > NEEDED_NEIGHBOURS) {

@@ -76,12 +76,6 @@ export function tagFigures({ kind, tag, trends }, measure, units) {
   return tag ? [figure(`With ${isolate(tag)}`, trend), figure('Without', trend.without)] : [];
 }
 
-/** The same as text, or null. */
-export const describeTagFigures = (range, measure, units) =>
-  tagFigures(range, measure, units)
-    .map(({ label, text, count }) => `${label}: ${text} (${count}).`)
-    .join(' ') || null;
-
 /** What sums up the nights of a range, or of one `day` in it, each as `{ key, label, text }`. */
 export const nightFigures = ({ trends, limits }, units, day) =>
   NIGHT_SUMMARY.filter(({ key }) => trends[key]?.figures).map((measure) => {

@@ -59,7 +59,8 @@ function NightFigures({ night, usual }) {
           <Figure
             key={key}
             testID={`usual-${key}`}
-            label={nameOf(MEASURE[key], limits)}
+            label={key === 'timeBelow' ? nameOf(MEASURE[key], limits) : MEASURE[key].label}
+            variant="section"
             labelVariant="caption"
             value={formatMeasure(MEASURE[key], values[key], units)}
           >

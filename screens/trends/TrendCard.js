@@ -10,10 +10,8 @@ import { pluralOfKind } from '../../rules/sessions/sessionKinds';
 import { isolate } from '../../rules/text/textDirection';
 import { RANGES, rangeEndingOn } from '../../rules/trends/dateRanges';
 import { limitOf } from '../../rules/trends/measures';
-import { nightFigures, tagFigures } from '../../rules/trends/trendWords';
 import { SPACE } from '../../theme/spacing';
-import { useUnits } from '../hooks/selections';
-import RangeFigures from './RangeFigures';
+import NightFigures from './NightFigures';
 import RangeStepper from './RangeStepper';
 import TrendHeadline from './TrendHeadline';
 import WhyNoTimeBelow from './WhyNoTimeBelow';
@@ -44,11 +42,8 @@ function Empty({ view, onChooseRange }) {
 
 function Plot({ view, trend, onOpenDay }) {
   const { measure, limits, usual, kind } = view;
-  const units = useUnits();
   const [day, setDay] = useState(null);
   const limit = limitOf(measure, limits);
-  // The headline has the average of the nights' lowest values, which is not the lowest of all.
-  const isNews = ({ key }) => key !== measure.key || key === 'lowest';
   return (
     <>
       <TrendHeadline view={view} day={day} onOpenDay={onOpenDay} onCloseDay={() => setDay(null)} />
@@ -58,8 +53,7 @@ function Plot({ view, trend, onOpenDay }) {
         </Text>
       )}
       <TrendChart trend={trend} measure={measure} limit={limit} band={usual?.band} selected={day} onSelect={setDay} />
-      <RangeFigures testID="tag-figures" figures={tagFigures(view, measure, units)} />
-      {kind === 'night' && <RangeFigures figures={nightFigures(view, units, day).filter(isNews)} />}
+      {kind === 'night' && <NightFigures view={view} day={day} />}
       {kind === 'night' && <WhyNoTimeBelow limits={limits} center />}
     </>
   );
@@ -97,5 +91,5 @@ export default function TrendCard({ view, onChooseRange, onOpenDay }) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  empty: { minHeight: 300, alignItems: 'center', justifyContent: 'center', gap: SPACE.tight },
+  empty: { minHeight: 300, alignItems: 'center', justifyContent: 'center', gap: SPACE.gap },
 });

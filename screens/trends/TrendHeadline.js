@@ -8,9 +8,10 @@ import { dateInWords } from '../../rules/text/dateWords';
 import { capitalised } from '../../rules/text/wording';
 import { dateOfDay } from '../../rules/trends/dateRanges';
 import { nameOf } from '../../rules/trends/measures';
-import { describeBefore } from '../../rules/trends/trendWords';
+import { describeBefore, tagFigures } from '../../rules/trends/trendWords';
 import { TOUCH } from '../../theme/spacing';
 import { useUnits } from '../hooks/selections';
+import Figure, { FigureRow } from '../session/Figure';
 import Legend from './Legend';
 
 function Value({ measure, value }) {
@@ -23,14 +24,27 @@ function Value({ measure, value }) {
   );
 }
 
-/** The range's average, beside that of the range before. */
-function Average({ trend, measure, limits, onLayout }) {
+/** The range's average, or those with its tag and without, beside that of the range before. */
+function Average({ view, trend, measure, onLayout }) {
+  const sides = tagFigures(view, measure, useUnits());
   const before = describeBefore(trend, measure);
   return (
     <View accessible testID="trend-figure" onLayout={onLayout}>
-      <Hint>{`${nameOf(measure, limits)}, average`}</Hint>
-      <Value measure={measure} value={trend.figures.avg} />
-      {before && <Text variant="label">{capitalised(before)}</Text>}
+      <Hint>{`${nameOf(measure, view.limits)}, average`}</Hint>
+      {view.tag ? (
+        <FigureRow style={styles.sides}>
+          {sides.map(({ label, text, count }) => (
+            <Figure key={label} label={label} value={text}>
+              <Text variant="caption" tone="label">
+                {count}
+              </Text>
+            </Figure>
+          ))}
+        </FigureRow>
+      ) : (
+        <Value measure={measure} value={trend.figures.avg} />
+      )}
+      {before && <Text variant="label">{view.tag ? `With it, ${before}` : capitalised(before)}</Text>}
     </View>
   );
 }
@@ -59,7 +73,7 @@ function Day({ day, trend, measure, onOpen }) {
 
 /** A `day` takes the average's place and keeps its height, so that touching the plot does not move it. */
 export default function TrendHeadline({ view, day, onOpenDay, onCloseDay }) {
-  const { measure, limits, trends } = view;
+  const { measure, trends } = view;
   const show = useChoose();
   const [height, setHeight] = useState(0);
   const shown = { trend: trends[measure.key], measure };
@@ -71,7 +85,7 @@ export default function TrendHeadline({ view, day, onOpenDay, onCloseDay }) {
       {hasDay ? (
         <Day {...shown} day={day} onOpen={onOpenDay} />
       ) : (
-        <Average {...shown} limits={limits} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />
+        <Average {...shown} view={view} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />
       )}
       <IconButton
         icon={hasDay ? 'close-circle-outline' : 'information-circle-outline'}
@@ -85,5 +99,6 @@ export default function TrendHeadline({ view, day, onOpenDay, onCloseDay }) {
 
 const styles = StyleSheet.create({
   headline: { paddingEnd: TOUCH },
+  sides: { marginTop: 4, justifyContent: 'flex-start' },
   corner: { position: 'absolute', top: 0, end: 0 },
 });

@@ -3,6 +3,7 @@ import Chip, { Chips } from '../../components/Chip';
 import { useChoose } from '../../components/Dialog';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 import { fullNameOf, measuresOf } from '../../rules/trends/measures';
+import { useTags } from '../tags/useTags';
 
 const ANY_TAG = { key: null, label: 'Any tag' };
 
@@ -18,8 +19,9 @@ function Picker({ title, options, chosen, onChoose, ...chip }) {
 }
 
 /** The kind and the measure in view, and the tag that they are narrowed to. */
-export default function TrendPickers({ view, tags, onChoose }) {
+export default function TrendPickers({ profileId, view, onChoose }) {
   const { kinds, kind, measure, limits, tag, count } = view;
+  const { tags } = useTags(profileId);
   const isOffered = (one) => count === 0 || one === measure || view.measures.includes(one);
   const measures = measuresOf(kind, limits).filter(isOffered);
 

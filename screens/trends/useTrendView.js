@@ -7,7 +7,6 @@ import { useAttempt } from '../hooks/useAttempt';
 import { useEffectInView } from '../hooks/useEffectInView';
 import { useLatest } from '../hooks/useLatest';
 import { useQuery } from '../hooks/useQuery';
-import { useTags, withKnownTag } from '../tags/useTags';
 
 const DAYS_AT_FIRST = 7;
 
@@ -27,12 +26,14 @@ export function useToday() {
 }
 
 /** What has not been `chosen` since Trends opened is as the profile left it, but ending today and with no tag. */
-async function readView(trends, profileId, chosen, { today, limits }) {
+async function readView({ trends, tags }, profileId, chosen, { today, limits }) {
   const { kinds, choice } = await trends.readOpening(profileId);
   if (kinds.length === 0) return { kinds };
   const { days = DAYS_AT_FIRST } = choice.range ?? {};
-  const { kind: wanted, measureKey, range, tag } = { ...choice, range: { days, lastDate: null }, ...chosen };
+  const { kind: wanted, measureKey, range } = { ...choice, range: { days, lastDate: null }, ...chosen };
   const kind = kinds.includes(wanted) ? wanted : kinds[0];
+  // A tag can be renamed or removed while it is chosen.
+  const tag = chosen.tag && (await tags.readTags(profileId)).includes(chosen.tag) ? chosen.tag : null;
   const measures = measuresOf(kind, limits);
   const measure = measures.find(({ key }) => key === measureKey) ?? measures[0];
 
@@ -54,35 +55,32 @@ async function readView(trends, profileId, chosen, { today, limits }) {
  * `measureKey`, `range` or `tag`. Another screen can ask it to `show` a kind between two dates.
  */
 export function useTrendView(profileId, today, show) {
-  const { trends } = useStores();
+  const stores = useStores();
   const attempt = useAttempt();
   const limits = useLimits(profileId);
-  const knownTags = useTags(profileId);
-  const [{ shown, ...changes }, setChanges] = useState({});
+  const [{ shown, ...chosen }, setChosen] = useState({});
   if (show && show !== shown) {
-    setChanges({ shown: show, kind: show.kind, measureKey: null, range: rangeBetween([show.from, show.to], today) });
+    setChosen({ shown: show, kind: show.kind, measureKey: null, range: rangeBetween([show.from, show.to], today) });
   }
 
-  const chosen = withKnownTag(changes, knownTags);
   const query = useQuery(JSON.stringify([chosen, limits]), () =>
-    readView(trends, profileId, chosen, { today, limits }),
+    readView(stores, profileId, chosen, { today, limits }),
   );
   const read = useLatest(query.data);
 
   // It is stored once it is on screen, so that the write holds up no read.
   const { kind, measure, range } = query.data ?? {};
-  const [days, isChanged] = [range?.days, Object.keys(changes).length > 0];
+  const [days, isChanged] = [range?.days, Object.keys(chosen).length > 0];
   useEffect(() => {
     if (!kind || !isChanged) return;
     const choice = { kind, measureKey: measure.key, range: { days } };
-    attempt('Could not remember this view', () => trends.saveChoice(profileId, choice));
-  }, [attempt, trends, profileId, isChanged, kind, measure, days]);
+    attempt('Could not remember this view', () => stores.trends.saveChoice(profileId, choice));
+  }, [attempt, stores, profileId, isChanged, kind, measure, days]);
 
   return {
     view: !query.error && read?.kind ? read : null,
     isEmpty: !query.error && read?.kinds.length === 0,
     query,
-    tags: knownTags.tags,
-    choose: useCallback((change) => setChanges((before) => ({ ...before, ...change })), []),
+    choose: useCallback((change) => setChosen((before) => ({ ...before, ...change })), []),
   };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { trackOf } from '../../rules/samples/track';
 import { dateOfDay, datesOfRange } from '../../rules/trends/dateRanges';
 import { MEASURE } from '../../rules/trends/measures';
-import { describeTagFigures, describeWholeNight } from '../../rules/trends/trendWords';
+import { describeWholeNight, tagFigures } from '../../rules/trends/trendWords';
 import { generateHistory } from '../../services/sensor/standInHistory';
 import { disk } from '../fakes/sqliteNative';
 import { createPhone } from '../support/phone';
@@ -149,9 +149,10 @@ test('a tag with too few occasions is named as such, and still gives its plain f
   }
   const range = await readRange('reading', 30, 'Unwell');
   expect(range.findings).toEqual({ found: [], compared: [], tooFew: ['Unwell'] });
-  expect(describeTagFigures(range, MEASURE.pr, 'named')).toMatch(
-    /^With .?Unwell.?: 100\.0 bpm \(4 readings\)\. Without: 61\.0 bpm \(6 readings\)\.$/,
-  );
+  expect(tagFigures(range, MEASURE.pr, 'named')).toEqual([
+    { label: expect.stringMatching(/^With .?Unwell/), text: '100.0 bpm', count: '4 readings' },
+    { label: 'Without', text: '61.0 bpm', count: '6 readings' },
+  ]);
 });
 
 test('workouts have no pulse or RRp limit, and nothing usual', async () => {

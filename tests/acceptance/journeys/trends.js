@@ -37,7 +37,7 @@ export default {
       /pulse is about 6 bpm higher \(likely 5 to 7\)7 readings on 7 occasionsToo few occasions to compare: .?Stress/,
     );
     await pick(app, 'Tag', 'Poor sleep');
-    await app.shows('tag-figures', /^With .?Poor sleep.?66\.0 bpm7 readingsWithout60\.0 bpm7 readings$/);
+    await app.shows('trend-figure', /With .?Poor sleep.?66\.0 bpm7 readingsWithout60\.0 bpm7 readings$/);
     await pick(app, 'Tag', 'Any tag');
 
     await pick(app, 'Kind', 'Nights');

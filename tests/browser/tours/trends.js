@@ -33,7 +33,7 @@ export default async function tour(app, inspect) {
   await app.page.getByTestId('findings').scrollIntoViewIfNeeded();
   await inspect('Trends, findings');
   await pick(app, 'Tag', 'New pillow');
-  await app.has('tag-figures', 1);
+  await app.sees('Without');
   await inspect('Trends, with a tag');
   await pick(app, 'Tag', 'Stress');
   await app.sees('No nights in this range');
@@ -47,4 +47,12 @@ export default async function tour(app, inspect) {
   await app.choose('All');
   await app.has('recovery-tests', 1);
   await inspect('Trends, recovery');
+
+  await app.tab('History');
+  await app.press('Search');
+  await app.type('Search notes and tags', 'got up');
+  await app.press(/Could not sleep/);
+  await app.sees(/^The whole night: .*, in 2 parts$/);
+  await app.has('band-spo2', 1);
+  await inspect('Night, one of two parts');
 }

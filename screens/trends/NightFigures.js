@@ -1,32 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Card';
 import Text from '../../components/Text';
+import { nightFigures } from '../../rules/trends/trendWords';
 import { SPACE } from '../../theme/spacing';
 import { useTextScale } from '../../theme/useTextScale';
+import { useUnits } from '../hooks/selections';
 
 const LEAST_WIDTH = 76;
 
-/** Plain figures under the chart, each as `{ label, text }` and perhaps a `count`. */
-export default function RangeFigures({ figures, testID }) {
+/** A night needs more figures than its average. Any that the headline already shows is left out. */
+export default function NightFigures({ view, day }) {
   const flexBasis = LEAST_WIDTH * useTextScale();
-  if (figures.length === 0) return null;
+  const isInHeadline = ({ key }) => key === view.measure.key && key !== 'lowest';
+  const figures = nightFigures(view, useUnits(), day).filter((figure) => !isInHeadline(figure));
   return (
     <>
       <Divider />
-      <View testID={testID} style={styles.line}>
-        {figures.map(({ label, text, count }) => (
-          <View key={label} accessible style={{ flexGrow: 1, flexBasis }}>
+      <View style={styles.line}>
+        {figures.map(({ key, label, text }) => (
+          <View key={key} accessible style={[styles.figure, { flexBasis }]}>
             <Text variant="caption" tone="label" center>
               {label}
             </Text>
             <Text bold center>
               {text}
             </Text>
-            {count && (
-              <Text variant="caption" tone="label" center>
-                {count}
-              </Text>
-            )}
           </View>
         ))}
       </View>
@@ -36,4 +34,5 @@ export default function RangeFigures({ figures, testID }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight, paddingTop: 4 },
+  figure: { flexGrow: 1 },
 });
