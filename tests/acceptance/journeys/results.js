@@ -86,7 +86,7 @@ export default {
     await addStored(app, [...earlier, { ...night(1, 9, 82), hour: 2 }, ...mornings(4)]);
     await openOfKind(app, 'Night', '2:00');
     await app.shows('usual-timeBelow', /^Time below 90%3 minUsual 1 min$/);
-    await app.shows('usual-timesBelow', /^Times below 90%9Usual 3$/);
+    await app.shows('usual-timesBelow', /^Times below9Usual 3$/);
     await app.shows('usual-lowest', /^Lowest SpO282%Usual 87%$/);
     await app.has('band-pr', 1);
     await app.press('Previous night');
