@@ -58,8 +58,7 @@ function useEachNew(value, listener) {
 export default function Announcements() {
   const { tell } = useActions('notices');
   const notice = useSelect('notices', (state) => state.latest);
-  const outcome = useSelect('recorder', (state) => state.outcome);
-  const isWaitingForPvi = useSelect('recorder', (state) => state.isWaitingForPvi);
+  const { outcome, session, isWaitingForPvi } = useSelect('recorder', (state) => state);
   const toSpeak = useSelect('alarms', (state) => state.toSpeak);
 
   useEachNew(notice, show);
@@ -67,8 +66,8 @@ export default function Announcements() {
   useEachNew(useRecorderMessage(), announce);
   useEachNew(isWaitingForPvi, () => announce(`${PVI_WAIT.title}. ${PVI_WAIT.text}`));
   useEachNew(outcome, ({ type }) => {
-    // A recording may stop by itself, or for a test, while another screen is open.
-    if (type === 'spot' && navigationRef.getCurrentRoute()?.name !== 'Live') tell(describeOutcome(outcome));
+    // A recording may stop by itself while another screen is open. A test that has taken over from one says so itself.
+    if (type === 'spot' && !session && navigationRef.getCurrentRoute()?.name !== 'Live') tell(describeOutcome(outcome));
     else announce(describeOutcome(outcome));
   });
 

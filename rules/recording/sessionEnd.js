@@ -32,5 +32,16 @@ export function endOf({ type, isTimed }, { firstValid, lastValid, expectsPvi, pv
   return { lastSecond: Math.max(firstValid + seconds - 1, pviSettled), breakSeconds: TIMED_BREAK_SECONDS };
 }
 
+/**
+ * From the recorder's state and a finished session: whether a recording stopped `atLimit`, why a timed reading was
+ * `cutShort` if not by the user, whether it `gaveUp` with no valid sample, and whether its sensor gives PVI.
+ */
+export function howItEnded({ phase, because, session }, { track, expectsPvi, isBroken, ...finished }) {
+  if (!session.isTimed) return { expectsPvi, atLimit: finished.isComplete };
+  const cause = isBroken && phase !== 'interrupted' ? finished.gapCause : because;
+  const cutShort = track.seconds < TIMED_SECONDS.least ? cause : null;
+  return { expectsPvi, cutShort, gaveUp: isBroken && finished.validCount === 0 };
+}
+
 export const canBeSaved = ({ validCount, recovery }) =>
   recovery ? !recovery.problem : validCount >= MIN_VALID_SAMPLES;

@@ -53,9 +53,9 @@ export function createTrackBuilder(session) {
     return lastKept > lastValid ? 'poorSignal' : 'silent';
   }
 
-  const keep = (tally) => (reading, second) => take(tally, reading, second) && setSample(track, second, reading);
+  const keep = (tally, reading, second) => take(tally, reading, second) && setSample(track, second, reading);
   const sampler = createSampler({
-    onSettled: keep(settled),
+    onSettled: (reading, second) => keep(settled, reading, second),
     breakMs: () => endOf(session, settled).breakSeconds * SECOND_MS,
   });
 
@@ -85,7 +85,7 @@ export function createTrackBuilder(session) {
      */
     finish({ keepsTail }) {
       const tally = { ...settled };
-      for (const { reading, second } of sampler.rest()) keep(tally)(reading, second);
+      for (const { reading, second } of sampler.rest()) keep(tally, reading, second);
       const { firstValid, lastValid, lastKept } = tally;
       const first = session.isTimed ? Math.max(0, firstValid) : 0;
       const last = keepsTail && lastKept - lastValid <= KEPT_TAIL_SECONDS ? lastKept : lastValid;

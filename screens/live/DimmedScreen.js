@@ -20,8 +20,7 @@ export default function DimmedScreen({ onEnd }) {
   const { top, bottom } = useSafeAreaInsets();
   const headline = useRecorderHeadline();
   const running = useSelect('recorder', isRunning);
-  const outcome = useSelect('recorder', (state) => state.outcome);
-  const failing = useSelect('recorder', ({ problem }) => problem !== null);
+  const { outcome, problem } = useSelect('recorder', (state) => state);
   return (
     <PaletteContext value={DIMMED}>
       <Modal
@@ -38,8 +37,8 @@ export default function DimmedScreen({ onEnd }) {
             <BannerSlot alarmsOnly={!running} />
             <View style={styles.middle}>
               <ValuePair />
-              <Text variant="bar" center bold={failing} tone={failing ? 'alarm' : 'label'}>
-                {outcome ? describeOutcome(outcome) : headline}
+              <Text variant="bar" center bold={problem !== null} tone={problem ? 'alarm' : 'label'}>
+                {outcome && !running ? describeOutcome(outcome) : headline}
               </Text>
               {running && <Elapsed variant="bar" tone="label" center />}
             </View>

@@ -8,7 +8,6 @@ import { useIsConnected } from '../hooks/selections';
 import { useAttempt } from '../hooks/useAttempt';
 import { useDiscard } from '../recording/useDiscard';
 import { useReturnToSession } from '../recording/useOpenSession';
-import { useIsTimed } from './recordingState';
 import { useIsRoomy } from './useLiveSizes';
 
 // The screen's width that both full titles need, at the usual text size.
@@ -36,12 +35,9 @@ function DiscardButton({ running }) {
 export default function DockButtons({ running }) {
   const navigation = useNavigation();
   const returnToTest = useReturnToSession('recovery');
-  const { stop } = useActions('recorder');
-  const phase = useSelect('recorder', (state) => state.phase);
-  const type = useSelect('recorder', ({ session }) => session?.type);
-  const isWaitingForPvi = useSelect('recorder', (state) => state.isWaitingForPvi);
+  const { phase, session, isWaitingForPvi, stop } = useSelect('recorder', (state) => state);
+  const { type, isTimed } = session ?? {};
   const connected = useIsConnected();
-  const isTimed = useIsTimed();
   const roomy = useIsRoomy();
 
   function mainAction() {

@@ -1,5 +1,4 @@
 import { useLayoutEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Text from '../../components/Text';
 import { formatElapsed } from '../../rules/text/time';
 import { useActions } from '../../state/storesContext';
@@ -27,12 +26,8 @@ export function useElapsedSeconds() {
 
 export default function Elapsed(props) {
   return (
-    <Text testID="elapsed" bold digits style={styles.whole} {...props}>
+    <Text testID="elapsed" bold digits style={{ flexShrink: 0 }} {...props}>
       {formatElapsed(useElapsedSeconds())}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  whole: { flexShrink: 0 },
-});

@@ -2,11 +2,13 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Notice from '../../components/Notice';
+import { Hint } from '../../components/Text';
 import { COUNTDOWN_SECONDS } from '../../rules/recording/recovery';
 import { useSelect } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import ValuePair from '../live/ValuePair';
 import Countdown from '../recording/Countdown';
+import { describeOutcome } from '../recording/recorderWords';
 import { useRecorderMessage } from '../recording/useOpenSession';
 import { radioProblem } from '../sensor/sensorWords';
 import RecoveryFrame from './RecoveryFrame';
@@ -19,6 +21,7 @@ const describeLostLink = (sensor) =>
 export default function RunningTest({ onCancel }) {
   const message = useRecorderMessage();
   const lostLink = useSelect('sensor', describeLostLink);
+  const recording = useSelect('recorder', (state) => state.outcome);
   const notice = lostLink ?? message;
   return (
     <RecoveryFrame
@@ -29,6 +32,7 @@ export default function RunningTest({ onCancel }) {
       <Card style={styles.card}>
         <Countdown {...COUNTDOWN} atZero="Measuring…" size={180} variant="hero" />
         <ValuePair />
+        {recording && <Hint center>{describeOutcome(recording)}</Hint>}
       </Card>
     </RecoveryFrame>
   );

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { Refusal, explain, refuseIf } from '../../rules/errors';
 import { PARAMETER } from '../../rules/parameters';
-import { TIMED_SECONDS, canBeSaved } from '../../rules/recording/sessionEnd';
+import { canBeSaved, howItEnded } from '../../rules/recording/sessionEnd';
 import { counts, hasValues, toReading } from '../../rules/samples/readings';
 import { onReturn } from '../app/appState';
 import { isProfileChosen } from '../profiles/profiles';
@@ -22,17 +22,6 @@ const NO_SESSION = { session: null, because: null, problem: null, countsDownTo: 
 const isLinked = ({ link }) => link === 'connected';
 
 export const isRunning = ({ phase }) => phase === 'recording' || phase === 'interrupted';
-
-/**
- * For the outcome: whether a recording stopped `atLimit`, why a timed reading was `cutShort` if not by the user,
- * whether it `gaveUp` with no valid sample, and whether its sensor gives PVI.
- */
-function endingOf({ phase, because, session }, { track, validCount, expectsPvi, isBroken, isComplete, gapCause }) {
-  if (!session.isTimed) return { expectsPvi, atLimit: isComplete };
-  const cause = isBroken && phase !== 'interrupted' ? gapCause : because;
-  const cutShort = track.seconds < TIMED_SECONDS.least ? cause : null;
-  return { expectsPvi, cutShort, gaveUp: isBroken && validCount === 0 };
-}
 
 /**
  * Makes recordings, timed readings and recovery tests. Its `phase` is
@@ -69,17 +58,10 @@ export const createRecorderStore = ({
     // A session whose Start has been pressed. A test waits here, with its first readings, while a recording is saved.
     let starting = null;
     let cancelRetry = null;
-    let status = sensorSource.getStatus();
     let pressedAt = -Infinity;
     let savedItselfAt = -Infinity;
 
-    const stayAwakeFor = createWakefulness({
-      keepAwake,
-      foregroundService,
-      sensorSource,
-      appState,
-      onScreenMustStayOn: (screenMustStayOn) => set({ screenMustStayOn }),
-    });
+    const stayAwakeFor = createWakefulness({ keepAwake, foregroundService, sensorSource, appState, onChange: set });
 
     function stayAwake() {
       // The phone must not freeze the app in the middle of a save.
@@ -108,7 +90,7 @@ export const createRecorderStore = ({
       starting = null;
       sensorSource.stopScan();
       enter('recording', { ...NO_SESSION, session, outcome });
-      if (!isLinked(status)) unsaved.setLinked(false);
+      if (!isLinked(sensor.getState())) unsaved.setLinked(false);
     }
 
     /** A test that waits follows with no pause, in which Android could take the service away for good. */
@@ -124,7 +106,7 @@ export const createRecorderStore = ({
     /** How a session ended is noted once, so that it stays true however much later the session is saved. */
     function finish() {
       const finished = unsaved.finish();
-      ending ??= endingOf(get(), finished);
+      ending ??= howItEnded(get(), finished);
       return finished;
     }
 
@@ -184,9 +166,7 @@ export const createRecorderStore = ({
       if (progress && progress.countsDownTo !== get().countsDownTo) set(progress);
     });
 
-    sensorSource.onStatus((now) => {
-      const before = status;
-      status = now;
+    sensor.subscribe((now, before) => {
       if (isRunning(get()) && isLinked(now) !== isLinked(before)) unsaved.setLinked(isLinked(now));
       if (!isRunning(get()) || get().session.type !== 'spot') return;
       const because = causeOfInterruption(now, before);
@@ -206,7 +186,7 @@ export const createRecorderStore = ({
       const takesOver = type === 'recovery' && isRunning(get());
       if (get().phase !== 'idle' && !takesOver) return 'Save or discard the open recording first.';
       if (!isProfileChosen(profiles.getState())) return 'Choose a profile first.';
-      if (!isLinked(status)) return 'Connect your sensor first.';
+      if (!isLinked(sensor.getState())) return 'Connect your sensor first.';
       if (type === 'spot') return null;
       if (config.regionFeaturesDisabled) return 'The recovery test is not available in this region.';
       return counts(live.getState().reading, PARAMETER.pr) ? null : 'Wait until your pulse shows.';
@@ -260,7 +240,7 @@ export const createRecorderStore = ({
         const session = {
           id: newId(),
           profileId: profiles.getState().activeId,
-          deviceId: status.sensor.id,
+          deviceId: sensor.getState().device.id,
           type,
           isTimed,
           expectsPvi: sensor.getState().device.reportsRrpOrPvi,

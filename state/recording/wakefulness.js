@@ -6,16 +6,16 @@ function noticeOf({ type, isTimed, startedAt }) {
 
 /**
  * Keeps the screen, the process and the search for the sensor going for as long as a session runs.
- * `onScreenMustStayOn` is told whether the phone would stop the app with its screen off.
+ * `onChange` gets `{ screenMustStayOn }`: whether the phone would stop the app with its screen off.
  */
-export function createWakefulness({ keepAwake, foregroundService, sensorSource, appState, onScreenMustStayOn }) {
+export function createWakefulness({ keepAwake, foregroundService, sensorSource, appState, onChange }) {
   let running = null;
 
   async function renew() {
     const session = running;
     keepAwake(true);
     const started = await foregroundService.start(noticeOf(session));
-    if (session === running) onScreenMustStayOn(!started);
+    if (session === running) onChange({ screenMustStayOn: !started });
   }
 
   // Android loses keep-awake with its Activity, and starts a service only for an app that is in front.
@@ -30,6 +30,6 @@ export function createWakefulness({ keepAwake, foregroundService, sensorSource, 
     if (session) return void renew();
     keepAwake(false);
     foregroundService.wakeAfter(null);
-    onScreenMustStayOn(false);
+    onChange({ screenMustStayOn: false });
   };
 }

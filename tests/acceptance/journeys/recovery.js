@@ -20,7 +20,8 @@ export default {
     await app.sees('Start also stops and saves your recording.');
     await app.doesNotSee(/your limit/);
     await app.press('Start');
-    await app.notifies(/^Recording saved: /);
+    await app.sees(/^Recording saved: /);
+    await app.has('toast', 0);
     await app.sees('seconds until your pulse is taken again');
     await app.has('recording-bar', 0);
   },
