@@ -9,7 +9,7 @@ import BatteryHint from '../recording/BatteryHint';
 import { describeOutcome } from '../recording/recorderWords';
 import { useRecorderMessage } from '../recording/useOpenSession';
 import ConnectionBar from '../sensor/ConnectionBar';
-import { savedOutcome, useIsInterrupted } from './recordingState';
+import { savedOutcome } from './recordingState';
 
 function Outcome({ outcome }) {
   const { dismissOutcome } = useActions('recorder');
@@ -32,7 +32,7 @@ function Outcome({ outcome }) {
  */
 export default function DockMessage() {
   const notice = useRecorderMessage();
-  const isInterrupted = useIsInterrupted();
+  const isInterrupted = useSelect('recorder', ({ phase }) => phase === 'interrupted');
   const outcome = useSelect('recorder', (state) => !savedOutcome(state) && state.outcome);
   if (!notice) return outcome && <Outcome outcome={outcome} />;
   return (

@@ -15,7 +15,7 @@ import SensorNotice from '../sensor/SensorNotice';
 import BannerSlot from './BannerSlot';
 import EntryPoints from './EntryPoints';
 import { HeroCard, Tiles } from './LiveCards';
-import { useIsInterrupted, useIsTimed } from './recordingState';
+import { useIsTimed } from './recordingState';
 import { useLiveSizes } from './useLiveSizes';
 
 /** However much the dock has to say, SpO2 and pulse stay in view. */
@@ -30,8 +30,7 @@ function useLeastHeight() {
 export default function Readings() {
   const recording = useSelect('recorder', isRunning);
   const isTimed = useIsTimed();
-  const isWaitingForPvi = useSelect('recorder', (state) => state.phase === 'recording' && state.isWaitingForPvi);
-  const isLinkInDock = useIsInterrupted();
+  const { phase, isWaitingForPvi } = useSelect('recorder', (state) => state);
   const scroller = useRef(null);
 
   // Coming back from an entry point, or at the start of a recording, the values are what is wanted.
@@ -41,7 +40,7 @@ export default function Readings() {
     <>
       <BannerSlot
         title={isTimed ? 'Keep still' : recording ? 'Recording' : 'Live'}
-        guidance={isWaitingForPvi && PVI_WAIT}
+        guidance={phase === 'recording' && isWaitingForPvi && PVI_WAIT}
       />
       <ScrollView
         ref={scroller}
@@ -52,7 +51,7 @@ export default function Readings() {
         <Tiles />
         <SensorNotice />
         <Row style={styles.link}>
-          {!isLinkInDock && <ConnectionBar style={styles.fill} />}
+          {phase !== 'interrupted' && <ConnectionBar style={styles.fill} />}
           <DemoButton />
         </Row>
         {!isTimed && <EntryPoints />}

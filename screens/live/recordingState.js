@@ -3,8 +3,5 @@ import { useSelect } from '../../state/storesContext';
 
 export const useIsTimed = () => useSelect('recorder', (state) => isRunning(state) && state.session.isTimed);
 
-/** Whether a recording waits for the sensor to come back. */
-export const useIsInterrupted = () => useSelect('recorder', ({ phase }) => phase === 'interrupted');
-
 /** The outcome of a recording that has just been saved, or null. A recovery test's result has its own screen. */
 export const savedOutcome = ({ outcome }) => (outcome?.kind === 'saved' && outcome.type === 'spot' ? outcome : null);
