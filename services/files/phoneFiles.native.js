@@ -50,23 +50,20 @@ async function ownCopy({ uri }) {
 
 /** Android gives a provider's address. Only the legacy module copies from a provider that streams. */
 function provided({ uri, size }) {
-  async function copyTo(file) {
-    try {
-      await copyAsync({ from: uri, to: file.uri });
-    } catch (error) {
-      removeIfThere(file);
-      throw error;
-    }
-  }
-
+  const copyTo = (file) => copyAsync({ from: uri, to: file.uri });
   return {
     bytesToCopy: size ?? 0,
     // Only the phone's own storage can be read in place.
     peek: (length) => readAsStringAsync(uri, { encoding: 'base64', position: 0, length }).then(toByteArray, () => null),
     async open() {
       const copy = newCopy();
-      await copyTo(copy);
-      return reader(copy, () => discard(copy));
+      try {
+        await copyTo(copy);
+        return reader(copy, () => discard(copy));
+      } catch (error) {
+        discard(copy);
+        throw error;
+      }
     },
     copyTo,
     release() {},

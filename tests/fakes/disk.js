@@ -17,12 +17,13 @@ export const disk = {
 
   /**
    * With no `folder`, the files are in an empty temporary one. While `full` is set every write fails, as if another
-   * app took each byte that came free. While `unreadable` is set every read does.
+   * app took each byte that came free. While `unreadable` is set every read does. `fails(operation)` is asked before
+   * each statement and file operation.
    */
   reset({ folder } = {}) {
     this.remove();
     this.folder = folder ?? (scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'oximeter-disk-')));
-    Object.assign(this, { full: false, capacity: Infinity, unreadable: false, statements: null });
+    Object.assign(this, { full: false, capacity: Infinity, unreadable: false, fails: null, statements: null });
   },
 
   remove() {
@@ -36,6 +37,11 @@ export const disk = {
   /** What the system does when the app dies: an open transaction is lost. */
   dropConnections() {
     for (const connection of this.connections) connection.close();
+  },
+
+  /** For the file system's operations. */
+  attempt(operation) {
+    if (this.fails?.(operation)) throw new Error(`${operation} failed: EIO (I/O error)`);
   },
 
   /** The real path of one that the app knows. */

@@ -95,6 +95,7 @@ class Entry {
   }
 
   delete() {
+    disk.attempt('delete');
     if (!this.exists) throw new Error('Unable to delete file or directory: path does not exist');
     fs.rmSync(pathOf(this.uri), { recursive: true });
   }
@@ -120,6 +121,7 @@ export class Directory extends Entry {
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error('Unable to create file or directory: it already exists');
+    disk.attempt('create');
     needRoom(1);
     fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
   }
@@ -131,11 +133,13 @@ export class File extends Entry {
   }
 
   create() {
+    disk.attempt('create');
     if (this.exists) throw new Error('Unable to create file or directory: it already exists');
     fs.writeFileSync(pathOf(this.uri), '');
   }
 
   write(content, { append = false } = {}) {
+    disk.attempt('write');
     const bytes = Buffer.from(content);
     // FileHandle.write raises an Objective-C exception, which ends the process.
     if (onIos() && append && this.exists && !hasRoomFor(bytes.length)) {
@@ -149,13 +153,16 @@ export class File extends Entry {
   open(mode = FileMode.ReadWrite) {
     if (this.uri.startsWith(PROVIDER)) throw new Error(`File handle is not supported for ${this.uri}`);
     if (onIos() && !this.exists) throw new Error(`The file “${this.name}” doesn’t exist.`);
+    disk.attempt('open');
     const handle = fs.openSync(pathOf(this.uri), { r: 'r', rw: 'r+', w: 'r+', wa: 'a', wt: 'w' }[mode]);
     return {
       readBytes(length) {
+        disk.attempt('read');
         const bytes = new Uint8Array(length);
         return bytes.slice(0, fs.readSync(handle, bytes));
       },
       writeBytes(bytes) {
+        disk.attempt('write');
         if (!ArrayBuffer.isView(bytes)) throw new Error('The argument cannot be cast to Data');
         needRoom(bytes.length);
         fs.writeSync(handle, bytes);
@@ -173,6 +180,7 @@ export class File extends Entry {
   copy = (destination) =>
     life
       .answer('copy', () => {
+        disk.attempt('copy');
         const target = pathOf(this.#targetIn(destination).uri);
         // A stream has no length, so nothing of it is copied.
         if (fileSystem.streams && this.uri.startsWith(PROVIDER)) fs.writeFileSync(target, '');
@@ -182,6 +190,7 @@ export class File extends Entry {
 
   move = (destination) =>
     life.answer('move', () => {
+      disk.attempt('move');
       const target = this.#targetIn(destination);
       fs.renameSync(pathOf(this.uri), pathOf(target.uri));
       this.uri = target.uri;

@@ -1,11 +1,17 @@
 // expo-file-system/legacy.
 import fs from 'node:fs';
+import { disk } from './disk';
 import { Paths, copyWhatFits, fileSystem, pathOf } from './fileSystem';
 import { life } from './life';
 import { wrapped } from './wrappedErrors';
 
 const call = (name, work) =>
-  life.answer(name, work).catch((error) => Promise.reject(wrapped(`ExponentFileSystem.${name}`, error)));
+  life
+    .answer(name, () => {
+      disk.attempt(name);
+      return work();
+    })
+    .catch((error) => Promise.reject(wrapped(`ExponentFileSystem.${name}`, error)));
 
 export const getFreeDiskStorageAsync = () => call('getFreeDiskStorageAsync', () => Paths.freeAfterPurging);
 

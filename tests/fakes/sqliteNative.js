@@ -50,6 +50,7 @@ class NativeDatabase {
 
   initAsync = () =>
     call('open', () => {
+      if (this.isOnDisk && disk.fails?.('open')) throw failure('CANTOPEN', 'unable to open database file');
       this.db = new Database(this.file, { timeout: 0 }).unsafeMode();
       disk.connections.add(this);
     });
@@ -81,7 +82,7 @@ class NativeDatabase {
   /** A write that begins with some room left is let through, unless it makes a file of its own. */
   perform(sql, writes, work) {
     if (!this.isOnDisk) return work();
-    if (disk.unreadable && !writes) throw failure('IOERR', 'disk I/O error');
+    if ((disk.unreadable && !writes) || disk.fails?.(sql)) throw failure('IOERR', 'disk I/O error');
     if (writes && disk.freeBytes() === 0) this.failForRoom();
     const result = work();
     if (NAMES_A_FILE.test(sql) && writes && disk.freeBytes() === 0) this.failForRoom();
@@ -103,8 +104,9 @@ class NativeDatabase {
   execAsync = (sql) =>
     call(`exec ${sql.trimStart().slice(0, 6)}`, () => {
       if (!this.begun) this.begin();
-      if (NEEDS_NO_ROOM.test(sql)) this.db.exec(sql);
-      else this.perform(sql, true, () => this.db.exec(sql));
+      if (!NEEDS_NO_ROOM.test(sql)) this.perform(sql, true, () => this.db.exec(sql));
+      else if (this.isOnDisk && disk.fails?.(sql)) throw failure('IOERR', 'disk I/O error');
+      else this.db.exec(sql);
     });
 
   async prepareAsync(statement, sql) {
@@ -155,6 +157,10 @@ export default {
   NativeDatabase,
   NativeStatement,
   defaultDatabaseDirectory: DATABASE_DIRECTORY,
-  deleteDatabaseAsync: (file) => call('delete', () => fs.rmSync(disk.pathOf(file))),
+  deleteDatabaseAsync: (file) =>
+    call('delete', () => {
+      disk.attempt('delete');
+      fs.rmSync(disk.pathOf(file));
+    }),
   ensureDatabasePathExistsAsync: async () => {},
 };
