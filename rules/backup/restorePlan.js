@@ -53,6 +53,12 @@ const isFiledOtherwise = (ours, theirs, profileId) =>
   (ours.id === theirs.id && (ours.startedAt !== Math.round(theirs.startedAt) || ours.seconds !== theirs.seconds)) ||
   (Boolean(theirs.kind && (ours.isKindChosen || theirs.isKindChosen)) && ours.kind !== theirs.kind);
 
+/** Most sessions arrive just as they are, and there can be too many to copy each. */
+function placed(session, profileId, tags) {
+  const isSame = profileId === session.profileId && tags.join('\n') === session.tags.join('\n');
+  return isSame ? session : { ...session, profileId, tags };
+}
+
 /**
  * What a restore writes: the backup's `profiles`, the `ownTags` that each profile gains, the `sessions` that are new or
  * `isMended`, and the notes and tags that sessions here gain, as `gains`. What differs and stays is in `keptCount` and
@@ -89,7 +95,7 @@ export function planRestore(backup, onPhone, answers) {
     const profileId = homeIds.get(session.profileId);
     const ours = findHere(session, profileId);
     if (ours) compare(ours, session, profileId);
-    else plan.sessions.push({ ...session, profileId, tags: spellers.get(profileId).spell(session.tags) });
+    else plan.sessions.push(placed(session, profileId, spellers.get(profileId).spell(session.tags)));
   }
   // Unused tags come last, so that those in use get in first if the profile runs out of room.
   for (const { id, tags } of profiles) spellers.get(id).spell(tags);

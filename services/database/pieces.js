@@ -1,4 +1,5 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import equal from 'fast-deep-equal/es6';
 import { unlessDamaged } from '../../rules/errors';
 import { groupBy } from '../../rules/groupBy';
 import { PIECE_SECONDS, lostSpans, packPiece, pieceBytes, pieceCount, unpackPieces } from '../../rules/samples/pieces';
@@ -50,21 +51,24 @@ async function selectPieces(db, sessions) {
   return rows.filter(Boolean);
 }
 
-async function ifSound({ id, recordedSeconds }, position, rows) {
-  const row = rows?.find((piece) => piece.position === position);
-  const bytes = row && blobOf(row.bytes);
-  if (!(bytes instanceof Uint8Array) || bytes.length !== pieceBytes(position, recordedSeconds)) return null;
-  const stored = blobOf(row.checksum);
-  const checksum = await checksumOf(id, position, bytes);
-  return checksum.every((byte, at) => byte === stored?.[at]) ? { position, checksum, bytes } : null;
-}
-
 /** For each of `sessions`, its pieces in turn, with null for one that is missing or damaged. */
 export async function readPieces(db, sessions) {
   const rowsOf = groupBy(await selectPieces(db, sessions), (row) => row.session);
-  const check = (session) =>
-    Promise.all(positionsOf(session.recordedSeconds).map((at) => ifSound(session, at, rowsOf.get(session.key))));
-  return Promise.all(sessions.map(check));
+  const checking = [];
+  const piecesOf = sessions.map(({ key, id, recordedSeconds, isChecked }) => {
+    const pieces = Array(pieceCount(recordedSeconds)).fill(null);
+    for (const row of rowsOf.get(key) ?? []) {
+      const piece = { position: row.position, checksum: blobOf(row.checksum), bytes: blobOf(row.bytes) };
+      const { position, checksum, bytes } = piece;
+      const fits = pieces[position] === null && bytes?.byteLength === pieceBytes(position, recordedSeconds);
+      const keepIf = (isSound) => isSound && (pieces[position] = piece);
+      if (isChecked || !fits) keepIf(fits);
+      else checking.push(checksumOf(id, position, bytes).then((expected) => keepIf(equal(expected, checksum))));
+    }
+    return pieces;
+  });
+  await Promise.all(checking);
+  return piecesOf;
 }
 
 /** The track of all that was recorded, or of a `part` of it. What is `damaged` in it is a gap. */

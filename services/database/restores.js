@@ -63,12 +63,16 @@ export const restores = (connection) => ({
       const isDemo = header.isDemo || all.some(({ deviceId }) => deviceId.startsWith('demo-'));
       refuseIf(isDemo && !demo && FROM_DEMO);
 
-      const [sessions, mends] = [[], []];
+      const [sessions, mends] = [[], new Set()];
       const damaged = await forEachBatch(source, all, onProgress, async (batch) => {
-        sessions.push(...batch.map(({ session }) => session));
-        mends.push(...(await connection.enqueue((db) => findMendable(db, batch))));
+        for (const id of await connection.enqueue((db) => findMendable(db, batch))) mends.add(id);
+        for (const { session, isWhole } of batch) {
+          // Pieces that will be copied along with their checksums need no second check.
+          session.isChecked = isWhole && session.cells !== null && !mends.has(session.id);
+          sessions.push(session);
+        }
       });
-      return { profiles, sessions, mends: new Set(mends), loss: withDamaged(loss, damaged) };
+      return { profiles, sessions, mends, loss: withDamaged(loss, damaged) };
     });
   },
 

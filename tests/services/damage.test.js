@@ -78,7 +78,12 @@ test.each([
   ['the index of profiles', spoilTable('sqlite_autoindex_profiles_1')],
   ['History’s index', spoilTable('sessions_by_start')],
   ['the index of pieces', spoilTable('sqlite_autoindex_pieces_1')],
-  ['a session’s figures', (file) => changeFile(file, "UPDATE sessions SET spo2_below = '[[' WHERE id = 'night'")],
+  ...["spo2_below = '[['", 'spo2_avg = 386', "kind = 'nighd'", "local_date = '2027-01-4'", "sync_state = 'of'"].map(
+    (cell) => [
+      `a session’s row, ${cell},`,
+      (file) => changeFile(file, `UPDATE sessions SET ${cell} WHERE id = 'night'`),
+    ],
+  ),
 ])('damage in %s is repaired, and nothing is lost', async (_, damage) => {
   await launchWith(damage);
   await readHistory();

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { connect, openFile } from '../../services/database/connection';
 import { FORMAT } from '../../services/database/schema';
+import { ALL_COLUMNS } from '../../services/database/sessionChecks';
 import { disk } from '../fakes/sqliteNative';
 import { DATABASE, createPhone } from '../support/phone';
 import { storeSession } from '../support/storedSessions';
@@ -48,6 +49,11 @@ test('a really full database keeps its own error, and a failed transaction takes
   await connection.run("REPLACE INTO config VALUES ('b', '1')");
   await expect(failing).rejects.toThrow('database or disk is full');
   expect(phone.query("SELECT name FROM config WHERE name IN ('a', 'b')")).toEqual([{ name: 'b' }]);
+});
+
+test('each column of a session has a check, without which a restore and a repair would not copy it', () => {
+  const columns = phone.query('PRAGMA table_info(sessions)').map(({ name }) => name);
+  expect(['key', ...Object.keys(ALL_COLUMNS)].sort()).toEqual(columns.sort());
 });
 
 test('a sample takes at most 8 bytes', async () => {
@@ -102,6 +108,17 @@ test('deleting the active profile takes all that is its own, and activates the o
   await phone.commands.deleteProfile(phone.profileId);
   expect(TABLES.filter((table) => phone.query(`SELECT 1 FROM ${table}`).length > 0)).toEqual([]);
   expect(profiles().activeId).toBe(second);
+});
+
+test('a profile whose erasing keeps failing is gone all the same, and is erased once the disk answers', async () => {
+  const other = await profiles().add({ name: 'Other' });
+  await storeSession(phone, { seconds: 60 });
+  disk.fails = (sql) => sql.startsWith('DELETE FROM sessions');
+  await phone.commands.deleteProfile(phone.profileId);
+  expect([profiles().activeId, profiles().profiles.length]).toEqual([other, 1]);
+  disk.fails = null;
+  await phone.advance(2000);
+  expect(phone.query('SELECT id FROM profiles UNION SELECT id FROM sessions')).toEqual([{ id: other }]);
 });
 
 test('two deletes at once cannot take the last profile, and an unknown active id becomes the oldest', async () => {

@@ -1,17 +1,28 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { summarise } from '../../rules/samples/summariser';
+import { FORMAT } from '../../services/database/schema';
 import { bluetooth } from '../fakes/blePlx';
 import { disk } from '../fakes/disk';
 import { healthStore } from '../fakes/healthStore';
 import { life } from '../fakes/life';
 import { NAME, NOTE, SECONDS, START, TAGS, THRESHOLD } from '../fixtures/releasedData';
+import { restoreFrom } from '../support/backups';
 import { changeFile, damageOldSamples, damagePage, pagesOf } from '../support/damage';
-import { HOUR, contentsOf, countRightSamples, namesOn, sessionsOn, trackFor } from '../support/household';
+import {
+  HOUR,
+  contentsOf,
+  countRightSamples,
+  namesOn,
+  phoneOf,
+  sessionsOn,
+  trackFor,
+  withCarriedFiles,
+} from '../support/household';
 import { killAtCall } from '../support/killing';
-import { RELEASED_FORMATS, writeFixture } from '../support/oldFiles';
+import { RELEASED_FORMATS, writeAsFormat3, writeFixture } from '../support/oldFiles';
 import { createPhone } from '../support/phone';
-import { databaseFile, filesHolding, upkeepDone } from '../support/storedSessions';
+import { databaseFile, filesHolding, storeSession, upkeepDone } from '../support/storedSessions';
 
 const NOW = START + 3_600_000;
 let phone;
@@ -23,6 +34,8 @@ function phoneWithFormat(format, { lengths, sql = '' } = {}) {
 
 const fileNames = () => disk.files().map((file) => path.basename(file));
 const lastRepair = () => phone.state('preferences').lastRepair;
+
+test('every format before today’s has its fixture', () => expect(RELEASED_FORMATS).toContain(FORMAT - 1));
 
 test.each(RELEASED_FORMATS)('a database of format %d opens whole', async (format) => {
   phoneWithFormat(format);
@@ -167,6 +180,75 @@ test('it loses nothing to a kill at any call', async () => {
     killed = await killAtCall(phone, killAt, () => phone.launch());
     expect([killAt, ...look(), fileNames().filter((name) => /aside/.test(name))]).toEqual([killAt, ...expected, []]);
   }
+});
+
+describe('a file of format 3', () => {
+  const carried = withCarriedFiles();
+  // Release 3.0 called each of these a Night of the 2nd: its start, hours and pulse, and then what it is today.
+  const NIGHTS = [
+    ['a night', '00:30', 2, 150, 'night', '02'],
+    ['a nap', '09:00', 2, 60, 'reading', '02'],
+    ['a ride', '12:00', 2, 150, 'workout', '02'],
+    ['a chosen one', '15:00', 2, 150, 'night', '02'],
+    ['an early part', '20:30', 2, 60, 'night', '03'],
+  ];
+  const EXPECTED = NIGHTS.map(([note, , , , kind, day]) => ({ note, kind, date: `2027-01-${day}`, pieces: 4 }));
+  const nightsOn = () =>
+    phone.query(`SELECT note, kind, local_date AS date, (SELECT count(*) FROM pieces WHERE session = key) AS pieces
+      FROM sessions JOIN notes ON notes.session = key ORDER BY started_at`);
+  let bytes;
+
+  beforeAll(async () => {
+    phone = await phoneOf([{ name: 'Sam' }]);
+    phone.profileId = phone.state('profiles').activeId;
+    for (const [note, time, hours, pr] of NIGHTS) {
+      const facts = {
+        note,
+        startedAt: Date.parse(`2027-01-02T${time}Z`),
+        chosenKind: /chosen/.test(note) ? 'night' : null,
+      };
+      await storeSession(phone, { ...facts, seconds: hours * HOUR, frameAt: () => ({ pr }) });
+    }
+    const asIn3 = "UPDATE sessions SET kind = 'night', local_date = '2027-01-02'";
+    bytes = writeAsFormat3(':memory:', databaseFile()).exec(asIn3).serialize();
+  });
+
+  function install(content = bytes) {
+    phone = createPhone({ start: NOW });
+    fs.writeFileSync(databaseFile(), content);
+  }
+
+  test('is changed where it lies: its nights are dated and guessed again, with the samples of the ride alone', async () => {
+    install();
+    disk.statements = [];
+    await phone.launch();
+    const ofPieces = disk.statements.filter(({ sql }) => /pieces/.test(sql)).map(({ values }) => values);
+    expect([nightsOn(), ofPieces, lastRepair()]).toEqual([EXPECTED, [['[3]']], undefined]);
+    await phone.relaunch();
+    expect(lastRepair()).toBeUndefined();
+  });
+
+  test('gives the same by a restore, and by a repair that has to tell its format from its rows', async () => {
+    fs.writeFileSync(carried('backup'), bytes);
+    phone = await phoneOf([]);
+    await restoreFrom(phone, carried('backup'));
+    expect(nightsOn()).toEqual(EXPECTED);
+    install(Buffer.from(bytes).fill(0, 0, 4096));
+    await phone.launch();
+    expect([nightsOn(), namesOn(phone), lastRepair().hasLoss]).toEqual([EXPECTED, ['Sam'], false]);
+  });
+
+  test('stays of format 3 if there is too little room, and loses nothing to a kill', async () => {
+    install();
+    disk.fill(4_500_000);
+    await expect(phone.launch()).rejects.toThrow(/Free 5\d\d kB/);
+    expect(phone.query('PRAGMA user_version')).toEqual([{ user_version: 3 }]);
+    for (let killAt = 1, killed = true; killed; killAt += 7) {
+      install();
+      killed = await killAtCall(phone, killAt, () => phone.launch());
+      expect([killAt, nightsOn(), lastRepair()]).toEqual([killAt, EXPECTED, undefined]);
+    }
+  });
 });
 
 describe('an old file that is damaged', () => {

@@ -1,6 +1,7 @@
 // Databases as each release left them.
 import fs from 'node:fs';
 import Database from 'better-sqlite3';
+import { FORMAT_3 } from '../../services/database/formats/format3';
 import { START } from '../fixtures/releasedData';
 
 const DAY_MS = 86_400_000;
@@ -36,4 +37,19 @@ export function writeFixture(file, format, lengths = []) {
     }),
   )();
   return db;
+}
+
+/** Writes the profiles and sessions of today's file `from` to a new `file` of format 3, and gives that open. */
+export function writeAsFormat3(file, from) {
+  const db = new Database(file).exec(`PRAGMA auto_vacuum = FULL; ${FORMAT_3}; PRAGMA user_version = 3`);
+  db.prepare('ATTACH ? AS today').run(from);
+  const inBoth = db.prepare(
+    "SELECT name FROM pragma_table_info(:table, 'main') JOIN pragma_table_info(:table, 'today') USING (name)",
+  );
+  for (const table of ['profiles', 'tags', 'sessions', 'pieces', 'notes', 'session_tags']) {
+    const columns = inBoth.pluck().all({ table });
+    const [more, values] = table === 'sessions' ? [', changed_at', ', started_at'] : ['', ''];
+    db.exec(`INSERT INTO main.${table} (${columns}${more}) SELECT ${columns}${values} FROM today.${table}`);
+  }
+  return db.exec('DETACH today');
 }

@@ -1,4 +1,4 @@
-import { explain } from '../../rules/errors';
+import { Refusal, explain, isDamage, isDiskFull } from '../../rules/errors';
 
 const android = (cause) => `Call to function 'FileSystemFile.copy' has been rejected.\n→ Caused by: ${cause}`;
 const ios = (cause) =>
@@ -16,6 +16,16 @@ test.each([
 ])('%j is explained without the library’s own words', (message, expected) => {
   expect(explain(new Error(message))).toMatch(expected);
   expect(explain(new Error(message))).not.toMatch(/function|Exception|\.swift|Caused|not a database/);
+});
+
+test.each(['database disk image is malformed', 'no space'])('a user’s words, “%s”, decide nothing', (words) => {
+  const errors = [
+    new Refusal(`There is already a profile called ${words}.`),
+    new Error(ios(`The file “${words}.csv” doesn’t exist.`)),
+    new Error(android(`java.io.FileNotFoundException: /storage/${words}.csv: open failed: ENOENT (No such file)`)),
+  ];
+  expect(errors.filter((error) => isDamage(error) || isDiskFull(error))).toEqual([]);
+  for (const error of errors.slice(1)) expect(explain(error)).toMatch('no longer there');
 });
 
 test('a browser’s full storage is known by the error’s name', () => {

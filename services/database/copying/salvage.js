@@ -6,6 +6,9 @@ const UNREADABLE = /no such table|too big/;
 const PATIENCE = 256;
 const BEYOND_LAST_ROW = 2 ** 32;
 
+/** Ends a subquery whose columns are costly. Without it, SQLite works one out again wherever it is named. */
+export const ONCE_A_ROW = 'LIMIT -1 OFFSET 0';
+
 export const isText = (value) => typeof value === 'string' && !value.includes('\0');
 
 /** Undefined for anything but JSON. */
@@ -68,13 +71,12 @@ export async function readRows(db, table, select = (range) => `SELECT * FROM ${r
   return { rows: parts.flat(), isWhole };
 }
 
-/** By each session's key, what the subquery `select` gives for it as `owner.value`. One that is lost has no entry. */
-export async function readForEach(db, sessions, select) {
+/** By each session's key, what the SQL `expression` gives for it as `owner.value`. One that is lost has no entry. */
+export async function readForEach(db, sessions, expression) {
   const keys = sessions.map(({ key }) => key);
+  const sql = `SELECT json_group_array(json_array(owner.value, ${expression})) AS json FROM json_each(?) AS owner`;
   const { parts } = await salvageRange(0, keys.length, (from, to) =>
-    db.getAllAsync(`SELECT owner.value AS owner, (${select}) AS found FROM json_each(?) AS owner`, [
-      JSON.stringify(keys.slice(from, to)),
-    ]),
+    db.getFirstAsync(sql, [JSON.stringify(keys.slice(from, to))]),
   );
-  return new Map(parts.flat().map(({ owner, found }) => [owner, found]));
+  return new Map(parts.flatMap(({ json }) => JSON.parse(json)));
 }

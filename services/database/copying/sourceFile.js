@@ -37,7 +37,7 @@ async function replaceDefinitions(db, format, schema) {
 /** Puts a view in front of `pieces` that finds each piece without the file's index, which may be what is damaged. */
 async function findPieces(db) {
   await db.execAsync(`
-    PRAGMA temp_store = MEMORY;
+    PRAGMA temp_store = MEMORY; PRAGMA cache_size = -500;
     CREATE TEMP TABLE places (session, position, at, PRIMARY KEY (session, position, at)) WITHOUT ROWID`);
   await readRowRanges((from, to) =>
     db.runAsync(`INSERT OR IGNORE INTO places SELECT session, position, rowid FROM ${rowRange('pieces', from, to)}`),

@@ -7,6 +7,7 @@ import { ALL_COLUMNS } from '../sessionChecks';
 import { findSession, updateSession } from '../sessionRows';
 import { addSession, keepPart } from '../sessionWrites';
 import { markOutdated } from '../syncChanges';
+import { ONCE_A_ROW } from './salvage';
 
 const cellsOf = (columns) => columns.map((_, at) => `value ->> ${at}`);
 
@@ -51,7 +52,9 @@ export async function addNotesAndTags(db, sessions) {
 
 const COLUMNS = Object.keys(ALL_COLUMNS);
 // The first column is the owner, who may have another id here.
-const COPY_ROWS = `INSERT INTO sessions (${COLUMNS}) SELECT ? ->> key, ${cellsOf(COLUMNS).slice(1)} FROM json_each(?)`;
+const COPY_ROWS = `
+  INSERT INTO sessions (${COLUMNS}) SELECT ? ->> key, ${cellsOf(COLUMNS).slice(1)}
+  FROM (SELECT key, jsonb(value) AS value FROM json_each(?) ${ONCE_A_ROW})`;
 
 /** Copies rows and their sound pieces as they are, and gives their keys here. */
 async function copyAsStored(db, batch) {
