@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { keepUnits } from '../rules/text/wording';
 import { FONT, TYPE } from '../theme/type';
 import { useColors } from '../theme/useColors';
 import { useTextScale } from '../theme/useTextScale';
@@ -38,7 +39,9 @@ export default function Text({ variant = 'body', tone = 'value', bold, digits, c
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof props.children === 'string' ? keepUnits(props.children) : props.children}
+    </NativeText>
   );
 }
 

@@ -1,14 +1,14 @@
 import { startTransition, useEffect, useState } from 'react';
 
 /**
- * `value`, once the frame that it came with is on screen; until then the one before, or `initial`. What is rendered for
- * it gives way to a touch. With `useDeferredValue` that work begins at once, and in a browser holds up the frame.
+ * False until the first frame is on screen. What is rendered then gives way to a touch. With `useDeferredValue` that
+ * work begins at once, and in a browser holds up the frame.
  */
-export function useAfterPaint(value, initial = value) {
-  const [shown, setShown] = useState(initial);
+export function useAfterPaint() {
+  const [isPainted, setPainted] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setShown(value)));
+    const frame = requestAnimationFrame(() => startTransition(() => setPainted(true)));
     return () => cancelAnimationFrame(frame);
-  }, [value]);
-  return shown;
+  }, []);
+  return isPainted;
 }

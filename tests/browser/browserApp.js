@@ -17,11 +17,15 @@ function keepToasts() {
   }).observe(document, { childList: true, characterData: true, subtree: true });
 }
 
+/** A space in a pattern stands for a no-break space too, as it does in a string. */
+const spaced = (text) => (text.source ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text);
+
 /** Drives the web build. The app's time moves only in `wait`, unless it runs in `realTime`. */
 export function createBrowserApp({ page, urls, look = 'day', realTime = false }) {
   const shown = (locator) => locator.filter({ visible: true });
   const byRole = (role, name) => shown(page.getByRole(role, { name, exact: true })).last();
-  const byText = (text) => shown(page.getByRole('main').or(page.getByRole('dialog')).getByText(text, { exact: true }));
+  const byText = (text) =>
+    shown(page.getByRole('main').or(page.getByRole('dialog')).getByText(spaced(text), { exact: true }));
   const byId = (id) => shown(page.getByTestId(id));
   const started = () => page.getByRole('heading', { level: 1 }).first().waitFor();
   const settle = () => page.evaluate(() => globalThis.oximeterTime?.settle());
@@ -118,7 +122,7 @@ export function createBrowserApp({ page, urls, look = 'day', realTime = false })
     // A level line has no height, so it is what holds it that must be visible.
     has: (id, count) =>
       expect(shown(page.getByTestId(id).locator('xpath=..')).locator(`> [data-testid="${id}"]`)).toHaveCount(count),
-    shows: (id, pattern) => expect(byId(id).last()).toHaveText(pattern),
+    shows: (id, pattern) => expect(byId(id).last()).toHaveText(spaced(pattern)),
     holds: (label, value) => expect(byRole('textbox', label)).toHaveValue(value),
     paints: (id, property, colour) =>
       expect(byId(id).last()).toHaveCSS(property.replace('Color', '-color'), toCss(colour)),
