@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { everyPointOf, failOnce } from '../../tests/support/failOnce';
 import { flipBytes } from '../../tests/support/flippedFile';
 import { playHealthHistories } from '../../tests/support/healthHistory';
 import { recordNightInBackground } from './backgroundNight';
@@ -32,6 +33,16 @@ async function runNights(count, firstSeed) {
   return counts;
 }
 
+/** Any four seeds in a row try every point, on both platforms. */
+async function runFailures(count, firstSeed) {
+  let points = 0;
+  for (let seed = firstSeed; seed < firstSeed + count; seed++) {
+    Platform.OS = platformOf(seed);
+    points += (await failOnce(everyPointOf(Math.floor(seed / 2) % 2, 2))).points;
+  }
+  return { points };
+}
+
 const healthAs = (os) => ({
   title: `Health store histories as ${os}`,
   full: 1000,
@@ -51,6 +62,7 @@ export const PARTS = {
   kills: { title: 'Real kills', full: 200, short: 11, run: runRealKills },
   conclusions: { title: 'Rounds of generated people', full: 30, run: measureConclusions },
   hours: { title: 'Hours of one recording', full: 24, short: 3, run: runLongRecording },
+  failures: { title: 'Quarters of the storage failures', full: 4, slice: 1, run: runFailures },
   flips: { title: 'Flipped bytes', full: 3000, short: 20, slice: 250, run: flipBytes },
   nights: { title: 'Nights in the background', full: 20, short: 2, slice: 5, run: runNights },
   healthKit: healthAs('ios'),
