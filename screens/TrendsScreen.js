@@ -32,7 +32,7 @@ const Shown = memo(function Shown({ profileId, navigation, view, onChoose }) {
 });
 
 function Trends({ profileId, today, show, navigation }) {
-  const { view, isEmpty, query, tags, choose } = useTrendView(profileId, today, show);
+  const { view, isEmpty, query, choose } = useTrendView(profileId, today, show);
   // It has been taken, and is not meant for the next profile or the next day.
   useEffect(() => {
     if (show) navigation.setParams({ show: null });
