@@ -54,7 +54,7 @@ test.describe('by touch', () => {
     await openNight(app, samples);
     const [y, below] = [await middleOf(page, 'chart-spo2'), await middleOf(page, 'chart-pr')];
     const axisOf = (key) => page.getByTestId(`chart-${key}`).getByText(/PM|AM/).allTextContents();
-    await touch(page, [194, y + 40, 84, y], [234, below - 50, 344, below]);
+    await touch(page, [194, y + 90, 84, y], [234, below - 68, 344, below]);
     await app.shows('chart-span', /^\d\d min/);
     await page.waitForTimeout(300);
     expect(await axisOf('pvi')).toEqual(await axisOf('spo2'));
