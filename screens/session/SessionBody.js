@@ -15,7 +15,7 @@ import NoteEditor from './NoteEditor';
  */
 export default function SessionBody({ session, charts, usual, places, children }) {
   // The first frame ends with the first chart. The rest follows, and gives way to a touch.
-  const isComplete = useAfterPaint(true, false);
+  const isComplete = useAfterPaint();
   const stretches = useMemo(
     () => isComplete && charts.track && stretchesOf(charts.track, charts.limits),
     [isComplete, charts],

@@ -28,7 +28,7 @@ test('a pinch and a pan move the picture on the UI thread, and a pause draws it 
   await fire('pinch', 'onTouchesDown', fingers(143, 183));
   await fire('pinch', 'onTouchesMove', fingers(83, 243));
   await fire('pinch', 'onTouchesUp', fingers(83));
-  app.shows('chart-span', /^30 min$/);
+  expect(screen.getByTestId('chart-span').props.children).toBe('30\u00a0min');
   expect([pulseLine(), Math.round(motion().scaleX)]).toEqual([whole, 4]);
   await app.wait(150);
   const zoomed = pulseLine();
