@@ -40,26 +40,14 @@ export function runsOf(columns) {
 /** The parts of a range that `columns`, of any grades and in any order, do not fill. Each is `{ from, to }`. */
 export function gapsOf(columns, range) {
   const counts = new Map();
-  const full = [];
-  for (const column of columns) {
-    const count = (counts.get(column.from) ?? 0) + column.count;
-    counts.set(column.from, count);
-    if (count === column.to - column.from) full.push(column);
-  }
-  full.sort((a, b) => a.from - b.from);
-
-  const gaps = [];
-  let filled = range.from;
-  for (const { from, to } of [...full, { from: range.to }]) {
-    if (from > filled) gaps.push({ from: filled, to: from });
-    filled = to;
-  }
-  return gaps;
+  for (const { from, count } of columns) counts.set(from, (counts.get(from) ?? 0) + count);
+  const full = columns.filter(({ from, to }) => counts.get(from) === to - from).sort((a, b) => a.from - b.from);
+  return [...full, { from: range.to }]
+    .map(({ from }, at) => ({ from: full[at - 1]?.to ?? range.from, to: from }))
+    .filter(({ from, to }) => from < to);
 }
 
-const hasAny = (track, parameter, grade) =>
-  columnsOf(track, parameter, grade, { from: 0, to: track.seconds }, track.seconds).length > 0;
+export const hasLowConfidence = (track, parameter) =>
+  Boolean(parameter.confidence && figuresOf(track, parameter, 'low'));
 
-export const hasLowConfidence = (track, parameter) => hasAny(track, parameter, 'low');
-
-export const hasLine = (track, parameter) => hasAny(track, parameter, 'good') || hasLowConfidence(track, parameter);
+export const hasLine = (track, parameter) => figuresOf(track, parameter) !== null || hasLowConfidence(track, parameter);

@@ -1,7 +1,6 @@
 // A view is the part of a session that its charts show: the seconds from `from` to just before `to`.
 
 const NARROWEST = 60;
-const AROUND_A_STRETCH = 3;
 const REACH = 3;
 
 export const spanOf = ({ from, to }) => to - from;
@@ -50,9 +49,6 @@ export function movePicture(drawn, reach, wanted, width) {
   const perSecond = width / (span - 1);
   return { scale: (drawn.to - drawn.from - 1) / (span - 1), shift: ((drawn.from + drawn.to) / 2 - middle) * perSecond };
 }
-
-export const viewOfStretch = (session, stretch) =>
-  viewAround(session, (stretch.from + stretch.to) / 2, Math.max(2 * NARROWEST, spanOf(stretch) * AROUND_A_STRETCH));
 
 const BUTTON_SPANS = [1, 2, 5, 15, 30, 60, 120, 240, 480].map((minutes) => minutes * 60);
 const LEAST_CHANGE = 1.3;

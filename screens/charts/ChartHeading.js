@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -8,37 +7,23 @@ import { RADIUS, TOUCH } from '../../theme/spacing';
 import { useColors } from '../../theme/useColors';
 
 function Figure({ name, value, parameter, isMain, onPress }) {
-  const { inset } = useColors();
-  const content = (
-    <>
+  const button = { 'aria-label': `${name} ${value}: show on the ${parameter.label} chart`, onPress };
+  const fill = { backgroundColor: useColors().inset };
+  const Holder = onPress ? Touchable : View;
+  return (
+    <Holder accessible style={[styles.figure, isMain && styles.main, onPress && fill]} {...(onPress && button)}>
       <Text variant="barCaption" tone={onPress ? 'value' : 'label'} center>
         {name}
       </Text>
       <Text variant={isMain ? 'section' : 'bar'} center>
         {value}
       </Text>
-    </>
-  );
-  if (!onPress) {
-    return (
-      <View accessible style={[styles.figure, isMain && styles.main]}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      aria-label={`${name} ${value}: show on the ${parameter.label} chart`}
-      style={[styles.figure, { backgroundColor: inset }]}
-      onPress={onPress}
-    >
-      {content}
-    </Touchable>
+    </Holder>
   );
 }
 
 /** A parameter's name and `figures`. With `onExtreme`, its minimum and maximum lead to their moments. */
-function ChartHeading({ parameter, figures, onExtreme }) {
+export default function ChartHeading({ parameter, figures, onExtreme }) {
   const extreme = (name, figure) => (
     <Figure
       name={name}
@@ -55,15 +40,13 @@ function ChartHeading({ parameter, figures, onExtreme }) {
       {figures && (
         <Row style={styles.figures}>
           {extreme('Min', 'min')}
-          <Figure name="Average" value={formatAverage(parameter, figures.avg)} isMain />
+          <Figure name="Average" value={formatAverage(parameter, figures.avg)} parameter={parameter} isMain />
           {extreme('Max', 'max')}
         </Row>
       )}
     </Row>
   );
 }
-
-export default memo(ChartHeading);
 
 const styles = StyleSheet.create({
   figures: { columnGap: 4 },

@@ -1,4 +1,4 @@
-import { Fragment, memo, useMemo } from 'react';
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import Card, { Divider } from '../../components/Card';
 import { FieldError } from '../../components/Field';
@@ -30,13 +30,7 @@ const chartedParameters = (session, track) =>
 
 function Charts({ charts, stretches, usual, places }) {
   const { session, track } = charts;
-  const parts = useMemo(() => {
-    if (!stretches)
-      return chartedParameters(session)
-        .slice(0, 1)
-        .map((parameter) => [parameter]);
-    return chartedParameters(session, track).map((one) => [one, captionOf(charts, one, stretches[one.key])]);
-  }, [charts, session, track, stretches]);
+  const parameters = stretches ? chartedParameters(session, track) : chartedParameters(session).slice(0, 1);
   const isNight = session.kind === 'night';
   const usualStyle = { maxWidth: USUAL_WIDTH * useTextScale() };
   const trim = <TrimButton charts={charts} />;
@@ -44,14 +38,14 @@ function Charts({ charts, stretches, usual, places }) {
     <Card testID="session-charts" style={{ paddingTop: SPACE.tight }}>
       <FieldError message={describeDamage(session, track)} />
       <ChartGroup charts={charts} gap={SPACE.tight}>
-        {parts.map(([parameter, caption], place) => (
+        {parameters.map((parameter, place) => (
           <Fragment key={parameter.key}>
             {place > 0 && <Divider />}
             <ParameterChart
               charts={charts}
               parameter={parameter}
               places={places}
-              caption={caption}
+              caption={stretches && captionOf(charts, parameter, stretches[parameter.key])}
               height={isNight && parameter.key === 'spo2' ? NIGHT_SPO2_HEIGHT : undefined}
             >
               {/* Other kinds have the usual SpO2 and pulse in their headline. */}

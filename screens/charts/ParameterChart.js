@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { View } from 'react-native';
 import Text from '../../components/Text';
 import ChartHeading from './ChartHeading';
@@ -9,13 +8,10 @@ import StretchStepper from './StretchStepper';
 export default function ParameterChart({ places, caption, children, ...props }) {
   const { charts, parameter } = props;
   const { store, session } = charts;
-  const showExtreme = useCallback(
-    (figure) => {
-      store.getState().showExtreme(parameter, figure);
-      places.reveal(parameter.key);
-    },
-    [store, parameter, places],
-  );
+  function showExtreme(figure) {
+    store.getState().showExtreme(parameter, figure);
+    places.reveal(parameter.key);
+  }
   return (
     <View ref={places.refFor(parameter.key)} collapsable={false} testID={`series-${parameter.key}`}>
       <ChartHeading parameter={parameter} figures={session.summary[parameter.key]} onExtreme={showExtreme} />

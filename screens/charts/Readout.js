@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Text, { useTypeStyle } from '../../components/Text';
 import { useCardWidth } from '../../components/useCardWidth';
@@ -15,7 +15,7 @@ export default function Readout({ shown, track, parameter }) {
   const cursor = useStore(shown, (state) => state.cursor);
   const size = { width: useCardWidth(), height: useTypeStyle('bar').lineHeight };
   return (
-    <View accessible testID={`readout-${parameter.key}`} style={[styles.row, size]}>
+    <View accessible testID={`readout-${parameter.key}`} style={[styles.row, styles.apart, size]}>
       <Text digits numberOfLines={1} {...QUIET}>
         {cursor?.time ?? `${parameter.name}, ${parameter.units[units]}`}
       </Text>
@@ -30,5 +30,6 @@ export default function Readout({ shown, track, parameter }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'flex-end', columnGap: 6 },
+  apart: Platform.select({ web: { contain: 'strict' }, default: {} }),
   amount: { flexShrink: 0 },
 });

@@ -21,8 +21,7 @@ const ORDERS = [
   { key: 'worst', label: 'Worst first' },
 ];
 
-function StretchRow({ session, parameter, stretch, onPress }) {
-  const { when, what } = describeStretch(session, parameter, stretch, useUnits());
+function StretchRow({ when, what, onPress }) {
   return (
     <Touchable testID="stretch" style={[styles.row, { borderColor: useColors().divider }]} onPress={onPress}>
       <Fill>
@@ -42,6 +41,8 @@ function StretchList({ charts, parameter, inTime, order, places }) {
   const { key } = parameter;
   const [count, setCount] = useState(FIRST_ROWS);
   const stretches = order === 'worst' ? worstFirst(inTime, charts.limits[key]) : inTime;
+  const units = useUnits();
+  const describe = (stretch) => describeStretch(charts.session, parameter, stretch, units);
   const left = stretches.length - count;
 
   function pick(place) {
@@ -53,13 +54,7 @@ function StretchList({ charts, parameter, inTime, order, places }) {
     <>
       <View>
         {stretches.slice(0, count).map((stretch, place) => (
-          <StretchRow
-            key={stretch.from}
-            session={charts.session}
-            parameter={parameter}
-            stretch={stretch}
-            onPress={() => pick(place)}
-          />
+          <StretchRow key={stretch.from} {...describe(stretch)} onPress={() => pick(place)} />
         ))}
       </View>
       {left > 0 && (

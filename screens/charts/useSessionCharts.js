@@ -17,22 +17,17 @@ const CHARTED_FACTS = ['profileId', 'startedAt', 'seconds', 'kind', 'isKindChose
  * draw nothing again. With `whole` it is the recording as it was before any trim, and is read only once.
  */
 export function useSessionCharts(id, { whole = false } = {}) {
-  const { readSession, readTrack } = useStores().sessions;
+  const { readSession, readWithTrack } = useStores().sessions;
   const { data, error, retry } = useQuery(id, read, { fixed: whole });
   const { session, source } = useLatest(data) ?? {};
   const profileLimits = useLimits(session?.profileId);
 
-  const readSamples = () =>
-    readTrack(id, { whole }).then(
-      (track) => ({ track }),
-      (failure) => ({ error: explain(failure) }),
-    );
-
   async function read() {
-    const samples = session?.id === id && source.track ? null : readSamples();
-    const now = await readSession(id);
-    if (!samples && CHARTED_FACTS.every((name) => now[name] === session[name])) return { session: now, source };
-    return { session: now, source: { session: whole ? recordingOf(now) : now, ...(await (samples ?? readSamples())) } };
+    const now = session?.id === id && source.track && (await readSession(id));
+    if (now && CHARTED_FACTS.every((name) => now[name] === session[name])) return { session: now, source };
+    const readAlone = async (failure) => ({ session: await readSession(id), error: explain(failure) });
+    const found = await readWithTrack(id, { whole }).catch(readAlone);
+    return { session: found.session, source: whole ? { ...found, session: recordingOf(found.session) } : found };
   }
 
   const store = useMemo(() => source?.track && createSessionView(source.session, source.track), [source]);

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FieldError } from '../../components/Field';
 import Row, { Fill } from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Hint } from '../../components/Text';
 import { nounOfKind } from '../../rules/sessions/sessionKinds';
 import { describeWhen } from '../../rules/sessions/sessionWords';
 import { useStores } from '../../state/storesContext';
@@ -32,12 +32,7 @@ export default function SessionStepper({ session, onOpen }) {
           <Text bold center heading={2}>
             {dates}
           </Text>
-          <Row accessible style={styles.times}>
-            <Text variant="label" tone="label" center>{`${times}, `}</Text>
-            <Text variant="label" tone="label">
-              {duration}
-            </Text>
-          </Row>
+          <Hint center>{`${times}, ${duration}`}</Hint>
         </Fill>
         {arrow('chevron-forward', 'Next', data?.next)}
       </Row>
@@ -47,7 +42,6 @@ export default function SessionStepper({ session, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  times: { flexWrap: 'wrap', justifyContent: 'center', columnGap: 0 },
   // The arrows' own margins reach to the card's edge.
   row: { marginHorizontal: -12, columnGap: 0 },
 });

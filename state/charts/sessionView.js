@@ -1,20 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { secondOfExtreme, touchedSecond } from '../../rules/charts/cursorPlacement';
 import { formatMoment } from '../../rules/charts/ticks';
-import {
-  covers,
-  holds,
-  isSameView,
-  nextSpan,
-  drawnPartOf,
-  spanOf,
-  viewAround,
-  viewOfStretch,
-  wholeView,
-} from '../../rules/charts/view';
+import { covers, drawnPartOf, holds, isSameView, nextSpan, spanOf, viewAround } from '../../rules/charts/view';
 import { sampleAt } from '../../rules/samples/track';
 
 const AROUND_A_MOMENT = 300;
+const AROUND_A_STRETCH = 120;
 // So that a screen reader crosses any view in this many steps, and goes by seconds in the narrowest.
 const STEPS_ACROSS = 60;
 
@@ -26,7 +17,7 @@ const STEPS_ACROSS = 60;
  */
 export const createSessionView = (session, track) =>
   createStore((set, get) => {
-    const whole = wholeView(session);
+    const whole = { from: 0, to: session.seconds };
     const cursorAt = (second) => ({ second, time: formatMoment(session, second), sample: sampleAt(track, second) });
 
     function follow(view, jumps = get().jumps) {
@@ -68,8 +59,9 @@ export const createSessionView = (session, track) =>
         jump(viewAround(session, (second + other) / 2, Math.abs(second - other) * 1.2 + AROUND_A_MOMENT), second),
 
       showStretch(picked) {
-        const stretch = picked.stretches[picked.place];
-        jump(viewOfStretch(session, stretch), stretch.extremeAt, picked.key, picked);
+        const { from, to, extremeAt } = picked.stretches[picked.place];
+        const view = viewAround(session, (from + to) / 2, Math.max(AROUND_A_STRETCH, 3 * (to - from)));
+        jump(view, extremeAt, picked.key, picked);
       },
 
       /** `figure` is 'min' or 'max'. */

@@ -9,6 +9,7 @@ export const createSessions = ({ database }) => ({
   },
 
   readTrack: database.samples.read,
+  readWithTrack: database.samples.readWithSession,
   readNeighbours: database.sessions.neighboursOf,
   setKind: database.sessions.setKind,
   trim: database.sessions.trim,
