@@ -2,6 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DOUBLE_TAP_MS } from '../../components/useTapGuard';
 import { onUiRuntime } from '../fakes/reanimated';
 import { disk } from '../fakes/sqliteNative';
 import { getLive } from './flows';
@@ -19,6 +20,24 @@ const fingers = (...xs) => ({ allTouches: xs.map((x) => ({ x, y: 0 })) });
 const motion = () =>
   Object.assign({}, ...StyleSheet.flatten(screen.getAllByTestId('moving-lines')[1].props.style).transform);
 const pulseLine = () => screen.getAllByTestId('line-good')[1].props.d;
+
+async function tapPulse(x) {
+  await app.wait(DOUBLE_TAP_MS);
+  await app.perform(() => getByGestureTestId('tap-pr').handlers.onEnd({ x }, true));
+}
+
+test('a session and its samples are read before all else, and a tag reads no sample and draws no chart', async () => {
+  await getLive(app);
+  await openStored(app, NIGHT);
+  await app.press('Back');
+  const readsOfSamples = () => disk.statements.flatMap(({ sql }, place) => (sql.includes('FROM pieces') ? place : []));
+  disk.statements = [];
+  await app.press(/Night · /);
+  const drawing = screen.getByTestId('chart-spo2').props;
+  await app.toggle('Morning');
+  expect(readsOfSamples()).toEqual([1]);
+  expect(screen.getByTestId('chart-spo2').props === drawing).toBe(true);
+});
 
 test('a pinch and a pan move the picture on the UI thread, and a pause draws it again', async () => {
   await getLive(app);
@@ -41,7 +60,7 @@ test('a pinch and a pan move the picture on the UI thread, and a pause draws it 
   await fire('drag-pr', 'onFinalize', {});
   await app.wait(150);
 
-  await app.perform(() => getByGestureTestId('tap-pr').handlers.onEnd({ x: 164 }, true));
+  await tapPulse(164);
   app.shows('readout-pr', /125 bpm/);
   await fire('drag-pr', 'onBegin', { x: 170 });
   await fire('drag-pr', 'onUpdate', { x: 284 });
@@ -81,7 +100,7 @@ test('a damaged half hour is named and is a gap, and the rest of the night is th
       .map(Math.round),
   ).toEqual([102, 164]);
   app.has('gaps', 5);
-  await app.perform(() => getByGestureTestId('tap-pr').handlers.onEnd({ x: 130 }, true));
+  await tapPulse(130);
   app.shows('readout-pr', /damaged$/);
 });
 
