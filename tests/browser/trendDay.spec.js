@@ -12,6 +12,7 @@ test('a touch gives the day under it, with data or without, and moves nothing', 
   await chart.scrollIntoViewIfNeeded();
   const before = await chart.boundingBox();
 
+  await app.pause();
   await chart.tap({ position: { x: before.width * 0.58, y: 80 } });
   await app.shows('trend-day', /^Sun, Jan 3, 2027No data$/);
   await chart.tap({ position: { x: 45, y: 80 } });

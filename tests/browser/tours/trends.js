@@ -51,7 +51,7 @@ export default async function tour(app, inspect) {
   await app.tab('History');
   await app.press('Search');
   await app.type('Search notes and tags', 'got up');
-  await app.press(/Could not sleep/);
+  await app.press(/got up for an hour/);
   await app.sees(/^The whole night: .*, in 2 parts$/);
   await app.has('band-spo2', 1);
   await inspect('Night, one of two parts');
