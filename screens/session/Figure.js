@@ -5,10 +5,11 @@ import { SPACE } from '../../theme/spacing';
 const NUMBER = /(\d[\d.]*)/;
 
 /** A `value` in words, such as "12 min 5 s", with its numbers large and its units small. Its children go below. */
-export default function Figure({ label, value, mark, variant = 'tile', labelVariant = 'label', children, ...props }) {
+export default function Figure({ label, value, mark, variant = 'tile', labelVariant = 'label', ...props }) {
+  const { accessible = true, children, ...whole } = props;
   return (
-    <View {...props}>
-      <View accessible>
+    <View {...whole}>
+      <View accessible={accessible}>
         <Text variant={labelVariant} tone="label">
           {label}
           {mark && <Text variant={labelVariant} bold tone="alarm">{` ${mark}`}</Text>}

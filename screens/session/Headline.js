@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../components/Field';
 import Text, { Hint } from '../../components/Text';
 import { useCardWidth } from '../../components/useCardWidth';
-import { nightMeasures } from '../../rules/limits/timeBelow';
 import { PARAMETERS, formatAverage, withUnit } from '../../rules/parameters';
 import { formatDuration } from '../../rules/text/time';
 import { MEASURE, formatMeasure, nameOf } from '../../rules/trends/measures';
 import { describeRemark } from '../../rules/trends/usualRange';
 import { useLimits, useUnits } from '../hooks/selections';
-import WhyNoTimeBelow from '../trends/WhyNoTimeBelow';
+import NightFigures from '../trends/NightFigures';
 import Figure, { FigureRow } from './Figure';
 import Usual from './Usual';
 
@@ -42,11 +41,15 @@ function LeadingAverages({ session: { summary }, usual, marks }) {
 }
 
 /** A whole night's time below, times below and lowest value, each beside what is usual. */
-function NightFigures({ night, usual }) {
+function WholeNight({ night, usual }) {
   const units = useUnits();
   const limits = useLimits(night.profileId);
-  const values = nightMeasures(night, limits);
-  const keys = ['timeBelow', 'timesBelow', 'lowest'].filter((key) => values[key] !== null);
+  const figures = [MEASURE.timeBelow, MEASURE.timesBelow, MEASURE.lowest].flatMap((measure) => {
+    const value = measure.valueIn(night, limits);
+    if (value === null) return [];
+    const label = measure === MEASURE.timeBelow ? nameOf(measure, limits) : measure.label;
+    return { key: measure.key, label, text: formatMeasure(measure, value, units) };
+  });
   return (
     <>
       {night.parts?.length > 1 && (
@@ -54,21 +57,7 @@ function NightFigures({ night, usual }) {
           {`The whole night: ${formatDuration(night.seconds)}, in ${night.parts.length} parts`}
         </Text>
       )}
-      <FigureRow style={styles.night}>
-        {keys.map((key) => (
-          <Figure
-            key={key}
-            testID={`usual-${key}`}
-            label={key === 'timeBelow' ? nameOf(MEASURE[key], limits) : MEASURE[key].label}
-            variant="section"
-            labelVariant="caption"
-            value={formatMeasure(MEASURE[key], values[key], units)}
-          >
-            <Usual measureKey={key} usual={usual} />
-          </Figure>
-        ))}
-      </FigureRow>
-      <WhyNoTimeBelow limits={limits} />
+      <NightFigures figures={figures} limits={limits} usual={usual} />
     </>
   );
 }
@@ -106,7 +95,7 @@ export default function Headline({ session: part, comparison, marks = {}, overCh
   return (
     <View testID="session-headline" style={[styles.column, style]}>
       {isNight ? (
-        <NightFigures night={session} usual={usual} />
+        <WholeNight night={session} usual={usual} />
       ) : (
         <LeadingAverages session={session} usual={usual} marks={marks} />
       )}
@@ -129,6 +118,5 @@ export default function Headline({ session: part, comparison, marks = {}, overCh
 const styles = StyleSheet.create({
   column: { gap: 8 },
   share: { flexGrow: 1 },
-  night: { columnGap: 6 },
   small: { justifyContent: 'flex-start', columnGap: 12, rowGap: 2 },
 });

@@ -24,9 +24,9 @@ function Key({ text, tone = 'accent', d = 'M2 10H26', ...pen }) {
 }
 
 /** Names what the chart draws, and only that. */
-export default function Legend({ view: { kind, measure, limits, trends, usual } }) {
+export default function Legend({ view: { kind, measure, limits, trend, usual } }) {
   const units = useUnits();
-  const { days, weekly, dayCount, figures } = trends[measure.key];
+  const { days, weekly, dayCount, figures } = trend;
   const drawnLimits = passableLimits(measure, limitOf(measure, limits)).map(({ value }) => formatValue(measure, value));
   const band = usual?.band && [usual.band.low, usual.band.high].map(measure.format);
   const daily = describeDaily(measure);

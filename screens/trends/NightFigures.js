@@ -1,38 +1,25 @@
-import { StyleSheet, View } from 'react-native';
-import { Divider } from '../../components/Card';
 import Text from '../../components/Text';
-import { nightFigures } from '../../rules/trends/trendWords';
-import { SPACE } from '../../theme/spacing';
-import { useTextScale } from '../../theme/useTextScale';
-import { useUnits } from '../hooks/selections';
+import { useStores } from '../../state/storesContext';
+import Figure, { FigureRow } from '../session/Figure';
+import Usual from '../session/Usual';
 
-const LEAST_WIDTH = 76;
-
-/** A night needs more figures than its average. Any that the headline already shows is left out. */
-export default function NightFigures({ view, day }) {
-  const flexBasis = LEAST_WIDTH * useTextScale();
-  const isInHeadline = ({ key }) => key === view.measure.key && key !== 'lowest';
-  const figures = nightFigures(view, useUnits(), day).filter((figure) => !isInHeadline(figure));
+/** The `figures` of one night or many, each as `{ key, label, text }`, and why the time below is missing if it is. */
+export default function NightFigures({ figures, limits, usual = {} }) {
+  const { regionFeaturesDisabled } = useStores().config;
   return (
     <>
-      <Divider />
-      <View style={styles.line}>
+      <FigureRow style={{ columnGap: 6 }}>
         {figures.map(({ key, label, text }) => (
-          <View key={key} accessible style={[styles.figure, { flexBasis }]}>
-            <Text variant="caption" tone="label" center>
-              {label}
-            </Text>
-            <Text bold center>
-              {text}
-            </Text>
-          </View>
+          <Figure key={key} testID={`usual-${key}`} label={label} value={text} variant="section" labelVariant="caption">
+            <Usual measureKey={key} usual={usual} />
+          </Figure>
         ))}
-      </View>
+      </FigureRow>
+      {!limits.spo2 && !regionFeaturesDisabled && (
+        <Text variant="caption" tone="label">
+          Time below needs the SpO2 alarm, which is off.
+        </Text>
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight, paddingTop: 4 },
-  figure: { flexGrow: 1 },
-});

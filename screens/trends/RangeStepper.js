@@ -24,9 +24,9 @@ function DatesForm({ dates, today, onDone }) {
 }
 
 /** The dates in view. Its arrows step by a range, and a tap on it takes any two dates. */
-export default function RangeStepper({ view: { range, dates, today, trends, measure }, onChoose }) {
+export default function RangeStepper({ view: { range, dates, today, trend }, onChoose }) {
   const choose = useChoose();
-  const shown = { from: dateOfDay(trends[measure.key].firstDay), to: dates.to };
+  const shown = { from: dateOfDay(trend.firstDay), to: dates.to };
   const words = datesInWords(shown);
 
   async function pickDates() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
+import Card, { Divider } from '../../components/Card';
 import TrendChart from '../../components/charts/TrendChart';
 import Choices from '../../components/Choices';
 import Icon from '../../components/Icon';
@@ -10,11 +10,12 @@ import { pluralOfKind } from '../../rules/sessions/sessionKinds';
 import { isolate } from '../../rules/text/textDirection';
 import { RANGES, rangeEndingOn } from '../../rules/trends/dateRanges';
 import { limitOf } from '../../rules/trends/measures';
+import { nightFigures } from '../../rules/trends/trendWords';
 import { SPACE } from '../../theme/spacing';
+import { useUnits } from '../hooks/selections';
 import NightFigures from './NightFigures';
 import RangeStepper from './RangeStepper';
 import TrendHeadline from './TrendHeadline';
-import WhyNoTimeBelow from './WhyNoTimeBelow';
 
 /** The title for a range with no value, and the reason if it is not plain. */
 function describeEmpty({ kind, tag, count, measure }) {
@@ -40,10 +41,13 @@ function Empty({ view, onChooseRange }) {
   );
 }
 
-function Plot({ view, trend, onOpenDay }) {
-  const { measure, limits, usual, kind } = view;
+function Plot({ view, onOpenDay }) {
+  const { measure, trend, limits, usual, kind } = view;
   const [day, setDay] = useState(null);
+  const units = useUnits();
   const limit = limitOf(measure, limits);
+  // The headline has the measure's average already, but not the lowest of all.
+  const isNews = ({ key }) => key !== measure.key || key === 'lowest';
   return (
     <>
       <TrendHeadline view={view} day={day} onOpenDay={onOpenDay} onCloseDay={() => setDay(null)} />
@@ -53,16 +57,15 @@ function Plot({ view, trend, onOpenDay }) {
         </Text>
       )}
       <TrendChart trend={trend} measure={measure} limit={limit} band={usual?.band} selected={day} onSelect={setDay} />
-      {kind === 'night' && <NightFigures view={view} day={day} />}
-      {kind === 'night' && <WhyNoTimeBelow limits={limits} center />}
+      {kind === 'night' && <Divider />}
+      {kind === 'night' && <NightFigures figures={nightFigures(view, units, day).filter(isNews)} limits={limits} />}
     </>
   );
 }
 
 /** The range, and the measure in view over it. The four named ranges end today, so an earlier one is none of them. */
 export default function TrendCard({ view, onChooseRange, onOpenDay }) {
-  const { kind, dates, tag, range, measure, trends } = view;
-  const trend = trends[measure.key];
+  const { kind, dates, tag, range, trend } = view;
   return (
     <Card style={styles.card}>
       <View>
@@ -76,12 +79,7 @@ export default function TrendCard({ view, onChooseRange, onOpenDay }) {
         <RangeStepper view={view} onChoose={onChooseRange} />
       </View>
       {trend.figures ? (
-        <Plot
-          key={JSON.stringify([kind, dates, tag, trend.firstDay])}
-          view={view}
-          trend={trend}
-          onOpenDay={onOpenDay}
-        />
+        <Plot key={JSON.stringify([kind, dates, tag, trend.firstDay])} view={view} onOpenDay={onOpenDay} />
       ) : (
         <Empty view={view} onChooseRange={onChooseRange} />
       )}

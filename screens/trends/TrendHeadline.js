@@ -7,85 +7,65 @@ import Touchable from '../../components/Touchable';
 import { dateInWords } from '../../rules/text/dateWords';
 import { capitalised } from '../../rules/text/wording';
 import { dateOfDay } from '../../rules/trends/dateRanges';
-import { nameOf } from '../../rules/trends/measures';
+import { formatMeasure, nameOf } from '../../rules/trends/measures';
 import { describeBefore, tagFigures } from '../../rules/trends/trendWords';
 import { TOUCH } from '../../theme/spacing';
 import { useUnits } from '../hooks/selections';
 import Figure, { FigureRow } from '../session/Figure';
 import Legend from './Legend';
 
-function Value({ measure, value }) {
-  const unit = measure.units[useUnits()];
-  return (
-    <Text variant="tile" digits>
-      {measure.format(value)}
-      {unit !== '' && <Text tone="label">{` ${unit}`}</Text>}
-    </Text>
-  );
-}
-
 /** The range's average, or those with its tag and without, beside that of the range before. */
-function Average({ view, trend, measure, onLayout }) {
-  const sides = tagFigures(view, measure, useUnits());
+function Average({ view, onLayout }) {
+  const { trend, measure, limits, tag } = view;
+  const units = useUnits();
+  const title = `${nameOf(measure, limits)}, average`;
   const before = describeBefore(trend, measure);
   return (
-    <View accessible testID="trend-figure" onLayout={onLayout}>
-      <Hint>{`${nameOf(measure, view.limits)}, average`}</Hint>
-      {view.tag ? (
+    <View testID="trend-figure" onLayout={onLayout}>
+      {tag && <Hint>{title}</Hint>}
+      {tag ? (
         <FigureRow style={styles.sides}>
-          {sides.map(({ label, text, count }) => (
+          {tagFigures(view, measure, units).map(({ label, text, count }) => (
             <Figure key={label} label={label} value={text}>
-              <Text variant="caption" tone="label">
-                {count}
-              </Text>
+              <Text variant="caption">{count}</Text>
             </Figure>
           ))}
         </FigureRow>
       ) : (
-        <Value measure={measure} value={trend.figures.avg} />
+        <Figure label={title} value={formatMeasure(measure, trend.figures.avg, units)} />
       )}
-      {before && <Text variant="label">{view.tag ? `With it, ${before}` : capitalised(before)}</Text>}
+      {before && <Text variant="label">{tag ? `With it, ${before}` : capitalised(before)}</Text>}
     </View>
   );
 }
 
 /** The day that was touched. One with data leads to its sessions. */
-function Day({ day, trend, measure, onOpen }) {
+function Day({ view: { trend, measure }, day, onOpen }) {
+  const units = useUnits();
   const date = dateOfDay(day);
   const point = trend.days.find((one) => one.day === day);
-  if (!point) {
-    return (
-      <View accessible testID="trend-day">
-        <Hint>{dateInWords(date)}</Hint>
-        <Text variant="tile" tone="dim">
-          No data
-        </Text>
-      </View>
-    );
-  }
+  if (!point) return <Figure testID="trend-day" label={dateInWords(date)} value="No data" />;
+  const link = <Text variant="label" bold tone="accent">{`${dateInWords(date)} ›`}</Text>;
   return (
     <Touchable testID="trend-day" accessibilityHint="Lists its sessions" onPress={() => onOpen(date)}>
-      <Text variant="label" bold tone="accent">{`${dateInWords(date)} ›`}</Text>
-      <Value measure={measure} value={point.value} />
+      <Figure label={link} value={formatMeasure(measure, point.value, units)} accessible={false} />
     </Touchable>
   );
 }
 
 /** A `day` takes the average's place and keeps its height, so that touching the plot does not move it. */
 export default function TrendHeadline({ view, day, onOpenDay, onCloseDay }) {
-  const { measure, trends } = view;
   const show = useChoose();
   const [height, setHeight] = useState(0);
-  const shown = { trend: trends[measure.key], measure };
   const hasDay = day !== null;
   const explain = () => show({ title: 'About this chart', no: 'Close', body: () => <Legend view={view} /> });
 
   return (
     <View style={[styles.headline, hasDay && { minHeight: height }]}>
       {hasDay ? (
-        <Day {...shown} day={day} onOpen={onOpenDay} />
+        <Day view={view} day={day} onOpen={onOpenDay} />
       ) : (
-        <Average {...shown} view={view} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />
+        <Average view={view} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />
       )}
       <IconButton
         icon={hasDay ? 'close-circle-outline' : 'information-circle-outline'}

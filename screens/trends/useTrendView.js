@@ -43,16 +43,15 @@ async function readView({ trends, tags }, profileId, chosen, { today, limits }) 
     trends.readTrends(profileId, filter, isShown),
     trends.readUsualRange(profileId, filter, measure),
   ]);
-  const latestDate = summed.trends[measure.key].figures
-    ? null
-    : await trends.readLatestDate(profileId, filter, measure);
-  return { ...summed, kinds, measure, range, usual, latestDate, today, reach: trends.reach(filter) };
+  const trend = summed.trends[measure.key];
+  const latestDate = trend.figures ? null : await trends.readLatestDate(profileId, filter, measure);
+  return { ...summed, kinds, measure, trend, range, usual, latestDate, today, reach: trends.reach(filter) };
 }
 
 /**
- * What Trends shows of one profile. The `view` is the range as the trends store sums it up, with the `measure` in view
- * and its `usual` range. It stays until the next is read, so that the page does not jump. `choose` takes a `kind`,
- * `measureKey`, `range` or `tag`. Another screen can ask it to `show` a kind between two dates.
+ * What Trends shows of one profile. The `view` is the range as the trends store sums it up, with the `measure` in view,
+ * its `trend` and its `usual` range. It stays until the next is read, so that the page does not jump.
+ * `choose` takes a `kind`, `measureKey`, `range` or `tag`. Another screen can ask it to `show` a kind between two dates.
  */
 export function useTrendView(profileId, today, show) {
   const stores = useStores();
