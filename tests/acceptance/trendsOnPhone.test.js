@@ -30,7 +30,7 @@ async function pickDate(label, date) {
 test('a screen reader steps over the days with data, and a day leads to its sessions', async () => {
   await openTrends([1, 4, 4]);
   const step = { nativeEvent: { actionName: 'decrement' } };
-  for (const day of [/Tue, Jan 5, 2027.*96\.0 %/, /Sat, Jan 2/, /Sat, Jan 2/]) {
+  for (const day of [/Tue, Jan 5, 2027.*96\.0%/, /Sat, Jan 2/, /Sat, Jan 2/]) {
     await app.perform(() => fireEvent(screen.getByTestId('trend-chart'), 'accessibilityAction', step));
     app.shows('trend-day', day);
   }

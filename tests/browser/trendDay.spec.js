@@ -16,7 +16,7 @@ test('a touch gives the day under it, with data or without, and moves nothing', 
   await chart.tap({ position: { x: before.width * 0.58, y: 80 } });
   await app.shows('trend-day', /^Sun, Jan 3, 2027No data$/);
   await chart.tap({ position: { x: 45, y: 80 } });
-  await app.shows('trend-day', /^Thu, Dec 31, 2026.*96\.0 %/);
+  await app.shows('trend-day', /^Thu, Dec 31, 2026.*96\.0%/);
   expect(await chart.boundingBox()).toEqual(before);
 
   await app.press(/^Thu, Dec 31/);
