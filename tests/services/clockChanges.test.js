@@ -104,7 +104,7 @@ test.each(CHANGES)(
       const sent = await send(phone, draftFor(subject, { format: 'csv' }));
       for (const text of [sent.message, wordsOf(draftFor(subject, { format: 'pdf' }).html)]) {
         expect(plain(text)).toContain(times);
-        expect(plain(text)).toContain(`down to 82, at ${clock.second(at(dips[1]))}`);
+        expect(plain(text)).toMatch(new RegExp(`Lowest SpO2:? 82%,? at ${clock.second(at(dips[1]))}`));
       }
       const rows = rowsOf(sent);
       expect(
