@@ -2,6 +2,8 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
+import { PARAMETERS, inRange } from '../../rules/parameters';
+import { KINDS } from '../../rules/sessions/sessionKinds';
 import { withScratchFolder } from '../../tools/node/scratch';
 import { backUpTo, restoreFrom } from './backups';
 import { PAGE_BYTES } from './damage';
@@ -44,7 +46,9 @@ async function readEverything(phone, stored) {
   let hasGap = false;
   for (const profile of [...phone.state('profiles').profiles]) {
     await phone.state('profiles').readActivity();
-    for (const { id, recordedAt } of await phone.database.history.page(profile.id, 100)) {
+    for (const { id, recordedAt, kind, summary } of await phone.database.history.page(profile.id, 100)) {
+      const isPossible = (parameter) => !summary[parameter.key] || inRange(parameter, summary[parameter.key].avg);
+      assert.ok(KINDS[kind] && PARAMETERS.every(isPossible), 'History would show something impossible');
       // A repair may take a session away between the two.
       const count = await countRightSamples(phone, id).catch((error) => assert.match(error.message, /deleted/));
       if (count > 0) assert.equal(recordedAt, stored[id].recorded_at, 'samples are at a wrong time');

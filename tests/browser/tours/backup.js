@@ -7,10 +7,12 @@ import { writeFixture } from '../../support/oldFiles';
 import { download, pick } from '../backupFiles';
 import { putDatabase } from '../storedFile';
 
-// The same people on another phone, where one session was damaged.
+// The same people on another phone, with other notes, tags and limits.
 const ANOTHER_PHONE = `
-  UPDATE profiles SET id = id || '2'; UPDATE sessions SET profile_id = profile_id || '2';
-  UPDATE sessions SET id = id || '2' WHERE key = 1`;
+  UPDATE profiles SET id = id || '2', birth_year = 1985; UPDATE sessions SET profile_id = profile_id || '2';
+  UPDATE sessions SET id = id || '2' WHERE key = 3; UPDATE notes SET note = 'Woke at 3, and again at 5 with a dry throat';
+  INSERT INTO notes VALUES (2, 'After the stairs'); INSERT INTO session_tags VALUES (2, 'Stress');
+  INSERT INTO thresholds SELECT id, 'spo2', 92, 100, 1 FROM profiles`;
 
 async function tourStorage(app, inspect) {
   const file = test.info().outputPath('old.db');
@@ -66,7 +68,15 @@ export default async function tour(app, inspect) {
 
   changeFile(file, ANOTHER_PHONE);
   await pick(app, file);
-  await app.offers('Restore');
+  await app.sees(/^To restore, first answer/);
+  await inspect('Restore question');
+  await app.pause();
+  await app.page
+    .getByRole('radio', { name: /Sam.* on this phone/ })
+    .first()
+    .click();
+  await app.page.getByRole('radio', { name: 'Someone new' }).last().click();
+  await app.doesNotSee(/^To restore, first answer/);
   await inspect('Restore preview');
   await app.press('Restore');
   await app.offers('Done');
