@@ -27,7 +27,14 @@ const screens = (os) => ({
   testMatch: filesFor(os, 'tests/acceptance', 'ios'),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.js', '<rootDir>/tests/support/screenModules.js'],
-  moduleNameMapper: { ...mapped(FAKES), '/specs/NativeModule\\w+Picker$': '<rootDir>/tests/fakes/datePicker.js' },
+  moduleNameMapper: {
+    ...mapped(FAKES),
+    // Its source, which Metro takes. In the compiled files Babel does not find the worklets.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+    '/specs/NativeModule\\w+Picker$': '<rootDir>/tests/fakes/datePicker.js',
+  },
 });
 
 module.exports = {

@@ -40,6 +40,7 @@ export function formatOffset(offset) {
 }
 
 let hourCycle;
+export const getHourCycle = () => hourCycle;
 
 /** The phone's Intl ignores its 24-hour switch, so it is told. Null leaves the choice to the language. */
 export function setUses24HourClock(uses24) {

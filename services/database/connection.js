@@ -93,13 +93,11 @@ export function connect(opened, { name, clock, open }) {
   const transaction = (task) => enqueue(() => inTransaction(db, task));
   const run = (sql, ...values) => enqueue(() => db.runAsync(sql, values));
 
+  // A write that fails is announced too, since unannounced ones may have come before it.
   const announcing =
     (write) =>
-    async (...args) => {
-      const result = await write(...args);
-      changes.emit();
-      return result;
-    };
+    (...args) =>
+      write(...args).finally(changes.emit);
 
   return {
     name,
