@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export const NAME_LIMIT = 30;
 export const NOTE_LIMIT = 500;
@@ -61,6 +61,17 @@ export function nameProblem(text) {
 }
 
 export const noteProblem = (text) => lengthProblem('note', cleanNote(text), NOTE_LIMIT);
+
+/** What a note's field takes of `typed`. Only what is new is cut, so no word of the text `before` is pushed out. */
+export function fitNote(typed, before) {
+  if (characterCount(typed) <= NOTE_LIMIT) return typed;
+  const [now, old] = [typed, before].map((text) => [...splitGraphemes(text)]);
+  let [head, tail] = [0, 0];
+  while (head < old.length && now[head] === old[head]) head += 1;
+  while (head + tail < old.length && now.at(-1 - tail) === old.at(-1 - tail)) tail += 1;
+  const cut = [...now.slice(0, NOTE_LIMIT - tail), ...old.slice(old.length - tail)].join('');
+  return characterCount(cut) <= NOTE_LIMIT ? cut : before;
+}
 
 export const parseBirthYear = (text) => (text.trim() === '' ? null : parseNumber(text));
 

@@ -6,7 +6,11 @@ export function useLeaveGuard(guarded, mayLeave) {
   const navigation = useNavigation();
   const allowed = useRef(false);
   // A dialog that a prevented back swipe opens can freeze iOS.
-  useEffect(() => navigation.setOptions({ gestureEnabled: !guarded }), [navigation, guarded]);
+  useEffect(() => {
+    if (!guarded) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, guarded]);
   usePreventRemove(guarded, async ({ data }) => {
     if (allowed.current || (await mayLeave())) navigation.dispatch(data.action);
   });

@@ -1,29 +1,41 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../components/Dialog';
 import { FieldError, Input } from '../../components/Field';
 import Text from '../../components/Text';
-import { NOTE_LIMIT, characterCount, cleanNote } from '../../rules/text/typedInput';
+import { useSpoken } from '../../components/useSpoken';
+import { NOTE_LIMIT, characterCount, cleanNote, fitNote } from '../../rules/text/typedInput';
 import { useActions, useSelect } from '../../state/storesContext';
-import { useInView } from '../hooks/useInView';
+import { useEffectInView } from '../hooks/useEffectInView';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
 const COUNT_FROM = 400;
 
-/** A session's note, saved as it is typed. One that is too long is never cut. It goes inside a card. */
+function describeRoom(count, wasCut) {
+  if (wasCut) return `Not all of that fitted: a note has room for ${NOTE_LIMIT} characters.`;
+  if (count >= NOTE_LIMIT) return `The note is full, at ${NOTE_LIMIT} characters.`;
+  return count < COUNT_FROM ? '' : `${count} of ${NOTE_LIMIT} characters.`;
+}
+
+/** A session's note, saved as it is typed. It goes inside a card. */
 export default function NoteEditor({ session: { id, note }, autoFocus }) {
   const confirm = useConfirm();
-  const inView = useInView();
   const { warn } = useActions('notices');
   const { type, finish, forget } = useActions('notes');
   const draft = useSelect('notes', (state) => (state.sessionId === id ? state : null));
-  const { text = note ?? '', problem = null, isSaved, isFinished } = draft ?? {};
-  const count = characterCount(cleanNote(text));
+  const { text = note ?? '', problem = null, isSaved = true, isFinished } = draft ?? {};
+  const [wasCut, setCut] = useState(false);
+  const count = characterCount(text);
+  const room = describeRoom(count, wasCut);
+  useSpoken(draft && (wasCut || count >= NOTE_LIMIT) && room);
 
-  useEffect(() => {
-    if (!inView) return undefined;
-    return () => void finish(id).then((cause) => cause && warn('Your note is not saved', cause));
-  }, [inView, id, finish, warn]);
+  function change(typed) {
+    // One character too many is a key that was pressed in a full note, and not a paste.
+    setCut(characterCount(typed) > Math.max(NOTE_LIMIT, count + 1));
+    type(id, fitNote(typed, text));
+  }
+
+  useEffectInView(() => () => finish(id).then((cause) => cause && warn('Your note is not saved', cause)), id);
 
   // Once the session has been read again, the field shows what is stored.
   const isReadBack = isFinished && cleanNote(text) === (note ?? '');
@@ -48,14 +60,14 @@ export default function NoteEditor({ session: { id, note }, autoFocus }) {
         placeholder="Add a note"
         invalid={problem !== null}
         value={text}
-        onChangeText={(typed) => type(id, typed, note)}
+        onChangeText={change}
         onBlur={() => finish(id)}
         style={styles.input}
       />
       <FieldError message={problem} />
-      {draft && !problem && (
+      {(draft || wasCut) && !problem && (
         <Text testID="note-status" variant="caption" tone="label">
-          {`${isSaved ? 'Saved.' : 'Saving…'}${count < COUNT_FROM ? '' : ` ${count} of ${NOTE_LIMIT} characters.`}`}
+          {`${isSaved ? 'Saved.' : 'Saving…'} ${room}`.trim()}
         </Text>
       )}
     </View>

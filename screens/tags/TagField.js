@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FieldError, Input } from '../../components/Field';
@@ -6,11 +6,11 @@ import Row, { Fill } from '../../components/Row';
 import { Refusal, explainUnsaved } from '../../rules/errors';
 import { cleanTag } from '../../rules/sessions/tags';
 import { useActions } from '../../state/storesContext';
-import { useInView } from '../hooks/useInView';
+import { useEffectInView } from '../hooks/useEffectInView';
+import { useStableCallback } from '../hooks/useStableCallback';
 
 /** A tag's name being typed. It is saved by its button, and when the field, the screen or the app is left. */
 export default function TagField({ label, name = '', onSave, onClose }) {
-  const inView = useInView();
   const { warn } = useActions('notices');
   const [text, setText] = useState(name);
   const [problem, setProblem] = useState(null);
@@ -30,13 +30,8 @@ export default function TagField({ label, name = '', onSave, onClose }) {
     }
   }
 
-  const save = () => (saving.current ??= write());
-
-  const leave = useEffectEvent(async () => {
-    const cause = await save();
-    if (cause) warn('Your tag is not saved', cause);
-  });
-  useEffect(() => (inView ? () => void leave() : undefined), [inView]);
+  const save = useStableCallback(() => (saving.current ??= write()));
+  useEffectInView(() => () => save().then((cause) => cause && warn('Your tag is not saved', cause)));
 
   function type(typed) {
     setText(typed);

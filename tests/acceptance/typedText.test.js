@@ -1,6 +1,7 @@
 // What is typed is saved, or the user is told that it was not, however they leave.
 import { getCalendars } from 'expo-localization';
 import { AccessibilityInfo } from 'react-native';
+import { disk } from '../fakes/disk';
 import { EMPTY_HISTORY, getLive, onboard, record } from './flows';
 import { createPhoneApp, withPhoneApp } from './phoneApp';
 
@@ -36,14 +37,37 @@ describe('a note', () => {
     expect((await app.share()).message).toContain('Note: Slept badly\n');
   });
 
-  test('that is too long is reported on leaving, and does not keep a deleted session on screen', async () => {
-    await app.type('Note', 'z'.repeat(501), FOCUSED);
+  test('stops at 500 characters, keeps them, and says that it is full or has cut a paste', async () => {
+    const full = 'z'.repeat(500);
+    await app.type('Note', `${full} and more`);
+    app.sees('Saved. Not all of that fitted: a note has room for 500 characters.');
+    await app.type('Note', `${full}y`, FOCUSED);
+    app.sees('Saved. The note is full, at 500 characters.');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('The note is full, at 500 characters.');
+    await app.relaunch();
+    await openSession();
+    app.holds('Note', full);
+  });
+
+  test('that cannot be stored is reported on leaving, and does not keep a deleted session on screen', async () => {
+    disk.capacity = 0;
+    await app.type('Note', 'Slept badly', FOCUSED);
     await app.press('Share');
     app.notifies('Your note is not saved');
     await app.press('Back');
+    disk.capacity = Infinity;
     await app.press(/^Delete/);
     await app.press('Delete');
     app.sees(EMPTY_HISTORY);
+  });
+
+  test('that is left unsaved is listed as far as it was stored', async () => {
+    await app.type('Note', 'Slept', FOCUSED);
+    disk.capacity = 0;
+    await app.type('Note', 'Slept badly', FOCUSED);
+    await app.press('Back');
+    await app.press('Leave');
+    app.shows('excerpt', /^Slept$/);
   });
 
   test('and its session are listed by the 24-hour clock once the phone is switched to it', async () => {
