@@ -35,5 +35,3 @@ export function useTapGuard(meaning) {
     return false;
   };
 }
-
-export const useGestureGuard = () => ({ viewProps: { ref: useRef(null), collapsable: false }, isStray: areTapsPaused });

@@ -5,6 +5,7 @@ import Message, { Pending, ReadFailure } from '../components/Message';
 import { Backdrop } from '../components/Page';
 import Text from '../components/Text';
 import { monthInWords } from '../rules/text/dateWords';
+import { getHourCycle } from '../rules/text/time';
 import { plural } from '../rules/text/wording';
 import { SPACE } from '../theme/spacing';
 import BackupReminder from './backup/BackupReminder';
@@ -16,7 +17,6 @@ import { useHistory } from './history/useHistory';
 import { useActiveProfile, useLimits, useUnits } from './hooks/selections';
 import { useDeleteSession } from './session/useDeleteSession';
 
-const idOf = (item) => item.id;
 const typeOf = (item) => (item.heading ? 'month' : 'session');
 const monthOf = (session) => session?.localDate.slice(0, 7);
 // A new session comes in at the top, and must be seen there.
@@ -26,7 +26,7 @@ const withMonthHeadings = (sessions) =>
   sessions.flatMap((session, at) =>
     monthOf(session) === monthOf(sessions[at - 1])
       ? [session]
-      : [{ id: `before ${session.id}`, heading: monthInWords(session.localDate) }, session],
+      : [{ heading: monthInWords(session.localDate) }, session],
   );
 
 const countInWords = (count, total) => `${count === total ? '' : `${count} of `}${plural(total, 'session')}`;
@@ -50,7 +50,15 @@ export default function HistoryScreen({ navigation }) {
         {item.heading}
       </Text>
     ) : (
-      <SessionRow session={item} units={units} limits={limits} terms={terms} onOpen={onOpen} onDelete={onDelete} />
+      <SessionRow
+        session={item}
+        units={units}
+        hourCycle={getHourCycle()}
+        limits={limits}
+        terms={terms}
+        onOpen={onOpen}
+        onDelete={onDelete}
+      />
     );
 
   function showAll() {
@@ -77,14 +85,13 @@ export default function HistoryScreen({ navigation }) {
   return (
     <Backdrop belowStatusBar>
       <View style={styles.controls}>
-        <HistoryTitle search={search} onSearch={setSearch} canSearch={!isEmpty} />
+        <HistoryTitle isSearching={search !== null} onSearch={setSearch} canSearch={!isEmpty} />
         {!isEmpty && <HistoryFilters tags={history.tags} filter={filter} onChange={setFilter} />}
       </View>
       {sessions ? (
         <ShrinkableList
           name={history.key}
           data={items}
-          keyExtractor={idOf}
           getItemType={typeOf}
           renderItem={renderItem}
           onEndReached={history.loadMore}

@@ -1,37 +1,39 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Input } from '../../components/Field';
-import PageTitle from '../../components/PageTitle';
+import PageTitle, { SpokenTitle } from '../../components/PageTitle';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
+import { SEARCH_PAUSE_MS } from '../../rules/sessions/search';
 import DemoButton from '../demo/DemoButton';
+import { useEffectInView } from '../hooks/useEffectInView';
 
 const LONGEST_SEARCH = 100;
 
-/** The title, or in its place the search field, which is open while `search` is a text. */
-export default function HistoryTitle({ search, onSearch, canSearch }) {
-  if (search === null) {
-    return (
-      <PageTitle title="History">
-        <Row style={styles.buttons}>
-          {canSearch && (
-            <IconButton icon="search" label="Search" tone="onPage" size={24} onPress={() => onSearch('')} />
-          )}
-          <DemoButton />
-        </Row>
-      </PageTitle>
-    );
-  }
+/** It keeps what is typed to itself until there is a pause. */
+function SearchField({ onSearch }) {
+  const [text, setText] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => onSearch(text), SEARCH_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text, onSearch]);
+
+  useEffectInView(() => {
+    if (Platform.OS !== 'android') return undefined;
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      onSearch(null);
+      return true;
+    }).remove;
+  });
+
   return (
     <Row>
-      <Text heading={1} style={styles.spokenOnly}>
-        History
-      </Text>
+      <SpokenTitle title="History" />
       <Input
         label="Search notes and tags"
         placeholder="Notes and tags"
-        value={search}
-        onChangeText={onSearch}
+        value={text}
+        onChangeText={setText}
         maxLength={LONGEST_SEARCH}
         autoFocus
         autoCapitalize="none"
@@ -44,8 +46,20 @@ export default function HistoryTitle({ search, onSearch, canSearch }) {
   );
 }
 
+/** The title, or in its place the search field. `onSearch` gets the text to search for, or null to close the field. */
+export default function HistoryTitle({ isSearching, onSearch, canSearch }) {
+  if (isSearching) return <SearchField onSearch={onSearch} />;
+  return (
+    <PageTitle title="History">
+      <Row style={styles.buttons}>
+        {canSearch && <IconButton icon="search" label="Search" tone="onPage" size={24} onPress={() => onSearch('')} />}
+        <DemoButton />
+      </Row>
+    </PageTitle>
+  );
+}
+
 const styles = StyleSheet.create({
   buttons: { minHeight: 44 },
   field: { flex: 1, minWidth: 0, minHeight: 44, paddingVertical: 4 },
-  spokenOnly: { position: 'absolute', opacity: 0 },
 });

@@ -4,7 +4,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { nightMeasures } from '../../rules/limits/timeBelow';
 import { PARAMETER, formatAverage, formatValue, withUnit } from '../../rules/parameters';
-import { noteExcerpt } from '../../rules/sessions/search';
+import { excerptOf } from '../../rules/sessions/search';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 import { sortTags } from '../../rules/sessions/tags';
 import { sessionDates } from '../../rules/text/dateWords';
@@ -42,6 +42,7 @@ function ownMeasures(session, limits, units) {
 export default function SessionFacts({ session, units, limits, terms }) {
   const { kind, startedAt, utcOffset, seconds, summary, tags, note, syncState } = session;
   const measures = ownMeasures(session, limits, units);
+  const found = note && excerptOf(note, terms);
   return (
     <>
       <Row spread>
@@ -67,8 +68,13 @@ export default function SessionFacts({ session, units, limits, terms }) {
             </Text>
           )}
           {note !== null && (
-            <Text testID="excerpt" variant="caption" numberOfLines={1} style={styles.note}>
-              {noteExcerpt(note, terms)}
+            <Text
+              testID="excerpt"
+              variant="caption"
+              numberOfLines={found ? 2 : 1}
+              style={found ? styles.found : styles.note}
+            >
+              {found ?? note.split(/[\r\n]/, 1)[0]}
             </Text>
           )}
         </Row>
@@ -90,5 +96,6 @@ const styles = StyleSheet.create({
   time: { paddingTop: 2 },
   averages: { flexShrink: 1, alignSelf: 'flex-start', alignItems: 'flex-end' },
   wraps: { flexWrap: 'wrap' },
+  found: { width: '100%' },
   note: { flexGrow: 1, flexBasis: 100 },
 });

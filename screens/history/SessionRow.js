@@ -1,15 +1,17 @@
+import equal from 'fast-deep-equal/es6';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useCardStyle } from '../../components/Card';
 import Icon from '../../components/Icon';
 import { Fill } from '../../components/Row';
 import Touchable from '../../components/Touchable';
+import { pauseTaps } from '../../components/useTapGuard';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 import { RADIUS, SPACE } from '../../theme/spacing';
+import { useStableCallback } from '../hooks/useStableCallback';
 import SessionFacts from './SessionFacts';
 
-const SWIPE_END_MS = 200;
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
 
 function DeleteMark() {
@@ -20,32 +22,29 @@ function DeleteMark() {
   );
 }
 
-/** A swipe to the left calls `onDelete`, which asks first. */
+const deleteMark = () => <DeleteMark />;
+
+/** A swipe to the left calls `onDelete`, which asks first. With a mouse, the end of a swipe is also a tap. */
 function SessionRow({ session, onOpen, onDelete, ...facts }) {
   const swipeable = useRef(null);
-  const swipedAt = useRef(-Infinity);
   const cardStyle = useCardStyle();
   // The list reuses rows for other sessions.
   useEffect(() => swipeable.current?.reset(), [session.id]);
 
-  function noteSwipe() {
-    swipedAt.current = performance.now();
-  }
-
-  async function askToDelete() {
-    noteSwipe();
+  const askToDelete = useStableCallback(async () => {
+    pauseTaps();
     await onDelete(session);
     swipeable.current?.close();
-  }
+  });
 
   return (
     <Swipeable
       ref={swipeable}
       containerStyle={styles.swipe}
       overshootRight={false}
-      renderRightActions={() => <DeleteMark />}
+      renderRightActions={deleteMark}
       onSwipeableWillOpen={askToDelete}
-      onSwipeableWillClose={noteSwipe}
+      onSwipeableWillClose={pauseTaps}
     >
       <Touchable
         testID="session-row"
@@ -53,8 +52,7 @@ function SessionRow({ session, onOpen, onDelete, ...facts }) {
         style={[cardStyle, styles.card]}
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={() => onDelete(session)}
-        // With a mouse, the end of a swipe is also a press.
-        onPress={() => performance.now() - swipedAt.current > SWIPE_END_MS && onOpen(session)}
+        onPress={() => onOpen(session)}
       >
         <View style={styles.icon}>
           <Icon name={KINDS[session.kind].icon} size={22} />
@@ -67,7 +65,7 @@ function SessionRow({ session, onOpen, onDelete, ...facts }) {
   );
 }
 
-export default memo(SessionRow);
+export default memo(SessionRow, equal);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingVertical: 7, paddingLeft: 10, paddingRight: 12, gap: SPACE.tight },

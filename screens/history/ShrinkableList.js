@@ -14,6 +14,7 @@ function Cell({ index, onLayout, ...props }) {
  * A FlashList that survives losing rows. It would throw on a layout event that comes for a row that is gone, so those
  * are dropped. And once emptied it starts afresh, at the top: if it last measured its rows on a hidden tab, it would
  * take new ones to have no height, and draw none. It also goes to the top when it gets another `name`.
+ * Give it no `keyExtractor`: the cell of a key that has gone can stay, and draw the next row a second time.
  */
 export default function ShrinkableList({ name, ...props }) {
   const isEmpty = props.data.length === 0;

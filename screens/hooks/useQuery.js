@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal/es6';
 import { useCallback, useRef, useState } from 'react';
 import { explain } from '../../rules/errors';
+import { getHourCycle } from '../../rules/text/time';
 import { useRefresh } from './useRefresh';
 
 /**
@@ -16,7 +17,8 @@ export function useQuery(key, read, options) {
   async function refresh(isWanted) {
     const before = last.current.key === key ? last.current : {};
     const next = await read().then(
-      (data) => ({ key, data }),
+      // The same data reads otherwise once the phone's 24-hour switch has moved.
+      (data) => ({ key, data, hourCycle: getHourCycle() }),
       (error) => ({ key, error: explain(error), lastData: before.data ?? before.lastData }),
     );
     if (isWanted() && !equal(next, last.current)) {

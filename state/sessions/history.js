@@ -10,24 +10,23 @@ export const listKey = (profileId, filter) => JSON.stringify([profileId, filter]
 
 /**
  * The History list of one profile, read a page at a time. `key` names the list whose `sessions` these are: they stay
- * while another filter's are read, so that the screen does not blink for each letter of a search. `count` is of the
+ * while another filter's are read, so that the screen does not blink. `count` is of the
  * sessions that pass the filter, and `total` of all.
  */
-export const createHistoryStore = ({ database: { history } }) =>
+export const createHistoryStore = ({ database: { history, onChange } }) =>
   createStore((set, get) => {
     let latest = 0;
     let reading = false;
     // The filter of the list that is shown, with its search worked out.
     let shown = {};
-    let searching = null;
+    let search = null;
+    onChange(() => (search = null));
 
-    /** The notes are read when the search field opens and at each refresh, but not again for each letter. */
+    /** The notes are read when the search field opens, and kept until it closes or stored data changes. */
     async function matchesFor(profileId, text, terms) {
-      const isTyping = searching?.profileId === profileId && searching.text !== text && !get().error;
-      if (typeof text !== 'string') searching = null;
-      else if (isTyping) searching.text = text;
-      else searching = { profileId, text, search: history.texts(profileId).then(createSearch) };
-      return searching ? terms.map(await searching.search) : [];
+      if (typeof text !== 'string' || get().error) search = null;
+      if (typeof text === 'string') search ??= history.texts(profileId).then(createSearch);
+      return search ? terms.map(await search) : [];
     }
 
     async function readPage(profileId, filter, size, after) {
@@ -52,7 +51,10 @@ export const createHistoryStore = ({ database: { history } }) =>
 
       /** Reads as many rows as are shown, so that the list keeps its place. `wanted.text` is a search, if one is open. */
       refresh(profileId, wanted = {}) {
-        if (profileId !== get().profileId) set({ profileId, ...UNREAD });
+        if (profileId !== get().profileId) {
+          search = null;
+          set({ profileId, ...UNREAD });
+        }
         const key = listKey(profileId, wanted);
         const isSameList = key === get().key;
         const size = Math.max(PAGE_SIZE, isSameList ? get().sessions.length : 0);

@@ -1,3 +1,4 @@
+import { SEARCH_PAUSE_MS } from '../../rules/sessions/search';
 import { samplesOf } from './nights';
 
 const DAY_MS = 86_400_000;
@@ -13,6 +14,11 @@ export async function addToHistory(app, sessions) {
     ...facts,
   }));
   await app.demo('addSessions', stored);
+}
+
+export async function searchFor(app, text) {
+  await app.type('Search notes and tags', text);
+  await app.wait(SEARCH_PAUSE_MS);
 }
 
 /** A test, a night with two minutes at 84 and half a minute at 91, and readings back to 2024. */

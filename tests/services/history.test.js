@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
+import { excerptOf, searchTerms } from '../../rules/sessions/search';
 import { STANDARD_TAGS } from '../../rules/sessions/tags';
+import { characterCount } from '../../rules/text/typedInput';
 import { createPhone } from '../support/phone';
 import { storeSession } from '../support/storedSessions';
 
@@ -19,7 +21,7 @@ async function list(filter) {
 
 const found = async (text) => (await list({ text })).sessions.map(({ note, tags }) => note ?? tags[0]);
 
-test('a search ignores letter case, accents and Unicode form in any script, and takes no wildcard', async () => {
+test('a search ignores letter case, accents, punctuation and Unicode form in any script, and takes no wildcard', async () => {
   const searches = {
     'Große Straße': ['STRASSE', 'groẞe', 'straße gross'],
     'Cafe\u0301 noir': ['CAFÉ', 'cafe'],
@@ -29,14 +31,27 @@ test('a search ignores letter case, accents and Unicode form in any script, and 
     'شربت قهوة': ['قهوة'],
     よく眠れた: ['眠れ'],
     'Ｒｕｎ 5k': ['run'],
-    '100% sure_ish "\\': ['%', '_', '"\\'],
+    '100% sure_ish "\\': ['100%', 'sure_ish', '"sure"'],
+    'Couldn’t sleep, well rested': ["couldn't", 'couldnt', 'couldn´t', 'sleep!', 'well-rested'],
+    'After COVID-19': ['covid19', 'covid 19', 'covid–19'],
     'two\nlines 🏃': ['LINES  two', '🏃'],
   };
   for (const note of Object.keys(searches)) await storeSession(phone, { seconds: 5, note });
   for (const [note, texts] of Object.entries(searches)) {
     for (const text of texts) expect([text, await found(text)]).toEqual([text, [note]]);
   }
-  expect(await found("'; DROP TABLE notes; --")).toEqual([]);
+  for (const text of ["'; DROP TABLE notes; --", 'su%e', 's_re']) expect(await found(text)).toEqual([]);
+});
+
+test('an excerpt starts within twelve characters of what was found, in any script', () => {
+  const excerpt = (note, text) => excerptOf(note, searchTerms(text));
+  expect(excerpt('Up early.\nCoffee at the CAFÉ first', 'first cafe')).toBe('…at the CAFÉ first');
+  expect(excerpt('Stress', 'cafe')).toBeNull();
+  const parts = fc.constantFrom('Straße ', 'Donaudampfschifffahrt', '昨日は', '… ', '👨‍👩‍👧', '\n', 'ﬁ', 'e\u0301 ');
+  for (const lead of fc.sample(fc.array(parts, { maxLength: 12 }), { seed: 7, numRuns: 200 })) {
+    const [before, after] = excerpt(`${lead.join('')}Couldn’t sleep`, "couldn't").split('Couldn’t');
+    expect([characterCount(before) <= 13, after]).toEqual([true, ' sleep']);
+  }
 });
 
 test('a search sees a new note and an own tag at once, and nothing of another profile', async () => {

@@ -1,5 +1,5 @@
 import { getLive } from '../flows';
-import { MIXED_HISTORY, addToHistory } from '../historyFlows';
+import { MIXED_HISTORY, addToHistory, searchFor } from '../historyFlows';
 
 async function openHistory(app, options) {
   await getLive(app, options);
@@ -51,9 +51,9 @@ export default {
   async 'a search finds notes and tags, shows the words found, and is still there after Back'(app) {
     await openHistory(app);
     await app.press('Search');
-    await app.type('Search notes and tags', 'ПОДУШ');
+    await searchFor(app, 'ПОДУШ');
     await app.shows('excerpt', /^Новая подушка$/);
-    await app.type('Search notes and tags', 'caf');
+    await searchFor(app, 'caf');
     await app.sees('Sam, 2 of 6 sessions');
     await app.press(/…at the CAFÉ first/);
     await app.press('Back');

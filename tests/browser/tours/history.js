@@ -1,5 +1,5 @@
 import { EMPTY_HISTORY, LONG_NAME, getLive } from '../../acceptance/flows';
-import { MIXED_HISTORY, addToHistory } from '../../acceptance/historyFlows';
+import { MIXED_HISTORY, addToHistory, searchFor } from '../../acceptance/historyFlows';
 
 export default async function tour(app, inspect) {
   await getLive(app, { name: LONG_NAME });
@@ -17,7 +17,7 @@ export default async function tour(app, inspect) {
   await inspect('History, kinds');
   await app.press('Readings');
   await app.press('Search');
-  await app.type('Search notes and tags', 'caf');
+  await searchFor(app, 'caf');
   await app.sees(/2 of 6 sessions$/);
   await inspect('History, searched');
 }
