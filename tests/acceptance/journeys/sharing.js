@@ -22,7 +22,7 @@ export default {
     await record(app, [5]);
     await app.press('View');
     await app.type('Note', '🇳🇿'.repeat(501));
-    await app.sees('A note can have 500 characters. This one has 501.');
+    await app.holds('Note', '🇳🇿'.repeat(500));
     const note = AWKWARD_NAMES.join("'); DROP TABLE sessions; --\n");
     await app.type('Note', note, { stay: true });
     await app.wait(1000);
