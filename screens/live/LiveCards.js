@@ -17,7 +17,7 @@ import { useInView } from '../hooks/useInView';
 import Countdown from '../recording/Countdown';
 import LiveValue from './LiveValue';
 import { useIsTimed } from './recordingState';
-import { useLiveSizes } from './useLiveSizes';
+import { useIsRoomy, useLiveSizes } from './useLiveSizes';
 import ValuePair from './ValuePair';
 
 const RING_SIZE = 128;
@@ -25,9 +25,10 @@ const RING_SIZE = 128;
 /** Counts down a timed reading's minute, and then the longest that it will wait for PVI. */
 function TimedCountdown() {
   const { countsDownTo, isWaitingForPvi } = useSelect('recorder', (state) => state);
+  const variant = useIsRoomy() ? 'tile' : 'title';
   const { least, most } = TIMED_SECONDS;
   const part = isWaitingForPvi ? { length: most - least, until: 'at\u00a0most' } : { length: least };
-  return <Countdown end={countsDownTo} {...part} atZero="Finishing…" size={RING_SIZE} variant="tile" />;
+  return <Countdown end={countsDownTo} {...part} atZero="Finishing…" size={RING_SIZE} variant={variant} />;
 }
 
 function useOpenInfo() {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform, StyleSheet } from 'react-native';
 import { bluetooth } from '../fakes/blePlx';
+import { disk } from '../fakes/disk';
 import { EventType, foregroundHost } from '../fakes/notifyKit';
 import { feltVibrations } from '../fakes/vibrator';
 import { EMPTY_HISTORY, FRAME, getLive, onboard, record, stream } from './flows';
@@ -22,6 +23,17 @@ test('a test is not held for ever when the screens are rebuilt while its Cancel 
   await app.tab('History');
   app.doesNotSee(EMPTY_HISTORY);
   app.has('session-row', 1);
+});
+
+test('a test says why it did not start when the recording before it cannot be saved', async () => {
+  await getLive(app);
+  await app.press('Start Recording');
+  await app.press('Recovery Test');
+  await stream(app, 5);
+  disk.full = true;
+  await app.press('Start');
+  app.sees(/so the test did not start\. The phone’s storage is full/);
+  app.has('countdown', 0);
 });
 
 test('the end of a timed reading is felt with touch feedback turned off', async () => {
