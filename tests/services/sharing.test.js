@@ -82,10 +82,12 @@ test('a damaged part is a gap in every file, and is named', async () => {
   expect(phone.state('share').damaged).toMatchObject([{ id: long }]);
 });
 
-test('a session whose times are damaged costs only itself', async () => {
+test('a session whose times are damaged costs only itself, and is named if the preview counted it', async () => {
+  const previewed = await draft(SAMPLES);
   phone.query('UPDATE sessions SET recorded_seconds = -1 WHERE id = ? RETURNING 1', long);
-  expect(idsIn(await send(phone, await draft(SAMPLES)))).toEqual(new Set([short]));
+  expect(idsIn(await send(phone, previewed))).toEqual(new Set([short]));
   expect(phone.state('share').damaged).toMatchObject([{ id: long }]);
+  expect(idsIn(await send(phone, await draft(SAMPLES)))).toEqual(new Set([short]));
 });
 
 test.each([SAMPLES, { format: 'pdf' }])('Cancel shares no $format and leaves no file', async (choices) => {
