@@ -50,8 +50,8 @@ async function readView({ trends, tags }, profileId, chosen, { today, limits }) 
 
 /**
  * What Trends shows of one profile. The `view` is the range as the trends store sums it up, with the `measure` in view,
- * its `trend` and its `usual` range. It stays until the next is read, so that the page does not jump.
- * `choose` takes a `kind`, `measureKey`, `range` or `tag`. Another screen can ask it to `show` a kind between two dates.
+ * its `trend` and its `usual` range. It stays until the next is read, so that the page does not jump. `choose` takes a
+ * `kind`, `measureKey`, `range` or `tag`. Another screen can ask it to `show` a kind between two dates.
  */
 export function useTrendView(profileId, today, show) {
   const stores = useStores();

@@ -155,6 +155,13 @@ test('a tag with too few occasions is named as such, and still gives its plain f
   ]);
 });
 
+test('a stored average that is impossible leaves a gap', async () => {
+  const id = await recordAt('2027-02-01T08:00:00+00:00', 60);
+  await recordAt('2027-02-02T08:00:00+00:00', 70);
+  phone.query('UPDATE sessions SET pr_avg = 386 WHERE id = ? RETURNING 1', id);
+  expect(await trend()).toEqual({ '02-02': 70 });
+});
+
 test('workouts have no pulse or RRp limit, and nothing usual', async () => {
   let id;
   for (let n = 0; n < 8; n++) id = await storeSession(phone, { seconds: 20 - n, chosenKind: 'workout' });
