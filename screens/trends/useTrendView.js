@@ -10,9 +10,10 @@ import { useQuery } from '../hooks/useQuery';
 
 const DAYS_AT_FIRST = 7;
 
+/** Never a remembered date: a screen that was out of view overnight renders before it hears that it is back. */
 export function useToday() {
   const { today, atMidnight } = useStores().trends;
-  const [date, setDate] = useState(today);
+  const [, setDate] = useState(today);
   useEffectInView(() => {
     let cancel;
     function follow() {
@@ -22,7 +23,7 @@ export function useToday() {
     follow();
     return () => cancel();
   });
-  return date;
+  return today();
 }
 
 /** What has not been `chosen` since Trends opened is as the profile left it, but ending today and with no tag. */

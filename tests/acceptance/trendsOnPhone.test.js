@@ -65,6 +65,7 @@ test('another screen can open a kind on given dates, and nights say why they lac
   await app.tab('Settings');
   await app.press(/^Thresholds/);
   await app.toggle('SpO2 alarm');
+  jest.setSystemTime(new Date(2027, 0, 7, 9));
   const show = { kind: 'night', from: '2026-09-01', to: '2026-09-30' };
   await app.perform(() => navigationRef.navigate('Tabs', { screen: 'Trends', params: { show } }, { pop: true }));
   app.offers('Kind: Nights');
