@@ -19,6 +19,7 @@ function Preview({ problem }) {
   // The last preview stays on screen while it is worked out again for a new answer.
   const preview = useLatest(data);
   const changes = preview && describeAdditions(preview);
+  const question = changes ? `Add ${changes}?` : 'Nothing to add';
   const unanswered = preview?.profiles.filter(({ answer }) => answer === null).map(({ inBackup }) => inBackup);
   return (
     <>
@@ -26,7 +27,7 @@ function Preview({ problem }) {
       {!error && !preview && <Spinner label="Checking the backup" />}
       {preview && (
         <>
-          <StepTitle title={changes ? `Add ${changes}?` : 'Nothing to add'} />
+          <StepTitle title={preview.isAnswered ? question : 'Who is in this backup?'} />
           <Additions {...preview} isPreview />
         </>
       )}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import { Fill } from '../../components/Row';
-import Text, { Hint } from '../../components/Text';
+import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { SOMEONE_NEW } from '../../rules/backup/profilePlan';
 import { isolate } from '../../rules/text/textDirection';
@@ -33,8 +33,10 @@ export default function WhoIsThis({ inBackup, candidates, answer }) {
         >
           <Icon name={id === answer ? 'radio-button-on' : 'radio-button-off'} size={24} />
           <Fill>
-            <Text>{title}</Text>
-            {own && <Hint>{describePerson(own.birthYear, own.owned)}</Hint>}
+            <Text variant="label" bold>
+              {title}
+            </Text>
+            {own && <Text variant="label">{describePerson(own.birthYear, own.owned)}</Text>}
           </Fill>
         </Touchable>
       ))}

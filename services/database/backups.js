@@ -5,7 +5,7 @@ import { forEachBatch } from './copying/batches';
 import { readContents, withDamaged } from './copying/readContents';
 import { withSourceFile } from './copying/sourceFile';
 import { TOO_DAMAGED, applicationId } from './fileHeader';
-import { wipeOldNotes, wipeOldTags } from './wiping';
+import { wipeOldCopies } from './wiping';
 
 /** With a WAL, a second connection can read for as long as it takes while the first goes on writing. */
 async function beside(connection, task) {
@@ -20,8 +20,7 @@ async function finish(db, { demo }) {
   await inTransaction(db, async () => {
     await db.runAsync('DELETE FROM recordings');
     if ((await db.runAsync('DELETE FROM profiles WHERE is_being_deleted')).changes === 0) return;
-    await wipeOldNotes(db);
-    await wipeOldTags(db);
+    await wipeOldCopies(db);
   });
 }
 

@@ -3,7 +3,7 @@ import { createEmitter } from '../emitter';
 import { files } from './files';
 import { withRoom } from './reserve';
 import { removeRecords } from './syncChanges';
-import { wipeOldNotes, wipeOldTags } from './wiping';
+import { wipeOldCopies } from './wiping';
 
 // A profile's sessions are deleted in steps of about this many recorded seconds. That lets a recording's writes get in
 // between, and keeps the journal small enough for the reserve. Each session's own row counts as half an hour.
@@ -51,8 +51,7 @@ export function erasing(connection) {
     while (await step(connection.unannounced.transaction, (db) => deleteSomeSessions(db, id)));
     await erase(async (db) => {
       await db.runAsync('DELETE FROM profiles WHERE id = ?', [id]);
-      await wipeOldNotes(db);
-      await wipeOldTags(db);
+      await wipeOldCopies(db);
     });
   }
 
@@ -67,7 +66,7 @@ export function erasing(connection) {
         await db.runAsync('DELETE FROM recordings WHERE id = ?', [id]);
         const hasNote = await db.getFirstAsync('SELECT 1 FROM sessions JOIN notes ON session = key WHERE id = ?', [id]);
         const { changes } = await db.runAsync('DELETE FROM sessions WHERE id = ?', [id]);
-        if (hasNote) await wipeOldNotes(db);
+        if (hasNote) await wipeOldCopies(db, ['notes']);
         return changes > 0;
       }),
 

@@ -1,5 +1,5 @@
 import { findSession } from './sessionRows';
-import { wipeOldNotes } from './wiping';
+import { wipeOldCopies } from './wiping';
 
 export function noteTable(connection, { erase }) {
   /** A note of null clears it, which erases the old one. */
@@ -9,7 +9,7 @@ export function noteTable(connection, { erase }) {
       if (note === before) return false;
       if (note === null) {
         await db.runAsync('DELETE FROM notes WHERE session = ?', [key]);
-        await wipeOldNotes(db);
+        await wipeOldCopies(db, ['notes']);
       } else await db.runAsync('REPLACE INTO notes VALUES (?, ?)', [key, note]);
       return true;
     });

@@ -54,12 +54,7 @@ export async function findSession(db, id) {
   return toSession(row);
 }
 
-/** `row` has a value for each column, by its name. */
-export function insertSession(db, row) {
-  const names = Object.keys(row);
-  return db.runAsync(`INSERT INTO sessions (${names}) VALUES (${names.map(() => '?')})`, Object.values(row));
-}
-
+/** `row` has the new value of each column that changes, by its name. */
 export function updateSession(db, key, row) {
   const changes = Object.keys(row).map((name) => `${name} = ?`);
   return db.runAsync(`UPDATE sessions SET ${changes} WHERE key = ?`, [...Object.values(row), key]);

@@ -4,7 +4,7 @@ import { samplesOf, sliceTrack } from '../../rules/samples/track';
 import { LONG_SECONDS, sessionDate, guessKind } from '../../rules/sessions/sessionKinds';
 import { offsetAt } from '../../rules/text/time';
 import { writePieces } from './pieces';
-import { insertSession, updateSession } from './sessionRows';
+import { updateSession } from './sessionRows';
 import { attachTags } from './tagRows';
 
 const FIGURES = ['min', 'avg', 'max'];
@@ -64,7 +64,8 @@ export async function addSession(db, facts, track) {
     ...columnsFrom(track, { ...facts, startedAt, kind: chosenKind ?? facts.guessedKind }),
     ...recoveryColumns(facts, track),
   };
-  const { lastInsertRowId: key } = await insertSession(db, row);
+  const insert = `INSERT INTO sessions (${Object.keys(row)}) VALUES (${Object.keys(row).fill('?')})`;
+  const { lastInsertRowId: key } = await db.runAsync(insert, Object.values(row));
   await writePieces(db, { key, id }, track);
   if (note) await db.runAsync('INSERT INTO notes VALUES (?, ?)', [key, note]);
   await attachTags(db, key, profileId, tags);

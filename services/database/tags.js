@@ -1,25 +1,16 @@
 import { refuseIf } from '../../rules/errors';
-import { OWN_TAG_COUNT, STANDARD_TAGS, findTag, tagProblem } from '../../rules/sessions/tags';
+import { tagProblem } from '../../rules/sessions/tags';
 import { findSession } from './sessionRows';
 import { attachTags, listTags } from './tagRows';
-import { wipeOldTags } from './wiping';
+import { wipeOldCopies } from './wiping';
 
 const RECENT_SESSIONS = 100;
 const OF_PROFILE = 'EXISTS (SELECT 1 FROM sessions WHERE key = session AND profile_id = ?)';
 
-/** `attachTags` for the user's own changes. It refuses, with a message, to go past the number of tags allowed. */
-async function attachWithinLimit(db, sessionKey, profileId, names) {
-  const tags = await listTags(db, profileId);
-  const added = names.filter((name) => !findTag(tags, name)).length;
-  const isFull = added > 0 && tags.length - STANDARD_TAGS.length + added > OWN_TAG_COUNT;
-  refuseIf(isFull && `A profile can have ${OWN_TAG_COUNT} tags of its own. Remove one to make room.`);
-  await attachTags(db, sessionKey, profileId, names);
-}
-
 /** For a session that goes to another profile. An own tag that only it had leaves its old owner's list. */
 export async function moveTags(db, { key, profileId: oldOwner, tags }, profileId) {
   await db.runAsync('DELETE FROM session_tags WHERE session = ?', [key]);
-  await attachWithinLimit(db, key, profileId, tags);
+  await attachTags(db, key, profileId, tags);
   for (const name of tags) {
     await db.runAsync(
       `DELETE FROM tags WHERE profile_id = ? AND name = ?
@@ -54,7 +45,7 @@ export function tagTable(connection, { erase }) {
       await db.runAsync('INSERT INTO tags (profile_id, name) VALUES (?, ?)', [profileId, newName]);
       await db.runAsync(`UPDATE session_tags SET tag = ? WHERE tag = ? AND ${OF_PROFILE}`, [newName, name, profileId]);
     } else await db.runAsync(`DELETE FROM session_tags WHERE tag = ? AND ${OF_PROFILE}`, [name, profileId]);
-    await wipeOldTags(db);
+    await wipeOldCopies(db, ['tags', 'session_tags']);
   }
 
   return {
@@ -62,7 +53,7 @@ export function tagTable(connection, { erase }) {
     listByUse: (session) => connection.enqueue((db) => listByUse(db, session)),
 
     attach: (sessionId, names) =>
-      changeSession(sessionId, (db, { key, profileId }) => attachWithinLimit(db, key, profileId, names)),
+      changeSession(sessionId, (db, { key, profileId }) => attachTags(db, key, profileId, names)),
 
     detach: (sessionId, name) =>
       changeSession(sessionId, (db, { key }) =>

@@ -18,6 +18,7 @@ import {
   namesOn,
   phoneOf,
   sessionsOn,
+  trackFor,
   withCarriedFiles,
 } from '../support/household';
 import { killAtCall } from '../support/killing';
@@ -93,6 +94,20 @@ test.each(RELEASED_FORMATS)(
     expect(await phone.state('backup').isOverdue(sam)).toBe(false);
   },
 );
+
+test('many sessions arrive, however much was deleted between them', async () => {
+  let phone = await phoneOf([{ name: 'Sam' }]);
+  const facts = { profileId: activeId(phone), deviceId: 'AA', type: 'spot', startedAt: START, utcOffset: 0 };
+  await phone.database.sessions.add(
+    Array.from({ length: 520 }, (_, n) => ({ facts: { ...facts, id: `${n}` }, track: trackFor(5) })),
+  );
+  changeFile(databaseFile(), 'UPDATE sqlite_sequence SET seq = 9000');
+  await addSession(phone, facts.profileId);
+  await backUpTo(phone, carried('backup'));
+  const before = JSON.stringify(contentsOf(phone));
+  phone = await phoneOf([]);
+  expect([(await restore(phone)).added, JSON.stringify(contentsOf(phone)) === before]).toEqual([521, true]);
+});
 
 test('the preview says what will be added, and changes nothing', async () => {
   await backupOf([SAM, { name: 'Jo', sessions: [{ daysAgo: 9 }, { daysAgo: 30 }] }]);

@@ -57,7 +57,7 @@ async function readProfile(source, row, { sessions, loss }) {
 /** The rows of the recordings that were never saved. Formats 1 and 2 keep those among the sessions. */
 async function readUnsaved({ db, isPacked }, loss) {
   const columns = isPacked ? '*' : `key, state, ${Object.keys(IDENTITY)}`;
-  const select = (range) => `SELECT ${columns}, ${passes(IDENTITY)} AS isSound FROM ${range}`;
+  const select = (range) => db.getAllAsync(`SELECT ${columns}, ${passes(IDENTITY)} AS isSound FROM ${range}`);
   const { rows, isWhole } = await readRows(db, isPacked ? 'recordings' : 'sessions', select);
   const unsaved = rows.filter(({ state }) => isPacked || state === 'recording');
   if ((isPacked && !isWhole) || unsaved.some(({ isSound }) => !isSound)) loss.parts.add('recording');

@@ -41,8 +41,8 @@ async function readSessionRows(db) {
       SELECT *, iif(${passes(PLACE)}, 1, 0) AS isPlaced, iif(${passes({ ...FIGURES, ...DETAILS })}, 1, 0) AS isSound
       FROM (SELECT ${columns} FROM ${range}) ${ONCE_A_ROW})
     WHERE state IS NOT 'recording'`;
-  const { rows, isWhole } = await readRows(db, 'sessions', select);
-  return { rows: rows.map(({ json, cells }) => Object.assign(JSON.parse(json), { cells })), isWhole };
+  const parse = ({ json, cells }) => Object.assign(JSON.parse(json), { cells });
+  return readRows(db, 'sessions', async (range) => (await db.getAllAsync(select(range))).map(parse));
 }
 
 // A note that is not text is damaged. In format 2, its padding shows that a page of it was overwritten.

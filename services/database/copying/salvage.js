@@ -5,6 +5,7 @@ const UNREADABLE = /no such table|too big/;
 // After this many unreadable keys in a row, the search stops trying each one and looks only for where the damage ends.
 const PATIENCE = 256;
 const BEYOND_LAST_ROW = 2 ** 32;
+const ROWS_A_PART = 512;
 
 /** Ends a subquery whose columns are costly. Without it, SQLite works one out again wherever it is named. */
 export const ONCE_A_ROW = 'LIMIT -1 OFFSET 0';
@@ -59,24 +60,37 @@ export async function salvageRange(first, end, read) {
  * Picks a range of a table's rows, with no index. The limit keeps SQLite from looking at the page after the last. The
  * last range has no end, since a row whose number is damaged could otherwise end it early.
  */
-export const rowRange = (table, from, to) => `
+const rowRange = (table, from, to) => `
   ${table} NOT INDEXED WHERE rowid >= ${from} ${to < BEYOND_LAST_ROW ? `AND rowid < ${to}` : ''}
   ORDER BY rowid LIMIT ${to - from}`;
 
-export const readRowRanges = (read) => salvageRange(0, BEYOND_LAST_ROW, read);
-
-/** The `rows` of a table that can be read, and whether that `isWhole`. `select` makes the query for a range of them. */
-export async function readRows(db, table, select = (range) => `SELECT * FROM ${range}`) {
-  const { parts, isWhole } = await readRowRanges((from, to) => db.getAllAsync(select(rowRange(table, from, to))));
-  return { rows: parts.flat(), isWhole };
+/**
+ * The `rows` that `read(range)` gives for what can be read of a table, and whether that `isWhole`. A long table is read
+ * in parts, so that what only passes through is soon collected.
+ */
+export async function readRows(db, table, read = (range) => db.getAllAsync(`SELECT * FROM ${range}`)) {
+  const rows = [];
+  let isWhole = true;
+  for (let [from, isFull] = [0, true]; from < BEYOND_LAST_ROW;) {
+    const to = isFull ? from + ROWS_A_PART : BEYOND_LAST_ROW;
+    const part = await salvageRange(from, to, (first, end) => read(rowRange(table, first, end)));
+    const before = rows.length;
+    for (const row of part.parts.flat()) rows.push(row);
+    isWhole &&= part.isWhole;
+    [from, isFull] = [to, rows.length - before > ROWS_A_PART / 2];
+  }
+  return { rows, isWhole };
 }
 
 /** By each session's key, what the SQL `expression` gives for it as `owner.value`. One that is lost has no entry. */
 export async function readForEach(db, sessions, expression) {
   const keys = sessions.map(({ key }) => key);
-  const sql = `SELECT json_group_array(json_array(owner.value, ${expression})) AS json FROM json_each(?) AS owner`;
-  const { parts } = await salvageRange(0, keys.length, (from, to) =>
-    db.getFirstAsync(sql, [JSON.stringify(keys.slice(from, to))]),
-  );
-  return new Map(parts.flatMap(({ json }) => JSON.parse(json)));
+  const sql = `SELECT json_group_array(${expression}) AS json FROM json_each(?) AS owner`;
+  const found = new Map();
+  await salvageRange(0, keys.length, async (from, to) => {
+    const { json } = await db.getFirstAsync(sql, [JSON.stringify(keys.slice(from, to))]);
+    JSON.parse(json).forEach((value, place) => found.set(keys[from + place], value));
+    return true;
+  });
+  return found;
 }

@@ -3,7 +3,7 @@ import { readPieces, toTrack } from '../pieces';
 import { FIRST_PACKED, FORMAT, formatOfTables, readSchema, soundSchema } from '../schema';
 import { PLACE, passes } from '../sessionChecks';
 import { readOldTrack } from './oldSamples';
-import { ifReadable, readRowRanges, rowRange } from './salvage';
+import { ifReadable, readRows } from './salvage';
 
 /** The file's list of tables, read even where some of it makes no sense. Empty if there is none to read. */
 export async function readAnySchema(db) {
@@ -39,9 +39,8 @@ async function findPieces(db) {
   await db.execAsync(`
     PRAGMA temp_store = MEMORY; PRAGMA cache_size = -500;
     CREATE TEMP TABLE places (session, position, at, PRIMARY KEY (session, position, at)) WITHOUT ROWID`);
-  await readRowRanges((from, to) =>
-    db.runAsync(`INSERT OR IGNORE INTO places SELECT session, position, rowid FROM ${rowRange('pieces', from, to)}`),
-  );
+  const note = (range) => db.getAllAsync(`INSERT OR IGNORE INTO places SELECT session, position, rowid FROM ${range}`);
+  await readRows(db, 'pieces', note);
   await db.execAsync(`
     CREATE TEMP VIEW pieces AS SELECT places.session, places.position, checksum, bytes
     FROM places CROSS JOIN main.pieces AS stored ON stored.rowid = at`);
