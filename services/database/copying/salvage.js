@@ -64,22 +64,22 @@ const rowRange = (table, from, to) => `
   ${table} NOT INDEXED WHERE rowid >= ${from} ${to < BEYOND_LAST_ROW ? `AND rowid < ${to}` : ''}
   ORDER BY rowid LIMIT ${to - from}`;
 
-/**
- * The `rows` that `read(range)` gives for what can be read of a table, and whether that `isWhole`. A long table is read
- * in parts, so that what only passes through is soon collected.
- */
-export async function readRows(db, table, read = (range) => db.getAllAsync(`SELECT * FROM ${range}`)) {
-  const rows = [];
-  let isWhole = true;
-  for (let [from, isFull] = [0, true]; from < BEYOND_LAST_ROW;) {
-    const to = isFull ? from + ROWS_A_PART : BEYOND_LAST_ROW;
-    const part = await salvageRange(from, to, (first, end) => read(rowRange(table, first, end)));
-    const before = rows.length;
-    for (const row of part.parts.flat()) rows.push(row);
-    isWhole &&= part.isWhole;
-    [from, isFull] = [to, rows.length - before > ROWS_A_PART / 2];
+/** In parts, so that what only passes through is soon collected. */
+async function readSoundTable(db, table, read) {
+  const { count } = await db.getFirstAsync(`SELECT count(rowid) AS count FROM ${table} NOT INDEXED`);
+  const parts = [];
+  for (let done = 0; done < count; done += ROWS_A_PART) {
+    parts.push(await read(`${table} NOT INDEXED LIMIT ${ROWS_A_PART} OFFSET ${done}`));
   }
-  return { rows, isWhole };
+  return { parts, isWhole: true };
+}
+
+/** The `rows` that `read(range)` gives for all that can be read of a table, and whether that `isWhole`. */
+export async function readRows(db, table, read = (range) => db.getAllAsync(`SELECT * FROM ${range}`)) {
+  const { parts, isWhole } =
+    (await ifReadable(readSoundTable(db, table, read))) ??
+    (await salvageRange(0, BEYOND_LAST_ROW, (from, to) => read(rowRange(table, from, to))));
+  return { rows: parts.flat(), isWhole };
 }
 
 /** By each session's key, what the SQL `expression` gives for it as `owner.value`. One that is lost has no entry. */
