@@ -6,8 +6,21 @@ import { firstFewTags, isStandardTag } from '../../rules/sessions/tags';
 import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useQuery } from '../hooks/useQuery';
-import OwnTags from './OwnTags';
+import OwnTag from './OwnTag';
 import TagField from './TagField';
+
+/** It shows a tap at once, and goes back if `onChange` resolves to false. */
+function TagChip({ tag, isStored, onChange }) {
+  const [wanted, setWanted] = useState(null);
+  if (wanted === isStored) setWanted(null);
+  const on = wanted ?? isStored;
+
+  async function toggle() {
+    setWanted(!on);
+    if (!(await onChange(tag, !on))) setWanted(null);
+  }
+  return <Chip role="switch" aria-checked={on} on={on} text={tag} onPress={toggle} />;
+}
 
 /**
  * A session's tags, each saved as it is tapped. At first it offers those that the profile uses most, and the rest after
@@ -27,11 +40,8 @@ export default function TagPicker({ session, children }) {
   const few = [...firstFewTags(tags), ...chosenAtFirst, ...chosen];
   const own = tags.filter((tag) => !isStandardTag(tag));
 
-  function chipFor(tag) {
-    const on = chosen.includes(tag);
-    const toggle = () => attempt('Could not save the tag', () => (on ? detach : attach)(id, tag));
-    return <Chip key={tag} role="switch" aria-checked={on} on={on} text={tag} onPress={toggle} />;
-  }
+  const change = (tag, on) => attempt('Could not save the tag', () => (on ? attach : detach)(id, tag));
+  const chipFor = (tag) => <TagChip key={tag} tag={tag} isStored={chosen.includes(tag)} onChange={change} />;
 
   return (
     <View testID="tag-picker">
@@ -51,7 +61,7 @@ export default function TagPicker({ session, children }) {
       </Chips>
       <FieldError message={error && `Could not read your tags. ${error}`} />
       {adding && <TagField label="New tag" onSave={(text) => attach(id, text)} onClose={() => setAdding(false)} />}
-      {editing && <OwnTags profileId={profileId} names={own} />}
+      {editing && own.map((name) => <OwnTag key={name} profileId={profileId} name={name} />)}
     </View>
   );
 }

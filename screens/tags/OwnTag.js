@@ -8,7 +8,8 @@ import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
 import TagField from './TagField';
 
-function OwnTag({ profileId, name }) {
+/** One of a profile's own tags, to rename or remove. */
+export default function OwnTag({ profileId, name }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
   const { rename, remove } = useStores().tags;
@@ -36,9 +37,4 @@ function OwnTag({ profileId, name }) {
       <IconButton icon="trash-outline" tone="alarm" label={`Remove ${name}`} onPress={askToRemove} />
     </Row>
   );
-}
-
-/** A profile's own tags, to rename or remove. */
-export default function OwnTags({ profileId, names }) {
-  return names.map((name) => <OwnTag key={name} profileId={profileId} name={name} />);
 }
