@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../theme/spacing';
 import { useColors } from '../theme/useColors';
@@ -41,18 +42,8 @@ export function IconButton({ icon, label, tone, size = 22, style, ...props }) {
 /** Buttons side by side, as many to a line as their text has room for. */
 export function ButtonRow({ children, minWidth = 110 }) {
   const flexBasis = minWidth * useTextScale();
-  return (
-    <View style={styles.row}>
-      {[children].flat().map(
-        (child, place) =>
-          child && (
-            <View key={place} style={[styles.cell, { flexBasis }]}>
-              {child}
-            </View>
-          ),
-      )}
-    </View>
-  );
+  const inCell = (child) => child && <View style={[styles.cell, { flexBasis }]}>{child}</View>;
+  return <View style={styles.row}>{Children.map(children, inCell)}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { SPACE } from '../theme/spacing';
 import Card, { Divider } from './Card';
 import Icon from './Icon';
 import Row from './Row';
-import Text from './Text';
+import Text, { Hint } from './Text';
 import Touchable from './Touchable';
 
 /** One line of a list: what it is, its present `value` in a word or two, and a mark that it leads on. */
@@ -14,11 +14,7 @@ export default function ListRow({ icon, title, value, endIcon = 'chevron-forward
       {icon && <Icon name={icon} size={22} />}
       <Row spread style={styles.words}>
         <Text>{title}</Text>
-        {Boolean(value) && (
-          <Text variant="label" tone="label">
-            {value}
-          </Text>
-        )}
+        {Boolean(value) && <Hint>{value}</Hint>}
       </Row>
       {endIcon && <Icon name={endIcon} size={18} tone={endIcon === 'checkmark' ? 'accent' : 'label'} />}
     </Touchable>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Row from './Row';
 import Text from './Text';
 
@@ -16,12 +16,3 @@ export default function PageTitle({ title, subtitle, children }) {
     </View>
   );
 }
-
-/** A title for screen readers alone. VoiceOver would skip a text whose opacity is 0. */
-export const SpokenTitle = ({ title }) => (
-  <View accessible role="heading" aria-level={1} aria-label={title} style={styles.spoken} />
-);
-
-const styles = StyleSheet.create({
-  spoken: { position: 'absolute', width: 1, height: 1 },
-});

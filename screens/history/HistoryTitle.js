@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Input } from '../../components/Field';
-import PageTitle, { SpokenTitle } from '../../components/PageTitle';
+import PageTitle from '../../components/PageTitle';
 import Row from '../../components/Row';
 import { SEARCH_PAUSE_MS } from '../../rules/sessions/search';
 import DemoButton from '../demo/DemoButton';
@@ -28,7 +28,7 @@ function SearchField({ onSearch }) {
 
   return (
     <Row>
-      <SpokenTitle title="History" />
+      <View accessible role="heading" aria-level={1} aria-label="History" style={styles.spokenOnly} />
       <Input
         label="Search notes and tags"
         placeholder="Notes and tags"
@@ -62,4 +62,6 @@ export default function HistoryTitle({ isSearching, onSearch, canSearch }) {
 const styles = StyleSheet.create({
   buttons: { minHeight: 44 },
   field: { flex: 1, minWidth: 0, minHeight: 44, paddingVertical: 4 },
+  // VoiceOver would skip a text whose opacity is 0.
+  spokenOnly: { position: 'absolute', width: 1, height: 1 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import equal from 'fast-deep-equal/es6';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { pauseTaps } from '../../components/useTapGuard';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 import { RADIUS, SPACE } from '../../theme/spacing';
 import { useStableCallback } from '../hooks/useStableCallback';
+import { useDeleteSession } from '../session/useDeleteSession';
 import SessionFacts from './SessionFacts';
 
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
@@ -24,16 +26,17 @@ function DeleteMark() {
 
 const deleteMark = () => <DeleteMark />;
 
-/** A swipe to the left calls `onDelete`, which asks first. With a mouse, the end of a swipe is also a tap. */
-function SessionRow({ session, onOpen, onDelete, ...facts }) {
+/** A swipe to the left offers to delete. With a mouse, the end of a swipe is also a tap. */
+function SessionRow({ session, ...howShown }) {
+  const navigation = useNavigation();
+  const deleteSession = useDeleteSession();
   const swipeable = useRef(null);
-  const cardStyle = useCardStyle();
   // The list reuses rows for other sessions.
   useEffect(() => swipeable.current?.reset(), [session.id]);
 
   const askToDelete = useStableCallback(async () => {
     pauseTaps();
-    await onDelete(session);
+    await deleteSession(session);
     swipeable.current?.close();
   });
 
@@ -49,16 +52,16 @@ function SessionRow({ session, onOpen, onDelete, ...facts }) {
       <Touchable
         testID="session-row"
         meaning={session.id}
-        style={[cardStyle, styles.card]}
+        style={[useCardStyle(), styles.card]}
         accessibilityActions={DELETE_ACTION}
-        onAccessibilityAction={() => onDelete(session)}
-        onPress={() => onOpen(session)}
+        onAccessibilityAction={askToDelete}
+        onPress={() => navigation.navigate('SessionDetail', { id: session.id })}
       >
         <View style={styles.icon}>
           <Icon name={KINDS[session.kind].icon} size={22} />
         </View>
         <Fill style={styles.facts}>
-          <SessionFacts session={session} {...facts} />
+          <SessionFacts session={session} {...howShown} />
         </Fill>
       </Touchable>
     </Swipeable>

@@ -1,7 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { useKeptPlace } from './useKeptPlace';
+import { useAfterPaint } from '../hooks/useAfterPaint';
+
+// In points. Rows that are out of sight are drawn only once the others are on screen.
+const DRAWN_AHEAD = 250;
+// A new row comes in at the top, and must be seen there.
+const STAY_AT_TOP = { disabled: true };
 
 const LengthContext = createContext(null);
 
@@ -17,10 +22,6 @@ function Cell({ index, onLayout, ...props }) {
  * Give it no `keyExtractor`: the cell of a key that has gone can stay, and draw the next row a second time.
  */
 export default function ShrinkableList({ name, ...props }) {
-  const isEmpty = props.data.length === 0;
-  const [life, setLife] = useState({ number: 0, isEmpty });
-  if (isEmpty !== life.isEmpty) setLife({ number: life.number + Number(isEmpty), isEmpty });
-
   const list = useRef(null);
   useLayoutEffect(() => void list.current.scrollToOffset({ offset: 0, animated: false }), [name]);
 
@@ -30,7 +31,14 @@ export default function ShrinkableList({ name, ...props }) {
   });
   return (
     <LengthContext value={length}>
-      <FlashList key={life.number} CellRendererComponent={Cell} ref={list} onScroll={useKeptPlace(list)} {...props} />
+      <FlashList
+        key={props.data.length === 0}
+        CellRendererComponent={Cell}
+        ref={list}
+        drawDistance={useAfterPaint(name) ? DRAWN_AHEAD : 0}
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        {...props}
+      />
     </LengthContext>
   );
 }

@@ -68,7 +68,7 @@ export const createHistoryStore = ({ database: { history, onChange } }) =>
             history.count(profileId),
             isNarrowed ? history.count(profileId, filter) : undefined,
           ]);
-          return { ...page, key, filter, terms, count, total };
+          return { ...page, key, filter, terms, count, total, isNarrowed };
         }
         return read(readList, !isSameList && UNREAD);
       },
