@@ -27,7 +27,7 @@ export default function HistoryScreen({ navigation, route }) {
   const read = () => refresh(profile.id, { ...filter, text });
   useRefresh(read, listKey(profile.id, { ...filter, text }));
 
-  const setFilter = (next) => navigation.setParams({ filter: next });
+  const changeFilter = (change) => navigation.setParams({ filter: { ...filter, ...change } });
   const showAll = useCallback(() => {
     navigation.setParams({ filter: {} });
     setText(null);
@@ -43,7 +43,7 @@ export default function HistoryScreen({ navigation, route }) {
     <Backdrop belowStatusBar>
       <View style={styles.controls}>
         <HistoryTitle isSearching={text !== null} onSearch={setText} canSearch={!isEmpty} />
-        {!isEmpty && <HistoryFilters tags={known.tags} filter={filter} onChange={setFilter} />}
+        {!isEmpty && <HistoryFilters tags={known.tags} filter={filter} onChange={changeFilter} />}
       </View>
       {isRead && <SessionList profile={profile} onShowAll={showAll} />}
       {(error || !isRead) && (

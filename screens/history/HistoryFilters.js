@@ -1,45 +1,18 @@
 import Chip, { Chips } from '../../components/Chip';
 import { useChoose } from '../../components/Dialog';
+import Picker from '../../components/Picker';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 import { dateInWords } from '../../rules/text/dateWords';
 import { formatMonthAndYear } from '../../rules/text/time';
 import { useActions, useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
+import TagFilter from '../tags/TagFilter';
 import MonthGrid from './MonthGrid';
 
-// A tag's name is never empty, so this is no tag's key.
-const ANY = ' ';
-
-/** It shows its `label` until it has a `value`. */
-function FilterChip({ label, any, value, onPress }) {
-  return (
-    <Chip
-      text={value ?? label}
-      aria-label={`${label}: ${value ?? any}`}
-      endIcon="chevron-down"
-      on={Boolean(value)}
-      onPress={onPress}
-    />
-  );
-}
-
-function ListChip({ label, any, icon, options, chosen, onChange }) {
-  const choose = useChoose();
-
-  async function ask() {
-    const key = await choose({
-      title: label,
-      options: [{ key: ANY, label: any, icon }, ...options],
-      chosen: chosen ?? ANY,
-    });
-    if (key) onChange(key === ANY ? null : key);
-  }
-
-  return <FilterChip label={label} any={any} value={options.find(({ key }) => key === chosen)?.label} onPress={ask} />;
-}
+const ALL_KINDS = { key: null, label: 'All kinds', icon: 'apps-outline' };
 
 /** The list starts at the chosen month, and goes on into the months before it. */
-function MonthChip({ chosen, onChange }) {
+function MonthChip({ chosen, onChoose }) {
   const choose = useChoose();
   const attempt = useAttempt();
   const { readMonths } = useActions('history');
@@ -49,15 +22,21 @@ function MonthChip({ chosen, onChange }) {
     const month = await choose({
       title: 'Go to a month',
       text: months.length === 0 && 'No month has a session that matches.',
-      options: chosen && [{ key: ANY, label: 'Back to the newest', icon: 'arrow-up' }],
+      options: chosen && [{ key: null, label: 'Back to the newest', icon: 'arrow-up' }],
       body: (answer) => <MonthGrid months={months} chosen={chosen} onChoose={answer} />,
     });
-    if (month) onChange(month === ANY ? null : month);
+    if (month !== false) onChoose(month);
   }
 
-  const value = chosen ? `Up to ${formatMonthAndYear(Date.parse(chosen))}` : undefined;
+  const value = chosen && `Up to ${formatMonthAndYear(Date.parse(chosen))}`;
   return (
-    <FilterChip label="Month" any="Newest" value={value} onPress={() => attempt('Could not read the months', ask)} />
+    <Chip
+      text={value ?? 'Month'}
+      aria-label={`Month: ${value ?? 'Newest'}`}
+      endIcon="chevron-down"
+      on={Boolean(chosen)}
+      onPress={() => attempt('Could not read the months', ask)}
+    />
   );
 }
 
@@ -72,19 +51,24 @@ export default function HistoryFilters({ tags, filter, onChange }) {
   const kinds = Object.entries(KINDS)
     .filter(([key]) => !(regionFeaturesDisabled && key === 'recovery'))
     .map(([key, { plural, icon }]) => ({ key, label: plural, icon }));
-  const part = (name) => ({ chosen: filter[name], onChange: (value) => onChange({ ...filter, [name]: value }) });
+  const { kind = null, tag, month, from, unsent } = filter;
   return (
     <Chips>
-      <ListChip label="Kind" any="All kinds" icon="apps-outline" options={kinds} {...part('kind')} />
-      <ListChip label="Tag" any="Any tag" options={tags.map((tag) => ({ key: tag, label: tag }))} {...part('tag')} />
-      {filter.from ? (
-        <Narrowing text={dateInWords(filter.from)} onClear={() => onChange({ ...filter, from: null, to: null })} />
+      <Picker
+        title="Kind"
+        text={KINDS[kind]?.plural ?? 'Kind'}
+        on={Boolean(kind)}
+        options={[ALL_KINDS, ...kinds]}
+        chosen={kind}
+        onChoose={(key) => onChange({ kind: key })}
+      />
+      <TagFilter tags={tags} chosen={tag} onChoose={(name) => onChange({ tag: name })} />
+      {from ? (
+        <Narrowing text={dateInWords(from)} onClear={() => onChange({ from: null, to: null })} />
       ) : (
-        <MonthChip {...part('month')} />
+        <MonthChip chosen={month} onChoose={(last) => onChange({ month: last })} />
       )}
-      {filter.unsent && (
-        <Narrowing text={`Not fully sent to ${storeName}`} onClear={() => onChange({ ...filter, unsent: false })} />
-      )}
+      {unsent && <Narrowing text={`Not fully sent to ${storeName}`} onClear={() => onChange({ unsent: false })} />}
     </Chips>
   );
 }
