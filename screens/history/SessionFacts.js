@@ -42,6 +42,8 @@ function ownMeasures(session, limits, units) {
 export default function SessionFacts({ session, units, limits, terms }) {
   const { kind, startedAt, utcOffset, seconds, summary, tags, note, syncState } = session;
   const measures = ownMeasures(session, limits, units);
+  // A test's last few seconds would only push its line onto a second one.
+  const duration = formatDuration(session.recovery ? Math.min(seconds, 60) : seconds);
   const found = note && excerptOf(note, terms);
   return (
     <>
@@ -51,7 +53,7 @@ export default function SessionFacts({ session, units, limits, terms }) {
             {sessionDates(session)}
           </Text>
           <Text variant="caption" tone="label" style={styles.time}>
-            {`${KINDS[kind].label} · ${formatTime(startedAt, utcOffset)} · ${formatDuration(seconds)}`}
+            {`${KINDS[kind].label} · ${formatTime(startedAt, utcOffset)} · ${duration}`}
           </Text>
         </View>
         <View style={styles.averages}>
