@@ -22,6 +22,8 @@ export function useRefresh(refresh, key, { fixed = false } = {}) {
       const stamp = revision.getState().stamp();
       if (job.isRunning || job.stamp === stamp) return;
       job.isRunning = true;
+      // The screen that is being left hears of it last, and must first save what was typed there.
+      await Promise.resolve();
       job.stamp = (await run(() => latest.current === job)) && stamp;
       job.isRunning = false;
       if (!fixed && stamp !== revision.getState().stamp()) job.follow?.();

@@ -12,7 +12,7 @@ import { useLeaveGuard } from '../hooks/useLeaveGuard';
 const COUNT_FROM = 400;
 
 function describeRoom(count, wasCut) {
-  if (wasCut) return `Not all of that fitted: a note has room for ${NOTE_LIMIT} characters.`;
+  if (wasCut) return `What you added was cut to fit ${NOTE_LIMIT} characters.`;
   if (count >= NOTE_LIMIT) return `The note is full, at ${NOTE_LIMIT} characters.`;
   return count < COUNT_FROM ? '' : `${count} of ${NOTE_LIMIT} characters.`;
 }

@@ -29,18 +29,23 @@ describe('a note', () => {
     app.holds('Note', 'Slept badly');
   });
 
-  test('is shared as it stands, without words that were erased', async () => {
+  test('is shared as it stands, without words that were erased, and so is a tag', async () => {
     await app.type('Note', 'Slept badly, private');
     await app.type('Note', 'Slept badly', FOCUSED);
+    await app.press('More tags');
+    await app.press('New tag');
+    await app.type('New tag', 'Sauna', FOCUSED);
     await app.press('Share');
     await app.toggle('Include note');
-    expect((await app.share()).message).toContain('Note: Slept badly\n');
+    await app.toggle('Include tags');
+    const { message } = await app.share();
+    for (const words of ['Note: Slept badly\n', 'Sauna']) expect(message).toContain(words);
   });
 
   test('stops at 500 characters, keeps them, and says that it is full or has cut a paste', async () => {
     const full = 'z'.repeat(500);
     await app.type('Note', `${full} and more`);
-    app.sees('Saved. Not all of that fitted: a note has room for 500 characters.');
+    app.sees('Saved. What you added was cut to fit 500 characters.');
     await app.type('Note', `${full}y`, FOCUSED);
     app.sees('Saved. The note is full, at 500 characters.');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('The note is full, at 500 characters.');
