@@ -1,5 +1,4 @@
-import Chip from '../../components/Chip';
-import { useChoose } from '../../components/Dialog';
+import Picker from '../../components/Picker';
 import { CHOOSABLE_KINDS, KINDS } from '../../rules/sessions/sessionKinds';
 import { useStores } from '../../state/storesContext';
 import { useAttempt } from '../hooks/useAttempt';
@@ -9,30 +8,21 @@ const OPTIONS = CHOOSABLE_KINDS.map((key) => ({ key, ...KINDS[key] }));
 
 /** Names a session's kind, and unless it is a test, offers to change it. */
 export default function SessionKind({ session: { id, type, kind } }) {
-  const choose = useChoose();
   const attempt = useAttempt();
   const { setKind } = useStores().sessions;
   const { label, icon } = KINDS[kind];
   if (type === 'recovery') return <FixedChip testID="session-kind" icon={icon} text={label} />;
 
-  async function change() {
-    const chosen = await choose({
-      title: 'What kind of session is this?',
-      text: 'It is compared only with others of its kind.',
-      options: OPTIONS,
-      chosen: kind,
-    });
-    if (chosen) await attempt('Could not change the kind', () => setKind(id, chosen));
-  }
-
   return (
-    <Chip
+    <Picker
       testID="session-kind"
       icon={icon}
-      text={label}
-      endIcon="chevron-down"
       aria-label={`${label}, change kind`}
-      onPress={change}
+      title="What kind of session is this?"
+      hint="It is compared only with others of its kind."
+      options={OPTIONS}
+      chosen={kind}
+      onChoose={(chosen) => attempt('Could not change the kind', () => setKind(id, chosen))}
     />
   );
 }

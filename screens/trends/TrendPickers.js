@@ -1,22 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import Chip, { Chips } from '../../components/Chip';
-import { useChoose } from '../../components/Dialog';
+import { Chips } from '../../components/Chip';
+import Picker from '../../components/Picker';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 import { fullNameOf, measuresOf } from '../../rules/trends/measures';
+import TagFilter from '../tags/TagFilter';
 import { useTags } from '../tags/useTags';
-
-const ANY_TAG = { key: null, label: 'Any tag' };
-
-/** A chip that says what is `chosen` among its options, and opens them. */
-function Picker({ title, options, chosen, onChoose, ...chip }) {
-  const choose = useChoose();
-  const { label } = options.find(({ key }) => key === chosen) ?? { label: chosen };
-  async function open() {
-    const key = await choose({ title, options, chosen });
-    if (key !== false) onChoose(key);
-  }
-  return <Chip text={label} aria-label={`${title}: ${label}`} endIcon="chevron-down" onPress={open} {...chip} />;
-}
 
 /** The kind and the measure in view, and the tag that they are narrowed to. */
 export default function TrendPickers({ profileId, view, onChoose }) {
@@ -44,13 +32,10 @@ export default function TrendPickers({ profileId, view, onChoose }) {
         />
       )}
       <View style={styles.aside}>
-        <Picker
-          title="Tag"
+        <TagFilter
           icon="pricetag-outline"
-          text={tag ?? 'Tag'}
           endIcon={null}
-          on={Boolean(tag)}
-          options={[ANY_TAG, ...tags.map((name) => ({ key: name, label: name }))]}
+          tags={tags}
           chosen={tag}
           onChoose={(name) => onChoose({ tag: name })}
         />
