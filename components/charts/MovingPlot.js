@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { dataShapes, timeShapes } from '../../rules/charts/shapes';
 import { movePicture } from '../../rules/charts/view';
@@ -24,7 +24,7 @@ function Layer({ layout, picture, motion: { live, jumps }, left, right, stretche
   const box = { left: -left, width: plot.left + plot.right, height };
   return (
     <View style={[styles.window, { left, width: right - left, height }]}>
-      <Animated.View style={[styles.layer, box, moved]} {...props} />
+      <Animated.View style={[box, moved]} {...props} />
     </View>
   );
 }
@@ -59,6 +59,4 @@ export default function MovingPlot({ over, children, ...layer }) {
 
 const styles = StyleSheet.create({
   window: { position: 'absolute', top: 0, overflow: 'hidden', pointerEvents: 'none' },
-  // A browser too then moves what it has painted, and does not paint it again.
-  layer: Platform.select({ web: { willChange: 'transform' }, default: {} }),
 });

@@ -1,7 +1,6 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Text, { useTypeStyle } from '../../components/Text';
-import { useCardWidth } from '../../components/useCardWidth';
 import { counts } from '../../rules/samples/readings';
 import { useUnits } from '../hooks/selections';
 import { cursorInWords } from './chartWords';
@@ -9,13 +8,13 @@ import { cursorInWords } from './chartWords';
 const COUNTED = { variant: 'bar', bold: true };
 const QUIET = { variant: 'barCaption', tone: 'label' };
 
-/** What the cursor stands on, or else what the chart shows. Its size is fixed, so a new text lays out nothing else. */
+/** What the cursor stands on, or else what the chart shows. Its height is fixed, so nothing moves under the finger. */
 export default function Readout({ shown, track, parameter }) {
   const units = useUnits();
   const cursor = useStore(shown, (state) => state.cursor);
-  const size = { width: useCardWidth(), height: useTypeStyle('bar').lineHeight };
+  const size = { height: useTypeStyle('bar').lineHeight };
   return (
-    <View accessible testID={`readout-${parameter.key}`} style={[styles.row, styles.apart, size]}>
+    <View accessible testID={`readout-${parameter.key}`} style={[styles.row, size]}>
       <Text digits numberOfLines={1} {...QUIET}>
         {cursor?.time ?? `${parameter.name}, ${parameter.units[units]}`}
       </Text>
@@ -30,6 +29,5 @@ export default function Readout({ shown, track, parameter }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'flex-end', columnGap: 6 },
-  apart: Platform.select({ web: { contain: 'strict' }, default: {} }),
   amount: { flexShrink: 0 },
 });
