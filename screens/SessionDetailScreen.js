@@ -78,6 +78,6 @@ export default function SessionDetailScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingTop: 6, paddingBottom: 10, gap: 2 },
+  top: { paddingTop: 6, paddingBottom: 10, gap: 5 },
   share: { marginRight: -10 },
 });

@@ -32,7 +32,7 @@ function Charts({ charts, stretches, usual, places }) {
   const { session, track } = charts;
   const parameters = stretches ? chartedParameters(session, track) : chartedParameters(session).slice(0, 1);
   const isNight = session.kind === 'night';
-  const usualStyle = { maxWidth: USUAL_WIDTH * useTextScale() };
+  const usualStyle = { marginTop: 3, maxWidth: USUAL_WIDTH * useTextScale() };
   const trim = <TrimButton charts={charts} />;
   return (
     <Card testID="session-charts" style={{ paddingTop: SPACE.tight }}>

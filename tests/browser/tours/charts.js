@@ -18,7 +18,7 @@ export default async function tour(app, inspect) {
 
   await app.press('Trim');
   await app.sees(/^Keeps all/);
-  await app.page.getByTestId('chart-spo2').last().click();
+  await app.tap(app.page.getByTestId('chart-spo2').last());
   await app.sees(/^Cuts/);
   await inspect('Trim');
 }
