@@ -56,14 +56,14 @@ test.describe('by touch', () => {
     const axisOf = (key) => page.getByTestId(`chart-${key}`).getByText(/PM|AM/).allTextContents();
     await touch(page, [194, y + 90, 84, y], [234, below - 68, 344, below]);
     await app.shows('chart-span', /^\d\d min/);
-    await page.waitForTimeout(300);
+    await app.wait(400);
     expect(await axisOf('pvi')).toEqual(await axisOf('spo2'));
     const span = await page.getByTestId('chart-span').textContent();
 
     async function pulseInTheMiddle() {
-      await page.waitForTimeout(300);
+      await app.wait(400);
       await touch(page, [214, below]);
-      await page.waitForTimeout(300);
+      await app.wait(400);
       return pulse(page);
     }
     const zoomedOn = await pulseInTheMiddle();
