@@ -77,6 +77,7 @@ export default async function tour(app, inspect) {
     .click();
   await app.page.getByRole('radio', { name: 'Someone new' }).last().click();
   await app.doesNotSee(/^To restore, first answer/);
+  await app.page.getByRole('button', { name: 'Cancel' }).scrollIntoViewIfNeeded();
   await inspect('Restore preview');
   await app.press('Restore');
   await app.offers('Done');
