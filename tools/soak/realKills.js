@@ -13,11 +13,11 @@ import { erasing } from './kills/erasing';
 import { importing } from './kills/importing';
 import { installing } from './kills/installing';
 import { moving } from './kills/moving';
+import { repairing, upgradingFormat1, upgradingFormat2 } from './kills/rebuilding';
 import { recording } from './kills/recording';
 import { restoring } from './kills/restoring';
 import { saving } from './kills/saving';
 import { copyDatabase, makeStartingData } from './kills/startingData';
-import { repairing, upgradingFormat1, upgradingFormat2 } from './kills/takingOver';
 
 /**
  * A child process takes the file that a job `startsFrom`, does its `prepare`, and is killed in its `work`. The app is

@@ -4,7 +4,7 @@ import { disk } from '../../../tests/fakes/disk';
 import { LATE_NAME, profileNamed, sessionsOf } from './startingData';
 
 /** The first launch on a file that is old or damaged, with a last change that is still in its WAL. */
-const takingOver = (startsFrom, { kept }) => ({
+const rebuilding = (startsFrom, { kept }) => ({
   startsFrom,
   work: (phone) => phone.launch(),
 
@@ -17,6 +17,6 @@ const takingOver = (startsFrom, { kept }) => ({
   },
 });
 
-export const upgradingFormat1 = takingOver('format1', { kept: 0 });
-export const upgradingFormat2 = takingOver('format2', { kept: 0 });
-export const repairing = takingOver('damaged', { kept: 1 });
+export const upgradingFormat1 = rebuilding('format1', { kept: 0 });
+export const upgradingFormat2 = rebuilding('format2', { kept: 0 });
+export const repairing = rebuilding('damaged', { kept: 1 });
