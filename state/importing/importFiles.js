@@ -54,8 +54,8 @@ export function createImportFiles(picked, { database, clock, newId, profileId, a
       if (causes.has(file)) continue;
       onFile?.(content);
       for (const session of content.sessions.sort((a, b) => b.seconds - a.seconds)) {
-        await onSession({ ...content, session, ...newPartsOf(session) });
         await between(1);
+        await onSession({ ...content, session, ...newPartsOf(session) });
       }
     }
     return picked.filter((file) => causes.has(file)).map((file) => ({ file, cause: causes.get(file) }));
