@@ -10,7 +10,7 @@ const DRIFT = 0.025;
 // How many later readings must come before a run is settled: a few, plus more for each empty second before the run.
 const PATIENCE = { least: 8, perEmptySecond: 25, most: 600 };
 // How far a sample's second may lie after, or before, the time at which it was measured.
-const MAX_LEAD_MS = 800;
+const MAX_LEAD_MS = 900;
 const MAX_TRAIL_MS = 1250;
 
 /**

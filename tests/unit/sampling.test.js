@@ -187,3 +187,10 @@ test('a whole backlog from a slightly slow sensor is not taken as cut short when
   const readings = measure({ phase: 300, period: 1020, jitter: [0], backlogs, tail: 0 });
   expect(worstError(play(readings), readings)).toBeLessThanOrEqual(1500);
 });
+
+test('three late readings that pass for being on time, and then a backlog, cost no early reading after it', () => {
+  const onTime = (count, from) => Array.from({ length: count }, (_, n) => (from + n) * 1000 + 340);
+  const held = [12_470, 13_170, 13_870, ...Array(15).fill(28_860), 29_540];
+  const arrivals = [...onTime(10, 0), 10_120, ...held, ...onTime(4, 30), 34_120, ...onTime(5, 35)];
+  expect(secondsOf(arrivals)).toHaveLength(arrivals.length);
+});
