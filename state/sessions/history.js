@@ -19,15 +19,9 @@ export const createHistoryStore = ({ database: { history, onChange } }) =>
     let reading = false;
     // The filter of the list that is shown, with its search worked out.
     let shown = {};
-    let search = null;
-    onChange(() => (search = null));
-
-    /** The notes are read when the search field opens, and kept until it closes or stored data changes. */
-    async function matchesFor(profileId, text, terms) {
-      if (typeof text !== 'string' || get().error) search = null;
-      if (typeof text === 'string') search ??= history.texts(profileId).then(createSearch);
-      return search ? terms.map(await search) : [];
-    }
+    // What no filter or letter changes: the `total`, and while the field is open, the `search` through all notes.
+    let kept = {};
+    onChange(() => (kept = {}));
 
     async function readPage(profileId, filter, size, after) {
       const rows = await history.page(profileId, size + 1, after, filter);
@@ -51,21 +45,20 @@ export const createHistoryStore = ({ database: { history, onChange } }) =>
 
       /** Reads as many rows as are shown, so that the list keeps its place. `wanted.text` is a search, if one is open. */
       refresh(profileId, wanted = {}) {
-        if (profileId !== get().profileId) {
-          search = null;
-          set({ profileId, ...UNREAD });
-        }
+        if (profileId !== get().profileId || get().error) kept = {};
+        if (profileId !== get().profileId) set({ profileId, ...UNREAD });
         const key = listKey(profileId, wanted);
         const isSameList = key === get().key;
         const size = Math.max(PAGE_SIZE, isSameList ? get().sessions.length : 0);
 
         async function readList() {
           const terms = searchTerms(wanted.text);
-          const filter = { ...wanted, matches: await matchesFor(profileId, wanted.text, terms) };
+          kept.search = typeof wanted.text === 'string' && (kept.search || history.texts(profileId).then(createSearch));
+          const filter = { ...wanted, matches: kept.search ? terms.map(await kept.search) : [] };
           const isNarrowed = Object.values(wanted).some(Boolean);
           const [page, total, count = total] = await Promise.all([
             readPage(profileId, filter, size),
-            history.count(profileId),
+            (kept.total ??= history.count(profileId)),
             isNarrowed ? history.count(profileId, filter) : undefined,
           ]);
           return { ...page, key, filter, terms, count, total, isNarrowed };

@@ -31,7 +31,7 @@ const comeBack = [() => app.tab('Live'), () => app.tab('History')];
 test('a tag and a note cost one write each, and a letter does not make the screen read again', async () => {
   await app.press(/Sauna/);
   await app.wait(100);
-  expect(await costOf(() => app.toggle('Morning'))).toEqual({ reads: 10, writes: 1 });
+  expect(await costOf(() => app.toggle('Morning'))).toEqual({ reads: 9, writes: 1 });
   expect(await costOf(() => app.type('Note', 'Sauna!', { stay: true }))).toEqual({ reads: 1, writes: 1 });
   expect(await costOf(() => app.type('Note', 'Sauna!!'))).toEqual({ reads: 9, writes: 1 });
 });
@@ -67,7 +67,7 @@ test('a search reads only once the typing pauses, and Android’s Back closes it
     () => app.wait(150),
   ]);
   expect(await costOf(...keys)).toEqual(FREE);
-  expect(await costOf(() => searchFor(app, 'sauna'))).toEqual({ reads: 3, writes: 0 });
+  expect(await costOf(() => searchFor(app, 'sauna'))).toEqual({ reads: 2, writes: 0 });
   app.sees('Sam, 1 of 2 sessions');
 
   if (Platform.OS !== 'android') return;
