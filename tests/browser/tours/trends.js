@@ -51,6 +51,7 @@ export default async function tour(app, inspect) {
   await app.tab('History');
   await app.press('Search');
   await app.type('Search notes and tags', 'got up');
+  await app.sees(/ 1 of \d+ sessions$/);
   await app.press(/got up for an hour/);
   await app.sees(/^The whole night: .*, in 2 parts$/);
   await app.has('band-spo2', 1);
