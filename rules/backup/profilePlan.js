@@ -47,16 +47,16 @@ function findHomes(inBackup, onPhone, answers) {
   });
 }
 
-const limitOf = ({ thresholds }, key) => thresholds.find(({ parameter }) => parameter === key);
+const storedLimit = ({ thresholds }, key) => thresholds.find(({ parameter }) => parameter === key);
 
 /** The parameters whose limits `home` gains, and those for which it keeps others than the backup has. */
 function compareLimits(home, theirs) {
   const differs = (own) => {
-    const { low, high, enabled } = limitOf(theirs, own.parameter) ?? DEFAULT_THRESHOLDS[own.parameter] ?? own;
+    const { low, high, enabled } = storedLimit(theirs, own.parameter) ?? DEFAULT_THRESHOLDS[own.parameter] ?? own;
     return low !== own.low || high !== own.high || Boolean(enabled) !== Boolean(own.enabled);
   };
   return {
-    gainedLimits: theirs.thresholds.map(({ parameter }) => parameter).filter((key) => !limitOf(home, key)),
+    gainedLimits: theirs.thresholds.map(({ parameter }) => parameter).filter((key) => !storedLimit(home, key)),
     keptLimits: home.thresholds.filter(differs).map(({ parameter }) => parameter),
   };
 }

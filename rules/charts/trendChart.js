@@ -8,7 +8,7 @@ const FROM_ZERO = { low: 0, high: 0 };
 export const onAxis = (measure, value) => value / (measure.axis?.per ?? 1);
 
 /** Days as columns (see thinning.js) that are `width` days wide. */
-function columnsOf(days, measure, width) {
+function dayColumns(days, measure, width) {
   const columns = [];
   let column = null;
   for (const { day, value } of days) {
@@ -31,7 +31,7 @@ function columnsOf(days, measure, width) {
  * only where a whole column is empty.
  */
 function averageLine(weekly, measure, width) {
-  const points = columnsOf(weekly, measure, width).map(({ from, x, mean }) => {
+  const points = dayColumns(weekly, measure, width).map(({ from, x, mean }) => {
     const place = Math.floor(from / width);
     return { from: place, to: place + 1, count: 1, x, lowest: mean, mean, highest: mean };
   });
@@ -44,7 +44,7 @@ function averageLine(weekly, measure, width) {
 export function trendChart({ days, weekly, firstDay, dayCount }, measure) {
   const [first, last] = [firstDay, firstDay + dayCount - 1];
   const width = weekly ? columnWidthFor(dayCount * PIXELS_PER_COLUMN) : 1;
-  const daily = runsOf(columnsOf(days, measure, width));
+  const daily = runsOf(dayColumns(days, measure, width));
   const lines = weekly ? { faint: daily, bold: averageLine(weekly, measure, width) } : { good: daily };
   const takesIn = measure.ofDay === 'sum' ? FROM_ZERO : null;
   return { first, last, lines, gaps: [], tickSets: dayTicks(first, last), dotted: !weekly, takesIn };

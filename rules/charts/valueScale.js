@@ -13,7 +13,7 @@ export const passableLimits = ({ range }, limit) =>
     .map((side) => ({ side, value: limit[side] }));
 
 /** From the lowest to the highest of what is shown, but at least `chartSpan`, and within the valid range. */
-function spanOf({ lines, first, last, takesIn }, { range, chartSpan }) {
+function valueSpan({ lines, first, last, takesIn }, { range, chartSpan }) {
   let min = takesIn?.low ?? Infinity;
   let max = takesIn?.high ?? -Infinity;
   for (const runs of Object.values(lines)) {
@@ -47,7 +47,7 @@ function tickValues({ from, to }, least) {
  * limit has no label. Null if there is nothing to draw.
  */
 export function valueScale({ chart, measure, limit, top, bottom, fontSize }) {
-  const span = spanOf(chart, measure);
+  const span = valueSpan(chart, measure);
   if (!span) return null;
   const passable = passableLimits(measure, limit);
   const under = passable.filter(({ value }) => value < span.from);

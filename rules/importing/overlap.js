@@ -10,7 +10,7 @@ const SEAM_SECONDS = 2;
 
 // In whole seconds, as our own CSV writes them.
 const startOf = ({ startedAt }) => Math.floor(startedAt / 1000);
-const dayOf = (span) => Math.floor(startOf(span) / secondsInDay);
+const startDay = (span) => Math.floor(startOf(span) / secondsInDay);
 
 export function hasEnoughSamples({ track }) {
   let count = 0;
@@ -18,7 +18,7 @@ export function hasEnoughSamples({ track }) {
 }
 
 /** The seconds `from` to `to` of a session. An end that is cut moves in to a valid sample. */
-function partOf(session, from, to) {
+function cutOut(session, from, to) {
   const { track, clockChange } = session;
   while (from > 0 && from < to && !isValidAt(track, from)) from += 1;
   while (to < track.seconds && to > from && !isValidAt(track, to - 1)) to -= 1;
@@ -37,24 +37,24 @@ function partOf(session, from, to) {
  * sessions, each `{ startedAt, seconds }`, nor by a part that it gave before. It also counts what is `leftOut`.
  */
 export function createOverlapFilter(stored) {
-  const byDay = groupBy(stored, dayOf);
+  const byDay = groupBy(stored, startDay);
 
   return (session) => {
     // No session is longer than a day.
-    const near = [-1, 0, 1].flatMap((away) => byDay.get(dayOf(session) + away) ?? []);
+    const near = [-1, 0, 1].flatMap((away) => byDay.get(startDay(session) + away) ?? []);
     const free = [];
     let from = 0;
     for (const other of near.sort((a, b) => a.startedAt - b.startedAt)) {
       const to = Math.min(startOf(other) - startOf(session), session.seconds);
-      if (to > from) free.push(partOf(session, from, to));
+      if (to > from) free.push(cutOut(session, from, to));
       from = Math.max(from, to + other.seconds);
     }
-    if (from < session.seconds) free.push(partOf(session, from, session.seconds));
+    if (from < session.seconds) free.push(cutOut(session, from, session.seconds));
 
     const shortest = Math.min(SHORTEST_REMAINDER_SECONDS, session.seconds - SEAM_SECONDS);
     const remainders = free.filter(hasEnoughSamples);
     const parts = remainders.filter(({ seconds }) => seconds >= shortest);
-    for (const { track, ...span } of parts) byDay.set(dayOf(span), [...(byDay.get(dayOf(span)) ?? []), span]);
+    for (const { track, ...span } of parts) byDay.set(startDay(span), [...(byDay.get(startDay(span)) ?? []), span]);
     if (remainders.length === 0) return { parts, leftOut: { coveredSessions: 1 } };
     const cutSessions = remainders[0].seconds < session.seconds ? 1 : 0;
     return { parts, leftOut: { cutSessions, shortRemainders: remainders.length - parts.length } };

@@ -10,7 +10,7 @@ export const MAX_SECONDS_APART = 10;
 const BLOCK_SECONDS = 64;
 
 /** One parameter's stretches, in order. */
-export function findStretches(track, parameter, threshold) {
+function findStretches(track, parameter, threshold) {
   const stretches = [];
   const latest = {};
 

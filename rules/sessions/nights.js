@@ -4,7 +4,7 @@ import { sum } from '../trends/statistics';
 
 // A night is the sleep that leads to one morning. Its parts are the Night sessions of that date.
 
-function joinFigures(figures) {
+function mergeFigures(figures) {
   if (figures.length === 0) return null;
   const count = sum(figures.map((one) => one.count));
   return {
@@ -15,7 +15,7 @@ function joinFigures(figures) {
   };
 }
 
-function joinTimesBelow(parts) {
+function mergeTimesBelow(parts) {
   const below = [];
   for (const [place, [seconds, times]] of parts.flatMap(({ spo2Below }) => Object.entries(spo2Below))) {
     const [secondsSoFar, timesSoFar] = below[place] ?? [0, 0];
@@ -34,8 +34,8 @@ export function wholeNight(parts) {
     seconds: sum(parts.map(({ seconds }) => seconds)),
     validCount: sum(parts.map(({ validCount }) => validCount)),
     isTrimmed: parts.some(({ isTrimmed }) => isTrimmed),
-    summary: mapParameters(({ key }) => joinFigures(parts.flatMap(({ summary }) => summary[key] ?? []))),
-    spo2Below: joinTimesBelow(parts),
+    summary: mapParameters(({ key }) => mergeFigures(parts.flatMap(({ summary }) => summary[key] ?? []))),
+    spo2Below: mergeTimesBelow(parts),
     tags: [...new Set(parts.flatMap(({ tags }) => tags))],
   };
 }

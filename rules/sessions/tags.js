@@ -28,9 +28,9 @@ export function tagProblem(text, others = []) {
 const rank = (name) => (isStandardTag(name) ? STANDARD_TAGS.indexOf(name) : STANDARD_TAGS.length);
 
 /** The standard tags in their order, then the profile's own by name. */
-const compareTags = (a, b) => rank(a) - rank(b) || a.localeCompare(b);
+const inTagOrder = (a, b) => rank(a) - rank(b) || a.localeCompare(b);
 
-export const sortTags = (names) => [...names].sort(compareTags);
+export const sortTags = (names) => [...names].sort(inTagOrder);
 
 /** As many of the first of `names` as a result has room for. */
 export function firstFewTags(names) {

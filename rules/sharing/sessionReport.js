@@ -52,7 +52,7 @@ function parameterSummary(subject, drawn, stretches) {
 }
 
 /** How low a night went, for how long, and when. `dips` are its stretches below the SpO2 limit. */
-function nightFigures({ session, night, limits, usual, units }, dips, lowestAt) {
+function leadingFigures({ session, night, limits, usual, units }, dips, lowestAt) {
   const deepest = dips.find(({ extremeAt }) => extremeAt === lowestAt);
   const [longest] = [...dips].sort((a, b) => b.seconds - a.seconds);
   const during = deepest ? `, during ${formatDuration(deepest.seconds)} below ${limits.spo2.low}%` : '';
@@ -99,7 +99,7 @@ function nightContents(stored, drawn, { spo2: outside = [], ...stretches }) {
   // Null if that sample is damaged.
   const lowestAt = secondOfExtreme(track, MEASURE.spo2, session.summary.spo2, 'min');
   const [dips, peaks] = ['low', 'high'].map((wanted) => outside.filter(({ side }) => side === wanted));
-  const lead = { figures: nightFigures(subject, dips, lowestAt) };
+  const lead = { figures: leadingFigures(subject, dips, lowestAt) };
   const { table, lines } = parameterSummary(subject, drawn, { ...stretches, spo2: peaks });
 
   function printed(room) {

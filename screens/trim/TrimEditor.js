@@ -23,7 +23,7 @@ const SIDES = [
 ];
 
 /** How long the session would be, and its lowest SpO2, which a few bad seconds change most. */
-function describeOutcome(session, track, part) {
+function describeTrim(session, track, part) {
   const lowest = figuresOf(track, PARAMETER.spo2, 'good', part.from, part.to)?.min;
   const before = session.summary.spo2?.min;
   const length =
@@ -61,7 +61,7 @@ export default function TrimEditor({ session, charts, second, problem, onKeep })
         </Row>
       </Card>
       <Card>
-        {!refusal && <Text testID="trim-outcome">{describeOutcome(session, track, part)}</Text>}
+        {!refusal && <Text testID="trim-outcome">{describeTrim(session, track, part)}</Text>}
         <FieldError message={refusal ?? problem ?? describeDamage(charts.session, track)} />
         <ButtonRow>
           {session.isTrimmed && <Button kind="quiet" title="Undo trim" onPress={() => onKeep(null)} />}

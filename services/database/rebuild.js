@@ -16,7 +16,7 @@ import { configure, createTables, formatOfTables } from './schema';
 
 const asideOf = (name) => `${name}.aside`;
 // Release 2.0 replaced its file with this copy in two steps, and could be killed between them.
-const draftOf = (name) => `${name}.draft`;
+const draftFileOf = (name) => `${name}.draft`;
 
 const OLD_TOTALS = 'SELECT count(*) AS count, total(ended_at - started_at) / 1000 AS seconds FROM sessions';
 
@@ -34,7 +34,7 @@ async function checkRoom(name, { isToBeMoved }) {
 
 export async function hasFileAside(name) {
   const exists = async (file) => (await files.sizeOf(file)) > 0;
-  if (!(await exists(name)) && (await exists(draftOf(name)))) await files.move(draftOf(name), asideOf(name));
+  if (!(await exists(name)) && (await exists(draftFileOf(name)))) await files.move(draftFileOf(name), asideOf(name));
   if (await exists(asideOf(name))) return true;
   // Its journal stays behind if letting it go is cut short.
   await files.remove(asideOf(name));
@@ -42,7 +42,7 @@ export async function hasFileAside(name) {
 }
 
 export async function setAside(name) {
-  await files.remove(draftOf(name));
+  await files.remove(draftFileOf(name));
   await checkRoom(name, { isToBeMoved: true });
   await files.move(name, asideOf(name));
 }

@@ -7,8 +7,8 @@ import { CHOOSABLE_KINDS } from '../../rules/sessions/sessionKinds';
 
 export const LAST_MOMENT = Date.UTC(9999, 0);
 
-const quoted = (words) => words.map((word) => `'${word}'`);
-export const SYNCED_KEYS = quoted(SYNCED_PARAMETERS.map(({ key }) => key));
+const sqlList = (words) => words.map((word) => `'${word}'`);
+export const SYNCED_KEYS_SQL = sqlList(SYNCED_PARAMETERS.map(({ key }) => key));
 
 // In a check, # stands for its column.
 const TEXT = "typeof(#) = 'text' AND NOT instr(CAST(# AS BLOB), x'00')";
@@ -17,7 +17,7 @@ const COUNTER = `# BETWEEN 0 AND ${LAST_MOMENT}`;
 const MOMENT = `# BETWEEN ${-LAST_MOMENT} AND ${LAST_MOMENT}`;
 const OFFSET = '# BETWEEN -1440 AND 1440';
 const LIST = "json_valid(#) AND # LIKE '[%'";
-const SYNCED_LIST = `${LIST} AND NOT EXISTS (SELECT 1 FROM json_each(#) WHERE value NOT IN (${SYNCED_KEYS}))`;
+const SYNCED_LIST = `${LIST} AND NOT EXISTS (SELECT 1 FROM json_each(#) WHERE value NOT IN (${SYNCED_KEYS_SQL}))`;
 
 export const HAS_RESULT = 'peak_pr BETWEEN 1 AND 999 AND pr60 BETWEEN 1 AND 999 AND pr_drop = peak_pr - pr60';
 const RESULT = `iif(type = 'spot', # ISNULL, ${HAS_RESULT})`;
@@ -41,7 +41,7 @@ export const PLACE = {
   seconds: "typeof(#) = 'integer' AND # > 0",
 };
 
-const figuresOf = ({ key, range: [low, high] }) => [
+const figureChecks = ({ key, range: [low, high] }) => [
   [`${key}_min`, `iif(${key}_count, # BETWEEN ${low} AND ${high}, # ISNULL)`],
   [`${key}_avg`, `iif(${key}_count, # BETWEEN ${key}_min AND ${key}_max, # ISNULL)`],
   [`${key}_max`, `iif(${key}_count, # <= ${high}, # ISNULL)`],
@@ -54,7 +54,7 @@ export const FIGURES = {
   is_long: FLAG,
   sample_count: '# BETWEEN 0 AND seconds',
   valid_count: '# BETWEEN 0 AND sample_count',
-  ...Object.fromEntries(PARAMETERS.flatMap(figuresOf)),
+  ...Object.fromEntries(PARAMETERS.flatMap(figureChecks)),
   // Counting its commas shows that it is a list of pairs, far sooner than a look at each would.
   spo2_below: `${LIST} AND length(#) - length(replace(#, ',', '')) = max(0, 2 * json_array_length(#) - 1)`,
 };
@@ -62,7 +62,7 @@ export const FIGURES = {
 /** One of these that is damaged costs only itself. */
 export const DETAILS = {
   source: `# ISNULL OR ${TEXT}`,
-  kind: `iif(type = 'spot', # IN (${quoted(CHOOSABLE_KINDS)}), # IN ('recovery', 'workout'))`,
+  kind: `iif(type = 'spot', # IN (${sqlList(CHOOSABLE_KINDS)}), # IN ('recovery', 'workout'))`,
   is_kind_chosen: FLAG,
   clock_changed_at: `# ISNULL OR ${MOMENT} AND offset_after_change NOTNULL`,
   offset_after_change: `# ISNULL OR ${OFFSET}`,

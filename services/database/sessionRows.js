@@ -9,7 +9,7 @@ export const SELECT_SESSIONS = `
     json(iif(${passes(ALL_COLUMNS)}, '1', '')) AS checked
   FROM sessions`;
 
-const figuresOf = (row, key) =>
+const storedFigures = (row, key) =>
   row[`${key}_count`] > 0
     ? { min: row[`${key}_min`], avg: row[`${key}_avg`], max: row[`${key}_max`], count: row[`${key}_count`] }
     : null;
@@ -36,7 +36,7 @@ export const toSession = (row) => ({
   isLong: row.is_long === 1,
   sampleCount: row.sample_count,
   validCount: row.valid_count,
-  summary: mapParameters(({ key }) => figuresOf(row, key)),
+  summary: mapParameters(({ key }) => storedFigures(row, key)),
   spo2Below: JSON.parse(row.spo2_below),
   recovery: row.kind === 'recovery' ? { peakPr: row.peak_pr, pr60: row.pr60, drop: row.pr_drop } : null,
   note: row.note,

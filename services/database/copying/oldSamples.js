@@ -19,7 +19,7 @@ const SELECT_COLUMNS = `
  * The places in `seconds` between which there is no gap, so that values can be copied in one go. A lone second that is
  * out of order, or beyond the `end`, is a damaged one.
  */
-function runsOf(seconds, end) {
+function unbrokenRuns(seconds, end) {
   const runs = [];
   for (let [from, to] = [0, 1]; to <= seconds.length; to++) {
     if (seconds[to] === seconds[to - 1] + 1) continue;
@@ -39,7 +39,7 @@ export async function readOldTrack(db, { key, recordedSeconds, sampleCount = 0 }
   let count = 0;
   for (const part of parts) {
     const seconds = JSON.parse(part.seconds);
-    const runs = runsOf(seconds, recordedSeconds);
+    const runs = unbrokenRuns(seconds, recordedSeconds);
     for (const name of COLUMNS) {
       const values = JSON.parse(part[name]);
       for (const { from, to } of runs) track[name].set(values.slice(from, to), seconds[from]);

@@ -1,7 +1,16 @@
 import { SYNCED_PARAMETERS } from '../../../rules/parameters';
 import { findClockChange } from '../../../rules/text/time';
 import { NOTE_LIMIT, characterCount } from '../../../rules/text/typedInput';
-import { ALL_COLUMNS, DETAILS, FIGURES, HAS_RESULT, PLACE, SYNCED_KEYS, ifPossible, passes } from '../sessionChecks';
+import {
+  ALL_COLUMNS,
+  DETAILS,
+  FIGURES,
+  HAS_RESULT,
+  PLACE,
+  SYNCED_KEYS_SQL,
+  ifPossible,
+  passes,
+} from '../sessionChecks';
 import { ONCE_A_ROW, describeLost, ifReadable, isText, readForEach, readRows } from './salvage';
 
 // Ten times what a profile can have, so that a file with a million tags is still read quickly.
@@ -59,7 +68,7 @@ const RESULT = `json((
   SELECT json_object('peak_pr', peak_pr, 'pr60', pr60, 'pr_drop', pr_drop)
   FROM recoveries WHERE session = owner.value AND ${HAS_RESULT}))`;
 const SYNCED_AVERAGES = `json((
-  SELECT json_group_array(parameter) FROM summaries WHERE session = owner.value AND parameter IN (${SYNCED_KEYS})))`;
+  SELECT json_group_array(parameter) FROM summaries WHERE session = owner.value AND parameter IN (${SYNCED_KEYS_SQL})))`;
 
 /** Adds the details that formats 1 and 2 keep in other tables, or do not keep. */
 async function completeOld({ db, format }, sessions, clock) {
@@ -75,7 +84,7 @@ async function completeOld({ db, format }, sessions, clock) {
   }
 }
 
-async function addNotesAndTags({ db, format }, sessions, loss) {
+async function readNotesAndTags({ db, format }, sessions, loss) {
   const notes = await readForEach(db, sessions, OLD_NOTE[format] ?? NOTE);
   const tags = format > 1 && (await readForEach(db, sessions, TAGS));
   for (const session of sessions) {
@@ -114,6 +123,6 @@ export async function readSessions(source, loss, { clock, isWanted }) {
   }
   const sessions = [...byId.values()];
   if (!source.isPacked) await completeOld(source, sessions, clock);
-  await addNotesAndTags(source, sessions, loss);
+  await readNotesAndTags(source, sessions, loss);
   return sessions;
 }
