@@ -18,7 +18,7 @@ import Message from './components/Message';
 import Page, { Backdrop } from './components/Page';
 import PageTitle from './components/PageTitle';
 import Progress from './components/Progress';
-import Text from './components/Text';
+import Text, { Hint } from './components/Text';
 import Announcements from './navigation/Announcements';
 import RootNavigator from './navigation/RootNavigator';
 import { explain } from './rules/errors';
@@ -76,9 +76,7 @@ function Launch({ launch }) {
       >
         {error.mayBeDamage && (
           <>
-            <Text variant="label" tone="label" center>
-              If you never had a newer version, your data is damaged.
-            </Text>
+            <Hint center>If you never had a newer version, your data is damaged.</Hint>
             <Button kind="quiet" title="Repair my data" onPress={repair} />
           </>
         )}

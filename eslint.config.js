@@ -48,7 +48,7 @@ const APP_FILES = [
 const NOT_IN_THE_APP = [...hermes.globals, 'fetch', 'XMLHttpRequest', 'WebSocket'];
 const BARE_TEXT = {
   selector:
-    'JSXElement[openingElement.name.name!=/Text$|^Hint$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+    'JSXElement[openingElement.name.name!=/Text$|^(Hint|Caption)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
   message: 'A phone shows text only inside <Text>.',
 };
 const COLOUR = { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Colours live in theme/.' };

@@ -47,6 +47,7 @@ export default function Text({ variant = 'body', tone = 'value', bold, digits, c
 
 /** Small and grey: what explains the thing beside it. */
 export const Hint = (props) => <Text variant="label" tone="label" {...props} />;
+export const Caption = (props) => <Text variant="caption" tone="label" {...props} />;
 
 const styles = StyleSheet.create({
   // Without `minWidth`, a browser lets a word that is too long for its row run out of it.

@@ -58,7 +58,7 @@ function useEachNew(value, listener) {
 export default function Announcements() {
   const { tell } = useActions('notices');
   const notice = useSelect('notices', (state) => state.latest);
-  const { outcome, session, isWaitingForPvi } = useSelect('recorder', (state) => state);
+  const { outcome, session, isWaitingForPvi } = useSelect('recorder');
   const toSpeak = useSelect('alarms', (state) => state.toSpeak);
 
   useEachNew(notice, show);

@@ -31,7 +31,7 @@ const Start = ({ problem, pick }) => (
 );
 
 export default function ImportScreen({ navigation }) {
-  const importing = useSelect('importing', (state) => state);
+  const importing = useSelect('importing');
   const { step, percent, profileId, cancel, show, readLast } = importing;
   const { id, name } = useSelect('profiles', (state) => findProfile(state, profileId ?? state.activeId)) ?? {};
   const isAtStart = step === 'idle' || step === 'picking';

@@ -43,7 +43,7 @@ const FAILURES = {
 
 export default function PairingScreen({ navigation, route }) {
   const attempt = useAttempt();
-  const state = useSelect('sensor', (all) => all);
+  const state = useSelect('sensor');
   const recording = useSelect('recorder', isRunning);
   const [failed, setFailed] = useState(null);
   const { radio, scan, link, sensor, pairingId, stopScan } = state;

@@ -20,7 +20,7 @@ export default function ProfileEditScreen({ route }) {
   const attempt = useAttempt();
   const { storeName } = useActions('healthSync');
   const { updateProfile, switchProfile } = useCommands();
-  const { profiles, add, thisYear } = useSelect('profiles', (state) => state);
+  const { profiles, add, thisYear } = useSelect('profiles');
   const { name = '', birthYear, healthSync = false } = findProfile({ profiles }, id) ?? {};
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { name, birthYear: String(birthYear ?? ''), healthSync },

@@ -18,7 +18,7 @@ export default function ProfilesScreen({ navigation }) {
   const { recorder } = useStores();
   const { warn } = useActions('notices');
   const { storeName } = useActions('healthSync');
-  const { profiles, activeId, beingDeleted, readActivity } = useSelect('profiles', (state) => state);
+  const { profiles, activeId, beingDeleted, readActivity } = useSelect('profiles');
   const { switchProfile, deleteProfile, profileSwitchProblem, profileDeletionProblem } = useCommands();
   const askAboutDamagedFiles = useDeleteDamagedFiles();
   const switchProblem = useSelect('recorder', profileSwitchProblem);

@@ -14,7 +14,7 @@ import { describeBattery, linkInBrief } from './sensor/sensorWords';
 export default function SensorScreen({ navigation }) {
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const { device, link, silent, battery } = useSelect('sensor', (state) => state);
+  const { device, link, silent, battery } = useSelect('sensor');
   const { forgetSensor } = useCommands();
   const recording = useSelect('recorder', isRunning);
   const pair = () => navigation.navigate('Pairing');

@@ -5,7 +5,7 @@ import Card from '../components/Card';
 import { Pending } from '../components/Message';
 import Page from '../components/Page';
 import Row, { Fact, Fill } from '../components/Row';
-import Text from '../components/Text';
+import { Caption } from '../components/Text';
 import { describeCaveats } from '../rules/sessions/sessionWords';
 import { useSessionCharts } from './charts/useSessionCharts';
 import SyncStatus from './health/SyncStatus';
@@ -44,11 +44,7 @@ function Detail({ session, charts, places }) {
         ) : (
           <Headline session={session} comparison={comparison} overCharts />
         )}
-        {Boolean(caveats) && (
-          <Text variant="caption" tone="label">
-            {caveats}
-          </Text>
-        )}
+        {Boolean(caveats) && <Caption>{caveats}</Caption>}
       </Card>
       <SessionBody key={session.id} session={session} charts={charts} usual={comparison.usual} places={places}>
         <Card testID="session-facts">

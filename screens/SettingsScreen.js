@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ListRow, { ListCard } from '../components/ListRow';
 import Page from '../components/Page';
 import PageTitle from '../components/PageTitle';
-import Text from '../components/Text';
+import Text, { Caption } from '../components/Text';
 import { formatDate } from '../rules/text/time';
 import { useActions, useSelect, useStores } from '../state/storesContext';
 import { SPACE } from '../theme/spacing';
@@ -64,9 +64,7 @@ export default function SettingsScreen({ navigation }) {
           <ListRow icon="lock-closed-outline" title="Privacy policy" onPress={open('Privacy')} />
           <View style={styles.about}>
             <Text variant="label" bold>{`Pulse Oximeter Companion ${Constants.expoConfig?.version}`}</Text>
-            <Text variant="caption" tone="label">
-              {DISCLAIMER}
-            </Text>
+            <Caption>{DISCLAIMER}</Caption>
           </View>
         </ListCard>
       </Section>

@@ -15,7 +15,7 @@ const whileInFront = (store, appState) => ({
 });
 
 /** Renders again when what `selector` picks from the named store changes. Nothing is drawn for an app out of sight. */
-export function useSelect(name, selector) {
+export function useSelect(name, selector = (state) => state) {
   const { [name]: store, appState } = useStores();
   return useStore(
     useMemo(() => whileInFront(store, appState), [store, appState]),

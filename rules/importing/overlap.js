@@ -2,6 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { groupBy } from '../groupBy';
 import { MIN_VALID_SAMPLES } from '../samples/readings';
 import { isValidAt, sliceTrack } from '../samples/track';
+import { keepablePart } from '../sessions/trim';
 import { offsetAt } from '../text/time';
 
 export const SHORTEST_REMAINDER_SECONDS = 5 * 60;
@@ -17,11 +18,10 @@ export function hasEnoughSamples({ track }) {
   return track.flags.some((_, second) => isValidAt(track, second) && ++count === MIN_VALID_SAMPLES);
 }
 
-/** The seconds `from` to `to` of a session. An end that is cut moves in to a valid sample. */
-function cutOut(session, from, to) {
+/** A part of a session, cut as a trim would cut it. */
+function cutOut(session, wanted) {
   const { track, clockChange } = session;
-  while (from > 0 && from < to && !isValidAt(track, from)) from += 1;
-  while (to < track.seconds && to > from && !isValidAt(track, to - 1)) to -= 1;
+  const { from, to } = keepablePart(track, wanted);
   const [startedAt, endedAt] = [from, to].map((second) => session.startedAt + second * 1000);
   return {
     startedAt,
@@ -46,10 +46,10 @@ export function createOverlapFilter(stored) {
     let from = 0;
     for (const other of near.sort((a, b) => a.startedAt - b.startedAt)) {
       const to = Math.min(startOf(other) - startOf(session), session.seconds);
-      if (to > from) free.push(cutOut(session, from, to));
+      if (to > from) free.push(cutOut(session, { from, to }));
       from = Math.max(from, to + other.seconds);
     }
-    if (from < session.seconds) free.push(cutOut(session, from, session.seconds));
+    if (from < session.seconds) free.push(cutOut(session, { from, to: session.seconds }));
 
     const shortest = Math.min(SHORTEST_REMAINDER_SECONDS, session.seconds - SEAM_SECONDS);
     const remainders = free.filter(hasEnoughSamples);

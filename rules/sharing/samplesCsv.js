@@ -40,12 +40,8 @@ export function samplesCsv(options) {
   // A night has few different cells, so each is worded once: a value by what the track holds for it, and the grades by
   // the sample's flags and which of its values are missing.
   const [valueCells, gradeCells] = [FIELDS.map(() => []), []];
-  const cellsOf = (sample, names) =>
-    separator +
-    joinFigures(
-      names.map((name) => sample[name]),
-      options,
-    );
+  const cellsOf = (values) => separator + joinFigures(values, options);
+  const gradesOf = (sample) => GRADES.map((name) => sample[name]);
 
   function figuresAt(track, second) {
     let cells = '';
@@ -53,10 +49,10 @@ export function samplesCsv(options) {
     for (let i = 0; i < FIELDS.length; i++) {
       const { key, missing } = FIELDS[i];
       const stored = track[key][second];
-      cells += stored === missing ? separator : (valueCells[i][stored] ??= cellsOf(sampleAt(track, second), [key]));
+      cells += stored === missing ? separator : (valueCells[i][stored] ??= cellsOf([sampleAt(track, second)[key]]));
       state = state * 2 + (stored === missing ? 1 : 0);
     }
-    return cells + (gradeCells[state] ??= cellsOf(sampleAt(track, second), GRADES) + separator);
+    return cells + (gradeCells[state] ??= cellsOf(gradesOf(sampleAt(track, second))) + separator);
   }
 
   function rows(session, track, from = 0, to = track.seconds) {

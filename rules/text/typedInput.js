@@ -60,8 +60,6 @@ export function nameProblem(text) {
   return isBlank(name) ? 'Enter a name.' : lengthProblem('name', name, NAME_LIMIT);
 }
 
-export const noteProblem = (text) => lengthProblem('note', cleanNote(text), NOTE_LIMIT);
-
 /** What a note's field takes of `typed`. Only what is new is cut, so no word of the text `before` is pushed out. */
 export function fitNote(typed, before) {
   if (characterCount(typed) <= NOTE_LIMIT) return typed;

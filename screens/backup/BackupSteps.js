@@ -50,7 +50,7 @@ const STEPS = {
 
 /** A backup, from the choice of where it goes until it is there. */
 export default function BackupSteps() {
-  const backup = useSelect('backup', (state) => state);
+  const backup = useSelect('backup');
   const Step = STEPS[backup.step];
   return <Card>{Step && <Step {...backup} />}</Card>;
 }

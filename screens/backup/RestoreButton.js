@@ -27,7 +27,7 @@ function OfferToImport() {
 
 /** Opens the file picker, and says why the last file was refused. It belongs in a card. */
 export default function RestoreButton() {
-  const { pick, problem, readings, wasInterrupted } = useSelect('restore', (state) => state);
+  const { pick, problem, readings, wasInterrupted } = useSelect('restore');
   const kind = wasInterrupted ? 'primary' : 'quiet';
   return (
     <>

@@ -72,7 +72,7 @@ function Outcome({ outcome, problem, onDone }) {
 
 /** A restore, from the picked file on. */
 export default function RestoreSteps({ onDone }) {
-  const { step, percent, problem, outcome, cancel } = useSelect('restore', (state) => state);
+  const { step, percent, problem, outcome, cancel } = useSelect('restore');
   return (
     <Card>
       {step === 'checking' && <Progress label="Checking the backup" percent={percent} onCancel={cancel} />}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Text from '../../components/Text';
+import { Caption } from '../../components/Text';
 import ChartHeading from './ChartHeading';
 import SessionChart from './SessionChart';
 import StretchStepper from './StretchStepper';
@@ -18,11 +18,7 @@ export default function ParameterChart({ places, caption, children, ...props }) 
       {children}
       <SessionChart {...props} />
       <StretchStepper charts={charts} parameter={parameter} />
-      {Boolean(caption) && (
-        <Text variant="caption" tone="label">
-          {caption}
-        </Text>
-      )}
+      {Boolean(caption) && <Caption>{caption}</Caption>}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { FieldError } from '../../components/Field';
 import { Pending } from '../../components/Message';
-import Text from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { PARAMETER } from '../../rules/parameters';
 import { TEST_WINDOWS } from '../../rules/recording/recovery';
 import { formatDate } from '../../rules/text/time';
@@ -37,7 +37,7 @@ function Curve({ charts, places }) {
       <ChartGroup charts={charts}>
         <Chart charts={charts} places={places} earlier={previous?.track} {...CURVE} />
       </ChartGroup>
-      <Text variant="caption" tone="label">{`The result comes from the two shaded parts.${behind}`}</Text>
+      <Caption>{`The result comes from the two shaded parts.${behind}`}</Caption>
       <FieldError message={error && `Could not read the previous test. ${error}`} />
     </View>
   );

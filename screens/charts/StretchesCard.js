@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import Choices from '../../components/Choices';
 import Icon from '../../components/Icon';
 import { Fill } from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Caption } from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { worstFirst } from '../../rules/limits/stretches';
 import { PARAMETERS } from '../../rules/parameters';
@@ -28,9 +28,7 @@ function StretchRow({ when, what, onPress }) {
         <Text variant="label" bold>
           {what}
         </Text>
-        <Text variant="caption" tone="label" digits>
-          {when}
-        </Text>
+        <Caption digits>{when}</Caption>
       </Fill>
       <Icon name="search-outline" />
     </Touchable>

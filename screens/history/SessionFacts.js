@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Caption } from '../../components/Text';
 import { nightMeasures } from '../../rules/limits/timeBelow';
 import { PARAMETER, formatAverage, formatValue, withUnit } from '../../rules/parameters';
 import { excerptOf } from '../../rules/sessions/search';
@@ -52,9 +52,9 @@ export default function SessionFacts({ session, units, limits, terms }) {
           <Text variant="label" bold>
             {sessionDates(session)}
           </Text>
-          <Text variant="caption" tone="label" style={styles.time}>
+          <Caption style={styles.time}>
             {`${KINDS[kind].label} · ${formatTime(startedAt, utcOffset)} · ${duration}`}
-          </Text>
+          </Caption>
         </View>
         <View style={styles.averages}>
           <Average parameter={spo2} figures={summary.spo2} units={units} />

@@ -34,7 +34,7 @@ function NoSessions({ total, onShowAll }) {
 }
 
 function SessionList({ profile, onShowAll }) {
-  const { key, sessions, count, total, terms, isNarrowed, error, loadMore } = useSelect('history', (list) => list);
+  const { key, sessions, count, total, terms, isNarrowed, error, loadMore } = useSelect('history');
   const howShown = { terms, units: useUnits(), limits: useLimits(profile.id), hourCycle: getHourCycle() };
   const items = useMemo(() => sessions.flatMap(withMonthHeading), [sessions]);
   const counted = `${count === total ? '' : `${count} of `}${plural(total, 'session')}`;

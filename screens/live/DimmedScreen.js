@@ -20,7 +20,7 @@ export default function DimmedScreen({ onEnd }) {
   const { top, bottom } = useSafeAreaInsets();
   const headline = useRecorderHeadline();
   const running = useSelect('recorder', isRunning);
-  const { outcome, problem } = useSelect('recorder', (state) => state);
+  const { outcome, problem } = useSelect('recorder');
   return (
     <PaletteContext value={DIMMED}>
       <Modal

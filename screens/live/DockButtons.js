@@ -35,7 +35,7 @@ function DiscardButton({ running }) {
 export default function DockButtons({ running }) {
   const navigation = useNavigation();
   const returnToTest = useReturnToSession('recovery');
-  const { phase, session, isWaitingForPvi, stop } = useSelect('recorder', (state) => state);
+  const { phase, session, isWaitingForPvi, stop } = useSelect('recorder');
   const { type, isTimed } = session ?? {};
   const connected = useIsConnected();
   const roomy = useIsRoomy();

@@ -24,7 +24,7 @@ const RING_SIZE = 128;
 
 /** Counts down a timed reading's minute, and then the longest that it will wait for PVI. */
 function TimedCountdown() {
-  const { countsDownTo, isWaitingForPvi } = useSelect('recorder', (state) => state);
+  const { countsDownTo, isWaitingForPvi } = useSelect('recorder');
   const variant = useIsRoomy() ? 'tile' : 'title';
   const { least, most } = TIMED_SECONDS;
   const part = isWaitingForPvi ? { length: most - least, until: 'at\u00a0most' } : { length: least };

@@ -30,7 +30,7 @@ function useLeastHeight() {
 export default function Readings() {
   const recording = useSelect('recorder', isRunning);
   const isTimed = useIsTimed();
-  const { phase, isWaitingForPvi } = useSelect('recorder', (state) => state);
+  const { phase, isWaitingForPvi } = useSelect('recorder');
   const scroller = useRef(null);
 
   // Coming back from an entry point, or at the start of a recording, the values are what is wanted.

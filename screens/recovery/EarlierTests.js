@@ -1,5 +1,5 @@
 import { Pending } from '../../components/Message';
-import Text from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { formatDate } from '../../rules/text/time';
 import TestTable from './TestTable';
 import { useComparison } from './useComparison';
@@ -22,9 +22,9 @@ export default function EarlierTests({ session }) {
   return (
     <>
       {query.data && <TestTable rows={rowsOf(query.data)} />}
-      <Text variant="caption" tone="label">
+      <Caption>
         {query.data ? 'A lower peak gives a smaller drop.' : 'There is no earlier test to compare it with.'}
-      </Text>
+      </Caption>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
-import Text from '../../components/Text';
+import Text, { Caption } from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { formatDrop } from '../../rules/recording/recovery';
 import { LARGE_TEXT } from '../../theme/type';
@@ -40,11 +40,7 @@ function TestRow({ title, detail, test: { peakPr, pr60, drop }, onPress }) {
       <Text variant="label" bold>
         {title}
       </Text>
-      {detail && (
-        <Text variant="caption" tone="label">
-          {detail}
-        </Text>
-      )}
+      {detail && <Caption>{detail}</Caption>}
     </>
   );
   return (

@@ -13,7 +13,7 @@ const systemVersion = () =>
 
 export default function SensorReport() {
   const attempt = useAttempt();
-  const { hasRaw, share } = useSelect('sensorReport', (state) => state);
+  const { hasRaw, share } = useSelect('sensorReport');
   const [withRaw, setWithRaw] = useState(false);
 
   async function send() {

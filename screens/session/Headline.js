@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../components/Field';
-import Text, { Hint } from '../../components/Text';
+import Text, { Caption, Hint } from '../../components/Text';
 import { useCardWidth } from '../../components/useCardWidth';
 import { PARAMETERS, formatAverage, withUnit } from '../../rules/parameters';
 import { formatDuration } from '../../rules/text/time';
@@ -105,11 +105,7 @@ export default function Headline({ session: part, comparison, marks = {}, overCh
         </Text>
       )}
       {small.length > 0 && <SmallAverages session={session} parameters={small} marks={marks} />}
-      {note && !isNight && (
-        <Text variant="caption" tone="label">
-          {`${note}.`}
-        </Text>
-      )}
+      {note && !isNight && <Caption>{`${note}.`}</Caption>}
       <FieldError message={error} />
     </View>
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../components/Dialog';
 import { FieldError, Input } from '../../components/Field';
-import Text from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useSpoken } from '../../components/useSpoken';
 import { NOTE_LIMIT, characterCount, cleanNote, fitNote } from '../../rules/text/typedInput';
 import { useActions, useSelect } from '../../state/storesContext';
@@ -66,9 +66,7 @@ export default function NoteEditor({ session: { id, note }, autoFocus }) {
       />
       <FieldError message={problem} />
       {(draft || wasCut) && !problem && (
-        <Text testID="note-status" variant="caption" tone="label">
-          {`${isSaved ? 'Saved.' : 'Saving…'} ${room}`.trim()}
-        </Text>
+        <Caption testID="note-status">{`${isSaved ? 'Saved.' : 'Saving…'} ${room}`.trim()}</Caption>
       )}
     </View>
   );

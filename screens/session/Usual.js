@@ -1,4 +1,4 @@
-import Text from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { MEASURE, formatMeasure } from '../../rules/trends/measures';
 import { useUnits } from '../hooks/selections';
 import UsualBand from '../usual/UsualBand';
@@ -9,5 +9,5 @@ export default function Usual({ measureKey, usual, inline = true }) {
   const [measure, standing] = [MEASURE[measureKey], usual[measureKey]];
   if (standing?.median == null) return null;
   if (standing.band) return <UsualBand measure={measure} {...standing} inline={inline} />;
-  return <Text variant="caption" tone="label">{`Usual ${formatMeasure(measure, standing.median, units)}`}</Text>;
+  return <Caption>{`Usual ${formatMeasure(measure, standing.median, units)}`}</Caption>;
 }

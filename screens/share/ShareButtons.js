@@ -24,7 +24,7 @@ const IN_BROWSER = {
 export default function ShareButtons({ draft }) {
   const attempt = useAttempt();
   const { tell } = useActions('notices');
-  const { kind, share, cancel } = useActions('share');
+  const { canShare, share, cancel } = useActions('share');
   const percent = useSelect('share', (state) => state.percent);
   const send = () => attempt('Could not share', () => share(draft));
 
@@ -42,11 +42,11 @@ export default function ShareButtons({ draft }) {
   return (
     <>
       <Damaged />
-      {kind === 'sheet' && <Button title="Share" icon="share-outline" onPress={send} />}
-      {kind !== 'sheet' && draft.attachment && (
+      {canShare && <Button title="Share" icon="share-outline" onPress={send} />}
+      {!canShare && draft.attachment && (
         <Button {...(IN_BROWSER[draft.attachment] ?? IN_BROWSER.file)} onPress={send} />
       )}
-      {kind !== 'sheet' && <Button kind="quiet" title="Copy text" icon="copy-outline" onPress={copy} />}
+      {!canShare && <Button kind="quiet" title="Copy text" icon="copy-outline" onPress={copy} />}
     </>
   );
 }

@@ -53,10 +53,8 @@ export default function ShareChoices({ subject: { session, ranges }, offered, ch
   }
 
   function includeTick(name) {
-    const [text, on] = [
-      { withName: 'Name', withTags: 'Tags', withNote: session ? 'Note' : 'Notes' }[name],
-      choices[name],
-    ];
+    const text = { withName: 'Name', withTags: 'Tags', withNote: session ? 'Note' : 'Notes' }[name];
+    const on = choices[name];
     return { text, 'aria-label': `Include ${text.toLowerCase()}`, on, onPress: () => set(name)(!on) };
   }
 

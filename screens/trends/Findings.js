@@ -3,7 +3,7 @@ import Card, { Divider } from '../../components/Card';
 import Icon from '../../components/Icon';
 import { Pending } from '../../components/Message';
 import Row, { Fill } from '../../components/Row';
-import Text, { Hint } from '../../components/Text';
+import Text, { Caption, Hint } from '../../components/Text';
 import { pluralOfKind } from '../../rules/sessions/sessionKinds';
 import { NEAR_DAYS, NEEDED_OCCASIONS } from '../../rules/trends/nearDays';
 import { describeCounts, describeOtherTags, findingInParts } from '../../rules/trends/trendWords';
@@ -23,9 +23,7 @@ function Finding({ finding, kind, limits }) {
           <Text bold>{difference}</Text>
           <Text tone="label">{` ${likely}`}</Text>
         </Text>
-        <Text variant="caption" tone="label">
-          {describeCounts(finding, kind)}
-        </Text>
+        <Caption>{describeCounts(finding, kind)}</Caption>
       </Fill>
     </Row>
   );

@@ -1,4 +1,4 @@
-import Text from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useStores } from '../../state/storesContext';
 import Figure, { FigureRow } from '../session/Figure';
 import Usual from '../session/Usual';
@@ -15,11 +15,7 @@ export default function NightFigures({ figures, limits, usual = {} }) {
           </Figure>
         ))}
       </FigureRow>
-      {!limits.spo2 && !regionFeaturesDisabled && (
-        <Text variant="caption" tone="label">
-          Time below needs the SpO2 alarm, which is off.
-        </Text>
-      )}
+      {!limits.spo2 && !regionFeaturesDisabled && <Caption>Time below needs the SpO2 alarm, which is off.</Caption>}
     </>
   );
 }

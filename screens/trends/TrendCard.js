@@ -5,7 +5,7 @@ import Card, { Divider } from '../../components/Card';
 import TrendChart from '../../components/charts/TrendChart';
 import Choices from '../../components/Choices';
 import Icon from '../../components/Icon';
-import Text, { Hint } from '../../components/Text';
+import Text, { Caption, Hint } from '../../components/Text';
 import { pluralOfKind } from '../../rules/sessions/sessionKinds';
 import { isolate } from '../../rules/text/textDirection';
 import { RANGES, rangeEndingOn } from '../../rules/trends/dateRanges';
@@ -51,11 +51,7 @@ function Plot({ view, onOpenDay }) {
   return (
     <>
       <TrendHeadline view={view} day={day} onOpenDay={onOpenDay} onCloseDay={() => setDay(null)} />
-      {measure.axis && (
-        <Text variant="caption" tone="label" aria-hidden>
-          {measure.axis.name}
-        </Text>
-      )}
+      {measure.axis && <Caption aria-hidden>{measure.axis.name}</Caption>}
       <TrendChart trend={trend} measure={measure} limit={limit} band={usual?.band} selected={day} onSelect={setDay} />
       {kind === 'night' && <Divider />}
       {kind === 'night' && <NightFigures figures={nightFigures(view, units, day).filter(isNews)} limits={limits} />}

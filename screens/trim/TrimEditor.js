@@ -6,7 +6,7 @@ import Choices from '../../components/Choices';
 import { FieldError } from '../../components/Field';
 import RepeatButton from '../../components/RepeatButton';
 import Row, { Fill } from '../../components/Row';
-import Text from '../../components/Text';
+import Text, { Caption } from '../../components/Text';
 import { formatMoment } from '../../rules/charts/ticks';
 import { isSameView, spanOf } from '../../rules/charts/view';
 import { PARAMETER } from '../../rules/parameters';
@@ -71,9 +71,7 @@ export default function TrimEditor({ session, charts, second, problem, onKeep })
             onPress={() => onKeep(part)}
           />
         </ButtonRow>
-        <Text variant="caption" tone="label">
-          What you cut is only hidden. You can undo a trim here at any time.
-        </Text>
+        <Caption>What you cut is only hidden. You can undo a trim here at any time.</Caption>
       </Card>
     </>
   );

@@ -19,8 +19,7 @@ async function finish(db, { demo }) {
     PRAGMA application_id = ${applicationId({ demo })}; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON`);
   await inTransaction(db, async () => {
     await db.runAsync('DELETE FROM recordings');
-    if ((await db.runAsync('DELETE FROM profiles WHERE is_being_deleted')).changes === 0) return;
-    await wipeOldCopies(db);
+    if ((await db.runAsync('DELETE FROM profiles WHERE is_being_deleted')).changes > 0) await wipeOldCopies(db);
   });
 }
 

@@ -3,7 +3,6 @@ import { backups } from './backups';
 import { flush } from './connection';
 import { damagedFiles } from './damagedFiles';
 import { erasing } from './erasing';
-import { exportQueries } from './exports';
 import { healthRemovals } from './healthRemovals';
 import { historyQueries } from './history';
 import { importQueries } from './imports';
@@ -32,7 +31,6 @@ export async function openDatabase(name, options) {
     backups: backups(connection),
     damagedFiles: damagedFiles(connection),
     erasing: eraser,
-    exports: exportQueries(connection),
     healthRemovals: healthRemovals(connection),
     history: historyQueries(connection),
     imports: importQueries(connection),

@@ -3,7 +3,7 @@ import { SELECT_SESSIONS, toSession } from './sessionRows';
 
 const BEFORE_ALL = { startedAt: Number.MAX_SAFE_INTEGER, key: 0 };
 
-/** The History list. */
+/** A profile's sessions that pass a filter. */
 export function historyQueries(connection) {
   return {
     /** Newest first, going on from the session `after`. */
@@ -19,6 +19,13 @@ export function historyQueries(connection) {
         limit,
       );
       return rows.map(toSession).sort((a, b) => b.startedAt - a.startedAt || b.key - a.key);
+    },
+
+    /** Oldest first. */
+    async all(profileId, filter) {
+      const { where, values } = sessionsMatching(profileId, filter);
+      const rows = await connection.all(`${SELECT_SESSIONS} WHERE ${where} ORDER BY started_at, key`, ...values);
+      return rows.map(toSession);
     },
 
     async count(profileId, filter) {

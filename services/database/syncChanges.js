@@ -28,7 +28,7 @@ const outdate = (db, id, state) =>
 export const followTrim = (db, id) =>
   outdate(db, id, `iif(sync_state = 'synced' AND ${PROFILE_SYNCS}, 'pending', sync_state)`);
 
-/** A restore, which sends nothing, has changed the session's averages or its owner. */
+/** A restore, which sends nothing, has changed the session's averages, by mending it. */
 export const markOutdated = (db, id) => outdate(db, id, `iif(${WAITING}, 'off', sync_state)`);
 
 /**

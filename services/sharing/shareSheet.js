@@ -10,7 +10,7 @@ function download(blob, name) {
 
 /** A browser has no share sheet: a file downloads, a report prints, and the text can be copied. */
 export const shareSheet = {
-  kind: 'download',
+  canShare: false,
   createPdf,
 
   createFile({ name, type }) {

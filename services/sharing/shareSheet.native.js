@@ -11,7 +11,7 @@ function append(file, piece) {
 }
 
 export const shareSheet = {
-  kind: 'sheet',
+  canShare: true,
   clearExports,
   createPdf,
 

@@ -97,7 +97,7 @@ export const createShareStore = ({
     }
 
     return {
-      kind: shareSheet.kind,
+      canShare: shareSheet.canShare,
       percent: null,
       damaged: [],
       ...subjectReaders({ database, sessions, thresholds, trends }),

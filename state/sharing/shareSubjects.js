@@ -30,13 +30,9 @@ export function subjectReaders({ database, sessions, thresholds, trends }) {
 
   return {
     async readSessionSubject(id) {
-      const session = await sessions.readSession(id);
+      const { session, track } = await sessions.readWithTrack(id);
       const { profileId } = session;
-      const [track, { usual, night }, products] = await Promise.all([
-        database.samples.read(id),
-        trends.readUsual(session),
-        readProducts(),
-      ]);
+      const [{ usual, night }, products] = await Promise.all([trends.readUsual(session), readProducts()]);
       const limits = limitsOfSession(session, limitsFor(profileId));
       // A damaged sample gets no row.
       const { sampleCount } = countSamples(track);
@@ -49,7 +45,7 @@ export function subjectReaders({ database, sessions, thresholds, trends }) {
      */
     async readRangeSubject(profileId, { from, to, kind, measureKey, tag }) {
       const limits = limitsFor(profileId);
-      const stored = await database.exports.sessions(profileId, trends.reach({ from, to }));
+      const stored = await database.history.all(profileId, trends.reach({ from, to }));
       const hasTag = ({ tags }) => !tag || tags.includes(tag);
       const nights = wholeNights(ofKind(stored, 'night')).filter(hasTag);
       const nightParts = new Set(nights.flatMap(({ parts }) => parts));

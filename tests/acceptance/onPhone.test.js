@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions } from 'react-native';
+import { toReading } from '../../rules/samples/readings';
 import { bluetooth } from '../fakes/blePlx';
 import { fileSystem } from '../fakes/fileSystem';
 import { healthStore } from '../fakes/healthStore';
@@ -210,10 +211,13 @@ test.each([2, 3])('a shared image fills its canvas, 1200 pixels wide, on a small
 
 test('Share warns of a CSV that has more rows, with its header, than a spreadsheet holds', async () => {
   await getLive(app);
-  await record(app, [5]);
+  // Sixteen sessions with room for 65,536 samples each, which their rows then claim.
+  const samples = [0, 1, 2, 3, 65_535].map((second) => ({ ...toReading(FRAME), second }));
+  const session = { type: 'spot', startedAt: (await app.now()) - 2 * 86_400_000, utcOffset: 0, samples };
+  await app.demo('addSessions', Array(16).fill(session));
   await app.tab('Trends');
   for (const rows of [1_048_575, 1_048_576]) {
-    disk.open('demo.db').exec(`UPDATE sessions SET sample_count = ${rows}`).close();
+    disk.open('demo.db').exec(`UPDATE sessions SET sample_count = (${rows} + key % 16) / 16`).close();
     await app.press('Share this range');
     expect(screen.getByLabelText('The report').props.source.html).toMatch('Oximeter report');
     await app.choose('CSV');

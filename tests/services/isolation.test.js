@@ -21,7 +21,7 @@ const readingsOf = (profileId) => ({ profileId, kind: 'reading', measures: [MEAS
 const READS = {
   'backups.hasSessionBetween': (query, id) =>
     Promise.all([0, 8].map((day) => query(id, START + day * DAY_MS, LATER.startedAt))),
-  'exports.sessions': byFilter((query, id, filter) => query(id, filter)),
+  'history.all': byFilter((query, id, filter) => query(id, filter)),
   'history.count': byFilter((query, id, filter) => query(id, filter)),
   'history.months': byFilter((query, id, filter) => query(id, filter)),
   'history.page': byFilter((query, id, filter) => query(id, 50, undefined, filter)),
