@@ -31,6 +31,13 @@ const middleOf = async (page, id) => {
   return y + height / 2;
 };
 
+const allDrawnAgain = (page) =>
+  page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=moving-lines]')].every(
+      ({ style }) => style.transform === 'translateX(0px) scaleX(1)',
+    ),
+  );
+
 test.describe('by touch', () => {
   test.use({ hasTouch: true, isMobile: true, viewport: { width: 390, height: 844 } });
   // The pulse tells the minute, so a value says where the cursor is. The plot runs from 78 to 350 pixels.
@@ -56,14 +63,15 @@ test.describe('by touch', () => {
     const axisOf = (key) => page.getByTestId(`chart-${key}`).getByText(/PM|AM/).allTextContents();
     await touch(page, [194, y + 90, 84, y], [234, below - 68, 344, below]);
     await app.shows('chart-span', /^\d\d min/);
-    await app.wait(400);
+    await allDrawnAgain(page);
     expect(await axisOf('pvi')).toEqual(await axisOf('spo2'));
     const span = await page.getByTestId('chart-span').textContent();
 
     async function pulseInTheMiddle() {
-      await app.wait(400);
+      await allDrawnAgain(page);
+      const before = await pulse(page);
       await touch(page, [214, below]);
-      await app.wait(400);
+      await expect.poll(() => pulse(page)).not.toBe(before);
       return pulse(page);
     }
     const zoomedOn = await pulseInTheMiddle();
