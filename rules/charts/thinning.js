@@ -25,12 +25,19 @@ export function columnsOf(track, parameter, grade, { from, to }, width) {
   return columns;
 }
 
-/** The unbroken runs of `columns`. A column that is missing one of its seconds ends its run. */
-export function runsOf(columns) {
+// Real sensors skip a second now and then, so a wide column may lack a tenth of its seconds, up to this many. A gap of
+// 20 seconds then shows at any zoom, even if two columns share it, and every gap shows in the plain line.
+const MAX_SKIPPED = 9;
+
+const isWhole = ({ from, to }, count, maxSkipped = MAX_SKIPPED) =>
+  to - from - count <= Math.min(maxSkipped, Math.ceil((to - from - 1) / 10));
+
+/** The unbroken runs of `columns`. A column that is not whole ends its run. */
+export function runsOf(columns, maxSkipped) {
   const runs = [];
   let previous = null;
   for (const column of columns) {
-    if (previous?.to === column.from && previous.count === previous.to - previous.from) runs.at(-1).push(column);
+    if (previous?.to === column.from && isWhole(previous, previous.count, maxSkipped)) runs.at(-1).push(column);
     else runs.push([column]);
     previous = column;
   }
@@ -41,7 +48,7 @@ export function runsOf(columns) {
 export function gapsOf(columns, range) {
   const counts = new Map();
   for (const { from, count } of columns) counts.set(from, (counts.get(from) ?? 0) + count);
-  const full = columns.filter(({ from, to }) => counts.get(from) === to - from).sort((a, b) => a.from - b.from);
+  const full = columns.filter((column) => isWhole(column, counts.get(column.from))).sort((a, b) => a.from - b.from);
   return [...full, { from: range.to }]
     .map(({ from }, at) => ({ from: full[at - 1]?.to ?? range.from, to: from }))
     .filter(({ from, to }) => from < to);

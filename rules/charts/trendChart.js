@@ -44,7 +44,8 @@ function averageLine(weekly, measure, width) {
 export function trendChart({ days, weekly, firstDay, dayCount }, measure) {
   const [first, last] = [firstDay, firstDay + dayCount - 1];
   const width = weekly ? columnWidthFor(dayCount * PIXELS_PER_COLUMN) : 1;
-  const daily = runsOf(dayColumns(days, measure, width));
+  // Every day without data is a gap.
+  const daily = runsOf(dayColumns(days, measure, width), 0);
   const lines = weekly ? { faint: daily, bold: averageLine(weekly, measure, width) } : { good: daily };
   const takesIn = measure.ofDay === 'sum' ? FROM_ZERO : null;
   return { first, last, lines, gaps: [], tickSets: dayTicks(first, last), dotted: !weekly, takesIn };

@@ -109,14 +109,24 @@ describe('a ten-second dip in eight hours', () => {
   });
 });
 
-test('a chart breaks at a gap, and marks it, however narrow it is', () => {
+test('a chart breaks at a gap, and marks it', () => {
   const short = chartOf(10, (second) => second !== 4 && 97);
   expect([short.lines.good.map((run) => run.length), short.gaps]).toEqual([[4, 5], [{ from: 4, to: 5 }]]);
 
-  const long = chartOf(7200, (second) => second !== 3001 && 97);
+  const long = chartOf(7200, (second) => (second < 3001 || second > 3005) && 97);
   expect([long.lines.good.length, long.gaps]).toEqual([2, [{ from: 2976, to: 3008 }]]);
   const [left, , right] = layOutChart({ chart: long, measure: PARAMETER.spo2, ...SIZE }).gaps.match(/[\d.]+/g);
   expect(right - left).toBeGreaterThan(1.3);
+});
+
+test('a night that skips one second in fifty is one line, and a gap of 20 seconds still shows wherever it lies', () => {
+  const skipping = chartOf(28_800, (second) => second % 50 !== 25 && 97);
+  expect([skipping.lines.good.length, skipping.gaps]).toEqual([1, []]);
+  // Two columns meet at 12,800.
+  for (const from of [12_770, 12_790, 12_791]) {
+    const { lines, gaps } = chartOf(28_800, (second) => (second < from || second >= from + 20) && 97);
+    expect([lines.good.length > 1, gaps.length]).toEqual([true, 1]);
+  }
 });
 
 describe('the value axis', () => {
