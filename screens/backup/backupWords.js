@@ -1,6 +1,6 @@
 import { PARAMETER } from '../../rules/parameters';
 import { isolate } from '../../rules/text/textDirection';
-import { formatDate, formatDateAndTime } from '../../rules/text/time';
+import { formatDateAndTime, formatDateRange } from '../../rules/text/time';
 import { listed, plural } from '../../rules/text/wording';
 
 const PART_NAMES = {
@@ -24,8 +24,8 @@ export function nameSession({ name, startedAt, utcOffset, isPartial, hasFigures 
 
 export function describeSessions({ count, first, last }) {
   if (count === 0) return 'No sessions';
-  const dates = new Set([first, last].map(({ startedAt, utcOffset }) => formatDate(startedAt, utcOffset)));
-  return `${plural(count, 'session')}, ${[...dates].join(' to ')}`;
+  const dates = formatDateRange([first.startedAt, first.utcOffset], [last.startedAt, last.utcOffset]);
+  return `${plural(count, 'session')}, ${dates}`;
 }
 
 export const describePerson = (birthYear, sessions) =>
@@ -72,4 +72,4 @@ export const describeKept = ({ profiles, keptCount, keptNotes }) =>
     keptNotes.length > 0 && `The backup’s ${keptNotes.length === 1 ? 'note says' : 'notes say'}:`,
   ].filter(Boolean);
 
-export const listNames = (profiles) => profiles.map(({ name }) => isolate(name)).join(', ');
+export const listNames = (profiles) => listed(profiles.map(({ name }) => isolate(name)));

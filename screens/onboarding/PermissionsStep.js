@@ -51,11 +51,11 @@ export default function PermissionsStep({ isRestored, onDone }) {
         )}
       </Card>
       <Card title={health.storeName}>
-        <Text tone="label">Adds each session’s average blood oxygen, pulse and breathing rate. Nothing is read.</Text>
+        <Text tone="label">Adds each session’s average blood oxygen, pulse and respiration rate. Nothing is read.</Text>
         {mayAsk && <Button title={`Allow ${health.storeName}`} icon="heart" onPress={askHealth} />}
         {healthSync && <Answer granted text="Allowed" />}
         {healthSync && isRestored && (
-          <Hint>Sync stays off for a restored profile until you turn it on in Profiles.</Hint>
+          <Hint>Sync stays off for a restored profile until you turn it on in Settings.</Hint>
         )}
         {askedHealth && <HealthAccessHint />}
       </Card>

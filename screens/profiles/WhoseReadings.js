@@ -21,7 +21,7 @@ export default function WhoseReadings({ text = 'New readings go to the profile t
   }
 
   return (
-    <Card title="Whose readings are these?">
+    <Card title="Whose readings come next?">
       <Text tone="label">{text}</Text>
       <Ruled>
         {profileOptions(profiles).map(({ key, label }) => (

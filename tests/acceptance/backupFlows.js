@@ -31,10 +31,10 @@ export async function restoreInOnboarding(app) {
   await app.sees('Add 2 profiles and 3 sessions?');
   await app.press('Restore');
   await app.sees('Added 2 profiles and 3 sessions');
-  await app.sees(/Sync is off for Sam, Jo\./);
+  await app.sees(/Sync is off for Sam and Jo\./);
   await app.press('Continue');
   await app.press('Skip for now');
-  await app.sees('Whose readings are these?');
+  await app.sees('Whose readings come next?');
   await app.press(/^(Switch to )?Sam/);
   await app.sees('Device Pairing');
   await app.relaunch();

@@ -121,7 +121,7 @@ test('one failed read of the active profile asks, and is not remembered', async 
   await app.press('Switch to Alex');
   AsyncStorage.getItem.mockRejectedValueOnce(new Error('Failed to read the manifest.'));
   await app.relaunch();
-  await app.sees('Whose readings are these?');
+  await app.sees('Whose readings come next?');
   await app.offers('Alex, No readings yet');
   await app.doesNotSee(/Record/);
   await app.relaunch();

@@ -8,6 +8,6 @@ export default {
     await app.tab('Settings');
     await app.press('Privacy policy');
     await app.sees(/never connects to the internet/);
-    await app.sees(/writes each session’s average blood oxygen, pulse and breathing rate/);
+    await app.sees(/writes each session’s average blood oxygen, pulse and respiration rate/);
   },
 };

@@ -34,7 +34,7 @@ export default async function tour(app, inspect) {
 
   await app.page.evaluate(() => globalThis.localStorage.removeItem('activeProfileId'));
   await app.relaunch();
-  await app.sees('Whose readings are these?');
+  await app.sees('Whose readings come next?');
   await inspect('Whose readings');
   await app.press(/WWW/);
   await app.shows('recording-for', /WWW/);
