@@ -8,7 +8,7 @@ export default function ImportOutcome({ outcome: { added, planned, problems }, l
   const title = `Added ${plural(added, 'session')} to ${isolate(name)}`;
   const sessions = added > 0 ? last : [];
   const shortfalls = [
-    problems.length > 0 && `Nothing was added from the ${plural(problems.length, 'file')} below.`,
+    problems.length > 0 && `Nothing was added from the ${problems.length > 1 ? 'files' : 'file'} below.`,
     added < planned && `Import the same files again to add the other ${plural(planned - added, 'session')}.`,
   ];
   const notice = shortfalls.filter(Boolean).join('\n');

@@ -17,7 +17,7 @@ function CsvNote({ attachment, sessions, bytes, csv: { decimalComma } }) {
     <>
       <Toggle
         label="Decimal commas"
-        hint={decimalComma ? 'On: 95,1, with semicolons between cells.' : 'Off: 95.1, with commas between cells.'}
+        hint={`Numbers look like ${decimalComma ? '95,1 and semicolons' : '95.1 and commas'} separate the cells.`}
         value={decimalComma}
         onChange={(on) => attempt('Could not change this', () => save('csvDecimalComma', on))}
       />

@@ -59,7 +59,7 @@ export default {
     await app.choose('CSV');
     await app.shows('share-file', /3 rows, one for each session/);
     await app.toggle('Decimal commas');
-    await app.sees('On: 95,1, with semicolons between cells.');
+    await app.sees('Numbers look like 95,1 and semicolons separate the cells.');
     await app.relaunch();
     await openRange(app);
     await app.choose('CSV');
