@@ -48,9 +48,9 @@ export function stackedCharts(subject, measures, height, view) {
   }));
 }
 
-export const chartOfTrend = ({ trends, limits, units }, measure) => ({
+export const chartOfTrend = ({ kind, trends, limits, units }, measure) => ({
   heading: headingOf(measure, limits, units),
-  daily: describeDaily(measure),
+  daily: describeDaily(measure, kind),
   chart: trendChart(trends[measure.key], measure),
   measure,
   limit: limitOf(measure, limits),

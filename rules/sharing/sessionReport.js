@@ -138,7 +138,7 @@ export function sessionReport(subject, { withTags, withNote }) {
   const drawn = PARAMETERS.filter((one) => summary[one.key] || hasLine(track, one)).map(({ key }) => MEASURE[key]);
   const isNight = session.kind === 'night' && Boolean(summary.spo2);
   return {
-    title: kindLabel(session),
+    title: night?.parts.length > 1 ? 'Part of a night' : kindLabel(session),
     when: [dates, `${times}, ${duration}`],
     facts: [
       ['Tags', withTags && tags.map(isolate).join(', ')],

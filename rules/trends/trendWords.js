@@ -54,10 +54,11 @@ export const describeOtherTags = ({ compared, tooFew }) =>
     ['Too few occasions to compare', tooFew],
   ].flatMap(([words, tags]) => (tags.length > 0 ? `${words}: ${listed(tags.map(isolate))}.` : []));
 
-const OF_DAY = { avg: 'Each day’s average', min: 'Each day’s lowest', sum: 'Each day’s total' };
+const OF_DAY = { avg: 'average', min: 'lowest', sum: 'total' };
 
 /** What a point of a trend's chart stands for. */
-export const describeDaily = ({ ofDay, axis }) => OF_DAY[ofDay] + (axis ? `, in ${axis.name}` : '');
+export const describeDaily = ({ ofDay, axis }, kind) =>
+  `Each ${kind === 'night' ? 'night' : 'day'}’s ${OF_DAY[ofDay]}${axis ? `, in ${axis.name}` : ''}`;
 
 /** As "61.0 in the 7 days before", to stand beside the range's own average. Null if those days have no data. */
 export function describeBefore({ before }, measure) {
@@ -99,7 +100,7 @@ export function describeWholeNight(night, limits) {
     lowest !== null && `lowest SpO2 ${lowest}%`,
     timeBelow !== null && `${formatDuration(timeBelow)} below ${limits.spo2.low}%`,
   ];
-  return `The whole night, in ${night.parts.length} parts: ${figures.filter(Boolean).join(', ')}.`;
+  return `This is one of ${night.parts.length} parts. The whole night: ${figures.filter(Boolean).join(', ')}.`;
 }
 
 /** As "Dec 8, 2026 – Jan 6, 2027". */

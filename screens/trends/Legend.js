@@ -29,7 +29,7 @@ export default function Legend({ view: { kind, measure, limits, trend, usual } }
   const { days, weekly, dayCount, figures } = trend;
   const drawnLimits = passableLimits(measure, limitOf(measure, limits)).map(({ value }) => formatValue(measure, value));
   const band = usual?.band && [usual.band.low, usual.band.high].map(measure.format);
-  const daily = describeDaily(measure);
+  const daily = describeDaily(measure, kind);
   const [least, most] = [measure.format(figures.min), formatMeasure(measure, figures.max, units)];
   const notes = [
     `There is data on ${days.length} of ${plural(dayCount, 'day')}${figures.min === figures.max ? '' : `, from ${least} to ${most}`}.`,

@@ -10,7 +10,7 @@ import { pluralOfKind } from '../../rules/sessions/sessionKinds';
 import { isolate } from '../../rules/text/textDirection';
 import { RANGES, rangeEndingOn } from '../../rules/trends/dateRanges';
 import { limitOf } from '../../rules/trends/measures';
-import { nightFigures } from '../../rules/trends/trendWords';
+import { describeDaily, nightFigures } from '../../rules/trends/trendWords';
 import { SPACE } from '../../theme/spacing';
 import { useUnits } from '../hooks/selections';
 import NightFigures from './NightFigures';
@@ -51,7 +51,7 @@ function Plot({ view, onOpenDay }) {
   return (
     <>
       <TrendHeadline view={view} day={day} onOpenDay={onOpenDay} onCloseDay={() => setDay(null)} />
-      {measure.axis && <Caption aria-hidden>{measure.axis.name}</Caption>}
+      {measure.axis && <Caption aria-hidden>{describeDaily(measure, kind)}</Caption>}
       <TrendChart trend={trend} measure={measure} limit={limit} band={usual?.band} selected={day} onSelect={setDay} />
       {kind === 'night' && <Divider />}
       {kind === 'night' && <NightFigures figures={nightFigures(view, units, day).filter(isNews)} limits={limits} />}

@@ -275,7 +275,10 @@ describe('a range hides no low value', () => {
       expect(report).toMatch('Jan 5, 2027, 11:10 PM (2 parts) Jan 6, 2027, 2:30 AM 1 h 100% 95.7% 81% 1 min 30 s 2 ');
       expect(report).toMatch(/The night .*11:10 PM – 11:40 PM.*2:00 AM – 2:30 AM/);
     }
-    expect(await textFor(first)).toMatch('The whole night, in 2 parts: 1 h, lowest SpO2 81%, 1 min 30 s below 90%.');
+    expect(await textFor(first)).toMatch(/^Part of a night, /);
+    expect(await textFor(first)).toMatch(
+      'This is one of 2 parts. The whole night: 1 h, lowest SpO2 81%, 1 min 30 s below 90%.',
+    );
   });
 });
 

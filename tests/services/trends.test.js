@@ -137,7 +137,7 @@ test('the parts of a night are one night in its count, its tags and what is usua
   expect(second.usual).toMatchObject({ timeBelow: { value: 210, median: 20 }, spo2: { remark: 'below' } });
   expect(first).toEqual(second);
   expect(describeWholeNight(first.night, range.limits)).toBe(
-    'The whole night, in 2 parts: 10 min, lowest SpO2 80%, 3 min 30 s below 90%.',
+    'This is one of 2 parts. The whole night: 10 min, lowest SpO2 80%, 3 min 30 s below 90%.',
   );
 });
 
