@@ -28,5 +28,5 @@ export default function TestHeadline({ session }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
   drop: { maxWidth: '100%' },
-  beside: { alignItems: 'flex-end', gap: 4, paddingBottom: 6 },
+  beside: { alignItems: 'flex-start', gap: 4, paddingBottom: 6 },
 });

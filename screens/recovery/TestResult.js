@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import Button, { ButtonRow } from '../../components/Button';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { Chips } from '../../components/Chip';
 import Message, { Pending } from '../../components/Message';
+import Row from '../../components/Row';
 import { useActions } from '../../state/storesContext';
 import { SPACE } from '../../theme/spacing';
 import RecoveryCurve from '../charts/RecoveryCurve';
@@ -33,10 +34,10 @@ function Saved({ sessionId, onAgain }) {
   // The session can be deleted from its own screen, so this result is not there to come back to.
   const view = () => navigation.replace('SessionDetail', { id: sessionId });
   const buttons = (
-    <ButtonRow minWidth={60}>
-      <Button kind="quiet" title="New test" onPress={onAgain} />
-      <Button title="View" onPress={view} />
-    </ButtonRow>
+    <Row>
+      <Button kind="quiet" title="New test" style={{ flexGrow: 1 }} onPress={onAgain} />
+      <Button title="View" style={{ flexGrow: 1 }} onPress={view} />
+    </Row>
   );
   return (
     <RecoveryFrame title="Saved to History" dated={session} alarmsOnly buttons={buttons}>

@@ -45,7 +45,7 @@ function Day({ view: { trend, measure }, day, onOpen }) {
   const date = dateOfDay(day);
   const point = trend.days.find((one) => one.day === day);
   if (!point) return <Figure testID="trend-day" label={dateInWords(date)} value="No data" />;
-  const link = <Text variant="label" bold tone="accent">{`${dateInWords(date)} ›`}</Text>;
+  const link = <Text variant="label" bold tone="accent">{`${dateInWords(date)}\u00a0›`}</Text>;
   return (
     <Touchable testID="trend-day" accessibilityHint="Lists its sessions" onPress={() => onOpen(date)}>
       <Figure label={link} value={formatMeasure(measure, point.value, units)} accessible={false} />

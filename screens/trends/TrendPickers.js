@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chip';
 import Picker from '../../components/Picker';
 import { KINDS } from '../../rules/sessions/sessionKinds';
@@ -31,19 +30,13 @@ export default function TrendPickers({ profileId, view, onChoose }) {
           onChoose={(measureKey) => onChoose({ measureKey })}
         />
       )}
-      <View style={styles.aside}>
-        <TagFilter
-          icon="pricetag-outline"
-          endIcon={null}
-          tags={tags}
-          chosen={tag}
-          onChoose={(name) => onChoose({ tag: name })}
-        />
-      </View>
+      <TagFilter
+        icon="pricetag-outline"
+        endIcon={null}
+        tags={tags}
+        chosen={tag}
+        onChoose={(name) => onChoose({ tag: name })}
+      />
     </Chips>
   );
 }
-
-const styles = StyleSheet.create({
-  aside: { marginStart: 'auto', maxWidth: '100%' },
-});
