@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { keepUnits } from '../rules/text/wording';
+import { keepTogether } from '../rules/text/wording';
 import { FONT, TYPE } from '../theme/type';
 import { useColors } from '../theme/useColors';
 import { useTextScale } from '../theme/useTextScale';
@@ -40,7 +40,7 @@ export default function Text({ variant = 'body', tone = 'value', bold, digits, c
       ]}
       {...props}
     >
-      {typeof props.children === 'string' ? keepUnits(props.children) : props.children}
+      {typeof props.children === 'string' ? keepTogether(props.children) : props.children}
     </NativeText>
   );
 }

@@ -1,7 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
-import { capitalised, keepUnits } from '../text/wording';
+import { capitalised, keepTogether } from '../text/wording';
 import { sum } from '../trends/statistics';
 import { legendOf } from './reportParts';
 import { figureInWords, openingOf } from './text';
@@ -26,7 +26,7 @@ const STYLES = {
 /** SVG text does not wrap, and XML cannot hold control characters. A word longer than a line is cut anywhere. */
 function wrap(text, size) {
   const fits = (line) => textWidth(line.trimEnd(), size) <= INNER_WIDTH;
-  const words = keepUnits(text.replace(/[\s\p{Cc}\p{Cs}\ufffe\uffff]+/gu, ' ')).split(/(?<= )/);
+  const words = keepTogether(text.replace(/[\s\p{Cc}\p{Cs}\ufffe\uffff]+/gu, ' ')).split(/(?<= )/);
   const lines = [''];
   for (const piece of words.flatMap((word) => (fits(word) ? word : [...splitGraphemes(word)]))) {
     if (fits(lines.at(-1) + piece)) lines[lines.length - 1] += piece;

@@ -1,7 +1,7 @@
 import { textWidth } from '../charts/labels';
 import { layOutChart } from '../charts/layout';
 import { chartSvg, escaped } from '../charts/svg';
-import { capitalised, keepUnits } from '../text/wording';
+import { capitalised, keepTogether } from '../text/wording';
 import { sum } from '../trends/statistics';
 import { PAPER_MARGIN } from './paper';
 import { legendOf } from './reportParts';
@@ -34,7 +34,7 @@ function roomForCharts(report, { width, height }) {
 // All text goes through `text`. `element` takes only what is already HTML.
 const element = (name, children, attributes = '') =>
   `<${name}${attributes && ` ${attributes}`}>${[children].flat(3).filter(Boolean).join('')}</${name}>`;
-const text = (name, words, attributes) => element(name, escaped(keepUnits(words)), attributes);
+const text = (name, words, attributes) => element(name, escaped(keepTogether(words)), attributes);
 
 const barHtml = (share) =>
   element('td', element('div', '', `style="width: ${(share * 100).toFixed(1)}%"`), 'class="bar"');

@@ -32,7 +32,7 @@ export default function SessionStepper({ session, onOpen }) {
           <Text bold center heading={2}>
             {dates}
           </Text>
-          <Hint center>{`${times}, ${duration.replaceAll(' ', '\u00a0')}`}</Hint>
+          <Hint center>{`${times}, ${duration}`}</Hint>
         </Fill>
         {arrow('chevron-forward', 'Next', data?.next)}
       </Row>

@@ -3,6 +3,7 @@ import { toReading } from '../../rules/samples/readings';
 import { tagProblem } from '../../rules/sessions/tags';
 import { formatDuration, formatElapsed } from '../../rules/text/time';
 import { birthYearProblem, cleanName, nameProblem, parseBirthYear, parseNumber } from '../../rules/text/typedInput';
+import { keepTogether } from '../../rules/text/wording';
 
 test.each([
   [' 3,5 ', 3.5],
@@ -60,4 +61,13 @@ describe('a recovery result', () => {
     expect(resultOf({ 5: 150, 60: 100 }).problem).toBe('There was no valid pulse in the first 5 seconds.');
     expect(resultOf({ 0: 150, 60: 300 }).problem).toBe('There was no valid pulse between seconds 58 and 62.');
   });
+});
+
+test.each([
+  'Night · 10:30_PM · 3_h_30_min',
+  'Dec_7, 2026 – Jan_6, 2027',
+  '7_Dec 2026',
+  '1_min_4_s below 90%, min_86, 61_bpm in 2 hours',
+])('a line of %s does not break at an underscore', (text) => {
+  expect(keepTogether(text.replaceAll('_', ' '))).toBe(text.replaceAll('_', '\u00a0'));
 });
