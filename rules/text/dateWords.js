@@ -1,4 +1,4 @@
-import { formatter, localDate } from './time';
+import { formatDayAndMonth, formatter, localDate } from './time';
 
 const formatWeekday = formatter({ weekday: 'short', month: 'short', day: 'numeric' });
 const formatFullDay = formatter({ weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' });
@@ -10,8 +10,8 @@ export const dateInWords = (date) => formatFullDay(Date.parse(date));
 
 export const monthInWords = (date) => formatMonth(Date.parse(date));
 
-/** The weekday and date on which a session began, and the one that it belongs to if that is another. */
-export function sessionDates(session) {
-  const dates = new Set([localDate(session.startedAt, session.utcOffset), session.localDate]);
-  return [...dates].map((date) => formatWeekday(Date.parse(date))).join(' – ');
+/** The weekday and date on which a session began, and the date that it belongs to if that is another. */
+export function sessionDates({ startedAt, utcOffset, localDate: date }) {
+  const start = formatWeekday(startedAt, utcOffset);
+  return date === localDate(startedAt, utcOffset) ? start : `${start} – ${formatDayAndMonth(Date.parse(date))}`;
 }

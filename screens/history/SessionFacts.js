@@ -3,13 +3,14 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text, { Caption } from '../../components/Text';
 import { nightMeasures } from '../../rules/limits/timeBelow';
-import { PARAMETER, formatAverage, formatValue, withUnit } from '../../rules/parameters';
+import { PARAMETER, formatAverage, withUnit } from '../../rules/parameters';
 import { excerptOf } from '../../rules/sessions/search';
 import { KINDS } from '../../rules/sessions/sessionKinds';
 import { sortTags } from '../../rules/sessions/tags';
 import { sessionDates } from '../../rules/text/dateWords';
 import { isolate } from '../../rules/text/textDirection';
 import { formatDuration, formatTime } from '../../rules/text/time';
+import { LARGE_TEXT } from '../../theme/type';
 import { useTextScale } from '../../theme/useTextScale';
 
 const { spo2, pr } = PARAMETER;
@@ -34,8 +35,8 @@ function ownMeasures(session, limits, units) {
   }
   if (session.kind !== 'night' || !session.summary.spo2) return null;
   const { lowest, timeBelow } = nightMeasures(session, limits);
-  const below = timeBelow === null ? '' : ` · ${formatDuration(timeBelow)} below ${formatValue(spo2, limits.spo2.low)}`;
-  return `Lowest ${withUnit(formatValue(spo2, lowest), spo2, units)}${below}`;
+  const below = timeBelow === null ? '' : ` · ${formatDuration(timeBelow)} below ${limits.spo2.low}%`;
+  return `Lowest ${lowest}%${below}`;
 }
 
 /** What a row of History says. `terms` are those of the search that found it. */
@@ -44,19 +45,23 @@ export default function SessionFacts({ session, units, limits, terms }) {
   const measures = ownMeasures(session, limits, units);
   // A test's last few seconds would only push its line onto a second one.
   const duration = formatDuration(session.recovery ? Math.min(seconds, 60) : seconds);
+  const isBeside = useTextScale() < LARGE_TEXT;
   const found = note && excerptOf(note, terms);
   return (
     <>
-      <Row spread>
-        <View style={[styles.when, { flexBasis: 110 * useTextScale() }]}>
-          <Text variant="label" bold>
-            {sessionDates(session)}
-          </Text>
+      <Row spread style={styles.close}>
+        <View style={[styles.when, { flexBasis: isBeside ? 0 : '100%' }]}>
+          <Row style={styles.close}>
+            <Icon name={KINDS[kind].icon} size={18} />
+            <Text variant="label" bold>
+              {sessionDates(session)}
+            </Text>
+          </Row>
           <Caption style={styles.time}>
             {`${KINDS[kind].label} · ${formatTime(startedAt, utcOffset)} · ${duration}`}
           </Caption>
         </View>
-        <View style={styles.averages}>
+        <View style={[styles.averages, isBeside && styles.beside]}>
           <Average parameter={spo2} figures={summary.spo2} units={units} />
           <Average parameter={pr} figures={summary.pr} units={units} />
         </View>
@@ -94,9 +99,11 @@ export default function SessionFacts({ session, units, limits, terms }) {
 }
 
 const styles = StyleSheet.create({
+  close: { columnGap: 4 },
   when: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
   time: { paddingTop: 2 },
-  averages: { flexShrink: 1, alignSelf: 'flex-start', alignItems: 'flex-end' },
+  averages: { flexShrink: 1, alignSelf: 'flex-start' },
+  beside: { alignItems: 'flex-end' },
   wraps: { flexWrap: 'wrap' },
   found: { width: '100%' },
   note: { flexGrow: 1, flexBasis: 100 },

@@ -82,7 +82,8 @@ test.each(CHANGES)(
 
       const when = describeWhen(session);
       expect(plain(`${when.times}, ${when.duration}`)).toBe(times);
-      expect(plain(sessionDates(session))).toBe([...new Set([start, end].map(clock.day))].join(' – '));
+      const days = [...new Set([start, end].map(clock.day))].join(' – ');
+      expect(plain(sessionDates(session))).toBe(days.replace(/– \w+,/, '–'));
 
       const stretches = stretchesOf(track, DEFAULT_THRESHOLDS).spo2;
       expect(stretches.map((one) => plain(describeStretch(session, PARAMETER.spo2, one, 'named').when))).toEqual(

@@ -14,7 +14,7 @@ export default {
     await app.sees('Drop 34 bpm');
     await app.sees(/Dec 31.*Jan 1/);
     await app.sees(/^Night · .* · 2 h$/);
-    await app.sees('Lowest 84% · 2 min below 90');
+    await app.sees('Lowest 84% · 2 min below 90%');
     await app.tab('Settings');
     await app.press(/^Thresholds/);
     await app.type('SpO2 low limit', '93');
