@@ -65,6 +65,8 @@ export function layOutChart({ chart, measure, limit, usual, width, height, fontS
     .map(lineOf);
   const counted = lines.find(({ tone }) => tone === 'good' && !chart.dotted)?.runs ?? [];
   const [low, high] = usual && scale ? [Math.max(usual.low, scale.from), Math.min(usual.high, scale.to)] : [];
+  // A usual range that is cut reaches into the axis's break, or it would seem to end at the cut.
+  const usualY = (end, cut) => (end !== cut && breaks.find((y) => Math.abs(y - toY(cut)) < fontSize)) || toY(cut);
 
   return {
     fontSize,
@@ -82,7 +84,7 @@ export function layOutChart({ chart, measure, limit, usual, width, height, fontS
     timeGrid: xLabels.map(({ at }) => `M${at} ${top}V${bottom + GAP_HEIGHT}`).join(''),
     gaps: boxes(chart.gaps, bottom, bottom + GAP_HEIGHT),
     spans: boxes(spans, top, bottom),
-    usual: low <= high ? boxPath(left, right, toY(high) - 1, toY(low) + 1) : '',
+    usual: low <= high ? boxPath(left, right, usualY(usual.high, high) - 1, usualY(usual.low, low) + 1) : '',
     limitLines: across(limits),
     lines,
     outside: outsidePaths(counted, limits),

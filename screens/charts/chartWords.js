@@ -53,6 +53,7 @@ export function captionOf({ session, track, limits }, parameter, allStretches = 
   const isInHeadline = ({ side }) => session.kind === 'night' && parameter.key === 'spo2' && side === 'low';
   const stretches = allStretches.filter((stretch) => !isInHeadline(stretch));
   const outside = stretches.length > 0 && `${describeTimeOutside(parameter, stretches, limits[parameter.key])}.`;
-  const legend = parameter.key === 'spo2' && session.isLong && 'Band: lowest to highest, around the average.';
+  const gaps = session.validCount < session.seconds ? ' Grey bar: no reading.' : '';
+  const legend = parameter.key === 'spo2' && session.isLong && `Band: lowest to highest.${gaps}`;
   return [legend, outside, confidenceInWords(session, track, parameter)].filter(Boolean).join(' ');
 }

@@ -169,6 +169,13 @@ describe('the value axis', () => {
     expect(layOut({ low: 90, high: 110 }).usual).toBe('');
   });
 
+  test('draws a usual range that it has cut into its break, and one that ends within it in its place', () => {
+    const chart = chartOf(3, (second) => 60 + second, 'pr');
+    const ranges = { usual: { low: 46, high: 68 }, limit: { low: 40, high: 120 } };
+    const { usual, plot, toY, fontSize } = layOutChart({ chart, measure: PARAMETER.pr, ...ranges, ...SIZE });
+    expect(levelEdgesOf(usual).map(({ y }) => y)).toEqual([toY(68) - 1, plot.bottom - fontSize * 0.75 + 1]);
+  });
+
   test('has two ticks where only one round value lies in its span', () => {
     const { yLabels } = layoutOf('rrp', [11, 19]);
     expect(yLabels.filter(({ side }) => !side).length).toBeGreaterThan(1);
