@@ -20,7 +20,7 @@ export default {
     await app.type('SpO2 low limit', '93');
     await app.press('Back');
     await app.tab('History');
-    await app.sees('Lowest 84% · 2 min 30 s below 93');
+    await app.sees('Lowest 84% · 2 min 30 s below 93%');
 
     const changeAt = (second) => ({ pr: second < 30 ? 100 : 103 });
     await addToHistory(app, [{ daysAgo: 1, type: 'recovery', seconds: 63, changeAt }]);

@@ -44,7 +44,8 @@ export default async function tour(app, inspect) {
     [150, 130],
     [165, 120],
   ]);
-  await openOfKind(app, 'Recovery test');
+  await openOfKind(app, 'Recovery test', '.*Drop 45');
+  await app.press('Previous recovery test');
   await app.press('Next recovery test');
   await app.has('line-earlier', 1);
   await inspect('Recovery session');
