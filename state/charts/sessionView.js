@@ -25,6 +25,7 @@ export const createSessionView = (session, track) =>
       set({
         view,
         jumps,
+        jumpedTo: null,
         drawn: covers(drawnPartOf(session, drawn), view) ? drawn : view,
         cursor: holds(view, cursor?.second) ? cursor : null,
         picked: holds(view, picked?.stretches[picked.place].extremeAt) ? picked : null,
