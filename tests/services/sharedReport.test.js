@@ -274,6 +274,7 @@ describe('a range hides no low value', () => {
       expect(report).toMatch('1 night Lowest SpO2 81% on Jan 5 – Jan 6, 2027');
       expect(report).toMatch('Jan 5, 2027, 11:10 PM (2 parts) Jan 6, 2027, 2:30 AM 1 h 100% 95.7% 81% 1 min 30 s 2 ');
       expect(report).toMatch(/The night .*11:10 PM – 11:40 PM.*2:00 AM – 2:30 AM/);
+      expect(draftFor(await subjectFor(phone, filter), { format: 'csv' }).sessions).toHaveLength(2);
     }
     expect(await textFor(first)).toMatch(/^Part of a night, /);
     expect(await textFor(first)).toMatch(
