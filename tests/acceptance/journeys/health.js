@@ -20,7 +20,7 @@ export default {
     await app.tab('Settings');
     await app.offers('Sync status, 1 partly sent');
     await app.tab('History');
-    await app.press(/^Reading · /);
+    await app.press(/Reading · /);
     await app.sees('Partly synced to Demo Health');
     await app.sees('Sent: Pulse. Left out: SpO2 and RRp.');
     await app.doesNotSee('Send the rest');
