@@ -13,7 +13,7 @@ function keepToasts() {
   globalThis.toastLines = new Set();
   new MutationObserver(() => {
     for (const line of document.querySelectorAll('[data-testid=toast] > *'))
-      globalThis.toastLines.add(line.textContent);
+      globalThis.toastLines.add(line.textContent.replaceAll('\u00a0', ' '));
   }).observe(document, { childList: true, characterData: true, subtree: true });
 }
 
