@@ -12,7 +12,7 @@ const PVI_SAMPLES = 15;
 const KEPT_TAIL_MS = 60_000;
 
 const breakAfter = ({ isTimed }, ms) => (isTimed ? 5000 : ms >= 599_000 ? 3_600_000 : 300_000);
-const wasHeld = ({ arrived, measured }) => arrived - measured > 250;
+export const wasHeld = ({ arrived, measured }) => arrived - measured > 250;
 
 /** The time of a timed reading's last sample, from that of its `first`, and those of its samples with a good PVI. */
 const timedEnd = ({ givesPvi }, first, pviTimes) =>

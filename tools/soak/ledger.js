@@ -6,13 +6,15 @@ import { life } from '../../tests/fakes/life';
 import { foregroundHost } from '../../tests/fakes/notifyKit';
 import { disk } from '../../tests/fakes/sqliteNative';
 import { numberOf } from './busySensor';
-import { checkSession, endOf } from './expectedSession';
+import { checkSession, endOf, wasHeld } from './expectedSession';
 
 const KILL_ALLOWANCE_MS = 2000;
 const DOUBLE_PRESS_MS = 500;
 // How long the phone may take to act on a change, and the app to wait for a backlog before it ends a session.
 const REACTION_MS = 1500;
 const JUDGING_MS = 120_000;
+// No end can be judged while backlogs keep coming, so the app also has this long after the last held-up reading.
+const AFTER_BACKLOG_MS = 20_000;
 
 /**
  * Watches an app from outside, keeps its own record of what each session must hold, and checks the app against it.
@@ -37,6 +39,8 @@ export function createLedger(phone, sensor, trueTime) {
 
   const isSureToRun = () => isRunning() && elapsed() < endOf(open).earliest && !open.mayHaveEnded;
 
+  const isInBacklog = () => elapsed() - open.readings.findLast(wasHeld)?.arrived < AFTER_BACKLOG_MS;
+
   function close() {
     if (!isRunning()) return;
     open.closedAt = elapsed();
@@ -58,7 +62,8 @@ export function createLedger(phone, sensor, trueTime) {
     else if (open) open.overdueSince = null;
     const mustRun = isSureToRun();
     if (isRunning() && !mustRun) open.mayHaveEnded = true;
-    if (isRunning() && !mustRun && !(isOverdue && time.awake - open.overdueSince > JUDGING_MS)) return;
+    const mustHaveEnded = isOverdue && time.awake - open.overdueSince > JUDGING_MS && !isInBacklog();
+    if (isRunning() && !mustRun && !mustHaveEnded) return;
     assert.equal(display.keptOn, mustRun, 'the screen is kept on exactly while recording');
     const { screenMustStayOn, problem } = phone.state('recorder');
     // The service also stays for readings that could not be stored yet.
