@@ -40,9 +40,9 @@ async function readView({ trends, tags }, profileId, chosen, { today, limits }) 
 
   const filter = { kind, tag, ...datesOfRange(range, today) };
   const isShown = (one) => one === measure || (kind === 'night' && NIGHT_SUMMARY.includes(one));
-  const [summed, usual] = await Promise.all([
-    trends.readTrends(profileId, filter, isShown),
+  const [usual, summed] = await Promise.all([
     trends.readUsualRange(profileId, filter, measure),
+    trends.readTrends(profileId, filter, isShown),
   ]);
   const trend = summed.trends[measure.key];
   const latestDate = trend.figures ? null : await trends.readLatestDate(profileId, filter, measure);
