@@ -15,16 +15,27 @@ const FURTHEST_MS = 1750;
 export function createPace() {
   const spacings = [];
   let total = 0;
+  // Jitter cancels out along an unbroken series of readings, so each break between them adds its own doubt.
+  let breaks = 0;
+  let followsBreak = false;
+
+  function count(spacing, sign) {
+    total += sign * spacing.ms;
+    if (spacing.followsBreak) breaks += sign;
+    return spacing;
+  }
 
   return {
-    learn(spacing) {
-      if (spacing < FASTEST_MS || spacing > FURTHEST_MS) return;
-      total += spacing;
-      if (spacings.push(spacing) > REMEMBERED) total -= spacings.shift();
+    learn(ms) {
+      const isBreak = ms < FASTEST_MS || ms > FURTHEST_MS;
+      if (!isBreak) spacings.push(count({ ms, followsBreak }, 1));
+      if (spacings.length > REMEMBERED) count(spacings.shift(), -1);
+      followsBreak = isBreak;
     },
 
     period() {
-      const isFast = total + 1.5 * JITTER_MS < spacings.length * SECOND_MS;
+      const series = spacings[0]?.followsBreak ? breaks : breaks + 1;
+      const isFast = total + (series + 0.5) * JITTER_MS < spacings.length * SECOND_MS;
       return isFast ? Math.max(FASTEST_MS, (total - JITTER_MS) / spacings.length) : SECOND_MS;
     },
   };

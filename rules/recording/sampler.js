@@ -97,7 +97,7 @@ export function createSampler({ onSettled, breakMs }) {
   function settle(places) {
     pending.splice(0, places.length);
     for (const place of places) {
-      if (!settled.isLinkStart) pace.learn(place.time - settled.time);
+      pace.learn(settled.isLinkStart ? Infinity : place.time - settled.time);
       settled = place;
       if (place.reading) onSettled(place.reading, place.second);
     }

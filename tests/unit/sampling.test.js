@@ -194,3 +194,11 @@ test('three late readings that pass for being on time, and then a backlog, cost 
   const arrivals = [...onTime(10, 0), 10_120, ...held, ...onTime(4, 30), 34_120, ...onTime(5, 35)];
   expect(secondsOf(arrivals)).toHaveLength(arrivals.length);
 });
+
+test('jitter around a missed reading does not make a sensor seem fast, so a later backlog loses none', () => {
+  const before = [1664, 2232, 4628, 5206, 6654, 7297, 8568, 9422, 10_526, 11_602, 12_533, 13_247, 14_334, 15_378];
+  const after = [22_698, 23_609, 24_547, 25_427, 26_331, 27_279, 29_166, 29_866, 30_566, 31_667, 32_529, 33_237];
+  const steady = Array.from({ length: 10 }, (_, n) => 34_449 + n * 1000);
+  const arrivals = [...before, 16_441, 17_396, ...Array(4).fill(21_805), ...after, ...steady];
+  expect(secondsOf(arrivals)).toHaveLength(arrivals.length);
+});
