@@ -39,6 +39,8 @@ export default {
     await app.press(/20 s, down to 81%/);
     await app.shows('chart-span', /^2 min$/);
     await app.shows('readout-spo2', /11:30:10.PM81%/);
+    // The other charts follow once all is still.
+    await app.wait(200);
     await app.shows('readout-pr', /11:30:10.PM77 bpm/);
     await app.shows('readout-rrp', /15 br\/min$/);
     await app.shows('readout-pvi', /20%.*low confidence/);
