@@ -40,6 +40,7 @@ const screens = (os) => ({
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/tests/support/sequencer.js',
   projects: [
     { displayName: 'node', testMatch: ['<rootDir>/tests/{unit,tools}/**/*.test.js'] },
     ...['ios', 'android'].flatMap((os) => [services(os), screens(os)]),
