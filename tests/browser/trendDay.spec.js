@@ -15,6 +15,7 @@ test('a touch gives the day under it, with data or without, and moves nothing', 
   await app.pause();
   await chart.tap({ position: { x: before.width * 0.58, y: 80 } });
   await app.shows('trend-day', /^Sun, Jan 3, 2027No data$/);
+  await app.pause();
   await chart.tap({ position: { x: 45, y: 80 } });
   await app.shows('trend-day', /^Thu, Dec 31, 2026.*96\.0%/);
   expect(await chart.boundingBox()).toEqual(before);

@@ -70,12 +70,8 @@ export default async function tour(app, inspect) {
   await pick(app, file);
   await app.sees(/^To restore, first answer/);
   await inspect('Restore question');
-  await app.pause();
-  await app.page
-    .getByRole('radio', { name: /Sam.* on this phone/ })
-    .first()
-    .click();
-  await app.page.getByRole('radio', { name: 'Someone new' }).last().click();
+  await app.tap(app.page.getByRole('radio', { name: /Sam.* on this phone/ }).first());
+  await app.choose('Someone new');
   await app.doesNotSee(/^To restore, first answer/);
   await app.page.getByRole('button', { name: 'Cancel' }).scrollIntoViewIfNeeded();
   await inspect('Restore preview');
