@@ -25,10 +25,23 @@ const axeViolations = async () =>
     nodes.map(({ html }) => `${id} ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
   );
 
+/**
+ * Runs in the page. A view hears of its size through an observer and then a timer, and ours come after the app's. It
+ * cannot wait for frames instead, since the tests' clock makes those up.
+ */
+async function layoutsHeard() {
+  await new Promise((done) =>
+    new ResizeObserver((_, observer) => {
+      observer.disconnect();
+      setTimeout(done);
+    }).observe(document.body),
+  );
+  await globalThis.oximeterTime.settle();
+}
+
 async function resize(page, viewport) {
   await page.setViewportSize(viewport);
-  // One frame tells the app of its size, and the next shows what it has measured.
-  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+  await page.evaluate(layoutsHeard);
 }
 
 async function faultsAt(page, { viewport, alsoAt }) {
