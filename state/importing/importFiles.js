@@ -87,6 +87,8 @@ export function createImportFiles(picked, { database, clock, newId, profileId, a
         [batch, seconds] = [[], 0];
       }
       outcome.problems = await goThrough(job, outcome.problems, {
+        // Until a session is added, another try needs every file. Releasing all at the end would hold up the screen.
+        onFile: ({ file }) => outcome.added > 0 && file.release(),
         async onSession({ session, parts, source }) {
           for (const part of parts) {
             batch.push({ ...part, ...kindOf(session, part), id: newId(), source });
