@@ -46,7 +46,8 @@ export function createSampler({ onSettled, breakMs }) {
 
   const isBacklog = (run) => run.lateBy > JITTER_MS;
   /** How late a reading must have been, given that another one came `count` readings after it, at `laterArrival`. */
-  const overlapOf = (arrival, laterArrival, count) => arrival - (laterArrival - count * pace.period() * CATCHING_UP);
+  const overlapOf = (arrival, laterArrival, count, share = CATCHING_UP) =>
+    arrival - (laterArrival - count * pace.period() * share);
 
   function joinRuns(arrival) {
     const run = { count: 1, arrival, lateBy: 0 };
@@ -55,7 +56,10 @@ export function createSampler({ onSettled, breakMs }) {
       const overlap = overlapOf(before.arrival, arrival, run.count);
       const lateBy = before.lateBy + overlap;
       // Readings that were on time, apart from jitter, do not join the backlog that follows them.
-      if (overlap <= 0 || (isBacklog(run) && lateBy <= JITTER_MS)) break;
+      const seemsOnTime = overlap <= 0 || (isBacklog(run) && lateBy <= JITTER_MS);
+      // Over a long backlog, the allowance for a fast sensor would hide that the reading before it was late too.
+      const wasLate = isBacklog(run) && overlapOf(before.arrival, arrival, run.count, 1) > JITTER_MS;
+      if (seemsOnTime && !wasLate) break;
       run.count += runs.pop().count;
       run.lateBy = Math.max(run.lateBy, lateBy);
     }

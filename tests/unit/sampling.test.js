@@ -74,6 +74,22 @@ test('a once-a-second or slow sensor loses nothing to jitter and backlogs, and e
   );
 });
 
+test('a backlog that begins before the one before it has caught up costs no reading', () => {
+  forAll(
+    [int(250, 999), int(3, 12), int(500, 1500), int(10, 120), anyJitter],
+    (phase, first, behind, second, jitter) => {
+      const readings = measure({ phase, period: 1000, jitter, backlogs: [], tail: 240 });
+      let n = 5;
+      for (let at = readings[n].measured + first * 1000; at >= readings[n].measured + behind; at += 700)
+        readings[n++].at = at;
+      for (const held of readings.slice(n, n + second)) held.at = readings[n + second].at;
+      const samples = play(readings);
+      expect(samples.length).toBe(readings.length);
+      expect(worstError(samples, readings)).toBeLessThanOrEqual(1500);
+    },
+  );
+});
+
 test('a fast sensor loses only its surplus', () => {
   forAll(
     [anyStream(fc.constantFrom(995, 970, 900, 750, 500, 250), 30)],
