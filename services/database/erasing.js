@@ -62,7 +62,7 @@ export function erasing(connection) {
     /** Also discards a recording. With `fromHealthStore`, its records are taken out of the health store too. */
     removeSession: (id, { fromHealthStore } = {}) =>
       erase(async (db) => {
-        if (fromHealthStore) await removeRecords(db, id);
+        if (fromHealthStore) await removeRecords(db, id, connection.clock.now());
         await db.runAsync('DELETE FROM recordings WHERE id = ?', [id]);
         const hasNote = await db.getFirstAsync('SELECT 1 FROM sessions JOIN notes ON session = key WHERE id = ?', [id]);
         const { changes } = await db.runAsync('DELETE FROM sessions WHERE id = ?', [id]);

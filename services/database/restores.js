@@ -95,7 +95,7 @@ export const restores = (connection) => ({
       forEachBatch(source, plan.sessions, onProgress, async (batch) => {
         await connection.unannounced.transaction(async (db) => {
           const arriving = batch.filter(({ session }) => !session.isMended);
-          await noteRestored(db, await copySessions(db, source, arriving));
+          await noteRestored(db, await copySessions(db, source, arriving), connection.clock.now());
           for (const { session, track } of batch) if (session.isMended) await mendSession(db, session.id, track());
           await applyRegionFlag(db, config);
         });

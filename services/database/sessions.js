@@ -74,7 +74,7 @@ export const sessionTable = (connection) => ({
       refuseIf(!profile && 'That profile has been deleted.');
       if (session.profileId === profileId) return;
 
-      if (!profile.syncs) await removeRecords(db, id);
+      if (!profile.syncs) await removeRecords(db, id, connection.clock.now());
       const syncState = profile.syncs ? 'pending' : 'off';
       await updateSession(db, session.key, { profile_id: profileId, sync_state: syncState, in_last_import: false });
       await moveTags(db, session, profileId);

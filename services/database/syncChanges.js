@@ -3,11 +3,14 @@
 import { WAITING, queueRemoval } from './healthRemovals';
 import { PROFILE_SYNCS } from './syncQueue';
 
-/** The session is deleted along with its records, or goes to someone who does not sync. */
-export async function removeRecords(db, id) {
-  const row = await db.getFirstAsync('SELECT tried_parameters, sync_version FROM sessions WHERE id = ?', [id]);
+/**
+ * The session is deleted along with its records, or goes to someone who does not sync. A restored session does not know
+ * of its last write, so that counts as made `now`.
+ */
+export async function removeRecords(db, id, now) {
+  const row = await db.getFirstAsync('SELECT tried_parameters FROM sessions WHERE id = ?', [id]);
   if (!row) return;
-  await queueRemoval(db, id, { keys: JSON.parse(row.tried_parameters), lastWriteAt: row.sync_version, isWhole: true });
+  await queueRemoval(db, id, { keys: JSON.parse(row.tried_parameters), lastWriteAt: now, isWhole: true });
   await db.runAsync(
     `UPDATE sessions SET sync_state = 'off', sync_caveat = NULL, synced_parameters = '[]', tried_parameters = '[]'
      WHERE id = ?`,
@@ -35,7 +38,7 @@ export const markOutdated = (db, id) => outdate(db, id, `iif(${WAITING}, 'off', 
  * A restore has added the sessions from `firstKey` on, as the backup had them. This phone's store may lack them, and
  * none was imported here.
  */
-export async function noteRestored(db, firstKey) {
+export async function noteRestored(db, firstKey, now) {
   await db.runAsync(
     `UPDATE sessions SET sync_state = iif(sync_state = 'synced', 'synced', 'off'),
        sync_caveat = iif(sync_state = 'synced', coalesce(sync_caveat, 'restored'), nullif(sync_caveat, 'restored')),
@@ -44,5 +47,5 @@ export async function noteRestored(db, firstKey) {
     [firstKey],
   );
   const beingRemoved = 'SELECT id FROM health_removals JOIN sessions ON id = session_id WHERE is_whole AND key >= ?';
-  for (const { id } of await db.getAllAsync(beingRemoved, [firstKey])) await removeRecords(db, id);
+  for (const { id } of await db.getAllAsync(beingRemoved, [firstKey])) await removeRecords(db, id, now);
 }

@@ -1,9 +1,12 @@
 import { healthStore } from '../fakes/healthStore';
 import { life } from '../fakes/life';
+import { backUpTo, restoreFrom } from '../support/backups';
+import { withCarriedFiles } from '../support/household';
 import { createPhone } from '../support/phone';
 
 const ALL = ['spo2', 'pr', 'rrp'];
 const MINUTE = 60_000;
+const carried = withCarriedFiles();
 
 let phone, alex;
 const sync = () => phone.state('healthSync');
@@ -102,6 +105,25 @@ test.each([
   await meanwhile();
   const landed = jest.spyOn(healthStore, 'keep');
   await phone.advance(delay + 2 * MINUTE);
+  expect([landed.mock.calls.length, inStore(id), queued()]).toEqual([1, [], 0]);
+  landed.mockRestore();
+});
+
+test('a late write is removed too when the session came back from a backup that was made before it', async () => {
+  healthStore.grant();
+  const id = await record();
+  await backUpTo(phone, carried('backup'));
+  await phone.advance(5 * MINUTE);
+  healthStore.grant(...ALL);
+  healthStore.faultFor = () => MINUTE;
+  sync().send(id);
+  await phone.advance(1000);
+  await settled(phone.commands.deleteSession(id));
+  await phone.relaunch();
+  await restoreFrom(phone, carried('backup'));
+  await removeEverywhere(id);
+  const landed = jest.spyOn(healthStore, 'keep');
+  await phone.advance(5 * MINUTE);
   expect([landed.mock.calls.length, inStore(id), queued()]).toEqual([1, [], 0]);
   landed.mockRestore();
 });
