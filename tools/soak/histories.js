@@ -91,6 +91,8 @@ export async function runHistory(seed, counts) {
   life.onCall = null;
   disk.full = false;
   phone.sensor.connectsToFail = 0;
+  // A clock that was just set forward can use up the five minutes of trying, so Reconnect is pressed after that shows.
+  await wait(2000, 2000);
   await phone.until(phone.state('sensor').followRemembered());
   // Android refuses a sixth scan within 30 seconds, and may need one to find the sensor.
   await wait(12_000, 12_000);
