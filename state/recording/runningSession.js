@@ -9,6 +9,8 @@ import { createArrivalQueue } from './arrivalQueue';
 const LAST_READING_MS = 2000;
 // A phone that has just woken needs this long to hand over the first of its backlog.
 const WAKING_MS = 2000;
+// With no link, only a timer can find that the clock was set forward.
+const LONGEST_WAIT_MS = 60_000;
 
 /**
  * A session that is being recorded, from the moment `origin`, and with the `arrivals` that have come since then. It
@@ -67,7 +69,7 @@ export function startSession({ session, origin, arrivals, database, clock, wakeA
       if (elapsed() >= dueAt()) endIfDue();
       watch();
     }
-    const left = dueAt() - elapsed();
+    const left = Math.min(dueAt() - elapsed(), linked ? Infinity : LONGEST_WAIT_MS);
     cancelTimer = linked ? clock.afterBacklog(Math.max(left, WAKING_MS), onTimer) : clock.after(left, onTimer);
   }
 

@@ -190,3 +190,12 @@ describe('at 24 hours', () => {
     expect(recorder().outcome).toMatchObject({ kind: 'saved', atLimit: true, seconds: 86_400 });
   });
 });
+
+test('a clock that is set forward while there is no link ends the recording within a minute', async () => {
+  await phone.stream(10);
+  bluetooth.leave(phone.sensor);
+  await phone.advance(1000);
+  phone.time.wallBase += 300_000;
+  await phone.advance(60_000);
+  expect(recorder()).toMatchObject({ phase: 'ended', because: 'break' });
+});
