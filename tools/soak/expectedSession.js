@@ -21,7 +21,7 @@ const timedEnd = ({ givesPvi }, first, pviTimes) =>
 /**
  * Each reading with the `earliest` and `latest` time that its sample may have. Where readings went missing from a
  * backlog or beside it, or where a kill may have cost its last ones, it can lie anywhere between the reading before the
- * backlog and its own arrival. So can the two readings that end it, which cannot be told from it.
+ * backlog and its own arrival. So can what cannot be told from it: all up to the next two readings that are on time.
  */
 function withBounds({ readings, safeUpTo = Infinity }) {
   const bounded = readings.map((one) => ({
@@ -36,7 +36,9 @@ function withBounds({ readings, safeUpTo = Infinity }) {
     if (to === from || (!wasCutOff && !Array.from({ length: to - from + 1 }, (_, n) => from + n).some(followsGap)))
       continue;
     const earliest = bounded[from - 1]?.earliest ?? -TOLERANCE_MS;
-    for (const one of bounded.slice(from, to + 2)) Object.assign(one, { earliest, latest: Infinity });
+    let end = to;
+    while (readings.slice(end, end + 2).some(wasHeld)) end++;
+    for (const one of bounded.slice(from, end + 2)) Object.assign(one, { earliest, latest: Infinity });
   }
   return bounded.map((one) => ({ ...one, latest: Math.min(one.latest, one.arrived + 1000) }));
 }
