@@ -25,7 +25,8 @@ const RESULT = `iif(type = 'spot', # ISNULL, ${HAS_RESULT})`;
 /** Whose a session or a recording is, and when it began. */
 export const IDENTITY = {
   profile_id: TEXT,
-  id: TEXT,
+  // The app's ids are ASCII. One that is not valid UTF-8 could be listed, but never found again.
+  id: `${TEXT} AND # NOT GLOB '*[^ -~]*'`,
   device_id: TEXT,
   type: "# IN ('spot', 'recovery')",
   started_at: MOMENT,

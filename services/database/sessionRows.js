@@ -47,11 +47,19 @@ export const toSession = (row) => ({
   triedParameters: JSON.parse(row.tried_parameters),
 });
 
+/** Null if it has been deleted. A damaged index hides a row with no error, so one that the table has starts a repair. */
+export async function readSession(db, id) {
+  const row = await db.getFirstAsync(`${SELECT_SESSIONS} WHERE id = ?`, [id]);
+  return row
+    ? toSession(row)
+    : db.getFirstAsync("SELECT json('[' || key) FROM sessions NOT INDEXED WHERE id = ?", [id]);
+}
+
 /** Reads a session, and refuses if it has been deleted. */
 export async function findSession(db, id) {
-  const row = await db.getFirstAsync(`${SELECT_SESSIONS} WHERE id = ?`, [id]);
-  refuseIf(!row && 'This session has been deleted.');
-  return toSession(row);
+  const session = await readSession(db, id);
+  refuseIf(!session && 'This session has been deleted.');
+  return session;
 }
 
 /** `row` has the new value of each column that changes, by its name. */

@@ -3,17 +3,14 @@ import { refuseIf } from '../../rules/errors';
 import { CHOOSABLE_KINDS, sessionDate } from '../../rules/sessions/sessionKinds';
 import { keepablePart, partOf, trimProblem } from '../../rules/sessions/trim';
 import { readTrack } from './pieces';
-import { SELECT_SESSIONS, findSession, toSession, updateSession } from './sessionRows';
+import { findSession, readSession, updateSession } from './sessionRows';
 import { addSession, keepPart, applyRegionFlag } from './sessionWrites';
 import { followTrim, removeRecords } from './syncChanges';
 import { moveTags } from './tags';
 
 /** Saved sessions. */
 export const sessionTable = (connection) => ({
-  async get(id) {
-    const row = await connection.first(`${SELECT_SESSIONS} WHERE id = ?`, id);
-    return row && toSession(row);
-  },
+  get: (id) => connection.enqueue((db) => readSession(db, id)),
 
   /** The ids of the `previous` and the `next` session of the same profile and kind, or null. */
   neighboursOf({ key, profileId, kind, startedAt }) {

@@ -5,7 +5,7 @@ import { disk } from '../fakes/disk';
 import { fileSystem, readFile } from '../fakes/fileSystem';
 import { life } from '../fakes/life';
 import { backUpTo, restoreFrom } from '../support/backups';
-import { changeFile, damagePage, damagePiece, pagesOf } from '../support/damage';
+import { PAGE_BYTES, changeFile, damagePage, damagePiece, pagesOf } from '../support/damage';
 import { flipBytes } from '../support/flippedFile';
 import {
   HOUR,
@@ -125,6 +125,27 @@ test('sessions whose rows are lost are named, and a backup brings them back', as
   );
   await restoreFrom(phone, carried('backup'));
   expect(contentsOf(phone)).toEqual(before);
+});
+
+test.each([
+  ['its figures', (id) => phone.stores.sessions.readSession(id)],
+  ['its samples', (id) => phone.database.samples.read(id)],
+])('a session that a damaged index hides is not taken for deleted when %s are read', async (_, read) => {
+  await launchWith((file) => {
+    const [{ page }] = pagesOf(file, 'sqlite_autoindex_sessions_1');
+    const at = fs.readFileSync(file).indexOf('night', (page - 1) * PAGE_BYTES);
+    overwrite(at + 1, at + 2, 'o')(file);
+  });
+  expect((await phone.until(read('night'))).seconds).toBe(8 * HOUR);
+  expect(contentsOf(phone)).toEqual(before);
+  expectSoundFile();
+});
+
+test('a session whose id is no longer valid text is named as lost, and not listed', async () => {
+  await launchWith((file) => changeFile(file, "UPDATE sessions SET id = CAST(x'6e8167' AS TEXT) WHERE id = 'night'"));
+  expect(await readHistory()).toHaveLength(SESSIONS.length - 1);
+  await phone.advance(100);
+  expect(lastRepair().sessions).toMatchObject([{ startedAt: before.sessions.night.started_at }]);
 });
 
 test('a number that says the file is newer can be overruled, if its tables are today’s', async () => {

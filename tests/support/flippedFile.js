@@ -51,6 +51,8 @@ async function readEverything(phone, stored) {
       assert.ok(KINDS[kind] && PARAMETERS.every(isPossible), 'History would show something impossible');
       // A repair may take a session away between the two.
       const count = await countRightSamples(phone, id).catch((error) => assert.match(error.message, /deleted/));
+      const listed = count === undefined ? await phone.database.history.page(profile.id, 100) : [];
+      assert.ok(!listed.some((session) => session.id === id), 'History lists a session that cannot be opened');
       if (count > 0) assert.equal(recordedAt, stored[id].recorded_at, 'samples are at a wrong time');
       hasGap ||= count !== stored[id]?.sample_count;
     }
