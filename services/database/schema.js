@@ -34,7 +34,7 @@ export async function soundSchema(format) {
 }
 
 // Versions of SQLite may lay out and quote an altered table's definition differently.
-const definitionOf = ({ sql }) => String(sql).replace(/--.*|[\s"]/g, '');
+const definitionOf = ({ type, name, table, sql }) => [type, name, table, sql].join().replace(/--.*|[\s"]/g, '');
 
 /** How many of a format's tables, indexes and triggers `schema` lacks, or defines otherwise. */
 export async function countDifferences(schema, format) {

@@ -67,14 +67,16 @@ test.each([
   ['the header’s format', overwrite(63, 64, 2)],
   ['the whole first page', overwrite(0, 4096, 0)],
   ['a page of the schema', spoilTable('sqlite_schema', -1)],
-  [
-    'a table’s definition',
-    (file) =>
-      changeFile(
-        file,
-        "PRAGMA writable_schema = ON; UPDATE sqlite_schema SET sql = replace(sql, 'spo2_avg', 'spo2_avf')",
-      ),
-  ],
+  // SQLite itself overlooks a letter's case in the list of tables.
+  ...[
+    "sql = replace(sql, 'spo2_avg', 'spo2_avf')",
+    "type = 'tAble' WHERE name = 'sessions'",
+    "name = 'pieCes' WHERE name = 'pieces'",
+    "name = 'sqliTe_sequence' WHERE name = 'sqlite_sequence'",
+  ].map((change) => [
+    `the list of tables, ${change},`,
+    (file) => changeFile(file, `PRAGMA writable_schema = ON; UPDATE sqlite_schema SET ${change}`),
+  ]),
   ['the index of profiles', spoilTable('sqlite_autoindex_profiles_1')],
   ['History’s index', spoilTable('sessions_by_start')],
   ['the index of pieces', spoilTable('sqlite_autoindex_pieces_1')],

@@ -92,8 +92,7 @@ async function flipAndLaunch({ bytes, sessions }, seed) {
     });
     return outcome;
   } catch (error) {
-    error.message = `Seed ${seed}, byte ${at} from ${bytes[at]} to ${flipped[at]}: ${error.message}`;
-    throw error;
+    throw new Error(`Seed ${seed}, byte ${at} from ${bytes[at]} to ${flipped[at]}: ${error.message}`, { cause: error });
   }
 }
 
