@@ -69,8 +69,10 @@ export function startSession({ session, origin, arrivals, database, clock, wakeA
       if (elapsed() >= dueAt()) endIfDue();
       watch();
     }
-    const left = Math.min(dueAt() - elapsed(), linked ? Infinity : LONGEST_WAIT_MS);
-    cancelTimer = linked ? clock.afterBacklog(Math.max(left, WAKING_MS), onTimer) : clock.after(left, onTimer);
+    const left = dueAt() - elapsed();
+    cancelTimer = linked
+      ? clock.afterBacklog(Math.max(left, WAKING_MS), onTimer)
+      : clock.after(Math.min(left, LONGEST_WAIT_MS), onTimer);
   }
 
   for (const { reading, at } of arrivals) arrive(reading, at);
