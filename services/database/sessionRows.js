@@ -47,17 +47,17 @@ export const toSession = (row) => ({
   triedParameters: JSON.parse(row.tried_parameters),
 });
 
-/** Null if it has been deleted. A damaged index hides a row with no error, so one that the table has starts a repair. */
-export async function readSession(db, id) {
+/** Null if it has been deleted. */
+export async function sessionOrNull(db, id) {
   const row = await db.getFirstAsync(`${SELECT_SESSIONS} WHERE id = ?`, [id]);
-  return row
-    ? toSession(row)
-    : db.getFirstAsync("SELECT json('[' || key) FROM sessions NOT INDEXED WHERE id = ?", [id]);
+  if (row) return toSession(row);
+  // A damaged index hides a row with no error. If the table has it, this raises the error that starts a repair.
+  return db.getFirstAsync("SELECT json('[' || key) FROM sessions NOT INDEXED WHERE id = ?", [id]);
 }
 
 /** Reads a session, and refuses if it has been deleted. */
 export async function findSession(db, id) {
-  const session = await readSession(db, id);
+  const session = await sessionOrNull(db, id);
   refuseIf(!session && 'This session has been deleted.');
   return session;
 }

@@ -3,14 +3,15 @@ import { refuseIf } from '../../rules/errors';
 import { CHOOSABLE_KINDS, sessionDate } from '../../rules/sessions/sessionKinds';
 import { keepablePart, partOf, trimProblem } from '../../rules/sessions/trim';
 import { readTrack } from './pieces';
-import { findSession, readSession, updateSession } from './sessionRows';
+import { findSession, sessionOrNull, updateSession } from './sessionRows';
 import { addSession, keepPart, applyRegionFlag } from './sessionWrites';
 import { followTrim, removeRecords } from './syncChanges';
 import { moveTags } from './tags';
 
 /** Saved sessions. */
 export const sessionTable = (connection) => ({
-  get: (id) => connection.enqueue((db) => readSession(db, id)),
+  get: (id) => connection.enqueue((db) => sessionOrNull(db, id)),
+  find: (id) => connection.enqueue((db) => findSession(db, id)),
 
   /** The ids of the `previous` and the `next` session of the same profile and kind, or null. */
   neighboursOf({ key, profileId, kind, startedAt }) {

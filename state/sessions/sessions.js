@@ -1,13 +1,6 @@
-import { Refusal } from '../../rules/errors';
-
 /** Reads and changes one saved session. */
 export const createSessions = ({ database }) => ({
-  async readSession(id) {
-    const session = await database.sessions.get(id);
-    if (!session) throw new Refusal('This session has been deleted.');
-    return session;
-  },
-
+  readSession: database.sessions.find,
   readTrack: database.samples.read,
   readWithTrack: database.samples.readWithSession,
   readNeighbours: database.sessions.neighboursOf,
